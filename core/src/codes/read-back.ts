@@ -1,0 +1,73 @@
+import { hmac } from "@noble/hashes/hmac.js";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+
+/**
+ * With no data signal, a driver reads a request number to an approver, who reads back a code.
+ * Both come from a key that the driver's device and the server share, so the device can verify
+ * the code alone. The key cannot stop a tampered device, which is why the server later checks
+ * that an approver really issued the code.
+ */
+
+/** The first digit of a request number, which tells the approver what they are agreeing to. */
+export const CODE_PURPOSES = ["load", "load_with_failures", "shift"] as const;
+export type CodePurpose = (typeof CODE_PURPOSES)[number];
+
+export const CODE_DIGITS = 6;
+export const TRIES_PER_REQUEST = 5;
+const SUBJECT_DIGITS = 6;
+const CHECK_DIGITS = 2;
+export const REQUEST_DIGITS = 1 + SUBJECT_DIGITS + CHECK_DIGITS;
+
+export interface CodeRequest {
+  purpose: CodePurpose;
+  /** The load check or shift that the code is for. */
+  subjectId: string;
+  /** Counts from 0; each run of wrong tries starts a new request. */
+  round: number;
+}
+
+function keyedDigits(key: string, message: string, count: number): string {
+  const digest = hmac(sha256, hexToBytes(key), utf8ToBytes(message));
+  const value = new DataView(digest.buffer, digest.byteOffset).getUint32(0);
+  return String(value % 10 ** count).padStart(count, "0");
+}
+
+const checkDigits = (key: string, body: string): string =>
+  keyedDigits(key, `check:${body}`, CHECK_DIGITS);
+
+export function requestNumberFor(key: string, { purpose, subjectId, round }: CodeRequest): string {
+  const subject = keyedDigits(key, `request:${subjectId}:${round}`, SUBJECT_DIGITS);
+  const body = `${CODE_PURPOSES.indexOf(purpose) + 1}${subject}`;
+  return body + checkDigits(key, body);
+}
+
+/** What a request number asks for, or null when it was misheard or is another driver's. */
+export function purposeOfRequest(key: string, requestNumber: string): CodePurpose | null {
+  const body = requestNumber.slice(0, -CHECK_DIGITS);
+  if (requestNumber.length !== REQUEST_DIGITS) return null;
+  if (requestNumber !== body + checkDigits(key, body)) return null;
+  return CODE_PURPOSES[Number(body[0]) - 1] ?? null;
+}
+
+export function codeFor(key: string, requestNumber: string): string {
+  return keyedDigits(key, `code:${requestNumber}`, CODE_DIGITS);
+}
+
+/** The request that stands after some wrong tries, and the tries left on it. */
+export function roundAfter(wrongTries: number): { round: number; triesLeft: number } {
+  return {
+    round: Math.floor(wrongTries / TRIES_PER_REQUEST),
+    triesLeft: TRIES_PER_REQUEST - (wrongTries % TRIES_PER_REQUEST),
+  };
+}
+
+/** People type a number as they hear it, with spaces or dashes. */
+export function digitsIn(typed: string): string {
+  return typed.replace(/[\s.-]/g, "");
+}
+
+/** "123456789" as "123 456 789", for reading aloud. */
+export function inThrees(digits: string): string {
+  return digits.replace(/(\d{3})(?=\d)/g, "$1 ");
+}
