@@ -1,0 +1,3 @@
+export type AlertsParams = {
+  Alerts: undefined;
+};

@@ -1,0 +1,3 @@
+export type AuditParams = {
+  AuditLog: undefined;
+};

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+
+export const screens: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+export type ChecklistsParams = {
+  Templates: undefined;
+};

@@ -1,0 +1,3 @@
+export type CodesParams = {
+  IssueCode: undefined;
+};

@@ -1,0 +1,4 @@
+export type ComplianceParams = {
+  MyLicence: undefined;
+  Register: undefined;
+};

@@ -1,0 +1,3 @@
+export type DashboardParams = {
+  Dashboard: undefined;
+};

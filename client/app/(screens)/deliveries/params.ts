@@ -1,0 +1,3 @@
+export type DeliveriesParams = {
+  Delivery: { jobId: string };
+};

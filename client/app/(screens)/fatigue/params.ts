@@ -1,0 +1,6 @@
+export type FatigueParams = {
+  RestLog: undefined;
+  Fatigue: undefined;
+  DriverFatigue: { driverId: string };
+  FatigueLimits: undefined;
+};

@@ -1,0 +1,5 @@
+export type GpsParams = {
+  Launch: undefined;
+  Location: undefined;
+  Trail: { shiftId: string };
+};

@@ -1,0 +1,5 @@
+export type LoadsParams = {
+  LoadCheck: { jobId: string };
+  Loads: undefined;
+  LoadReview: { jobId: string };
+};

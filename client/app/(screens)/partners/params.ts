@@ -1,0 +1,3 @@
+export type PartnersParams = {
+  Partners: undefined;
+};

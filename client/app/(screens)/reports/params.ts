@@ -1,0 +1,3 @@
+export type ReportsParams = {
+  Reports: undefined;
+};

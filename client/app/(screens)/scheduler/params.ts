@@ -1,0 +1,3 @@
+export type SchedulerParams = {
+  Scheduler: undefined;
+};

@@ -1,0 +1,3 @@
+export type VehiclesParams = {
+  Vehicles: undefined;
+};

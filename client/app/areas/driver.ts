@@ -1,0 +1,27 @@
+import { screens as accounts } from "@/app/(screens)/accounts/driver-screens";
+import { screens as alerts } from "@/app/(screens)/alerts/driver-screens";
+import { screens as compliance } from "@/app/(screens)/compliance/driver-screens";
+import { screens as deliveries } from "@/app/(screens)/deliveries/driver-screens";
+import { screens as fatigue } from "@/app/(screens)/fatigue/driver-screens";
+import { screens as gps } from "@/app/(screens)/gps/driver-screens";
+import { screens as inductions } from "@/app/(screens)/inductions/driver-screens";
+import { screens as jobs } from "@/app/(screens)/jobs/driver-screens";
+import { screens as loads } from "@/app/(screens)/loads/driver-screens";
+import { screens as shifts } from "@/app/(screens)/shifts/driver-screens";
+import { screens as sync } from "@/app/(screens)/sync/driver-screens";
+import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+
+/** In the order of the More tiles. */
+export const screens: ScreenDefinition[] = [
+  shifts,
+  jobs,
+  loads,
+  deliveries,
+  fatigue,
+  inductions,
+  compliance,
+  gps,
+  sync,
+  alerts,
+  accounts,
+].flat();

@@ -1,0 +1,41 @@
+import { screens as accounts } from "@/app/(screens)/accounts/office-screens";
+import { screens as alerts } from "@/app/(screens)/alerts/office-screens";
+import { screens as audit } from "@/app/(screens)/audit/office-screens";
+import { screens as checklists } from "@/app/(screens)/checklists/office-screens";
+import { screens as codes } from "@/app/(screens)/codes/office-screens";
+import { screens as compliance } from "@/app/(screens)/compliance/office-screens";
+import { screens as dashboard } from "@/app/(screens)/dashboard/office-screens";
+import { screens as deliveries } from "@/app/(screens)/deliveries/office-screens";
+import { screens as fatigue } from "@/app/(screens)/fatigue/office-screens";
+import { screens as gps } from "@/app/(screens)/gps/office-screens";
+import { screens as inductions } from "@/app/(screens)/inductions/office-screens";
+import { screens as jobs } from "@/app/(screens)/jobs/office-screens";
+import { screens as loads } from "@/app/(screens)/loads/office-screens";
+import { screens as partners } from "@/app/(screens)/partners/office-screens";
+import { screens as reports } from "@/app/(screens)/reports/office-screens";
+import { screens as scheduler } from "@/app/(screens)/scheduler/office-screens";
+import { screens as shifts } from "@/app/(screens)/shifts/office-screens";
+import { screens as vehicles } from "@/app/(screens)/vehicles/office-screens";
+import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+
+/** In the order of the More tiles. */
+export const screens: ScreenDefinition[] = [
+  dashboard,
+  shifts,
+  jobs,
+  scheduler,
+  loads,
+  deliveries,
+  fatigue,
+  codes,
+  vehicles,
+  checklists,
+  inductions,
+  compliance,
+  gps,
+  partners,
+  reports,
+  audit,
+  alerts,
+  accounts,
+].flat();

@@ -1,0 +1,48 @@
+import type { AccountsParams } from "@/app/(screens)/accounts/params";
+import type { AlertsParams } from "@/app/(screens)/alerts/params";
+import type { AuditParams } from "@/app/(screens)/audit/params";
+import type { ChecklistsParams } from "@/app/(screens)/checklists/params";
+import type { CodesParams } from "@/app/(screens)/codes/params";
+import type { ComplianceParams } from "@/app/(screens)/compliance/params";
+import type { DashboardParams } from "@/app/(screens)/dashboard/params";
+import type { DeliveriesParams } from "@/app/(screens)/deliveries/params";
+import type { FatigueParams } from "@/app/(screens)/fatigue/params";
+import type { GpsParams } from "@/app/(screens)/gps/params";
+import type { InductionsParams } from "@/app/(screens)/inductions/params";
+import type { JobsParams } from "@/app/(screens)/jobs/params";
+import type { LoadsParams } from "@/app/(screens)/loads/params";
+import type { PartnersParams } from "@/app/(screens)/partners/params";
+import type { ReportsParams } from "@/app/(screens)/reports/params";
+import type { SchedulerParams } from "@/app/(screens)/scheduler/params";
+import type { ShiftsParams } from "@/app/(screens)/shifts/params";
+import type { SyncParams } from "@/app/(screens)/sync/params";
+import type { VehiclesParams } from "@/app/(screens)/vehicles/params";
+
+export type ScreenParams = AccountsParams &
+  AlertsParams &
+  AuditParams &
+  ChecklistsParams &
+  CodesParams &
+  ComplianceParams &
+  DashboardParams &
+  DeliveriesParams &
+  FatigueParams &
+  GpsParams &
+  InductionsParams &
+  JobsParams &
+  LoadsParams &
+  PartnersParams &
+  ReportsParams &
+  SchedulerParams &
+  ShiftsParams &
+  SyncParams &
+  VehiclesParams;
+
+export type ScreenName = keyof ScreenParams;
+
+// Types `useNavigation()` and `useLinkProps()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ScreenParams {}
+  }
+}
