@@ -1,0 +1,57 @@
+/** The states that a job passes through, in order, when nothing goes wrong. */
+export const JOB_STEPS = [
+  "draft",
+  "scheduled",
+  "accepted",
+  "at_pickup",
+  "loaded",
+  "in_transit",
+  "at_drop",
+  "delivered",
+] as const;
+
+export const JOB_STATUSES = [...JOB_STEPS, "cancelled"] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export const LOAD_APPROVALS = ["none", "pending", "approved", "rejected"] as const;
+export type LoadApproval = (typeof LOAD_APPROVALS)[number];
+
+/** What an entry in a job's history records. Each also carries the status that it left behind. */
+export const JOB_EVENT_KINDS = [
+  "step",
+  "declined",
+  "unassigned",
+  "reassigned",
+  "handover",
+  "undone",
+  "load_voided",
+  "not_delivered",
+  "replanned",
+] as const;
+export type JobEventKind = (typeof JOB_EVENT_KINDS)[number];
+
+const steps: readonly JobStatus[] = JOB_STEPS;
+
+/** A cancelled job has reached no step. */
+export function hasReached(status: JobStatus, step: JobStatus): boolean {
+  return steps.indexOf(status) >= steps.indexOf(step);
+}
+
+export function isFinished(status: JobStatus): boolean {
+  return status === "delivered" || status === "cancelled";
+}
+
+export function isOnBoard(status: JobStatus): boolean {
+  return hasReached(status, "loaded") && !isFinished(status);
+}
+
+export function stepAfter(status: JobStatus): JobStatus | undefined {
+  return isFinished(status) ? undefined : steps[steps.indexOf(status) + 1];
+}
+
+export function stepBefore(status: JobStatus): JobStatus | undefined {
+  return steps[steps.indexOf(status) - 1];
+}
+
+export const UNFINISHED_STATUSES = JOB_STATUSES.filter((status) => !isFinished(status));
+export const ON_BOARD_STATUSES = JOB_STATUSES.filter(isOnBoard);
