@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { Id, IsoTime, Line, PageQuery, receiptFields } from "./common";
+
+export const AuditEntry = z.object({
+  id: z.string(),
+  at: IsoTime,
+  userId: z.string().nullable(),
+  userName: z.string().nullable(),
+  action: z.string(),
+  subjectKind: z.string(),
+  subjectId: z.string(),
+  before: z.record(z.string(), z.unknown()).nullable(),
+  after: z.record(z.string(), z.unknown()).nullable(),
+});
+export type AuditEntry = z.infer<typeof AuditEntry>;
+
+export const AuditQuery = PageQuery.extend({
+  subjectKind: Line.optional(),
+  subjectId: Id.optional(),
+  userId: Id.optional(),
+});
+
+/** A driver's record that a rule refused: "recorded, not applied". */
+export const RefusedRecord = z.object({
+  id: z.string(),
+  kind: z.string(),
+  userId: z.string(),
+  userName: z.string(),
+  jobId: z.string().nullable(),
+  shiftId: z.string().nullable(),
+  at: IsoTime,
+  ...receiptFields,
+  code: z.string(),
+  reason: z.string(),
+  /** The request, exactly as the device sent it. */
+  request: z.record(z.string(), z.unknown()),
+  fileKeys: z.array(z.string()),
+});
+export type RefusedRecord = z.infer<typeof RefusedRecord>;
+
+export const RefusedRecordQuery = PageQuery.extend({
+  jobId: Id.optional(),
+  shiftId: Id.optional(),
+  userId: Id.optional(),
+});

@@ -1,0 +1,2 @@
+export const inductionsFirm = {};
+export const inductionsOwnWork = {};

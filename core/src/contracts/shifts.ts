@@ -1,0 +1,2 @@
+export const shiftsFirm = {};
+export const shiftsOwnWork = {};

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { accountsFirm, accountsOwnWork } from "./accounts";
+import { alertsOwnWork } from "./alerts";
+import { checklistsFirm } from "./checklists";
+import { complianceOwnWork } from "./compliance";
+import { fatigueOwnWork } from "./fatigue";
+import { gpsOwnWork } from "./gps";
+import { inductionsFirm, inductionsOwnWork } from "./inductions";
+import { jobsOwnWork } from "./jobs";
+import { loadsOwnWork } from "./loads";
+import { shiftsFirm, shiftsOwnWork } from "./shifts";
+import { vehiclesFirm } from "./vehicles";
+
+/** The driver's own work, as the device caches it. */
+export const OwnWork = z.object({
+  ...accountsOwnWork,
+  ...alertsOwnWork,
+  ...complianceOwnWork,
+  ...fatigueOwnWork,
+  ...gpsOwnWork,
+  ...inductionsOwnWork,
+  ...jobsOwnWork,
+  ...loadsOwnWork,
+  ...shiftsOwnWork,
+});
+export type OwnWork = z.infer<typeof OwnWork>;
+
+/** The firm's slow-changing records, cached apart so that they are seldom sent. */
+export const Firm = z.object({
+  ...accountsFirm,
+  ...checklistsFirm,
+  ...inductionsFirm,
+  ...shiftsFirm,
+  ...vehiclesFirm,
+});
+export type Firm = z.infer<typeof Firm>;

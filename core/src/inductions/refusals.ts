@@ -1,0 +1,3 @@
+import type { RefusalEntries } from "../refusal-entry";
+
+export const inductionRefusals = {} satisfies RefusalEntries;

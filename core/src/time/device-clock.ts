@@ -1,0 +1,19 @@
+import { MINUTE } from "./units";
+
+export const CLOCK_FLAGS = ["skew", "jump", "future"] as const;
+export type ClockFlag = (typeof CLOCK_FLAGS)[number];
+
+export const CLOCK_TOLERANCE = 2 * MINUTE;
+
+export interface DeviceClock {
+  /** Device time less server time when the request was sent; null when it did not say. */
+  offsetMs: number | null;
+  jumped: boolean;
+}
+
+/** Why a record's original time is in doubt. The time itself is never rewritten. */
+export function clockFlagFor(at: number, receivedAt: number, clock: DeviceClock): ClockFlag | null {
+  if (clock.jumped) return "jump";
+  if (Math.abs(clock.offsetMs ?? 0) > CLOCK_TOLERANCE) return "skew";
+  return at > receivedAt + CLOCK_TOLERANCE ? "future" : null;
+}

@@ -1,0 +1,21 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const project = (name: string, include: string[]) => ({
+  extends: true as const,
+  test: { name, include },
+});
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL("client", import.meta.url)) } },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      project("core", ["core/src/**/*.test.ts"]),
+      project("server", ["server/src/**/*.test.ts"]),
+      project("client", ["client/**/*.test.ts"]),
+      project("system", ["e2e/**/*.test.ts"]),
+    ],
+  },
+});
