@@ -1,6 +1,7 @@
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+import { clean, problem, type Parser } from "../fields/parsed";
 
 /**
  * With no data signal, a driver reads a request number to an approver, who reads back a code.
@@ -13,11 +14,11 @@ import { hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 export const CODE_PURPOSES = ["load", "load_with_failures", "shift"] as const;
 export type CodePurpose = (typeof CODE_PURPOSES)[number];
 
-export const CODE_DIGITS = 6;
+const CODE_DIGITS = 6;
 export const TRIES_PER_REQUEST = 5;
 const SUBJECT_DIGITS = 6;
 const CHECK_DIGITS = 2;
-export const REQUEST_DIGITS = 1 + SUBJECT_DIGITS + CHECK_DIGITS;
+const REQUEST_DIGITS = 1 + SUBJECT_DIGITS + CHECK_DIGITS;
 
 export interface CodeRequest {
   purpose: CodePurpose;
@@ -45,7 +46,6 @@ export function requestNumberFor(key: string, { purpose, subjectId, round }: Cod
 /** What a request number asks for, or null when it was misheard or is another driver's. */
 export function purposeOfRequest(key: string, requestNumber: string): CodePurpose | null {
   const body = requestNumber.slice(0, -CHECK_DIGITS);
-  if (requestNumber.length !== REQUEST_DIGITS) return null;
   if (requestNumber !== body + checkDigits(key, body)) return null;
   return CODE_PURPOSES[Number(body[0]) - 1] ?? null;
 }
@@ -63,9 +63,17 @@ export function roundAfter(wrongTries: number): { round: number; triesLeft: numb
 }
 
 /** People type a number as they hear it, with spaces or dashes. */
-export function digitsIn(typed: string): string {
-  return typed.replace(/[\s.-]/g, "");
+function digitsParser(count: number): Parser<string> {
+  return (typed) => {
+    const digits = typed.replace(/[\s.-]/g, "");
+    return digits.length === count && /^\d+$/.test(digits)
+      ? clean(digits)
+      : problem(`Enter all ${count} digits`);
+  };
 }
+
+export const parseRequestNumber = digitsParser(REQUEST_DIGITS);
+export const parseReadBackCode = digitsParser(CODE_DIGITS);
 
 /** "123456789" as "123 456 789", for reading aloud. */
 export function inThrees(digits: string): string {

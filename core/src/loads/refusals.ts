@@ -1,3 +1,27 @@
 import type { RefusalEntries } from "../refusal-entry";
 
-export const loadRefusals = {} satisfies RefusalEntries;
+export const loadRefusals = {
+  load_not_due: { status: 409, reason: "A load is checked at the pickup" },
+  load_already_approved: { status: 409, reason: "This load is already approved" },
+  load_job_finished: { status: 409, reason: (status: string) => `This job is ${status}` },
+  load_not_yours: { status: 409, reason: "This job is no longer assigned to you" },
+  load_photo_needed: { status: 409, reason: "Add at least one photo of the load" },
+  load_new_photo_needed: { status: 409, reason: "A new attempt needs a new photo of the load" },
+  load_photo_limit: {
+    status: 400,
+    reason: (most: number) => `A load check takes at most ${most} photos`,
+  },
+  load_not_waiting: { status: 409, reason: "No load check is waiting for a decision" },
+  load_already_decided: {
+    status: 409,
+    reason: (outcome: string) => `This load check was already ${outcome}`,
+  },
+  load_check_replaced: {
+    status: 409,
+    reason: "The driver has sent a newer check. Look at that one",
+  },
+  load_reason_to_reject: { status: 400, reason: "Give the driver a reason for the rejection" },
+  load_reason_to_approve: { status: 400, reason: "Give a reason for approving with a failed item" },
+  load_not_in_review: { status: 409, reason: "These photos are not waiting for a review" },
+  load_partner_decides: { status: 403, reason: "The firm that carries this job decides its load" },
+} satisfies RefusalEntries;

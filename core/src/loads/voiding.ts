@@ -1,3 +1,5 @@
+import { isOnBoard, type JobStatus, type LoadApproval } from "../jobs/states";
+
 /** The facts that an approval rests on. */
 export interface LoadFacts extends Combination {
   weightKg: number;
@@ -19,8 +21,6 @@ export const LOAD_CHANGES = [
 ] as const;
 export type LoadChange = (typeof LOAD_CHANGES)[number];
 
-const UNDER_WAY = ["in_transit", "at_drop"];
-
 const asSet = (ids: readonly string[]): string => [...ids].sort().join();
 
 export function combinationChanges(before: Combination, after: Combination): LoadChange[] {
@@ -39,6 +39,6 @@ export function loadChanges(before: LoadFacts, after: LoadFacts): LoadChange[] {
 }
 
 /** A job whose approval was voided after it left the pickup. */
-export function needsFreshCheck(job: { status: string; loadApproval: string }): boolean {
-  return UNDER_WAY.includes(job.status) && job.loadApproval !== "approved";
+export function needsFreshCheck(job: { status: JobStatus; loadApproval: LoadApproval }): boolean {
+  return isOnBoard(job.status) && job.loadApproval !== "approved";
 }

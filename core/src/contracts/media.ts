@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { Id, Instant, IsoTime, Line, positionFields } from "./common";
+
+export const FileType = z.enum(["image/jpeg", "image/png", "application/pdf"]);
+export type FileType = z.infer<typeof FileType>;
+
+export const FileSource = z.enum(["camera", "library", "unknown"]);
+export type FileSource = z.infer<typeof FileSource>;
+
+export const FileParams = z.object({ key: Id });
+
+/** What the device knew about a file, sent beside it as JSON in the multipart field `facts`. */
+export const CaptureFacts = z.object({
+  // A file is never refused over its name.
+  name: Line.optional().catch(undefined),
+  takenAt: Instant.optional(),
+  position: z.object(positionFields).nullish(),
+  source: FileSource.default("unknown"),
+});
+export type CaptureFacts = z.output<typeof CaptureFacts>;
+
+export const UploadedFile = z.object({ key: z.string() });
+export type UploadedFile = z.infer<typeof UploadedFile>;
+
+export const MissingFileRequest = z.object({ key: Id, reason: Line.default("") });
+export const MissingFile = UploadedFile.extend({ missing: z.boolean() });
+
+export const FileFacts = z.object({
+  key: z.string(),
+  /** The device could not upload it. Its type, size and SHA-256 are then null. */
+  missing: z.boolean(),
+  type: FileType.nullable(),
+  name: z.string(),
+  bytes: z.number().nullable(),
+  sha256: z.string().nullable(),
+  takenAt: IsoTime.nullable(),
+  uploadedAt: IsoTime,
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  source: FileSource,
+  passwordProtected: z.boolean(),
+});
+export type FileFacts = z.infer<typeof FileFacts>;
+
+export const FileFactsQuery = z.object({
+  /** Separated by commas. */
+  keys: z
+    .string()
+    .transform((keys) => keys.split(","))
+    .pipe(z.array(Id).max(100)),
+});
