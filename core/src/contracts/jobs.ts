@@ -1,1 +1,206 @@
-export const jobsOwnWork = {};
+import { z } from "zod";
+import { DELIVERY_PROBLEMS } from "../deliveries/outcomes";
+import { parsePhone } from "../fields/identifiers";
+import { WEIGHT_KG } from "../fields/numbers";
+import { ITEM_COUNT, MAX_TRAILERS_PER_JOB, WORK_MINUTES } from "../jobs/fields";
+import { JOB_EVENT_KINDS, JOB_STATUSES, LOAD_APPROVALS } from "../jobs/states";
+import { LIMITS } from "../limits";
+import {
+  Id,
+  Instant,
+  IsoTime,
+  Line,
+  Name,
+  Note,
+  numberWithin,
+  PageQuery,
+  parsedBy,
+  positionFields,
+  Reason,
+  receiptFields,
+  TimeZone,
+  Version,
+} from "./common";
+
+const Status = z.enum(JOB_STATUSES);
+
+export const Place = z.object({
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+export type Place = z.infer<typeof Place>;
+
+/** A job as lists show it. */
+export const JobSummary = z.object({
+  id: z.string(),
+  number: z.number(),
+  ownerOrgId: z.string(),
+  assigneeOrgId: z.string(),
+  driverId: z.string().nullable(),
+  driverName: z.string().nullable(),
+  vehicleId: z.string().nullable(),
+  vehicleRego: z.string().nullable(),
+  customer: z.string(),
+  pickup: Place,
+  drop: Place,
+  windowStart: IsoTime,
+  windowEnd: IsoTime,
+  loadDesc: z.string(),
+  weightKg: z.number(),
+  status: Status,
+  loadApproval: z.enum(LOAD_APPROVALS),
+  deliveryProblem: z.enum(DELIVERY_PROBLEMS).nullable(),
+  /** A proof of delivery that could not complete the job waits for a dispatcher. */
+  hasConflict: z.boolean(),
+  /** False until the driver's device has stored the office's latest change. */
+  onDriverPhone: z.boolean(),
+  /** Present only for the owner's dispatchers and admins. */
+  pricingNotes: z.string().optional(),
+});
+export type JobSummary = z.infer<typeof JobSummary>;
+
+export const Job = JobSummary.extend({
+  /** Counts the office's changes. A driver's steps leave it alone. */
+  version: z.number(),
+  ownerName: z.string(),
+  assigneeName: z.string(),
+  reference: z.string(),
+  pickupContactName: z.string(),
+  pickupContactPhone: z.string(),
+  dropContactName: z.string(),
+  dropContactPhone: z.string(),
+  instructions: z.string(),
+  /** The zone that the job's times were booked in. */
+  timezone: TimeZone,
+  pickupBy: IsoTime.nullable(),
+  deliverFrom: IsoTime.nullable(),
+  plannedStart: IsoTime,
+  workMinutes: z.number().nullable(),
+  trailerIds: z.array(z.string()),
+  trailerRegos: z.array(z.string()),
+  expectedItemCount: z.number().nullable(),
+  dangerousGoods: z.boolean(),
+  /** Was ever scheduled or offered, so it can be cancelled but not deleted. */
+  wasDispatched: z.boolean(),
+  finishedAt: IsoTime.nullable(),
+});
+export type Job = z.infer<typeof Job>;
+
+const PlaceInput = z
+  .object({ address: Name, lat: positionFields.lat, lng: positionFields.lng })
+  .refine(({ lat, lng }) => (typeof lat === "number") === (typeof lng === "number"), {
+    path: ["lng"],
+    error: "Give both latitude and longitude, or neither",
+  });
+
+const requiredDetails = {
+  customer: Name,
+  pickup: PlaceInput,
+  drop: PlaceInput,
+  windowStart: Instant,
+  windowEnd: Instant,
+  loadDesc: Reason,
+  weightKg: numberWithin(WEIGHT_KG),
+};
+
+const OptionalFields = z
+  .object({
+    reference: Line,
+    pickupContactName: Line,
+    pickupContactPhone: parsedBy(parsePhone),
+    dropContactName: Line,
+    dropContactPhone: parsedBy(parsePhone),
+    instructions: Note,
+    pricingNotes: Note,
+    timezone: TimeZone,
+    pickupBy: Instant.nullable(),
+    deliverFrom: Instant.nullable(),
+    expectedItemCount: numberWithin(ITEM_COUNT).nullable(),
+    dangerousGoods: z.boolean(),
+    driverId: Id.nullable(),
+    vehicleId: Id.nullable(),
+    trailerIds: z
+      .array(Id)
+      .max(MAX_TRAILERS_PER_JOB, `A job takes at most ${MAX_TRAILERS_PER_JOB} trailers`)
+      .transform((ids) => [...new Set(ids)]),
+    /** Null follows `windowStart`. */
+    plannedStart: Instant.nullable(),
+    workMinutes: numberWithin(WORK_MINUTES).nullable(),
+    /** Why the assignment goes ahead despite a red flag. */
+    assignmentReason: Note,
+  })
+  .partial();
+
+export const NewJob = OptionalFields.extend({ ...requiredDetails, id: Id.optional() });
+export type NewJob = z.input<typeof NewJob>;
+
+export const JobEdit = OptionalFields.extend({ ...requiredDetails, version: Version }).partial();
+export type JobEdit = z.input<typeof JobEdit>;
+
+export const JOB_VIEWS = ["unfinished", "needs_action"] as const;
+
+export const JobsQuery = PageQuery.extend({
+  status: Status.optional(),
+  view: z.enum(JOB_VIEWS).optional(),
+  driverId: Id.optional(),
+  vehicleId: Id.optional(),
+  /** Bounds on `windowStart`: `from` is included and `to` is not. */
+  from: Instant.optional(),
+  to: Instant.optional(),
+  /** Words of the number, customer, reference, addresses or load. "#12" is job 12 alone. */
+  search: Line.optional(),
+  order: z.enum(["latest", "earliest"]).default("latest"),
+});
+
+export const PlacesQuery = z.object({ search: Name });
+
+export const JobEvent = z.object({
+  id: z.string(),
+  jobId: z.string(),
+  kind: z.enum(JOB_EVENT_KINDS),
+  status: Status,
+  at: IsoTime,
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  byUserId: z.string(),
+  reason: z.string().nullable(),
+  enteredByOffice: z.boolean(),
+  ...receiptFields,
+});
+export type JobEvent = z.infer<typeof JobEvent>;
+
+export const JobHistoryEntry = JobEvent.extend({
+  byName: z.string(),
+  /** Who held the job once this had happened, or who gave it up. */
+  driverName: z.string().nullable(),
+  outsideShift: z.boolean(),
+});
+export type JobHistoryEntry = z.infer<typeof JobHistoryEntry>;
+
+export const NewJobEvent = z.object({
+  id: Id.optional(),
+  jobId: Id,
+  status: Status,
+  at: Instant.optional(),
+  ...positionFields,
+  /** Needed to cancel, decline or undo. */
+  reason: Note.optional(),
+  /** Takes back the last step: `status` is the one before it. */
+  undo: z.boolean().optional(),
+});
+export type NewJobEvent = z.input<typeof NewJobEvent>;
+
+export const JobRecordsQuery = PageQuery.extend({ jobId: Id.optional() });
+
+/** The versions of its jobs that a driver's device has stored. */
+export const JobSightings = z.object({
+  jobs: z.array(z.object({ id: Id, version: Version })).max(LIMITS.pageItems),
+});
+export type JobSightings = z.input<typeof JobSightings>;
+
+export const DriverJob = Job.omit({ pricingNotes: true });
+export type DriverJob = z.infer<typeof DriverJob>;
+
+export const jobsOwnWork = { jobs: z.array(DriverJob) };

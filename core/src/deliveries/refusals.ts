@@ -1,3 +1,6 @@
 import type { RefusalEntries } from "../refusal-entry";
 
-export const deliveryRefusals = {} satisfies RefusalEntries;
+export const deliveryRefusals = {
+  nothing_on_board: { status: 409, reason: "This job has not left the pickup yet" },
+  conflict_settled: { status: 409, reason: "This proof of delivery is not waiting for a decision" },
+} satisfies RefusalEntries;

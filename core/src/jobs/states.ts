@@ -45,6 +45,10 @@ export function isOnBoard(status: JobStatus): boolean {
   return hasReached(status, "loaded") && !isFinished(status);
 }
 
+export function isUnderWay(status: JobStatus): boolean {
+  return status === "in_transit" || status === "at_drop";
+}
+
 export function stepAfter(status: JobStatus): JobStatus | undefined {
   return isFinished(status) ? undefined : steps[steps.indexOf(status) + 1];
 }
@@ -55,3 +59,16 @@ export function stepBefore(status: JobStatus): JobStatus | undefined {
 
 export const UNFINISHED_STATUSES = JOB_STATUSES.filter((status) => !isFinished(status));
 export const ON_BOARD_STATUSES = JOB_STATUSES.filter(isOnBoard);
+
+/** Each status as it reads inside a sentence. */
+export const STATUS_PHRASES: Record<JobStatus, string> = {
+  draft: "in draft",
+  scheduled: "scheduled",
+  accepted: "accepted",
+  at_pickup: "at the pickup",
+  loaded: "loaded",
+  in_transit: "in transit",
+  at_drop: "at the drop",
+  delivered: "delivered",
+  cancelled: "cancelled",
+};

@@ -1,0 +1,100 @@
+import { z } from "zod";
+import { DELIVERY_EXCEPTIONS, FAILED_DELIVERY_REASONS, PROOF_STATES } from "../deliveries/outcomes";
+import { exceptionNoteProblem, failureNoteProblem } from "../deliveries/rules";
+import { ITEM_COUNT } from "../jobs/fields";
+import { LIMITS } from "../limits";
+import {
+  Id,
+  Instant,
+  IsoTime,
+  Name,
+  Note,
+  numberWithin,
+  positionFields,
+  Reason,
+  receiptFields,
+} from "./common";
+
+const captureFields = {
+  id: Id.optional(),
+  jobId: Id,
+  photoKeys: z
+    .array(Id)
+    .max(LIMITS.photosPerRecord, `Add at most ${LIMITS.photosPerRecord} photos`)
+    .default([]),
+  note: Note.nullish(),
+  at: Instant.optional(),
+  ...positionFields,
+};
+
+function reportAtNote(problem: string | undefined, context: z.RefinementCtx): void {
+  if (problem) context.addIssue({ code: "custom", path: ["note"], message: problem });
+}
+
+export const NewProof = z
+  .object({
+    ...captureFields,
+    receiverName: Name,
+    signatureKey: Id.nullish(),
+    itemCount: numberWithin(ITEM_COUNT).nullish(),
+    exception: z.enum(DELIVERY_EXCEPTIONS).nullish(),
+  })
+  .superRefine((proof, context) =>
+    reportAtNote(exceptionNoteProblem(proof.exception, proof.note), context),
+  );
+export type NewProof = z.input<typeof NewProof>;
+
+export const NewFailedDelivery = z
+  .object({ ...captureFields, reason: z.enum(FAILED_DELIVERY_REASONS) })
+  .superRefine((failure, context) =>
+    reportAtNote(failureNoteProblem(failure.reason, failure.note), context),
+  );
+export type NewFailedDelivery = z.input<typeof NewFailedDelivery>;
+
+const Capture = z.object({
+  id: z.string(),
+  jobId: z.string(),
+  photoKeys: z.array(z.string()),
+  note: z.string(),
+  at: IsoTime,
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  byUserId: z.string(),
+  byName: z.string(),
+  enteredByOffice: z.boolean(),
+  /** Why it was recorded but not applied to the job. */
+  refusedReason: z.string().nullable(),
+  ...receiptFields,
+});
+
+/** A correction, or the decision on a conflict. The proof itself is never changed. */
+export const ProofNote = z.object({
+  id: z.string(),
+  kind: z.enum(["correction", "accepted", "set_aside"]),
+  text: z.string(),
+  byName: z.string(),
+  at: IsoTime,
+});
+export type ProofNote = z.infer<typeof ProofNote>;
+
+export const Proof = Capture.extend({
+  receiverName: z.string(),
+  /** Null reads "Not signed". */
+  signatureKey: z.string().nullable(),
+  /** Null is "not counted", never zero. */
+  itemCount: z.number().nullable(),
+  exception: z.enum(DELIVERY_EXCEPTIONS).nullable(),
+  state: z.enum(PROOF_STATES),
+  notes: z.array(ProofNote),
+});
+export type Proof = z.infer<typeof Proof>;
+
+export const FailedDelivery = Capture.extend({ reason: z.enum(FAILED_DELIVERY_REASONS) });
+export type FailedDelivery = z.infer<typeof FailedDelivery>;
+
+export const NewProofNote = z.object({ id: Id.optional(), text: Reason });
+export type NewProofNote = z.input<typeof NewProofNote>;
+
+export const Settlement = z.object({ accept: z.boolean(), reason: Reason });
+export type Settlement = z.input<typeof Settlement>;

@@ -1,0 +1,41 @@
+import { checkMove, checkUnfinished, type MovingJob } from "../jobs/moves";
+import { checkCarrier, type Standing } from "../jobs/standing";
+import { isUnderWay, type JobStatus } from "../jobs/states";
+import { refuse, type Refusal } from "../refusals";
+import type { DeliveryException, FailedDeliveryReason, ProofState } from "./outcomes";
+
+/** Whether a proof of delivery completes the job. One that does not is still kept. */
+export function checkProof(job: MovingJob, standing: Standing): Refusal | null {
+  return checkMove(job, { to: "delivered", withProof: true }, standing);
+}
+
+export function checkFailedDelivery(status: JobStatus, standing: Standing): Refusal | null {
+  return (
+    checkCarrier(standing) ??
+    checkUnfinished(status) ??
+    (isUnderWay(status) ? null : refuse("nothing_on_board"))
+  );
+}
+
+/** A job has one proof that counts, so a second can only be set aside. */
+export function checkSettlement(
+  proofState: ProofState,
+  jobStatus: JobStatus,
+  accept: boolean,
+): Refusal | null {
+  if (proofState !== "conflict") return refuse("conflict_settled");
+  return accept && jobStatus === "delivered" ? refuse("job_delivered") : null;
+}
+
+type Note = string | null | undefined;
+
+export function exceptionNoteProblem(
+  exception: DeliveryException | null | undefined,
+  note: Note,
+): string | undefined {
+  return exception && !note?.trim() ? "Say what was short, damaged or refused" : undefined;
+}
+
+export function failureNoteProblem(reason: FailedDeliveryReason, note: Note): string | undefined {
+  return reason === "other" && !note?.trim() ? "Say what happened" : undefined;
+}

@@ -1,0 +1,58 @@
+import { dateIn } from "../time/calendar";
+import type { Zone } from "../time/zones";
+import { hasReached, isFinished, type JobStatus } from "./states";
+
+export interface RunJob {
+  status: JobStatus;
+  number: number;
+  plannedStart: string;
+  finishedAt: string | null;
+}
+
+export interface Run<Job> {
+  /** Unfinished jobs from earlier days, then today's. A job already begun counts as today's. */
+  current: Job[];
+  later: Job[];
+  finishedToday: Job[];
+}
+
+const startOf = (job: RunJob): number => Date.parse(job.plannedStart);
+
+export function isCarriedOver(job: RunJob, zone: Zone, now: number): boolean {
+  return !isFinished(job.status) && dateIn(zone, startOf(job)) < dateIn(zone, now);
+}
+
+/** A driver's jobs in the order that they are to be done. */
+export function runOf<Job extends RunJob>(jobs: readonly Job[], zone: Zone, now: number): Run<Job> {
+  const today = dateIn(zone, now);
+  const ordered = [...jobs].sort((a, b) => startOf(a) - startOf(b) || a.number - b.number);
+  const unfinished = ordered.filter((job) => !isFinished(job.status));
+  const isDue = (job: Job): boolean =>
+    hasReached(job.status, "at_pickup") || dateIn(zone, startOf(job)) <= today;
+  return {
+    current: unfinished.filter(isDue),
+    later: unfinished.filter((job) => !isDue(job)),
+    finishedToday: ordered.filter(
+      (job) => job.finishedAt !== null && dateIn(zone, Date.parse(job.finishedAt)) >= today,
+    ),
+  };
+}
+
+const CLAIM_ON_ATTENTION: JobStatus[] = [
+  "at_drop",
+  "at_pickup",
+  "loaded",
+  "in_transit",
+  "accepted",
+];
+
+/** The job in hand: where the truck stands now, else the next in the run that can go on. */
+export function activeJobOf<Job extends RunJob & { deliveryProblem: string | null }>(
+  current: readonly Job[],
+): Job | undefined {
+  const workable = current.filter((job) => job.deliveryProblem !== "not_delivered");
+  const begun = CLAIM_ON_ATTENTION.flatMap((status) =>
+    workable.filter((job) => job.status === status),
+  );
+  return begun[0] ?? workable[0] ?? current[0];
+}

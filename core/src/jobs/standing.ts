@@ -1,0 +1,62 @@
+import { can, type RoleHolder } from "../access/roles";
+import { refuse, type Refusal } from "../refusals";
+import type { JobStatus } from "./states";
+
+export interface JobParties {
+  ownerOrgId: string;
+  /** The firm that carries the job: the owner, until a partner accepts it. */
+  assigneeOrgId: string;
+  driverId: string | null;
+  status: JobStatus;
+}
+
+export interface Person extends RoleHolder {
+  id: string;
+  orgId: string;
+}
+
+/** What one person is to one job. Every right over a job follows from this. */
+export interface Standing {
+  drives: boolean;
+  /** Held the job once, so their evidence is still kept. */
+  drove: boolean;
+  /** In the office of the owner or of the assignee. */
+  watches: boolean;
+  /** Edits and cancels the job, and sees its pricing notes. */
+  dispatchesForOwner: boolean;
+  /** Picks the driver and vehicle, enters steps and settles conflicts. */
+  dispatchesForAssignee: boolean;
+}
+
+export function standingOn(job: JobParties, person: Person, everHeld = false): Standing {
+  const isOwner = job.ownerOrgId === person.orgId;
+  const isAssignee = job.assigneeOrgId === person.orgId;
+  const drives = job.driverId === person.id && job.status !== "draft" && can(person, "drive");
+  return {
+    drives,
+    drove: everHeld && !drives,
+    watches: (isOwner || isAssignee) && can(person, "watch"),
+    dispatchesForOwner: isOwner && can(person, "dispatch"),
+    dispatchesForAssignee: isAssignee && can(person, "dispatch"),
+  };
+}
+
+export function maySee(standing: Standing): boolean {
+  return standing.drives || standing.watches;
+}
+
+export function checkOwner(standing: Standing): Refusal | null {
+  if (standing.dispatchesForOwner) return null;
+  return refuse(standing.dispatchesForAssignee ? "job_owner_only" : "not_allowed");
+}
+
+export function checkAssignee(standing: Standing): Refusal | null {
+  if (standing.dispatchesForAssignee) return null;
+  return refuse(standing.dispatchesForOwner ? "job_assignee_only" : "not_allowed");
+}
+
+/** The driver works a job, or the carrier's dispatcher enters the work for them. */
+export function checkCarrier(standing: Standing): Refusal | null {
+  if (standing.drives || standing.dispatchesForAssignee) return null;
+  return standing.drove ? refuse("job_reassigned") : checkAssignee(standing);
+}
