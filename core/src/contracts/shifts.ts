@@ -1,2 +1,185 @@
-export const shiftsFirm = {};
-export const shiftsOwnWork = {};
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { BLOCK_CAUSES } from "../shifts/gate";
+import {
+  MAX_TRAILERS,
+  ODOMETER_FLAGS,
+  OVERRIDE_ROUTES,
+  SHIFT_ENDINGS,
+  SHIFT_EVENT_KINDS,
+  SHIFT_FLAGS,
+  SHIFT_STATUSES,
+} from "../shifts/states";
+import { ChecklistInput, ChecklistResponse } from "./checklists";
+import { ReadBackProof } from "./codes";
+import { Id, Instant, IsoTime, Line, Name, Note, PageQuery, Reason, receiptFields } from "./common";
+import { OdometerKm } from "./vehicles";
+
+const Status = z.enum(SHIFT_STATUSES);
+const TrailerIds = z
+  .array(Id)
+  .max(MAX_TRAILERS, `A shift has at most ${MAX_TRAILERS} trailers`)
+  .refine((ids) => new Set(ids).size === ids.length, "A trailer is named twice");
+
+/** A shift as the driver's device holds it. */
+export const OwnShift = z.object({
+  id: z.string(),
+  driverId: z.string(),
+  vehicleId: z.string(),
+  trailerIds: z.array(z.string()),
+  startAt: IsoTime,
+  endAt: IsoTime.nullable(),
+  startOdometer: z.number(),
+  endOdometer: z.number().nullable(),
+  status: Status,
+  ending: z.enum(SHIFT_ENDINGS).nullable(),
+  /** The last check made: the shift's own id at first, then that of each trailer swap. */
+  checkId: z.string(),
+  /** What has not been overridden. It stays on a shift that was closed while blocked. */
+  blocks: z.array(
+    z.object({ cause: z.enum(BLOCK_CAUSES), text: z.string(), vehicleId: z.string().nullable() }),
+  ),
+  /** The latest override. */
+  override: z
+    .object({
+      route: z.enum(OVERRIDE_ROUTES),
+      byName: z.string().nullable(),
+      note: z.string(),
+      at: IsoTime,
+    })
+    .nullable(),
+  flags: z.array(z.enum(SHIFT_FLAGS)),
+});
+export type OwnShift = z.infer<typeof OwnShift>;
+
+export const Shift = OwnShift.extend({
+  driverName: z.string(),
+  vehicleRego: z.string(),
+  /** The driver's last job step or break in this shift. */
+  lastActivityAt: IsoTime.nullable(),
+  ...receiptFields,
+});
+export type Shift = z.infer<typeof Shift>;
+
+export const ShiftEvent = z.object({
+  id: z.string(),
+  kind: z.enum(SHIFT_EVENT_KINDS),
+  at: IsoTime,
+  receivedAt: IsoTime,
+  /** Null when the server noticed it. */
+  byName: z.string().nullable(),
+  summary: z.string(),
+  note: z.string(),
+});
+export type ShiftEvent = z.infer<typeof ShiftEvent>;
+
+export const ShiftDetail = Shift.extend({
+  events: z.array(ShiftEvent),
+  checklists: z.array(ChecklistResponse),
+});
+export type ShiftDetail = z.infer<typeof ShiftDetail>;
+
+export const NewShift = z.object({
+  id: Id.optional(),
+  vehicleId: Id,
+  trailerIds: TrailerIds.default([]),
+  startAt: Instant,
+  /** When the checklist was opened, or an earlier start that the driver gave. */
+  workStartAt: Instant.optional(),
+  startOdometer: OdometerKm,
+  checklist: ChecklistInput,
+  /** The shift that this one takes over from, with no rest between. */
+  replaces: z.object({ shiftId: Id, endOdometer: OdometerKm.nullish() }).optional(),
+});
+export type NewShift = z.input<typeof NewShift>;
+
+/** With a `reason`, the time was typed afterwards, and may correct an earlier end. */
+export const ShiftEnd = z.object({
+  endAt: Instant,
+  endOdometer: OdometerKm.nullish(),
+  reason: Reason.optional(),
+});
+export type ShiftEnd = z.input<typeof ShiftEnd>;
+
+export const ShiftQuery = PageQuery.extend({
+  status: Status.optional(),
+  driverId: Id.optional(),
+  vehicleId: Id.optional(),
+});
+
+/** Either an approver's `note`, or the `proof` of a code that one read back to the driver. */
+export const NewShiftOverride = z.object({
+  id: Id.optional(),
+  shiftId: Id,
+  /** The check whose blocks the approver saw. */
+  checkId: Id.optional(),
+  note: Note.optional(),
+  proof: ReadBackProof.optional(),
+  at: Instant.optional(),
+});
+export type NewShiftOverride = z.input<typeof NewShiftOverride>;
+
+/** `trailerIds` is the whole new set; the checklist covers only those just coupled. */
+export const NewTrailerSwap = z.object({
+  id: Id.optional(),
+  shiftId: Id,
+  at: Instant,
+  trailerIds: TrailerIds,
+  checklist: ChecklistInput,
+});
+export type NewTrailerSwap = z.input<typeof NewTrailerSwap>;
+
+export const NewOdometerReview = z.object({
+  shiftId: Id,
+  reading: z.enum(ODOMETER_FLAGS),
+  confirmed: z.boolean(),
+});
+export type NewOdometerReview = z.input<typeof NewOdometerReview>;
+
+/** An open defect as every driver's device holds it. */
+export const OpenDefect = z.object({
+  id: z.string(),
+  vehicleId: z.string(),
+  itemId: z.string().nullable(),
+  text: z.string(),
+  note: z.string(),
+  critical: z.boolean(),
+  openedAt: IsoTime,
+});
+export type OpenDefect = z.infer<typeof OpenDefect>;
+
+export const Defect = OpenDefect.extend({
+  vehicleRego: z.string(),
+  shiftId: z.string().nullable(),
+  photoKeys: z.array(z.string()),
+  openedByName: z.string(),
+  clearedAt: IsoTime.nullable(),
+  clearedByName: z.string().nullable(),
+  clearedNote: z.string().nullable(),
+});
+export type Defect = z.infer<typeof Defect>;
+
+export const NewDefect = z.object({
+  id: Id.optional(),
+  vehicleId: Id,
+  itemId: Line.nullish(),
+  text: Name,
+  note: Note.default(""),
+  critical: z.boolean(),
+  photoKeys: z.array(Id).max(LIMITS.photosPerRecord).default([]),
+  openedAt: Instant.optional(),
+});
+export type NewDefect = z.input<typeof NewDefect>;
+
+export const DefectClearance = z.object({ clearedNote: Reason });
+export type DefectClearance = z.input<typeof DefectClearance>;
+
+export const DefectQuery = PageQuery.extend({
+  open: z.stringbool().optional(),
+  vehicleId: Id.optional(),
+  shiftId: Id.optional(),
+});
+
+export const shiftsFirm = { defects: z.array(OpenDefect) };
+/** Unfinished shifts, the latest one and the last week's. Read with `currentShift`. */
+export const shiftsOwnWork = { shifts: z.array(OwnShift) };

@@ -1,0 +1,85 @@
+import { questionKey, type Answered } from "../checklists/answers";
+
+export const BLOCK_CAUSES = ["failed_item", "open_defect", "earlier_attempt"] as const;
+
+/** One reason why a shift may not run. */
+export interface Block {
+  cause: (typeof BLOCK_CAUSES)[number];
+  text: string;
+  /** The vehicle or trailer at fault; null when it is about the driver. */
+  vehicleId: string | null;
+}
+
+/** A defect as the gate sees it. One reported by hand may belong to no checklist item. */
+export interface Fault {
+  vehicleId: string;
+  itemId: string | null;
+  text: string;
+  critical: boolean;
+}
+
+export interface NewFault extends Fault {
+  note: string;
+  photoKeys: string[];
+}
+
+export interface Inspection {
+  answered: Answered[];
+  vehicleId: string;
+  /** The units being checked: all of them at the start, only those just coupled at a swap. */
+  unitIds: readonly string[];
+  openDefects: readonly Fault[];
+}
+
+const faultKey = ({ vehicleId, itemId }: Fault): string => questionKey(itemId ?? "", vehicleId);
+
+export function unitAskedAbout(question: Answered["question"], vehicleId: string): string | null {
+  return question.about === "driver" ? null : (question.trailerId ?? vehicleId);
+}
+
+/** What blocks the shift after a check, and which defects the check opens. */
+export function judgeInspection(inspection: Inspection): { blocks: Block[]; found: NewFault[] } {
+  const known = inspection.openDefects.filter((one) => inspection.unitIds.includes(one.vehicleId));
+  const grounding = known.filter((defect) => defect.critical);
+  const blocks = grounding.map(({ text, vehicleId }): Block => ({
+    cause: "open_defect",
+    text,
+    vehicleId,
+  }));
+  const knownKeys = new Set(known.map(faultKey));
+  const groundingKeys = new Set(grounding.map(faultKey));
+  const found: NewFault[] = [];
+
+  for (const { question, answer } of inspection.answered) {
+    if (answer.result !== "fail") continue;
+    const { id: itemId, text, critical } = question;
+    const vehicleId = unitAskedAbout(question, inspection.vehicleId);
+    const key = questionKey(itemId, vehicleId);
+    if (critical && !groundingKeys.has(key)) blocks.push({ cause: "failed_item", text, vehicleId });
+
+    // An item made critical since its defect was opened needs a critical defect of its own.
+    const alreadyOpen = (critical ? groundingKeys : knownKeys).has(key);
+    if (vehicleId === null || alreadyOpen || answer.prefilled) continue;
+    const { note, photoKeys = [] } = answer;
+    found.push({ vehicleId, itemId, text, critical, note: note ?? "", photoKeys });
+  }
+  return { blocks, found };
+}
+
+/** A fail about the driver follows them from one attempt to the next until it is overridden. */
+export function withDriverHolds(blocks: Block[], previous: { blocks: Block[] } | null): Block[] {
+  const failedAgain = new Set(driverBlocks(blocks).map((block) => block.text));
+  const carried = driverBlocks(previous?.blocks ?? [])
+    .filter((block) => !failedAgain.has(block.text))
+    .map((block): Block => ({ ...block, cause: "earlier_attempt" }));
+  return [...blocks, ...carried];
+}
+
+export function driverBlocks(blocks: Block[]): Block[] {
+  return blocks.filter((block) => block.vehicleId === null);
+}
+
+/** A closed shift can still be overridden, to lift a fail about the driver. */
+export function canBeOverridden(shift: { status: string; blocks: Block[] }): boolean {
+  return shift.status === "blocked" || driverBlocks(shift.blocks).length > 0;
+}

@@ -1,0 +1,11 @@
+export const ODOMETER_MAX_STEP_KM = 2000;
+
+export const ODOMETER_DOUBTS = ["below_last", "far_above_last"] as const;
+export type OdometerDoubt = (typeof ODOMETER_DOUBTS)[number];
+
+/** Why a reading should be queried, or null for an ordinary one. A last reading of 0 means none. */
+export function odometerDoubt(readingKm: number, lastKm: number): OdometerDoubt | null {
+  if (lastKm === 0) return null;
+  if (readingKm < lastKm) return "below_last";
+  return readingKm - lastKm > ODOMETER_MAX_STEP_KM ? "far_above_last" : null;
+}
