@@ -1,3 +1,59 @@
-import type { Operation } from "../operation";
+import {
+  exceptionOf,
+  type DeliveryException,
+  type FailedDeliveryReason,
+} from "@tjd/core/deliveries/outcomes";
+import { isUnderWay } from "@tjd/core/jobs/states";
+import { defineOperation, type Operation } from "../operation";
+import { keysOf, type StoredFile } from "../stored-file";
+import { jobSubject, withJob, type JobRecord } from "./jobs";
 
-export const operations: Operation[] = [];
+export interface ProofDetails {
+  receiverName: string;
+  signature: StoredFile | null;
+  photos: StoredFile[];
+  itemCount: number | null;
+  exception: DeliveryException | null;
+  note: string | null;
+}
+
+export interface FailureDetails {
+  reason: FailedDeliveryReason;
+  photos: StoredFile[];
+  note: string | null;
+}
+
+export const deliver = defineOperation<JobRecord & ProofDetails>({
+  name: "delivery.proof.v1",
+  request: ({ signature, photos, ...proof }) => ({
+    method: "POST",
+    path: "/proofs-of-delivery",
+    body: { ...proof, signatureKey: signature?.key ?? null, photoKeys: keysOf(photos) },
+  }),
+  subject: jobSubject,
+  files: ({ signature, photos }) => (signature ? [signature, ...photos] : photos),
+  apply: (workset, proof) =>
+    withJob(workset, proof.jobId, (job) => {
+      if (job.status === "delivered") return null;
+      if (job.status !== "at_drop") return { hasConflict: true };
+      const deliveryProblem = exceptionOf(proof, job.expectedItemCount);
+      return { status: "delivered", finishedAt: proof.at, deliveryProblem };
+    }),
+});
+
+export const failDelivery = defineOperation<JobRecord & FailureDetails>({
+  name: "delivery.failure.v1",
+  request: ({ photos, ...failure }) => ({
+    method: "POST",
+    path: "/failed-deliveries",
+    body: { ...failure, photoKeys: keysOf(photos) },
+  }),
+  subject: jobSubject,
+  files: ({ photos }) => photos,
+  apply: (workset, { jobId }) =>
+    withJob(workset, jobId, (job) =>
+      isUnderWay(job.status) ? { deliveryProblem: "not_delivered" } : null,
+    ),
+});
+
+export const operations: Operation[] = [deliver, failDelivery];

@@ -1,3 +1,65 @@
-import type { Operation } from "../operation";
+import type { DriverJob, JobSightings } from "@tjd/core/contracts/jobs";
+import type { Position } from "@tjd/core/fields/position";
+import { mayDecline } from "@tjd/core/jobs/moves";
+import { stepAfter, type JobStatus } from "@tjd/core/jobs/states";
+import { defineOperation, type Operation, type Workset } from "../operation";
 
-export const operations: Operation[] = [];
+/** What every record that a driver makes about a job carries. */
+export interface JobRecord extends Partial<Position> {
+  id: string;
+  jobId: string;
+  at: string;
+}
+
+export const jobSubject = ({ jobId }: { jobId: string }): string => `job:${jobId}`;
+
+export function withJob(
+  workset: Workset,
+  jobId: string,
+  change: (job: DriverJob) => Partial<DriverJob> | null,
+): Workset {
+  const job = workset.jobs.find(({ id }) => id === jobId);
+  const changed = job && change(job);
+  if (!changed) return workset;
+  const jobs = workset.jobs.map((other) => (other === job ? { ...job, ...changed } : other));
+  return { ...workset, jobs };
+}
+
+export const takeStep = defineOperation<JobRecord & { status: JobStatus }>({
+  name: "job.step.v1",
+  request: (step) => ({ method: "POST", path: "/job-events", body: step }),
+  subject: jobSubject,
+  apply: (workset, { jobId, status }) =>
+    withJob(workset, jobId, (job) => (stepAfter(job.status) === status ? { status } : null)),
+});
+
+export const declineJob = defineOperation<JobRecord & { reason: string }>({
+  name: "job.decline.v1",
+  request: (decline) => ({
+    method: "POST",
+    path: "/job-events",
+    body: { ...decline, status: "draft" },
+  }),
+  subject: jobSubject,
+  apply: (workset, { jobId }) => ({
+    ...workset,
+    jobs: workset.jobs.filter((job) => job.id !== jobId || !mayDecline(job.status)),
+  }),
+});
+
+/** Tells the office which versions of its jobs this device has stored. */
+export const reportSightings = defineOperation<JobSightings>({
+  name: "job.sightings.v1",
+  automatic: true,
+  request: (sightings) => ({ method: "POST", path: "/job-sightings", body: sightings }),
+  subject: () => "job-sightings",
+  apply: (workset, sightings) => {
+    const seen = new Map(sightings.jobs.map(({ id, version }) => [id, version]));
+    const jobs = workset.jobs.map((job) =>
+      seen.get(job.id) === job.version ? { ...job, onDriverPhone: true } : job,
+    );
+    return { ...workset, jobs };
+  },
+});
+
+export const operations: Operation[] = [takeStep, declineJob, reportSightings];
