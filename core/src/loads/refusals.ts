@@ -3,8 +3,6 @@ import type { RefusalEntries } from "../refusal-entry";
 export const loadRefusals = {
   load_not_due: { status: 409, reason: "A load is checked at the pickup" },
   load_already_approved: { status: 409, reason: "This load is already approved" },
-  load_job_finished: { status: 409, reason: (status: string) => `This job is ${status}` },
-  load_not_yours: { status: 409, reason: "This job is no longer assigned to you" },
   load_photo_needed: { status: 409, reason: "Add at least one photo of the load" },
   load_new_photo_needed: { status: 409, reason: "A new attempt needs a new photo of the load" },
   load_photo_limit: {

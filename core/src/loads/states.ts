@@ -1,0 +1,39 @@
+import type { JobStatus, LoadApproval } from "../jobs/states";
+
+/** "replaced" is a check that was still waiting when the driver sent another. */
+export const CHECK_STATES = ["waiting", "approved", "rejected", "replaced", "voided"] as const;
+export type CheckState = (typeof CHECK_STATES)[number];
+
+export const APPROVAL_ROUTES = ["person", "auto", "preauthorised", "code", "self"] as const;
+export type ApprovalRoute = (typeof APPROVAL_ROUTES)[number];
+
+/** What an entry in a check's history records. The last two follow a review of its photos. */
+export const DECISION_OUTCOMES = ["approved", "rejected", "voided", "reviewed", "concern"] as const;
+export type DecisionOutcome = (typeof DECISION_OUTCOMES)[number];
+
+export interface LoadStanding {
+  status: JobStatus;
+  loadApproval: LoadApproval;
+}
+
+/** Where a job stands once its latest check is in this state. */
+export function standingAfter(
+  status: JobStatus,
+  state: Exclude<CheckState, "replaced">,
+): LoadStanding {
+  switch (state) {
+    case "waiting":
+      return { status, loadApproval: "pending" };
+    case "rejected":
+      return { status, loadApproval: "rejected" };
+    case "approved":
+      return { status: status === "at_pickup" ? "loaded" : status, loadApproval: "approved" };
+    case "voided":
+      return { status: status === "loaded" ? "at_pickup" : status, loadApproval: "none" };
+  }
+}
+
+/** A check that a later change can still void. */
+export function isStanding(state: CheckState): boolean {
+  return state === "waiting" || state === "approved";
+}
