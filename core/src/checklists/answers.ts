@@ -1,3 +1,4 @@
+import type { RecordedAnswer } from "../contracts/checklists";
 import { refuse, type Refusal } from "../refusals";
 import type { ChecklistItem } from "./template";
 
@@ -79,4 +80,21 @@ export function checkAnswers(
     if (fault) return refuse(`checklist_${fault}`, question.text);
   }
   return null;
+}
+
+/** Answers beside their wording, as the server records them. */
+export function recordedAnswers(
+  answered: Answered[],
+  unitOf: (question: Question) => string | null = () => null,
+): RecordedAnswer[] {
+  return answered.map(({ question, answer }) => ({
+    itemId: question.id,
+    text: question.text,
+    critical: question.critical,
+    vehicleId: unitOf(question),
+    vehicleRego: null,
+    result: answer.result,
+    note: answer.note ?? "",
+    photoKeys: answer.photoKeys ?? [],
+  }));
 }

@@ -28,6 +28,8 @@ export const OwnShift = z.object({
   vehicleId: z.string(),
   trailerIds: z.array(z.string()),
   startAt: IsoTime,
+  /** Work begins with the pre-start check, so this is at or before `startAt`. */
+  workStartAt: IsoTime,
   endAt: IsoTime.nullable(),
   startOdometer: z.number(),
   endOdometer: z.number().nullable(),
