@@ -1,3 +1,14 @@
-import type { Operation } from "../operation";
+import type { NoticeAnswer } from "@tjd/core/contracts/gps";
+import { defineOperation, type Operation } from "../operation";
 
-export const operations: Operation[] = [];
+export const answerNotice = defineOperation<Omit<NoticeAnswer, "userId">>({
+  name: "tracking.answer-notice.v1",
+  request: (body) => ({ method: "POST", path: "/tracking-notice-answers", body }),
+  subject: () => "tracking-notice",
+  apply: (workset, answer) => ({
+    ...workset,
+    tracking: { ...workset.tracking, notice: { ...answer, userId: workset.user.id } },
+  }),
+});
+
+export const operations: Operation[] = [answerNotice];

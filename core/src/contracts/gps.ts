@@ -1,1 +1,120 @@
-export const gpsOwnWork = {};
+import { z } from "zod";
+import { MARKS } from "../gps/point";
+import { SILENCE_CAUSES, TRACKING_STATES } from "../gps/tracking";
+import { LIMITS } from "../limits";
+import { Id, Instant, IsoTime, Version } from "./common";
+
+const State = z.enum(TRACKING_STATES);
+const Cause = z.enum(SILENCE_CAUSES);
+const place = { lat: z.number(), lng: z.number() };
+const span = { startAt: IsoTime, endAt: IsoTime };
+
+const Fix = z.object({
+  at: IsoTime,
+  ...place,
+  speedKmh: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+});
+export type Fix = z.infer<typeof Fix>;
+
+export const GpsPoint = Fix.extend({ id: z.string(), driverId: z.string(), shiftId: z.string() });
+export type GpsPoint = z.infer<typeof GpsPoint>;
+
+const SentPoint = Fix.partial({ speedKmh: true, accuracyM: true }).extend({
+  mocked: z.boolean().optional(),
+  misdated: z.boolean().optional(),
+});
+
+export const NewGpsBatch = z.object({
+  shiftId: Id,
+  // Documented but not checked here: `readPoint` marks a bad point rather than fail its batch.
+  points: z
+    .array(z.unknown().meta(z.toJSONSchema(SentPoint, { target: "openapi-3.0" })))
+    .max(LIMITS.pointsPerBatch, `A batch holds at most ${LIMITS.pointsPerBatch} points`),
+  /** When the device started or stopped logging, and why. */
+  changes: z
+    .array(z.object({ at: Instant, state: State, deviceId: Id }))
+    .max(LIMITS.pointsPerBatch)
+    .optional(),
+});
+export type NewGpsBatch = z.input<typeof NewGpsBatch>;
+
+export const GpsBatchReceipt = z.object({ received: z.number() });
+export type GpsBatchReceipt = z.infer<typeof GpsBatchReceipt>;
+
+const Outage = z.object({ ...span, cause: Cause });
+
+export const Trail = z.object({
+  shift: z.object({
+    id: z.string(),
+    driverId: z.string(),
+    driverName: z.string(),
+    vehicleRego: z.string(),
+    startAt: IsoTime,
+    endAt: IsoTime.nullable(),
+  }),
+  /** Good points only, in time order. */
+  points: z.array(GpsPoint),
+  /** Includes the straight line across each gap. */
+  distanceKm: z.number(),
+  coveragePercent: z.number(),
+  gaps: z.array(z.object({ ...span, cause: Cause.nullable(), distanceKm: z.number() })),
+  stops: z.array(z.object({ ...span, ...place })),
+  noGps: z.array(Outage),
+  marked: z.partialRecord(z.enum(MARKS), z.number()),
+  /** `movedAt` is set when the vehicle was driven during the break. */
+  breaks: z.array(
+    z.object({ startAt: IsoTime, endAt: IsoTime.nullable(), movedAt: IsoTime.nullable() }),
+  ),
+  jobEvents: z.array(
+    z.object({
+      jobId: z.string(),
+      jobNumber: z.number(),
+      status: z.string(),
+      at: IsoTime,
+      lat: z.number().nullable(),
+      lng: z.number().nullable(),
+    }),
+  ),
+});
+export type Trail = z.infer<typeof Trail>;
+
+/** An open shift on the live map. `signalOf` turns these facts into live, no GPS or no contact. */
+export const LivePosition = z.object({
+  shiftId: z.string(),
+  driverId: z.string(),
+  driverName: z.string(),
+  vehicleRego: z.string(),
+  position: Fix.nullable(),
+  contactAt: IsoTime.nullable(),
+  state: State.nullable(),
+});
+export type LivePosition = z.infer<typeof LivePosition>;
+
+export const NewNoticeAnswer = z.object({
+  id: Id.optional(),
+  version: Version,
+  accepted: z.boolean(),
+  at: Instant,
+});
+export type NewNoticeAnswer = z.input<typeof NewNoticeAnswer>;
+
+export const NoticeAnswer = z.object({
+  id: z.string(),
+  userId: z.string(),
+  version: z.number(),
+  accepted: z.boolean(),
+  at: IsoTime,
+});
+export type NoticeAnswer = z.infer<typeof NoticeAnswer>;
+
+export const gpsOwnWork = {
+  tracking: z.object({
+    /** The driver's latest answer to the tracking notice. */
+    notice: NoticeAnswer.nullable(),
+    /** The latest word from any of the driver's devices, so that only one of them logs. */
+    lastChange: z
+      .object({ shiftId: z.string(), deviceId: z.string(), at: IsoTime, state: State })
+      .nullable(),
+  }),
+};

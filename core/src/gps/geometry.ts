@@ -1,4 +1,4 @@
-export type Coordinates = { lat: number; lng: number };
+import type { Coordinates } from "../fields/position";
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { DAY } from "../time/units";
 import { impliedKmh } from "./geometry";
 import { distinctInOrder, faultOf, type GpsPoint, type Mark } from "./point";
 
@@ -59,7 +59,7 @@ export function markPoints(
   now: number,
 ): MarkedPoint[] {
   // An open shift allows for a phone whose clock runs ahead of the server's.
-  const endAt = shift.endAt ?? now + millisecondsInDay;
+  const endAt = shift.endAt ?? now + DAY;
   const marked = distinctInOrder(points).map((point): MarkedPoint => {
     const outside = !point.misdated && (point.at < shift.startAt || point.at > endAt);
     return { point, mark: outside ? "outside_shift" : faultOf(point) };

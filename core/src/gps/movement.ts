@@ -1,9 +1,9 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { MINUTE } from "../time/units";
 import { impliedKmh } from "./geometry";
 import type { GpsPoint } from "./point";
 
 export const MOVING_KMH = 15;
-export const MOVING_FOR_MS = 3 * millisecondsInMinute;
+export const MOVING_FOR_MS = 3 * MINUTE;
 
 /** When the vehicle began its first 3 minutes above 15 km/h inside a rest, or null if it never did. */
 export function movedDuring(

@@ -1,4 +1,4 @@
-import type { Coordinates } from "./geometry";
+import { isPlace, type Coordinates } from "../fields/position";
 
 /** One fix as the device reported it. A fix with no usable position has `lat` and `lng` of 0. */
 export type GpsPoint = Coordinates & {
@@ -27,7 +27,7 @@ export type Mark = (typeof MARKS)[number];
 
 /** What is wrong with a fix, judged without its neighbours or its shift. */
 export function faultOf(point: GpsPoint): Mark | null {
-  if (point.lat === 0 && point.lng === 0) return "no_fix";
+  if (!isPlace(point)) return "no_fix";
   if (point.misdated) return "misdated";
   if (point.mocked) return "mocked";
   if (point.accuracyM !== null && point.accuracyM > WORST_ACCURACY_M) return "inaccurate";

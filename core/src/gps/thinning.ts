@@ -1,13 +1,13 @@
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { DAY, MINUTE } from "../time/units";
 import { metresBetween } from "./geometry";
 import { faultOf, type GpsPoint } from "./point";
 
-export const LOG_EVERY_MS = millisecondsInMinute;
+export const LOG_EVERY_MS = MINUTE;
 export const LOG_EVERY_M = 200;
 
 // The system may hold fixes back for hours, but it never delivers one from the future.
-const OLDEST_BELIEVABLE_MS = millisecondsInDay;
-const NEWEST_BELIEVABLE_MS = 10 * millisecondsInMinute;
+const OLDEST_BELIEVABLE_MS = DAY;
+const NEWEST_BELIEVABLE_MS = 10 * MINUTE;
 
 /** Where thinning has got to. Faulty fixes keep their own pace and never displace a good one. */
 export type Anchors = { good: GpsPoint | null; faultyAt: number | null };

@@ -1,13 +1,13 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { MINUTE } from "../time/units";
 
 /** Raise it whenever the notice's wording changes: every driver is then asked again. */
 export const NOTICE_VERSION = 1;
 
 /** Over this long without a point is a gap in a trail, and turns a live marker grey. */
-export const SILENCE_MS = 5 * millisecondsInMinute;
+export const SILENCE_MS = 5 * MINUTE;
 
 /** A record takes the last fix only while it is younger than this. */
-export const FRESH_FIX_MS = 2 * millisecondsInMinute;
+export const FRESH_FIX_MS = 2 * MINUTE;
 
 /** While one of these holds, the shift is flagged "no GPS". */
 const SWITCHED_OFF = ["permission_off", "notice_not_accepted", "signed_out"] as const;

@@ -1,5 +1,6 @@
-import { millisecondsInMinute } from "date-fns/constants";
-import { metresBetween, pathMetres, type Coordinates } from "./geometry";
+import type { Coordinates } from "../fields/position";
+import { MINUTE } from "../time/units";
+import { metresBetween, pathMetres } from "./geometry";
 import { goodPoints, markPoints, type MarkedPoint, type ShiftSpan } from "./marks";
 import type { GpsPoint, Mark } from "./point";
 import {
@@ -12,7 +13,7 @@ import {
 } from "./tracking";
 
 const STOP_RADIUS_M = 50;
-const SHORTEST_STOP_MS = 5 * millisecondsInMinute;
+const SHORTEST_STOP_MS = 5 * MINUTE;
 
 type Span = { startAt: number; endAt: number };
 export type Stop = Span & Coordinates;

@@ -1,0 +1,18 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { ChunkStore } from "@/sync/gps/point-queue";
+
+const folder = (): Directory => new Directory(Paths.document, "gps");
+
+export const pointStore: ChunkStore = {
+  names: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
+  read: (name) => new File(folder(), name).text(),
+  async write(name, text) {
+    const file = new File(folder(), name);
+    file.create({ intermediates: true });
+    file.write(text);
+  },
+  async remove(name) {
+    const file = new File(folder(), name);
+    if (file.exists) file.delete();
+  },
+};
