@@ -1,5 +1,5 @@
 import type { RouteProp } from "@react-navigation/native";
-import type { Right } from "@tjd/core/access/rights";
+import type { Right } from "@tjd/core/access/roles";
 import type { ComponentType } from "react";
 import type { IconName } from "@/components/Icon";
 import type { ScreenName, ScreenParams } from "./params";

@@ -1,0 +1,15 @@
+// These ship source that Node cannot run as it is.
+const UNCOMPILED = "rn-swipe-button|toastify-react-native|@noble|@gorhom";
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [compiled, ...others] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    testMatch: ["<rootDir>/**/*.phone.test.ts?(x)"],
+    transformIgnorePatterns: [compiled.replace("(?!(", `(?!(${UNCOMPILED}|`), ...others],
+    setupFiles: [...preset.setupFiles, "<rootDir>/testing/native-modules.ts"],
+  };
+}
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };

@@ -1,0 +1,27 @@
+// Stands in for what only a phone has. jest-expo does the same for Expo's own modules.
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "MapView",
+  Marker: "Marker",
+  Polyline: "Polyline",
+  PROVIDER_GOOGLE: "google",
+}));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
