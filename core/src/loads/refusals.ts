@@ -2,7 +2,11 @@ import type { RefusalEntries } from "../refusal-entry";
 
 export const loadRefusals = {
   load_not_due: { status: 409, reason: "A load is checked at the pickup" },
-  load_already_approved: { status: 409, reason: "This load is already approved" },
+  load_already_approved: {
+    status: 409,
+    reason:
+      "This load is already approved, with the same vehicle, trailers, weight and dangerous goods",
+  },
   load_photo_needed: { status: 409, reason: "Add at least one photo of the load" },
   load_new_photo_needed: { status: 409, reason: "A new attempt needs a new photo of the load" },
   load_photo_limit: {
@@ -20,6 +24,11 @@ export const loadRefusals = {
   },
   load_reason_to_reject: { status: 400, reason: "Give the driver a reason for the rejection" },
   load_reason_to_approve: { status: 400, reason: "Give a reason for approving with a failed item" },
+  load_code_misses_failure: {
+    status: 409,
+    reason:
+      "The office found a failed item that the code did not cover, so it must decide this load",
+  },
   load_not_in_review: { status: 409, reason: "These photos are not waiting for a review" },
   load_partner_decides: { status: 403, reason: "The firm that carries this job decides its load" },
 } satisfies RefusalEntries;

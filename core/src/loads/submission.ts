@@ -1,8 +1,9 @@
 import { checkUnfinished } from "../jobs/moves";
-import { hasReached } from "../jobs/states";
+import { hasReached, type JobStatus } from "../jobs/states";
 import { LIMITS } from "../limits";
 import { refuse, type Refusal } from "../refusals";
-import type { LoadStanding } from "./states";
+import type { CheckState } from "./states";
+import { loadChanges, type LoadChange, type LoadFacts } from "./voiding";
 
 interface Photographed {
   /** Of the whole load. Each answer may add its own. */
@@ -14,12 +15,21 @@ export function photosOf({ photoKeys, answers }: Photographed): string[] {
   return [...new Set([...photoKeys, ...answers.flatMap((answer) => answer.photoKeys ?? [])])];
 }
 
-/** A check is due at the pickup, and again after departure once a change has voided it. */
-export function checkLoadIsDue({ status, loadApproval }: LoadStanding): Refusal | null {
-  const finished = checkUnfinished(status);
-  if (finished) return finished;
-  if (!hasReached(status, "at_pickup")) return refuse("load_not_due");
-  return loadApproval === "approved" ? refuse("load_already_approved") : null;
+/** A check is due from arrival at the pickup until the job ends. */
+export function checkLoadIsDue(status: JobStatus): Refusal | null {
+  return (
+    checkUnfinished(status) ?? (hasReached(status, "at_pickup") ? null : refuse("load_not_due"))
+  );
+}
+
+/** An approved load is checked again only to report a change, which voids the approval. */
+export function changesReported(
+  latest: (LoadFacts & { state: CheckState }) | undefined,
+  next: LoadFacts,
+): LoadChange[] | Refusal {
+  if (latest?.state !== "approved") return [];
+  const changes = loadChanges(latest, next);
+  return changes.length > 0 ? changes : refuse("load_already_approved");
 }
 
 /** Earlier attempts' photos may be kept, but they do not show the load as it is now. */
