@@ -1,0 +1,3 @@
+import { createLocalLocks } from "@/sync/local-locks";
+
+export const withLock = createLocalLocks();

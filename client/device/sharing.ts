@@ -1,0 +1,16 @@
+import { api } from "@/config/api";
+import { handOver } from "./hand-over";
+
+/** File names are made from what users typed, such as a report's name. */
+const safeName = (fileName: string): string =>
+  fileName.replace(/[\\/:*?"<>|#%\s]+/g, " ").replace(/^[. ]+/, "");
+
+/** Fetches a file from the API and hands it to the user. */
+export async function saveDownload(path: string, fileName: string): Promise<void> {
+  const { bytes, type } = await api.bytes(path);
+  await handOver(bytes, safeName(fileName), type.replace(/;.*/, ""));
+}
+
+export function saveText(text: string, fileName: string, mimeType: string): Promise<void> {
+  return handOver(text, safeName(fileName), mimeType);
+}

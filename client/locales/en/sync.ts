@@ -1,0 +1,55 @@
+import { defineText } from "@/config/i18n";
+
+export const { useText, t } = defineText("sync", {
+  error: {
+    refused: "The server refused this",
+    unreachable: "Can't reach server",
+    signedOut: "Sign in to continue",
+    fault: "The server had a problem. Try again",
+    proxy413: "Too large for the server to take",
+    proxy415: "The server does not take this type of file",
+    notSaved:
+      "Not saved: this device's storage is full or not working. Free some space and try again",
+  },
+  file: {
+    gone: "The file is no longer on this device",
+    notKept: "The file could not be saved on this device. Free some space and try again",
+    empty: "The file is empty",
+    tooLarge: "Over 10 MB: photograph the pages instead",
+  },
+  ago: { now: "just now", span: "{{span}} ago", days: "{{days}} days ago" },
+  banner: {
+    offline: "Offline",
+    offlineSince: "Offline, last updated {{ago}}",
+    pending: "{{count}} pending",
+    failed: "{{count}} failed, tap to retry",
+    attention_one: "{{count}} needs attention",
+    attention_other: "{{count}} need attention",
+    open: "{{summary}}. Open the outbox",
+  },
+  gate: {
+    title: "Your records have not loaded",
+    firstTime: "This device needs a connection the first time that you sign in on it.",
+    retry: "Try again",
+  },
+  signOut: {
+    title: "Sign out",
+    confirm: "Sign out",
+    anyway: "Sign out anyway",
+    cancel: "Stay signed in",
+    plain: "You will need a connection to sign in again.",
+    unsent_one: "{{count}} item has not been sent",
+    unsent_other: "{{count}} items have not been sent",
+    unsentKept: "Your work stays on this device, and is sent when you next sign in here.",
+    onShift: "Your shift is still open",
+    onShiftEffect:
+      "Signing out stops location logging and break warnings, and the shift is flagged “no GPS”.",
+    endShift: "End shift",
+  },
+  othersWaiting:
+    "Another user has items waiting on this device. They are sent when that person signs in here.",
+  storage: {
+    lowTitle: "This device is nearly full",
+    low: "About {{megabytes}} MB is left, so new photos may not save. Free some space first.",
+  },
+});

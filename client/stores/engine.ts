@@ -1,0 +1,96 @@
+import { can } from "@tjd/core/access/roles";
+import { create } from "zustand";
+import { apiFor } from "@/config/api";
+import { clock, now } from "@/device/clock";
+import { fileStore } from "@/device/file-store";
+import { newId } from "@/device/ids";
+import { withLock } from "@/device/locks";
+import { records } from "@/device/storage";
+import { ApiError } from "@/sync/api-error";
+import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine";
+import { allOperations } from "@/sync/registry";
+import { useSession } from "./session-state";
+
+const NOBODY: SyncState = {
+  items: [],
+  unreadable: 0,
+  firm: null,
+  workset: null,
+  pulledAt: null,
+  online: true,
+  problem: null,
+};
+
+/** The signed-in user's outbox and cached records, as the engine last reported them. */
+export const useSyncState = create<SyncState>(() => NOBODY);
+
+/** How much of each file that is going up has gone, from 0 to 1. */
+export const useUploads = create<Record<string, number>>(() => ({}));
+
+let open: { userId: string; engine: SyncEngine } | null = null;
+let alarm: { at: number; timer: ReturnType<typeof setTimeout> } | null = null;
+
+/** For faults that the app carries on through, which would otherwise leave no trace. */
+export function reportFault(error: unknown): undefined {
+  console.error(error);
+}
+
+export function currentEngine(): SyncEngine {
+  if (!open) throw new ApiError("signedOut");
+  return open.engine;
+}
+
+/** Sends whatever can be sent. It does nothing until someone is signed in, and never rejects. */
+export async function runSync(pull: boolean): Promise<void> {
+  if (useSession.getState().status === "signedIn") await open?.engine.sync({ pull });
+}
+
+function wakeIn(delayMs: number): void {
+  const at = performance.now() + delayMs;
+  if (alarm && alarm.at <= at) return;
+  clearTimeout(alarm?.timer);
+  const timer = setTimeout(() => {
+    alarm = null;
+    void runSync(false);
+  }, delayMs);
+  alarm = { at, timer };
+}
+
+function showProgress(key: string, fraction: number | null): void {
+  const { [key]: _, ...others } = useUploads.getState();
+  useUploads.setState(fraction === null ? others : { ...others, [key]: fraction }, true);
+}
+
+export function closeEngine(): void {
+  open = null;
+  useSyncState.setState(NOBODY);
+}
+
+export async function openEngine(userId: string): Promise<void> {
+  if (open?.userId === userId) return;
+  closeEngine();
+  const engine: SyncEngine = createSyncEngine({
+    userId,
+    drives() {
+      const { user } = useSession.getState();
+      return user !== null && can(user, "drive");
+    },
+    api: apiFor(userId),
+    records,
+    files: fileStore,
+    operations: allOperations,
+    withLock,
+    now,
+    clockJumped: clock.jumped,
+    newId,
+    random: Math.random,
+    wakeIn,
+    // An answer that arrives after a sign-out must not show on the next person's screens.
+    onState: (state) => open?.engine === engine && useSyncState.setState(state),
+    onProgress: showProgress,
+    onFault: reportFault,
+  });
+  open = { userId, engine };
+  // Every later use of the outbox reads it again first, so a failure here overwrites nothing.
+  await engine.load().catch(reportFault);
+}

@@ -1,0 +1,69 @@
+import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import type { Operation } from "@/sync/operation";
+import { countItems, type OutboxCounts, type OutboxItem } from "@/sync/outbox/item";
+import { allOperations } from "@/sync/registry";
+import type { StoredFile } from "@/sync/stored-file";
+import { currentEngine, runSync, useSyncState, useUploads } from "./engine";
+
+async function thenSend(change: Promise<void>): Promise<void> {
+  await change;
+  void runSync(false);
+}
+
+/**
+ * Saves something that the driver did. When this resolves it is on the device and on screen; the
+ * sending follows by itself. `label` is its line on the Outbox screen.
+ */
+export async function enqueue<Payload>(
+  operation: Operation<Payload>,
+  payload: Payload,
+  label: string,
+): Promise<void> {
+  await thenSend(currentEngine().enqueue(operation, payload, label));
+}
+
+export function retryItem(id: string): Promise<void> {
+  return thenSend(currentEngine().retry(id));
+}
+
+export function replaceItemFile(id: string, key: string, replacement: StoredFile): Promise<void> {
+  return thenSend(currentEngine().replaceFile(id, key, replacement));
+}
+
+export function dismissItem(id: string): Promise<void> {
+  return currentEngine().dismiss(id);
+}
+
+/** Sends what is waiting and pulls. */
+export function syncNow(): Promise<void> {
+  return runSync(true);
+}
+
+export type QueuedItem<Payload> = OutboxItem & { payload: Payload };
+
+/** The items of one operation that are still in the outbox, oldest first. */
+export function useQueued<Payload>({ name }: Operation<Payload>): QueuedItem<Payload>[] {
+  const items = useSyncState((state) => state.items);
+  return useMemo(
+    () => items.filter((item): item is QueuedItem<Payload> => item.op === name),
+    [items, name],
+  );
+}
+
+/** From 0 to 1 while the outbox is uploading this file. */
+export function useUploadProgress(key: string): number | undefined {
+  return useUploads((uploads) => uploads[key]);
+}
+
+export interface SyncStatus extends OutboxCounts {
+  online: boolean;
+  pulledAt: number | null;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { items, ...link } = useSyncState(
+    useShallow(({ items, online, pulledAt }) => ({ items, online, pulledAt })),
+  );
+  return { ...useMemo(() => countItems(items, allOperations), [items]), ...link };
+}

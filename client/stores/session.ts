@@ -1,0 +1,95 @@
+import { can } from "@tjd/core/access/roles";
+import type { LoginRequest, Session, User } from "@tjd/core/contracts/accounts";
+import { SECOND } from "@tjd/core/time/units";
+import { anonymousApi, credentials } from "@/config/api";
+import { queryClient } from "@/config/query-client";
+import { clock } from "@/device/clock";
+import { records } from "@/device/storage";
+import { tokens } from "@/device/tokens";
+import { useLastKnown } from "@/hooks/use-last-known";
+import type { ClockMemory } from "@/sync/steady-clock";
+import { storageKeys } from "@/sync/storage-keys";
+import { closeEngine, openEngine, reportFault } from "./engine";
+import { useSession } from "./session-state";
+
+export { useSession };
+
+/** How long a browser waits to learn whether it is still signed in, before it opens offline. */
+const RESUME_WAIT_MS = 4 * SECOND;
+
+/** The signed-in user. For screens that exist only while someone is signed in. */
+export function useUser(): User {
+  return useLastKnown(useSession((session) => session.user));
+}
+
+/** Kept on the device, and holding no secret, so that the app can open with no signal. */
+export async function rememberUser(user: User): Promise<void> {
+  await records.write(storageKeys.profile(user.id), user).catch(reportFault);
+}
+
+export function updateUser(user: User): void {
+  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
+}
+
+/** Signs in through any call that answers with a session, such as accepting an invite. */
+export async function openSession<Body extends object>(path: string, body: Body): Promise<User> {
+  const session = await anonymousApi.post<Session>(path, body);
+  const { user } = session;
+  await credentials.begin(session, "keepSignedIn" in body && body.keepSignedIn === true);
+  await records.write(storageKeys.lastUser, user.id).catch(reportFault);
+  queryClient.clear();
+  await openEngine(user.id);
+  useSession.setState({ status: "signedIn", user });
+  return user;
+}
+
+export function signIn(request: LoginRequest): Promise<User> {
+  return openSession("/auth/login", request);
+}
+
+/** Ends the sign-in. The user's outbox, drafts and cache stay on the device for their return. */
+export async function signOut(): Promise<void> {
+  const { user } = useSession.getState();
+  if (!user) return;
+  await records.remove([storageKeys.profile(user.id)]);
+  await credentials.end(user.id).catch(reportFault);
+  useSession.setState({ status: "signedOut", user: null });
+  closeEngine();
+  queryClient.clear();
+}
+
+async function lastUser(): Promise<User | undefined> {
+  const userId = await records.read<string>(storageKeys.lastUser);
+  return userId ? records.read<User>(storageKeys.profile(userId)) : undefined;
+}
+
+/** A browser has no token after a reload, so only the server can say if a cookie signs it in. */
+async function mayOpenBrowser(user: User): Promise<boolean> {
+  const refreshed = credentials.accessToken(user.id).then(
+    () => true,
+    () => false,
+  );
+  if (!can(user, "drive")) return refreshed;
+  await Promise.race([refreshed, new Promise((resolve) => setTimeout(resolve, RESUME_WAIT_MS))]);
+  return useSession.getState().status !== "expired";
+}
+
+async function restore(): Promise<void> {
+  const memory = await records.read<ClockMemory>(storageKeys.clock).catch(reportFault);
+  if (memory) clock.restore(memory);
+  const user = await lastUser().catch(reportFault);
+  if (!user) return useSession.setState({ status: "signedOut" });
+  credentials.resume(user.id);
+  await openEngine(user.id);
+  useSession.setState({ user });
+  const opens = !tokens.hasCookies || (await mayOpenBrowser(user));
+  useSession.setState({ status: opens ? "signedIn" : "expired" });
+}
+
+let restoring: Promise<void> | undefined;
+
+/** Reads the stored sign-in, outbox and cache, once. A background task awaits this first. */
+export function restoreSession(): Promise<void> {
+  restoring ??= restore();
+  return restoring;
+}

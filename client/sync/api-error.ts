@@ -1,0 +1,49 @@
+import type { RefusalAnswer } from "@tjd/core/contracts/common";
+import type { InternalAxiosRequestConfig } from "axios";
+import { t } from "@/locales/en/sync";
+
+/**
+ * - `refused`: the server understood and said no.
+ * - `unreachable`: no answer came, or one that is not our server's.
+ * - `signedOut`: the request needs a new sign-in.
+ * - `fault`: the server broke while answering.
+ */
+export type ApiErrorKind = "refused" | "unreachable" | "signedOut" | "fault";
+
+/** Why a call failed. Its message is fit to show. */
+export class ApiError extends Error {
+  readonly kind: ApiErrorKind;
+  readonly status: number | undefined;
+  readonly code: string | undefined;
+  readonly field: string | undefined;
+  readonly current: unknown;
+  /** What was sent, so that it can be replayed after a token refresh. */
+  request?: InternalAxiosRequestConfig;
+  /** It was the token refresh that failed, so the call itself was never tried. */
+  duringRefresh = false;
+
+  constructor(kind: ApiErrorKind, status?: number, refusal?: RefusalAnswer) {
+    super(refusal?.reason ?? t(`error.${kind}`));
+    this.name = "ApiError";
+    this.kind = kind;
+    this.status = status;
+    this.code = refusal?.code;
+    this.field = refusal?.field;
+    this.current = refusal?.current;
+  }
+}
+
+const TOO_MANY_REQUESTS = 429;
+
+export function isBusy(error: unknown): boolean {
+  return error instanceof ApiError && error.status === TOO_MANY_REQUESTS;
+}
+
+/** A "no" that the same request would get again. */
+export function isFinalRefusal(error: unknown): error is ApiError & { kind: "refused" } {
+  return error instanceof ApiError && error.kind === "refused" && !isBusy(error);
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,172 @@
+import type { Firm } from "@tjd/core/contracts/workset";
+import { t } from "@/locales/en/sync";
+import type { Api } from "./api/api";
+import { ApiError, isFinalRefusal, messageOf } from "./api-error";
+import { coalesce } from "./coalesce";
+import type { Operation, Workset } from "./operation";
+import { needsAttention, withFileOutcome, withFreshRound, type OutboxItem } from "./outbox/item";
+import { createQueue } from "./outbox/queue";
+import { awaitsPull, removeItems, saveAndRetire } from "./outbox/retire";
+import { createRetries } from "./outbox/retries";
+import { sendReadyItems } from "./outbox/sender";
+import { createUploader } from "./outbox/uploader";
+import type { FileSource, WithLock } from "./ports";
+import type { Records } from "./records";
+import type { OperationRegistry } from "./registry";
+import { createReplay } from "./replay";
+import { createSnapshot } from "./snapshot";
+import type { StoredFile } from "./stored-file";
+
+export interface SyncState {
+  items: readonly OutboxItem[];
+  /** Stored items that could not be read. They are left in place. */
+  unreadable: number;
+  firm: Firm | null;
+  /** Null before the first pull, and for someone who does not drive. */
+  workset: Workset | null;
+  pulledAt: number | null;
+  online: boolean;
+  /** Why the last round could not finish. */
+  problem: string | null;
+}
+
+export interface EnginePorts {
+  userId: string;
+  drives(): boolean;
+  /** Bound to this user, so that their items never go under another's token. */
+  api: Api;
+  records: Records;
+  files: FileSource;
+  operations: OperationRegistry;
+  withLock: WithLock;
+  now(): number;
+  clockJumped(): boolean;
+  newId(): string;
+  random(): number;
+  wakeIn(delayMs: number): void;
+  onState(state: SyncState): void;
+  onProgress(key: string, fraction: number | null): void;
+  onFault(error: unknown): void;
+}
+
+export interface SyncEngine {
+  /** Reads what is stored, at the start and after another tab has changed it. */
+  load(): Promise<void>;
+  enqueue<Payload>(operation: Operation<Payload>, payload: Payload, label: string): Promise<void>;
+  /** Sends all that can be sent now. It pulls afterwards if it sent anything, or if asked to. */
+  sync(options?: { pull: boolean }): Promise<void>;
+  retry(id: string): Promise<void>;
+  replaceFile(id: string, key: string, replacement: StoredFile): Promise<void>;
+  /** Removes an item that needs attention. Nothing else can be removed. */
+  dismiss(id: string): Promise<void>;
+}
+
+/** One user's offline work. It keeps no timers and no state that a restart would lose. */
+export function createSyncEngine(ports: EnginePorts): SyncEngine {
+  const { operations } = ports;
+  const replay = createReplay(operations, ports.onFault);
+  const snapshot = createSnapshot(ports);
+  const queue = createQueue({ ...ports, onChange: publish, onReload: snapshot.load });
+  const retries = createRetries({ ...ports, queue, onChange: publish });
+  const parts = { ...ports, queue, retries, snapshot };
+  const uploader = createUploader({ ...parts, onFileDone: () => void sendAndPull() });
+  let pullWanted = false;
+  let problem: string | null = null;
+
+  function publish(): void {
+    const { own, firm, pulledAt = null } = snapshot.current();
+    const items = queue.items();
+    ports.onState({
+      items,
+      unreadable: queue.unreadable(),
+      firm: firm?.body ?? null,
+      workset: own && firm ? replay(own.body, firm.body, items) : null,
+      pulledAt,
+      online: retries.online(),
+      problem,
+    });
+  }
+
+  async function pull(): Promise<void> {
+    const answered = queue.items().filter(awaitsPull);
+    await snapshot.pull(ports.drives());
+    await saveAndRetire(parts, answered).catch(ports.onFault);
+  }
+
+  async function round(): Promise<void> {
+    await queue.refresh();
+    uploader.start();
+    if (!(await sendReadyItems({ ...parts, onFilesWanted: uploader.start }))) return;
+    // While files are going up, one pull at the end serves for all the records sent meanwhile.
+    const pullDue = !uploader.busy() && queue.items().some(awaitsPull);
+    if (!pullWanted && !pullDue && retries.online()) return;
+    pullWanted = false;
+    try {
+      await pull();
+      problem = null;
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      // A deactivated driver may pull nothing, but their queue still goes.
+      problem = error.message;
+    }
+    if (await retries.reached()) void sendAndPull();
+  }
+
+  const sendAndPull = coalesce(async () => {
+    await ports.withLock(`send/${ports.userId}`, round).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) ports.onFault(error);
+      problem = messageOf(error);
+      pullWanted = true;
+      retries.pause(error);
+    });
+    publish();
+  });
+
+  async function restart(id: string, change: (item: OutboxItem) => OutboxItem): Promise<void> {
+    retries.forget(id);
+    await queue.update(id, change);
+  }
+
+  return {
+    async load() {
+      await queue.refresh();
+      await snapshot.load();
+      publish();
+    },
+
+    async enqueue({ name: op }, payload, label) {
+      if (!operations.has(op)) throw new Error(`The operation ${op} is not in the registry`);
+      const clockJumped = ports.clockJumped() || undefined;
+      await queue
+        .add({ op, payload, label, createdAt: ports.now(), clockJumped })
+        .catch((cause) => {
+          throw new Error(t("error.notSaved"), { cause });
+        });
+    },
+
+    async sync({ pull: asked } = { pull: false }) {
+      pullWanted ||= asked;
+      uploader.start();
+      await sendAndPull();
+      while (uploader.busy()) {
+        await uploader.idle();
+        await sendAndPull.idle();
+      }
+    },
+
+    retry: (id) =>
+      restart(id, (item) => {
+        if (item.state === "failed") return withFreshRound(item);
+        if (item.state !== "refused") return item;
+        // The old key would only fetch the old refusal again.
+        return { ...withFreshRound(item), retryKey: ports.newId(), pulled: undefined };
+      }),
+
+    replaceFile: (id, key, replacement) =>
+      restart(id, (item) =>
+        withFreshRound(withFileOutcome(item, key, { status: "replaced", replacement })),
+      ),
+
+    dismiss: (id) => removeItems(parts, (item) => item.id === id && needsAttention(item)),
+  };
+}

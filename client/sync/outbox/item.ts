@@ -1,0 +1,87 @@
+import type { OperationRegistry } from "../registry";
+import type { StoredFile } from "../stored-file";
+
+export type ItemState = "waiting" | "failed" | "sent" | "refused";
+
+/** What has become of one of an item's files. A file with no entry has yet to be uploaded. */
+export type FileOutcome =
+  | { status: "uploaded"; replacement?: StoredFile }
+  /** The server will not take it, and has yet to be told to put a placeholder in its place. */
+  | { status: "rejected"; reason: string }
+  | { status: "missing"; reason: string }
+  | { status: "replaced"; replacement: StoredFile };
+
+/** One thing that the driver did. It is stored as it stands, so fields may only be added. */
+export interface OutboxItem {
+  /** Also its idempotency key, until a retry after a refusal gives it a `retryKey`. */
+  id: string;
+  sequence: number;
+  op: string;
+  payload: unknown;
+  label: string;
+  createdAt: number;
+  state: ItemState;
+  /** Failures since the last success or fresh round. Time with no signal adds none. */
+  attempts: number;
+  reason?: string;
+  retryKey?: string;
+  /** How often its files were sent again because the server no longer knew them. */
+  reuploads?: number;
+  clockJumped?: true;
+  /** The cached pull already shows the server's answer, so the item is no longer replayed. */
+  pulled?: true;
+  files?: Record<string, FileOutcome>;
+}
+
+export function isAnswered(item: OutboxItem): boolean {
+  return item.state === "sent" || item.state === "refused";
+}
+
+export function filesOf(item: OutboxItem, operations: OperationRegistry): StoredFile[] {
+  return operations.get(item.op)?.files?.(item.payload) ?? [];
+}
+
+/** The files that must be dealt with before the item's record can go. */
+export function outstandingFiles(item: OutboxItem, operations: OperationRegistry): StoredFile[] {
+  return filesOf(item, operations).filter(({ key }) => {
+    const status = item.files?.[key]?.status;
+    return status !== "uploaded" && status !== "missing";
+  });
+}
+
+export function hasMissingFile(item: OutboxItem): boolean {
+  return Object.values(item.files ?? {}).some(({ status }) => status === "missing");
+}
+
+/** Parked in view until the driver deals with it. */
+export function needsAttention(item: OutboxItem): boolean {
+  return item.state === "refused" || (item.state === "sent" && hasMissingFile(item));
+}
+
+export function withFileOutcome(item: OutboxItem, key: string, outcome: FileOutcome): OutboxItem {
+  return { ...item, files: { ...item.files, [key]: outcome } };
+}
+
+export function withFreshRound(item: OutboxItem): OutboxItem {
+  return { ...item, state: "waiting", attempts: 0, reason: undefined };
+}
+
+export interface OutboxCounts {
+  /** One for each thing that the driver did and the server has not answered. */
+  pending: number;
+  failed: number;
+  attention: number;
+}
+
+export function countItems(
+  items: readonly OutboxItem[],
+  operations: OperationRegistry,
+): OutboxCounts {
+  const counts = { pending: 0, failed: 0, attention: 0 };
+  for (const item of items) {
+    if (needsAttention(item)) counts.attention += 1;
+    if (item.state === "failed") counts.failed += 1;
+    if (!isAnswered(item) && !operations.get(item.op)?.automatic) counts.pending += 1;
+  }
+  return counts;
+}

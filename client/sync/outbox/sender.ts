@@ -1,0 +1,71 @@
+import type { Api } from "../api/api";
+import { isFinalRefusal } from "../api-error";
+import type { OperationRegistry } from "../registry";
+import { filesOf, outstandingFiles, type OutboxItem } from "./item";
+import { inSendingOrder } from "./order";
+import type { Queue } from "./queue";
+import { MAX_RETRIES, type Retries } from "./retries";
+
+export interface SenderPorts {
+  api: Api;
+  queue: Queue;
+  retries: Retries;
+  operations: OperationRegistry;
+  newId(): string;
+  /** Called when items that were waiting may now have files to upload. */
+  onFilesWanted(): void;
+}
+
+function nextReady({ queue, operations, retries }: SenderPorts): OutboxItem | undefined {
+  for (const { item, heldBy } of inSendingOrder(queue.items(), operations)) {
+    if (!heldBy && outstandingFiles(item, operations).length === 0 && retries.isDue(item)) {
+      return item;
+    }
+  }
+  return undefined;
+}
+
+function headersFor(item: OutboxItem): Record<string, string> {
+  return {
+    "Idempotency-Key": item.retryKey ?? item.id,
+    ...(item.clockJumped && { "Device-Clock-Jumped": "1" }),
+  };
+}
+
+/** The server has lost a file, perhaps to a restored backup, while the device still has it. */
+function withFilesToSendAgain(item: OutboxItem, retryKey: string): OutboxItem {
+  const reuploads = (item.reuploads ?? 0) + 1;
+  return { ...item, retryKey, reuploads, files: undefined };
+}
+
+/** True when the next item can be tried. */
+async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
+  const { api, queue, retries, operations } = ports;
+  let change: (latest: OutboxItem) => OutboxItem;
+  try {
+    await api.write(operations.get(item.op)!.request(item.payload), headersFor(item));
+    change = (latest) => ({ ...latest, state: "sent", reason: undefined });
+  } catch (error) {
+    if (!isFinalRefusal(error)) return retries.failed(item, error);
+    const canSendFilesAgain =
+      error.code === "unknown_file" &&
+      filesOf(item, operations).length > 0 &&
+      (item.reuploads ?? 0) < MAX_RETRIES;
+    change = canSendFilesAgain
+      ? (latest) => withFilesToSendAgain(latest, ports.newId())
+      : (latest) => ({ ...latest, state: "refused", reason: error.message });
+  }
+  await queue.update(item.id, change);
+  retries.forget(item.id);
+  await retries.reached();
+  ports.onFilesWanted();
+  return true;
+}
+
+/** Sends records one at a time until none is ready. False when it had to stop short. */
+export async function sendReadyItems(ports: SenderPorts): Promise<boolean> {
+  for (let item = nextReady(ports); item; item = nextReady(ports)) {
+    if (!(await send(item, ports))) return false;
+  }
+  return true;
+}

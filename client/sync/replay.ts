@@ -1,0 +1,40 @@
+import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import type { Workset } from "./operation";
+import type { OutboxItem } from "./outbox/item";
+import type { OperationRegistry } from "./registry";
+
+export type Replay = (own: OwnWork, firm: Firm, items: readonly OutboxItem[]) => Workset;
+
+/**
+ * What the driver sees: the last pull with the outbox played over it. A new item is applied to the
+ * previous result, so a tap costs the same however long the queue is.
+ */
+export function createReplay(
+  operations: OperationRegistry,
+  onFault: (error: unknown) => void,
+): Replay {
+  let last: { own: OwnWork; firm: Firm; played: OutboxItem[]; workset: Workset } | undefined;
+
+  function play(workset: Workset, item: OutboxItem): Workset {
+    try {
+      return operations.get(item.op)?.apply(workset, item.payload) ?? workset;
+    } catch (error) {
+      // The item can still be sent, and the driver can still work.
+      onFault(error);
+      return workset;
+    }
+  }
+
+  return (own, firm, items) => {
+    const played = items.filter((item) => !item.pulled);
+    const start =
+      last?.own === own &&
+      last.firm === firm &&
+      last.played.every((item, index) => item.id === played[index]?.id)
+        ? last
+        : { played: [], workset: { ...own, ...firm } };
+    const workset = played.slice(start.played.length).reduce(play, start.workset);
+    last = { own, firm, played, workset };
+    return workset;
+  };
+}

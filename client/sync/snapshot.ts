@@ -1,0 +1,87 @@
+import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import type { Api, Tagged } from "./api/api";
+import type { Records } from "./records";
+import { storageKeys } from "./storage-keys";
+
+export interface Pulled {
+  own?: Tagged<OwnWork>;
+  firm?: Tagged<Firm>;
+  pulledAt?: number;
+}
+
+/** The server's state as last pulled. It never holds a guess. */
+export interface Snapshot {
+  current(): Pulled;
+  /** Reads what this or another tab last saved. */
+  load(): Promise<void>;
+  pull(drives: boolean): Promise<void>;
+  save(): Promise<void>;
+}
+
+interface Stamp {
+  pulledAt?: number;
+  own?: string;
+  firm?: string;
+}
+
+const PARTS = ["own", "firm"] as const;
+
+export interface SnapshotPorts {
+  userId: string;
+  records: Records;
+  api: Api;
+  now(): number;
+}
+
+export function createSnapshot({ userId, records, api, now }: SnapshotPorts): Snapshot {
+  const keyOf = (part: string): string => storageKeys.cache(userId, part);
+  let pulled: Pulled = {};
+  let saved: Pulled = {};
+
+  // Unlike the outbox, a cache that cannot be read is only pulled again.
+  const read = <Value>(part: string): Promise<Value | undefined> =>
+    records.read<Value>(keyOf(part)).catch(() => undefined);
+
+  async function readPart<Body>(
+    part: (typeof PARTS)[number],
+    held: Tagged<Body> | undefined,
+    stamp: Stamp,
+  ): Promise<Tagged<Body> | undefined> {
+    return held && held.etag === stamp[part] ? held : read<Tagged<Body>>(part);
+  }
+
+  return {
+    current: () => pulled,
+
+    async load() {
+      const before = saved;
+      const stamp = (await read<Stamp>("stamp")) ?? {};
+      const own = await readPart("own", before.own, stamp);
+      const firm = await readPart("firm", before.firm, stamp);
+      // A pull that has not been saved yet, or was saved during these reads, is the newer one.
+      if (pulled !== before) return;
+      pulled = saved = { own, firm, pulledAt: stamp.pulledAt };
+    },
+
+    async pull(drives) {
+      const [own, firm] = await Promise.all([
+        drives ? api.revalidate("/me/workset", pulled.own) : undefined,
+        api.revalidate("/me/firm", pulled.firm),
+      ]);
+      pulled = { own, firm, pulledAt: now() };
+    },
+
+    async save() {
+      const saving = pulled;
+      for (const part of PARTS) {
+        if (saving[part] === saved[part]) continue;
+        await (saving[part]
+          ? records.write(keyOf(part), saving[part])
+          : records.remove([keyOf(part)]));
+      }
+      const { own, firm, pulledAt } = saving;
+      await records.write(keyOf("stamp"), { own: own?.etag, firm: firm?.etag, pulledAt });
+      saved = saving;
+    },
+  };
+}

@@ -1,0 +1,17 @@
+/** Raise this when a pull changes shape. It drops cached pulls, and never touches an outbox. */
+const CACHE_FORMAT = 1;
+
+export const OUTBOXES = "outbox/";
+export const DRAFTS = "draft/";
+export const CACHES = "cache/";
+
+/** Everything that belongs to a person is stored under their id, as phones are shared. */
+export const storageKeys = {
+  outbox: (userId: string): string => `${OUTBOXES}${userId}/`,
+  outboxRevision: (userId: string): string => `revision/${userId}`,
+  cache: (userId: string, part: string): string => `${CACHES}${CACHE_FORMAT}/${userId}/${part}`,
+  draft: (userId: string, form: string): string => `${DRAFTS}${userId}/${form}`,
+  profile: (userId: string): string => `profile/${userId}`,
+  lastUser: "last-user",
+  clock: "clock",
+} as const;
