@@ -1,0 +1,35 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space, type Space } from "@/constants/theme";
+import { useOwnWidth } from "@/hooks/use-own-width";
+
+export interface ColumnsProps {
+  children: ReactNode;
+  weights?: number[];
+  /** The columns stack when the narrowest would fall below this. */
+  minWidth?: number;
+  gap?: Space;
+}
+
+export default function Columns({
+  children,
+  weights,
+  minWidth = 280,
+  gap = "xl",
+}: ColumnsProps): ReactNode {
+  const [width, onLayout] = useOwnWidth();
+  const columns = Children.toArray(children);
+  const shares = columns.map((_, index) => weights?.[index] ?? 1);
+  const room = width - space[gap] * (columns.length - 1);
+  const total = shares.reduce((sum, share) => sum + share, 0);
+  const fits = (room * Math.min(...shares)) / total >= minWidth;
+  return (
+    <View onLayout={onLayout} style={[{ gap: space[gap] }, fits && styles.sideBySide]}>
+      {Children.map(columns, (column, index) => (
+        <View style={[{ gap: space[gap] }, fits && { flex: shares[index] }]}>{column}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: "row" } });

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import Row from "@/components/Row";
+import Sheet from "@/components/Sheet";
+import Text from "@/components/Text";
+import { useText } from "@/locales/en/kit";
+import type { Question } from "./questions";
+
+interface QuestionSheetProps {
+  question: Question;
+  onCancel: () => void;
+  onConfirm: () => unknown;
+  children?: ReactNode;
+}
+
+export default function QuestionSheet({
+  question,
+  onCancel,
+  onConfirm,
+  children,
+}: QuestionSheetProps): ReactNode {
+  const t = useText();
+  const footer = (
+    <Row gap="md" align="stretch">
+      <Button
+        label={question.cancelLabel ?? t("goBack")}
+        variant="secondary"
+        size="large"
+        grow
+        onPress={onCancel}
+      />
+      <Button
+        label={question.confirmLabel}
+        variant={question.danger ? "danger" : "primary"}
+        size="large"
+        grow
+        onPress={onConfirm}
+      />
+    </Row>
+  );
+  return (
+    <Sheet open title={question.title} onClose={onCancel} footer={footer}>
+      {question.message ? (
+        <Text size="lead" tone="neutral">
+          {question.message}
+        </Text>
+      ) : null}
+      {children}
+    </Sheet>
+  );
+}

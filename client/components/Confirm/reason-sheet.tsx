@@ -1,0 +1,62 @@
+import { parseNote, parseReason } from "@tjd/core/fields/text";
+import { useState, type ReactNode } from "react";
+import FormError from "@/components/Form/FormError";
+import RadioInput from "@/components/Inputs/RadioInput";
+import TextInput from "@/components/Inputs/TextInput";
+import { useText } from "@/locales/en/kit";
+import { closeOrAsk } from ".";
+import QuestionSheet from "./question-sheet";
+import type { ReasonQuestion } from "./questions";
+
+interface ReasonSheetProps {
+  question: ReasonQuestion;
+  answer: (agreed: boolean) => void;
+}
+
+export default function ReasonSheet({ question, answer }: ReasonSheetProps): ReactNode {
+  const t = useText();
+  const { label = t("reason"), choices = [], optional } = question;
+  const [text, setText] = useState("");
+  const [problem, setProblem] = useState<string>();
+  const [failure, setFailure] = useState<unknown>();
+
+  const change = (next: string): void => {
+    setText(next);
+    setProblem(undefined);
+  };
+  const submit = async (): Promise<void> => {
+    const reason = (optional ? parseNote : parseReason)(text);
+    if (!reason.ok) return setProblem(reason.problem);
+    try {
+      await question.onSubmit(reason.value);
+      answer(true);
+    } catch (error) {
+      setFailure(error);
+    }
+  };
+  const cancel = (): void =>
+    void closeOrAsk(text !== "" && !choices.includes(text), () => answer(false));
+
+  return (
+    <QuestionSheet question={question} onCancel={cancel} onConfirm={submit}>
+      {choices.length > 0 && (
+        <RadioInput
+          label={t("quickChoices")}
+          hideLabel
+          options={choices.map((choice) => ({ value: choice, label: choice }))}
+          value={text}
+          onChange={change}
+        />
+      )}
+      <TextInput
+        kind="multiline"
+        label={label}
+        optional={optional}
+        value={text}
+        error={problem}
+        onChange={change}
+      />
+      <FormError error={failure} />
+    </QuestionSheet>
+  );
+}

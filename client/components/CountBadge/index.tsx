@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import Text from "@/components/Text";
+import { color, radius, space } from "@/constants/theme";
+
+const MOST_SHOWN = 99;
+
+export default function CountBadge({
+  count,
+  style,
+}: {
+  count?: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  if (!count) return null;
+  return (
+    <View style={[styles.badge, style]}>
+      <Text size="micro" tone="onDark" lines={1}>
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 16,
+    minHeight: 16,
+    paddingHorizontal: space.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.full,
+    backgroundColor: color.dangerFill,
+  },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Cell, { isBlank } from "@/components/Cell";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { space } from "@/constants/theme";
+
+export interface Fact {
+  label: string;
+  value: ReactNode;
+}
+
+export default function Facts({ items }: { items: Fact[] }): ReactNode {
+  return (
+    <Stack gap="sm">
+      {items
+        .filter(({ value }) => !isBlank(value))
+        .map(({ label, value }, index) => (
+          <View key={index} style={styles.fact}>
+            {label ? (
+              <Text tone="muted" style={styles.label}>
+                {label}
+              </Text>
+            ) : null}
+            <View style={styles.value}>
+              <Cell weight="medium">{value}</Cell>
+            </View>
+          </View>
+        ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: "row", alignItems: "baseline", gap: space.md },
+  label: { width: "36%", maxWidth: 180 },
+  value: { flex: 1 },
+});

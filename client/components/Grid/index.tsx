@@ -1,0 +1,26 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space, type Space } from "@/constants/theme";
+import { useOwnWidth } from "@/hooks/use-own-width";
+
+export interface GridProps {
+  children: ReactNode;
+  minWidth?: number;
+  gap?: Space;
+}
+
+export default function Grid({ children, minWidth = 140, gap = "md" }: GridProps): ReactNode {
+  const [width, onLayout] = useOwnWidth();
+  const cells = Children.toArray(children);
+  const across = Math.max(1, Math.floor(width / (minWidth + space[gap])));
+  const cell = { width: `${100 / across}%`, padding: space[gap] / 2 } as const;
+  return (
+    <View onLayout={onLayout} style={[styles.grid, { margin: -space[gap] / 2 }]}>
+      {Children.map(cells, (child) => (
+        <View style={cell}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexDirection: "row", flexWrap: "wrap" } });

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import CountBadge from "@/components/CountBadge";
+import Icon, { type IconName } from "@/components/Icon";
+import type { InkTone } from "@/components/Text/ink";
+import Touchable from "@/components/Touchable";
+import { color, radius, size } from "@/constants/theme";
+
+export interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  badge?: number;
+  outlined?: boolean;
+  disabled?: boolean;
+  tone?: InkTone;
+}
+
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  badge,
+  outlined,
+  disabled,
+  tone,
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      feedback={tone === "onDark" ? "fade" : "wash"}
+      style={[styles.button, outlined && styles.outlined, disabled && styles.disabled]}
+    >
+      <Icon name={icon} tone={tone} />
+      <CountBadge count={badge} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: size.target,
+    height: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.full,
+  },
+  outlined: { borderWidth: 1, borderColor: color.edge, backgroundColor: color.page },
+  disabled: { opacity: 0.35 },
+  badge: { position: "absolute", top: 4, right: 2 },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { useText } from "@/locales/en/kit";
+import Message from "./message";
+import type { InputProps } from "./props";
+
+interface GroupProps extends InputProps {
+  role: "radiogroup" | "group";
+  hideLabel?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Several controls under one label. */
+export default function Group({
+  role,
+  label,
+  hint,
+  error,
+  optional,
+  hideLabel,
+  accessibilityLabel,
+  style,
+  children,
+}: GroupProps): ReactNode {
+  const t = useText();
+  return (
+    <Stack gap="xs">
+      {!hideLabel && (
+        <Text weight="medium" tone="neutral">
+          {optional ? t("field.optional", { label }) : label}
+        </Text>
+      )}
+      <View role={role} aria-label={accessibilityLabel ?? label} style={style}>
+        {children}
+      </View>
+      <Message hint={hint} error={error} />
+    </Stack>
+  );
+}

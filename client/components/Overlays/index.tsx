@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import ConfirmOutlet from "@/components/Confirm/outlet";
+import { ToastOutlet } from "@/components/Toast/outlet";
+import Stage from "./stage";
+
+export default function Overlays({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <>
+      <Stage>
+        {children}
+        <ConfirmOutlet />
+      </Stage>
+      <ToastOutlet />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Icon, { type IconName } from "@/components/Icon";
+import Text from "@/components/Text";
+import { radius, space, tones, type Tone } from "@/constants/theme";
+
+export interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export default function Pill({ label, tone = "neutral", icon }: PillProps): ReactNode {
+  return (
+    // The outer row keeps the pill to its label's width, in a column as in a row.
+    <View style={styles.holder}>
+      <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+        <Text size="caption" weight="semibold" tone={tone}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  holder: { flexDirection: "row", maxWidth: "100%" },
+  pill: {
+    flexDirection: "row",
+    flexShrink: 1,
+    alignItems: "center",
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: 10,
+    borderRadius: radius.button,
+  },
+});

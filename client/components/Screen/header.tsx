@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import IconButton from "@/components/IconButton";
+import Row from "@/components/Row";
+import Text from "@/components/Text";
+import { color, size, space } from "@/constants/theme";
+import { useLayout } from "@/hooks/use-layout";
+import { useText } from "@/locales/en/kit";
+
+interface HeaderProps {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+  onBack?: () => void;
+}
+
+export default function Header({ title, left, right, onBack }: HeaderProps): ReactNode {
+  const t = useText();
+  const navigation = useNavigation();
+  const { isWide, gutter } = useLayout();
+  const isPushed = navigation.getState()?.type === "stack" && navigation.canGoBack();
+  const back = (onBack || isPushed) && (
+    <IconButton icon="arrow-back" label={t("back")} onPress={onBack ?? navigation.goBack} />
+  );
+
+  if (isWide) {
+    return (
+      <View
+        role="banner"
+        style={[
+          styles.header,
+          styles.wide,
+          { paddingLeft: back ? space.md : gutter, paddingRight: gutter },
+        ]}
+      >
+        {back}
+        <Text size="display" heading={1} lines={2} grow>
+          {title}
+        </Text>
+        {left}
+        {right}
+      </View>
+    );
+  }
+  return (
+    <View role="banner" style={styles.header}>
+      <Row gap="none" style={styles.slot}>
+        {back}
+        {left}
+      </Row>
+      <Text size="bar" heading={1} align="center" lines={2}>
+        {title}
+      </Text>
+      <Row gap="none" justify="end" style={[styles.slot, styles.rightSlot]}>
+        {right}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: size.header,
+    padding: space.xs,
+    borderBottomWidth: 1,
+    borderColor: color.rule,
+  },
+  wide: { minHeight: size.wideHeader, gap: space.md },
+  // Equal shares of the spare width keep the title centred for as long as the slots' content allows.
+  slot: { flexGrow: 1, flexBasis: "auto", minWidth: size.target },
+  rightSlot: { paddingRight: space.xs },
+});

@@ -1,0 +1,125 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, useState, type ReactNode, type Ref } from "react";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Button, { type Action } from "@/components/Button";
+import { color, maxWidth, space } from "@/constants/theme";
+import { useLayout } from "@/hooks/use-layout";
+import Header from "./header";
+
+export interface ScreenProps {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+  /** Replaces what Back does. */
+  onBack?: () => void;
+  /** The page's one primary action: in the header when wide, in the footer otherwise. */
+  action?: Action;
+  footer?: ReactNode;
+  width?: keyof typeof maxWidth | "full";
+  scroll?: boolean;
+  /** Holds the page still, as while a finger draws on it. */
+  scrollEnabled?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onRefresh?: () => unknown;
+  children?: ReactNode;
+}
+
+export default function Screen({
+  title,
+  left,
+  right,
+  onBack,
+  action,
+  footer,
+  width = "page",
+  scroll = true,
+  scrollEnabled,
+  scrollRef,
+  onRefresh,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { isWide, gutter } = useLayout();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const [refreshing, setRefreshing] = useState(false);
+
+  const refresh = (): void => {
+    setRefreshing(true);
+    void Promise.allSettled([onRefresh?.()]).then(() => setRefreshing(false));
+  };
+  const button = action && <Button {...action} />;
+  const column = [
+    styles.column,
+    { paddingHorizontal: gutter },
+    width !== "full" && { maxWidth: maxWidth[width] + 2 * gutter },
+  ];
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.fill, safeArea]}>
+        <Header
+          title={title}
+          left={left}
+          right={
+            <>
+              {right}
+              {isWide && button}
+            </>
+          }
+          onBack={onBack}
+        />
+        <View role="main" style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              scrollEnabled={scrollEnabled}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={
+                onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+              }
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fixed]}>{children}</View>
+          )}
+          {footer || (button && !isWide) ? (
+            <View style={styles.footerRule}>
+              <View style={[column, styles.footer]}>
+                <View
+                  style={[
+                    styles.buttons,
+                    isWide && (width === "page" || width === "full") && styles.buttonsAtRight,
+                  ]}
+                >
+                  {footer}
+                  {!isWide && button}
+                </View>
+              </View>
+            </View>
+          ) : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: color.page },
+  fill: { flex: 1 },
+  column: { width: "100%", alignSelf: "center" },
+  content: { gap: space.xl, paddingTop: space.xl, paddingBottom: space.xxxl },
+  fixed: { flex: 1, gap: space.md, paddingVertical: space.md },
+  footerRule: { borderTopWidth: 1, borderColor: color.rule },
+  footer: { paddingVertical: space.md },
+  buttons: { gap: space.sm },
+  buttonsAtRight: { width: maxWidth.narrow, alignSelf: "flex-end" },
+});

@@ -1,0 +1,84 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { BackHandler, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Stack from "@/components/Stack";
+import { color, maxWidth, radius, space } from "@/constants/theme";
+import { useLayout } from "@/hooks/use-layout";
+import Head from "./head";
+import type { SheetProps } from "./props";
+import { TextBoxContext, type TextBox } from "./text-box";
+
+const IN_SHEET = { TextBox: BottomSheetTextInput as TextBox };
+
+export default function Sheet(props: SheetProps): ReactNode {
+  return props.open ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, wide, children }: SheetProps): ReactNode {
+  const sheet = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const { width, isWide } = useLayout();
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    const modal = sheet.current;
+    modal?.present();
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      close();
+      return true;
+    });
+    return () => {
+      back.remove();
+      modal?.dismiss();
+    };
+  }, []);
+
+  // Only `open` closes the sheet, so that its owner can ask before typed text is lost.
+  const backdrop = (props: BottomSheetBackdropProps): ReactNode => (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      pressBehavior={0}
+      onPress={onClose}
+    />
+  );
+  const margin = isWide && !wide ? (width - maxWidth.form) / 2 : 0;
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      stackBehavior="push"
+      enablePanDownToClose={false}
+      accessible={false}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      backdropComponent={backdrop}
+      backgroundStyle={styles.sheet}
+      handleComponent={null}
+      style={{ marginHorizontal: margin }}
+    >
+      <BottomSheetScrollView accessibilityViewIsModal keyboardShouldPersistTaps="handled">
+        <Head title={title} onClose={onClose} />
+        <TextBoxContext value={IN_SHEET}>
+          <Stack style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+            {children}
+            {footer}
+          </Stack>
+        </TextBoxContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderRadius: radius.sheet, backgroundColor: color.page },
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Stack from "@/components/Stack";
+import { color, maxWidth, radius, space } from "@/constants/theme";
+import { useLayout } from "@/hooks/use-layout";
+import Head from "./head";
+import type { SheetProps } from "./props";
+
+export default function Sheet({
+  open,
+  title,
+  onClose,
+  footer,
+  wide,
+  children,
+}: SheetProps): ReactNode {
+  const { isWide } = useLayout();
+  // Mounting on opening puts the newest dialog on top.
+  if (!open) return null;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.stage, isWide && styles.centred]}>
+        <View style={[styles.sheet, isWide && styles.dialog, isWide && wide && styles.wide]}>
+          <Head title={title} onClose={onClose} />
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          {footer ? (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: "flex-end" },
+  centred: { justifyContent: "center", alignItems: "center", padding: space.xxl },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: color.scrim, cursor: "auto" },
+  sheet: {
+    zIndex: 1,
+    width: "100%",
+    maxHeight: "92%",
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: color.page,
+  },
+  dialog: { maxWidth: maxWidth.dialog, borderRadius: radius.sheet },
+  wide: { maxWidth: maxWidth.page },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: { padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,6 @@
+export interface RailProps {
+  label: string;
+  disabled?: boolean;
+  onSwipe: () => unknown;
+  onTap: () => void;
+}

@@ -1,0 +1,74 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipe from "rn-swipe-button";
+import Icon from "@/components/Icon";
+import Text from "@/components/Text";
+import { color, gradient, radius, size, space } from "@/constants/theme";
+import { useBusyAction } from "@/hooks/use-busy-action";
+import type { RailProps } from "./rail-props";
+
+const Arrow = () => <Icon name="arrow-forward" size={size.smallIcon} />;
+
+export default function Rail({ label, disabled, onSwipe, onTap }: RailProps): ReactNode {
+  const [busy, run] = useBusyAction(onSwipe);
+  const isOff = disabled || busy;
+  const swiped = (): void => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    run();
+  };
+  // The library hands props it does not know to its touchable, though its types leave them out.
+  const tapRoute = { onPress: isOff ? undefined : onTap, accessibilityHint: undefined };
+  return (
+    <View style={styles.rail}>
+      {!isOff && (
+        <LinearGradient
+          colors={gradient.rail}
+          {...gradient.leftToRight}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Swipe
+        {...tapRoute}
+        title={label}
+        titleComponent={() => (
+          <Text
+            size="lead"
+            weight="semibold"
+            align="center"
+            lines={2}
+            maxFontSizeMultiplier={1.4}
+            tone={isOff ? "muted" : undefined}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        )}
+        disabled={isOff}
+        height={size.driverAction}
+        swipeSuccessThreshold={70}
+        shouldResetAfterSuccess
+        resetAfterSuccessAnimDelay={300}
+        onSwipeSuccess={swiped}
+        thumbIconComponent={Arrow}
+        thumbIconBackgroundColor={color.page}
+        thumbIconBorderColor={color.page}
+        disabledThumbIconBackgroundColor={color.card}
+        disabledThumbIconBorderColor={color.edge}
+        railBackgroundColor={color.clear}
+        disabledRailBackgroundColor={color.clear}
+        railBorderColor={color.clear}
+        railFillBackgroundColor={color.ink}
+        railFillBorderColor={color.ink}
+        containerStyles={styles.container}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { borderRadius: radius.full, overflow: "hidden", backgroundColor: color.track },
+  container: { margin: 0 },
+  label: { paddingHorizontal: size.driverAction + space.sm },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import Stack from "@/components/Stack";
+import { useOwnWidth } from "@/hooks/use-own-width";
+import { useText } from "@/locales/en/kit";
+import Cards from "./cards";
+import type { RowsProps } from "./column";
+import Lines from "./lines";
+
+export type { Column } from "./column";
+
+const MIN_TABLE_WIDTH = 560;
+const MIN_COLUMN_WIDTH = 104;
+
+export interface TableProps<Row> extends RowsProps<Row> {
+  empty?: ReactNode;
+  /** Fetches the next page; leave it out on the last. */
+  onMore?: () => unknown;
+}
+
+export default function Table<Row>({ empty, onMore, ...rows }: TableProps<Row>): ReactNode {
+  const t = useText();
+  const [width, onLayout] = useOwnWidth();
+  const fits = width >= Math.max(MIN_TABLE_WIDTH, rows.columns.length * MIN_COLUMN_WIDTH);
+  const Rows = fits ? Lines : Cards;
+  return (
+    <Stack onLayout={onLayout}>
+      {rows.rows.length === 0 ? empty : <Rows {...rows} />}
+      {onMore && (
+        <Button label={t("showMore")} variant="quiet" icon="expand-more" onPress={onMore} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import Cell from "@/components/Cell";
+import Text from "@/components/Text";
+import { Surface, SurfaceTitle } from "@/components/Touchable/surface";
+import { color, radius, size, space } from "@/constants/theme";
+import type { Column, RowsProps } from "./column";
+
+const cellStyle = ({ weight = 1, align }: Pick<Column<never>, "weight" | "align">): ViewStyle => ({
+  flex: weight,
+  alignItems: align === "right" ? "flex-end" : "stretch",
+});
+
+export default function Lines<Row>({
+  label,
+  rows,
+  rowKey,
+  columns,
+  onRowPress,
+}: RowsProps<Row>): ReactNode {
+  return (
+    <View role="table" aria-label={label} style={styles.frame}>
+      <View role="row" style={[styles.row, styles.head]}>
+        {columns.map((column, index) => (
+          <View key={index} role={column.title ? "columnheader" : "cell"} style={cellStyle(column)}>
+            <Text size="caption" weight="semibold" tone="muted">
+              {column.title}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {rows.map((row, place) => {
+        const open = onRowPress && (() => onRowPress(row));
+        return (
+          <Surface
+            key={rowKey(row, place)}
+            role="row"
+            onPress={open}
+            style={[styles.row, styles.body]}
+          >
+            {columns.map((column, index) => (
+              <View key={index} role="cell" style={cellStyle(column)}>
+                {index === 0 ? (
+                  <SurfaceTitle onPress={open}>
+                    <Cell weight="semibold">{column.cell(row)}</Cell>
+                  </SurfaceTitle>
+                ) : (
+                  <Cell numeric={column.align === "right"}>{column.cell(row)}</Cell>
+                )}
+              </View>
+            ))}
+          </Surface>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderWidth: 1,
+    borderColor: color.edge,
+    borderRadius: radius.button,
+    overflow: "hidden",
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.lg,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  head: { minHeight: 40, backgroundColor: color.card },
+  body: { minHeight: size.input, borderTopWidth: 1, borderColor: color.rule },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { fontFamily, typeScale, type TextSize, type Weight } from "@/constants/typography";
+import { inkOf, type InkTone } from "./ink";
+
+export interface TextProps extends NativeTextProps {
+  size?: TextSize;
+  weight?: Weight;
+  tone?: InkTone;
+  align?: "left" | "center" | "right";
+  lines?: number;
+  /** Figures of equal width, for times and weights. */
+  numeric?: boolean;
+  grow?: boolean;
+  /** Announces the text as a heading, of level 2 unless one is given. */
+  heading?: boolean | 1 | 2 | 3;
+}
+
+export default function Text({
+  size = "body",
+  weight,
+  tone,
+  align,
+  lines,
+  numeric,
+  grow,
+  heading,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      numberOfLines={lines}
+      {...(heading && { role: "heading", "aria-level": heading === true ? 2 : heading })}
+      style={[
+        styles.text,
+        styles[size],
+        weight && { fontFamily: fontFamily[weight] },
+        { color: inkOf(tone), textAlign: align },
+        numeric && styles.numeric,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1, minWidth: 0 },
+  numeric: { fontVariant: ["tabular-nums"] },
+  grow: { flex: 1 },
+});

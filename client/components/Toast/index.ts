@@ -1,0 +1,10 @@
+import { errorText } from "@/utils/error-text";
+import { useToast, type ToastMessage } from "./message";
+
+const showToast = (message: ToastMessage): void => useToast.setState({ message });
+
+export const toast = {
+  success: (text: string): void => showToast({ tone: "success", text }),
+  warning: (text: string): void => showToast({ tone: "warning", text }),
+  error: (error: unknown): void => showToast({ tone: "error", text: errorText(error) }),
+};

@@ -1,0 +1,8 @@
+import { create } from "zustand";
+
+export interface ToastMessage {
+  tone: "success" | "warning" | "error";
+  text: string;
+}
+
+export const useToast = create<{ message?: ToastMessage }>(() => ({}));

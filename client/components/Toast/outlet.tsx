@@ -1,0 +1,38 @@
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { motionMs, size, space } from "@/constants/theme";
+import ToastBody from "./body";
+import { useToast } from "./message";
+
+const hide = (): void => useToast.setState({ message: undefined });
+
+export function ToastOutlet(): ReactNode {
+  const { message } = useToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!message) return;
+    // A browser announces the region below by itself; phones must be told.
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(hide, motionMs.toast);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  return (
+    <View role="status" style={[styles.region, { top: top + size.header + space.sm }]}>
+      {message && <ToastBody {...message} onClose={hide} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  region: {
+    position: "absolute",
+    zIndex: 10_000,
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+});

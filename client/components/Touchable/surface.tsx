@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import Touchable from ".";
+
+interface SurfaceProps {
+  onPress?: () => void;
+  role?: Role;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+/**
+ * A card or row that opens on a tap anywhere. It may hold buttons, so it cannot be one itself:
+ * keyboards and screen readers use the `SurfaceTitle` inside it.
+ */
+export function Surface({ onPress, role, ...rest }: SurfaceProps): ReactNode {
+  if (!onPress) return <View role={role} {...rest} />;
+  return (
+    <Touchable
+      role={role ?? "group"}
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      {...rest}
+    />
+  );
+}
+
+export function SurfaceTitle({
+  onPress,
+  children,
+}: Pick<SurfaceProps, "onPress" | "children">): ReactNode {
+  if (!onPress) return <View style={styles.title}>{children}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} style={styles.title}>
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexShrink: 1, flexGrow: 1 } });

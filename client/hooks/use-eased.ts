@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+import { Animated, Platform } from "react-native";
+import { motionMs } from "@/constants/theme";
+import { useReducedMotion } from "./use-reduced-motion";
+
+export const NATIVE_DRIVER = Platform.OS !== "web";
+
+/** Runs from 0 to 1 as `on` turns true, and back. */
+export function useEased(on: boolean): Animated.Value {
+  const [progress] = useState(() => new Animated.Value(Number(on)));
+  const duration = useReducedMotion() ? 0 : motionMs.quick;
+  useEffect(() => {
+    const easing = Animated.timing(progress, {
+      toValue: Number(on),
+      duration,
+      useNativeDriver: NATIVE_DRIVER,
+    });
+    easing.start();
+    return () => easing.stop();
+  }, [progress, on, duration]);
+  return progress;
+}
