@@ -1,1 +1,221 @@
-export const fatigueOwnWork = {};
+import { z } from "zod";
+import { LIMIT_RANGES } from "../fatigue/company-limits";
+import { MOST_DECLARED_SPANS } from "../fatigue/entry-checks";
+import { DUTY_STATES, GAUGE_LEVELS } from "../fatigue/gauge";
+import { RISKS } from "../fatigue/risk";
+import { BASES, RULE_IDS } from "../fatigue/rules";
+import { ENTRY_KINDS, ENTRY_SOURCES } from "../fatigue/timeline";
+import { ZONES } from "../time/zones";
+import {
+  Id,
+  Instant,
+  IsoTime,
+  Note,
+  numberWithin,
+  PageQuery,
+  Reason,
+  receiptFields,
+  TimeZone,
+} from "./common";
+
+const Kind = z.enum(ENTRY_KINDS);
+const Rule = z.enum(RULE_IDS);
+const Basis = z.enum(BASES);
+const BaseZone = z.enum(ZONES);
+
+export const WorkRestEntry = z.object({
+  id: z.string(),
+  driverId: z.string(),
+  shiftId: z.string().nullable(),
+  kind: Kind,
+  startAt: IsoTime,
+  /** Null for a switch, which lasts until the next one. */
+  endAt: IsoTime.nullable(),
+  source: z.enum(ENTRY_SOURCES),
+  madeAt: IsoTime,
+  /** An amendment's reason and author. */
+  reason: z.string().nullable(),
+  byName: z.string().nullable(),
+  selfApproved: z.boolean(),
+  ...receiptFields,
+});
+export type WorkRestEntry = z.infer<typeof WorkRestEntry>;
+
+export const NewWorkRestEntry = z.object({
+  id: Id.optional(),
+  shiftId: Id.nullish(),
+  kind: Kind,
+  startAt: Instant,
+  endAt: Instant.nullish(),
+});
+export type NewWorkRestEntry = z.input<typeof NewWorkRestEntry>;
+
+export const WorkRestQuery = PageQuery.extend({ driverId: Id.optional(), shiftId: Id.optional() });
+
+/** Says what a stretch of time really was. With no `endAt`, it is still going. */
+export const NewAmendment = z.object({
+  id: Id.optional(),
+  /** The caller, unless compliance names another driver. */
+  driverId: Id.optional(),
+  kind: Kind,
+  startAt: Instant,
+  endAt: Instant.nullish(),
+  reason: Reason,
+  madeAt: Instant.optional(),
+});
+export type NewAmendment = z.input<typeof NewAmendment>;
+
+/** "Between these times I rested, apart from this work and what is already on record." */
+export const NewDeclaration = z.object({
+  id: Id.optional(),
+  startAt: Instant,
+  endAt: Instant,
+  work: z
+    .array(z.object({ id: Id.optional(), startAt: Instant, endAt: Instant }))
+    .max(MOST_DECLARED_SPANS, `Declare at most ${MOST_DECLARED_SPANS} pieces of work at a time`)
+    .default([]),
+});
+export type NewDeclaration = z.input<typeof NewDeclaration>;
+
+export const BREACH_CLEARANCES = ["amendment", "late_entry", "settings"] as const;
+
+export const FatigueBreach = z.object({
+  id: z.string(),
+  driverId: z.string(),
+  rule: Rule,
+  basis: Basis,
+  at: IsoTime,
+  periodStart: IsoTime,
+  periodEnd: IsoTime,
+  allowed: z.number(),
+  measured: z.number(),
+  risk: z.enum(RISKS).nullable(),
+  provisional: z.boolean(),
+  foundAt: IsoTime,
+  clearedAt: IsoTime.nullable(),
+  clearedBy: z.enum(BREACH_CLEARANCES).nullable(),
+});
+export type FatigueBreach = z.infer<typeof FatigueBreach>;
+
+const LimitValues = z.object({
+  workIn5h30Min: z.number(),
+  workIn8hMin: z.number(),
+  workIn11hMin: z.number(),
+  workIn24hMin: z.number(),
+  restIn24hMin: z.number(),
+  restBlockMin: z.number(),
+  rolling24h: z.boolean(),
+});
+
+export const LimitsChange = z.object({
+  from: IsoTime,
+  limits: LimitValues,
+  reason: z.string(),
+  byName: z.string(),
+});
+export type LimitsChange = z.infer<typeof LimitsChange>;
+
+export const FatigueLimits = LimitValues.extend({
+  /** Some value is looser than standard hours. */
+  custom: z.boolean(),
+  /** How many changes have been made. */
+  version: z.number(),
+  /** The latest changes, newest first. */
+  changes: z.array(LimitsChange),
+});
+export type FatigueLimits = z.infer<typeof FatigueLimits>;
+
+export const FatigueLimitsPatch = z
+  .object({
+    workIn5h30Min: numberWithin(LIMIT_RANGES.workIn5h30Min),
+    workIn8hMin: numberWithin(LIMIT_RANGES.workIn8hMin),
+    workIn11hMin: numberWithin(LIMIT_RANGES.workIn11hMin),
+    workIn24hMin: numberWithin(LIMIT_RANGES.workIn24hMin),
+    restIn24hMin: numberWithin(LIMIT_RANGES.restIn24hMin),
+    restBlockMin: numberWithin(LIMIT_RANGES.restBlockMin),
+    rolling24h: z.boolean(),
+    reason: Note,
+    version: z.int(),
+  })
+  .partial();
+export type FatigueLimitsPatch = z.input<typeof FatigueLimitsPatch>;
+
+/** What the count needs besides the entries. */
+export const FatigueFacts = z.object({
+  zone: BaseZone,
+  writtenDiary: z.boolean(),
+  knownSince: IsoTime.nullable(),
+  /** The firm's changes to its limits, oldest first. Standard hours apply before them. */
+  limits: z.array(LimitsChange.pick({ from: true, limits: true })),
+  shifts: z.array(
+    z.object({
+      id: z.string(),
+      workStartAt: IsoTime,
+      endAt: IsoTime.nullable(),
+      lightVehicle: z.boolean(),
+    }),
+  ),
+  breaches: z.array(FatigueBreach),
+  /** Rests during which the truck was seen to move. GPS never edits them. */
+  movedRests: z.array(z.object({ startAt: IsoTime, movedAt: IsoTime })),
+});
+export type FatigueFacts = z.infer<typeof FatigueFacts>;
+
+/** Entries are in the order made, and reach back 28 days. */
+export const fatigueOwnWork = { workRest: z.array(WorkRestEntry), fatigue: FatigueFacts };
+export const WorkRestLog = z.object(fatigueOwnWork);
+export type WorkRestLog = z.infer<typeof WorkRestLog>;
+
+export const DriverStanding = z.object({
+  driverId: z.string(),
+  driverName: z.string(),
+  zone: BaseZone,
+  state: z.enum(DUTY_STATES),
+  since: IsoTime.nullable(),
+  level: z.enum(GAUGE_LEVELS),
+  workLeftMin: z.number(),
+  legalLeftMin: z.number(),
+  limit: z.object({ rule: Rule, basis: Basis, allowed: z.number() }),
+  /** With no time left: when work can start again after resting from now. */
+  nextStartAt: IsoTime.nullable(),
+  historyConfirmed: z.boolean(),
+  lastContactAt: IsoTime.nullable(),
+  /** On shift, with a phone that has been silent: a break may not have arrived yet. */
+  silent: z.boolean(),
+});
+export type DriverStanding = z.infer<typeof DriverStanding>;
+
+export const DriverLog = WorkRestLog.extend({
+  standing: DriverStanding,
+  /** Null when the driver's base is the organisation's. */
+  baseZone: BaseZone.nullable(),
+});
+export type DriverLog = z.infer<typeof DriverLog>;
+
+/** The log reaches back 35 days from `until`: a week to show, and the 28 days that decide it. */
+export const DriverLogQuery = z.object({ until: Instant.optional() });
+
+export const DriverFatiguePatch = z
+  .object({ baseZone: TimeZone.nullable(), writtenDiary: z.boolean() })
+  .partial();
+export type DriverFatiguePatch = z.input<typeof DriverFatiguePatch>;
+
+export const BreachQuery = PageQuery.extend({ driverId: Id.optional(), basis: Basis.optional() });
+
+export const MOST_ROSTER_ENTRIES = 20_000;
+
+export const RosterCheck = z.object({
+  timezone: TimeZone,
+  work: z
+    .array(z.tuple([Instant, Instant]))
+    .max(MOST_ROSTER_ENTRIES, "A roster holds at most 20,000 entries"),
+  now: Instant,
+  counting: z.enum(["law", "spec"]).default("spec"),
+});
+export type RosterCheck = z.input<typeof RosterCheck>;
+
+export const RosterResult = z.object({
+  breaches: z.array(z.object({ rule: Rule, at: IsoTime })),
+  workLeftMin: z.number(),
+});
+export type RosterResult = z.infer<typeof RosterResult>;

@@ -1,0 +1,57 @@
+import { periodStarts, type Ledger } from "./ledger";
+import { nightRestsLostAt } from "./night-rests";
+import type { Count, Rule } from "./rules";
+import { firstCovered, firstEndingAfter, type Span } from "./spans";
+import { instantPast, totalUntil } from "./tally";
+
+/** A period that cannot pass, and the first worked instant that made it so. */
+export interface Failure {
+  count: Count;
+  rule: Rule;
+  period: Span;
+  at: number;
+}
+
+/** From when any more work fails the period. Infinity, or past its end, when it passes. */
+function failsFrom(ledger: Ledger, rule: Rule, period: Span): number {
+  switch (rule.test) {
+    case "work":
+    case "work-and-pauses": {
+      const tally = rule.test === "work" ? ledger.work : ledger.stretches;
+      return instantPast(tally, totalUntil(tally, period.start) + rule.amount);
+    }
+    case "unbroken-rest": {
+      const rests = ledger.restsOf(rule.rest);
+      const lastChance = period.end - rule.amount;
+      const restStart = rests[firstEndingAfter(rests, period.start)]?.start ?? Infinity;
+      return restStart <= lastChance ? Infinity : firstCovered(ledger.work.spans, lastChance);
+    }
+    case "night-rests":
+      return nightRestsLostAt(ledger.zone, ledger.work.spans, ledger.nightRests, period);
+  }
+}
+
+export function failureOf(ledger: Ledger, count: Count, rule: Rule, start: number): Failure | null {
+  const period = { start, end: start + rule.period };
+  const from = Math.max(failsFrom(ledger, rule, period), count.from);
+  if (from >= period.end) return null;
+  // A pause can use up the last of a period; the breach then begins when work resumes.
+  const tally = rule.test === "work-and-pauses" ? ledger.stretches : ledger.work;
+  if (firstCovered(tally.spans, from) >= period.end) return null;
+  return { count, rule, period, at: firstCovered(ledger.work.spans, from) };
+}
+
+/** The rule's failed periods, among those that end after `endingAfter`. */
+export function failuresOf(
+  ledger: Ledger,
+  count: Count,
+  rule: Rule,
+  endingAfter: number,
+): Failure[] {
+  const failures: Failure[] = [];
+  for (const start of periodStarts(ledger, rule, endingAfter - rule.period)) {
+    const failure = failureOf(ledger, count, rule, start);
+    if (failure) failures.push(failure);
+  }
+  return failures;
+}

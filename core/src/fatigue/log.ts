@@ -1,0 +1,58 @@
+import type { FatigueBreach, WorkRestEntry, WorkRestLog } from "../contracts/fatigue";
+import type { Breach } from "./breaches";
+import { STANDARD_VERSION, type FatigueRecord, type ShiftSpan } from "./record";
+import { workFrom, type Entry } from "./timeline";
+
+const instant = (time: string | null): number | null => (time === null ? null : Date.parse(time));
+
+export interface ReadEntry extends Entry {
+  stored: WorkRestEntry;
+}
+
+/** A driver's log as the API gives it, read into what the rules take. */
+export interface ReadLog {
+  record: FatigueRecord;
+  entries: ReadEntry[];
+}
+
+export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
+  const entries = workRest.map((stored) => ({
+    kind: stored.kind,
+    source: stored.source,
+    startAt: Date.parse(stored.startAt),
+    endAt: instant(stored.endAt),
+    madeAt: Date.parse(stored.madeAt),
+    stored,
+  }));
+  const shifts: ShiftSpan[] = fatigue.shifts.map(({ workStartAt, endAt, lightVehicle }) => ({
+    start: Date.parse(workStartAt),
+    end: instant(endAt) ?? Infinity,
+    lightVehicle,
+  }));
+  const changes = fatigue.limits.map(({ from, limits }) => ({ from: Date.parse(from), limits }));
+  return {
+    entries,
+    record: {
+      zone: fatigue.zone,
+      work: workFrom(entries, shifts),
+      company: [STANDARD_VERSION, ...changes],
+      writtenDiary: fatigue.writtenDiary,
+      knownSince: earliestKnown(instant(fatigue.knownSince), entries, shifts),
+      shifts,
+    },
+  };
+}
+
+export function earliestKnown(
+  known: number | null,
+  entries: readonly Entry[],
+  shifts: readonly ShiftSpan[],
+): number | null {
+  const starts = [...entries.map((entry) => entry.startAt), ...shifts.map((shift) => shift.start)];
+  return starts.reduce<number | null>((first, at) => Math.min(first ?? at, at), known);
+}
+
+export function readBreach(stored: FatigueBreach): Breach {
+  const period = { start: Date.parse(stored.periodStart), end: Date.parse(stored.periodEnd) };
+  return { ...stored, at: Date.parse(stored.at), period };
+}
