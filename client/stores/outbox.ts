@@ -27,6 +27,11 @@ export function retryItem(id: string): Promise<void> {
   return thenSend(currentEngine().retry(id));
 }
 
+export async function retryFailedItems(): Promise<void> {
+  const failed = useSyncState.getState().items.filter((item) => item.state === "failed");
+  await Promise.all(failed.map(({ id }) => retryItem(id)));
+}
+
 export function replaceItemFile(id: string, key: string, replacement: StoredFile): Promise<void> {
   return thenSend(currentEngine().replaceFile(id, key, replacement));
 }

@@ -1,20 +1,29 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { currentShift } from "@tjd/core/shifts/states";
 import { MINUTE } from "@tjd/core/time/units";
 import { AppState } from "react-native";
 import { queryClient } from "@/config/query-client";
-import { clock } from "@/device/clock";
+import { clock, now } from "@/device/clock";
+import { fileStore } from "@/device/file-store";
 import { onNetworkChange } from "@/device/network";
 import { onOtherTabWrite } from "@/device/other-tabs";
 import { records } from "@/device/storage";
 import { coalesce } from "@/sync/coalesce";
 import { storageKeys } from "@/sync/storage-keys";
+import { sweepFiles } from "@/sync/sweep";
 import { currentEngine, reportFault, useSyncState } from "./engine";
 import { syncNow } from "./outbox";
 import { rememberUser, restoreSession, signOut, updateUser, useSession } from "./session";
 
 const PULL_EVERY_MS = MINUTE;
 
+/** Late enough to stay out of the way of the first screen. */
+const SWEEP_AFTER_MS = MINUTE;
+
 function saveClock(): void {
+  const { workset } = useSyncState.getState();
+  // Between shifts no countdown is running, so a clock that was put right can take effect.
+  if (!workset || !currentShift(workset.shifts)) clock.release();
   records.write(storageKeys.clock, clock.memory()).catch(reportFault);
 }
 
@@ -29,6 +38,15 @@ function followSession(): void {
     onlineManager.setOnline(online);
     const shown = useSession.getState().user;
     if (workset && shown && workset.user.version > shown.version) updateUser(workset.user);
+  });
+}
+
+/** Asks at the first unsent item, when a browser that prompts has a reason to show. */
+function protectUnsentItems(): void {
+  const stop = useSyncState.subscribe(({ items, online }) => {
+    if (online || items.length === 0) return;
+    stop();
+    fileStore.makeLasting().catch(reportFault);
   });
 }
 
@@ -49,6 +67,7 @@ export function startSync(): void {
   queryClient.mount();
   followSession();
   followOtherTabs();
+  protectUnsentItems();
   void restoreSession().then(() => {
     onNetworkChange(() => void syncNow());
     AppState.addEventListener("change", (state) => {
@@ -60,6 +79,9 @@ export function startSync(): void {
       saveClock();
       void syncNow();
     }, PULL_EVERY_MS);
+    setTimeout(() => {
+      sweepFiles({ records, files: fileStore, now }).catch(reportFault);
+    }, SWEEP_AFTER_MS);
     void syncNow();
   });
 }

@@ -14,4 +14,5 @@ export const storageKeys = {
   profile: (userId: string): string => `profile/${userId}`,
   lastUser: "last-user",
   clock: "clock",
+  unusedFiles: "unused-files",
 } as const;

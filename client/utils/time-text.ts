@@ -24,7 +24,7 @@ export interface TimeText {
 
 const msOf = (at: Instant): number => new Date(at).getTime();
 
-function ago(elapsed: number): string {
+export function agoText(elapsed: number): string {
   if (elapsed < MINUTE) return t("ago.now");
   if (elapsed >= 2 * DAY) return t("ago.days", { days: Math.floor(elapsed / DAY) });
   return t("ago.span", { span: formatDuration(Math.floor(elapsed / MINUTE)) });
@@ -45,6 +45,6 @@ export function timeTextFor(zone: Zone, now: () => number): TimeText {
     day: (at) => formatDay(dateIn(zone, msOf(at))),
     dateTime: (at) =>
       labelled(yearOf(msOf(at)) === yearOf(now()) ? formatDayTime : formatDateTime, msOf(at)),
-    ago: (at) => ago(now() - msOf(at)),
+    ago: (at) => agoText(now() - msOf(at)),
   };
 }

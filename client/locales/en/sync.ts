@@ -25,17 +25,16 @@ export const { useText, t } = defineText("sync", {
     failed: "{{count}} failed, tap to retry",
     attention_one: "{{count}} needs attention",
     attention_other: "{{count}} need attention",
-    open: "{{summary}}. Open the outbox",
+    view: "View",
+    retry: "Retry",
   },
   gate: {
-    title: "Your records have not loaded",
     firstTime: "This device needs a connection the first time that you sign in on it.",
     retry: "Try again",
   },
   signOut: {
     title: "Sign out",
     confirm: "Sign out",
-    anyway: "Sign out anyway",
     cancel: "Stay signed in",
     plain: "You will need a connection to sign in again.",
     unsent_one: "{{count}} item has not been sent",
@@ -46,6 +45,7 @@ export const { useText, t } = defineText("sync", {
       "Signing out stops location logging and break warnings, and the shift is flagged “no GPS”.",
     endShift: "End shift",
   },
+  someoneWaiting: "Items are waiting on this device. They are sent when their owner signs in here.",
   othersWaiting:
     "Another user has items waiting on this device. They are sent when that person signs in here.",
   storage: {

@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import { confirm } from "@/components/Confirm";
+import Pill from "@/components/Pill";
+import Row from "@/components/Row";
+import Text from "@/components/Text";
+import type { Tone } from "@/constants/theme";
+import { useOnline } from "@/hooks/use-online";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/outbox";
+import { dismissItem, retryItem } from "@/stores/outbox";
+import { hasMissingFile, needsAttention, type OutboxItem } from "@/sync/outbox/item";
+import { MAX_RETRIES } from "@/sync/outbox/retries";
+import { allOperations } from "@/sync/registry";
+import ItemFiles from "./item-files";
+
+const TONES = {
+  noSignal: "warning",
+  queued: "warning",
+  sending: "info",
+  retrying: "warning",
+  updateNeeded: "danger",
+  failed: "danger",
+  refused: "danger",
+  fileMissing: "danger",
+  sent: "success",
+} as const satisfies Record<string, Tone>;
+
+function standingOf(item: OutboxItem, held: boolean, online: boolean): keyof typeof TONES {
+  if (item.state === "sent") return hasMissingFile(item) ? "fileMissing" : "sent";
+  if (item.state !== "waiting") return item.state;
+  if (!allOperations.has(item.op)) return "updateNeeded";
+  if (!online) return "noSignal";
+  if (item.attempts > 0) return "retrying";
+  return held ? "queued" : "sending";
+}
+
+interface ItemCardProps {
+  item: OutboxItem;
+  heldBy?: OutboxItem;
+}
+
+export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
+  const t = useText();
+  const times = useTimeText();
+  const standing = standingOf(item, heldBy !== undefined, useOnline());
+  const retry = (): Promise<void> => retryItem(item.id);
+
+  async function dismiss(): Promise<void> {
+    const sure = await confirm({
+      title: t("dismiss.title"),
+      message: t(item.state === "refused" ? "dismiss.refused" : "dismiss.fileMissing"),
+      confirmLabel: t("dismiss.action"),
+      danger: true,
+    });
+    if (sure) await dismissItem(item.id);
+  }
+
+  const label = t(`state.${standing}`, { attempt: item.attempts, most: MAX_RETRIES });
+  return (
+    <Card title={item.label} testID="outbox-item">
+      <Row justify="between" wrap>
+        <Text tone="muted">{t("savedAt", { time: times.dateTime(item.createdAt) })}</Text>
+        <Pill label={label} tone={TONES[standing]} />
+      </Row>
+      {item.reason && (
+        <Text weight="semibold" tone="danger">
+          {item.reason}
+        </Text>
+      )}
+      {standing === "queued" && heldBy && (
+        <Text tone="muted">{t("heldBy", { label: heldBy.label })}</Text>
+      )}
+      {standing === "updateNeeded" && <Text>{t("updateNeeded")}</Text>}
+      <ItemFiles item={item} />
+      {item.state === "failed" && (
+        <Button label={t("tapToRetry")} icon="refresh" variant="secondary" onPress={retry} />
+      )}
+      {needsAttention(item) && (
+        <Row gap="md">
+          {item.state === "refused" && (
+            <Button label={t("sendAgain")} variant="secondary" grow onPress={retry} />
+          )}
+          <Button label={t("dismiss.action")} variant="secondary" grow onPress={dismiss} />
+        </Row>
+      )}
+    </Card>
+  );
+}

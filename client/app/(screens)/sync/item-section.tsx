@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from "react";
+import Button from "@/components/Button";
+import Section from "@/components/Section";
+import { useText } from "@/locales/en/outbox";
+import type { OutboxItem } from "@/sync/outbox/item";
+import ItemCard from "./item-card";
+
+/** A fortnight with no signal can queue 2,000 items. */
+const PAGE = 30;
+
+interface ItemSectionProps {
+  title: string;
+  hint?: string;
+  items: OutboxItem[];
+  /** By an item's id, the earlier item that must go first. */
+  holders?: Map<string, OutboxItem | undefined>;
+}
+
+export default function ItemSection({ title, hint, items, holders }: ItemSectionProps): ReactNode {
+  const t = useText();
+  const [shown, setShown] = useState(PAGE);
+  if (items.length === 0) return null;
+  return (
+    <Section title={title} hint={hint}>
+      {items.slice(0, shown).map((item) => (
+        <ItemCard key={item.id} item={item} heldBy={holders?.get(item.id)} />
+      ))}
+      {items.length > shown && (
+        <Button
+          label={t("more", { count: items.length - shown })}
+          variant="secondary"
+          onPress={() => setShown(shown + PAGE)}
+        />
+      )}
+    </Section>
+  );
+}

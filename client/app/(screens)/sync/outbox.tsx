@@ -1,0 +1,72 @@
+import { MINUTE } from "@tjd/core/time/units";
+import { useMemo, type ReactNode } from "react";
+import EmptyState from "@/components/EmptyState";
+import Notice from "@/components/Notice";
+import OtherUsersWaiting from "@/components/OtherUsersWaiting";
+import Screen from "@/components/Screen";
+import StorageWarning from "@/components/StorageWarning";
+import { useNow } from "@/hooks/use-now";
+import { useText } from "@/locales/en/outbox";
+import { useSyncState } from "@/stores/engine";
+import { syncNow } from "@/stores/outbox";
+import { isAnswered, needsAttention } from "@/sync/outbox/item";
+import { inSendingOrder } from "@/sync/outbox/order";
+import { allOperations } from "@/sync/registry";
+import { agoText } from "@/utils/time-text";
+import EvictionWarning from "./eviction-warning";
+import ItemSection from "./item-section";
+
+export default function Outbox(): ReactNode {
+  const t = useText();
+  const now = useNow(MINUTE);
+  const { items, unreadable, pulledAt } = useSyncState();
+  const holders = useMemo(
+    () =>
+      new Map(
+        [...inSendingOrder(items, allOperations)].map(({ item, heldBy }) => [item.id, heldBy]),
+      ),
+    [items],
+  );
+  const listed = items.filter((item) => !allOperations.get(item.op)?.automatic || item.reason);
+  const attention = listed.filter(needsAttention);
+  const waiting = listed.filter((item) => !isAnswered(item));
+  const sent = listed.filter((item) => isAnswered(item) && !needsAttention(item));
+
+  return (
+    <Screen
+      title={t("title")}
+      width="form"
+      onRefresh={syncNow}
+      action={
+        waiting.length > 0 ? { label: t("sendNow"), icon: "sync", onPress: syncNow } : undefined
+      }
+    >
+      {unreadable > 0 && (
+        <Notice
+          tone="danger"
+          title={t("unreadable", { count: unreadable })}
+          message={t("unreadableKept")}
+        />
+      )}
+      <StorageWarning />
+      {waiting.length > 0 && <EvictionWarning />}
+      <ItemSection title={t("attention.title")} hint={t("attention.hint")} items={attention} />
+      <ItemSection
+        title={t("waiting.title")}
+        hint={t("waiting.hint")}
+        items={waiting}
+        holders={holders}
+      />
+      <ItemSection title={t("sent")} items={sent} />
+      {listed.length === 0 && unreadable === 0 && (
+        <EmptyState
+          art="done"
+          title={t("empty.title")}
+          message={t("empty.message", { ago: agoText(now - (pulledAt ?? now)) })}
+          action={{ label: t("empty.check"), onPress: syncNow }}
+        />
+      )}
+      <OtherUsersWaiting />
+    </Screen>
+  );
+}
