@@ -16,7 +16,7 @@ export interface LoadCheckPayload {
   check: OwnLoadCheck;
 }
 
-interface DeviceApproval {
+export interface DeviceApproval {
   id: string;
   jobId: string;
   checkId: string;

@@ -28,6 +28,7 @@ import {
   Reason,
   receiptFields,
 } from "./common";
+import { JobSummary } from "./jobs";
 import { FileFacts } from "./media";
 
 const Changes = z.array(z.enum(LOAD_CHANGES));
@@ -147,6 +148,16 @@ export const LoadAuthority = z.object({
 export type LoadAuthority = z.infer<typeof LoadAuthority>;
 
 export const LoadHistory = z.object({
+  job: JobSummary.pick({
+    number: true,
+    customer: true,
+    loadDesc: true,
+    vehicleId: true,
+    status: true,
+    loadApproval: true,
+  }).extend({ pickupAddress: z.string() }),
+  /** The reader decides loads for the firm that carries the job. */
+  mayDecide: z.boolean(),
   /** Oldest first. */
   checks: z.array(LoadCheck),
   photos: z.array(FileFacts),

@@ -1,5 +1,5 @@
 export type LoadsParams = {
   LoadCheck: { jobId: string };
-  Loads: undefined;
+  Loads: { list?: "waiting" | "review" } | undefined;
   LoadReview: { jobId: string };
 };

@@ -1,0 +1,48 @@
+import type { LoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
+import type { ReactNode } from "react";
+import Accordion from "@/components/Accordion";
+import Card from "@/components/Card";
+import ChecklistAnswers from "@/components/ChecklistAnswers";
+import FileThumbs from "@/components/FileThumbs";
+import LoadDecisions from "@/components/LoadDecisions";
+import LoadFailures from "@/components/LoadFailures";
+import LoadStatePill from "@/components/LoadStatePill";
+import WaitPill from "@/components/WaitingLoads/WaitPill";
+import { useText as useLoadText } from "@/locales/en/loads";
+import { useText } from "@/locales/en/loads-office";
+import { shownPhotos } from "@/utils/load-photos";
+import CheckFacts from "./check-facts";
+
+/** One attempt, failures first. */
+export default function AttemptCard({
+  history,
+  check,
+}: {
+  history: LoadHistory;
+  check: LoadCheck;
+}): ReactNode {
+  const t = useText();
+  const loadText = useLoadText();
+  const title = loadText("attempt", { number: check.attempt });
+  return (
+    <Card
+      variant="outlined"
+      title={title}
+      right={
+        check.state === "waiting" ? (
+          <WaitPill since={check.receivedAt} />
+        ) : (
+          <LoadStatePill state={check.state} />
+        )
+      }
+    >
+      <LoadFailures failures={check.failures} answers={check.answers} />
+      <FileThumbs label={title} files={shownPhotos(history, check)} large />
+      <LoadDecisions decisions={check.decisions} />
+      <CheckFacts check={check} bookedVehicleId={history.job.vehicleId} />
+      <Accordion title={t("check.checklist", { version: check.templateVersion })} icon="checklist">
+        <ChecklistAnswers answers={check.answers} />
+      </Accordion>
+    </Card>
+  );
+}

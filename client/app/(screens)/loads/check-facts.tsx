@@ -1,0 +1,87 @@
+import type { LoadCheck } from "@tjd/core/contracts/loads";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatCoordinates } from "@tjd/core/fields/position";
+import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
+import type { ReactNode } from "react";
+import Facts from "@/components/Facts";
+import Notice from "@/components/Notice";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText as useLoadText } from "@/locales/en/loads";
+import { useText } from "@/locales/en/loads-office";
+import { kgText } from "@/utils/load-text";
+import PayloadMeter from "./payload-meter";
+
+interface CheckFactsProps {
+  check: LoadCheck;
+  bookedVehicleId: string | null;
+}
+
+export default function CheckFacts({ check, bookedVehicleId }: CheckFactsProps): ReactNode {
+  const t = useText();
+  const loadText = useLoadText();
+  const { dateTime } = useTimeText();
+  const { lat, lng, goods, weightSource } = check;
+  const weight = kgText(check.weightKg);
+  const offBooking = check.state === "waiting" && check.vehicleId !== bookedVehicleId;
+  const goodsFacts = goods
+    ? [
+        {
+          label: loadText("goods.title"),
+          value: t("check.goods", {
+            unNumber: goods.unNumber,
+            goodsClass: goods.goodsClass,
+            unit: goods.unit,
+            quantity: formatNumber(goods.quantity),
+          }),
+        },
+        {
+          label: t("check.largeReceptacle"),
+          value: loadText(goods.largeReceptacle ? "goods.yes" : "goods.no"),
+        },
+        ...GOODS_CHECKS.map((name) => ({
+          label: t(`check.${name}`),
+          value: loadText(`goods.results.${goods.checks[name]}`),
+        })),
+      ]
+    : [
+        {
+          label: loadText("goods.title"),
+          value: loadText(check.dangerousGoods ? "goods.yes" : "goods.no"),
+        },
+      ];
+
+  return (
+    <>
+      {offBooking ? <Notice tone="warning" message={t("check.notBooked")} /> : null}
+      {check.clockFlag ? (
+        <Notice tone="warning" message={t("check.clock", { time: dateTime(check.receivedAt) })} />
+      ) : null}
+      <PayloadMeter onBoardKg={check.onBoardKg} limitKg={check.payloadLimitKg} />
+      <Facts
+        items={[
+          {
+            label: t("check.weight"),
+            value: weightSource
+              ? t("check.weightFrom", {
+                  weight,
+                  source: loadText(`weight.sources.${weightSource}`),
+                })
+              : weight,
+          },
+          { label: t("check.booked"), value: kgText(check.bookedKg) },
+          ...goodsFacts,
+          { label: t("check.combination"), value: check.regos.join(" + ") },
+          { label: t("check.driver"), value: check.driverName },
+          { label: t("check.sent"), value: dateTime(check.submittedAt) },
+          {
+            label: t("check.position"),
+            value:
+              lat === null || lng === null
+                ? t("check.noPosition")
+                : formatCoordinates({ lat, lng }),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { currentChecklist } from "@tjd/core/checklists/built-in";
+import type { DriverJob } from "@tjd/core/contracts/jobs";
+import type { OwnLoadCheck } from "@tjd/core/contracts/loads";
+import { findFailures, type LoadSetting } from "@tjd/core/loads/failures";
+import { changesReported, checkLoadPhotos } from "@tjd/core/loads/submission";
+import { isRefusal } from "@tjd/core/refusals";
+import type { Question } from "@tjd/core/checklists/answers";
+import type { ReactNode } from "react";
+import { useForm, useWatch, type Control } from "react-hook-form";
+import Accordion from "@/components/Accordion";
+import Button from "@/components/Button";
+import ChecklistItems from "@/components/ChecklistItems";
+import LoadFailures from "@/components/LoadFailures";
+import StateNotice from "@/components/LoadStatus/StateNotice";
+import PhotoField from "@/components/PhotoField";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import Skeleton from "@/components/Skeleton";
+import Text from "@/components/Text";
+import { now } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { lastPosition } from "@/stores/position";
+import { useDraft } from "@/hooks/use-draft";
+import { useText } from "@/locales/en/loads";
+import { enqueue } from "@/stores/outbox";
+import { useWorkset } from "@/stores/workset";
+import {
+  authorityOf,
+  loadCheckPayload,
+  regosOf,
+  settingOf,
+} from "@/sync/operations/load-check-payload";
+import { submitLoadCheck } from "@/sync/operations/loads";
+import { keysOf } from "@/sync/stored-file";
+import { findingsOf, photosIn, startingValues, type CheckValues } from "./check-values";
+import GoodsFields from "./goods-fields";
+import JobHeading from "./job-heading";
+import WeightFields from "./weight-fields";
+
+interface CheckFormProps {
+  job: DriverJob;
+  previous: OwnLoadCheck | undefined;
+  /** Leaves the form, when the previous check still stands. */
+  onKeep?(): void;
+}
+
+interface FailuresSoFarProps {
+  control: Control<CheckValues>;
+  questions: Question[];
+  setting: LoadSetting;
+}
+
+function FailuresSoFar({ control, questions, setting }: FailuresSoFarProps): ReactNode {
+  const t = useText();
+  const failures = findFailures(
+    findingsOf(useWatch({ control }) as CheckValues, questions),
+    setting,
+  );
+  return <LoadFailures failures={failures} message={t("form.toPerson")} />;
+}
+
+export default function CheckForm({ job, previous, onKeep }: CheckFormProps): ReactNode {
+  const t = useText();
+  const workset = useWorkset((all) => all);
+  const questions = currentChecklist(workset.checklistTemplates, "load").items;
+  const form = useForm<CheckValues>({ defaultValues: startingValues(job, questions, previous) });
+  const draft = useDraft(`load:${job.id}:${previous?.id ?? "first"}`, form);
+  const { control } = form;
+  const setting = settingOf(workset, job, now());
+  const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
+
+  const submit = form.handleSubmit(async (values) => {
+    const payload = loadCheckPayload(workset, job, {
+      ...findingsOf(values, questions),
+      ...photosIn(values, questions),
+      id: newId(),
+      at: now(),
+      position: lastPosition(),
+      weightSource: values.weightSource,
+    });
+    const changes = changesReported(previous, payload.check);
+    if (isRefusal(changes)) throw new Error(changes.reason);
+    await enqueue(submitLoadCheck, payload, t("form.outbox", { number: job.number }));
+    await draft.clear();
+  });
+
+  return (
+    <Screen
+      title={t("title")}
+      width="form"
+      footer={
+        <Button
+          label={t(isUnattended ? "form.submit" : "form.send")}
+          size="large"
+          disabled={!draft.ready}
+          onPress={submit}
+        />
+      }
+    >
+      <JobHeading job={job} detail={regosOf(workset, job).join(" + ")} />
+      <StateNotice job={job} action={onKeep && { label: t("form.keep"), onPress: onKeep }} />
+      {draft.ready ? (
+        <>
+          <Section title={t("photos")} hint={t(previous ? "form.newPhotoHint" : "form.photosHint")}>
+            <PhotoField
+              control={control}
+              name="photos"
+              label={t("photos")}
+              hideLabel
+              optional
+              validate={(_, values) =>
+                checkLoadPhotos(keysOf(photosIn(values, questions).files), [])?.reason
+              }
+            />
+          </Section>
+          <Section title={t("form.checklist")}>
+            <Accordion title={t("form.standardsTitle")} icon="info">
+              <Text>{t("form.standards")}</Text>
+            </Accordion>
+            <ChecklistItems control={control} questions={questions} />
+          </Section>
+          <WeightFields control={control} setting={setting} />
+          <GoodsFields control={control} declared={job.dangerousGoods} />
+          <FailuresSoFar control={control} questions={questions} setting={setting} />
+        </>
+      ) : (
+        <Skeleton count={3} />
+      )}
+    </Screen>
+  );
+}

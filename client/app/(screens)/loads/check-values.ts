@@ -1,0 +1,77 @@
+import type { Question } from "@tjd/core/checklists/answers";
+import type { DriverJob } from "@tjd/core/contracts/jobs";
+import type { OwnLoadCheck } from "@tjd/core/contracts/loads";
+import { GOODS_CHECKS, type GoodsDetails } from "@tjd/core/loads/dangerous-goods";
+import type { LoadFindings } from "@tjd/core/loads/failures";
+import type { WeightSource } from "@tjd/core/loads/weight";
+import type { DefaultValues } from "react-hook-form";
+import {
+  draftFiles,
+  draftsFrom,
+  toAnswers,
+  type AnswerDrafts,
+} from "@/components/ChecklistItems/drafts";
+import type { LoadCheckEntry } from "@/sync/operations/load-check-payload";
+import { keysOf, type StoredFile } from "@/sync/stored-file";
+
+export interface CheckValues {
+  answers: AnswerDrafts;
+  weightKg: number;
+  weightSource: WeightSource;
+  dangerousGoods: "yes" | "no";
+  goods: GoodsDetails;
+  photos: StoredFile[];
+}
+
+/** A new attempt keeps what passed last time, but none of its photos. */
+export function startingValues(
+  job: DriverJob,
+  questions: Question[],
+  previous: OwnLoadCheck | undefined,
+): DefaultValues<CheckValues> {
+  const passed = previous?.answers.filter(({ result }) => result !== "fail") ?? [];
+  const goods = previous?.goods;
+  const passedChecks = GOODS_CHECKS.map((check) => [
+    check,
+    goods?.checks[check] === "fail" ? undefined : goods?.checks[check],
+  ]);
+  const weightHolds =
+    previous?.bookedKg === job.weightKg &&
+    !previous.failures.some(({ kind }) => kind.startsWith("over_"));
+  return {
+    answers: draftsFrom(questions, passed),
+    weightKg: weightHolds ? previous.weightKg : undefined,
+    weightSource: previous?.weightSource ?? undefined,
+    dangerousGoods: job.dangerousGoods || previous?.dangerousGoods ? "yes" : "no",
+    goods: {
+      unit: "L",
+      largeReceptacle: false,
+      ...goods,
+      checks: Object.fromEntries(passedChecks),
+    },
+    photos: [],
+  };
+}
+
+export function findingsOf(
+  values: CheckValues,
+  questions: Question[],
+): LoadFindings & Pick<LoadCheckEntry, "answers"> {
+  const dangerousGoods = values.dangerousGoods === "yes";
+  return {
+    answers: toAnswers(questions, values.answers),
+    weightKg: Number(values.weightKg) || 0,
+    dangerousGoods,
+    goods: dangerousGoods ? values.goods : null,
+  };
+}
+
+export function photosIn(
+  values: CheckValues,
+  questions: Question[],
+): Pick<LoadCheckEntry, "files" | "photoKeys"> {
+  return {
+    files: [...values.photos, ...draftFiles(questions, values.answers)],
+    photoKeys: keysOf(values.photos),
+  };
+}

@@ -1,0 +1,120 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { Page } from "@tjd/core/contracts/common";
+import type { LoadCheck, QueuedLoad } from "@tjd/core/contracts/loads";
+import { needsReason } from "@tjd/core/loads/approval";
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import { askReason, confirm } from "@/components/Confirm";
+import Row from "@/components/Row";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import type { LoadList } from "@/hooks/use-load-queue";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useShortcuts } from "@/hooks/use-shortcuts";
+import { useText } from "@/locales/en/loads-office";
+
+interface BarProps {
+  check: LoadCheck;
+  jobNumber: number;
+}
+
+const REJECTION_REASONS = ["restraint", "photos", "weight"] as const;
+
+/** Saves a verdict on a check, then opens the list's next load, so a queue is worked in one run. */
+function useVerdict(
+  check: LoadCheck,
+  list: LoadList,
+): (path: string, body: object, done: string) => Promise<void> {
+  const navigation = useNavigation();
+  const { jobId, id: checkId } = check;
+  const write = useServerWrite(({ path, body }: { path: string; body: object }) =>
+    api.post(path, { ...body, jobId, checkId }),
+  );
+
+  return async (path, body, done) => {
+    await write.mutateAsync({ path, body });
+    toast.success(done);
+    const queue = await api
+      .get<Page<QueuedLoad>>("/load-queue", { list, limit: 1 })
+      .catch(() => null);
+    const next = queue?.items[0];
+    if (next) navigation.navigate("LoadReview", { jobId: next.jobId });
+    else navigation.goBack();
+  };
+}
+
+export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
+  const t = useText();
+  const save = useVerdict(check, "waiting");
+  const decide = (approved: boolean, reason = ""): Promise<void> =>
+    save(
+      "/load-decisions",
+      { approved, reason },
+      t(approved ? "review.approved" : "review.rejected", { number }),
+    );
+
+  const reject = (): void =>
+    void askReason({
+      title: t("review.rejectTitle"),
+      message: t("review.driverSees"),
+      confirmLabel: t("review.reject"),
+      choices: REJECTION_REASONS.map((reason) => t(`review.reasons.${reason}`)),
+      danger: true,
+      onSubmit: (reason) => decide(false, reason),
+    });
+
+  const approveDespite = (): void =>
+    void askReason({
+      title: t("review.despiteTitle"),
+      message: t("review.driverSees"),
+      confirmLabel: t("review.approve"),
+      onSubmit: (reason) => decide(true, reason),
+    });
+
+  // A stray key press must not send a truck on its way.
+  const approveByKey = (): void =>
+    void confirm({ title: t("review.approveTitle"), confirmLabel: t("review.approve") })
+      .then((agreed) => (agreed ? decide(true) : undefined))
+      .catch(toast.error);
+
+  const hasFailures = needsReason(check, true);
+  useShortcuts(
+    useIsFocused() ? { a: hasFailures ? approveDespite : approveByKey, r: reject } : {},
+    "page",
+  );
+
+  return (
+    <Row gap="md">
+      <Button label={t("review.reject")} icon="close" variant="danger" grow onPress={reject} />
+      <Button
+        label={t("review.approve")}
+        icon="check"
+        grow
+        onPress={hasFailures ? approveDespite : () => decide(true)}
+      />
+    </Row>
+  );
+}
+
+export function PhotoReviewBar({ check, jobNumber: number }: BarProps): ReactNode {
+  const t = useText();
+  const save = useVerdict(check, "review");
+  const review = (concern?: string): Promise<void> =>
+    save("/load-photo-reviews", { concern }, t("review.reviewed", { number }));
+
+  const raiseConcern = (): void =>
+    void askReason({
+      title: t("review.concern"),
+      message: t("review.concernHint"),
+      confirmLabel: t("review.concern"),
+      danger: true,
+      onSubmit: review,
+    });
+
+  return (
+    <Row gap="md">
+      <Button label={t("review.concern")} variant="secondary" grow onPress={raiseConcern} />
+      <Button label={t("review.fine")} grow onPress={() => review()} />
+    </Row>
+  );
+}

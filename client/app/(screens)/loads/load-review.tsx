@@ -1,0 +1,101 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { LoadHistory } from "@tjd/core/contracts/loads";
+import { isFinished } from "@tjd/core/jobs/states";
+import { useState, type ReactNode } from "react";
+import { Platform } from "react-native";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import EmptyState from "@/components/EmptyState";
+import FileViewer from "@/components/FileViewer";
+import Grid from "@/components/Grid";
+import Row from "@/components/Row";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import { useLayout } from "@/hooks/use-layout";
+import { useLoadHistory } from "@/hooks/use-load-queue";
+import { useShortcuts } from "@/hooks/use-shortcuts";
+import { useText as useLoadText } from "@/locales/en/loads";
+import { useText } from "@/locales/en/loads-office";
+import { shownPhotos } from "@/utils/load-photos";
+import AttemptCard from "./attempt-card";
+import { DecisionBar, PhotoReviewBar } from "./decision-bar";
+import JobHeading from "./job-heading";
+
+const ATTEMPT_MIN_WIDTH = 380;
+
+function Attempts({ history }: { history: LoadHistory }): ReactNode {
+  const t = useText();
+  const loadText = useLoadText();
+  const [photoIndex, setPhotoIndex] = useState<number | null>(null);
+  useShortcuts(useIsFocused() ? { p: () => setPhotoIndex(0) } : {}, "page");
+
+  const latest = history.checks.at(-1);
+  if (!latest)
+    return <EmptyState art="checklist" title={t("review.none")} message={t("review.noneHint")} />;
+  const cards = [...history.checks]
+    .reverse()
+    .map((check) => <AttemptCard key={check.id} history={history} check={check} />);
+  return (
+    <>
+      {cards.length > 1 ? <Grid minWidth={ATTEMPT_MIN_WIDTH}>{cards}</Grid> : cards}
+      {photoIndex === null ? null : (
+        <FileViewer
+          label={loadText("attempt", { number: latest.attempt })}
+          files={shownPhotos(history, latest)}
+          index={photoIndex}
+          onIndex={setPhotoIndex}
+          onClose={() => setPhotoIndex(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function LoadReview({ route }: ScreenProps<"LoadReview">): ReactNode {
+  const { jobId } = route.params;
+  const t = useText();
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const query = useLoadHistory(jobId);
+  const { job, checks = [], mayDecide } = query.data ?? {};
+  const waiting =
+    job && !isFinished(job.status) ? checks.find(({ state }) => state === "waiting") : undefined;
+  const check = mayDecide
+    ? (waiting ?? checks.find(({ awaitsReview }) => awaitsReview))
+    : undefined;
+  const Bar = waiting ? DecisionBar : PhotoReviewBar;
+
+  return (
+    <Screen
+      title={t("review.title")}
+      width={checks.length > 1 ? "page" : "form"}
+      footer={
+        job && check ? <Bar key={check.id} check={check} jobNumber={job.number} /> : undefined
+      }
+    >
+      <ServerData query={query}>
+        {(history) => (
+          <>
+            <Row align="start">
+              <JobHeading job={history.job} detail={history.job.pickupAddress} />
+              <Button
+                label={t("review.openJob")}
+                variant="quiet"
+                size="small"
+                fit
+                onPress={() => navigation.navigate("OfficeJob", { jobId })}
+              />
+            </Row>
+            {check && waiting && isWide && Platform.OS === "web" ? (
+              <Text size="caption" tone="muted">
+                {t("review.keys")}
+              </Text>
+            ) : null}
+            <Attempts key={jobId} history={history} />
+          </>
+        )}
+      </ServerData>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { parseWeightKg } from "@tjd/core/fields/numbers";
+import type { LoadSetting } from "@tjd/core/loads/failures";
+import { WEIGHT_SOURCES } from "@tjd/core/loads/weight";
+import type { ReactNode } from "react";
+import { useWatch, type Control } from "react-hook-form";
+import Field from "@/components/Form/Field";
+import Segmented from "@/components/Form/Segmented";
+import Section from "@/components/Section";
+import Text from "@/components/Text";
+import { useText } from "@/locales/en/loads";
+import { kgText } from "@/utils/load-text";
+import type { CheckValues } from "./check-values";
+import PayloadMeter from "./payload-meter";
+
+interface WeightFieldsProps {
+  control: Control<CheckValues>;
+  setting: LoadSetting;
+}
+
+export default function WeightFields({ control, setting }: WeightFieldsProps): ReactNode {
+  const t = useText();
+  // The form holds text that does not parse as it was typed.
+  const weightKg = Number(useWatch({ control, name: "weightKg" })) || 0;
+  const { otherFreightKg, payloadLimitKg, booked } = setting;
+  return (
+    <Section
+      title={t("weight.title")}
+      hint={t("weight.booked", { weight: kgText(booked.weightKg) })}
+    >
+      <Field
+        control={control}
+        name="weightKg"
+        label={t("weight.actual")}
+        kind="decimal"
+        parse={parseWeightKg}
+        suffix="kg"
+      />
+      <Segmented
+        control={control}
+        name="weightSource"
+        label={t("weight.source")}
+        options={WEIGHT_SOURCES.map((value) => ({ value, label: t(`weight.sources.${value}`) }))}
+      />
+      <PayloadMeter onBoardKg={weightKg + otherFreightKg} limitKg={payloadLimitKg} />
+      {otherFreightKg > 0 ? (
+        <Text size="caption" tone="muted">
+          {t("weight.others", { weight: kgText(otherFreightKg) })}
+        </Text>
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import EmptyState from "@/components/EmptyState";
+import FilterTabs from "@/components/FilterTabs";
+import Grid from "@/components/Grid";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import QueuedLoadCard from "@/components/WaitingLoads/QueuedLoadCard";
+import { useLoadCounts, useLoadQueue } from "@/hooks/use-load-queue";
+import { useText } from "@/locales/en/loads-office";
+
+const CARD_MIN_WIDTH = 380;
+const LISTS = ["waiting", "review"] as const;
+
+export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
+  const t = useText();
+  const navigation = useNavigation();
+  const list = route.params?.list === "review" ? "review" : "waiting";
+  const queue = useLoadQueue(list);
+  const counts = useLoadCounts();
+
+  return (
+    <Screen
+      title={t("title")}
+      width="page"
+      action={{
+        label: t("issueCode"),
+        icon: "dialpad",
+        onPress: () => navigation.navigate("IssueCode"),
+      }}
+      onRefresh={queue.refetch}
+    >
+      <FilterTabs
+        label={t("lists.label")}
+        options={LISTS.map((value) => ({
+          value,
+          label: t(`lists.${value}`),
+          count: counts?.[value],
+        }))}
+        value={list}
+        onChange={(next) => navigation.navigate("Loads", { list: next })}
+      />
+      <ServerData query={queue}>
+        {(loads) =>
+          loads.length === 0 ? (
+            <EmptyState art="done" title={t(`empty.${list}`)} message={t(`empty.${list}Hint`)} />
+          ) : (
+            <>
+              {list === "review" ? <Text tone="muted">{t("reviewHint")}</Text> : null}
+              <Grid minWidth={CARD_MIN_WIDTH}>
+                {loads.map((load) => (
+                  <QueuedLoadCard key={load.id} load={load} />
+                ))}
+              </Grid>
+              {queue.hasNextPage ? (
+                <Button
+                  label={t("more")}
+                  variant="secondary"
+                  onPress={() => queue.fetchNextPage()}
+                />
+              ) : null}
+            </>
+          )
+        }
+      </ServerData>
+    </Screen>
+  );
+}

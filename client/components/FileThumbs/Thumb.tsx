@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { isPdf, type ShownFile } from "@/components/FileViewer/shown-file";
+import Icon, { type IconName } from "@/components/Icon";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+import { color, radius, space } from "@/constants/theme";
+import { useFileUri } from "@/hooks/use-file-uri";
+import { useText } from "@/locales/en/media";
+import { useUploadProgress } from "@/stores/outbox";
+
+export const THUMB_SIDES = { small: 64, regular: 96, large: 156 } as const;
+
+interface ThumbProps {
+  file: ShownFile;
+  /** For screen readers. */
+  label: string;
+  size: keyof typeof THUMB_SIDES;
+  onPress(): void;
+}
+
+function Placeholder({ icon, word }: { icon: IconName; word: string }): ReactElement {
+  return (
+    <>
+      <Icon name={icon} />
+      <Text size="caption" align="center" lines={2}>
+        {word}
+      </Text>
+    </>
+  );
+}
+
+function Picture({ file }: { file: ShownFile }): ReactElement | null {
+  const t = useText();
+  const { uri, error } = useFileUri(file.key, "thumbnail");
+  if (uri) return <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />;
+  if (!error) return null;
+  return file.missing ? (
+    <Placeholder icon="broken-image" word={t("missing")} />
+  ) : (
+    <Placeholder icon="cloud-off" word={t("unavailable")} />
+  );
+}
+
+export default function Thumb({ file, label, size, onPress }: ThumbProps): ReactElement {
+  const t = useText();
+  const side = THUMB_SIDES[size];
+  const progress = useUploadProgress(file.key);
+  const warning = file.passwordProtected ? t("locked") : file.warning;
+  const sending = progress !== undefined && progress < 1;
+  const note = sending ? t("sending", { percent: Math.round(progress * 100) }) : warning;
+
+  return (
+    <View style={[styles.cell, { width: side }]}>
+      <Touchable
+        accessibilityLabel={warning ? `${label}. ${warning}` : label}
+        onPress={onPress}
+        style={[styles.tile, { height: side }]}
+      >
+        {isPdf(file) ? (
+          <Placeholder icon="picture-as-pdf" word={file.name || t("pdf")} />
+        ) : (
+          <Picture file={file} />
+        )}
+      </Touchable>
+      {note ? (
+        <Text size="caption" weight="medium" tone={sending ? "muted" : "warning"}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { gap: space.xs },
+  tile: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderColor: color.edge,
+    borderRadius: radius.card,
+    backgroundColor: color.card,
+  },
+});

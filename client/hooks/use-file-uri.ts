@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { api } from "@/config/api";
+import { localFileUri } from "@/device/files";
+import { makeViewable, type Viewable } from "@/device/viewing";
+import { useOnline } from "./use-online";
+
+type Size = "thumbnail" | "full";
+
+export interface FileUri {
+  uri?: string;
+  error?: Error;
+  retry(): void;
+}
+
+async function openFile(key: string, size: Size): Promise<Viewable> {
+  const local = await localFileUri(key);
+  if (local) return { uri: local, release: () => undefined };
+  const { bytes, type } = await api.bytes(`/media/${key}${size === "full" ? "" : "/thumbnail"}`);
+  return makeViewable(bytes, type);
+}
+
+/** Where to draw a file from: this device's own copy, or else the server's. */
+export function useFileUri(key: string, size: Size): FileUri {
+  const [attempt, setAttempt] = useState(0);
+  const [loaded, setLoaded] = useState<{ key: string; uri?: string; error?: Error }>();
+  const current = loaded?.key === key ? loaded : undefined;
+
+  useEffect(() => {
+    let wanted = true;
+    let viewable: Viewable | undefined;
+    openFile(key, size).then(
+      (opened) => {
+        viewable = opened;
+        if (wanted) setLoaded({ key, uri: opened.uri });
+        else opened.release();
+      },
+      (error: Error) => wanted && setLoaded({ key, error }),
+    );
+    return () => {
+      wanted = false;
+      viewable?.release();
+    };
+  }, [key, size, attempt]);
+
+  function retry(): void {
+    setLoaded(undefined);
+    setAttempt((count) => count + 1);
+  }
+
+  const online = useOnline();
+  const [wasOnline, setWasOnline] = useState(online);
+  if (online !== wasOnline) {
+    setWasOnline(online);
+    if (online && current?.error) retry();
+  }
+
+  return { uri: current?.uri, error: current?.error, retry };
+}

@@ -1,0 +1,22 @@
+import type { LoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
+import type { ShownFile } from "@/components/FileViewer/shown-file";
+import { t } from "@/locales/en/loads-office";
+
+/** A check's photos, each labelled where it may not show this load as it is now. */
+export function shownPhotos({ checks, photos }: LoadHistory, check: LoadCheck): ShownFile[] {
+  const factsOf = new Map(photos.map((photo) => [photo.key, photo]));
+  const earlierHashes = new Set(
+    checks
+      .filter(({ attempt }) => attempt < check.attempt)
+      .flatMap(({ photoKeys }) => photoKeys.map((key) => factsOf.get(key)?.sha256)),
+  );
+  return check.photoKeys.map((key) => {
+    const facts = factsOf.get(key);
+    const warnings = [
+      check.reusedPhotoKeys.includes(key) && t("check.reused"),
+      facts?.sha256 && earlierHashes.has(facts.sha256) && t("check.repeated"),
+      facts?.source === "library" && t("check.library"),
+    ];
+    return { ...facts, key, warning: warnings.filter(Boolean).join(" · ") || undefined };
+  });
+}

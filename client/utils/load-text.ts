@@ -1,0 +1,45 @@
+import type { LoadDecision } from "@tjd/core/contracts/loads";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import type { LoadFailure } from "@tjd/core/loads/failures";
+import type { LoadChange } from "@tjd/core/loads/voiding";
+import { t } from "@/locales/en/loads";
+
+export const kgText = (kg: number): string =>
+  t("kg", { kg: formatNumber(Math.round(kg * 10) / 10) });
+
+const changesText = (changes: readonly LoadChange[]): string =>
+  changes.map((change) => t(`change.${change}`)).join(", ");
+
+export function failureText(failure: LoadFailure): string {
+  switch (failure.kind) {
+    case "item":
+      return t("failure.item", { text: failure.text });
+    case "over_payload":
+      return t("failure.over_payload", {
+        onBoard: kgText(failure.onBoardKg),
+        limit: kgText(failure.limitKg),
+      });
+    case "over_booked":
+      return t("failure.over_booked", {
+        weight: kgText(failure.weightKg),
+        booked: kgText(failure.bookedKg),
+      });
+    case "goods_check":
+      return t("failure.item", { text: t(`goods.checks.${failure.check}`) });
+    case "goods_licence":
+      return t(`failure.${failure.holder}Licence`);
+    case "booking_changed":
+      return t("failure.booking_changed", { changes: changesText(failure.changes) });
+    default:
+      return t(`failure.${failure.kind}`);
+  }
+}
+
+/** Names the route of every approval. */
+export function decisionText({ outcome, route, byName, changes }: LoadDecision): string {
+  const name = byName ?? "";
+  if (outcome === "voided") return t("decision.voided", { changes: changesText(changes) });
+  if (outcome !== "approved") return t(`decision.${outcome}`, { name });
+  if (route === "code" && byName === null) return t("decision.codeUnsent");
+  return t(`decision.${route ?? "person"}`, { name });
+}
