@@ -74,7 +74,13 @@ export const RegisterRequest = z.object({
 });
 export type RegisterRequest = z.input<typeof RegisterRequest>;
 
-export const LoginRequest = z.object({ email: Email, password: TypedPassword, keepSignedIn });
+export const LoginRequest = z.object({
+  email: Email,
+  password: TypedPassword,
+  keepSignedIn,
+  /** Lets a deactivated user in, only to send what their device still holds. */
+  onlyToUpload: z.boolean().optional(),
+});
 export type LoginRequest = z.input<typeof LoginRequest>;
 
 export const AcceptInviteRequest = z.object({ code: Code, password: NewPassword, keepSignedIn });

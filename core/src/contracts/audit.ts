@@ -32,7 +32,7 @@ export const RefusedRecord = z.object({
   ...receiptFields,
   code: z.string(),
   reason: z.string(),
-  /** The request, exactly as the device sent it. */
+  /** The request as validated, with its times in epoch milliseconds. */
   request: z.record(z.string(), z.unknown()),
   fileKeys: z.array(z.string()),
 });

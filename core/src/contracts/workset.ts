@@ -2,6 +2,7 @@ import { z } from "zod";
 import { accountsFirm, accountsOwnWork } from "./accounts";
 import { alertsOwnWork } from "./alerts";
 import { checklistsFirm } from "./checklists";
+import { codesOwnWork } from "./codes";
 import { complianceOwnWork } from "./compliance";
 import { fatigueOwnWork } from "./fatigue";
 import { gpsOwnWork } from "./gps";
@@ -15,6 +16,7 @@ import { vehiclesFirm } from "./vehicles";
 export const OwnWork = z.object({
   ...accountsOwnWork,
   ...alertsOwnWork,
+  ...codesOwnWork,
   ...complianceOwnWork,
   ...fatigueOwnWork,
   ...gpsOwnWork,

@@ -1,0 +1,78 @@
+import type { Db, NewRow, Row } from "../db/schema";
+import type { Scope } from "../http/context";
+
+type Purpose = Row<"oneTimeCodes">["purpose"];
+
+export async function insertCode(db: Db, code: NewRow<"oneTimeCodes">): Promise<void> {
+  await db.insertInto("oneTimeCodes").values(code).execute();
+}
+
+export async function deletePasswordCodes(db: Db, userId: string): Promise<void> {
+  await db
+    .deleteFrom("oneTimeCodes")
+    .where("userId", "=", userId)
+    .where("purpose", "=", "password")
+    .execute();
+}
+
+/** Uses a code up, and gives the id of the user whom it names. */
+export async function takeCode(
+  { db, now }: Scope,
+  purpose: Purpose,
+  hash: string,
+): Promise<string | undefined> {
+  const code = await db
+    .deleteFrom("oneTimeCodes")
+    .where("hash", "=", hash)
+    .where("purpose", "=", purpose)
+    .where("expiresAt", ">", now)
+    .returning("userId")
+    .executeTakeFirst();
+  return code?.userId;
+}
+
+export async function insertRefreshToken(db: Db, token: NewRow<"refreshTokens">): Promise<void> {
+  await db.insertInto("refreshTokens").values(token).execute();
+}
+
+export function extendRefreshToken(
+  { db, now }: Scope,
+  hash: string,
+  expiresAt: number,
+): Promise<Row<"refreshTokens"> | undefined> {
+  return db
+    .updateTable("refreshTokens")
+    .set({ expiresAt })
+    .where("hash", "=", hash)
+    .where("expiresAt", ">", now)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Deletes a token with the other successors that it was given, whose replies were lost. */
+export async function retireRefreshToken(
+  db: Db,
+  used: Row<"refreshTokens">,
+  parentHash: string,
+): Promise<void> {
+  await db
+    .deleteFrom("refreshTokens")
+    .where("signInId", "=", used.signInId)
+    .where((where) => where("hash", "=", parentHash).or("parentHash", "=", parentHash))
+    .where("hash", "<>", used.hash)
+    .execute();
+}
+
+export async function deleteSignInsOf(db: Db, hashes: string[]): Promise<void> {
+  if (hashes.length === 0) return;
+  const signIns = db.selectFrom("refreshTokens").select("signInId").where("hash", "in", hashes);
+  await db.deleteFrom("refreshTokens").where("signInId", "in", signIns).execute();
+}
+
+export async function deleteRefreshTokensOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom("refreshTokens").where("userId", "=", userId).execute();
+}
+
+export async function deleteExpiredRefreshTokens({ db, now }: Scope): Promise<void> {
+  await db.deleteFrom("refreshTokens").where("expiresAt", "<=", now).execute();
+}

@@ -1,0 +1,33 @@
+import type { Organisation, OrganisationPatch } from "@tjd/core/contracts/accounts";
+import { checkVersion, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import { audit } from "../audit/audit";
+import { lockRow } from "../db/lock";
+import { toFlag } from "../db/table";
+import type { Write } from "../http/context";
+import { presentOrganisation, updateOrganisation } from "./queries";
+
+export async function changeOrganisation(
+  write: Write,
+  patch: z.output<typeof OrganisationPatch>,
+): Promise<Organisation | Refusal> {
+  const { orgId } = write.caller;
+  const before = presentOrganisation((await lockRow(write, "organisations", orgId))!);
+  const { version, loadAutoApprove = before.loadAutoApprove, ...details } = patch;
+  const stale = checkVersion(version, before);
+  if (stale) return stale;
+
+  const switchedOff = before.loadAutoApprove &&
+    !loadAutoApprove && { loadAutoApproveOffAt: write.now };
+  const change = { ...details, ...switchedOff, loadAutoApprove: toFlag(loadAutoApprove) };
+  const after = presentOrganisation(await updateOrganisation(write.db, orgId, change));
+  await audit(write, {
+    action: "changed",
+    subjectKind: "organisation",
+    subjectId: orgId,
+    before,
+    after,
+  });
+  write.changed.firm(orgId);
+  return after;
+}

@@ -1,0 +1,93 @@
+import { can } from "@tjd/core/access/roles";
+import type { InvitedUser, NewUser, User, UserPatch } from "@tjd/core/contracts/accounts";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import { LIMITS } from "@tjd/core/limits";
+import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
+import { toJson } from "../db/table";
+import type { Write } from "../http/context";
+import { issuePasswordCode } from "./invites";
+import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
+
+const EMAIL_TAKEN = atField("email", refuse("email_taken"));
+
+async function checkRoomForUser({ db, caller }: Write): Promise<Refusal | null> {
+  const isFull = (await countUsers(db, caller.orgId)) >= LIMITS.users;
+  return isFull ? refuse("limit_reached", `${formatNumber(LIMITS.users)} active people`) : null;
+}
+
+/** Whether an office person may approve their own work depends on who else there is. */
+async function noteOfficeChanged({ db, caller, changed }: Write): Promise<void> {
+  for (const user of await holdersOf(db, caller.orgId, "decide")) changed.driver(user.id);
+}
+
+export async function addUser(
+  write: Write,
+  request: z.output<typeof NewUser>,
+): Promise<InvitedUser | Refusal> {
+  const earlier = request.id && (await userRowBy(write.db, "id", request.id));
+  if (earlier && earlier.orgId === write.caller.orgId && earlier.email === request.email) {
+    return { ...presentUser(earlier), ...(await issuePasswordCode(write, earlier)) };
+  }
+  const refusal = await checkRoomForUser(write);
+  if (refusal) return refusal;
+  const extraRoles = [...new Set(request.extraRoles)].filter((role) => role !== request.role);
+  const row = await insertUser(write.db, {
+    ...request,
+    id: request.id ?? newId(),
+    orgId: write.caller.orgId,
+    extraRoles: toJson(extraRoles),
+    createdAt: write.now,
+  });
+  if (!row) return EMAIL_TAKEN;
+  const user = presentUser(row);
+  await audit(write, { action: "created", subjectKind: "user", subjectId: user.id, after: user });
+  if (can(user, "decide")) await noteOfficeChanged(write);
+  return { ...user, ...(await issuePasswordCode(write, row)) };
+}
+
+/** Locks every admin, in id order, so that two of them cannot each remove the other. */
+async function lockAdmins(write: Write): Promise<User[]> {
+  const admins = await holdersOf(write.db, write.caller.orgId, "administer");
+  for (const id of admins.map((admin) => admin.id).sort()) await lockRow(write, "users", id);
+  return holdersOf(write.db, write.caller.orgId, "administer");
+}
+
+export async function changeUser(
+  write: Write,
+  id: string,
+  patch: z.output<typeof UserPatch>,
+): Promise<User | Refusal> {
+  const admins = await lockAdmins(write);
+  const row = await lockRow(write, "users", id);
+  if (row?.orgId !== write.caller.orgId) return refuse("not_found", "Person");
+  const before = presentUser(row);
+  const stale = checkVersion(patch.version, before);
+  if (stale) return stale;
+
+  const wanted = { ...before, ...patch };
+  const staysAdmin = wanted.active && can(wanted, "administer");
+  if (!staysAdmin && !admins.some((admin) => admin.id !== id && !admin.invited))
+    return refuse("last_admin");
+  if (wanted.email !== before.email && (await userRowBy(write.db, "email", wanted.email)))
+    return EMAIL_TAKEN;
+  const full = wanted.active && !before.active && (await checkRoomForUser(write));
+  if (full) return full;
+
+  const { name, phone, email, role, active } = wanted;
+  const extraRoles = toJson([...new Set(wanted.extraRoles)].filter((extra) => extra !== role));
+  const deactivatedAt = active ? null : (row.deactivatedAt ?? write.now);
+  const after = presentUser(
+    await updateUser(write.db, id, { name, phone, email, role, extraRoles, deactivatedAt }),
+  );
+  await audit(write, { action: "changed", subjectKind: "user", subjectId: id, before, after });
+  write.changed.driver(id);
+  await noteOfficeChanged(write);
+  if (before.active && !active) {
+    for (const feature of write.env.features) await feature.onUserDeactivated?.(write, id);
+  }
+  return after;
+}

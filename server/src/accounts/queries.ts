@@ -1,0 +1,178 @@
+import { can, type Right } from "@tjd/core/access/roles";
+import type { Organisation, User, UserQuery } from "@tjd/core/contracts/accounts";
+import type { Page } from "@tjd/core/contracts/common";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Db, NewRow, Row, RowChange } from "../db/schema";
+import { fromJson } from "../db/table";
+import type { Caller, Read } from "../http/context";
+import type { TokenHolder } from "./access-tokens";
+
+export function presentUser(row: Row<"users">): User {
+  const { id, orgId, name, phone, email, role, version } = row;
+  const [active, invited] = [row.deactivatedAt === null, row.passwordHash === null];
+  return {
+    id,
+    orgId,
+    name,
+    phone,
+    email,
+    role,
+    extraRoles: fromJson(row.extraRoles),
+    active,
+    invited,
+    version,
+  };
+}
+
+export function presentOrganisation(row: Row<"organisations">): Organisation {
+  const { id, name, abn, code, timezone, phone, version } = row;
+  return {
+    id,
+    name,
+    abn,
+    code,
+    timezone,
+    phone,
+    loadAutoApprove: row.loadAutoApprove === 1,
+    version,
+  };
+}
+
+export async function organisationOf(db: Db, id: string): Promise<Organisation> {
+  return presentOrganisation(
+    await db.selectFrom("organisations").selectAll().where("id", "=", id).executeTakeFirstOrThrow(),
+  );
+}
+
+/** Undefined when the code is taken. */
+export function insertOrganisation(
+  db: Db,
+  values: NewRow<"organisations">,
+): Promise<Row<"organisations"> | undefined> {
+  return db
+    .insertInto("organisations")
+    .values(values)
+    .onConflict((clash) => clash.column("code").doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function updateOrganisation(
+  db: Db,
+  id: string,
+  change: RowChange<"organisations">,
+): Promise<Row<"organisations">> {
+  return db
+    .updateTable("organisations")
+    .set((row) => ({ ...change, version: row("version", "+", 1) }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function userRowBy(
+  db: Db,
+  field: "id" | "email",
+  value: string,
+): Promise<Row<"users"> | undefined> {
+  return db.selectFrom("users").selectAll().where(field, "=", value).executeTakeFirst();
+}
+
+/** One of the organisation's own people. */
+export async function findUser(db: Db, orgId: string, id: string): Promise<User | undefined> {
+  const row = await userRowBy(db, "id", id);
+  return row?.orgId === orgId ? presentUser(row) : undefined;
+}
+
+/** Undefined when the email is taken. */
+export function insertUser(db: Db, values: NewRow<"users">): Promise<Row<"users"> | undefined> {
+  return db
+    .insertInto("users")
+    .values(values)
+    .onConflict((clash) => clash.column("email").doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function updateUser(db: Db, id: string, change: RowChange<"users">): Promise<Row<"users">> {
+  return db
+    .updateTable("users")
+    .set((row) => ({ ...change, version: row("version", "+", 1) }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function countUsers(db: Db, orgId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom("users")
+    .select((rows) => rows.fn.countAll<number>().as("count"))
+    .where("orgId", "=", orgId)
+    .where("deactivatedAt", "is", null)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function listUsers(
+  { db, caller }: Read,
+  query: z.output<typeof UserQuery>,
+): Promise<Page<User>> {
+  const { role, active } = query;
+  const users = db
+    .selectFrom("users")
+    .selectAll()
+    .where("orgId", "=", caller.orgId)
+    .$if(active !== undefined, (found) =>
+      found.where("deactivatedAt", active ? "is" : "is not", null),
+    )
+    .$if(!!role, (found) =>
+      found.where((where) =>
+        where("role", "=", role!).or("extraRoles", "like", `%"${role}"%` as never),
+      ),
+    );
+  return readPage(users, { by: "users.name", direction: "asc", isText: true }, query, presentUser);
+}
+
+/** The organisation's active people who hold a right, by name. */
+export async function holdersOf(db: Db, orgId: string, right: Right): Promise<User[]> {
+  const rows = await db
+    .selectFrom("users")
+    .selectAll()
+    .where("orgId", "=", orgId)
+    .where("deactivatedAt", "is", null)
+    .$if(right !== "drive", (found) =>
+      found.where((where) => where("role", "<>", "driver").or("extraRoles", "<>", "[]" as never)),
+    )
+    .orderBy("name")
+    .execute();
+  return rows.map(presentUser).filter((user) => can(user, right));
+}
+
+export async function someoneElseHolds({ db, caller }: Read, right: Right): Promise<boolean> {
+  return (await holdersOf(db, caller.orgId, right)).some((user) => user.id !== caller.id);
+}
+
+export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
+  const row = await db
+    .selectFrom("users")
+    .innerJoin("organisations", "organisations.id", "users.orgId")
+    .select([
+      "users.id",
+      "orgId",
+      "users.name",
+      "role",
+      "extraRoles",
+      "deactivatedAt",
+      "lastContactAt",
+      "timezone",
+    ])
+    .where("users.id", "=", holder.id)
+    .where("passwordNumber", "=", holder.passwordNumber)
+    .executeTakeFirst();
+  return row && { ...row, extraRoles: fromJson(row.extraRoles) };
+}
+
+export async function setLastContact(db: Db, id: string, lastContactAt: number): Promise<void> {
+  await db.updateTable("users").set({ lastContactAt }).where("id", "=", id).execute();
+}

@@ -1,0 +1,72 @@
+import type { Session } from "@tjd/core/contracts/accounts";
+import { refuse, type Refusal } from "@tjd/core/refusals";
+import { DAY } from "@tjd/core/time/units";
+import { randomBytes } from "node:crypto";
+import { newId } from "../db/ids";
+import type { Row } from "../db/schema";
+import type { Scope } from "../http/context";
+import { transact } from "../http/transact";
+import { extendRefreshToken, insertRefreshToken, retireRefreshToken } from "./credential-queries";
+import { mayStillUpload } from "./deactivation";
+import { presentUser, userRowBy } from "./queries";
+import { hashOfSecret } from "./secrets";
+
+export const REFRESH_LIFETIME = 60 * DAY;
+
+export interface SignIn extends Session {
+  /** For the browser's cookie. It is never rotated, so that tabs cannot spoil it for each other. */
+  cookieToken?: string;
+}
+
+type Lineage = Pick<Row<"refreshTokens">, "userId" | "signInId" | "parentHash">;
+
+async function issueRefreshToken({ db, now }: Scope, lineage: Lineage): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await insertRefreshToken(db, {
+    ...lineage,
+    hash: hashOfSecret(token),
+    expiresAt: now + REFRESH_LIFETIME,
+  });
+  return token;
+}
+
+async function sessionFor(scope: Scope, user: Row<"users">, lineage: Lineage): Promise<Session> {
+  return {
+    accessToken: await scope.env.accessTokens.issue(user),
+    refreshToken: await issueRefreshToken(scope, lineage),
+    user: presentUser(user),
+  };
+}
+
+export async function startSession(
+  scope: Scope,
+  user: Row<"users">,
+  keepSignedIn = false,
+): Promise<SignIn> {
+  const lineage = { userId: user.id, signInId: newId(), parentHash: null };
+  const cookieToken = keepSignedIn ? await issueRefreshToken(scope, lineage) : undefined;
+  return { ...(await sessionFor(scope, user, lineage)), cookieToken };
+}
+
+/** The old token works until its successor is first used, so a lost reply signs nobody out. */
+export function refreshSession(
+  scope: Scope,
+  token: string,
+  isCookie: boolean,
+): Promise<SignIn | Refusal> {
+  return transact(scope, async (work) => {
+    const used = await extendRefreshToken(work, hashOfSecret(token), work.now + REFRESH_LIFETIME);
+    const user = used && (await userRowBy(work.db, "id", used.userId));
+    if (!user || !mayStillUpload(user, work.now)) return refuse("not_signed_in");
+    if (used.parentHash) await retireRefreshToken(work.db, used, used.parentHash);
+    const lineage = {
+      userId: user.id,
+      signInId: used.signInId,
+      parentHash: isCookie ? null : used.hash,
+    };
+    return {
+      ...(await sessionFor(work, user, lineage)),
+      cookieToken: isCookie ? token : undefined,
+    };
+  });
+}

@@ -1,0 +1,99 @@
+import type {
+  AcceptInviteRequest,
+  LoginRequest,
+  PasswordChange,
+} from "@tjd/core/contracts/accounts";
+import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { MINUTE } from "@tjd/core/time/units";
+import type { z } from "zod";
+import { audit } from "../audit/audit";
+import type { Row } from "../db/schema";
+import type { Read, Scope, Work } from "../http/context";
+import { forgiveTries, spendTry } from "../http/throttle";
+import { transact } from "../http/transact";
+import { deletePasswordCodes, deleteRefreshTokensOf, takeCode } from "./credential-queries";
+import { mayStillUpload } from "./deactivation";
+import { updateUser, userRowBy } from "./queries";
+import { hashOfSecret } from "./secrets";
+import { startSession, type SignIn } from "./sessions";
+
+const throttleId = (email: string): string => `sign-in ${email}`;
+
+/** An unknown email is counted, and takes as long, as a known one, so that neither can be told apart. */
+async function checkPassword(
+  scope: Scope,
+  email: string,
+  password: string,
+): Promise<Row<"users"> | Refusal> {
+  const waitMin = await spendTry(scope, throttleId(email), {
+    tries: scope.env.settings.SIGN_IN_TRIES,
+    withinMs: 15 * MINUTE,
+  });
+  if (waitMin > 0) return refuse("sign_in_paused", waitMin);
+  const { passwords } = scope.env;
+  const user = await userRowBy(scope.db, "email", email);
+  if (!user?.passwordHash) return passwords.hash(password).then(() => refuse("wrong_password"));
+  if (!(await passwords.verify(user.passwordHash, password))) return refuse("wrong_password");
+  await forgiveTries(scope, throttleId(email));
+  return user;
+}
+
+export async function signIn(
+  scope: Scope,
+  request: z.output<typeof LoginRequest>,
+): Promise<SignIn | Refusal> {
+  const user = await checkPassword(scope, request.email, request.password);
+  if (isRefusal(user)) return user;
+  const isAdmitted =
+    user.deactivatedAt === null || (request.onlyToUpload && mayStillUpload(user, scope.now));
+  return isAdmitted
+    ? startSession(scope, user, request.keepSignedIn)
+    : refuse("account_deactivated");
+}
+
+/** A new password ends every other sign-in, and lifts any pause. */
+async function setPassword(
+  work: Work,
+  user: Row<"users">,
+  passwordHash: string,
+): Promise<Row<"users">> {
+  await deleteRefreshTokensOf(work.db, user.id);
+  await deletePasswordCodes(work.db, user.id);
+  await forgiveTries(work, throttleId(user.email));
+  await audit(
+    { ...work, caller: user },
+    { action: "set a password", subjectKind: "user", subjectId: user.id },
+  );
+  work.changed.driver(user.id);
+  return updateUser(work.db, user.id, { passwordHash, passwordNumber: user.passwordNumber + 1 });
+}
+
+export async function acceptInvite(
+  scope: Scope,
+  request: z.output<typeof AcceptInviteRequest>,
+): Promise<SignIn | Refusal> {
+  const passwordHash = await scope.env.passwords.hash(request.password);
+  return transact(scope, async (work) => {
+    const userId = await takeCode(work, "password", hashOfSecret(request.code));
+    const user = userId && (await userRowBy(work.db, "id", userId));
+    if (!user || user.deactivatedAt !== null) return atField("code", refuse("invite_invalid"));
+    return startSession(work, await setPassword(work, user, passwordHash), request.keepSignedIn);
+  });
+}
+
+export async function changePassword(
+  read: Read,
+  request: z.output<typeof PasswordChange>,
+): Promise<SignIn | Refusal> {
+  const { email } = (await userRowBy(read.db, "id", read.caller.id))!;
+  const user = await checkPassword(read, email, request.currentPassword);
+  if (isRefusal(user)) {
+    return user.code === "wrong_password"
+      ? atField("currentPassword", refuse("wrong_current_password"))
+      : user;
+  }
+  const passwordHash = await read.env.passwords.hash(request.password);
+  return transact(read, async (write) =>
+    startSession(write, await setPassword(write, user, passwordHash)),
+  );
+}

@@ -1,0 +1,85 @@
+import type { Role } from "@tjd/core/access/roles";
+import type { PublicConfig, RegisterRequest } from "@tjd/core/contracts/accounts";
+import { atField, refuse, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
+import type { Row } from "../db/schema";
+import { readServerFact, settleServerFact } from "../db/server-facts";
+import { toJson } from "../db/table";
+import type { Scope, Work } from "../http/context";
+import { RefusalError } from "../http/refusal-error";
+import { transact } from "../http/transact";
+import { takeCode } from "./credential-queries";
+import { insertOrganisation, insertUser, presentOrganisation } from "./queries";
+import { hashOfSecret, randomCode } from "./secrets";
+import { startSession, type SignIn } from "./sessions";
+
+const FIRST_ORGANISATION = "firstOrganisation";
+
+export async function publicConfig({ db, env }: Scope): Promise<PublicConfig> {
+  const { SIGN_UP, GOOGLE_MAPS_KEY } = env.settings;
+  const isFirst = SIGN_UP !== "closed" && !(await readServerFact(db, FIRST_ORGANISATION));
+  return { googleMapsKey: GOOGLE_MAPS_KEY ?? null, signUp: isFirst ? "first" : SIGN_UP };
+}
+
+async function checkAdmission(
+  work: Work,
+  orgId: string,
+  signUpCode?: string,
+): Promise<Refusal | null> {
+  const { SIGN_UP } = work.env.settings;
+  if (SIGN_UP === "closed") return refuse("sign_up_closed");
+  const isFirst = (await settleServerFact(work.db, FIRST_ORGANISATION, orgId)) === orgId;
+  if (isFirst || SIGN_UP === "open") return null;
+  if (!signUpCode) return refuse("sign_up_closed");
+  const isValid = await takeCode(work, "sign_up", hashOfSecret(signUpCode));
+  return isValid ? null : atField("signUpCode", refuse("invite_invalid"));
+}
+
+export async function register(
+  scope: Scope,
+  request: z.output<typeof RegisterRequest>,
+): Promise<SignIn | Refusal> {
+  const passwordHash = await scope.env.passwords.hash(request.password);
+  return transact(scope, async (work) => {
+    const [orgId, createdAt] = [newId(), work.now];
+    const refusal = await checkAdmission(work, orgId, request.signUpCode);
+    if (refusal) return refusal;
+
+    let organisation: Row<"organisations"> | undefined;
+    while (!organisation) {
+      organisation = await insertOrganisation(work.db, {
+        ...request.organisation,
+        id: orgId,
+        code: randomCode(6),
+        createdAt,
+      });
+    }
+    const extraRoles: Role[] = request.drives ? ["driver", "dispatcher", "compliance"] : [];
+    const { name, email } = request;
+    const admin = await insertUser(work.db, {
+      id: newId(),
+      orgId,
+      name,
+      email,
+      phone: "",
+      role: "admin",
+      extraRoles: toJson(extraRoles),
+      passwordHash,
+      createdAt,
+    });
+    // Thrown, so that the organisation is undone and the sign-up link stays usable.
+    if (!admin) throw new RefusalError(atField("email", refuse("email_taken")));
+    await audit(
+      { ...work, caller: admin },
+      {
+        action: "created",
+        subjectKind: "organisation",
+        subjectId: orgId,
+        after: presentOrganisation(organisation),
+      },
+    );
+    return startSession(work, admin, request.keepSignedIn);
+  });
+}

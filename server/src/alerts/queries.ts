@@ -1,0 +1,83 @@
+import { can } from "@tjd/core/access/roles";
+import type { Alert, AlertQuery } from "@tjd/core/contracts/alerts";
+import type { Page } from "@tjd/core/contracts/common";
+import { iso } from "@tjd/core/time/iso";
+import { DAY } from "@tjd/core/time/units";
+import { sql, type SelectQueryBuilder } from "kysely";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Row, Schema } from "../db/schema";
+import { fromJson } from "../db/table";
+import type { Read, Write } from "../http/context";
+
+type AlertRow = Row<"alerts"> & { acknowledgedByName: string | null };
+
+// A literal, so that the database can match the partial index of open alerts.
+const DRIVER_ONLY = sql.lit("driver" as const);
+
+function presentAlert(row: AlertRow): Alert {
+  return {
+    ...row,
+    detail: fromJson(row.detail),
+    occurredAt: iso(row.occurredAt),
+    createdAt: iso(row.createdAt),
+    acknowledgedAt: iso(row.acknowledgedAt),
+    resolvedAt: iso(row.resolvedAt),
+  };
+}
+
+function alertsFor(
+  { db, caller }: Read,
+  reader: "office" | "driver",
+): SelectQueryBuilder<Schema, "alerts", AlertRow> {
+  const alerts = db
+    .selectFrom("alerts")
+    .selectAll()
+    .select((row) =>
+      row
+        .selectFrom("users")
+        .select("name")
+        .whereRef("users.id", "=", "acknowledgedBy")
+        .as("acknowledgedByName"),
+    );
+  return reader === "office"
+    ? alerts.where("orgId", "=", caller.orgId).where("audience", "<>", DRIVER_ONLY)
+    : alerts.where("driverId", "=", caller.id).where("audience", "<>", "office");
+}
+
+export function listAlerts(read: Read, query: z.output<typeof AlertQuery>): Promise<Page<Alert>> {
+  let alerts = alertsFor(read, can(read.caller, "watch") ? "office" : "driver");
+  if (query.open)
+    alerts = alerts.where("acknowledgedAt", "is", null).where("resolvedAt", "is", null);
+  if (query.kind) alerts = alerts.where("kind", "in", query.kind);
+  for (const field of ["refId", "driverId", "jobId", "shiftId"] as const) {
+    if (query[field]) alerts = alerts.where(field, "=", query[field]);
+  }
+  return readPage(alerts, { by: "alerts.createdAt", direction: "desc" }, query, presentAlert);
+}
+
+export async function recentDriverAlerts(read: Read): Promise<Alert[]> {
+  const rows = await alertsFor(read, "driver")
+    .where("createdAt", ">", read.now - 7 * DAY)
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(100)
+    .execute();
+  return rows.map(presentAlert);
+}
+
+export async function findOfficeAlert(read: Read, id: string): Promise<Alert | undefined> {
+  const row = await alertsFor(read, "office").where("id", "=", id).executeTakeFirst();
+  return row && presentAlert(row);
+}
+
+/** False when someone else acknowledged it first. */
+export async function markAcknowledged({ db, caller, now }: Write, id: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("alerts")
+    .set({ acknowledgedBy: caller.id, acknowledgedAt: now })
+    .where("id", "=", id)
+    .where("acknowledgedAt", "is", null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}

@@ -1,0 +1,90 @@
+import type { AlertAudience, AlertKind } from "@tjd/core/alerts/kinds";
+import type { AlertDetail } from "@tjd/core/contracts/alerts";
+import { newId } from "../db/ids";
+import type { RowChange } from "../db/schema";
+import { toJson } from "../db/table";
+import type { Work } from "../http/context";
+
+export interface AlertIdentity {
+  kind: AlertKind;
+  refId: string;
+  /** Tells apart several alerts of one kind about one record. */
+  occasion?: string;
+}
+
+export interface NewAlert extends AlertIdentity {
+  orgId: string;
+  /** A whole sentence, safe for every office role and for the driver if they get it. */
+  message: string;
+  /** Default: the office. */
+  audience?: AlertAudience;
+  driverId?: string | null;
+  jobId?: string | null;
+  shiftId?: string | null;
+  detail?: AlertDetail;
+  /** Default: now. */
+  occurredAt?: number;
+}
+
+/** Raises an alert once, however often and from however many processes. True if it is new. */
+export async function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> {
+  const { occasion = "", audience = "office", detail = {}, occurredAt = work.now } = alert;
+  const { numInsertedOrUpdatedRows } = await work.db
+    .insertInto("alerts")
+    .values({
+      ...alert,
+      id: newId(),
+      occasion,
+      audience,
+      detail: toJson(detail),
+      occurredAt,
+      createdAt: work.now,
+    })
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  const isNew = numInsertedOrUpdatedRows === 1n;
+  if (isNew && audience !== "office") work.changed.driver(alert.driverId ?? null);
+  return isNew;
+}
+
+async function updateAlerts(
+  work: Work,
+  { kind, refId, occasion }: AlertIdentity,
+  change: RowChange<"alerts">,
+): Promise<void> {
+  const updated = await work.db
+    .updateTable("alerts")
+    .set(change)
+    .where("refId", "=", refId)
+    .where("kind", "=", kind)
+    .$if(occasion !== undefined, (alerts) => alerts.where("occasion", "=", occasion!))
+    .$if(!!change.resolvedAt, (alerts) => alerts.where("resolvedAt", "is", null))
+    .returning(["audience", "driverId"])
+    .execute();
+  for (const { audience, driverId } of updated)
+    if (audience !== "office") work.changed.driver(driverId);
+}
+
+/** Records that the cause has gone. With no occasion, it covers every alert of that kind and record. */
+export function resolveAlerts(
+  work: Work,
+  identity: AlertIdentity,
+  resolution: string,
+): Promise<void> {
+  return updateAlerts(work, identity, { resolution, resolvedAt: work.now });
+}
+
+/** Updates an alert whose facts have firmed up; `reopen` puts it before the office again. */
+export function reviseAlert(
+  work: Work,
+  identity: AlertIdentity,
+  { message, detail, reopen }: { message: string; detail: AlertDetail; reopen?: boolean },
+): Promise<void> {
+  const reopened = reopen && {
+    resolution: null,
+    resolvedAt: null,
+    acknowledgedBy: null,
+    acknowledgedAt: null,
+  };
+  return updateAlerts(work, identity, { message, detail: toJson(detail), ...reopened });
+}

@@ -1,0 +1,67 @@
+import { can } from "@tjd/core/access/roles";
+import type {
+  AuditEntry,
+  AuditQuery,
+  RefusedRecord,
+  RefusedRecordQuery,
+} from "@tjd/core/contracts/audit";
+import type { Page } from "@tjd/core/contracts/common";
+import { iso } from "@tjd/core/time/iso";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import { fromJson, type Json } from "../db/table";
+import type { Caller, Read } from "../http/context";
+import { presentReceipt } from "../http/device-receipt";
+
+type Values = Record<string, unknown>;
+
+/** Compliance reads the log, but pricing is for dispatchers and admins alone. */
+function valuesFor(caller: Caller, stored: Json<Values> | null): Values | null {
+  const values = stored && fromJson(stored);
+  if (values && !can(caller, "dispatch")) delete values.pricingNotes;
+  return values;
+}
+
+export function listAuditEntries(
+  { db, caller }: Read,
+  query: z.output<typeof AuditQuery>,
+): Promise<Page<AuditEntry>> {
+  const entries = db
+    .selectFrom("auditEntries")
+    .leftJoin("users", "users.id", "auditEntries.userId")
+    .selectAll("auditEntries")
+    .select("users.name as userName")
+    .where("auditEntries.orgId", "=", caller.orgId)
+    .$if(!!query.subjectKind, (found) => found.where("subjectKind", "=", query.subjectKind!))
+    .$if(!!query.subjectId, (found) => found.where("subjectId", "=", query.subjectId!))
+    .$if(!!query.userId, (found) => found.where("userId", "=", query.userId!));
+  return readPage(entries, { by: "auditEntries.at", direction: "desc" }, query, (row) => ({
+    ...row,
+    at: iso(row.at),
+    before: valuesFor(caller, row.before),
+    after: valuesFor(caller, row.after),
+  }));
+}
+
+export function listRefusedRecords(
+  { db, caller }: Read,
+  query: z.output<typeof RefusedRecordQuery>,
+): Promise<Page<RefusedRecord>> {
+  const userId = can(caller, "watch") ? query.userId : caller.id;
+  const records = db
+    .selectFrom("refusedRecords")
+    .innerJoin("users", "users.id", "refusedRecords.userId")
+    .selectAll("refusedRecords")
+    .select("users.name as userName")
+    .where("refusedRecords.orgId", "=", caller.orgId)
+    .$if(!!query.jobId, (found) => found.where("jobId", "=", query.jobId!))
+    .$if(!!query.shiftId, (found) => found.where("shiftId", "=", query.shiftId!))
+    .$if(!!userId, (found) => found.where("userId", "=", userId!));
+  return readPage(records, { by: "refusedRecords.at", direction: "desc" }, query, (row) => ({
+    ...row,
+    ...presentReceipt(row),
+    at: iso(row.at),
+    request: fromJson(row.request),
+    fileKeys: fromJson(row.fileKeys),
+  }));
+}

@@ -1,0 +1,45 @@
+import { can } from "@tjd/core/access/roles";
+import type { Refusal } from "@tjd/core/refusals";
+import { newId } from "../db/ids";
+import { toJson } from "../db/table";
+import type { Read, Write } from "../http/context";
+import { receiptOf } from "../http/device-receipt";
+import type { Evidence } from "../http/route";
+import { attachFiles, usableKeys } from "../media/attachments";
+
+/** The transition was refused, but what the driver recorded is kept with its files. */
+export async function keepRefusedRecord(
+  write: Write,
+  evidence: Evidence,
+  request: Record<string, unknown>,
+  { code, reason }: Refusal,
+): Promise<void> {
+  const subject = { kind: "refused_record", id: newId() };
+  const fileKeys = await usableKeys(write, evidence.fileKeys ?? [], subject);
+  await attachFiles(write, fileKeys, subject);
+  await write.db
+    .insertInto("refusedRecords")
+    .values({
+      ...evidence,
+      ...receiptOf(write, evidence.at),
+      id: subject.id,
+      orgId: write.caller.orgId,
+      userId: write.caller.id,
+      code,
+      reason,
+      request: toJson(request),
+      fileKeys: toJson(fileKeys),
+    })
+    .execute();
+}
+
+/** Files sent for a job or shift are the office's to see; any others are personal documents. */
+export async function mayReadRefusedFiles({ db, caller }: Read, id: string): Promise<boolean> {
+  const record = await db
+    .selectFrom("refusedRecords")
+    .select(["jobId", "shiftId"])
+    .where("id", "=", id)
+    .where("orgId", "=", caller.orgId)
+    .executeTakeFirst();
+  return !!record && can(caller, (record.jobId ?? record.shiftId) ? "watch" : "comply");
+}

@@ -1,0 +1,41 @@
+import type { AlertAudience, AlertKind } from "@tjd/core/alerts/kinds";
+import type { AlertDetail } from "@tjd/core/contracts/alerts";
+import { instant, json, nullable, ref, table, text } from "../../table";
+
+export const alertsTables = {
+  alerts: table(
+    {
+      id: text(),
+      orgId: ref("organisations"),
+      kind: text<AlertKind>(),
+      refId: text(),
+      /** Tells apart several alerts of one kind about one record. */
+      occasion: text(),
+      audience: text<AlertAudience>(),
+      message: text(),
+      driverId: nullable(text()),
+      jobId: nullable(text()),
+      shiftId: nullable(text()),
+      detail: json<AlertDetail>(),
+      occurredAt: instant(),
+      createdAt: instant(),
+      acknowledgedBy: nullable(ref("users")),
+      acknowledgedAt: nullable(instant()),
+      resolution: nullable(text()),
+      resolvedAt: nullable(instant()),
+    },
+    {
+      indexes: [
+        { on: ["refId", "kind", "occasion", "orgId"], unique: true },
+        ["orgId", "createdAt", "id"],
+        {
+          on: ["orgId", "createdAt", "id"],
+          where: `"acknowledgedAt" is null and "resolvedAt" is null and "audience" <> 'driver'`,
+        },
+        { on: ["driverId", "createdAt"], where: '"driverId" is not null' },
+        { on: ["jobId"], where: '"jobId" is not null' },
+        { on: ["shiftId"], where: '"shiftId" is not null' },
+      ],
+    },
+  ),
+};

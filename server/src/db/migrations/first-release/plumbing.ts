@@ -1,0 +1,23 @@
+import { instant, integer, nullable, table, text } from "../../table";
+
+export const plumbingTables = {
+  /** Facts about the whole server, such as its signing key. */
+  serverFacts: table({ name: text(), value: text() }, { primaryKey: ["name"] }),
+  receipts: table(
+    {
+      userId: text(),
+      key: text(),
+      requestHash: text(),
+      status: nullable(integer()),
+      answer: nullable(text()),
+      at: instant(),
+    },
+    { primaryKey: ["userId", "key"] },
+  ),
+  /** Rises whenever a driver's own work, or a firm's cached records, change. */
+  pullVersions: table({ id: text(), version: integer() }),
+  throttles: table(
+    { id: text(), tries: integer(), resetsAt: instant() },
+    { indexes: [["resetsAt"]] },
+  ),
+};

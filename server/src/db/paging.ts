@@ -1,0 +1,60 @@
+import type { Page } from "@tjd/core/contracts/common";
+import { atField, refuse } from "@tjd/core/refusals";
+import { sql, type SelectQueryBuilder } from "kysely";
+import { RefusalError } from "../http/refusal-error";
+
+export interface PageOrder {
+  /** A selected column that is never null, as "table.column". That table's id breaks ties. */
+  by: `${string}.${string}`;
+  direction: "asc" | "desc";
+  /** Default: a whole number, such as an instant. */
+  isText?: boolean;
+}
+
+function readCursor(cursor: string, order: PageOrder): [id: string, value: string | number] {
+  const [, id, value] =
+    /^([\w-]+) ([^\0]*)$/.exec(Buffer.from(cursor, "base64url").toString()) ?? [];
+  if (
+    id === undefined ||
+    value === undefined ||
+    !(order.isText || Number.isSafeInteger(Number(value)))
+  ) {
+    throw new RefusalError(
+      atField("cursor", refuse("invalid_input", "cursor: Not from this list")),
+    );
+  }
+  return [id, order.isText ? value : Number(value)];
+}
+
+/** One keyset page, so that a late page costs what the first one does. */
+export async function readPage<
+  Tables,
+  From extends keyof Tables,
+  Found extends { id: string },
+  Item,
+>(
+  query: SelectQueryBuilder<Tables, From, Found>,
+  order: PageOrder,
+  page: { cursor?: string; limit: number },
+  present: (row: Found) => Item,
+): Promise<Page<Item>> {
+  const [table, column] = order.by.split(".");
+  const [sortKey, idKey] = [sql.ref(order.by), sql.ref(`${table}.id`)];
+  if (page.cursor) {
+    const [id, value] = readCursor(page.cursor, order);
+    const past = sql.raw(order.direction === "asc" ? ">" : "<");
+    query = query.where(sql<boolean>`(${sortKey}, ${idKey}) ${past} (${value}, ${id})`);
+  }
+  const rows = await query
+    .orderBy(sortKey, order.direction)
+    .orderBy(idKey, order.direction)
+    .limit(page.limit + 1)
+    .execute();
+  const last = rows.length > page.limit ? rows[page.limit - 1] : undefined;
+  return {
+    items: rows.slice(0, page.limit).map(present),
+    nextCursor: last
+      ? Buffer.from(`${last.id} ${last[column as keyof Found]}`).toString("base64url")
+      : null,
+  };
+}

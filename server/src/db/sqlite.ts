@@ -1,0 +1,64 @@
+import Database from "better-sqlite3";
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type DialectAdapter,
+  type Driver,
+  type SqliteDialectConfig,
+  type TransactionSettings,
+} from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Db } from "./schema";
+
+/** Takes the write lock at the start, so that a second process waits instead of failing midway. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const begin = settings?.accessMode === "read only" ? "begin" : "begin immediate";
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+/** Without this, Kysely leaves a failed migration half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  constructor(private readonly config: SqliteDialectConfig) {
+    super(config);
+  }
+
+  override createDriver(): Driver {
+    return new LockingDriver(this.config);
+  }
+
+  override createAdapter(): DialectAdapter {
+    return new TransactionalAdapter();
+  }
+}
+
+/** `path` may be ":memory:". */
+export function openSqlite(path: string): Db {
+  const sqlite = new Database(path);
+  sqlite.pragma("journal_mode = WAL");
+  // In WAL mode the library's default skips the flush, and a power cut loses acknowledged writes.
+  sqlite.pragma("synchronous = FULL");
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 1_000,
+    memoMethod: (text) => sqlite.prepare(text),
+  });
+  const database = {
+    prepare: (text: string) => statements.memo(text),
+    close: () => sqlite.close(),
+  };
+  return new Kysely({ dialect: new Dialect({ database }) });
+}

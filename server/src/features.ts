@@ -1,0 +1,44 @@
+import { accounts } from "./accounts/feature";
+import { alerts } from "./alerts/feature";
+import { audit } from "./audit/feature";
+import { checklists } from "./checklists/feature";
+import { codes } from "./codes/feature";
+import { compliance } from "./compliance/feature";
+import { dashboard } from "./dashboard/feature";
+import { deliveries } from "./deliveries/feature";
+import { fatigue } from "./fatigue/feature";
+import { gps } from "./gps/feature";
+import { inductions } from "./inductions/feature";
+import { jobs } from "./jobs/feature";
+import { loads } from "./loads/feature";
+import { media } from "./media/feature";
+import { partners } from "./partners/feature";
+import { reports } from "./reports/feature";
+import { scheduler } from "./scheduler/feature";
+import { shifts } from "./shifts/feature";
+import { vehicles } from "./vehicles/feature";
+import { workset } from "./workset/feature";
+import type { Feature } from "./http/feature";
+
+export const FEATURES: Feature[] = [
+  accounts,
+  alerts,
+  audit,
+  checklists,
+  codes,
+  compliance,
+  dashboard,
+  deliveries,
+  fatigue,
+  gps,
+  inductions,
+  jobs,
+  loads,
+  media,
+  partners,
+  reports,
+  scheduler,
+  shifts,
+  vehicles,
+  workset,
+];

@@ -1,0 +1,45 @@
+import { can } from "@tjd/core/access/roles";
+import { refuse } from "@tjd/core/refusals";
+import type { FastifyRequest } from "fastify";
+import { findCaller, noteContact } from "../accounts/callers";
+import { mayStillUpload } from "../accounts/deactivation";
+import type { Caller, Server } from "./context";
+import { RefusalError } from "./refusal-error";
+import type { Route } from "./route";
+
+type GuardedRoute = Exclude<Route, { kind: "public" }>;
+
+function captureTimeOf(route: GuardedRoute): ((body: unknown) => number) | undefined {
+  if (route.kind === "plain") return route.capturedAt;
+  const { evidence } = route;
+  return evidence && ((body) => evidence(body).at);
+}
+
+/** Runs before the body is read, so that a stranger cannot make the server parse anything. */
+export async function admit(
+  server: Server,
+  route: GuardedRoute,
+  request: FastifyRequest,
+): Promise<Caller> {
+  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  const caller = token && (await findCaller(server, token));
+  if (!caller) throw new RefusalError(refuse("not_signed_in"));
+  if (
+    caller.deactivatedAt !== null &&
+    !(captureTimeOf(route) && mayStillUpload(caller, server.env.clock()))
+  ) {
+    throw new RefusalError(refuse("account_deactivated"));
+  }
+  if (route.access !== "signedIn" && !route.access.some((right) => can(caller, right))) {
+    throw new RefusalError(refuse("not_allowed"));
+  }
+  const isFieldWork = !can(caller, "watch") || String(route.access) === "drive";
+  if (isFieldWork) await noteContact(server, caller);
+  return caller;
+}
+
+export function admitBody(caller: Caller, route: GuardedRoute, body: unknown): void {
+  if (caller.deactivatedAt !== null && captureTimeOf(route)!(body) > caller.deactivatedAt) {
+    throw new RefusalError(refuse("account_deactivated"));
+  }
+}

@@ -1,0 +1,29 @@
+import { isRefusal } from "@tjd/core/refusals";
+import type { FastifyReply } from "fastify";
+import { hash } from "node:crypto";
+import type { z } from "zod";
+
+export interface Answer {
+  status: number;
+  json: string;
+}
+
+export function answerFor(outcome: unknown, allowed?: z.ZodType): Answer {
+  if (!isRefusal(outcome))
+    return { status: 200, json: JSON.stringify(allowed ? allowed.parse(outcome) : { ok: true }) };
+  const { status, code, reason, field, current } = outcome;
+  return { status, json: JSON.stringify({ code, reason, field, current }) };
+}
+
+/** Sets the ETag, and says whether the caller already holds that version. */
+export function callerHolds(reply: FastifyReply, version: string): boolean {
+  const etag = `W/"${hash("sha1", version, "base64url")}"`;
+  reply.header("etag", etag);
+  return reply.request.headers["if-none-match"] === etag;
+}
+
+export function sendAnswer(reply: FastifyReply, { status, json }: Answer): FastifyReply {
+  const wantsEtag = status === 200 && reply.request.method === "GET" && !reply.hasHeader("etag");
+  if (wantsEtag && callerHolds(reply, json)) return reply.code(304).send();
+  return reply.code(status).type("application/json; charset=utf-8").send(json);
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { staffedFirm } from "../accounts/testing";
+import { serverForFile } from "../testing/server-for-file";
+import { mountRoute } from "./mount-route";
+
+const server = await serverForFile();
+
+test("a repeated write gets its first answer, and a reused key is refused", async () => {
+  const { admin } = await staffedFirm(server);
+  const headers = { "idempotency-key": randomUUID() };
+  const rename = (name) => admin.send("PATCH", "/organisation", { name }, headers);
+  const replies = await Promise.all([rename("Once"), rename("Once"), rename("Once")]);
+  expect(replies.map((reply) => reply.body.version)).toEqual([2, 2, 2]);
+  expect(await rename("Twice")).toMatchObject({ status: 409, body: { code: "key_reused" } });
+  expect(await admin.get("/organisation")).toMatchObject({ name: "Once", version: 2 });
+});
+
+test("an unchanged pull answers 304 until the firm changes", async () => {
+  const { admin, driver } = await staffedFirm(server);
+  const { headers } = await driver.send("GET", "/me/firm");
+  const pull = () => driver.send("GET", "/me/firm", undefined, { "if-none-match": headers.etag });
+  expect((await pull()).status).toBe(304);
+  await admin.patch("/organisation", { loadAutoApprove: true });
+  expect((await pull()).body.organisation.loadAutoApprove).toBe(true);
+});
+
+test("bad input is refused with its cause", async () => {
+  const { admin } = await staffedFirm(server);
+  expect((await admin.send("PATCH", "/organisation", { name: "a\0b" })).body).toMatchObject({
+    code: "invalid_input",
+    field: "name",
+  });
+  expect((await admin.send("GET", "/alerts?cursor=nonsense")).body.field).toBe("cursor");
+  expect((await admin.send("GET", "/nowhere")).body.code).toBe("not_found");
+  expect((await admin.send("PATCH", "/organisation", { name: "x".repeat(3e6) })).status).toBe(413);
+});
+
+test("the OpenAPI description lists every route", async () => {
+  const { paths } = await server.anonymous.get("/openapi.json");
+  for (const { method, url } of server.env.features.flatMap((feature) => feature.routes)) {
+    expect(paths[`/api${url.replace(/:(\w+)/g, "{$1}")}`]).toHaveProperty(method.toLowerCase());
+  }
+});
+
+test("a route that does not say who may call it fails at start-up", () => {
+  const route = { kind: "plain", method: "GET", url: "/secret" };
+  expect(() => mountRoute(server.app, server, route)).toThrow("does not say who may call it");
+});

@@ -1,0 +1,62 @@
+import compress from "@fastify/compress";
+import cookie from "@fastify/cookie";
+import multipart from "@fastify/multipart";
+import swagger from "@fastify/swagger";
+import { Done } from "@tjd/core/contracts/common";
+import { LIMITS } from "@tjd/core/limits";
+import { refuse } from "@tjd/core/refusals";
+import type { FastifyInstance } from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+import { readServerFact } from "../db/server-facts";
+import { answerFor, sendAnswer } from "./answer";
+import type { Server } from "./context";
+import { mountRoute } from "./mount-route";
+import { publicRoute } from "./route";
+
+export async function serveApi(api: FastifyInstance, server: Server): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  api.decorateRequest("caller", null);
+  await api.register(compress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    zlibOptions: { level: 4 },
+  });
+  await api.register(cookie, { hook: false });
+  await api.register(multipart, {
+    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: 2_000 },
+  });
+  await api.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Transport Job Dispatch", version: "1" },
+      components: { securitySchemes: { accessToken: { type: "http", scheme: "bearer" } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  const ownRoutes = [
+    publicRoute({
+      method: "GET",
+      url: "/health",
+      summary: "Whether the server can reach its database",
+      answer: Done,
+      handle: ({ db }) => readServerFact(db, "secret").then(() => ({ ok: true as const })),
+    }),
+    publicRoute({
+      method: "GET",
+      url: "/openapi.json",
+      summary: "This description of the API",
+      handle: async (_scope, { reply }) => reply.send(api.swagger()),
+    }),
+  ];
+  for (const route of [...ownRoutes, ...server.env.features.flatMap((feature) => feature.routes)]) {
+    mountRoute(api, server, route);
+  }
+  api.setNotFoundHandler((_request, reply) =>
+    sendAnswer(reply, answerFor(refuse("not_found", "Route"))),
+  );
+}

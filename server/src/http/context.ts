@@ -1,0 +1,57 @@
+import type { RoleHolder } from "@tjd/core/access/roles";
+import type { DeviceClock } from "@tjd/core/time/device-clock";
+import type { Zone } from "@tjd/core/time/zones";
+import type { AccessTokens } from "../accounts/access-tokens";
+import type { Passwords } from "../accounts/passwords";
+import type { DialectName } from "../db/create-tables";
+import type { Db } from "../db/schema";
+import type { FileStore } from "../media/file-store";
+import type { Settings } from "../settings";
+import type { Feature } from "./feature";
+
+/** What the server is built from, apart from its database. */
+export interface Env {
+  settings: Settings;
+  dialect: DialectName;
+  files: FileStore;
+  clock: () => number;
+  /** Made on first start and shared by every process. Derive keys from it; never send it. */
+  secret: Uint8Array;
+  accessTokens: AccessTokens;
+  passwords: Passwords;
+  features: Feature[];
+}
+
+export interface Server {
+  db: Db;
+  env: Env;
+}
+
+export interface Caller extends RoleHolder {
+  id: string;
+  orgId: string;
+  name: string;
+  /** The organisation's. */
+  timezone: Zone;
+  deactivatedAt: number | null;
+  lastContactAt: number | null;
+}
+
+export interface Scope extends Server {
+  now: number;
+}
+
+/** A signed-in request. */
+export interface Read extends Scope {
+  caller: Caller;
+  deviceClock: DeviceClock;
+}
+
+/** A transaction: `db` is the transaction itself. Wait for no file or network inside one. */
+export interface Work extends Scope {
+  /** Say whose cached records this changes, so that their next pull is not a 304. */
+  changed: { driver(driverId: string | null): void; firm(orgId: string): void };
+}
+
+/** A signed-in request's transaction. */
+export interface Write extends Read, Work {}

@@ -1,0 +1,59 @@
+import { can } from "@tjd/core/access/roles";
+import { isRefusal, refuse } from "@tjd/core/refusals";
+import type { FastifyRequest } from "fastify";
+import { hash } from "node:crypto";
+import type { z } from "zod";
+import { keepRefusedRecord } from "../audit/refused-records";
+import { answerFor, type Answer } from "./answer";
+import type { Read, Write } from "./context";
+import { withReceipt, type Receipt } from "./receipts";
+import { RefusalError } from "./refusal-error";
+import type { AnyWriteRoute, Input } from "./route";
+import { transact } from "./transact";
+
+type AnyInput = Input<z.ZodType, z.ZodType, z.ZodType>;
+
+function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | null {
+  const header = headers["idempotency-key"]?.toString();
+  if (header !== undefined && !/^[\x21-\x7e]{1,200}$/.test(header)) {
+    throw new RefusalError(
+      refuse("invalid_input", "Idempotency-Key: Use 1 to 200 visible ASCII characters"),
+    );
+  }
+  const createdId = method === "POST" ? (body as { id?: string } | undefined)?.id : undefined;
+  const key = header ?? (createdId && `id ${createdId}`);
+  if (!key) return null;
+  // The validated body has the contract's key order, which makes it canonical.
+  const requestHash = hash("sha256", `${method} ${url} ${JSON.stringify(body)}`, "base64url");
+  return { key, requestHash, keepsRefusals: header !== undefined };
+}
+
+async function apply(route: AnyWriteRoute, write: Write, input: AnyInput): Promise<Answer> {
+  const outcome = await route.handle(write, input);
+  // Undone with its receipt, so that the device can upload the file again and send the same write.
+  if (isRefusal(outcome) && outcome.code === "unknown_file") throw new RefusalError(outcome);
+  if (can(write.caller, "drive")) {
+    if (!route.stamped) write.changed.driver(write.caller.id);
+    const isUnkept =
+      isRefusal(outcome) &&
+      outcome.status === 409 &&
+      !route.keepsOwnEvidence?.includes(outcome.code);
+    if (isUnkept && route.evidence) {
+      await keepRefusedRecord(
+        write,
+        route.evidence(input.body),
+        input.body as Record<string, unknown>,
+        outcome,
+      );
+    }
+  }
+  return answerFor(outcome, route.answer);
+}
+
+export function runWrite(route: AnyWriteRoute, read: Read, input: AnyInput): Promise<Answer> {
+  const receipt = receiptFor(input.request);
+  return transact(read, (write) => {
+    const run = (): Promise<Answer> => apply(route, write, input);
+    return receipt ? withReceipt(write, receipt, run) : run();
+  });
+}

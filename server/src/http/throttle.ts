@@ -1,0 +1,40 @@
+import { MINUTE } from "@tjd/core/time/units";
+import { sql } from "kysely";
+import type { Scope } from "./context";
+
+export interface Allowance {
+  tries: number;
+  /** How long tries are remembered, and how long the pause lasts once they are used up. */
+  withinMs: number;
+}
+
+/** Counts one try, across every process. Gives the minutes to wait, or 0 to go ahead. */
+export async function spendTry(
+  { db, now }: Scope,
+  id: string,
+  allowance: Allowance,
+): Promise<number> {
+  const freshReset = now + allowance.withinMs;
+  const hasLapsed = sql`"throttles"."resetsAt" <= ${now}`;
+  const isLastTry = sql`"throttles"."tries" + 1 = ${allowance.tries}`;
+  const { tries, resetsAt } = await db
+    .insertInto("throttles")
+    .values({ id, tries: 1, resetsAt: freshReset })
+    .onConflict((clash) =>
+      clash.column("id").doUpdateSet({
+        tries: sql`case when ${hasLapsed} then 1 else "throttles"."tries" + 1 end`,
+        resetsAt: sql`case when ${hasLapsed} or ${isLastTry} then ${freshReset} else "throttles"."resetsAt" end`,
+      }),
+    )
+    .returning(["tries", "resetsAt"])
+    .executeTakeFirstOrThrow();
+  return tries > allowance.tries ? Math.ceil((resetsAt - now) / MINUTE) : 0;
+}
+
+export async function forgiveTries({ db }: Scope, id: string): Promise<void> {
+  await db.deleteFrom("throttles").where("id", "=", id).execute();
+}
+
+export async function dropLapsedTries({ db, now }: Scope): Promise<void> {
+  await db.deleteFrom("throttles").where("resetsAt", "<=", now).execute();
+}

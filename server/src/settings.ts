@@ -1,0 +1,26 @@
+import { resolve } from "node:path";
+import { z } from "zod";
+
+const Settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  DATA_DIR: z
+    .string()
+    .default("data")
+    .transform((folder) => resolve(folder)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "Must start with postgres://")
+    .optional(),
+  SIGN_UP: z.enum(["link", "open", "closed"]).default("link"),
+  GOOGLE_MAPS_KEY: z.string().optional(),
+  SIGN_IN_TRIES: z.coerce.number().int().min(2).default(10),
+});
+export type Settings = z.infer<typeof Settings>;
+
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const given = Object.entries(variables).filter(([, value]) => value);
+  const settings = Settings.safeParse(Object.fromEntries(given));
+  if (!settings.success) throw new Error(`A setting is wrong:\n${z.prettifyError(settings.error)}`);
+  return settings.data;
+}
