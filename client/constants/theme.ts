@@ -50,7 +50,7 @@ export const tones = {
   },
   info: { text: "#0924B8", fill: "#C0C9FD", wash: "#F5F6FF", edge: "#8D9EF9", mark: "#2642DD" },
   brand: { text: brand.deep, fill: brand[100], wash: brand[0], edge: brand[800], mark: brand[900] },
-  success: { text: "#0B6E0B", fill: "#D9F9D9", wash: "#F5FFF5", edge: "#1BB81B", mark: "#0E870E" },
+  success: { text: "#0B6E0B", fill: "#D9F9D9", wash: "#F5FFF5", edge: "#8AD48A", mark: "#0E870E" },
   warning: { text: "#875300", fill: "#FDE6C0", wash: "#FFFBF5", edge: "#F2BB62", mark: "#B87509" },
   danger: { text: "#A00303", fill: "#FDC0C0", wash: "#FFF5F5", edge: "#F98D8D", mark: "#DD2626" },
 } as const;
@@ -93,7 +93,7 @@ export const size = {
   sidebar: 240,
 } as const;
 
-export const maxWidth = { narrow: 420, dialog: 480, form: 640, page: 1040 } as const;
+export const maxWidth = { narrow: 420, dialog: 480, form: 640, page: 1200 } as const;
 
 export const breakpoint = { wide: 768, desktop: 1100 } as const;
 

@@ -31,7 +31,8 @@ export const typeScale = {
   lead: role(16, 21, "regular"),
   body: role(14, 19, "regular"),
   caption: role(12, 16, "regular"),
-  micro: role(10, 13, "bold"),
+  // Only for count badges, which must stay smaller than the icon that they mark.
+  micro: { fontSize: 10, lineHeight: 13, fontFamily: fontFamily.bold },
 } as const;
 
 export type TextSize = keyof typeof typeScale;

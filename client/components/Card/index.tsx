@@ -52,7 +52,7 @@ export default function Card({
     <Surface onPress={onPress} style={frame} testID={testID}>
       {title ? (
         <Row justify="between" wrap>
-          <SurfaceTitle onPress={onPress}>
+          <SurfaceTitle besideOthers onPress={onPress}>
             <Text
               size={variant === "outlined" ? "heading" : "lead"}
               weight={variant === "outlined" ? "semibold" : "bold"}

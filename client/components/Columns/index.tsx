@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, type Space } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
 
 export interface ColumnsProps {
@@ -18,11 +19,12 @@ export default function Columns({
   gap = "xl",
 }: ColumnsProps): ReactNode {
   const [width, onLayout] = useOwnWidth();
+  const textScale = useTextScale();
   const columns = Children.toArray(children);
   const shares = columns.map((_, index) => weights?.[index] ?? 1);
   const room = width - space[gap] * (columns.length - 1);
   const total = shares.reduce((sum, share) => sum + share, 0);
-  const fits = (room * Math.min(...shares)) / total >= minWidth;
+  const fits = (room * Math.min(...shares)) / total >= minWidth * textScale;
   return (
     <View onLayout={onLayout} style={[{ gap: space[gap] }, fits && styles.sideBySide]}>
       {Children.map(columns, (column, index) => (

@@ -15,7 +15,7 @@ export default function CountBadge({
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text size="micro" tone="onDark" lines={1}>
+      <Text size="micro" tone="onDark" maxFontSizeMultiplier={1.3}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

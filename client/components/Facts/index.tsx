@@ -4,6 +4,9 @@ import Cell, { isBlank } from "@/components/Cell";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { space } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
+
+const LARGEST_SIDE_BY_SIDE = 1.4;
 
 export interface Fact {
   label: string;
@@ -11,18 +14,19 @@ export interface Fact {
 }
 
 export default function Facts({ items }: { items: Fact[] }): ReactNode {
+  const inLine = useTextScale() <= LARGEST_SIDE_BY_SIDE;
   return (
     <Stack gap="sm">
       {items
         .filter(({ value }) => !isBlank(value))
         .map(({ label, value }, index) => (
-          <View key={index} style={styles.fact}>
+          <View key={index} style={inLine && styles.fact}>
             {label ? (
-              <Text tone="muted" style={styles.label}>
+              <Text tone="muted" style={inLine && styles.label}>
                 {label}
               </Text>
             ) : null}
-            <View style={styles.value}>
+            <View style={inLine && styles.value}>
               <Cell weight="medium">{value}</Cell>
             </View>
           </View>

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, type Space } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
 
 export interface GridProps {
@@ -11,8 +12,9 @@ export interface GridProps {
 
 export default function Grid({ children, minWidth = 140, gap = "md" }: GridProps): ReactNode {
   const [width, onLayout] = useOwnWidth();
+  const textScale = useTextScale();
   const cells = Children.toArray(children);
-  const across = Math.max(1, Math.floor(width / (minWidth + space[gap])));
+  const across = Math.max(1, Math.floor(width / (minWidth * textScale + space[gap])));
   const cell = { width: `${100 / across}%`, padding: space[gap] / 2 } as const;
   return (
     <View onLayout={onLayout} style={[styles.grid, { margin: -space[gap] / 2 }]}>

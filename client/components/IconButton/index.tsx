@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 1, borderColor: color.edge, backgroundColor: color.page },
   disabled: { opacity: 0.35 },
-  badge: { position: "absolute", top: 4, right: 2 },
+  badge: { position: "absolute", top: 3, right: 0 },
 });

@@ -4,7 +4,7 @@ import { color } from "@/constants/theme";
 const PAGE_STYLES = `
   body { -webkit-font-smoothing: antialiased; }
   :focus-visible { outline: 2px solid ${color.focus}; outline-offset: 2px; }
-  [tabindex="-1"]:focus-visible { outline: none; }
+  :is(input, textarea, [tabindex="-1"]):focus-visible { outline: none; }
   * { scrollbar-width: thin; scrollbar-color: ${color.edge} transparent; }
 `;
 

@@ -10,12 +10,14 @@ import { useText } from "@/locales/en/kit";
 
 interface HeaderProps {
   title: string;
+  /** Keeps the title in the middle when wide too, over a narrow page. */
+  centred: boolean;
   left?: ReactNode;
   right?: ReactNode;
   onBack?: () => void;
 }
 
-export default function Header({ title, left, right, onBack }: HeaderProps): ReactNode {
+export default function Header({ title, centred, left, right, onBack }: HeaderProps): ReactNode {
   const t = useText();
   const navigation = useNavigation();
   const { isWide, gutter } = useLayout();
@@ -24,7 +26,7 @@ export default function Header({ title, left, right, onBack }: HeaderProps): Rea
     <IconButton icon="arrow-back" label={t("back")} onPress={onBack ?? navigation.goBack} />
   );
 
-  if (isWide) {
+  if (isWide && !centred) {
     return (
       <View
         role="banner"

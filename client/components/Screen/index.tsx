@@ -3,6 +3,7 @@ import { use, useState, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button, { type Action } from "@/components/Button";
+import SyncBanner from "@/components/SyncBanner";
 import { color, maxWidth, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import Header from "./header";
@@ -51,6 +52,7 @@ export default function Screen({
   const button = action && <Button {...action} />;
   const column = [
     styles.column,
+    (width === "narrow" || !isWide) && styles.centred,
     { paddingHorizontal: gutter },
     width !== "full" && { maxWidth: maxWidth[width] + 2 * gutter },
   ];
@@ -65,6 +67,7 @@ export default function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.fill, safeArea]}>
         <Header
+          centred={width === "narrow"}
           title={title}
           left={left}
           right={
@@ -76,6 +79,7 @@ export default function Screen({
           onBack={onBack}
         />
         <View role="main" style={styles.fill}>
+          <SyncBanner />
           {scroll ? (
             <ScrollView
               ref={scrollRef}
@@ -115,7 +119,8 @@ export default function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },
   fill: { flex: 1 },
-  column: { width: "100%", alignSelf: "center" },
+  column: { width: "100%" },
+  centred: { alignSelf: "center" },
   content: { gap: space.xl, paddingTop: space.xl, paddingBottom: space.xxxl },
   fixed: { flex: 1, gap: space.md, paddingVertical: space.md },
   footerRule: { borderTopWidth: 1, borderColor: color.rule },

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Stack from "@/components/Stack";
+import { ToastOutlet } from "@/components/Toast/outlet";
 import { color, maxWidth, radius, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import Head from "./head";
@@ -31,6 +32,7 @@ export default function Sheet({
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </View>
+      <ToastOutlet />
     </Modal>
   );
 }

@@ -25,7 +25,7 @@ export default function Cards<Item>({
         return (
           <Surface key={rowKey(row, place)} role="listitem" onPress={open} style={styles.card}>
             <Row justify="between" wrap>
-              <SurfaceTitle onPress={open}>
+              <SurfaceTitle besideOthers onPress={open}>
                 <Cell size="lead" weight="bold">
                   {first?.cell(row)}
                 </Cell>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Stack from "@/components/Stack";
+import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
 import { useText } from "@/locales/en/kit";
 import Cards from "./cards";
@@ -21,7 +22,8 @@ export interface TableProps<Row> extends RowsProps<Row> {
 export default function Table<Row>({ empty, onMore, ...rows }: TableProps<Row>): ReactNode {
   const t = useText();
   const [width, onLayout] = useOwnWidth();
-  const fits = width >= Math.max(MIN_TABLE_WIDTH, rows.columns.length * MIN_COLUMN_WIDTH);
+  const fits =
+    width / useTextScale() >= Math.max(MIN_TABLE_WIDTH, rows.columns.length * MIN_COLUMN_WIDTH);
   const Rows = fits ? Lines : Cards;
   return (
     <Stack onLayout={onLayout}>

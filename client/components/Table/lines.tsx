@@ -8,6 +8,7 @@ import type { Column, RowsProps } from "./column";
 
 const cellStyle = ({ weight = 1, align }: Pick<Column<never>, "weight" | "align">): ViewStyle => ({
   flex: weight,
+  ...(align === "right" && { paddingRight: space.sm }),
   alignItems: align === "right" ? "flex-end" : "stretch",
 });
 

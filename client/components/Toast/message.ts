@@ -5,4 +5,6 @@ export interface ToastMessage {
   text: string;
 }
 
-export const useToast = create<{ message?: ToastMessage }>(() => ({}));
+export const useToast = create<{ message?: ToastMessage; outlets: string[] }>(() => ({
+  outlets: [],
+}));

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useId, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { motionMs, size, space } from "@/constants/theme";
@@ -7,9 +7,17 @@ import { useToast } from "./message";
 
 const hide = (): void => useToast.setState({ message: undefined });
 
+/** A browser's dialog covers the page, so each holds an outlet, and only the newest shows. */
 export function ToastOutlet(): ReactNode {
-  const { message } = useToast();
+  const id = useId();
+  const message = useToast((state) => (state.outlets.at(-1) === id ? state.message : undefined));
   const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    useToast.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
+    return () =>
+      useToast.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
+  }, [id]);
 
   useEffect(() => {
     if (!message) return;

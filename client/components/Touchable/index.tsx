@@ -43,7 +43,7 @@ export default function Touchable({
       {...pressOnSpace}
       style={({ pressed, hovered }: State) => [
         style,
-        (pressed || hovered) && !rest.disabled && styles[feedback],
+        (hovered || (pressed && feedback === "wash")) && !rest.disabled && styles[feedback],
         pressed && styles.pressed,
       ]}
       {...rest}
@@ -53,6 +53,6 @@ export default function Touchable({
 
 const styles = StyleSheet.create({
   wash: { backgroundColor: color.wash },
-  fade: { opacity: 0.9 },
+  fade: { filter: "brightness(0.95)" },
   pressed: { opacity: 0.75 },
 });

@@ -36,14 +36,16 @@ export function Surface({ onPress, role, ...rest }: SurfaceProps): ReactNode {
 
 export function SurfaceTitle({
   onPress,
+  besideOthers,
   children,
-}: Pick<SurfaceProps, "onPress" | "children">): ReactNode {
-  if (!onPress) return <View style={styles.title}>{children}</View>;
+}: Pick<SurfaceProps, "onPress" | "children"> & { besideOthers?: boolean }): ReactNode {
+  const style = besideOthers && styles.besideOthers;
+  if (!onPress) return <View style={style}>{children}</View>;
   return (
-    <Pressable role="button" onPress={onPress} style={styles.title}>
+    <Pressable role="button" onPress={onPress} style={style}>
       {children}
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1, flexGrow: 1 } });
+const styles = StyleSheet.create({ besideOthers: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });

@@ -4,7 +4,7 @@ import Group from "@/components/Inputs/parts/group";
 import type { ChoiceProps, OptionValue } from "@/components/Inputs/parts/props";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
-import { color, radius, size, space } from "@/constants/theme";
+import { color, radius, size, space, tones } from "@/constants/theme";
 
 export interface SegmentedInputProps<Value extends OptionValue> extends ChoiceProps<Value> {
   hideLabel?: boolean;
@@ -35,7 +35,15 @@ export default function SegmentedInput<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, compact ? styles.compactSegment : styles.equal]}
           >
-            {chosen && <View style={[styles.thumb, compact && styles.slim]} />}
+            {chosen && (
+              <View
+                style={[
+                  styles.thumb,
+                  compact && styles.slim,
+                  option.tone && { backgroundColor: tones[option.tone].text },
+                ]}
+              />
+            )}
             <Text
               size={compact ? "caption" : "body"}
               weight="semibold"

@@ -98,8 +98,7 @@ export default function TextInput({
 }
 
 const styles = StyleSheet.create({
-  // The frame draws the focus ring.
-  input: { ...typeScale.lead, width: "100%", color: color.ink, outlineWidth: 0 },
+  input: { ...typeScale.lead, width: "100%", color: color.ink },
   oneLine: UNDER_LABEL,
   bare: { padding: space.md },
   manyLines: { minHeight: 80, paddingTop: 2, paddingBottom: space.sm, paddingHorizontal: space.md },

@@ -1,3 +1,5 @@
+import type { Tone } from "@/constants/theme";
+
 /** What every input takes, beside its value. */
 export interface InputProps {
   label: string;
@@ -18,6 +20,8 @@ export interface Option<Value extends OptionValue = string> {
   value: Value;
   label: string;
   hint?: string;
+  /** Colours a segment once it is chosen. */
+  tone?: Tone;
 }
 
 export interface ChoiceProps<Value extends OptionValue> extends InputProps {
