@@ -1,5 +1,6 @@
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import type { Write } from "../http/context";
+import { insertAttachments, keysHeldBy } from "./queries";
 
 /** The record that a file belongs to. A feature's `fileReaders` says who may read each kind. */
 export interface FileSubject {
@@ -8,34 +9,15 @@ export interface FileSubject {
 }
 
 /** Of these keys, the ones that the caller uploaded or that the record already holds. */
-export async function usableKeys(
-  write: Write,
+export function usableKeys(
+  { db, caller }: Write,
   keys: string[],
   subject: FileSubject,
 ): Promise<string[]> {
-  if (keys.length === 0) return [];
-  const rows = await write.db
-    .selectFrom("media")
-    .select("key")
-    .where("key", "in", keys)
-    .where((where) =>
-      where.or([
-        where("uploaderId", "=", write.caller.id),
-        where.exists(
-          where
-            .selectFrom("attachments")
-            .select("attachments.key")
-            .whereRef("attachments.key", "=", "media.key")
-            .where("subjectKind", "=", subject.kind)
-            .where("subjectId", "=", subject.id),
-        ),
-      ]),
-    )
-    .execute();
-  return rows.map((row) => row.key);
+  return keysHeldBy(db, keys, caller.id, { subjectKind: subject.kind, subjectId: subject.id });
 }
 
-/** Attaches all of the files or none. Returned from a write route, the refusal undoes the write. */
+/** Attaches all of the files or none. Call it before writing the record, as a refusal commits. */
 export async function attachFiles(
   write: Write,
   keys: string[],
@@ -43,11 +25,9 @@ export async function attachFiles(
 ): Promise<Refusal | null> {
   const usable = await usableKeys(write, keys, subject);
   if (usable.length < new Set(keys).size) return refuse("unknown_file");
-  if (usable.length === 0) return null;
-  await write.db
-    .insertInto("attachments")
-    .values(usable.map((key) => ({ key, subjectKind: subject.kind, subjectId: subject.id })))
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  await insertAttachments(
+    write.db,
+    usable.map((key) => ({ key, subjectKind: subject.kind, subjectId: subject.id })),
+  );
   return null;
 }

@@ -1,1 +1,21 @@
-export const codesTables = {};
+import type { CodePurpose } from "@tjd/core/codes/read-back";
+import { instant, nullable, ref, table, text } from "../../table";
+
+export const codesTables = {
+  /** The code itself is not stored, as it follows from the driver's key and the request number. */
+  issuedCodes: table(
+    {
+      id: text(),
+      orgId: ref("organisations"),
+      driverId: ref("users"),
+      requestNumber: text(),
+      purpose: text<CodePurpose>(),
+      issuedBy: ref("users"),
+      note: text(),
+      issuedAt: instant(),
+      /** The load check or shift check that it was spent on. */
+      usedFor: nullable(text()),
+    },
+    { indexes: [{ on: ["driverId", "requestNumber"], unique: true }] },
+  ),
+};

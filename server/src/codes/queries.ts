@@ -1,0 +1,39 @@
+import type { Db, NewRow, Row } from "../db/schema";
+
+export type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
+
+export function findIssuedCode(
+  db: Db,
+  driverId: string,
+  requestNumber: string,
+): Promise<IssuedCodeRow | undefined> {
+  return db
+    .selectFrom("issuedCodes")
+    .innerJoin("users", "users.id", "issuedBy")
+    .selectAll("issuedCodes")
+    .select("users.name as issuedByName")
+    .where("driverId", "=", driverId)
+    .where("requestNumber", "=", requestNumber)
+    .executeTakeFirst();
+}
+
+/** False when a code was already issued for this request. */
+export async function insertIssuedCode(db: Db, code: NewRow<"issuedCodes">): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto("issuedCodes")
+    .values(code)
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+/** False when it was already spent on something else. */
+export async function spendCode(db: Db, id: string, subjectId: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("issuedCodes")
+    .set({ usedFor: subjectId })
+    .where("id", "=", id)
+    .where((where) => where.or([where("usedFor", "is", null), where("usedFor", "=", subjectId)]))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}
