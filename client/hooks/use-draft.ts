@@ -38,11 +38,15 @@ export function useDraft<Values extends FieldValues, Context, Output>(
       if (!open) return;
       if (stored) reset({ ...getValues(), ...stored }, { keepDefaultValues: true });
       setLoaded({ key, restored: stored !== undefined });
+      let lastSeen = JSON.stringify(getValues());
       stopSaving = subscribe({
         formState: { values: true },
         callback: ({ values, name: changed }) => {
-          // Only an edit names a field. Saving on a submit or a reset would bring the draft back.
-          if (!changed) return;
+          // Saving on a reset, which names no field, or on a blur would bring a sent draft back.
+          const seen = JSON.stringify(values);
+          const edited = changed !== undefined && seen !== lastSeen;
+          lastSeen = seen;
+          if (!edited) return;
           unsaved.current = values;
           void save();
         },

@@ -19,6 +19,7 @@ const NOBODY: SyncState = {
   pulledAt: null,
   online: true,
   problem: null,
+  shutOut: false,
 };
 
 /** The signed-in user's outbox and cached records, as the engine last reported them. */

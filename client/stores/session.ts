@@ -8,7 +8,7 @@ import { records } from "@/device/storage";
 import { tokens } from "@/device/tokens";
 import { useLastKnown } from "@/hooks/use-last-known";
 import type { ClockMemory } from "@/sync/steady-clock";
-import { storageKeys } from "@/sync/storage-keys";
+import { OUTBOXES, storageKeys } from "@/sync/storage-keys";
 import { closeEngine, openEngine, reportFault } from "./engine";
 import { useSession } from "./session-state";
 
@@ -31,6 +31,11 @@ export function updateUser(user: User): void {
   if (useSession.getState().user?.id === user.id) useSession.setState({ user });
 }
 
+/** Takes the new tokens that a change of password answers with. */
+export function renewSession(session: Session): Promise<void> {
+  return credentials.begin(session, false);
+}
+
 /** Signs in through any call that answers with a session, such as accepting an invite. */
 export async function openSession<Body extends object>(path: string, body: Body): Promise<User> {
   const session = await anonymousApi.post<Session>(path, body);
@@ -43,8 +48,10 @@ export async function openSession<Body extends object>(path: string, body: Body)
   return user;
 }
 
-export function signIn(request: LoginRequest): Promise<User> {
-  return openSession("/auth/login", request);
+export async function signIn(request: LoginRequest): Promise<User> {
+  // Someone who has been deactivated may still sign in, to send what they left on this device.
+  const waiting = await records.keys(OUTBOXES).catch(reportFault);
+  return openSession("/auth/login", { ...request, onlyToUpload: Boolean(waiting?.length) });
 }
 
 /** Ends the sign-in. The user's outbox, drafts and cache stay on the device for their return. */

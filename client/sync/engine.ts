@@ -1,7 +1,7 @@
 import type { Firm } from "@tjd/core/contracts/workset";
 import { t } from "@/locales/en/sync";
 import type { Api } from "./api/api";
-import { ApiError, isFinalRefusal, messageOf } from "./api-error";
+import { ApiError, messageOf } from "./api-error";
 import { coalesce } from "./coalesce";
 import type { Operation, Workset } from "./operation";
 import { needsAttention, withFileOutcome, withFreshRound, type OutboxItem } from "./outbox/item";
@@ -28,6 +28,8 @@ export interface SyncState {
   online: boolean;
   /** Why the last round could not finish. */
   problem: string | null;
+  /** The account is deactivated: what is queued still goes, but nothing is shown. */
+  shutOut: boolean;
 }
 
 export interface EnginePorts {
@@ -72,6 +74,7 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
   const uploader = createUploader({ ...parts, onFileDone: () => void sendAndPull() });
   let pullWanted = false;
   let problem: string | null = null;
+  let shutOut = false;
 
   function publish(): void {
     const { own, firm, pulledAt = null } = snapshot.current();
@@ -80,16 +83,20 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
       items,
       unreadable: queue.unreadable(),
       firm: firm?.body ?? null,
-      workset: own && firm ? replay(own.body, firm.body, items) : null,
+      workset: own && firm && !shutOut ? replay(own.body, firm.body, items) : null,
       pulledAt,
       online: retries.online(),
       problem,
+      shutOut,
     });
   }
 
   async function pull(): Promise<void> {
     const answered = queue.items().filter(awaitsPull);
-    await snapshot.pull(ports.drives());
+    shutOut = await snapshot.pull(ports.drives()).then(
+      () => false,
+      (error: ApiError) => error.code === "account_deactivated" || Promise.reject(error),
+    );
     await saveAndRetire(parts, answered).catch(ports.onFault);
   }
 
@@ -101,14 +108,8 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
     const pullDue = !uploader.busy() && queue.items().some(awaitsPull);
     if (!pullWanted && !pullDue && retries.online()) return;
     pullWanted = false;
-    try {
-      await pull();
-      problem = null;
-    } catch (error) {
-      if (!isFinalRefusal(error)) throw error;
-      // A deactivated driver may pull nothing, but their queue still goes.
-      problem = error.message;
-    }
+    await pull();
+    problem = null;
     if (await retries.reached()) void sendAndPull();
   }
 

@@ -7,8 +7,15 @@ import Skeleton from "@/components/Skeleton";
 import { color, maxWidth, space } from "@/constants/theme";
 import { useText } from "@/locales/en/sync";
 import { useSyncState } from "@/stores/engine";
-import { syncNow } from "@/stores/outbox";
+import { syncNow, useSyncStatus } from "@/stores/outbox";
 import { signOut, useUser } from "@/stores/session";
+
+function Deactivated(): ReactNode {
+  const t = useText();
+  const { pending } = useSyncStatus();
+  const message = pending > 0 ? t("gate.stillSending", { count: pending }) : t("gate.allSent");
+  return <EmptyState art="documents" title={t("gate.deactivated")} message={message} />;
+}
 
 /** Holds back the signed-in screens until there are records to show, cached or freshly pulled. */
 export default function WorksetGate({ children }: { children: ReactNode }): ReactNode {
@@ -16,15 +23,24 @@ export default function WorksetGate({ children }: { children: ReactNode }): Reac
   const drives = can(useUser(), "drive");
   const loaded = useSyncState((state) => (drives ? state.workset : state.firm) !== null);
   const problem = useSyncState((state) => state.problem);
-  if (loaded) return children;
+  const shutOut = useSyncState((state) => state.shutOut);
+  if (loaded && !shutOut) return children;
   return (
     <View role="main" style={styles.page}>
       <View style={styles.column}>
-        {problem === null ? (
+        {problem === null && !shutOut ? (
           <Skeleton count={3} />
         ) : (
           <>
-            <EmptyState art="offline" title={problem} message={t("gate.firstTime")} />
+            {shutOut ? (
+              <Deactivated />
+            ) : (
+              <EmptyState
+                art="offline"
+                title={problem ?? undefined}
+                message={t("gate.firstTime")}
+              />
+            )}
             <Button label={t("gate.retry")} onPress={syncNow} />
             <Button label={t("signOut.confirm")} variant="quiet" onPress={signOut} />
           </>

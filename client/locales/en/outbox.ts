@@ -43,8 +43,7 @@ export const { useText, t } = defineText("outbox", {
   files: {
     label: "Files",
     progress: "{{done}} of {{count}} sent",
-    missing: "{{name}} was not taken",
-    replace: "Replace file",
+    replace: "Replace {{name}}",
   },
   unreadable_one: "{{count}} saved item cannot be read",
   unreadable_other: "{{count}} saved items cannot be read",

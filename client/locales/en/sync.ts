@@ -31,6 +31,10 @@ export const { useText, t } = defineText("sync", {
   gate: {
     firstTime: "This device needs a connection the first time that you sign in on it.",
     retry: "Try again",
+    deactivated: "This account is deactivated",
+    stillSending_one: "{{count}} item from before then is still being sent. Keep the app open.",
+    stillSending_other: "{{count}} items from before then are still being sent. Keep the app open.",
+    allSent: "Nothing of yours is waiting on this device. Ask your admin if you need access.",
   },
   signOut: {
     title: "Sign out",
