@@ -117,6 +117,7 @@ export default defineConfig([
     ignores: TESTS,
     rules: { ...restrictImports(...CLIENT_IMPORTS), "no-console": "error" },
   },
+  { files: ["client/stores/engine.ts"], rules: { "no-console": "off" } },
   {
     files: ["client/{components,hooks,utils}/**"],
     ignores: TESTS,

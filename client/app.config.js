@@ -1,4 +1,4 @@
-const { withEntitlementsPlist } = require("expo/config-plugins");
+const { withEntitlementsPlist, withGradleProperties } = require("expo/config-plugins");
 const { version } = require("../package.json");
 
 const APP_ID = process.env.APP_ID ?? "au.transportjobdispatch.app";
@@ -14,6 +14,15 @@ const withoutPush = (config) =>
     return mod;
   });
 
+// Android's default of 6 MB is less than two weeks of unsent records.
+const withRoomForOutbox = (config) =>
+  withGradleProperties(config, (mod) => {
+    const key = "AsyncStorage_db_size_in_MB";
+    const others = mod.modResults.filter((line) => line.key !== key);
+    mod.modResults = [...others, { type: "property", key, value: "64" }];
+    return mod;
+  });
+
 /** @type {import("expo/config").ExpoConfig} */
 const config = {
   name: "Transport Job Dispatch",
@@ -22,7 +31,7 @@ const config = {
   version,
   icon: "./assets/icon.png",
   userInterfaceStyle: "light",
-  extra: { apiUrl: API_URL, hasMapsKey: Boolean(GOOGLE_MAPS_KEY) },
+  extra: { apiUrl: API_URL, googleMapsKey: GOOGLE_MAPS_KEY },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
@@ -65,4 +74,4 @@ const config = {
   ],
 };
 
-module.exports = withoutPush(config);
+module.exports = withRoomForOutbox(withoutPush(config));

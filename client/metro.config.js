@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 // Settings are written into the code as it is compiled, and Metro's cache does not know that.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)
-    .filter(([name]) => name.startsWith("EXPO_PUBLIC_") || name === "API_URL")
+    .filter(([name]) => /^(EXPO_PUBLIC_|API_URL$|GOOGLE_MAPS_KEY$)/.test(name))
     .sort(),
 );
 

@@ -26,7 +26,7 @@
     </style>
   </head>
   <body>
-    <noscript>Turn on JavaScript to use %WEB_TITLE%.</noscript>
+    <noscript>Turn on JavaScript to use this app.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -20,8 +20,8 @@ export async function buildWeb({ quick = false } = {}) {
   const folder = fromRoot("dist/web-next");
   await mkdir(fromRoot("dist"), { recursive: true });
   await expo(["export", "--platform", "web", "--output-dir", folder], {
-    // The web app calls the server that it came from.
-    env: { CI: "1", API_URL: undefined },
+    // The web app calls the server that it came from, and gets the map key from it.
+    env: { CI: "1", API_URL: undefined, GOOGLE_MAPS_KEY: undefined },
     stdio: TO_STDERR,
   });
   await rm(join(folder, "metadata.json"));

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { screens as accounts } from "@/app/(screens)/accounts/driver-screens";
 import { screens as alerts } from "@/app/(screens)/alerts/driver-screens";
 import { screens as compliance } from "@/app/(screens)/compliance/driver-screens";
@@ -9,10 +10,12 @@ import { screens as jobs } from "@/app/(screens)/jobs/driver-screens";
 import { screens as loads } from "@/app/(screens)/loads/driver-screens";
 import { screens as shifts } from "@/app/(screens)/shifts/driver-screens";
 import { screens as sync } from "@/app/(screens)/sync/driver-screens";
-import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+import AreaNavigator from "@/app/navigation/area-navigator";
+import { useAlertNotices } from "@/hooks/use-alert-notices";
+import { useOwnAlerts } from "@/hooks/use-alerts";
 
 /** In the order of the More tiles. */
-export const screens: ScreenDefinition[] = [
+const screens = [
   shifts,
   jobs,
   loads,
@@ -25,3 +28,16 @@ export const screens: ScreenDefinition[] = [
   alerts,
   accounts,
 ].flat();
+
+function AlertNotices(): null {
+  useAlertNotices(useOwnAlerts().alerts);
+  return null;
+}
+
+export default function DriverArea(): ReactElement {
+  return (
+    <AreaNavigator area="driver" screens={screens}>
+      <AlertNotices />
+    </AreaNavigator>
+  );
+}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { screens as accounts } from "@/app/(screens)/accounts/office-screens";
 import { screens as alerts } from "@/app/(screens)/alerts/office-screens";
 import { screens as audit } from "@/app/(screens)/audit/office-screens";
@@ -16,10 +17,12 @@ import { screens as reports } from "@/app/(screens)/reports/office-screens";
 import { screens as scheduler } from "@/app/(screens)/scheduler/office-screens";
 import { screens as shifts } from "@/app/(screens)/shifts/office-screens";
 import { screens as vehicles } from "@/app/(screens)/vehicles/office-screens";
-import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+import AreaNavigator from "@/app/navigation/area-navigator";
+import { useAlertNotices } from "@/hooks/use-alert-notices";
+import { useOpenAlerts } from "@/hooks/use-alerts";
 
 /** In the order of the More tiles. */
-export const screens: ScreenDefinition[] = [
+const screens = [
   dashboard,
   shifts,
   jobs,
@@ -39,3 +42,16 @@ export const screens: ScreenDefinition[] = [
   alerts,
   accounts,
 ].flat();
+
+function AlertNotices(): null {
+  useAlertNotices(useOpenAlerts());
+  return null;
+}
+
+export default function OfficeArea(): ReactElement {
+  return (
+    <AreaNavigator area="office" screens={screens}>
+      <AlertNotices />
+    </AreaNavigator>
+  );
+}

@@ -1,0 +1,18 @@
+import { currentPath, replacePath } from "@/device/address";
+import { openSession } from "@/stores/session";
+
+/** Opens a session from an invite or a sign-up, and leaves its spent link behind. */
+export async function join(
+  call: "/auth/register" | "/auth/accept-invite",
+  body: object,
+): Promise<void> {
+  const link = currentPath();
+  // The signed-in area reads the address as soon as the session opens.
+  replacePath("/");
+  try {
+    await openSession(call, body);
+  } catch (failure) {
+    replacePath(link);
+    throw failure;
+  }
+}

@@ -1,0 +1,107 @@
+import type { Invite, User } from "@tjd/core/contracts/accounts";
+import { formatPhone } from "@tjd/core/fields/identifiers";
+import { useState, type ReactElement } from "react";
+import EmptyState from "@/components/EmptyState";
+import SearchInput from "@/components/Inputs/SearchInput";
+import Pill from "@/components/Pill";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Table, { type Column } from "@/components/Table";
+import { useServerList } from "@/hooks/use-server-list";
+import { t as account } from "@/locales/en/accounts";
+import { t, useText } from "@/locales/en/accounts-office";
+import HandOverSheet, { type HandOver } from "./hand-over-sheet";
+import PersonSheet from "./person-sheet";
+import { rolesText } from "./roles";
+
+const ROWS_AT_A_TIME = 50;
+const STATE_TONES = { active: "success", invited: "warning", deactivated: "neutral" } as const;
+
+function StatePill({ person }: { person: User }): ReactElement {
+  const state = !person.active ? "deactivated" : person.invited ? "invited" : "active";
+  return <Pill label={t(`people.state.${state}`)} tone={STATE_TONES[state]} />;
+}
+
+const COLUMNS: Column<User>[] = [
+  { title: account("field.name"), cell: (person) => person.name, weight: 1.3 },
+  { title: t("people.roles"), cell: rolesText },
+  { title: account("field.email"), cell: (person) => person.email, weight: 1.8 },
+  { title: account("field.phone"), cell: (person) => formatPhone(person.phone) },
+  { title: t("people.status"), cell: (person) => <StatePill person={person} />, corner: true },
+];
+
+function matching(people: User[], search: string): User[] {
+  const sought = search.trim().toLowerCase();
+  return people.filter((person) =>
+    [person.name, person.email, person.phone, formatPhone(person.phone), rolesText(person)].some(
+      (text) => text.toLowerCase().includes(sought),
+    ),
+  );
+}
+
+function handOverFor({ name, invited }: User, { inviteCode, inviteExpiresAt }: Invite): HandOver {
+  const title = t(invited ? "handOver.inviteTitle" : "handOver.resetTitle", { name });
+  return { title, code: inviteCode, path: `/invite/${inviteCode}`, expiresAt: inviteExpiresAt };
+}
+
+type OpenSheet = { person?: User } | { handOver: HandOver };
+
+export default function People(): ReactElement {
+  const t = useText();
+  const people = useServerList<User>("/users");
+  const [search, setSearch] = useState("");
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const close = () => setSheet(null);
+
+  return (
+    <Screen
+      title={t("people.title")}
+      action={{ label: t("people.add"), icon: "person-add", onPress: () => setSheet({}) }}
+      onRefresh={people.refetch}
+    >
+      <SearchInput label={t("people.search")} onChange={setSearch} />
+      <ServerData query={people}>
+        {(everyone) => {
+          const found = matching(everyone, search);
+          return (
+            <>
+              <Table
+                label={t("people.title")}
+                columns={COLUMNS}
+                rows={found.slice(0, shown)}
+                rowKey={(person) => person.id}
+                onRowPress={(person) => setSheet({ person })}
+                onMore={found.length > shown ? () => setShown(shown + ROWS_AT_A_TIME) : undefined}
+                empty={
+                  <EmptyState
+                    icon="search-off"
+                    title={t("people.noMatchTitle")}
+                    message={t("people.noMatch")}
+                  />
+                }
+              />
+              {everyone.length === 1 && (
+                <EmptyState
+                  icon="group-add"
+                  title={t("people.aloneTitle")}
+                  message={t("people.alone")}
+                />
+              )}
+            </>
+          );
+        }}
+      </ServerData>
+      {sheet &&
+        ("handOver" in sheet ? (
+          <HandOverSheet handOver={sheet.handOver} onClose={close} />
+        ) : (
+          <PersonSheet
+            person={sheet.person}
+            onClose={close}
+            onCode={(person, invite) => setSheet({ handOver: handOverFor(person, invite) })}
+          />
+        ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Invite, User } from "@tjd/core/contracts/accounts";
+import type { ReactElement } from "react";
+import Button from "@/components/Button";
+import { confirm } from "@/components/Confirm";
+import Row from "@/components/Row";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useText } from "@/locales/en/accounts-office";
+
+export interface PersonAccessProps {
+  person: User;
+  onCode: (person: User, invite: Invite) => void;
+  onClose: () => void;
+}
+
+/** What an admin can do to a person's way in: a new code, or ending and restoring access. */
+export default function PersonAccess({ person, onCode, onClose }: PersonAccessProps): ReactElement {
+  const t = useText();
+  const { id, name } = person;
+  const write = useServerWrite((active: boolean) => api.patch<User>(`/users/${id}`, { active }));
+
+  async function setActive(active: boolean): Promise<void> {
+    await write.mutateAsync(active);
+    toast.success(t(active ? "person.reactivated" : "person.deactivated", { name }));
+    onClose();
+  }
+
+  async function deactivate(): Promise<void> {
+    const isSure = await confirm({
+      title: t("person.deactivateTitle", { name }),
+      message: t("person.deactivateMessage"),
+      confirmLabel: t("person.deactivate"),
+      danger: true,
+    });
+    if (isSure) await setActive(false);
+  }
+
+  if (!person.active) {
+    return (
+      <Button label={t("person.reactivate")} variant="secondary" onPress={() => setActive(true)} />
+    );
+  }
+  return (
+    <Row wrap>
+      <Button
+        label={t(person.invited ? "person.newInvite" : "person.reset")}
+        variant="secondary"
+        grow
+        onPress={async () => onCode(person, await api.post<Invite>(`/users/${id}/invite`))}
+      />
+      <Button label={t("person.deactivate")} variant="secondary" grow onPress={deactivate} />
+    </Row>
+  );
+}

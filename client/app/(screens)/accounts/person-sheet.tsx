@@ -1,0 +1,123 @@
+import { ROLES, type Role } from "@tjd/core/access/roles";
+import type { InvitedUser, NewUser, User } from "@tjd/core/contracts/accounts";
+import { formatPhone, parseEmail, parsePhone } from "@tjd/core/fields/identifiers";
+import { parseName } from "@tjd/core/fields/text";
+import { useState, type ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import Button from "@/components/Button";
+import { closeOrAsk } from "@/components/Confirm";
+import CheckboxGroup from "@/components/Form/CheckboxGroup";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Select from "@/components/Form/Select";
+import Sheet from "@/components/Sheet";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { newId } from "@/device/ids";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
+import { useText as useAccountText } from "@/locales/en/accounts";
+import { useText } from "@/locales/en/accounts-office";
+import { updateUser, useUser } from "@/stores/session";
+import PersonAccess, { type PersonAccessProps } from "./person-access";
+
+type Values = Pick<User, "name" | "email" | "role" | "extraRoles"> & { phone: string | null };
+
+const NEW_DRIVER: Values = { name: "", email: "", phone: "", role: "driver", extraRoles: [] };
+
+type PersonSheetProps = Omit<PersonAccessProps, "person"> & { person?: User };
+
+/** Adds a person, or edits the one given. */
+export default function PersonSheet({ person, onCode, onClose }: PersonSheetProps): ReactElement {
+  const t = useText();
+  const account = useAccountText();
+  const me = useUser();
+  const [id] = useState(newId);
+  const form = useForm<Values>({ defaultValues: person ?? NEW_DRIVER });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const mainRole = useWatch({ control, name: "role" });
+  const option = (role: Role) => ({ value: role, label: account(`role.${role}`) });
+
+  const write = useServerWrite(async (fields: NewUser) => {
+    if (!person) {
+      const invited = await api.post<InvitedUser>("/users", { ...fields, id });
+      return onCode(invited, invited);
+    }
+    const saved = await api.patch<User>(`/users/${person.id}`, {
+      ...fields,
+      version: person.version,
+    });
+    if (saved.id === me.id) updateUser(saved);
+    toast.success(t("person.saved", { name: saved.name }));
+    onClose();
+  });
+  const { submit, busy, error } = useSubmit(form, ({ name, email, phone, role, extraRoles }) =>
+    write.mutateAsync({
+      name,
+      email,
+      phone: phone ?? "",
+      role,
+      extraRoles: extraRoles.filter((extra) => extra !== role),
+    }),
+  );
+
+  return (
+    <Sheet
+      open
+      title={person?.name ?? t("people.add")}
+      onClose={() => closeOrAsk(isDirty, onClose)}
+      footer={
+        <>
+          <FormError error={error} />
+          <Button
+            label={t(person ? "person.save" : "person.invite")}
+            busy={busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Field
+        control={control}
+        name="name"
+        label={account("field.name")}
+        kind="name"
+        parse={parseName}
+      />
+      <Field
+        control={control}
+        name="email"
+        label={account("field.email")}
+        kind="email"
+        parse={parseEmail}
+      />
+      <Field
+        control={control}
+        name="phone"
+        label={account("field.phone")}
+        kind="phone"
+        parse={parsePhone}
+        format={formatPhone}
+        optional
+      />
+      <Select
+        control={control}
+        name="role"
+        label={t("person.role")}
+        hint={t(`person.roleHint.${mainRole}`)}
+        options={ROLES.map(option)}
+      />
+      <CheckboxGroup
+        control={control}
+        name="extraRoles"
+        label={t("person.extraRoles")}
+        options={ROLES.filter((role) => role !== mainRole).map(option)}
+        optional
+      />
+      {person && <PersonAccess person={person} onCode={onCode} onClose={onClose} />}
+    </Sheet>
+  );
+}

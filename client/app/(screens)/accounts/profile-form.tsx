@@ -1,0 +1,48 @@
+import type { ProfilePatch, User } from "@tjd/core/contracts/accounts";
+import { formatPhone, parsePhone } from "@tjd/core/fields/identifiers";
+import { parseName } from "@tjd/core/fields/text";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import Button from "@/components/Button";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
+import { useText } from "@/locales/en/accounts";
+import { updateUser, useUser } from "@/stores/session";
+
+export default function ProfileForm(): ReactElement {
+  const t = useText();
+  const user = useUser();
+  const form = useForm({ defaultValues: { name: user.name, phone: user.phone } });
+  const { control } = form;
+  const write = useServerWrite((patch: ProfilePatch) => api.patch<User>("/me", patch));
+  const { submit, busy, error } = useSubmit(form, async ({ name, phone }) => {
+    updateUser(await write.mutateAsync({ name, phone: phone ?? "" }));
+    toast.success(t("settings.profileSaved"));
+  });
+  return (
+    <Stack>
+      <Field control={control} name="name" label={t("field.name")} kind="name" parse={parseName} />
+      <Field
+        control={control}
+        name="phone"
+        label={t("field.phone")}
+        kind="phone"
+        parse={parsePhone}
+        format={formatPhone}
+        optional
+        onSubmit={submit}
+      />
+      <Text size="caption" tone="muted">
+        {t("settings.emailHint", { email: user.email })}
+      </Text>
+      <FormError error={error} />
+      <Button label={t("settings.saveProfile")} busy={busy} onPress={submit} />
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
+import AlertRow from "@/components/AlertRow";
+import EmptyState from "@/components/EmptyState";
+import Screen from "@/components/Screen";
+import Stack from "@/components/Stack";
+import { useOwnAlerts } from "@/hooks/use-alerts";
+import { useText } from "@/locales/en/alerts";
+import { syncNow } from "@/stores/outbox";
+import { setPreferences, usePreferences } from "@/stores/preferences";
+import { useUser } from "@/stores/session";
+
+export default function DriverAlerts(): ReactElement {
+  const t = useText();
+  const { id: userId } = useUser();
+  const { alerts } = useOwnAlerts();
+  const isFocused = useIsFocused();
+  // Opening the list clears the bell, but what was new stays marked for this visit.
+  const [seenBefore] = useState(usePreferences(userId).alertsSeenTo ?? "");
+  const newest = alerts
+    .map(({ createdAt }) => createdAt)
+    .sort()
+    .at(-1);
+
+  useEffect(() => {
+    if (isFocused && newest) setPreferences(userId, { alertsSeenTo: newest });
+  }, [isFocused, newest, userId]);
+
+  return (
+    <Screen title={t("title")} width="form" onRefresh={syncNow}>
+      {alerts.length === 0 && (
+        <EmptyState art="done" title={t("noneTitle")} message={t("noneForDriver")} />
+      )}
+      <Stack gap="none">
+        {alerts.map((alert) => (
+          <AlertRow key={alert.id} alert={alert} unread={alert.createdAt > seenBefore} />
+        ))}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType, ReactElement } from "react";
+import type { ScreenDefinition } from "./screen-definition";
+
+export const Stack = createNativeStackNavigator();
+
+/** `Screen` draws every header, so the navigators draw none. */
+export const NO_HEADER = { headerShown: false } as const;
+
+interface NavigatorScreenProps {
+  name: string;
+  component: ComponentType;
+  options: { title: string };
+}
+
+/** A screen list as the children of a navigator. */
+export function screensOf(
+  NavigatorScreen: (props: NavigatorScreenProps) => null,
+  screens: ScreenDefinition[],
+): ReactElement[] {
+  return screens.map(({ name, component, title }) => (
+    <NavigatorScreen
+      key={name}
+      name={name}
+      component={component as ComponentType}
+      options={{ title }}
+    />
+  ));
+}

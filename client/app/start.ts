@@ -1,0 +1,14 @@
+import { enableScreens } from "react-native-screens";
+import { keepOfflineCopy } from "@/device/offline-copy";
+import { restorePreferences } from "@/stores/preferences";
+import { restoreSession } from "@/stores/session";
+import { startSync } from "@/stores/start-sync";
+
+/** Starts what runs whichever screen is showing. Resolves once the first screen can be chosen. */
+export async function startApp(): Promise<void> {
+  // Off by default on the web, where it would leave hidden tabs reachable by keyboard.
+  enableScreens(true);
+  startSync();
+  await Promise.all([restoreSession(), restorePreferences()]);
+  keepOfflineCopy();
+}

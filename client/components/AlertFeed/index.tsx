@@ -1,0 +1,75 @@
+import type { AlertKind } from "@tjd/core/alerts/kinds";
+import type { Alert } from "@tjd/core/contracts/alerts";
+import type { ReactElement } from "react";
+import AlertRow from "@/components/AlertRow";
+import Button from "@/components/Button";
+import EmptyState from "@/components/EmptyState";
+import ServerData from "@/components/ServerData";
+import Stack from "@/components/Stack";
+import { api } from "@/config/api";
+import { ALERT_POLL_MS } from "@/hooks/use-alerts";
+import { useServerList } from "@/hooks/use-server-list";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useText } from "@/locales/en/alerts";
+
+export interface AlertFeedProps {
+  /** Only alerts that are neither acknowledged nor resolved. */
+  open?: true;
+  kinds?: readonly AlertKind[];
+  driverId?: string;
+  jobId?: string;
+  shiftId?: string;
+  /** How many to show before "Show older". */
+  limit?: number;
+}
+
+/** An alert with its Acknowledge button, which records who saw it and leaves the cause as it is. */
+export function OfficeAlertRow({ alert }: { alert: Alert }): ReactElement {
+  const t = useText();
+  const acknowledge = useServerWrite(() => api.patch<Alert>(`/alerts/${alert.id}`, {}));
+  const isOpen = !alert.acknowledgedAt && !alert.resolvedAt;
+  const button = isOpen && (
+    <Button
+      label={t("acknowledge")}
+      accessibilityLabel={t("acknowledgeOne", { message: alert.message })}
+      variant="secondary"
+      size="small"
+      fit
+      onPress={() => acknowledge.mutateAsync()}
+    />
+  );
+  return <AlertRow alert={alert} right={button} />;
+}
+
+/** The office's alerts, newest first, kept fresh. */
+export default function AlertFeed({ kinds, ...filter }: AlertFeedProps): ReactElement {
+  const t = useText();
+  const params = { ...filter, kind: kinds?.join(",") };
+  const feed = useServerList<Alert>("/alerts", { params, pollMs: ALERT_POLL_MS });
+  return (
+    <ServerData query={feed}>
+      {(alerts) => (
+        <Stack gap="none">
+          {alerts.length === 0 && (
+            <EmptyState
+              icon="notifications-none"
+              title={t(filter.open ? "noneOpenTitle" : "noneTitle")}
+              message={t("noneOpen")}
+            />
+          )}
+          {alerts.map((alert) => (
+            <OfficeAlertRow key={alert.id} alert={alert} />
+          ))}
+          {feed.hasNextPage && (
+            <Button
+              label={t("older")}
+              variant="quiet"
+              icon="expand-more"
+              onPress={() => feed.fetchNextPage()}
+            />
+          )}
+        </Stack>
+      )}
+    </ServerData>
+  );
+}

@@ -1,0 +1,47 @@
+import { ALERT_URGENCY } from "@tjd/core/alerts/kinds";
+import type { Alert } from "@tjd/core/contracts/alerts";
+import { useEffect, useState } from "react";
+import { toast } from "@/components/Toast";
+import { createFeedNotifier } from "@/device/notifier";
+import { t } from "@/locales/en/alerts";
+import { usePreferences, type NoticeLevel } from "@/stores/preferences";
+import { useUser } from "@/stores/session";
+import { useArea } from "./use-area";
+
+/** A driver gets few alerts and an office many, so the office starts with the urgent ones. */
+export function useNoticeLevel(): NoticeLevel {
+  const { area } = useArea();
+  return usePreferences(useUser().id).notices ?? (area === "driver" ? "all" : "urgent");
+}
+
+const isUrgent = ({ kind }: Alert): boolean => ALERT_URGENCY[kind] === "urgent";
+
+// The device gave these itself, on time and with no signal.
+const isOwnBreakWarning = ({ kind, driverId }: Alert, userId: string): boolean =>
+  driverId === userId && (kind === "fatigue_warning" || kind === "fatigue_breach");
+
+function announce(alerts: Alert[]): void {
+  const [first] = alerts;
+  if (!first) return;
+  const show = alerts.some(isUrgent) ? toast.error : toast.warning;
+  show(alerts.length === 1 ? first.message : t("several", { count: alerts.length }));
+}
+
+/** Raises a notice on screen for each alert that appears in the feed. */
+export function useAlertNotices(feed: Alert[] | undefined): void {
+  const { id: userId } = useUser();
+  const level = useNoticeLevel();
+  const [notifier] = useState(createFeedNotifier);
+
+  useEffect(() => {
+    if (level === "none") return;
+    void notifier.register();
+    const isWanted = (alert: Alert) =>
+      (level === "all" || isUrgent(alert)) && !isOwnBreakWarning(alert, userId);
+    return notifier.onMessage((alerts) => announce(alerts.filter(isWanted)));
+  }, [notifier, level, userId]);
+
+  useEffect(() => {
+    if (feed) notifier.read(feed);
+  }, [notifier, feed]);
+}

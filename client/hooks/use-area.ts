@@ -1,0 +1,15 @@
+import { createContext, use } from "react";
+import type { ScreenName } from "@/app/navigation/params";
+import type { Area } from "@/stores/preferences";
+
+export interface CurrentArea {
+  area: Area;
+  /** Whether the area has this screen and the person has the right to it. */
+  canOpen: (screen: ScreenName) => boolean;
+}
+
+export const AreaContext = createContext<CurrentArea>({ area: "driver", canOpen: () => false });
+
+export function useArea(): CurrentArea {
+  return use(AreaContext);
+}

@@ -1,0 +1,67 @@
+import { defineText } from "@/config/i18n";
+
+export const { useText, t } = defineText("accounts-office", {
+  people: {
+    title: "People",
+    add: "Add person",
+    search: "Search people",
+    roles: "Roles",
+    status: "Status",
+    state: { active: "Active", invited: "Invited", deactivated: "Deactivated" },
+    aloneTitle: "It's just you so far",
+    alone: "Add your drivers and office staff. Each gets a link to choose a password.",
+    noMatchTitle: "Nobody matches",
+    noMatch: "Try part of a name, email or phone number.",
+  },
+  person: {
+    role: "Main role",
+    roleHint: {
+      driver: "Works shifts and jobs, and sees only their own",
+      dispatcher: "Creates and schedules jobs, and decides loads",
+      compliance: "Keeps vehicles, checklists, licences and inductions",
+      admin: "Does all office work, and manages people and partners",
+    },
+    extraRoles: "Extra roles",
+    invite: "Add and invite",
+    save: "Save",
+    saved: "{{name}} saved",
+    newInvite: "New invite",
+    reset: "Reset password",
+    deactivate: "Deactivate",
+    deactivateTitle: "Deactivate {{name}}?",
+    deactivateMessage:
+      "They lose access at once, and their unfinished jobs are flagged. Their records are kept.",
+    deactivated: "{{name}} deactivated",
+    reactivate: "Reactivate",
+    reactivated: "{{name}} reactivated",
+  },
+  handOver: {
+    inviteTitle: "Invite for {{name}}",
+    resetTitle: "Password reset for {{name}}",
+    signUpTitle: "Sign-up link",
+    message:
+      "No email is sent. Pass on the link, or read out the code. It works once, until {{until}}.",
+    code: "Code",
+    link: "Link",
+    copy: "Copy link",
+    copied: "Link copied",
+    notCopied: "Couldn't copy. Select the link and copy it yourself",
+    done: "Done",
+  },
+  organisation: {
+    title: "Organisation",
+    details: "Details",
+    phone: "Office phone",
+    phoneHint: "Drivers ring this when they are blocked with no data signal",
+    code: "Organisation code",
+    codeHint: "A partner types this to ask for a link with you.",
+    autoApprove: "Approve clean load checks automatically",
+    autoApproveHint: "Works with no signal. A check with any failed item still goes to a person",
+    save: "Save",
+    saved: "Organisation saved",
+    otherFirms: "Other firms",
+    signUpHint:
+      "Let another firm set up its own organisation on this server. It sees none of your records.",
+    makeSignUpLink: "Make a sign-up link",
+  },
+});

@@ -1,0 +1,14 @@
+import { defineText } from "@/config/i18n";
+
+export const { useText, t } = defineText("shell", {
+  appName: "Transport Job Dispatch",
+  pageTitle: "{{title}} · Transport Job Dispatch",
+  opening: "Opening",
+  menu: "Main",
+  area: { label: "Working as", driver: "Drive", office: "Office" },
+  crash: {
+    title: "This screen didn't open",
+    message: "Everything you saved is safe. Check your connection, then reload.",
+    reload: "Reload",
+  },
+});

@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+export type Area = "driver" | "office";
+
+export type NoticeLevel = "all" | "urgent" | "none";
+
+interface Preferences {
+  /** Where someone who both drives and works in the office was last. */
+  area?: Area;
+  notices?: NoticeLevel;
+  /** The `createdAt` of the newest alert that a driver has seen. */
+  alertsSeenTo?: string;
+}
+
+const NONE_CHOSEN: Preferences = {};
+
+// By user, as drivers share phones.
+const useStore = create<Record<string, Preferences>>()(
+  persist(() => ({}), {
+    name: "preferences",
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export async function restorePreferences(): Promise<void> {
+  await useStore.persist.rehydrate();
+}
+
+export function usePreferences(userId: string): Preferences {
+  return useStore((byUser) => byUser[userId] ?? NONE_CHOSEN);
+}
+
+export function setPreferences(userId: string, changes: Preferences): void {
+  useStore.setState((byUser) => ({ [userId]: { ...byUser[userId], ...changes } }));
+}

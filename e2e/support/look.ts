@@ -1,0 +1,37 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+import { join } from "node:path";
+import { SIZES } from "./browser";
+
+/** Fails on any serious or critical accessibility finding in what the page is showing. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // Legacy mode checks in place, without opening a second page.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"], iframes: false })
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, help, nodes }) => nodes.map(({ html }) => `${id}: ${help}: ${html}`));
+  expect(findings).toEqual([]);
+}
+
+/** With SHOTS set to a folder, saves the page there at phone and desktop size. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const folder = process.env.SHOTS;
+  if (!folder) return;
+  const before = page.viewportSize() ?? SIZES.desktop;
+  for (const size of [SIZES.phone, SIZES.desktop]) {
+    await page.setViewportSize(size);
+    // Layout follows a resize over a few frames.
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
+  }
+  await page.setViewportSize(before);
+}
+
+/** Checks a screen's accessibility, and saves its pictures when asked to. */
+export async function inspect(page: Page, name: string): Promise<void> {
+  await screenshot(page, name);
+  await expectAccessible(page);
+}
