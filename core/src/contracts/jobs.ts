@@ -176,6 +176,8 @@ export const JobHistoryEntry = JobEvent.extend({
   /** Who held the job once this had happened, or who gave it up. */
   driverName: z.string().nullable(),
   outsideShift: z.boolean(),
+  /** A driver took this step with no recent fix. */
+  noPosition: z.boolean(),
 });
 export type JobHistoryEntry = z.infer<typeof JobHistoryEntry>;
 

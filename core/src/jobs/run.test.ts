@@ -22,6 +22,7 @@ test("a run keeps earlier days' jobs at the top, by the firm's calendar", () => 
   ];
   const run = runOf(jobs, "Australia/Brisbane", Date.parse("2027-03-10T06:00:00+10:00"));
   expect(numbers(run.current)).toEqual([3, 1, 4]);
+  expect(run.carriedOver).toBe(1);
   expect(numbers(run.later)).toEqual([2]);
   expect(numbers(run.finishedToday)).toEqual([5]);
 });

@@ -12,15 +12,13 @@ export interface RunJob {
 export interface Run<Job> {
   /** Unfinished jobs from earlier days, then today's. A job already begun counts as today's. */
   current: Job[];
+  /** How many at the head of `current` are from earlier days. */
+  carriedOver: number;
   later: Job[];
   finishedToday: Job[];
 }
 
 const startOf = (job: RunJob): number => Date.parse(job.plannedStart);
-
-export function isCarriedOver(job: RunJob, zone: Zone, now: number): boolean {
-  return !isFinished(job.status) && dateIn(zone, startOf(job)) < dateIn(zone, now);
-}
 
 /** A driver's jobs in the order that they are to be done. */
 export function runOf<Job extends RunJob>(jobs: readonly Job[], zone: Zone, now: number): Run<Job> {
@@ -31,6 +29,7 @@ export function runOf<Job extends RunJob>(jobs: readonly Job[], zone: Zone, now:
     hasReached(job.status, "at_pickup") || dateIn(zone, startOf(job)) <= today;
   return {
     current: unfinished.filter(isDue),
+    carriedOver: unfinished.filter((job) => dateIn(zone, startOf(job)) < today).length,
     later: unfinished.filter((job) => !isDue(job)),
     finishedToday: ordered.filter(
       (job) => job.finishedAt !== null && dateIn(zone, Date.parse(job.finishedAt)) >= today,

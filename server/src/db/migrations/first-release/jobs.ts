@@ -1,1 +1,144 @@
-export const jobsTables = {};
+import type { DeliveryProblem } from "@tjd/core/deliveries/outcomes";
+import type { JobEventKind, JobStatus, LoadApproval } from "@tjd/core/jobs/states";
+import type { Zone } from "@tjd/core/time/zones";
+import {
+  flag,
+  instant,
+  integer,
+  json,
+  nullable,
+  real,
+  ref,
+  table,
+  text,
+  withDefault,
+} from "../../table";
+import { positionColumns, receiptColumns } from "./columns";
+
+const UNFINISHED = '"finishedAt" is null';
+const SUBCONTRACTED = '"ownerOrgId" <> "assigneeOrgId"';
+
+export const jobsTables = {
+  jobs: table(
+    {
+      id: text(),
+      number: integer(),
+      ownerOrgId: ref("organisations"),
+      assigneeOrgId: ref("organisations"),
+      status: text<JobStatus>(),
+      loadApproval: withDefault(text<LoadApproval>(), "none"),
+      driverId: nullable(ref("users")),
+      vehicleId: nullable(text()),
+      trailerIds: json<string[]>(),
+      plannedStart: instant(),
+      workMinutes: nullable(integer()),
+      customer: text(),
+      reference: text(),
+      pickupAddress: text(),
+      pickupLat: nullable(real()),
+      pickupLng: nullable(real()),
+      pickupContactName: text(),
+      pickupContactPhone: text(),
+      dropAddress: text(),
+      dropLat: nullable(real()),
+      dropLng: nullable(real()),
+      dropContactName: text(),
+      dropContactPhone: text(),
+      timezone: text<Zone>(),
+      windowStart: instant(),
+      pickupBy: nullable(instant()),
+      deliverFrom: nullable(instant()),
+      windowEnd: instant(),
+      loadDesc: text(),
+      weightKg: real(),
+      expectedItemCount: nullable(integer()),
+      dangerousGoods: flag(),
+      instructions: text(),
+      pricingNotes: text(),
+      /** Lower case, and never the pricing notes. */
+      searchText: text(),
+      deliveryProblem: nullable(text<DeliveryProblem>()),
+      hasConflict: withDefault(flag(), 0),
+      /** The proof of delivery that completed the job. */
+      proofId: nullable(text()),
+      /** Was ever scheduled or offered, so it may not be deleted. */
+      wasDispatched: withDefault(flag(), 0),
+      createdAt: instant(),
+      /** The proof's original time, or when the job was cancelled. Null until then. */
+      finishedAt: nullable(instant()),
+      cancelledAt: nullable(instant()),
+      /** When the sweep raises the late alert. Null once it has, or the job is finished. */
+      lateAt: nullable(instant()),
+      eventCount: withDefault(integer(), 0),
+      version: withDefault(integer(), 1),
+      driverSeenVersion: withDefault(integer(), 0),
+    },
+    {
+      // No index names `status`, so a driver's step rewrites the row alone. To find jobs by
+      // status, add "finishedAt is null", or "cancelledAt is not null".
+      indexes: [
+        { on: ["ownerOrgId", "number"], unique: true },
+        ["assigneeOrgId", "windowStart", "id"],
+        { on: ["assigneeOrgId", "windowStart", "id"], where: UNFINISHED },
+        { on: ["assigneeOrgId", "windowStart", "id"], where: '"cancelledAt" is not null' },
+        {
+          on: ["assigneeOrgId", "windowStart", "id"],
+          where: `("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`,
+        },
+        { on: ["ownerOrgId", "windowStart", "id"], where: SUBCONTRACTED },
+        { on: ["ownerOrgId", "windowStart", "id"], where: `${SUBCONTRACTED} and ${UNFINISHED}` },
+        ["assigneeOrgId", "plannedStart"],
+        { on: ["assigneeOrgId", "finishedAt"], where: '"finishedAt" is not null' },
+        { on: ["driverId", "finishedAt"], where: '"driverId" is not null' },
+        { on: ["driverId", "windowStart", "id"], where: '"driverId" is not null' },
+        { on: ["vehicleId", "windowStart", "id"], where: '"vehicleId" is not null' },
+        { on: ["lateAt"], where: '"lateAt" is not null' },
+      ],
+    },
+  ),
+  /** The last job number that each organisation gave out. */
+  jobCounters: table(
+    { orgId: ref("organisations"), lastNumber: integer() },
+    { primaryKey: ["orgId"] },
+  ),
+  jobEvents: table(
+    {
+      id: text(),
+      jobId: ref("jobs"),
+      /** The order in which a job's events were applied, whatever their clocks said. */
+      sequence: integer(),
+      /** The firm that carried the job at the time. */
+      orgId: text(),
+      kind: text<JobEventKind>(),
+      status: text<JobStatus>(),
+      at: instant(),
+      ...positionColumns,
+      byUserId: text(),
+      /** Who held the job once this had happened, or who gave it up. */
+      driverId: nullable(text()),
+      reason: nullable(text()),
+      enteredByOffice: flag(),
+      ...receiptColumns,
+    },
+    {
+      indexes: [
+        { on: ["jobId", "sequence"], unique: true },
+        ["orgId", "at", "id"],
+        ["driverId", "at", "id"],
+      ],
+      appendOnly: true,
+    },
+  ),
+  /** Each address that an organisation's jobs have named, for the job form to offer again. */
+  jobPlaces: table(
+    {
+      orgId: ref("organisations"),
+      searchText: text(),
+      address: text(),
+      lat: nullable(real()),
+      lng: nullable(real()),
+      usedAt: instant(),
+    },
+    { primaryKey: ["orgId", "searchText"], indexes: [["orgId", "usedAt"]] },
+  ),
+};

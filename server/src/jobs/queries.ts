@@ -1,0 +1,109 @@
+import type { LoadApproval } from "@tjd/core/jobs/states";
+import { lockRow } from "../db/lock";
+import type { Db, NewRow, Row, RowChange } from "../db/schema";
+import type { Work } from "../http/context";
+
+export type JobRow = Row<"jobs">;
+
+export function jobRowById(db: Db, id: string): Promise<JobRow | undefined> {
+  return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+/** Any firm's job: check the caller's standing on it next. */
+export function lockJob(work: Work, id: string): Promise<JobRow | undefined> {
+  return lockRow(work, "jobs", id);
+}
+
+/** Also locks the organisation's counter until the transaction ends. */
+export async function takeJobNumber(db: Db, orgId: string): Promise<number> {
+  const { lastNumber } = await db
+    .insertInto("jobCounters")
+    .values({ orgId, lastNumber: 1 })
+    .onConflict((clash) =>
+      clash
+        .column("orgId")
+        .doUpdateSet((row) => ({ lastNumber: row("jobCounters.lastNumber", "+", 1) })),
+    )
+    .returning("lastNumber")
+    .executeTakeFirstOrThrow();
+  return lastNumber;
+}
+
+export function insertJob(db: Db, values: NewRow<"jobs">): Promise<JobRow> {
+  return db.insertInto("jobs").values(values).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Changes a locked job, and tells the phones of its driver before and after. */
+export async function updateJob(
+  work: Work,
+  job: Pick<JobRow, "id" | "driverId">,
+  change: RowChange<"jobs">,
+): Promise<JobRow> {
+  const updated = await work.db
+    .updateTable("jobs")
+    .set(change)
+    .where("id", "=", job.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  work.changed.driver(job.driverId);
+  work.changed.driver(updated.driverId);
+  return updated;
+}
+
+export function setLoadApproval(
+  work: Work,
+  jobId: string,
+  loadApproval: LoadApproval,
+): Promise<JobRow> {
+  return updateJob(work, { id: jobId, driverId: null }, { loadApproval });
+}
+
+export async function deleteJob(db: Db, id: string): Promise<void> {
+  await db.deleteFrom("jobs").where("id", "=", id).execute();
+}
+
+export async function everHeld(db: Db, jobId: string, driverId: string): Promise<boolean> {
+  const drivers = await db
+    .selectFrom("jobEvents")
+    .select("driverId")
+    .where("jobId", "=", jobId)
+    .execute();
+  return drivers.some((event) => event.driverId === driverId);
+}
+
+export async function countJobsStarting(
+  db: Db,
+  holder: { assigneeOrgId: string } | { driverId: string },
+  day: { from: number; to: number; exceptId: string },
+): Promise<number> {
+  const { count } = await db
+    .selectFrom("jobs")
+    .select((rows) => rows.fn.countAll<number>().as("count"))
+    .where((where) => where.and(holder))
+    .where("windowStart", ">=", day.from)
+    .where("windowStart", "<", day.to)
+    .where("id", "<>", day.exceptId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function unfinishedJobsOf(db: Db, driverId: string): Promise<JobRow[]> {
+  return db
+    .selectFrom("jobs")
+    .selectAll()
+    .where("driverId", "=", driverId)
+    .where("finishedAt", "is", null)
+    .orderBy("id")
+    .execute();
+}
+
+export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom("jobs")
+    .select("id")
+    .where("lateAt", "<", now)
+    .orderBy("lateAt")
+    .limit(most)
+    .execute();
+  return rows.map((row) => row.id);
+}
