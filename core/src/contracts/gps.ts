@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MARKS } from "../gps/point";
 import { SILENCE_CAUSES, TRACKING_STATES } from "../gps/tracking";
+import { JOB_STATUSES } from "../jobs/states";
 import { LIMITS } from "../limits";
 import { Id, Instant, IsoTime, Version } from "./common";
 
@@ -70,7 +71,7 @@ export const Trail = z.object({
     z.object({
       jobId: z.string(),
       jobNumber: z.number(),
-      status: z.string(),
+      status: z.enum(JOB_STATUSES),
       at: IsoTime,
       lat: z.number().nullable(),
       lng: z.number().nullable(),
@@ -78,6 +79,14 @@ export const Trail = z.object({
   ),
 });
 export type Trail = z.infer<typeof Trail>;
+
+export const TrailCoverage = Trail.pick({
+  distanceKm: true,
+  coveragePercent: true,
+  gaps: true,
+  noGps: true,
+});
+export type TrailCoverage = z.infer<typeof TrailCoverage>;
 
 /** An open shift on the live map. `signalOf` turns these facts into live, no GPS or no contact. */
 export const LivePosition = z.object({

@@ -8,7 +8,7 @@ export type ShiftSpan = { startAt: number; endAt: number | null };
 export type MarkedPoint = { point: GpsPoint; mark: Mark | null };
 
 const canReach = (from: MarkedPoint, to: MarkedPoint): boolean =>
-  impliedKmh(from.point, to.point) <= FASTEST_KMH;
+  to.point.at > from.point.at && impliedKmh(from.point, to.point) <= FASTEST_KMH;
 
 /**
  * Marks the points that imply an impossible speed. When two runs of points cannot both be true

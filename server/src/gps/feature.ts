@@ -1,3 +1,13 @@
 import type { Feature } from "../http/feature";
+import { gpsRoutes } from "./routes";
+import { lastChangeOf, latestNoticeAnswer } from "./tracking-queries";
 
-export const gps: Feature = { routes: [] };
+export const gps: Feature = {
+  routes: gpsRoutes,
+  ownWork: async ({ db, caller }) => ({
+    tracking: {
+      notice: await latestNoticeAnswer(db, caller.id),
+      lastChange: await lastChangeOf(db, caller.id),
+    },
+  }),
+};

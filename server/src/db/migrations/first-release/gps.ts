@@ -1,1 +1,55 @@
-export const gpsTables = {};
+import type { TrackingState } from "@tjd/core/gps/tracking";
+import { bytes, flag, instant, integer, ref, table, text } from "../../table";
+import { receiptColumns } from "./columns";
+
+// Points and changes can arrive before their shift does, so `shiftId` is no foreign key there.
+export const gpsTables = {
+  /** Packed points as they arrive. It holds little more than the open shifts, whatever the history. */
+  gpsBatches: table(
+    {
+      shiftId: text(),
+      /** The sender. A batch counts only towards a shift of their own. */
+      driverId: text(),
+      /** The time of its last usable point, or 0 when it has none. */
+      newestAt: instant(),
+      /** A hash of `points`, so that a retry stores nothing. */
+      digest: text(),
+      points: bytes(),
+    },
+    { primaryKey: ["shiftId", "driverId", "newestAt", "digest"] },
+  ),
+  /** A closed shift's batches, merged into one row. */
+  gpsTracks: table(
+    { shiftId: text(), digest: text(), points: bytes() },
+    { primaryKey: ["shiftId", "digest"] },
+  ),
+  trackingChanges: table(
+    {
+      shiftId: text(),
+      driverId: ref("users"),
+      at: instant(),
+      state: text<TrackingState>(),
+      deviceId: text(),
+    },
+    {
+      primaryKey: ["shiftId", "driverId", "at", "state"],
+      indexes: [["driverId", "at"]],
+      appendOnly: true,
+    },
+  ),
+  trackingNoticeAnswers: table(
+    {
+      id: text(),
+      userId: ref("users"),
+      version: integer(),
+      accepted: flag(),
+      at: instant(),
+      ...receiptColumns,
+    },
+    { indexes: [["userId", "receivedAt"]], appendOnly: true },
+  ),
+  movedRests: table(
+    { driverId: ref("users"), startAt: instant(), movedAt: instant() },
+    { primaryKey: ["driverId", "startAt"], appendOnly: true },
+  ),
+};

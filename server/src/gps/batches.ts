@@ -1,0 +1,50 @@
+import type { GpsBatchReceipt, NewGpsBatch } from "@tjd/core/contracts/gps";
+import { comparePoints, faultOf, readPoint, type GpsPoint } from "@tjd/core/gps/point";
+import type { z } from "zod";
+import type { Read } from "../http/context";
+import { transact } from "../http/transact";
+import { insertBatch } from "./point-queries";
+import { insertChanges } from "./tracking-queries";
+
+type Batch = z.output<typeof NewGpsBatch>;
+
+/** When the batch's last believable record was made. */
+export function batchCapturedAt({ points, changes = [] }: Batch): number {
+  const dated = points.map(readPoint).filter(({ misdated }) => !misdated);
+  return Math.max(0, ...[...dated, ...changes].map(({ at }) => at));
+}
+
+/**
+ * One statement, with no transaction, receipt or look at the shift: repeats, order, marks and
+ * whose shift it is are all settled on reading.
+ */
+export async function storeBatch(
+  read: Read,
+  { shiftId, points, changes }: Batch,
+): Promise<GpsBatchReceipt> {
+  const driverId = read.caller.id;
+  const faulty: GpsPoint[] = [];
+  const usable: GpsPoint[] = [];
+  for (const sent of points) {
+    const point = readPoint(sent);
+    (faultOf(point) ? faulty : usable).push(point);
+  }
+
+  if (points.length > 0) {
+    // The live map reads only the end of a batch, so the newest usable points go there.
+    usable.sort(comparePoints);
+    // A point from the future must not keep its batch the newest.
+    const newestAt = Math.min(usable.at(-1)?.at ?? 0, read.now);
+    await insertBatch(read, { id: shiftId, driverId }, newestAt, faulty.concat(usable));
+  }
+  if (changes?.length) {
+    await transact(read, async (write) => {
+      await insertChanges(
+        write.db,
+        changes.map((change) => ({ ...change, shiftId, driverId })),
+      );
+      write.changed.driver(driverId);
+    });
+  }
+  return { received: points.length };
+}

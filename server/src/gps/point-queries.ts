@@ -1,0 +1,104 @@
+import { hash } from "node:crypto";
+import { packPoints, POINT_BYTES, unpackPoints } from "@tjd/core/gps/packing";
+import type { GpsPoint } from "@tjd/core/gps/point";
+import { CompiledQuery, sql } from "kysely";
+import type { Db } from "../db/schema";
+import type { Scope } from "../http/context";
+
+export interface OwnedShift {
+  id: string;
+  driverId: string;
+}
+
+function packed(points: readonly GpsPoint[]): { points: Buffer; digest: string } {
+  const bytes = packPoints(points, Buffer.allocUnsafe(points.length * POINT_BYTES));
+  return { points: bytes, digest: hash("sha1", bytes, "base64url") };
+}
+
+const insertBatchSql = (values: string): string =>
+  `insert into "gpsBatches" ("shiftId", "driverId", "newestAt", "digest", "points")
+   values (${values}) on conflict do nothing`;
+
+// The busiest statement there is, so it is written once rather than built for each request.
+const INSERT_BATCH = {
+  postgres: insertBatchSql("$1, $2, $3, $4, $5"),
+  sqlite: insertBatchSql("?, ?, ?, ?, ?"),
+};
+
+export async function insertBatch(
+  { db, env }: Scope,
+  shift: OwnedShift,
+  newestAt: number,
+  batch: readonly GpsPoint[],
+): Promise<void> {
+  const { points, digest } = packed(batch);
+  const values = [shift.id, shift.driverId, newestAt, digest, points];
+  await db.executeQuery(CompiledQuery.raw(INSERT_BATCH[env.dialect], values));
+}
+
+const unpackRows = (rows: { points: Uint8Array }[]): GpsPoint[] =>
+  rows.flatMap(({ points }) => unpackPoints(points));
+
+const batchesOf = (db: Db, shift: OwnedShift) =>
+  db
+    .selectFrom("gpsBatches")
+    .select("points")
+    .where("shiftId", "=", shift.id)
+    .where("driverId", "=", shift.driverId);
+
+/** In no order, and with repeats. It is one statement, so a merge under way hides nothing. */
+export async function storedPointsOf(db: Db, shift: OwnedShift): Promise<GpsPoint[]> {
+  const merged = db.selectFrom("gpsTracks").select("points").where("shiftId", "=", shift.id);
+  return unpackRows(await batchesOf(db, shift).unionAll(merged).execute());
+}
+
+/** At least an open shift's usable points from `since` on. */
+export async function recentPointsOf(
+  db: Db,
+  shift: OwnedShift,
+  since: number,
+): Promise<GpsPoint[]> {
+  return unpackRows(await batchesOf(db, shift).where("newestAt", ">=", since).execute());
+}
+
+/** Removes a shift's rows and gives their points. Two transactions can never take the same row. */
+export async function takePointsOf(trx: Db, shift: OwnedShift): Promise<GpsPoint[]> {
+  const batches = await trx
+    .deleteFrom("gpsBatches")
+    .where("shiftId", "=", shift.id)
+    .where("driverId", "=", shift.driverId)
+    .returning("points")
+    .execute();
+  if (batches.length === 0) return [];
+  const tracks = await trx
+    .deleteFrom("gpsTracks")
+    .where("shiftId", "=", shift.id)
+    .returning("points")
+    .execute();
+  return unpackRows([...tracks, ...batches]);
+}
+
+export async function insertTrack(
+  db: Db,
+  shiftId: string,
+  points: readonly GpsPoint[],
+): Promise<void> {
+  await db
+    .insertInto("gpsTracks")
+    .values({ shiftId, ...packed(points) })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+}
+
+/** Hops from one shift to the next along the index, where `distinct` would read every batch. */
+export async function shiftIdsWithBatches(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with recursive hops (id) as (
+      select min("shiftId") from "gpsBatches"
+      union all
+      select (select min("shiftId") from "gpsBatches" where "shiftId" > hops.id)
+      from hops where hops.id is not null
+    )
+    select id from hops where id is not null`.execute(db);
+  return rows.map(({ id }) => id);
+}

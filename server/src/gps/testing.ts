@@ -1,0 +1,27 @@
+import type { GpsBatchReceipt, NoticeAnswer, Trail } from "@tjd/core/contracts/gps";
+import type { GpsPoint } from "@tjd/core/gps/point";
+import { NOTICE_VERSION } from "@tjd/core/gps/tracking";
+import { iso } from "@tjd/core/time/iso";
+import type { Person } from "../testing/person";
+
+type SentPoint = Pick<GpsPoint, "at" | "lat" | "lng"> & Partial<GpsPoint>;
+
+export function acceptTrackingNotice(driver: Person): Promise<NoticeAnswer> {
+  const at = iso(driver.site.now());
+  return driver.post("/tracking-notice-answers", { version: NOTICE_VERSION, accepted: true, at });
+}
+
+export function sendPoints(
+  driver: Person,
+  shiftId: string,
+  points: readonly SentPoint[],
+): Promise<GpsBatchReceipt> {
+  return driver.post("/gps-batches", {
+    shiftId,
+    points: points.map((point) => ({ ...point, at: iso(point.at) })),
+  });
+}
+
+export function trailOf(reader: Person, shiftId: string): Promise<Trail> {
+  return reader.get(`/shifts/${shiftId}/trail`);
+}
