@@ -17,8 +17,7 @@ export const { useText, t } = defineText("gps-office", {
     speed: "{{kmh}} km/h",
     lastHeard: "Last heard {{age}}",
     trail: "Trail of {{name}}",
-    more: "Show {{count}} more",
-    noKey: "Drawn to scale. For streets, set GOOGLE_MAPS_KEY on the server.",
+    more: "Show more",
   },
   advice: {
     title: "Before you track drivers",

@@ -5,7 +5,6 @@ export const { useText, t } = defineText("location", {
   welcome: "Welcome",
   heading: "Location during your shift",
   why: "Your office uses it to see where the truck is and to show when you arrived and delivered. Nothing is logged between shifts.",
-  permission: "Location permission",
   level: {
     always: "always",
     while_using: "while using",
@@ -95,7 +94,5 @@ export const { useText, t } = defineText("location", {
     empty: "A trail appears here once you start a shift.",
     open: "On shift now",
     until: "Until {{time}}",
-    waiting_one: "{{count}} point is saved on this device, waiting to be sent.",
-    waiting_other: "{{count}} points are saved on this device, waiting to be sent.",
   },
 });

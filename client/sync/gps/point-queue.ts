@@ -84,11 +84,6 @@ export class PointQueue {
     for (const read of older.names) await this.store.remove(read);
   }
 
-  /** How many points and changes of state have yet to reach the server. */
-  async waiting(userId: string): Promise<number> {
-    return (await this.newestFirst(userId)).reduce((sum, { size }) => sum + size, 0);
-  }
-
   /** Sends one driver's points, newest first. It rejects at the first failure, keeping the rest. */
   async upload(
     userId: string,

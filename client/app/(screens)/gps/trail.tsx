@@ -1,0 +1,51 @@
+import type { Trail as TrailData } from "@tjd/core/contracts/gps";
+import { useRef, type ReactNode } from "react";
+import type { ScrollView } from "react-native";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import { saveDownload } from "@/device/sharing";
+import { useServerData } from "@/hooks/use-server-data";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/gps";
+import TrailView from "./trail-view";
+
+const POLL_MS = 15_000;
+
+export default function Trail({ route }: ScreenProps<"Trail">): ReactNode {
+  const t = useText();
+  const { date } = useTimeText();
+  const page = useRef<ScrollView>(null);
+  const path = `/shifts/${encodeURIComponent(route.params.shiftId)}/trail`;
+  const query = useServerData<TrailData>(path, { pollMs: POLL_MS });
+  const shift = query.data?.shift;
+
+  const exportButton = shift && (
+    <Button
+      label={t("trail.export")}
+      icon="download"
+      variant="secondary"
+      onPress={() =>
+        saveDownload(
+          `${path}.csv`,
+          `${t("trail.title")} ${shift.driverName} ${date(shift.startAt)}.csv`,
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t("trail.title")}
+      width="full"
+      scrollRef={page}
+      onRefresh={query.refetch}
+      footer={exportButton}
+    >
+      <ServerData query={query}>
+        {(trail) => <TrailView trail={trail} onSelect={() => page.current?.scrollTo({ y: 0 })} />}
+      </ServerData>
+    </Screen>
+  );
+}

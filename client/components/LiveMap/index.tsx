@@ -1,0 +1,113 @@
+import type { Page } from "@tjd/core/contracts/common";
+import type { LivePosition } from "@tjd/core/contracts/gps";
+import { useState, type ReactNode } from "react";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import EmptyState from "@/components/EmptyState";
+import SearchInput from "@/components/Inputs/SearchInput";
+import Map from "@/components/Map";
+import SideList from "@/components/Map/side-list";
+import type { MapMarker } from "@/components/Map/types";
+import { useStreets } from "@/components/Map/use-streets";
+import ServerData from "@/components/ServerData";
+import Stack from "@/components/Stack";
+import { useLayout } from "@/hooks/use-layout";
+import { useNow } from "@/hooks/use-now";
+import { useServerData } from "@/hooks/use-server-data";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/gps-office";
+import { withSignal, type LiveDriver } from "./describe";
+import DriverRow from "./driver-row";
+
+const POLL_MS = 5_000;
+const SEARCH_FROM = 8;
+const ROWS_AT_A_TIME = 20;
+
+/** Every open shift on a map, with the same facts as text beside it. */
+export default function LiveMap(): ReactNode {
+  const query = useServerData<Page<LivePosition>>("/live-positions", { pollMs: POLL_MS });
+  const now = useNow(POLL_MS);
+  return (
+    <ServerData query={query}>
+      {({ items }) => <Fleet drivers={items.map((driver) => withSignal(driver, now))} />}
+    </ServerData>
+  );
+}
+
+function Fleet({ drivers }: { drivers: LiveDriver[] }): ReactNode {
+  const t = useText();
+  const { ago } = useTimeText();
+  const { isWide } = useLayout();
+  const streets = useStreets();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [search, setSearch] = useState("");
+  const [rows, setRows] = useState(ROWS_AT_A_TIME);
+
+  const searchable = drivers.length >= SEARCH_FROM;
+  const sought = searchable ? search.trim().toLowerCase() : "";
+  const found = drivers.filter(({ driverName, vehicleRego }) =>
+    `${driverName} ${vehicleRego}`.toLowerCase().includes(sought),
+  );
+  const listed = found.filter(({ shiftId }, i) => i < rows || shiftId === selectedId);
+  const markers = found.flatMap(({ shiftId, driverName, position, signal }): MapMarker[] => {
+    if (!position) return [];
+    const live = signal.kind === "live";
+    const detail = live ? ago(position.at) : `${t(`live.${signal.kind}`)} · ${ago(position.at)}`;
+    const { lat, lng } = position;
+    return [
+      {
+        id: shiftId,
+        lat,
+        lng,
+        label: driverName,
+        detail,
+        icon: "local-shipping",
+        tone: live ? "brand" : "neutral",
+      },
+    ];
+  });
+  const height = isWide ? 460 : 300;
+
+  return (
+    <Columns weights={[3, 2]} minWidth={260} gap="md">
+      <Map
+        label={t("live.map")}
+        height={height}
+        streets={streets}
+        markers={markers}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+      />
+      <Stack gap="sm">
+        {searchable && <SearchInput label={t("live.search")} onChange={setSearch} />}
+        <SideList label={t("live.list")} height={searchable ? height - 60 : height}>
+          {drivers.length === 0 && (
+            <EmptyState
+              icon="local-shipping"
+              title={t("live.emptyTitle")}
+              message={t("live.emptyBody")}
+            />
+          )}
+          {drivers.length > 0 && found.length === 0 && (
+            <EmptyState icon="search" message={t("live.noMatch")} />
+          )}
+          {listed.map((driver) => (
+            <DriverRow
+              key={driver.shiftId}
+              driver={driver}
+              selected={driver.shiftId === selectedId}
+              onSelect={() => setSelectedId(driver.shiftId)}
+            />
+          ))}
+          {found.length > listed.length && (
+            <Button
+              label={t("live.more")}
+              variant="quiet"
+              onPress={() => setRows(rows + ROWS_AT_A_TIME)}
+            />
+          )}
+        </SideList>
+      </Stack>
+    </Columns>
+  );
+}

@@ -1,0 +1,30 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { isAllowed, useTracking } from "@/stores/tracking";
+import { useWorkset } from "@/stores/workset";
+import { dutyOf, noticeStanding } from "@/sync/gps/duty";
+
+// Once a launch and once a shift: the prompt must never trap a driver who says no.
+const prompted = new Set<string>();
+
+/** Opens the Location screen when permission is denied, or a shift has just begun unable to log. */
+export function useLocationPrompt(): void {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const permission = useTracking((tracking) => tracking.permission);
+  const userId = useWorkset((workset) => workset.user.id);
+  const shiftId = useWorkset((workset) => dutyOf(workset)?.shiftId);
+  const unanswered = useWorkset(noticeStanding) === "unanswered";
+  const [shiftAtFirst] = useState(shiftId);
+
+  const justBegun = shiftId !== undefined && shiftId !== shiftAtFirst;
+  const unready = permission !== null && (unanswered || !isAllowed(permission));
+  const due = permission?.level === "denied" || (justBegun && unready);
+  const occasion = shiftId ?? userId;
+
+  useEffect(() => {
+    if (!due || !focused || prompted.has(occasion)) return;
+    prompted.add(occasion).add(userId);
+    navigation.navigate("Location");
+  }, [due, focused, navigation, occasion, userId]);
+}

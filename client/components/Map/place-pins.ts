@@ -1,0 +1,56 @@
+import type { Tone } from "@/constants/theme";
+import { t } from "@/locales/en/map";
+import { cluster, pinBox, placeLabel, type Box, type Cluster } from "./layout";
+import type { MapMarker } from "./types";
+import { isInside, projector, type Size, type Viewport } from "./viewport";
+
+export interface Pin extends Cluster<MapMarker> {
+  title: string;
+  detail: string | undefined;
+  tone: Tone;
+  /** Null where there is no room. The pin still reads out its name. */
+  labelBox: Box | null;
+}
+
+// A cluster takes its worst member's colour, so it never hides trouble.
+const WORST_FIRST: readonly Tone[] = ["danger", "warning", "neutral", "info", "brand", "success"];
+const MOST_LABELS = 14;
+
+/** An estimate: text cannot be measured before it is drawn, and what does not fit is cut short. */
+function labelSize(title: string, detail: string | undefined): Size {
+  const widest = Math.max(title.length * 7, (detail?.length ?? 0) * 6.3);
+  return { width: Math.min(200, widest + 18), height: detail ? 42 : 26 };
+}
+
+/** Lays out the markers in view, the selected one first, so that nothing covers anything else. */
+export function placePins(
+  markers: readonly MapMarker[],
+  selectedId: string | null,
+  view: Viewport,
+  controls: readonly Box[],
+): { pins: Pin[]; taken: Box[] } {
+  const project = projector(view);
+  const inView = markers
+    .map((item) => ({ ...project(item), item }))
+    .filter((pin) => isInside(pin, view))
+    .sort((a, b) => Number(b.item.id === selectedId) - Number(a.item.id === selectedId));
+  const clusters = cluster(inView);
+  const taken = [...controls, ...clusters.map(pinBox)];
+
+  const pins = clusters.map((group): Pin => {
+    const [first, ...others] = group.items;
+    const selected = first.id === selectedId;
+    const title =
+      others.length > 0 ? t("andMore", { name: first.label, count: others.length }) : first.label;
+    const detail = others.length === 0 || selected ? first.detail : undefined;
+    const labelled = selected || clusters.length <= MOST_LABELS;
+    const labelBox = labelled
+      ? placeLabel(group, labelSize(title, detail), view, selected ? controls : taken)
+      : null;
+    if (labelBox) taken.push(labelBox);
+    const tone =
+      WORST_FIRST.find((worst) => group.items.some((item) => item.tone === worst)) ?? first.tone;
+    return { ...group, title, detail, tone, labelBox };
+  });
+  return { pins, taken };
+}

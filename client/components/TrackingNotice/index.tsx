@@ -1,0 +1,107 @@
+import { NOTICE_VERSION } from "@tjd/core/gps/tracking";
+import { formatDateTime } from "@tjd/core/time/format";
+import type { ReactNode } from "react";
+import Accordion from "@/components/Accordion";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import { confirm } from "@/components/Confirm";
+import Row from "@/components/Row";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { nowIso } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { saveText } from "@/device/sharing";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/location";
+import { enqueue } from "@/stores/outbox";
+import { useWorkset } from "@/stores/workset";
+import { noticeStanding } from "@/sync/gps/duty";
+import { answerNotice } from "@/sync/operations/gps";
+
+const PARTS = ["what", "how", "when", "who", "choice"] as const;
+
+/** The notice that a driver accepts before any logging. Once accepted, it folds away. */
+export default function TrackingNotice(): ReactNode {
+  const t = useText();
+  const times = useTimeText();
+  const standing = useWorkset(noticeStanding);
+  const { organisation, user, tracking } = useWorkset((workset) => workset);
+
+  const title = t("notice.title");
+  const from = t("notice.from", {
+    firm: organisation.name,
+    name: user.name,
+    version: NOTICE_VERSION,
+  });
+  const parts = PARTS.map((part) => [t(`notice.${part}.title`), t(`notice.${part}.body`)] as const);
+  const answered =
+    standing !== "unanswered" && tracking.notice
+      ? t(`notice.${standing}`, {
+          when: formatDateTime(times.zone, Date.parse(tracking.notice.at)),
+        })
+      : t("notice.unanswered");
+
+  const answer = (accepted: boolean) =>
+    enqueue(
+      answerNotice,
+      { id: newId(), version: NOTICE_VERSION, accepted, at: nowIso() },
+      t(accepted ? "notice.acceptedLabel" : "notice.declinedLabel"),
+    );
+
+  async function withdraw(): Promise<void> {
+    const question = { title: t("notice.withdrawTitle"), message: t("notice.withdrawBody") };
+    if (await confirm({ ...question, confirmLabel: t("notice.withdraw"), danger: true }))
+      await answer(false);
+  }
+
+  function saveCopy(): Promise<void> {
+    const paragraphs = [title, from, ...parts.map((part) => part.join("\n")), answered];
+    return saveText(`${paragraphs.join("\n\n")}\n`, `${title}.txt`, "text/plain");
+  }
+
+  const wording = (
+    <>
+      <Text tone="muted">{from}</Text>
+      {parts.map(([heading, body]) => (
+        <Stack key={heading} gap="xs">
+          <Text weight="semibold">{heading}</Text>
+          <Text tone="neutral">{body}</Text>
+        </Stack>
+      ))}
+      {standing !== "unanswered" && (
+        <Text weight="semibold" tone={standing === "accepted" ? "success" : "warning"}>
+          {answered}
+        </Text>
+      )}
+    </>
+  );
+  const save = <Button label={t("notice.save")} icon="print" variant="quiet" onPress={saveCopy} />;
+
+  if (standing === "accepted") {
+    return (
+      <Accordion title={t("notice.acceptedLabel")} icon="verified-user">
+        {wording}
+        {save}
+        <Button label={t("notice.withdraw")} variant="secondary" onPress={withdraw} />
+      </Accordion>
+    );
+  }
+  return (
+    <Card variant="outlined" title={title}>
+      {wording}
+      <Row gap="md">
+        {standing === "unanswered" && (
+          <Button
+            label={t("notice.decline")}
+            variant="secondary"
+            size="large"
+            grow
+            onPress={() => answer(false)}
+          />
+        )}
+        <Button label={t("notice.accept")} size="large" grow onPress={() => answer(true)} />
+      </Row>
+      {save}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import type { GpsBatchReceipt } from "@tjd/core/contracts/gps";
+import { MINUTE } from "@tjd/core/time/units";
+import { apiFor } from "@/config/api";
+import { now } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { pointStore } from "@/device/point-store";
+import { PointQueue } from "@/sync/gps/point-queue";
+import { useSyncState } from "./engine";
+import { useSession } from "./session";
+
+export const pointQueue = new PointQueue(pointStore, newId);
+
+let lastTriedAt = -Infinity;
+let running: Promise<void> = Promise.resolve();
+let following: Promise<void> | null = null;
+
+async function upload(): Promise<void> {
+  const { status, user } = useSession.getState();
+  if (status !== "signedIn" || !user) return;
+  await pointQueue
+    .upload(user.id, (batch) => apiFor(user.id).post<GpsBatchReceipt>("/gps-batches", batch))
+    // Whatever the cause, the points are still queued and go with the next minute's.
+    .catch(() => undefined);
+}
+
+/** Sends the signed-in driver's points once any upload under way has ended. It never rejects. */
+export function uploadPoints(): Promise<void> {
+  lastTriedAt = now();
+  following ??= running.then(() => {
+    following = null;
+    running = upload();
+    return running;
+  });
+  return following;
+}
+
+export async function uploadPointsEachMinute(): Promise<void> {
+  if (Math.abs(now() - lastTriedAt) >= MINUTE) await uploadPoints();
+}
+
+export function uploadPointsOnReconnecting(): void {
+  useSyncState.subscribe(({ online }, before) => {
+    if (online && !before.online) void uploadPoints();
+  });
+  useSession.subscribe(({ status }, before) => {
+    if (status === "signedIn" && before.status !== status) void uploadPoints();
+  });
+}

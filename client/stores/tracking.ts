@@ -1,0 +1,152 @@
+import type { GpsPoint } from "@tjd/core/gps/point";
+import type { TrackingState } from "@tjd/core/gps/tracking";
+import { SECOND } from "@tjd/core/time/units";
+import { AppState } from "react-native";
+import { create } from "zustand";
+import { now } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { location } from "@/device/location";
+import type { LocationPermission } from "@/device/location-types";
+import { withLock } from "@/device/locks";
+import { storage } from "@/device/storage";
+import { t } from "@/locales/en/tracking";
+import { dutyOf, noticeStanding } from "@/sync/gps/duty";
+import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
+import { reportFault } from "./engine";
+import {
+  pointQueue,
+  uploadPoints,
+  uploadPointsEachMinute,
+  uploadPointsOnReconnecting,
+} from "./point-uploads";
+import { forgetFixes, rememberFixes } from "./position";
+import { restoreSession, useSession } from "./session";
+import { getWorkset, onWorksetChange } from "./workset";
+
+interface Tracking {
+  /** Null until it has been read. */
+  permission: LocationPermission | null;
+  /** Null unless a shift is open. */
+  state: DeviceState | null;
+  /** The device failed to start its receiver or to save a point, and will keep trying. */
+  faulty: boolean;
+}
+
+export const useTracking = create<Tracking>(() => ({
+  permission: null,
+  state: null,
+  faulty: false,
+}));
+
+const CHECK_EVERY_MS = 10 * SECOND;
+const SIGN_OUT_WAIT_MS = 3 * SECOND;
+const LOCK = "gps";
+
+const tracker = new Tracker({ queue: pointQueue, storage, now, newId });
+
+// Unknown at launch: the system may still be running the last launch's stream.
+let stream: "unknown" | "on" | "off" = "unknown";
+let sentAPoint = false;
+
+export const isAllowed = (permission: LocationPermission | null): boolean =>
+  permission?.level === "always" || permission?.level === "while_using";
+
+async function setStream(wanted: "on" | "off"): Promise<void> {
+  if (stream === wanted) return;
+  if (wanted === "on") {
+    await location.start({ title: t("logging"), body: t("systemNotice") });
+  } else {
+    forgetFixes();
+    await location.stop();
+  }
+  stream = wanted;
+  sentAPoint = false;
+  useTracking.setState({ faulty: false });
+}
+
+/** Records that could not be read are not proof that the shift is over. */
+function isOffDuty(): boolean {
+  const workset = getWorkset();
+  return workset ? dutyOf(workset) === null : useSession.getState().user === null;
+}
+
+function noteFault(error: unknown): void {
+  reportFault(error);
+  useTracking.setState({ faulty: true });
+}
+
+async function settle(takeOver: boolean): Promise<DeviceState | null> {
+  const permission = await location.readPermission();
+  useTracking.setState({ permission });
+  const workset = getWorkset();
+  const duty = dutyOf(workset);
+  if (!workset || !duty) return null;
+  // Android refuses to start logging from the background, and a hidden tab gets no fixes.
+  if (AppState.currentState === "background") return useTracking.getState().state;
+
+  let allowed: TrackingState = isAllowed(permission) ? "logging" : "permission_off";
+  if (noticeStanding(workset) !== "accepted") allowed = "notice_not_accepted";
+  return tracker.settle(duty, allowed, takeOver);
+}
+
+/** Starts or stops logging to suit the shift, the notice and the permission. It never rejects. */
+export async function checkTracking({ takeOver = false } = {}): Promise<void> {
+  try {
+    await restoreSession();
+    await withLock(LOCK, async () => {
+      const state = await settle(takeOver);
+      if (state !== useTracking.getState().state) void uploadPoints();
+      useTracking.setState({ state });
+      if (isLogging(state)) await setStream("on");
+      else if (state !== null || isOffDuty()) await setStream("off");
+    });
+  } catch (error) {
+    noteFault(error);
+  }
+}
+
+/** Runs with no screen mounted too, so it takes the shift from storage and awaits its writes. */
+async function logFixes(fixes: GpsPoint[]): Promise<void> {
+  await restoreSession();
+  const logged = await withLock(LOCK, async () => {
+    const duty = dutyOf(getWorkset());
+    if (!duty) return null;
+    rememberFixes(fixes);
+    return tracker.record(duty, fixes);
+  });
+  if (!logged) return checkTracking();
+  if (logged.kept === 0) return;
+
+  useTracking.setState({ faulty: false });
+  // The first point goes at once, so that the truck appears on the office's map.
+  const sending = sentAPoint ? uploadPointsEachMinute() : uploadPoints();
+  sentAPoint = true;
+  await sending;
+}
+
+/** Tells the office, while there is still a token, that the open shift is losing its GPS. */
+export async function flagSignOut(): Promise<void> {
+  const duty = dutyOf(getWorkset());
+  if (!duty) return;
+  await Promise.race([
+    withLock(LOCK, async () => {
+      await tracker.settle(duty, "signed_out");
+      await uploadPoints();
+    }).catch(reportFault),
+    new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS)),
+  ]);
+}
+
+/** Call it once as the app loads, outside React: the background task must exist by then. */
+export function startShiftTracking(): void {
+  location.onFixes((fixes) => logFixes(fixes).catch(noteFault));
+  onWorksetChange(() => void checkTracking());
+  uploadPointsOnReconnecting();
+  AppState.addEventListener("change", (appState) => {
+    // The system may have ended the stream while the app was away.
+    if (appState === "active" && stream === "on") stream = "unknown";
+    void checkTracking();
+  });
+  setInterval(() => void checkTracking().then(uploadPointsEachMinute), CHECK_EVERY_MS);
+  void checkTracking();
+}
