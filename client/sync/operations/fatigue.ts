@@ -1,3 +1,79 @@
-import type { Operation } from "../operation";
+import type { WorkRestEntry } from "@tjd/core/contracts/fatigue";
+import type { EntryKind } from "@tjd/core/fatigue/timeline";
+import { defineOperation, type Operation, type Workset } from "../operation";
 
-export const operations: Operation[] = [];
+type Essentials = "id" | "kind" | "startAt" | "source" | "madeAt";
+type QueuedEntry = Pick<WorkRestEntry, Essentials> & Partial<WorkRestEntry>;
+
+// A subject of their own, so that work and rest never wait behind an upload.
+const subject = (): string => "work-rest";
+
+function withEntries(workset: Workset, queued: QueuedEntry[]): Workset {
+  if (workset.workRest.some(({ id }) => id === queued[0]?.id)) return workset;
+  const entries = queued.map((entry) => ({
+    driverId: workset.user.id,
+    shiftId: null,
+    endAt: null,
+    reason: null,
+    byName: null,
+    selfApproved: false,
+    receivedAt: entry.madeAt,
+    clockOffsetMs: null,
+    clockFlag: null,
+    ...entry,
+  }));
+  return { ...workset, workRest: [...workset.workRest, ...entries] };
+}
+
+export interface WorkRestSwitch {
+  id: string;
+  shiftId: string | null;
+  kind: EntryKind;
+  startAt: string;
+}
+
+export const switchWorkRest = defineOperation<WorkRestSwitch>({
+  name: "fatigue.switch.v1",
+  request: (entry) => ({ method: "POST", path: "/work-rest-entries", body: entry }),
+  subject,
+  apply: (workset, entry) =>
+    withEntries(workset, [{ ...entry, source: "logged", madeAt: entry.startAt }]),
+});
+
+export interface Amendment {
+  id: string;
+  kind: EntryKind;
+  startAt: string;
+  endAt: string | null;
+  reason: string;
+  madeAt: string;
+}
+
+export const amendWorkRest = defineOperation<Amendment>({
+  name: "fatigue.amend.v1",
+  request: (amendment) => ({ method: "POST", path: "/work-rest-amendments", body: amendment }),
+  subject,
+  apply: (workset, amendment) =>
+    withEntries(workset, [{ ...amendment, source: "amended", byName: workset.user.name }]),
+});
+
+interface DeclaredSpan {
+  id: string;
+  startAt: string;
+  endAt: string;
+}
+
+export const declareRest = defineOperation<DeclaredSpan & { work: DeclaredSpan[] }>({
+  name: "fatigue.declare.v1",
+  request: (declaration) => ({ method: "POST", path: "/rest-declarations", body: declaration }),
+  subject,
+  apply(workset, { work, ...rest }) {
+    const declared = { source: "declared", madeAt: rest.endAt } as const;
+    return withEntries(workset, [
+      { ...rest, ...declared, kind: "rest" },
+      ...work.map((span) => ({ ...span, ...declared, kind: "work" as const })),
+    ]);
+  },
+});
+
+export const operations: Operation[] = [switchWorkRest, amendWorkRest, declareRest];

@@ -52,7 +52,7 @@ export function earliestKnown(
   return starts.reduce<number | null>((first, at) => Math.min(first ?? at, at), known);
 }
 
-export function readBreach(stored: FatigueBreach): Breach {
+export function readBreach(stored: FatigueBreach): Breach & Pick<FatigueBreach, "clearedBy"> {
   const period = { start: Date.parse(stored.periodStart), end: Date.parse(stored.periodEnd) };
   return { ...stored, at: Date.parse(stored.at), period };
 }

@@ -25,7 +25,7 @@ interface Switch {
 const switchTime = (entry: Entry): number =>
   entry.source === "amended" ? entry.madeAt : entry.startAt;
 
-function spanOf(entry: Entry): Span {
+export function spanOf(entry: Entry): Span {
   return { start: entry.startAt, end: entry.endAt ?? switchTime(entry) };
 }
 

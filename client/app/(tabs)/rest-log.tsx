@@ -1,0 +1,87 @@
+import type { DriverFatiguePatch } from "@tjd/core/contracts/fatigue";
+import { findBreaches } from "@tjd/core/fatigue/breaches";
+import { readBreach } from "@tjd/core/fatigue/log";
+import { dateIn } from "@tjd/core/time/calendar";
+import { DAY } from "@tjd/core/time/units";
+import { useState, type ReactNode } from "react";
+import AmendmentSheet, {
+  BLANK_AMENDMENT,
+  type AmendmentStart,
+  type AmendmentValues,
+} from "@/components/AmendmentSheet";
+import BreakButton from "@/components/BreakButton";
+import Button from "@/components/Button";
+import FatigueGauge from "@/components/FatigueGauge";
+import SwitchInput from "@/components/Inputs/SwitchInput";
+import Screen from "@/components/Screen";
+import { toast } from "@/components/Toast";
+import WorkRestHistory, { WEEK_DAYS } from "@/components/WorkRestHistory";
+import { api } from "@/config/api";
+import { nowIso } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { useOwnLog } from "@/hooks/use-own-log";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useText } from "@/locales/en/fatigue";
+import { enqueue, syncNow } from "@/stores/outbox";
+import { useWorkset } from "@/stores/workset";
+import { amendWorkRest } from "@/sync/operations/fatigue";
+
+export default function RestLog(): ReactNode {
+  const t = useText();
+  const { now, ...log } = useOwnLog();
+  const { user, fatigue } = useWorkset((workset) => workset);
+  const [amending, setAmending] = useState<AmendmentStart | null>(null);
+  const settings = useServerWrite((patch: DriverFatiguePatch) =>
+    api.patch(`/fatigue/drivers/${user.id}`, patch),
+  );
+
+  // Counted here, so that they show with no signal. Only the server knows the cleared ones.
+  const breaches = [
+    ...findBreaches(log.record, now, now - WEEK_DAYS * DAY),
+    ...fatigue.breaches.filter(({ clearedBy }) => clearedBy).map(readBreach),
+  ];
+  const amend = (values: AmendmentValues): Promise<void> =>
+    enqueue(amendWorkRest, { ...values, id: newId(), madeAt: nowIso() }, t("outbox.amendment"));
+
+  return (
+    <Screen title={t("restLog")} footer={<BreakButton offersOtherWork />} onRefresh={syncNow}>
+      <FatigueGauge detailed />
+      <WorkRestHistory
+        log={log}
+        breaches={breaches}
+        movedRests={fatigue.movedRests}
+        title={t("diary.title")}
+        controls={
+          <Button
+            variant="quiet"
+            size="small"
+            icon="edit"
+            fit
+            label={t("actions.amend")}
+            onPress={() => setAmending(BLANK_AMENDMENT)}
+          />
+        }
+        lastDate={dateIn(fatigue.zone, now)}
+        now={now}
+        onAmend={setAmending}
+      >
+        <SwitchInput
+          label={t("limits.diary")}
+          hint={t("limits.diaryHint")}
+          value={fatigue.writtenDiary}
+          disabled={settings.isPending}
+          onChange={(writtenDiary) => settings.mutate({ writtenDiary }, { onError: toast.error })}
+        />
+      </WorkRestHistory>
+      {amending && (
+        <AmendmentSheet
+          driverId={user.id}
+          zone={fatigue.zone}
+          start={amending}
+          onSave={amend}
+          onClose={() => setAmending(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { FatigueBreach } from "@tjd/core/contracts/fatigue";
+import type { Breach } from "@tjd/core/fatigue/breaches";
+import { groupBreaches } from "@tjd/core/fatigue/diary";
+import { explainBreach, limitName } from "@tjd/core/fatigue/explain";
+import type { Zone } from "@tjd/core/time/zones";
+import type { ReactNode } from "react";
+import Card from "@/components/Card";
+import Pill, { type PillProps } from "@/components/Pill";
+import Row from "@/components/Row";
+import Section from "@/components/Section";
+import Text from "@/components/Text";
+import { t, useText } from "@/locales/en/fatigue";
+
+export interface ShownBreach extends Breach {
+  clearedBy?: FatigueBreach["clearedBy"];
+  /** Worked out by the server for a phone that has been silent since before it. */
+  unconfirmed?: boolean;
+}
+
+function pillsOf({ clearedBy, basis, risk, provisional, unconfirmed }: ShownBreach): PillProps[] {
+  if (clearedBy) return [{ label: t(`breaches.cleared.${clearedBy}`) }];
+  const grade = risk ? t(`breaches.risk.${risk}`) : t("breaches.ungraded");
+  return [
+    basis === "law"
+      ? { label: grade, tone: "danger" }
+      : { label: t("breaches.company"), tone: "warning" },
+    ...(provisional ? [{ label: t("breaches.provisional") }] : []),
+    ...(unconfirmed ? [{ label: t("breaches.unconfirmed") }] : []),
+  ];
+}
+
+export interface BreachListProps {
+  breaches: ShownBreach[];
+  zone: Zone;
+  historyConfirmed: boolean;
+}
+
+export default function BreachList({
+  breaches,
+  zone,
+  historyConfirmed,
+}: BreachListProps): ReactNode {
+  const text = useText();
+  const groups = [
+    ...groupBreaches(breaches.filter(({ clearedBy }) => !clearedBy)).reverse(),
+    ...groupBreaches(breaches.filter(({ clearedBy }) => clearedBy)).reverse(),
+  ];
+  const none = text(historyConfirmed ? "breaches.none" : "breaches.noneUnknown");
+  return (
+    <Section title={text("breaches.title")} hint={groups.length === 0 ? none : undefined}>
+      {groups.map(([breach, ...others], index) => (
+        <Card key={index} title={limitName(breach.rule, breach.allowed)}>
+          <Row wrap>
+            {pillsOf(breach).map((pill) => (
+              <Pill key={pill.label} {...pill} />
+            ))}
+          </Row>
+          <Text tone="neutral">{explainBreach(breach, zone)}</Text>
+          {others.length > 0 && (
+            <Text tone="muted">{text("breaches.overlapping", { count: others.length })}</Text>
+          )}
+        </Card>
+      ))}
+    </Section>
+  );
+}

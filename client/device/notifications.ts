@@ -1,0 +1,79 @@
+import { SECOND } from "@tjd/core/time/units";
+import Constants from "expo-constants";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
+import { openSettings } from "expo-linking";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { t } from "@/locales/en/fatigue-warnings";
+import type { LocalNotice, LocalNotifications, NoticePermission } from "./notification-types";
+
+const channelId = "break-warnings";
+const VIBRATION_MS = [0, 600, 200, 600];
+const ANDROID_12 = 31;
+
+// Without a handler, nothing shows while the app is on screen.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: t("channel"),
+    importance: Notifications.AndroidImportance.MAX,
+    enableVibrate: true,
+    vibrationPattern: VIBRATION_MS,
+  });
+}
+
+function schedule(
+  { key, title, body }: LocalNotice,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<string> {
+  const content = { title, body, sound: true, vibrate: VIBRATION_MS };
+  return Notifications.scheduleNotificationAsync({ identifier: key, content, trigger });
+}
+
+async function permission(): Promise<NoticePermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return "granted";
+  return canAskAgain ? "unasked" : "denied";
+}
+
+const hasExactAlarmSetting = Platform.OS === "android" && Platform.Version >= ANDROID_12;
+
+export const notifications: LocalNotifications = {
+  permission,
+  async allow() {
+    // Android 13 shows its prompt only once a channel exists.
+    await createChannel();
+    if ((await permission()) === "denied") await openSettings();
+    else await Notifications.requestPermissionsAsync();
+  },
+  openExactAlarmSetting: hasExactAlarmSetting
+    ? () =>
+        startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+          data: `package:${Constants.expoConfig?.android?.package}`,
+        })
+    : null,
+  async notifyNow(notice) {
+    const showing = await Notifications.getPresentedNotificationsAsync();
+    if (showing.some(({ request }) => request.identifier === notice.key)) return;
+    await createChannel();
+    await schedule(notice, { channelId });
+  },
+  async reschedule(notices) {
+    await createChannel();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    // An interval, not a date: the device's clock may differ from the one that records use.
+    const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL;
+    for (const notice of notices) {
+      await schedule(notice, { type, channelId, seconds: Math.ceil(notice.inMs / SECOND) });
+    }
+  },
+};

@@ -1,0 +1,90 @@
+import { describeNotice } from "@tjd/core/fatigue/explain";
+import { countdownsSince, noticeKey, noticesOf, type Notice } from "@tjd/core/fatigue/warnings";
+import { MINUTE } from "@tjd/core/time/units";
+import { AppState } from "react-native";
+import { toast } from "@/components/Toast";
+import { now } from "@/device/clock";
+import type { LocalNotice } from "@/device/notification-types";
+import { notifications } from "@/device/notifications";
+import { records } from "@/device/storage";
+import { coalesce } from "@/sync/coalesce";
+import { fatigueLogOf } from "@/utils/fatigue-log";
+import { reportFault } from "./engine";
+import { useFatigue } from "./fatigue";
+import { getWorkset, onWorksetChange } from "./workset";
+
+const LAST_GIVEN = "break-warning:last";
+
+interface Warning extends LocalNotice {
+  key: string;
+  notice: Notice;
+}
+
+/** Every warning for the work now under way, past and to come, in time order. */
+function currentWarnings(at: number): Warning[] {
+  const workset = getWorkset();
+  if (!workset) return [];
+  const { record } = fatigueLogOf(workset);
+  const warnings = countdownsSince(record, at + 1, at)
+    .flatMap(noticesOf)
+    .sort((a, b) => a.at - b.at)
+    .map((notice) => ({
+      ...describeNotice(notice, record.zone),
+      key: `${workset.user.id}:${noticeKey(notice.countdown.limitAt, notice.stage)}`,
+      notice,
+    }));
+  return warnings.filter(({ key }, index) => warnings.findIndex((w) => w.key === key) === index);
+}
+
+async function give(warning: Warning): Promise<void> {
+  if ((await records.read<string>(LAST_GIVEN)) === warning.key) return;
+  toast.warning(`${warning.title}. ${warning.body}`);
+  await notifications.notifyNow(warning);
+  await records.write(LAST_GIVEN, warning.key);
+}
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+let scheduled: string | undefined;
+
+async function check(): Promise<void> {
+  const at = now();
+  const warnings = currentWarnings(at);
+  const due = warnings.filter(({ notice }) => notice.at <= at).pop();
+  const ahead = warnings.filter(({ notice }) => notice.at > at);
+
+  clearTimeout(timer);
+  // At least each minute, as a timer stands still while a laptop sleeps.
+  if (ahead[0]) timer = setTimeout(checkBreakWarnings, Math.min(ahead[0].notice.at - at, MINUTE));
+  useFatigue.setState({ notice: due?.notice ?? null });
+
+  const keys = ahead.map(({ key }) => key).join();
+  // Before the cache has loaded, what an earlier run scheduled is still right.
+  if (keys !== scheduled && (getWorkset() || scheduled !== undefined)) {
+    await notifications.reschedule(ahead.map((each) => ({ ...each, inMs: each.notice.at - at })));
+    scheduled = keys;
+  }
+  if (due) await give(due);
+}
+
+/** Gives the warning that is due, once, and schedules those to come. Safe to call at any time. */
+export const checkBreakWarnings = coalesce(() => check().catch(reportFault));
+
+/** Permission and Android's alarm setting bind when a notice is scheduled, so schedule afresh. */
+async function readPermission(): Promise<void> {
+  useFatigue.setState({ permission: await notifications.permission() });
+  scheduled &&= "stale";
+  await checkBreakWarnings();
+}
+
+export async function allowBreakWarnings(): Promise<void> {
+  await notifications.allow();
+  await readPermission();
+}
+
+export function startBreakWarnings(): void {
+  onWorksetChange(() => void checkBreakWarnings());
+  AppState.addEventListener("change", (state) => {
+    if (state === "active") readPermission().catch(reportFault);
+  });
+  readPermission().catch(reportFault);
+}
