@@ -65,7 +65,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["client/*.config.js"],
+    files: ["client/**/*.js"],
     languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly" } },
   },
   {

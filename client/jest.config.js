@@ -2,7 +2,7 @@
 const UNCOMPILED = "rn-swipe-button|toastify-react-native|@noble|@gorhom";
 
 function project(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [compiled, ...others] = preset.transformIgnorePatterns;
   return {
     ...preset,
@@ -12,4 +12,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  globalSetup: "<rootDir>/testing/global-setup.js",
+  testTimeout: 120_000,
+};

@@ -1,9 +1,8 @@
 import { PASSWORD } from "@tjd/server/testing/person";
-import { goTo, signInAt } from "./support/browser";
+import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/look";
 
-const heading = (page, name) => page.getByRole("heading", { level: 1, name });
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("sign-in names a wrong password and a lost server, and keeps what was typed", async ({
@@ -28,4 +27,116 @@ test("sign-in names a wrong password and a lost server, and keeps what was typed
   await page.context().setOffline(false);
   await button(page, "Sign in").click();
   await expect(page).toHaveURL(/\/office/);
+});
+
+test.describe("on a new server", () => {
+  test.use({ settings: { SIGN_UP: "link" } });
+
+  test("the first firm signs up freely, and the next needs its link", async ({ open }) => {
+    const page = await open(null);
+    await button(page, "Set up an organisation").click();
+    await fillSignUp(page, "Ngũ & Sons <Haulage>", "owner@example.com", "51 824 753 557");
+    await page.getByRole("checkbox", { name: "I also drive" }).click();
+    await button(page, "Create organisation").click();
+    await expect(page.getByText("That is not a valid ABN")).toBeVisible();
+    await inspect(page, "sign-up");
+    await page.getByLabel("ABN").fill("51 824 753 556");
+    await button(page, "Create organisation").click();
+
+    await goTo(page, "Organisation");
+    await expect(page.getByLabel("Organisation name")).toHaveValue("Ngũ & Sons <Haulage>");
+    await page.getByLabel("Office phone").fill("(07) 3000 1234");
+    await button(page, "Save").click();
+    await expect(page.getByText("Organisation saved")).toBeVisible();
+    await inspect(page, "organisation");
+    await button(page, "Make a sign-up link").click();
+
+    const second = await open(null, await page.getByTestId("link").innerText());
+    await fillSignUp(second, "Second Freight", "owner@example.com", "51824753556");
+    await button(second, "Create organisation").click();
+    await expect(second.getByText("Someone already uses this email")).toBeVisible();
+    await second.getByLabel("Email").fill("second@example.com");
+    await button(second, "Create organisation").click();
+    await expect(second.getByRole("navigation")).toContainText("Second Freight");
+  });
+});
+
+async function fillSignUp(page, name, email, abn) {
+  const form = page.getByRole("main");
+  await form.getByLabel("Organisation name").fill(name);
+  await form.getByLabel("ABN").fill(abn);
+  await form.getByLabel("Time zone").selectOption({ label: "Brisbane" });
+  await form.getByLabel("Your name").fill("Olive Owner");
+  await form.getByLabel("Email").fill(email);
+  await form.getByLabel("Password", { exact: true }).fill(PASSWORD);
+}
+
+test("an admin invites a person, resets their password and deactivates them", async ({
+  open,
+  firm,
+}) => {
+  const office = await open(firm.admin, "/office/people");
+  await button(office, "Add person").click();
+  const sheet = office.getByRole("dialog");
+  await sheet.getByLabel("Name").fill("Tama O'Brien");
+  await sheet.getByLabel("Email").fill(firm.driver.user.email);
+  await sheet.getByLabel("Phone").fill("+61 412 345 678");
+  await button(sheet, "Add and invite").click();
+  await expect(sheet.getByText("Someone already uses this email")).toBeVisible();
+  await inspect(office, "person");
+  await sheet.getByLabel("Email").fill("tama@example.com");
+  await button(sheet, "Add and invite").click();
+  const link = await office.getByTestId("link").innerText();
+  await inspect(office, "hand-over");
+  await button(sheet, "Done").click();
+  await expect(office.getByRole("row", { name: "Tama" })).toContainText("Invited");
+  await inspect(office, "people");
+
+  const phone = await open(null, link, { size: "phone" });
+  await phone.getByLabel("New password").fill("too short");
+  await button(phone, "Save and sign in").click();
+  await expect(phone.getByText("Use 10 to 128 characters")).toBeVisible();
+  await inspect(phone, "invite");
+  await phone.getByLabel("New password").fill(PASSWORD);
+  await button(phone, "Save and sign in").click();
+  await goTo(phone, "More");
+  await expect(phone.getByRole("main")).toContainText("Tama O'Brien");
+  await inspect(phone, "more");
+
+  await office.reload();
+  await button(office, "Tama O'Brien").click();
+  await button(sheet, "Reset password").click();
+  const code = await office.getByTestId("code").innerText();
+  await button(sheet, "Done").click();
+  await button(phone, "Sign out").click();
+  await button(phone.getByRole("dialog"), "Sign out").click();
+  await expect(phone).toHaveURL("/sign-in");
+  await button(phone, "Use an invite or reset code").click();
+  await phone.getByLabel("Code", { exact: true }).fill(code.toLowerCase());
+  await phone.getByLabel("New password").fill("a different password");
+  await button(phone, "Save and sign in").click();
+  await expect(phone.getByRole("navigation")).toBeVisible();
+
+  await button(office, "Tama O'Brien").click();
+  await button(sheet, "Deactivate").click();
+  await button(office.getByRole("dialog", { name: "Deactivate Tama" }), "Deactivate").click();
+  await expect(office.getByRole("row", { name: "Tama" })).toContainText("Deactivated");
+});
+
+test("a person changes their profile and password, and stays signed in", async ({ open, firm }) => {
+  const page = await open(firm.dispatcher, "/office/settings");
+  await button(page, "Password").click();
+  await page.getByLabel("Current password").fill("not the password");
+  await page.getByLabel("New password").fill("a different password");
+  await button(page, "Change password").click();
+  await expect(page.getByText("That is not your current password")).toBeVisible();
+  await page.getByLabel("Current password").fill(PASSWORD);
+  await button(page, "Change password").click();
+  await expect(page.getByText("Password changed")).toBeVisible();
+
+  await page.getByLabel("Name").fill("Desirée Dispatcher");
+  await button(page, "Save profile").click();
+  await expect(page.getByRole("navigation")).toContainText("Desirée Dispatcher");
+  await button(page, "Notifications").click();
+  await inspect(page, "settings");
 });

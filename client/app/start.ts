@@ -1,14 +1,16 @@
 import { enableScreens } from "react-native-screens";
-import { keepOfflineCopy } from "@/device/offline-copy";
+import { fetchRestOfApp } from "@/device/app-files";
 import { restorePreferences } from "@/stores/preferences";
 import { restoreSession } from "@/stores/session";
 import { startSync } from "@/stores/start-sync";
+import { startShiftServices } from "./shift-services";
 
 /** Starts what runs whichever screen is showing. Resolves once the first screen can be chosen. */
 export async function startApp(): Promise<void> {
   // Off by default on the web, where it would leave hidden tabs reachable by keyboard.
   enableScreens(true);
   startSync();
+  startShiftServices();
   await Promise.all([restoreSession(), restorePreferences()]);
-  keepOfflineCopy();
+  fetchRestOfApp();
 }

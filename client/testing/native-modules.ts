@@ -25,3 +25,15 @@ jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: jest.requireActual("node:crypto").randomUUID,
 }));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: () => null,
+  addEventListener: jest.fn(),
+  openSettings: jest.fn(),
+}));
+
+// The phone has no signal.
+jest.requireActual("axios").defaults.adapter = (request: object) =>
+  Promise.reject(
+    new (jest.requireActual("axios").AxiosError)("Network Error", "ERR_NETWORK", request),
+  );

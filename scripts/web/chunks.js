@@ -10,9 +10,10 @@ export function readChunks(buildFolder) {
     const text = readFileSync(join(buildFolder, file), "utf8");
     return all.filter((name) => text.includes(name));
   };
-  const firstLoad = namedIn("index.html");
+  const page = readFileSync(join(buildFolder, "index.html"), "utf8");
+  const firstLoad = all.filter((name) => page.includes(`<script src="/${SCRIPTS}/${name}"`));
   // A set visits what is added while it is being walked.
-  const driver = new Set(firstLoad);
+  const driver = new Set(namedIn("index.html"));
   for (const chunk of driver) {
     for (const next of namedIn(join(SCRIPTS, chunk))) {
       if (!next.startsWith("office-")) driver.add(next);

@@ -3,10 +3,10 @@ import { existsSync, readFileSync } from "node:fs";
 import { copyFile, mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import subsetFont from "subset-font";
-import { filesUnder, fromRoot } from "../lib/paths.js";
+import { fromRoot } from "../lib/paths.js";
+import { ICON_FONT } from "./icons.js";
 
 const CACHE = fromRoot("node_modules/.cache/web-fonts");
-const ICONS = fromRoot("node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons");
 const SUBSETTING = { targetFormat: "woff2", keepFeatures: ["kern", "mark", "ccmp", "tnum"] };
 const INTER_WEIGHTS = ["400Regular", "500Medium", "600SemiBold", "700Bold"];
 
@@ -22,17 +22,7 @@ function charactersIn(range) {
   return String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, i) => first + i));
 }
 
-/** Every icon whose name is a string in the source. A few extra are harmless. */
-function usedIcons() {
-  const glyphs = JSON.parse(readFileSync(join(ICONS, "glyphmaps/MaterialIcons.json"), "utf8"));
-  const strings = [...filesUnder(fromRoot("client")), ...filesUnder(fromRoot("core/src"))]
-    .filter((file) => /\.tsx?$/.test(file))
-    .flatMap((file) => readFileSync(file, "utf8").match(/(?<=")[a-z0-9-]+(?=")/g) ?? []);
-  const names = [...new Set(strings)].filter((name) => Object.hasOwn(glyphs, name)).sort();
-  return String.fromCodePoint(...names.map((name) => glyphs[name]));
-}
-
-function faces() {
+function faces(usedIcons) {
   const inter = INTER_WEIGHTS.flatMap((weight) =>
     Object.entries(INTER_PARTS).map(([part, ranges]) => ({
       family: `Inter_${weight}`,
@@ -45,8 +35,8 @@ function faces() {
   const icons = {
     family: "material",
     part: "icons",
-    source: join(ICONS, "Fonts/MaterialIcons.ttf"),
-    characters: usedIcons(),
+    source: ICON_FONT,
+    characters: String.fromCodePoint(...Object.values(usedIcons)),
     rules: "font-display:block",
   };
   return [...inter, icons];
@@ -68,11 +58,11 @@ async function writeFace(folder, { family, part, source, characters, rules }) {
 }
 
 /** Writes the cut-down fonts into the build, and returns the markup that declares them. */
-export async function writeFonts(buildFolder) {
+export async function writeFonts(buildFolder, usedIcons) {
   const folder = join(buildFolder, "assets/fonts");
   await mkdir(CACHE, { recursive: true });
   await mkdir(folder, { recursive: true });
-  const rules = await Promise.all(faces().map((face) => writeFace(folder, face)));
+  const rules = await Promise.all(faces(usedIcons).map((face) => writeFace(folder, face)));
   // expo-font counts a family in this element as loaded, and so never asks for the full file.
   return `<style id="expo-generated-fonts">${rules.join("")}</style>`;
 }

@@ -4,6 +4,7 @@ import Button from "@/components/Button";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
+import SurveillanceAdvice from "@/components/SurveillanceAdvice";
 import Text from "@/components/Text";
 import { api } from "@/config/api";
 import { useServerData } from "@/hooks/use-server-data";
@@ -57,6 +58,7 @@ export default function Organisation(): ReactElement {
           </>
         )}
       </ServerData>
+      <SurveillanceAdvice />
       {needsLinks && <SignUpLinkSection />}
     </Screen>
   );

@@ -6,9 +6,10 @@ import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Stack from "@/components/Stack";
 import { toast } from "@/components/Toast";
-import { api, credentials } from "@/config/api";
+import { api } from "@/config/api";
 import { useSubmit } from "@/hooks/use-submit";
 import { useText } from "@/locales/en/accounts";
+import { renewSession } from "@/stores/session";
 import { NewPasswordField } from "./fields";
 
 export default function PasswordForm(): ReactElement {
@@ -17,7 +18,7 @@ export default function PasswordForm(): ReactElement {
   const { control } = form;
   const { submit, busy, error } = useSubmit(form, async (values) => {
     // The change ends every sign-in, this one included, and answers with a new one.
-    await credentials.begin(await api.post<Session>("/me/password", values), false);
+    await renewSession(await api.post<Session>("/me/password", values));
     form.reset();
     toast.success(t("settings.passwordChanged"));
   });

@@ -1,3 +1,4 @@
+import { can } from "@tjd/core/access/roles";
 import type { ReactElement } from "react";
 import Accordion from "@/components/Accordion";
 import SegmentedInput from "@/components/Inputs/SegmentedInput";
@@ -5,6 +6,7 @@ import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
+import WarningStatus from "@/components/WarningStatus";
 import { useNoticeLevel } from "@/hooks/use-alert-notices";
 import { useOnline } from "@/hooks/use-online";
 import { useText } from "@/locales/en/accounts";
@@ -29,6 +31,7 @@ export default function Settings(): ReactElement {
           <ProfileForm />
         </Accordion>
         <Accordion title={t("settings.notifications")} icon="notifications">
+          {can(user, "drive") && <WarningStatus />}
           <SegmentedInput
             label={t("settings.notices")}
             options={LEVELS.map((value) => ({ value, label: t(`settings.level.${value}`) }))}

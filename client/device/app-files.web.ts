@@ -1,0 +1,22 @@
+declare global {
+  /** Metro's hook for fetching the chunk behind an `import()`. Expo's loads each address once. */
+  var __loadBundleAsync: (address: string) => Promise<void>;
+}
+
+// The build takes the chunk that the areas share out of the first load, and names it in the page.
+const sharedChunk = document.querySelector<HTMLMetaElement>("meta[name=shared-chunk]")?.content;
+const loadChunk = globalThis.__loadBundleAsync;
+
+const loadShared = async (): Promise<void> => (sharedChunk ? loadChunk(sharedChunk) : undefined);
+
+globalThis.__loadBundleAsync = (address) => loadShared().then(() => loadChunk(address));
+
+/** Fetches what the first screen did not need, and stores the app so that it opens with no signal. */
+export function fetchRestOfApp(): void {
+  // Both fail with no signal, and both are tried again when they are next needed.
+  loadShared().catch(() => undefined);
+  // Browsers offer service workers only over HTTPS and on localhost.
+  if (!__DEV__ && window.isSecureContext) {
+    navigator.serviceWorker.register("/sw.js").catch(() => undefined);
+  }
+}

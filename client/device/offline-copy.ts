@@ -1,2 +1,0 @@
-/** An installed app already holds its own files. */
-export function keepOfflineCopy(): void {}

@@ -1,0 +1,47 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { render, screen } from "@testing-library/react-native";
+import CurrentArea from "@/app/navigation/current-area";
+import { queryClient } from "@/config/query-client";
+import { replacePath } from "@/device/address";
+import { records } from "@/device/storage";
+import { closeEngine, openEngine } from "@/stores/engine";
+import { useSession } from "@/stores/session";
+import type { Workset } from "@/sync/operation";
+import { storageKeys } from "@/sync/storage-keys";
+
+/** What the real server sent a driver at each point of a day, by name. */
+export const pulls = JSON.parse(process.env.DRIVER_PULLS!);
+
+afterEach(async () => {
+  closeEngine();
+  queryClient.clear();
+  await AsyncStorage.clear();
+});
+
+async function show(path: string): Promise<void> {
+  replacePath(path);
+  render(<CurrentArea />);
+  await screen.findAllByRole("heading", {}, { timeout: 60_000 });
+}
+
+export async function renderSignedOut(path: string): Promise<void> {
+  useSession.setState({ status: "signedOut", user: null });
+  await show(path);
+}
+
+/** Opens the whole app at a path, as a driver with no signal: the cache and the outbox are real. */
+export async function renderAsDriver(
+  path: string,
+  changes: Partial<Workset> = {},
+  { own, firm } = pulls.newDriver,
+): Promise<void> {
+  const { user } = { ...own, ...changes };
+  const cache = (part: string, value: object) =>
+    records.write(storageKeys.cache(user.id, part), value);
+  await cache("own", { etag: "own", body: { ...own, ...changes } });
+  await cache("firm", { etag: "firm", body: { ...firm, ...changes } });
+  await cache("stamp", { own: "own", firm: "firm", pulledAt: Date.now() });
+  await openEngine(user.id);
+  useSession.setState({ status: "signedIn", user });
+  await show(path);
+}
