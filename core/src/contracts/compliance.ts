@@ -1,1 +1,95 @@
-export const complianceOwnWork = {};
+import { z } from "zod";
+import { EXPIRY_STATES } from "../compliance/expiry";
+import {
+  DOCUMENT_KINDS,
+  DOCUMENT_STATUSES,
+  LICENCE_STATES,
+  SUBJECT_TYPES,
+} from "../compliance/kinds";
+import { LIMITS } from "../limits";
+import { LICENCE_CLASSES } from "../vehicles/licence-class";
+import { DateInput, Id, Instant, IsoDate, Line, Note, PageQuery, Version } from "./common";
+import { OdometerKm } from "./vehicles";
+
+const Kind = z.enum(DOCUMENT_KINDS);
+const Status = z.enum(DOCUMENT_STATUSES);
+const SubjectType = z.enum(SUBJECT_TYPES);
+const LicenceClass = z.enum(LICENCE_CLASSES);
+const LicenceState = z.enum(LICENCE_STATES);
+
+export const HeldDocument = z.object({
+  id: z.string(),
+  subjectType: SubjectType,
+  subjectId: z.string(),
+  kind: Kind,
+  title: z.string(),
+  number: z.string(),
+  /** Null only for maintenance that falls due by odometer alone. */
+  expiresAt: IsoDate.nullable(),
+  dueOdometerKm: z.number().nullable(),
+  licenceState: LicenceState.nullable(),
+  licenceClass: LicenceClass.nullable(),
+  /** Empty for a reader who may not open them. */
+  fileKeys: z.array(z.string()),
+  status: Status,
+  /** Why it was rejected or archived. */
+  reason: z.string(),
+  selfApproved: z.boolean(),
+  version: z.number(),
+});
+export type HeldDocument = z.infer<typeof HeldDocument>;
+
+export const ComplianceItem = HeldDocument.extend({
+  orgId: z.string(),
+  subjectName: z.string(),
+  /** The vehicle's reading now. */
+  odometerKm: z.number().nullable(),
+  state: z.enum(EXPIRY_STATES),
+});
+export type ComplianceItem = z.infer<typeof ComplianceItem>;
+
+const details = z
+  .object({
+    title: Line,
+    number: Line,
+    expiresAt: DateInput.nullable(),
+    dueOdometerKm: OdometerKm.nullable(),
+    licenceState: LicenceState.nullable(),
+    licenceClass: LicenceClass.nullable(),
+    fileKeys: z.array(Id).max(LIMITS.filesPerRegisterItem),
+  })
+  .partial();
+
+export const NewComplianceItem = details.extend({
+  id: Id.optional(),
+  subjectType: SubjectType,
+  /** May be left out for the organisation itself. */
+  subjectId: Id.optional(),
+  kind: Kind,
+  /** When a driver's device made it. */
+  submittedAt: Instant.optional(),
+});
+export type NewComplianceItem = z.input<typeof NewComplianceItem>;
+
+export const ComplianceItemPatch = details.extend({ version: Version.optional() });
+export type ComplianceItemPatch = z.input<typeof ComplianceItemPatch>;
+
+export const Archiving = z.object({ reason: Note.default("") });
+
+export const RenewalDecision = z.object({
+  itemId: Id,
+  accepted: z.boolean(),
+  reason: Note.default(""),
+});
+export type RenewalDecision = z.input<typeof RenewalDecision>;
+
+export const ComplianceItemQuery = PageQuery.extend({
+  status: Status.default("current"),
+  kind: Kind.optional(),
+  subjectId: Id.optional(),
+  /** Only what is amber or red. */
+  due: z.stringbool().optional(),
+});
+
+/** The driver's own documents, with their renewals and any deleted licence that still blocks. */
+export const complianceOwnWork = { documents: z.array(HeldDocument) };

@@ -5,6 +5,7 @@ import { toJson } from "../db/table";
 import type { Read, Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import type { Evidence } from "../http/route";
+import type { FileAccess } from "../media/access";
 import { attachFiles, usableKeys } from "../media/attachments";
 
 /** The transition was refused, but what the driver recorded is kept with its files. */
@@ -14,6 +15,7 @@ export async function keepRefusedRecord(
   request: Record<string, unknown>,
   { code, reason }: Refusal,
 ): Promise<void> {
+  const at = evidence.at ?? write.now;
   const subject = { kind: "refused_record", id: newId() };
   const fileKeys = await usableKeys(write, evidence.fileKeys ?? [], subject);
   await attachFiles(write, fileKeys, subject);
@@ -21,7 +23,8 @@ export async function keepRefusedRecord(
     .insertInto("refusedRecords")
     .values({
       ...evidence,
-      ...receiptOf(write, evidence.at),
+      ...receiptOf(write, at),
+      at,
       id: subject.id,
       orgId: write.caller.orgId,
       userId: write.caller.id,
@@ -34,12 +37,15 @@ export async function keepRefusedRecord(
 }
 
 /** Files sent for a job or shift are the office's to see; any others are personal documents. */
-export async function mayReadRefusedFiles({ db, caller }: Read, id: string): Promise<boolean> {
+export async function mayReadRefusedFiles({ db, caller }: Read, id: string): Promise<FileAccess> {
   const record = await db
     .selectFrom("refusedRecords")
-    .select(["jobId", "shiftId"])
+    .select(["userId", "jobId", "shiftId"])
     .where("id", "=", id)
     .where("orgId", "=", caller.orgId)
     .executeTakeFirst();
-  return !!record && can(caller, (record.jobId ?? record.shiftId) ? "watch" : "comply");
+  if (!record) return false;
+  const isOwn = record.userId === caller.id;
+  if (record.jobId ?? record.shiftId) return isOwn || can(caller, "watch");
+  return (isOwn || can(caller, "comply")) && "personal";
 }

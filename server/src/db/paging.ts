@@ -26,7 +26,29 @@ function readCursor(cursor: string, order: PageOrder): [id: string, value: strin
   return [id, order.isText ? value : Number(value)];
 }
 
-/** One keyset page, so that a late page costs what the first one does. */
+interface PageAsked {
+  cursor?: string;
+  limit: number;
+}
+
+/** Narrows a query to one page and one more row, so that a late page costs what the first one does. */
+export function keyset<Tables, From extends keyof Tables, Found>(
+  query: SelectQueryBuilder<Tables, From, Found>,
+  order: PageOrder,
+  page: PageAsked,
+): SelectQueryBuilder<Tables, From, Found> {
+  const [sortKey, idKey] = [sql.ref(order.by), sql.ref(`${order.by.split(".")[0]}.id`)];
+  if (page.cursor) {
+    const [id, value] = readCursor(page.cursor, order);
+    const past = sql.raw(order.direction === "asc" ? ">" : "<");
+    query = query.where(sql<boolean>`(${sortKey}, ${idKey}) ${past} (${value}, ${id})`);
+  }
+  return query
+    .orderBy(sortKey, order.direction)
+    .orderBy(idKey, order.direction)
+    .limit(page.limit + 1);
+}
+
 export async function readPage<
   Tables,
   From extends keyof Tables,
@@ -35,26 +57,14 @@ export async function readPage<
 >(
   query: SelectQueryBuilder<Tables, From, Found>,
   order: PageOrder,
-  page: { cursor?: string; limit: number },
+  page: PageAsked,
   present: (row: Found) => Item,
 ): Promise<Page<Item>> {
-  const [table, column] = order.by.split(".");
-  const [sortKey, idKey] = [sql.ref(order.by), sql.ref(`${table}.id`)];
-  if (page.cursor) {
-    const [id, value] = readCursor(page.cursor, order);
-    const past = sql.raw(order.direction === "asc" ? ">" : "<");
-    query = query.where(sql<boolean>`(${sortKey}, ${idKey}) ${past} (${value}, ${id})`);
-  }
-  const rows = await query
-    .orderBy(sortKey, order.direction)
-    .orderBy(idKey, order.direction)
-    .limit(page.limit + 1)
-    .execute();
+  const rows = await keyset(query, order, page).execute();
   const last = rows.length > page.limit ? rows[page.limit - 1] : undefined;
+  const column = order.by.split(".")[1] as keyof Found;
   return {
     items: rows.slice(0, page.limit).map(present),
-    nextCursor: last
-      ? Buffer.from(`${last.id} ${last[column as keyof Found]}`).toString("base64url")
-      : null,
+    nextCursor: last ? Buffer.from(`${last.id} ${last[column]}`).toString("base64url") : null,
   };
 }

@@ -12,7 +12,7 @@ type GuardedRoute = Exclude<Route, { kind: "public" }>;
 function captureTimeOf(route: GuardedRoute): ((body: unknown) => number) | undefined {
   if (route.kind === "plain") return route.capturedAt;
   const { evidence } = route;
-  return evidence && ((body) => evidence(body).at);
+  return evidence && ((body) => evidence(body).at ?? Infinity);
 }
 
 /** Runs before the body is read, so that a stranger cannot make the server parse anything. */

@@ -1,4 +1,5 @@
 import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import type { FileAccess } from "../media/access";
 import type { Read, Scope, Write } from "./context";
 import type { Route } from "./route";
 
@@ -14,6 +15,6 @@ export interface Feature {
   /** Its slice of the firm's cached records. Drivers receive these. */
   firm?: (read: Read) => Promise<Partial<Firm>>;
   /** By kind of record that files attach to: may the caller read this one's files? */
-  fileReaders?: Record<string, (read: Read, subjectId: string) => Promise<boolean>>;
+  fileReaders?: Record<string, (read: Read, subjectId: string) => Promise<FileAccess>>;
   onUserDeactivated?: (write: Write, userId: string) => Promise<void>;
 }

@@ -42,8 +42,8 @@ export type Access = "signedIn" | readonly [Right, ...Right[]];
 /** What a driver's write records, for keeping it as "recorded, not applied" after a 409. */
 export interface Evidence {
   kind: string;
-  /** When the device made it. */
-  at: number;
+  /** When the device made it. Default: now. */
+  at: number | undefined;
   jobId?: string | null;
   shiftId?: string | null;
   fileKeys?: string[];
