@@ -1,3 +1,197 @@
-import type { Operation } from "../operation";
+import type { ReadBackProof } from "@tjd/core/contracts/codes";
+import type { OpenDefect, OwnShift } from "@tjd/core/contracts/shifts";
+import { closingOf, endingWhenReplaced } from "@tjd/core/shifts/states";
+import { odometerDoubt } from "@tjd/core/vehicles/odometer";
+import { defineOperation, type Operation, type Workset } from "../operation";
+import { keysOf, type StoredFile } from "../stored-file";
+import { voidOffCombination } from "./loads";
+import type { ShiftCheck } from "./shift-check";
 
-export const operations: Operation[] = [];
+/** One lane for all of a driver's shifts, as each start can close or inherit from the one before. */
+const subject = (): string => "shift";
+
+function withShift(
+  workset: Workset,
+  shiftId: string,
+  change: (shift: OwnShift) => Partial<OwnShift> | null,
+): Workset {
+  const shifts = workset.shifts.map((shift) =>
+    shift.id === shiftId ? { ...shift, ...change(shift) } : shift,
+  );
+  return { ...workset, shifts };
+}
+
+function withReading(workset: Workset, vehicleId: string, km: number | null | undefined): Workset {
+  const vehicles = workset.vehicles.map((vehicle) =>
+    vehicle.id === vehicleId && km && !odometerDoubt(km, vehicle.odometerKm)
+      ? { ...vehicle, odometerKm: km }
+      : vehicle,
+  );
+  return { ...workset, vehicles };
+}
+
+function withDefects(workset: Workset, found: OpenDefect[]): Workset {
+  const isHeld = (defect: OpenDefect): boolean =>
+    workset.defects.some(
+      (held) =>
+        held.vehicleId === defect.vehicleId &&
+        held.text === defect.text &&
+        held.openedAt === defect.openedAt,
+    );
+  return { ...workset, defects: [...workset.defects, ...found.filter((one) => !isHeld(one))] };
+}
+
+function withClosed(
+  workset: Workset,
+  shiftId: string,
+  closing: Pick<OwnShift, "endAt" | "ending"> & { endOdometer?: number | null | undefined },
+): Workset {
+  const shift = workset.shifts.find(({ id }) => id === shiftId);
+  if (!shift) return workset;
+  const endOdometer = closing.endOdometer ?? shift.endOdometer;
+  const closed = withShift(workset, shiftId, () => ({ ...closing, endOdometer, status: "closed" }));
+  return withReading(closed, shift.vehicleId, closing.endOdometer);
+}
+
+export interface ShiftStart {
+  id: string;
+  vehicleId: string;
+  trailerIds: string[];
+  startAt: string;
+  workStartAt: string;
+  startOdometer: number;
+  replaces?: { shiftId: string; endOdometer: number | null } | undefined;
+  check: ShiftCheck;
+}
+
+export const startShift = defineOperation<ShiftStart>({
+  name: "shift.start.v1",
+  subject,
+  after: ({ check }) => check.voids,
+  files: ({ check }) => check.photos,
+  request: ({ check, ...start }) => ({
+    method: "POST",
+    path: "/shifts",
+    body: { ...start, checklist: check.checklist },
+  }),
+  apply(before, { check, replaces, ...start }) {
+    if (before.shifts.some(({ id }) => id === start.id)) return before;
+    let workset = before;
+    const replaced = workset.shifts.find(({ id }) => id === replaces?.shiftId);
+    if (replaced && replaced.status !== "closed") {
+      workset = withClosed(workset, replaced.id, {
+        endAt: start.startAt,
+        ending: endingWhenReplaced(replaced),
+        endOdometer: replaces?.endOdometer,
+      });
+    }
+    const shift: OwnShift = {
+      ...start,
+      driverId: workset.user.id,
+      endAt: null,
+      endOdometer: null,
+      status: check.blocks.length > 0 ? "blocked" : "open",
+      ending: null,
+      checkId: start.id,
+      blocks: check.blocks,
+      override: null,
+      flags: [],
+    };
+    workset = withDefects({ ...workset, shifts: [...workset.shifts, shift] }, check.defects);
+    workset = withReading(workset, start.vehicleId, start.startOdometer);
+    return shift.status === "open" ? voidOffCombination(workset, shift, start.startAt) : workset;
+  },
+});
+
+export interface ShiftFinish {
+  shiftId: string;
+  endAt: string;
+  previousEndAt: string | null;
+  endOdometer: number | null;
+  reason?: string | undefined;
+}
+
+export const endShift = defineOperation<ShiftFinish>({
+  name: "shift.end.v1",
+  subject,
+  request: ({ shiftId, ...body }) => ({ method: "PATCH", path: `/shifts/${shiftId}`, body }),
+  apply(workset, { shiftId, endAt, previousEndAt, endOdometer, reason }) {
+    const shift = workset.shifts.find(({ id }) => id === shiftId);
+    if (shift?.endAt !== previousEndAt) return workset;
+    return withClosed(workset, shiftId, { endAt, endOdometer, ending: closingOf(shift, reason) });
+  },
+});
+
+export type ShiftOverride = { id: string; shiftId: string; checkId: string; at: string } & (
+  { proof: ReadBackProof } | { note: string }
+);
+
+export const overrideShift = defineOperation<ShiftOverride>({
+  name: "shift.override.v1",
+  subject,
+  request: (body) => ({ method: "POST", path: "/shift-overrides", body }),
+  apply(workset, override) {
+    const { shiftId, checkId, at } = override;
+    const shift = workset.shifts.find(({ id }) => id === shiftId);
+    if (shift?.status !== "blocked" || shift.checkId !== checkId) return workset;
+    const opened = withShift(workset, shiftId, () => ({
+      status: "open",
+      blocks: [],
+      override:
+        "note" in override
+          ? { route: "self", byName: workset.user.name, note: override.note, at }
+          : { route: "code", byName: null, note: "", at },
+    }));
+    return voidOffCombination(opened, shift, at);
+  },
+});
+
+export interface TrailerSwap {
+  id: string;
+  shiftId: string;
+  at: string;
+  trailerIds: string[];
+  check: ShiftCheck;
+}
+
+export const swapTrailers = defineOperation<TrailerSwap>({
+  name: "shift.trailers.v1",
+  subject,
+  after: ({ check }) => check.voids,
+  files: ({ check }) => check.photos,
+  request: ({ check, ...swap }) => ({
+    method: "POST",
+    path: "/trailer-swaps",
+    body: { ...swap, checklist: check.checklist },
+  }),
+  apply(workset, { id: checkId, shiftId, at, trailerIds, check }) {
+    const shift = workset.shifts.find(({ id }) => id === shiftId);
+    if (!shift || shift.status === "closed" || shift.checkId === checkId) return workset;
+    const blocks = [...shift.blocks, ...check.blocks];
+    const status = blocks.length > 0 ? "blocked" : "open";
+    const changed = withShift(workset, shiftId, () => ({ trailerIds, checkId, blocks, status }));
+    const swapped = withDefects(changed, check.defects);
+    const { vehicleId } = shift;
+    return status === "open" ? voidOffCombination(swapped, { vehicleId, trailerIds }, at) : swapped;
+  },
+});
+
+export const reportDefect = defineOperation<OpenDefect & { photos: StoredFile[] }>({
+  name: "defect.report.v1",
+  subject: ({ id }) => `defect:${id}`,
+  files: ({ photos }) => photos,
+  request: ({ photos, ...defect }) => ({
+    method: "POST",
+    path: "/defects",
+    body: { ...defect, photoKeys: keysOf(photos) },
+  }),
+  apply: (workset, { photos: _photos, ...defect }) => withDefects(workset, [defect]),
+});
+
+export const operations: Operation[] = [
+  startShift,
+  endShift,
+  overrideShift,
+  swapTrailers,
+  reportDefect,
+];

@@ -57,8 +57,6 @@ export type OwnShift = z.infer<typeof OwnShift>;
 export const Shift = OwnShift.extend({
   driverName: z.string(),
   vehicleRego: z.string(),
-  /** The driver's last job step or break in this shift. */
-  lastActivityAt: IsoTime.nullable(),
   ...receiptFields,
 });
 export type Shift = z.infer<typeof Shift>;
@@ -76,6 +74,8 @@ export const ShiftEvent = z.object({
 export type ShiftEvent = z.infer<typeof ShiftEvent>;
 
 export const ShiftDetail = Shift.extend({
+  /** The driver's last job step between this shift's start and the next one's. */
+  lastJobStepAt: IsoTime.nullable(),
   events: z.array(ShiftEvent),
   checklists: z.array(ChecklistResponse),
 });
@@ -100,6 +100,8 @@ export const ShiftEnd = z.object({
   endAt: Instant,
   endOdometer: OdometerKm.nullish(),
   reason: Reason.optional(),
+  /** The end that the caller saw, null for none, so that nobody corrects an end unawares. */
+  previousEndAt: Instant.nullish(),
 });
 export type ShiftEnd = z.input<typeof ShiftEnd>;
 
@@ -183,5 +185,5 @@ export const DefectQuery = PageQuery.extend({
 });
 
 export const shiftsFirm = { defects: z.array(OpenDefect) };
-/** Unfinished shifts, the latest one and the last week's. Read with `currentShift`. */
+/** Unfinished shifts, the latest one and the last 28 days'. Read with `currentShift`. */
 export const shiftsOwnWork = { shifts: z.array(OwnShift) };

@@ -1,14 +1,18 @@
+import { can, type RoleHolder } from "../access/roles";
 import { atField, refuse, type Refusal } from "../refusals";
 import { CLOCK_TOLERANCE } from "../time/device-clock";
+import type { ShiftEnding } from "./states";
 
-/** Checks an end time that someone typed. One stamped by "End shift" is never refused for its time. */
-export function checkEnteredEnd(
-  endAt: number,
-  shift: { startAt: number; nextStartAt?: number | undefined },
-  now: number,
-): Refusal | null {
-  if (endAt < shift.startAt) return atField("endAt", refuse("shift_ends_before_start"));
-  if (endAt > now + CLOCK_TOLERANCE) return atField("endAt", refuse("shift_ends_in_future"));
-  const overlaps = shift.nextStartAt !== undefined && endAt > shift.nextStartAt;
-  return overlaps ? atField("endAt", refuse("shift_end_overlaps_next")) : null;
+/** `now` is given for a typed time. One that a device stamped is kept even if its clock is ahead. */
+export function checkEnd(endAt: number, startAt: number, now = Infinity): Refusal | null {
+  if (endAt < startAt) return atField("endAt", refuse("shift_ends_before_start"));
+  return endAt > now + CLOCK_TOLERANCE ? atField("endAt", refuse("shift_ends_in_future")) : null;
+}
+
+/** Any approver may close a shift left open, but changing a driver's own end amends their hours. */
+export function officeMayEnterEnd(
+  person: RoleHolder,
+  shift: { ending: ShiftEnding | null },
+): boolean {
+  return can(person, shift.ending === null || shift.ending === "entered" ? "decide" : "comply");
 }

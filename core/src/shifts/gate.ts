@@ -1,4 +1,4 @@
-import { questionKey, type Answered } from "../checklists/answers";
+import { questionKey, type Answer, type Answered, type Question } from "../checklists/answers";
 
 export const BLOCK_CAUSES = ["failed_item", "open_defect", "earlier_attempt"] as const;
 
@@ -33,8 +33,20 @@ export interface Inspection {
 
 const faultKey = ({ vehicleId, itemId }: Fault): string => questionKey(itemId ?? "", vehicleId);
 
-export function unitAskedAbout(question: Answered["question"], vehicleId: string): string | null {
+export function unitAskedAbout(question: Question, vehicleId: string): string | null {
   return question.about === "driver" ? null : (question.trailerId ?? vehicleId);
+}
+
+/** An open critical defect fails its item for every later driver. */
+export function prefilledFails(
+  questions: Question[],
+  vehicleId: string,
+  openDefects: readonly Fault[],
+): Answer[] {
+  const grounding = new Set(openDefects.filter((defect) => defect.critical).map(faultKey));
+  return questions
+    .filter((one) => grounding.has(questionKey(one.id, unitAskedAbout(one, vehicleId))))
+    .map(({ id, trailerId }) => ({ itemId: id, trailerId, result: "fail", prefilled: true }));
 }
 
 /** What blocks the shift after a check, and which defects the check opens. */
@@ -67,9 +79,9 @@ export function judgeInspection(inspection: Inspection): { blocks: Block[]; foun
 }
 
 /** A fail about the driver follows them from one attempt to the next until it is overridden. */
-export function withDriverHolds(blocks: Block[], previous: { blocks: Block[] } | null): Block[] {
+export function withDriverHolds(blocks: Block[], previous: Block[]): Block[] {
   const failedAgain = new Set(driverBlocks(blocks).map((block) => block.text));
-  const carried = driverBlocks(previous?.blocks ?? [])
+  const carried = driverBlocks(previous)
     .filter((block) => !failedAgain.has(block.text))
     .map((block): Block => ({ ...block, cause: "earlier_attempt" }));
   return [...blocks, ...carried];

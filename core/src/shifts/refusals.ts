@@ -15,7 +15,6 @@ export const shiftRefusals = {
   shift_already_ended: { status: 409, reason: "This shift has already been ended" },
   shift_ends_before_start: { status: 400, reason: "The end must be after the shift's start" },
   shift_ends_in_future: { status: 400, reason: "The end cannot be in the future" },
-  shift_end_overlaps_next: { status: 409, reason: "The driver's next shift had started by then" },
   shift_too_old_to_correct: {
     status: 403,
     reason: "Only the office can correct a shift that ended over 7 days ago",

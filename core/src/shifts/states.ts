@@ -53,3 +53,16 @@ export function currentShift<Shift extends Started>(shifts: readonly Shift[]): S
 export function endingWhenReplaced(shift: { status: ShiftStatus }): ShiftEnding {
   return shift.status === "blocked" ? "abandoned" : "vehicle_changed";
 }
+
+/** How a shift closes when someone ends it. A reason means that the time was typed. */
+export function closingOf(shift: { status: ShiftStatus }, reason: string | undefined): ShiftEnding {
+  if (reason) return "entered";
+  return shift.status === "blocked" ? "abandoned" : "ended";
+}
+
+export function queriedReading(
+  shift: { startOdometer: number; endOdometer: number | null },
+  flag: OdometerFlag,
+): number {
+  return (flag === "end_odometer" ? shift.endOdometer : null) ?? shift.startOdometer;
+}

@@ -1,3 +1,4 @@
 export type ChecklistsParams = {
   Templates: undefined;
+  ChecklistEditor: { kind: string };
 };

@@ -1,1 +1,60 @@
-export const checklistsTables = {};
+import type { AnswerResult } from "@tjd/core/checklists/answers";
+import type { ChecklistItem, ChecklistKind } from "@tjd/core/checklists/template";
+import { flag, instant, integer, json, nullable, ref, table, text } from "../../table";
+
+export const checklistsTables = {
+  /** One row for each published version. Versions count up within an organisation and kind. */
+  checklistTemplates: table(
+    {
+      id: text(),
+      version: integer(),
+      orgId: ref("organisations"),
+      kind: text<ChecklistKind>(),
+      items: json<ChecklistItem[]>(),
+      publishedAt: instant(),
+      publishedBy: ref("users"),
+    },
+    {
+      primaryKey: ["orgId", "kind", "version"],
+      indexes: [["id"]],
+      appendOnly: true,
+    },
+  ),
+  checklistResponses: table(
+    {
+      id: text(),
+      orgId: ref("organisations"),
+      userId: ref("users"),
+      kind: text<ChecklistKind>(),
+      /** No foreign key: it may be a built-in checklist's. */
+      templateId: text(),
+      templateVersion: integer(),
+      shiftId: nullable(text()),
+      jobId: nullable(text()),
+      submittedAt: instant(),
+    },
+    {
+      indexes: [
+        ["orgId", "submittedAt", "id"],
+        { on: ["shiftId"], where: '"shiftId" is not null' },
+        { on: ["jobId"], where: '"jobId" is not null' },
+      ],
+      appendOnly: true,
+    },
+  ),
+  /** Each answer keeps the wording that the driver saw. */
+  checklistAnswers: table(
+    {
+      responseId: ref("checklistResponses"),
+      position: integer(),
+      itemId: text(),
+      text: text(),
+      critical: flag(),
+      vehicleId: nullable(text()),
+      result: text<AnswerResult>(),
+      note: text(),
+      photoKeys: json<string[]>(),
+    },
+    { primaryKey: ["responseId", "position"], appendOnly: true },
+  ),
+};

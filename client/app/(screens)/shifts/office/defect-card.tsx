@@ -1,0 +1,85 @@
+import { can } from "@tjd/core/access/roles";
+import type { Defect, DefectClearance } from "@tjd/core/contracts/shifts";
+import type { ReactElement } from "react";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import { askReason } from "@/components/Confirm";
+import FileThumbs from "@/components/FileThumbs";
+import Pill from "@/components/Pill";
+import Row from "@/components/Row";
+import Text from "@/components/Text";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/shifts-office";
+import { useUser } from "@/stores/session";
+
+const TONES = { cleared: "success", critical: "danger", minor: "warning" } as const;
+
+interface DefectCardProps {
+  defect: Defect;
+  onViewShift?: (shiftId: string) => void;
+}
+
+export default function DefectCard({ defect, onViewShift }: DefectCardProps): ReactElement {
+  const t = useText();
+  const { dateTime } = useTimeText();
+  const mayClear = can(useUser(), "comply");
+  const clear = useServerWrite((body: DefectClearance) => api.patch(`/defects/${defect.id}`, body));
+  const { vehicleRego: rego, text, clearedAt, shiftId } = defect;
+  const state = clearedAt ? "cleared" : defect.critical ? "critical" : "minor";
+
+  const askToClear = (): void =>
+    void askReason({
+      title: t("defects.clearTitle", { rego }),
+      message: text,
+      label: t("defects.clearNote"),
+      confirmLabel: t("defects.clear"),
+      async onSubmit(clearedNote) {
+        await clear.mutateAsync({ clearedNote });
+        toast.success(t("defects.clearedToast"));
+      },
+    });
+
+  return (
+    <Card title={rego} right={<Pill tone={TONES[state]} label={t(`defects.${state}`)} />}>
+      <Text weight="semibold">{text}</Text>
+      {defect.note !== "" && <Text>{defect.note}</Text>}
+      {defect.photoKeys.length > 0 && <FileThumbs label={text} files={defect.photoKeys} small />}
+      <Text size="caption" tone="muted">
+        {t("defects.opened", { name: defect.openedByName, when: dateTime(defect.openedAt) })}
+      </Text>
+      {clearedAt && (
+        <Text>
+          {t("defects.clearedBy", {
+            name: defect.clearedByName ?? "",
+            when: dateTime(clearedAt),
+            note: defect.clearedNote ?? "",
+          })}
+        </Text>
+      )}
+      <Row wrap>
+        {mayClear && !clearedAt && (
+          <Button
+            variant="secondary"
+            size="small"
+            label={t("defects.clear")}
+            accessibilityLabel={t("defects.clearFor", { rego, text })}
+            onPress={askToClear}
+            fit
+          />
+        )}
+        {onViewShift && shiftId && (
+          <Button
+            variant="quiet"
+            size="small"
+            label={t("defects.viewShift")}
+            onPress={() => onViewShift(shiftId)}
+            fit
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ShiftDetail, ShiftEnd } from "@tjd/core/contracts/shifts";
+import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import Button from "@/components/Button";
+import { closeOrAsk } from "@/components/Confirm";
+import EnteredEndFields, { type EndValues } from "@/components/EnteredEndFields";
+import FormError from "@/components/Form/FormError";
+import Sheet from "@/components/Sheet";
+import Text from "@/components/Text";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/shifts-office";
+
+interface OfficeEndSheetProps {
+  shift: ShiftDetail;
+  onClose: () => void;
+}
+
+export default function OfficeEndSheet({ shift, onClose }: OfficeEndSheetProps): ReactElement {
+  const t = useText();
+  const { dateTime } = useTimeText();
+  const [previousEndAt] = useState(shift.endAt);
+  const { control, handleSubmit, formState } = useForm<EndValues>({
+    defaultValues: { endAt: shift.endAt, reason: null },
+  });
+  const { isDirty } = formState;
+  const save = useServerWrite((body: ShiftEnd) => api.patch(`/shifts/${shift.id}`, body));
+
+  const submit = handleSubmit(({ endAt, reason }) => {
+    if (!endAt || !reason) return;
+    const onSuccess = (): void => {
+      toast.success(t("shift.endSaved"));
+      onClose();
+    };
+    save.mutate({ endAt, reason, previousEndAt }, { onSuccess });
+  });
+
+  return (
+    <Sheet
+      open
+      title={t(previousEndAt ? "shift.correct" : "shift.end")}
+      onClose={() => closeOrAsk(isDirty, onClose)}
+      footer={
+        <>
+          <FormError error={save.error} />
+          <Button label={t("shift.save")} busy={save.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Text>{t("shift.endMeans")}</Text>
+      <EnteredEndFields
+        control={control}
+        startAt={shift.startAt}
+        hint={
+          shift.lastJobStepAt
+            ? t("shift.lastActivity", { when: dateTime(shift.lastJobStepAt) })
+            : undefined
+        }
+      />
+    </Sheet>
+  );
+}

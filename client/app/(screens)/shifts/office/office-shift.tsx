@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Defect, ShiftDetail } from "@tjd/core/contracts/shifts";
+import { officeMayEnterEnd } from "@tjd/core/shifts/ending";
+import { MINUTE, SECOND } from "@tjd/core/time/units";
+import { useState, type ReactElement } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import ChecklistAnswers from "@/components/ChecklistAnswers";
+import Columns from "@/components/Columns";
+import Facts from "@/components/Facts";
+import Row from "@/components/Row";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import ShiftCoverage from "@/components/ShiftCoverage";
+import Stack from "@/components/Stack";
+import { useNow } from "@/hooks/use-now";
+import { useRego } from "@/hooks/use-rego";
+import { useServerData } from "@/hooks/use-server-data";
+import { useServerList } from "@/hooks/use-server-list";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/shifts-office";
+import { useUser } from "@/stores/session";
+import DefectCard from "./defect-card";
+import OfficeEndSheet from "./office-end-sheet";
+import ShiftHistory from "./shift-history";
+import { ShiftPills, distanceText, kmText, lengthText } from "./shift-measures";
+import ShiftNotices from "./shift-notices";
+
+export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): ReactElement {
+  const t = useText();
+  const { dateTime } = useTimeText();
+  const { shiftId } = route.params;
+  const query = useServerData<ShiftDetail>(`/shifts/${shiftId}`, { pollMs: 15 * SECOND });
+  const defects = useServerList<Defect>("/defects", { params: { shiftId } }).data ?? [];
+  const title = query.data ? t("shift.titled", { name: query.data.driverName }) : t("shift.title");
+
+  return (
+    <Screen title={title} width="full" onRefresh={query.refetch}>
+      <ServerData query={query}>
+        {(shift) => (
+          <>
+            <ShiftNotices shift={shift} />
+            <Columns>
+              <Stack gap="xl">
+                <Summary shift={shift} />
+                <ShiftCoverage shiftId={shift.id} />
+                {defects.length > 0 && (
+                  <Section title={t("defects.title")}>
+                    {defects.map((defect) => (
+                      <DefectCard key={defect.id} defect={defect} />
+                    ))}
+                  </Section>
+                )}
+                <ShiftHistory events={shift.events} />
+              </Stack>
+              <Stack gap="xl">
+                {shift.checklists.map(({ id, templateVersion, submittedAt, answers }) => (
+                  <Section
+                    key={id}
+                    title={t("shift.checklist", { version: templateVersion })}
+                    hint={t("shift.submitted", { when: dateTime(submittedAt) })}
+                  >
+                    <ChecklistAnswers answers={answers} />
+                  </Section>
+                ))}
+              </Stack>
+            </Columns>
+          </>
+        )}
+      </ServerData>
+    </Screen>
+  );
+}
+
+function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const regoOf = useRego();
+  const now = useNow(MINUTE);
+  const { dateTime } = useTimeText();
+  const mayEnterEnd = officeMayEnterEnd(useUser(), shift);
+  const [isEnding, setEnding] = useState(false);
+
+  return (
+    <Card variant="outlined" title={shift.vehicleRego} right={<ShiftPills shift={shift} />}>
+      <Facts
+        items={[
+          { label: t("shift.trailers"), value: shift.trailerIds.map(regoOf).join(", ") },
+          { label: t("shift.workStarted"), value: dateTime(shift.workStartAt) },
+          { label: t("list.started"), value: dateTime(shift.startAt) },
+          { label: t("shift.ended"), value: shift.endAt && dateTime(shift.endAt) },
+          { label: t("list.length"), value: lengthText(shift, now) },
+          { label: t("shift.startOdometer"), value: kmText(shift.startOdometer) },
+          { label: t("shift.endOdometer"), value: kmText(shift.endOdometer) },
+          { label: t("list.distance"), value: distanceText(shift) },
+        ]}
+      />
+      <Row wrap>
+        {mayEnterEnd && (
+          <Button
+            variant="secondary"
+            size="small"
+            label={t(shift.endAt ? "shift.correct" : "shift.end")}
+            onPress={() => setEnding(true)}
+            fit
+          />
+        )}
+        <Button
+          variant="quiet"
+          size="small"
+          label={t("shift.fatigue")}
+          onPress={() => navigation.navigate("DriverFatigue", { driverId: shift.driverId })}
+          fit
+        />
+      </Row>
+      {isEnding && <OfficeEndSheet shift={shift} onClose={() => setEnding(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Shift } from "@tjd/core/contracts/shifts";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatDuration } from "@tjd/core/time/format";
+import { MINUTE } from "@tjd/core/time/units";
+import type { ReactElement } from "react";
+import Pill from "@/components/Pill";
+import Row from "@/components/Row";
+import ShiftStatusPill from "@/components/ShiftStatusPill";
+import { useText as useShiftText } from "@/locales/en/shifts";
+import { t } from "@/locales/en/shifts-office";
+
+export function lengthText({ startAt, endAt }: Shift, now: number): string {
+  const length = (endAt ? Date.parse(endAt) : now) - Date.parse(startAt);
+  return formatDuration(Math.floor(Math.max(0, length) / MINUTE));
+}
+
+export function kmText(km: number | null): string | null {
+  return km === null ? null : t("shift.km", { km: formatNumber(km) });
+}
+
+export function distanceText({ startOdometer, endOdometer }: Shift): string | null {
+  return endOdometer !== null && endOdometer >= startOdometer
+    ? kmText(endOdometer - startOdometer)
+    : null;
+}
+
+export function ShiftPills({ shift }: { shift: Shift }): ReactElement {
+  const shiftText = useShiftText();
+  return (
+    <Row gap="xs" wrap>
+      <ShiftStatusPill shift={shift} />
+      {shift.flags.map((flag) => (
+        <Pill
+          key={flag}
+          tone={flag === "licence_expired" ? "danger" : "warning"}
+          label={shiftText(`flag.${flag}`)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { currentChecklist } from "@tjd/core/checklists/built-in";
+import { parseName } from "@tjd/core/fields/text";
+import { isPowered } from "@tjd/core/vehicles/types";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import Button from "@/components/Button";
+import Checkbox from "@/components/Form/Checkbox";
+import Field from "@/components/Form/Field";
+import Select from "@/components/Form/Select";
+import PhotoField from "@/components/PhotoField";
+import Screen from "@/components/Screen";
+import Stack from "@/components/Stack";
+import { toast } from "@/components/Toast";
+import { nowIso } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { useCurrentShift } from "@/hooks/use-current-shift";
+import { useDraft } from "@/hooks/use-draft";
+import { useRego } from "@/hooks/use-rego";
+import { useText } from "@/locales/en/shifts";
+import { enqueue } from "@/stores/outbox";
+import { useFirm } from "@/stores/workset";
+import { reportDefect } from "@/sync/operations/shifts";
+import type { StoredFile } from "@/sync/stored-file";
+import { useUnitOptions } from "./use-unit-options";
+
+interface DefectValues {
+  vehicleId: string | null;
+  itemId: string | null;
+  problem: string;
+  critical: boolean;
+  photos: StoredFile[];
+}
+
+export default function ReportDefect(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const regoOf = useRego();
+  const shift = useCurrentShift();
+  const inUse = shift ? [shift.vehicleId, ...shift.trailerIds] : [];
+  const units = [
+    ...useUnitOptions(({ id }) => inUse.includes(id)),
+    ...useUnitOptions(({ id }) => !inUse.includes(id)),
+  ];
+
+  const form = useForm<DefectValues>({
+    defaultValues: {
+      vehicleId: shift?.vehicleId ?? null,
+      itemId: null,
+      problem: "",
+      critical: false,
+      photos: [],
+    },
+  });
+  const { control } = form;
+  const draft = useDraft("report-defect", form);
+  const chosenId = useWatch({ control, name: "vehicleId" });
+  const unit = useFirm((firm) => firm.vehicles.find(({ id }) => id === chosenId));
+  const checklist = useFirm((firm) => currentChecklist(firm.checklistTemplates, "shift"));
+  const about = unit && (isPowered(unit) ? "vehicle" : "trailer");
+  const items = checklist.items.filter((item) => item.about === about);
+
+  const submit = form.handleSubmit(async ({ vehicleId, itemId, problem, critical, photos }) => {
+    if (!vehicleId) return;
+    const item = items.find(({ id }) => id === itemId);
+    const wording = item
+      ? { itemId: item.id, text: item.text, note: problem }
+      : { itemId: null, text: problem, note: "" };
+    const defect = { ...wording, id: newId(), vehicleId, critical, photos, openedAt: nowIso() };
+    await enqueue(reportDefect, defect, t("defect.queued", { rego: regoOf(vehicleId) }));
+    if (critical) toast.warning(t("defect.savedCritical"));
+    else toast.success(t("defect.saved"));
+    navigation.goBack();
+    await draft.clear();
+  });
+
+  return (
+    <Screen
+      title={t("defect.title")}
+      width="form"
+      footer={<Button size="large" label={t("defect.submit")} onPress={submit} />}
+    >
+      <Stack gap="md">
+        <Select control={control} name="vehicleId" label={t("defect.unit")} options={units} />
+        {items.length > 0 && (
+          <Select
+            control={control}
+            name="itemId"
+            label={t("defect.item")}
+            options={items.map(({ id, text }) => ({ value: id, label: text }))}
+            optional
+          />
+        )}
+        <Field control={control} name="problem" label={t("defect.text")} parse={parseName} />
+        <Checkbox
+          control={control}
+          name="critical"
+          label={t("defect.critical")}
+          hint={t("defect.criticalHint")}
+        />
+      </Stack>
+      <PhotoField control={control} name="photos" label={t("defect.photos")} optional />
+    </Screen>
+  );
+}

@@ -1,0 +1,136 @@
+import { useNavigation } from "@react-navigation/native";
+import { isPowered } from "@tjd/core/vehicles/types";
+import { useState, type ReactElement } from "react";
+import { useController, useForm, useWatch } from "react-hook-form";
+import Button from "@/components/Button";
+import Select from "@/components/Form/Select";
+import Notice from "@/components/Notice";
+import OdometerField from "@/components/OdometerField";
+import RestDeclaration from "@/components/RestDeclaration";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import ShiftBlocks from "@/components/ShiftBlocks";
+import Text from "@/components/Text";
+import { toast } from "@/components/Toast";
+import { now, nowIso } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { useCurrentShift } from "@/hooks/use-current-shift";
+import { useRego } from "@/hooks/use-rego";
+import { useText } from "@/locales/en/shifts";
+import { enqueue } from "@/stores/outbox";
+import { useWorkset } from "@/stores/workset";
+import { planStart } from "@/sync/operations/shift-check";
+import { startShift } from "@/sync/operations/shifts";
+import { standsByReading } from "@/utils/odometer";
+import { checkFrom } from "./check-answers";
+import CheckProgress from "./check-progress";
+import CheckQuestions from "./check-questions";
+import { blankStart, type StartValues } from "./start-values";
+import TrailerPicker from "./trailer-picker";
+import { useCheckDraft } from "./use-check-draft";
+import { useUnitOptions } from "./use-unit-options";
+import WorkStart from "./work-start";
+
+export default function StartForm(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const regoOf = useRego();
+  const workset = useWorkset((whole) => whole);
+  const vehicles = useUnitOptions(isPowered);
+  const current = useCurrentShift();
+
+  const [blank] = useState(() => blankStart(workset, now()));
+  const form = useForm<StartValues>({ defaultValues: blank });
+  const { control } = form;
+  const draft = useCheckDraft("shift-checklist", form, blank);
+  const vehicleId = useWatch({ control, name: "vehicleId" });
+  const trailers = useController({ control, name: "trailerIds" }).field;
+  const plan = vehicleId ? planStart(workset, vehicleId, trailers.value) : null;
+  const holds = plan?.holds ?? [];
+
+  async function start(values: StartValues): Promise<void> {
+    const { startOdometer, previousOdometer, trailerIds } = values;
+    if (!plan || startOdometer === null) return;
+    if (current && !(await standsByReading(current.vehicleId, previousOdometer))) return;
+    if (!(await standsByReading(plan.vehicleId, startOdometer))) return;
+
+    const startAt = nowIso();
+    const check = checkFrom(plan, values.answers, startAt);
+    await enqueue(
+      startShift,
+      {
+        id: newId(),
+        vehicleId: plan.vehicleId,
+        trailerIds,
+        startAt,
+        workStartAt: values.workStartAt ?? values.openedAt,
+        startOdometer,
+        replaces: current ? { shiftId: current.id, endOdometer: previousOdometer } : undefined,
+        check,
+      },
+      t("checklist.queued", { rego: regoOf(plan.vehicleId) }),
+    );
+    if (check.blocks.length === 0) toast.success(t("checklist.started"));
+    navigation.goBack();
+    await draft.clear();
+  }
+
+  return (
+    <Screen
+      title={t("checklist.title")}
+      width="form"
+      footer={
+        <>
+          {plan && <CheckProgress control={control} plan={plan} />}
+          <Button size="large" label={t("checklist.submit")} onPress={form.handleSubmit(start)} />
+        </>
+      }
+    >
+      {current ? (
+        <Notice
+          tone="info"
+          message={t("checklist.replacing", { rego: regoOf(current.vehicleId) })}
+        />
+      ) : (
+        <RestDeclaration />
+      )}
+      {holds.length > 0 && (
+        <Notice tone="danger" title={t("checklist.heldTitle")} message={t("checklist.heldMessage")}>
+          <ShiftBlocks blocks={holds} />
+        </Notice>
+      )}
+      {current?.status === "open" && (
+        <OdometerField
+          control={control}
+          name="previousOdometer"
+          label={t("checklist.previousOdometer", { rego: regoOf(current.vehicleId) })}
+          vehicleId={current.vehicleId}
+          optional
+        />
+      )}
+      <Section title={t("checklist.vehicleSection")}>
+        <Select
+          control={control}
+          name="vehicleId"
+          label={t("checklist.vehicle")}
+          options={vehicles}
+        />
+        <OdometerField
+          control={control}
+          name="startOdometer"
+          label={t("checklist.odometer")}
+          vehicleId={vehicleId}
+        />
+        <TrailerPicker value={trailers.value} onChange={trailers.onChange} />
+        {!current && <WorkStart control={control} />}
+      </Section>
+      {plan ? (
+        <CheckQuestions control={control} plan={plan} />
+      ) : (
+        <Text tone="muted" align="center">
+          {t("checklist.chooseVehicle")}
+        </Text>
+      )}
+    </Screen>
+  );
+}

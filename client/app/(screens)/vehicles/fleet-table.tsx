@@ -1,0 +1,56 @@
+import type { OpenDefect } from "@tjd/core/contracts/shifts";
+import type { Vehicle } from "@tjd/core/contracts/vehicles";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import { useState, type ReactElement } from "react";
+import EmptyState from "@/components/EmptyState";
+import Pill from "@/components/Pill";
+import Table from "@/components/Table";
+import { useText } from "@/locales/en/vehicles";
+import { useFirm } from "@/stores/workset";
+
+const ROWS_AT_A_TIME = 100;
+
+interface FleetTableProps {
+  vehicles: Vehicle[];
+  onOpen: ((vehicle: Vehicle) => void) | undefined;
+}
+
+export default function FleetTable({ vehicles, onOpen }: FleetTableProps): ReactElement {
+  const t = useText();
+  const defects = useFirm((firm) => firm.defects);
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const measure = (unit: "km" | "kg", value: number | null): string =>
+    value ? t(unit, { value: formatNumber(value) }) : t("notRecorded");
+
+  return (
+    <Table
+      label={t("title")}
+      rows={vehicles.slice(0, shown)}
+      rowKey={(vehicle) => vehicle.id}
+      onRowPress={onOpen}
+      onMore={shown < vehicles.length ? () => setShown(shown + ROWS_AT_A_TIME) : undefined}
+      empty={<EmptyState icon="search-off" message={t("noMatch")} />}
+      columns={[
+        { title: t("rego"), cell: (vehicle) => vehicle.rego },
+        { title: t("type"), cell: (vehicle) => t(`types.${vehicle.type}`) },
+        { title: t("description"), weight: 2, cell: (vehicle) => vehicle.description },
+        { title: t("odometer"), cell: (vehicle) => measure("km", vehicle.odometerKm) },
+        { title: t("payload"), cell: (vehicle) => measure("kg", vehicle.payloadKg) },
+        { title: t("licenceClass"), cell: (vehicle) => vehicle.licenceClass ?? t("notRecorded") },
+        {
+          title: t("condition"),
+          corner: true,
+          cell: ({ id }) => <Condition defects={defects.filter((one) => one.vehicleId === id)} />,
+        },
+      ]}
+    />
+  );
+}
+
+function Condition({ defects }: { defects: OpenDefect[] }): ReactElement {
+  const t = useText();
+  if (defects.length === 0) return <Pill tone="neutral" label={t("noDefects")} />;
+  if (defects.some((defect) => defect.critical))
+    return <Pill tone="danger" label={t("grounded")} />;
+  return <Pill tone="warning" label={t("defects", { count: defects.length })} />;
+}

@@ -1,0 +1,148 @@
+import type { Vehicle, VehiclePatch } from "@tjd/core/contracts/vehicles";
+import { parseRego } from "@tjd/core/fields/identifiers";
+import { formatNumber, parseOdometerKm, parseWeightKg } from "@tjd/core/fields/numbers";
+import { parseLine } from "@tjd/core/fields/text";
+import { LICENCE_CLASSES, type LicenceClass } from "@tjd/core/vehicles/licence-class";
+import { VEHICLE_TYPES, isPowered, type VehicleType } from "@tjd/core/vehicles/types";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import Button from "@/components/Button";
+import { confirm } from "@/components/Confirm";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Select from "@/components/Form/Select";
+import Sheet from "@/components/Sheet";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useText } from "@/locales/en/vehicles";
+
+interface VehicleValues {
+  rego: string;
+  type: VehicleType;
+  description: string | null;
+  odometerKm: number | null;
+  payloadKg: number | null;
+  licenceClass: LicenceClass | null;
+}
+
+interface VehicleSheetProps {
+  /** Null adds a new one. */
+  vehicle: Vehicle | null;
+  onClose: () => void;
+}
+
+export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElement {
+  const t = useText();
+  const { control, handleSubmit } = useForm<VehicleValues>({
+    defaultValues: {
+      rego: vehicle?.rego ?? "",
+      type: vehicle?.type ?? "rigid",
+      description: vehicle?.description ?? null,
+      odometerKm: vehicle?.odometerKm || null,
+      payloadKg: vehicle?.payloadKg ?? null,
+      licenceClass: vehicle?.licenceClass ?? null,
+    },
+  });
+  const powered = isPowered({ type: useWatch({ control, name: "type" }) });
+  const types = VEHICLE_TYPES.filter(
+    (type) => !vehicle || isPowered({ type }) === isPowered(vehicle),
+  );
+
+  const save = useServerWrite((body: VehiclePatch) =>
+    vehicle
+      ? api.patch<Vehicle>(`/vehicles/${vehicle.id}`, { ...body, version: vehicle.version })
+      : api.post<Vehicle>("/vehicles", body),
+  );
+  const send = (body: VehiclePatch): void =>
+    save.mutate(body, {
+      onSuccess: ({ rego }) => {
+        toast.success(t("saved", { rego }));
+        onClose();
+      },
+    });
+
+  const submit = handleSubmit(({ description, odometerKm, ...values }) => {
+    const reading = odometerKm ?? 0;
+    send({
+      ...values,
+      description: description ?? "",
+      // Drivers move the odometer all day, so an untouched one must not be written back.
+      odometerKm: reading === vehicle?.odometerKm ? undefined : reading,
+    });
+  });
+
+  async function toggleService({ rego, active }: Vehicle): Promise<void> {
+    const question = { title: t("retireTitle", { rego }), message: t("retireMessage") };
+    if (active && !(await confirm({ ...question, confirmLabel: t("retire"), danger: true })))
+      return;
+    send({ active: !active });
+  }
+
+  return (
+    <Sheet
+      open
+      title={vehicle ? t("edit", { rego: vehicle.rego }) : t("add")}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError error={save.error} />
+          <Button label={t("save")} busy={save.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Field control={control} name="rego" label={t("rego")} kind="code" parse={parseRego} />
+      <Select
+        control={control}
+        name="type"
+        label={t("type")}
+        options={types.map((value) => ({ value, label: t(`types.${value}`) }))}
+      />
+      <Field
+        control={control}
+        name="description"
+        label={t("description")}
+        hint={t("descriptionHint")}
+        parse={parseLine}
+        optional
+      />
+      <Field
+        control={control}
+        name="odometerKm"
+        label={t("odometer")}
+        kind="integer"
+        suffix="km"
+        parse={parseOdometerKm}
+        format={formatNumber}
+        optional
+      />
+      <Field
+        control={control}
+        name="payloadKg"
+        label={t("payload")}
+        hint={t("payloadHint")}
+        kind="decimal"
+        suffix="kg"
+        parse={parseWeightKg}
+        format={formatNumber}
+        optional
+      />
+      {powered && (
+        <Select
+          control={control}
+          name="licenceClass"
+          label={t("licenceClass")}
+          options={LICENCE_CLASSES.map((value) => ({ value, label: value }))}
+          optional
+        />
+      )}
+      {vehicle && (
+        <Button
+          variant="quiet"
+          label={t(vehicle.active ? "retire" : "restore")}
+          onPress={() => toggleService(vehicle)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { can } from "@tjd/core/access/roles";
+import type { Vehicle } from "@tjd/core/contracts/vehicles";
+import { useState, type ReactElement } from "react";
+import EmptyState from "@/components/EmptyState";
+import FilterTabs from "@/components/FilterTabs";
+import SearchInput from "@/components/Inputs/SearchInput";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import { useServerList } from "@/hooks/use-server-list";
+import { useText } from "@/locales/en/vehicles";
+import { useUser } from "@/stores/session";
+import FleetTable from "./fleet-table";
+import VehicleSheet from "./vehicle-sheet";
+
+const squashed = (text: string): string => text.toLowerCase().replace(/[\s-]/g, "");
+
+export default function Vehicles(): ReactElement {
+  const t = useText();
+  const mayEdit = can(useUser(), "comply");
+  const fleet = useServerList<Vehicle>("/vehicles");
+  const [tab, setTab] = useState<"inService" | "retired">("inService");
+  const [search, setSearch] = useState("");
+  const [editing, setEditing] = useState<Vehicle | "new" | null>(null);
+
+  const isShown = (vehicle: Vehicle): boolean =>
+    vehicle.active === (tab === "inService") &&
+    squashed(vehicle.rego + vehicle.description).includes(squashed(search));
+
+  return (
+    <Screen
+      title={t("title")}
+      width="full"
+      action={
+        mayEdit ? { label: t("add"), icon: "add", onPress: () => setEditing("new") } : undefined
+      }
+    >
+      <ServerData query={fleet}>
+        {(vehicles) =>
+          vehicles.length === 0 ? (
+            <EmptyState
+              art="truck"
+              title={t("emptyTitle")}
+              message={t(mayEdit ? "emptyMessage" : "emptyReadOnly")}
+            />
+          ) : (
+            <>
+              <FilterTabs
+                label={t("show")}
+                value={tab}
+                onChange={setTab}
+                options={[
+                  { value: "inService", label: t("inService") },
+                  { value: "retired", label: t("retired") },
+                ]}
+              />
+              <SearchInput label={t("search")} onChange={setSearch} />
+              <FleetTable
+                vehicles={vehicles.filter(isShown)}
+                onOpen={mayEdit ? setEditing : undefined}
+              />
+            </>
+          )
+        }
+      </ServerData>
+      {editing && (
+        <VehicleSheet
+          vehicle={editing === "new" ? null : editing}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

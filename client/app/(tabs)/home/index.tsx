@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import type { OwnShift } from "@tjd/core/contracts/shifts";
+import { useState, type ReactElement } from "react";
+import AlertBell from "@/components/AlertBell";
+import BreakButton from "@/components/BreakButton";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import EndShiftSheet from "@/components/EndShiftSheet";
+import FatigueGauge from "@/components/FatigueGauge";
+import LocationStatus from "@/components/LocationStatus";
+import Screen from "@/components/Screen";
+import Stack from "@/components/Stack";
+import { useCurrentShift } from "@/hooks/use-current-shift";
+import { useText } from "@/locales/en/shifts";
+import { syncNow } from "@/stores/outbox";
+import BlockedNotice from "./blocked-notice";
+import DutyToggle from "./duty-toggle";
+import { OffShiftCard, OnShiftCard } from "./shift-card";
+import ShiftWarnings from "./shift-warnings";
+import Shortcuts from "./shortcuts";
+
+export default function Home(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const shift = useCurrentShift();
+  const [ending, setEnding] = useState<{ shift: OwnShift; endedEarlier?: boolean } | null>(null);
+
+  const start = (): void => navigation.navigate("ShiftChecklist");
+  const endNow = (): void => setEnding(shift && { shift });
+  const enterEnd = (which: OwnShift): void => setEnding({ shift: which, endedEarlier: true });
+
+  return (
+    <Screen
+      title={t("home.title")}
+      left={<AlertBell />}
+      right={<DutyToggle onShift={shift !== null} onPress={shift ? endNow : start} />}
+      onRefresh={syncNow}
+      footer={
+        shift ? (
+          <BreakButton />
+        ) : (
+          <Button size="large" icon="play-arrow" label={t("home.start")} onPress={start} />
+        )
+      }
+    >
+      <Columns>
+        <Stack gap="md">
+          {shift?.status === "open" && <Shortcuts />}
+          {shift?.status === "blocked" && <BlockedNotice shift={shift} />}
+          {shift && <ShiftWarnings shift={shift} onEnterEnd={enterEnd} />}
+          {shift ? (
+            <OnShiftCard shift={shift} onEnd={endNow} />
+          ) : (
+            <OffShiftCard onCorrect={enterEnd} />
+          )}
+          <FatigueGauge />
+        </Stack>
+        <Stack gap="xl">
+          <LocationStatus />
+        </Stack>
+      </Columns>
+      {ending && <EndShiftSheet {...ending} onClose={() => setEnding(null)} />}
+    </Screen>
+  );
+}

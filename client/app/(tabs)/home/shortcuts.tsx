@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { isPowered } from "@tjd/core/vehicles/types";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Icon from "@/components/Icon";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+import { radius, size, space } from "@/constants/theme";
+import { useText } from "@/locales/en/shifts";
+import { useFirm } from "@/stores/workset";
+
+const SHORTCUTS = [
+  { name: "defect", icon: "build", screen: "ReportDefect" },
+  { name: "trailers", icon: "rv-hookup", screen: "TrailerSwap" },
+  { name: "vehicle", icon: "swap-horiz", screen: "ShiftChecklist" },
+  { name: "restLog", icon: "hotel", screen: "RestLog" },
+  { name: "inductions", icon: "school", screen: "Inductions" },
+] as const;
+
+export default function Shortcuts(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const firmHasTrailers = useFirm((firm) => !firm.vehicles.every(isPowered));
+  return (
+    <View style={styles.strip}>
+      {SHORTCUTS.filter(({ name }) => name !== "trailers" || firmHasTrailers).map((shortcut) => (
+        <Touchable
+          key={shortcut.name}
+          onPress={() => navigation.navigate(shortcut.screen)}
+          style={styles.shortcut}
+        >
+          <Icon name={shortcut.icon} />
+          <Text size="caption" weight="semibold" align="center">
+            {t(`shortcuts.${shortcut.name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row" },
+  shortcut: {
+    flex: 1,
+    alignItems: "center",
+    gap: space.xs,
+    minHeight: size.driverAction,
+    paddingVertical: space.xs,
+    borderRadius: radius.button,
+  },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Shift } from "@tjd/core/contracts/shifts";
+import { SECOND } from "@tjd/core/time/units";
+import type { ReactElement } from "react";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import Grid from "@/components/Grid";
+import OverrideButton from "@/components/OverrideButton";
+import Row from "@/components/Row";
+import Section from "@/components/Section";
+import ShiftBlocks from "@/components/ShiftBlocks";
+import Text from "@/components/Text";
+import { useServerList } from "@/hooks/use-server-list";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/shifts-office";
+
+/** Drivers waiting for an override. Draws nothing when there are none. */
+export default function BlockedShifts(): ReactElement | null {
+  const t = useText();
+  const navigation = useNavigation();
+  const { ago } = useTimeText();
+  const { data: shifts } = useServerList<Shift>("/shifts", {
+    params: { status: "blocked" },
+    pollMs: 5 * SECOND,
+  });
+  if (!shifts?.length) return null;
+
+  return (
+    <Section title={t("blocked.heading")}>
+      <Grid minWidth={320}>
+        {shifts.map((shift) => (
+          <Card
+            key={shift.id}
+            tone="danger"
+            title={t("blocked.who", { name: shift.driverName, rego: shift.vehicleRego })}
+            right={<Text tone="muted">{ago(shift.startAt)}</Text>}
+          >
+            <ShiftBlocks blocks={shift.blocks} />
+            <Row wrap>
+              <OverrideButton shift={shift} />
+              <Button
+                variant="quiet"
+                size="small"
+                label={t("blocked.view")}
+                onPress={() => navigation.navigate("OfficeShift", { shiftId: shift.id })}
+                fit
+              />
+            </Row>
+          </Card>
+        ))}
+      </Grid>
+    </Section>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  ANSWER_RESULTS,
+  answerFault,
+  type AnswerFault,
+  type Question,
+} from "@tjd/core/checklists/answers";
+import { parseNote } from "@tjd/core/fields/text";
+import { useState, type ReactElement } from "react";
+import { get, useController, useWatch, type Control, type FieldValues } from "react-hook-form";
+import Card from "@/components/Card";
+import Field from "@/components/Form/Field";
+import IconButton from "@/components/IconButton";
+import SegmentedInput from "@/components/Inputs/SegmentedInput";
+import PhotoField from "@/components/PhotoField";
+import Row from "@/components/Row";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { useText } from "@/locales/en/checklists";
+import { keysOf } from "@/sync/stored-file";
+import type { AnswerDraft } from "./drafts";
+
+interface QuestionCardProps {
+  control: Control<FieldValues>;
+  path: string;
+  question: Question;
+}
+
+/** A pass takes one tap. The note and photos open only when they are wanted. */
+export default function QuestionCard({ control, path, question }: QuestionCardProps): ReactElement {
+  const t = useText();
+  const [askedForDetail, setAskedForDetail] = useState(false);
+  const draft: AnswerDraft = useWatch({ control, name: path }) ?? {};
+
+  const message = (fault: AnswerFault) => (_value: unknown, values: FieldValues) => {
+    const { result, note, photos = [] }: AnswerDraft = get(values, path) ?? {};
+    const answer = { result: result ?? undefined, note, photoKeys: keysOf(photos) };
+    return answerFault(question, answer) === fault ? t(`fault.${fault}`) : undefined;
+  };
+  const { field, fieldState } = useController({
+    control,
+    name: `${path}.result`,
+    rules: { validate: message("unanswered") },
+  });
+
+  const failed = draft.result === "fail";
+  const needsReason = draft.result === "na" && question.critical;
+  const needsPhoto = question.photoRequired && draft.result !== "na";
+  const showsNote = askedForDetail || failed || needsReason || Boolean(draft.note);
+  const showsPhotos = askedForDetail || failed || needsPhoto || Boolean(draft.photos?.length);
+  const noteLabel = needsReason ? "whyNotApplicable" : failed ? "whatIsWrong" : "note";
+
+  return (
+    <Card tone={failed ? "danger" : undefined}>
+      <Stack gap="xs">
+        <Text size="lead" weight="semibold">
+          {question.text}
+        </Text>
+        {question.help ? <Text tone="muted">{question.help}</Text> : null}
+        {question.critical && (
+          <Text size="caption" weight="semibold" tone="muted">
+            {t("critical")}
+          </Text>
+        )}
+      </Stack>
+      <Row gap="sm" align="start">
+        <Stack grow>
+          <SegmentedInput
+            focusRef={field.ref}
+            label={question.text}
+            hideLabel
+            value={field.value ?? null}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            options={ANSWER_RESULTS.map((value) => ({
+              value,
+              label: t(`result.${value}`),
+              tone: value === "fail" ? "danger" : undefined,
+            }))}
+          />
+        </Stack>
+        <IconButton
+          icon="add-a-photo"
+          label={t("addDetail", { item: question.text })}
+          onPress={() => setAskedForDetail(!askedForDetail)}
+        />
+      </Row>
+      {showsNote && (
+        <Field
+          control={control}
+          name={`${path}.note`}
+          label={t(noteLabel)}
+          kind="multiline"
+          parse={parseNote}
+          validate={message("reason_needed")}
+          optional={!needsReason}
+        />
+      )}
+      {showsPhotos && (
+        <PhotoField
+          control={control}
+          name={`${path}.photos`}
+          label={t("photos")}
+          hideLabel={!needsPhoto}
+          validate={message("photo_needed")}
+          optional={!needsPhoto}
+        />
+      )}
+    </Card>
+  );
+}

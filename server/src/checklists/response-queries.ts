@@ -1,0 +1,56 @@
+import type { ChecklistResponse, RecordedAnswer } from "@tjd/core/contracts/checklists";
+import { iso } from "@tjd/core/time/iso";
+import type { Db, NewRow } from "../db/schema";
+import { fromJson, toFlag, toJson } from "../db/table";
+
+export async function insertResponse(
+  db: Db,
+  response: NewRow<"checklistResponses">,
+  answers: RecordedAnswer[],
+): Promise<void> {
+  await db.insertInto("checklistResponses").values(response).execute();
+  if (answers.length === 0) return;
+  const rows = answers.map(({ vehicleRego: _vehicleRego, ...answer }, position) => ({
+    ...answer,
+    responseId: response.id,
+    position,
+    critical: toFlag(answer.critical),
+    photoKeys: toJson(answer.photoKeys),
+  }));
+  await db.insertInto("checklistAnswers").values(rows).execute();
+}
+
+/** Oldest first. The caller has already checked that the reader may see these records. */
+export async function responsesBy(
+  db: Db,
+  field: "id" | "shiftId" | "jobId",
+  values: readonly string[],
+): Promise<ChecklistResponse[]> {
+  if (values.length === 0) return [];
+  const responses = await db
+    .selectFrom("checklistResponses")
+    .select(["id", "templateId", "templateVersion", "shiftId", "jobId", "submittedAt"])
+    .where(field, "in", values)
+    .orderBy("submittedAt")
+    .execute();
+  const answers = await db
+    .selectFrom("checklistResponses")
+    .innerJoin("checklistAnswers", "responseId", "checklistResponses.id")
+    .leftJoin("vehicles", "vehicles.id", "vehicleId")
+    .selectAll("checklistAnswers")
+    .select("vehicles.rego as vehicleRego")
+    .where(`checklistResponses.${field}`, "in", values)
+    .orderBy("position")
+    .execute();
+
+  const byId = new Map<string, ChecklistResponse>(
+    responses.map((row) => [row.id, { ...row, submittedAt: iso(row.submittedAt), answers: [] }]),
+  );
+  for (const { responseId, position: _position, ...answer } of answers) {
+    const { critical, photoKeys } = answer;
+    byId
+      .get(responseId)
+      ?.answers.push({ ...answer, critical: critical === 1, photoKeys: fromJson(photoKeys) });
+  }
+  return [...byId.values()];
+}

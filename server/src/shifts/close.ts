@@ -1,0 +1,57 @@
+import type { ShiftEnding } from "@tjd/core/shifts/states";
+import { formatDateTime } from "@tjd/core/time/format";
+import { resolveAlerts } from "../alerts/raise";
+import type { Write } from "../http/context";
+import { recordEvent } from "./event-queries";
+import { setFlag } from "./flags";
+import { takeReading } from "./odometer";
+import { updateShift, type NamedShiftRow } from "./queries";
+
+export interface Closing {
+  endAt: number;
+  ending: ShiftEnding;
+  endOdometer?: number | null | undefined;
+  reason?: string | undefined;
+}
+
+const SUMMARIES: Record<ShiftEnding, string> = {
+  ended: "Ended",
+  entered: "End time entered afterwards",
+  abandoned: "Abandoned while blocked",
+  vehicle_changed: "Ended to change vehicle",
+};
+
+/** Closes a shift, or moves the end of a closed one. The earlier end stays in its history. */
+export async function closeShift(
+  write: Write,
+  before: NamedShiftRow,
+  { endAt, ending, endOdometer, reason }: Closing,
+): Promise<NamedShiftRow> {
+  const { caller, now } = write;
+  const isNewReading = typeof endOdometer === "number" && before.endOdometer === null;
+  let shift = await updateShift(write.db, before, {
+    status: "closed",
+    endAt,
+    ending,
+    endEnteredAt: ending === "entered" ? now : null,
+    endOdometer: isNewReading ? endOdometer : before.endOdometer,
+  });
+
+  const when = (at: number): string => formatDateTime(caller.timezone, at);
+  const by = { byUserId: caller.id, note: reason };
+  await recordEvent(
+    write,
+    shift,
+    before.endAt === null
+      ? { ...by, kind: "closed", at: endAt, summary: SUMMARIES[ending] }
+      : {
+          ...by,
+          kind: "end_corrected",
+          at: now,
+          summary: `End moved from ${when(before.endAt)} to ${when(endAt)}`,
+        },
+  );
+  await resolveAlerts(write, { kind: "shift_stale", refId: shift.id }, `Ended by ${caller.name}`);
+  shift = await setFlag(write, shift, "stale", false);
+  return isNewReading ? takeReading(write, shift, "end_odometer") : shift;
+}

@@ -1,0 +1,113 @@
+import { can } from "@tjd/core/access/roles";
+import type { Page } from "@tjd/core/contracts/common";
+import type { Defect, DefectQuery } from "@tjd/core/contracts/shifts";
+import { iso } from "@tjd/core/time/iso";
+import type { SelectQueryBuilder } from "kysely";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Db, NewRow, Row, Schema } from "../db/schema";
+import { fromJson } from "../db/table";
+import type { Read, Write } from "../http/context";
+
+type DefectRow = Row<"defects"> & Pick<Defect, "vehicleRego" | "openedByName" | "clearedByName">;
+
+function presentDefect(row: DefectRow): Defect {
+  return {
+    ...row,
+    critical: row.critical === 1,
+    photoKeys: fromJson(row.photoKeys),
+    openedAt: iso(row.openedAt),
+    clearedAt: iso(row.clearedAt),
+  };
+}
+
+function defectsOf(db: Db, orgId: string): SelectQueryBuilder<Schema, "defects", DefectRow> {
+  return db
+    .selectFrom("defects")
+    .selectAll()
+    .select(({ selectFrom }) => [
+      selectFrom("vehicles")
+        .select("rego")
+        .whereRef("vehicles.id", "=", "vehicleId")
+        .$asScalar()
+        .$notNull()
+        .as("vehicleRego"),
+      selectFrom("users")
+        .select("name")
+        .whereRef("users.id", "=", "openedBy")
+        .$asScalar()
+        .$notNull()
+        .as("openedByName"),
+      selectFrom("users").select("name").whereRef("users.id", "=", "clearedBy").as("clearedByName"),
+    ])
+    .where("orgId", "=", orgId);
+}
+
+/** A driver sees the defects that they opened. The rest reach them, without names, in the pull. */
+function visibleDefects({ db, caller }: Read): ReturnType<typeof defectsOf> {
+  const defects = defectsOf(db, caller.orgId);
+  return can(caller, "watch") ? defects : defects.where("openedBy", "=", caller.id);
+}
+
+export async function findDefect(read: Read, id: string): Promise<Defect | undefined> {
+  const row = await visibleDefects(read).where("id", "=", id).executeTakeFirst();
+  return row && presentDefect(row);
+}
+
+export function listDefects(
+  read: Read,
+  query: z.output<typeof DefectQuery>,
+): Promise<Page<Defect>> {
+  let defects = visibleDefects(read);
+  if (query.open !== undefined)
+    defects = defects.where("clearedAt", query.open ? "is" : "is not", null);
+  for (const field of ["vehicleId", "shiftId"] as const) {
+    if (query[field]) defects = defects.where(field, "=", query[field]);
+  }
+  return readPage(defects, { by: "defects.openedAt", direction: "desc" }, query, presentDefect);
+}
+
+export async function openDefects(db: Db, orgId: string): Promise<Defect[]> {
+  const rows = await defectsOf(db, orgId)
+    .where("clearedAt", "is", null)
+    .orderBy("openedAt")
+    .orderBy("id")
+    .execute();
+  return rows.map(presentDefect);
+}
+
+/** The open defects that these units already had at that instant. */
+export async function defectsOpenAt(
+  db: Db,
+  orgId: string,
+  vehicleIds: readonly string[],
+  at: number,
+): Promise<Defect[]> {
+  if (vehicleIds.length === 0) return [];
+  const rows = await defectsOf(db, orgId)
+    .where("vehicleId", "in", vehicleIds)
+    .where((where) => where.or([where("openedAt", "<=", at), where("receivedAt", "<=", at)]))
+    .where("clearedAt", "is", null)
+    .orderBy("openedAt")
+    .execute();
+  return rows.map(presentDefect);
+}
+
+export async function insertDefect(db: Db, values: NewRow<"defects">): Promise<void> {
+  await db.insertInto("defects").values(values).execute();
+}
+
+/** False when it has been cleared already. */
+export async function markCleared(
+  { db, caller, now }: Write,
+  id: string,
+  clearedNote: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("defects")
+    .set({ clearedAt: now, clearedBy: caller.id, clearedNote })
+    .where("id", "=", id)
+    .where("clearedAt", "is", null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}

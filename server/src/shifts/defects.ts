@@ -1,0 +1,94 @@
+import type { Defect, NewDefect } from "@tjd/core/contracts/shifts";
+import { refuse, type Refusal } from "@tjd/core/refusals";
+import type { NewFault } from "@tjd/core/shifts/gate";
+import type { z } from "zod";
+import { raiseAlert, resolveAlerts } from "../alerts/raise";
+import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
+import { toFlag, toJson } from "../db/table";
+import type { Write } from "../http/context";
+import { receiptOf } from "../http/device-receipt";
+import { attachFiles } from "../media/attachments";
+import { findDefect, insertDefect, markCleared } from "./defect-queries";
+import { shiftAt } from "./queries";
+
+interface Finding {
+  id: string;
+  rego: string;
+  shiftId: string | null;
+  openedAt: number;
+  /** A fail that blocks a shift is announced by that shift's own alert. */
+  announced?: boolean;
+}
+
+/** The caller holds the unit's lock and has attached the photos. */
+export async function openDefect(
+  write: Write,
+  fault: NewFault,
+  { rego, announced, ...finding }: Finding,
+): Promise<void> {
+  const { db, caller } = write;
+  const { id, shiftId, openedAt } = finding;
+  await insertDefect(db, {
+    ...fault,
+    ...finding,
+    ...receiptOf(write, openedAt),
+    orgId: caller.orgId,
+    critical: toFlag(fault.critical),
+    photoKeys: toJson(fault.photoKeys),
+    openedBy: caller.id,
+  });
+  write.changed.firm(caller.orgId);
+  if (announced) return;
+  const finds = fault.critical ? `${rego} unsafe to drive` : `a defect on ${rego}`;
+  await raiseAlert(write, {
+    orgId: caller.orgId,
+    kind: fault.critical ? "critical_fail" : "defect_reported",
+    refId: id,
+    message: `${caller.name} reported ${finds}: ${[fault.text, fault.note].filter(Boolean).join(". ")}`,
+    driverId: caller.id,
+    shiftId,
+    detail: { defectId: id },
+    occurredAt: openedAt,
+  });
+}
+
+export async function reportDefect(
+  write: Write,
+  { id = newId(), openedAt = write.now, itemId = null, ...fault }: z.output<typeof NewDefect>,
+): Promise<Defect | Refusal | undefined> {
+  const unit = await lockRow(write, "vehicles", fault.vehicleId);
+  if (unit?.orgId !== write.caller.orgId) return refuse("not_found", "Vehicle");
+  const missingFile = await attachFiles(write, fault.photoKeys, { kind: "defect", id });
+  if (missingFile) return missingFile;
+
+  const shift = await shiftAt(write.db, write.caller.id, openedAt);
+  await openDefect(
+    write,
+    { ...fault, itemId },
+    { id, rego: unit.rego, shiftId: shift?.id ?? null, openedAt },
+  );
+  return findDefect(write, id);
+}
+
+export async function clearDefect(
+  write: Write,
+  id: string,
+  note: string,
+): Promise<Defect | Refusal | undefined> {
+  const defect = await findDefect(write, id);
+  if (!defect) return refuse("not_found", "Defect");
+  if (!(await markCleared(write, id, note))) return refuse("defect_already_cleared");
+
+  const kind = defect.critical ? "critical_fail" : "defect_reported";
+  await resolveAlerts(write, { kind, refId: id }, `Cleared by ${write.caller.name}`);
+  await audit(write, {
+    action: "cleared",
+    subjectKind: "defect",
+    subjectId: id,
+    after: { rego: defect.vehicleRego, text: defect.text, note },
+  });
+  write.changed.firm(write.caller.orgId);
+  return findDefect(write, id);
+}

@@ -1,0 +1,106 @@
+import type { Shift, ShiftEnd } from "@tjd/core/contracts/shifts";
+import { atField, refuse, type Refusal } from "@tjd/core/refusals";
+import { checkEnd, officeMayEnterEnd } from "@tjd/core/shifts/ending";
+import { DRIVER_CORRECTS_WITHIN, closingOf } from "@tjd/core/shifts/states";
+import { formatDayTime } from "@tjd/core/time/format";
+import { iso } from "@tjd/core/time/iso";
+import type { z } from "zod";
+import { resolveAlerts } from "../alerts/raise";
+import { audit } from "../audit/audit";
+import type { Write } from "../http/context";
+import { contradictEnd } from "./activity";
+import { closeShift } from "./close";
+import { alertAbout, raiseConflict, setFlag } from "./flags";
+import { lockShift } from "./locks";
+import { lastJobStepAt, presentShift, type NamedShiftRow } from "./queries";
+
+type End = z.output<typeof ShiftEnd>;
+
+/** The time on the device that sent this. */
+const deviceNow = ({ now, deviceClock }: Write): number =>
+  now + Math.max(0, deviceClock.offsetMs ?? 0);
+
+function checkMayEnd(write: Write, shift: NamedShiftRow, { endAt, reason }: End): Refusal | null {
+  const { caller, now } = write;
+  const isOffice = officeMayEnterEnd(caller, shift);
+  if (shift.driverId !== caller.id) {
+    if (!isOffice) return refuse("not_allowed");
+    if (!reason) return atField("reason", refuse("reason_required"));
+  } else if (reason && !isOffice && now - (shift.endAt ?? now) > DRIVER_CORRECTS_WITHIN) {
+    return refuse("shift_too_old_to_correct");
+  }
+  return checkEnd(endAt, shift.startAt, reason ? deviceNow(write) : undefined);
+}
+
+/** The driver's own end arrived after someone had entered another. Both are kept. */
+async function refuseSecondEnd(
+  write: Write,
+  shift: NamedShiftRow,
+  endAt: number,
+): Promise<Refusal> {
+  const { caller } = write;
+  if (shift.driverId !== caller.id)
+    return { ...refuse("stale_edit"), current: presentShift(shift) };
+  if (shift.ending === "entered") {
+    const [given, entered] = [endAt, shift.endAt!].map((at) => formatDayTime(caller.timezone, at));
+    const message = `${caller.name} ended this shift at ${given}, but it had been closed at ${entered}`;
+    await raiseConflict(write, shift, { occasion: `end ${endAt}`, at: endAt, message });
+  }
+  return refuse("shift_already_ended");
+}
+
+/** A typed end settles earlier disputes, is told to the driver, and is held against their job steps. */
+async function followEnteredEnd(
+  write: Write,
+  before: NamedShiftRow,
+  closed: NamedShiftRow,
+  { endAt, reason }: End,
+): Promise<NamedShiftRow> {
+  const { caller } = write;
+  let shift = closed;
+  await audit(write, {
+    action: "end time entered",
+    subjectKind: "shift",
+    subjectId: shift.id,
+    before: { endAt: iso(before.endAt) },
+    after: { endAt: iso(endAt), reason },
+  });
+  if (shift.driverId !== caller.id) {
+    await resolveAlerts(
+      write,
+      { kind: "shift_conflict", refId: shift.id },
+      `End time entered by ${caller.name}`,
+    );
+    shift = await setFlag(write, shift, "conflict", false);
+    const message = `${caller.name} ended your shift at ${formatDayTime(caller.timezone, endAt)}: ${reason}`;
+    await alertAbout(write, shift, {
+      kind: "shift_changed",
+      occasion: `end ${endAt}`,
+      audience: "driver",
+      message,
+    });
+  }
+  const stepAt = await lastJobStepAt(write.db, shift);
+  return stepAt !== null && stepAt > endAt ? contradictEnd(write, shift, stepAt) : shift;
+}
+
+export async function endShift(write: Write, id: string, end: End): Promise<Shift | Refusal> {
+  const { endAt, endOdometer, reason, previousEndAt } = end;
+  const before = await lockShift(write, id);
+  if (!before) return refuse("not_found", "Shift");
+  const refusal = checkMayEnd(write, before, end);
+  if (refusal) return refusal;
+
+  if (before.endAt === endAt) return presentShift(before);
+  const isCorrection = reason && (previousEndAt === undefined || previousEndAt === before.endAt);
+  if (before.endAt !== null && !isCorrection) return refuseSecondEnd(write, before, endAt);
+
+  let shift = await closeShift(write, before, {
+    endAt,
+    endOdometer,
+    reason,
+    ending: closingOf(before, reason),
+  });
+  if (reason) shift = await followEnteredEnd(write, before, shift, end);
+  return presentShift(shift);
+}

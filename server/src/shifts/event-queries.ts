@@ -1,0 +1,48 @@
+import type { ShiftEvent } from "@tjd/core/contracts/shifts";
+import type { ShiftEventKind } from "@tjd/core/shifts/states";
+import { iso } from "@tjd/core/time/iso";
+import { newId } from "../db/ids";
+import type { Db } from "../db/schema";
+import type { Work } from "../http/context";
+import type { ShiftRow } from "./queries";
+
+export interface NewShiftEvent {
+  kind: ShiftEventKind;
+  at: number;
+  /** Null when the server noticed it. */
+  byUserId: string | null;
+  summary: string;
+  note?: string | undefined;
+}
+
+export async function recordEvent(
+  work: Work,
+  shift: ShiftRow,
+  event: NewShiftEvent,
+): Promise<void> {
+  await work.db
+    .insertInto("shiftEvents")
+    .values({
+      ...event,
+      id: newId(),
+      shiftId: shift.id,
+      receivedAt: work.now,
+      note: event.note ?? "",
+    })
+    .execute();
+  work.changed.driver(shift.driverId);
+}
+
+/** In the order that the server learnt of them. */
+export async function eventsOf(db: Db, shiftId: string): Promise<ShiftEvent[]> {
+  const rows = await db
+    .selectFrom("shiftEvents")
+    .leftJoin("users", "users.id", "byUserId")
+    .selectAll("shiftEvents")
+    .select("users.name as byName")
+    .where("shiftId", "=", shiftId)
+    .orderBy("receivedAt")
+    .orderBy("shiftEvents.id")
+    .execute();
+  return rows.map((row) => ({ ...row, at: iso(row.at), receivedAt: iso(row.receivedAt) }));
+}

@@ -1,0 +1,100 @@
+import { shiftQuestions } from "@tjd/core/checklists/answers";
+import type { NewShift, Shift } from "@tjd/core/contracts/shifts";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { withDriverHolds } from "@tjd/core/shifts/gate";
+import { endingWhenReplaced } from "@tjd/core/shifts/states";
+import { formatDayTime } from "@tjd/core/time/format";
+import type { z } from "zod";
+import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
+import { fromJson, toJson } from "../db/table";
+import type { Write } from "../http/context";
+import { receiptOf } from "../http/device-receipt";
+import { closeShift } from "./close";
+import { recordEvent } from "./event-queries";
+import { raiseConflict } from "./flags";
+import { inspect, recordVerdict } from "./inspection";
+import { lockCombination, regosOf } from "./locks";
+import { takeReading } from "./odometer";
+import {
+  findShift,
+  insertShift,
+  presentShift,
+  shiftsEndingAfter,
+  shiftsStartedBy,
+  type NamedShiftRow,
+} from "./queries";
+
+type Start = z.output<typeof NewShift>;
+
+/** A new check takes over from the shift that it names, and from any that is still blocked. */
+function isReplacedBy({ startAt, replaces }: Start, other: NamedShiftRow): boolean {
+  const givesWay = other.id === replaces?.shiftId || other.status === "blocked";
+  return givesWay && other.endAt === null && other.startAt <= startAt;
+}
+
+export async function startShift(write: Write, start: Start): Promise<Shift | Refusal> {
+  const { db, caller } = write;
+  const { id = newId(), vehicleId, trailerIds, startAt, startOdometer, replaces } = start;
+  await lockRow(write, "users", caller.id);
+  if (await findShift(db, id)) return refuse("id_taken");
+
+  const others = await shiftsEndingAfter(db, caller.id, startAt);
+  const replaced = others.filter((other) => isReplacedBy(start, other));
+  const units = await lockCombination(
+    write,
+    start,
+    replaced.map((other) => other.vehicleId),
+  );
+  if (isRefusal(units)) return units;
+  const verdict = await inspect(write, {
+    shiftId: id,
+    vehicleId,
+    unitIds: [vehicleId, ...trailerIds],
+    at: startAt,
+    given: start.checklist,
+    ask: (items) => shiftQuestions(items, trailerIds),
+  });
+  if (isRefusal(verdict)) return verdict;
+
+  const [previous] = await shiftsStartedBy(db, caller.id, startAt);
+  const blocks = withDriverHolds(verdict.blocks, previous ? fromJson(previous.blocks) : []);
+  for (const other of replaced) {
+    const endOdometer = other.id === replaces?.shiftId ? replaces.endOdometer : null;
+    await closeShift(write, other, {
+      endAt: startAt,
+      ending: endingWhenReplaced(other),
+      endOdometer,
+    });
+  }
+
+  let shift = await insertShift(db, {
+    ...receiptOf(write, startAt),
+    id,
+    orgId: caller.orgId,
+    driverId: caller.id,
+    vehicleId,
+    trailerIds: toJson(trailerIds),
+    startAt,
+    workStartAt: Math.min(start.workStartAt ?? startAt, startAt),
+    startOdometer,
+    status: blocks.length > 0 ? "blocked" : "open",
+    checkId: id,
+    blocks: toJson(blocks),
+    flags: toJson([]),
+  });
+  const summary = `Checked ${regosOf(units, [vehicleId, ...trailerIds])}`;
+  await recordEvent(write, shift, { kind: "started", at: startAt, byUserId: caller.id, summary });
+  await recordVerdict(write, shift, units, { ...verdict, blocks });
+  shift = await takeReading(write, shift, "start_odometer");
+
+  const overlapping = others.filter(
+    (other) => !replaced.includes(other) && (other.endAt === null || other.startAt <= startAt),
+  );
+  for (const other of overlapping) {
+    const began = formatDayTime(caller.timezone, other.startAt);
+    const message = `${caller.name} has two shifts at once: in ${shift.vehicleRego}, and in ${other.vehicleRego} from ${began}`;
+    shift = await raiseConflict(write, shift, { occasion: other.id, at: startAt, message });
+  }
+  return presentShift(shift);
+}
