@@ -1,2 +1,231 @@
-export const inductionsFirm = {};
-export const inductionsOwnWork = {};
+import { z } from "zod";
+import { FILE_STATUSES } from "../inductions/attempts";
+import { FILES_PER_PAGE, OPTIONS_PER_QUESTION, VALID_MONTHS } from "../inductions/content-rules";
+import { ATTEMPT_STAGES, RECORD_STATUSES, VALIDITIES } from "../inductions/standing";
+import { LIMITS } from "../limits";
+import {
+  DateInput,
+  Id,
+  Instant,
+  IsoDate,
+  IsoTime,
+  Name,
+  Note,
+  PageQuery,
+  Reason,
+  Version,
+  numberWithin,
+  receiptFields,
+} from "./common";
+import { FileFacts, FileType } from "./media";
+
+const Stage = z.enum(ATTEMPT_STAGES);
+const Slot = z.object({
+  id: z.string(),
+  name: z.string(),
+  instructions: z.string(),
+  required: z.boolean(),
+});
+const Question = z.object({ text: z.string(), options: z.array(z.string()) });
+const PageFile = z.object({ key: z.string(), type: FileType, name: z.string() });
+
+/** An induction as a driver gets it. It has no field for the answer key. */
+export const DriverInduction = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  title: z.string(),
+  version: z.number(),
+  pages: z.array(z.string()),
+  /** Each page's images and PDFs, in the order of `pages`. */
+  pageFiles: z.array(z.array(PageFile)),
+  questions: z.array(Question),
+  slots: z.array(Slot),
+  /** The number of required slots. */
+  uploadsRequired: z.number(),
+  validMonths: z.number(),
+  /** An approval on an earlier version than this no longer counts. */
+  redoBeforeVersion: z.number(),
+});
+export type DriverInduction = z.infer<typeof DriverInduction>;
+
+export const Induction = DriverInduction.extend({
+  /** `answer` goes only to compliance and admins. */
+  questions: z.array(Question.extend({ answer: z.number().optional() })),
+  /** Null when it is required of all drivers, future ones included. */
+  driverIds: z.array(z.string()).nullable(),
+  active: z.boolean(),
+});
+export type Induction = z.infer<typeof Induction>;
+
+const NewQuestion = z
+  .object({
+    text: Reason,
+    options: z.array(Name).min(OPTIONS_PER_QUESTION.least).max(OPTIONS_PER_QUESTION.most),
+    answer: z.int().min(0),
+  })
+  .refine(({ options, answer }) => answer < options.length, {
+    path: ["answer"],
+    error: "Must be the index of an option",
+  });
+
+const content = z.object({
+  title: Name,
+  pages: z.array(Note).max(LIMITS.inductionPages),
+  pageFileKeys: z.array(z.array(Id).max(FILES_PER_PAGE)).max(LIMITS.inductionPages),
+  questions: z.array(NewQuestion).max(LIMITS.inductionQuestions),
+  slots: z
+    .array(
+      z.object({
+        id: Id.optional(),
+        name: Name,
+        instructions: Note.default(""),
+        required: z.boolean().default(true),
+      }),
+    )
+    .max(LIMITS.inductionSlots)
+    .refine(
+      (slots) => new Set(slots.map(({ id }, place) => id ?? place)).size === slots.length,
+      "Each slot needs its own id",
+    ),
+  /** Without `slots`, this many required slots are made. */
+  uploadsRequired: z.int().min(0).max(LIMITS.inductionSlots),
+  validMonths: numberWithin(VALID_MONTHS),
+  driverIds: z.array(Id).max(LIMITS.users).nullable(),
+});
+
+export const NewInduction = content
+  .partial()
+  .required({ title: true, validMonths: true })
+  .extend({ id: Id.optional() });
+export type NewInduction = z.input<typeof NewInduction>;
+
+export const InductionPatch = content
+  .extend({
+    version: Version,
+    active: z.boolean(),
+    /** Current holders must do the new version. */
+    mustRedo: z.boolean(),
+  })
+  .partial();
+export type InductionPatch = z.input<typeof InductionPatch>;
+
+export const InductionFile = FileFacts.extend({
+  slotId: z.string(),
+  status: z.enum(FILE_STATUSES),
+  reason: z.string(),
+});
+export type InductionFile = z.infer<typeof InductionFile>;
+
+export const InductionRecord = z.object({
+  id: z.string(),
+  inductionId: z.string(),
+  inductionVersion: z.number(),
+  title: z.string(),
+  userId: z.string(),
+  userName: z.string(),
+  /** Null for one done on paper, and on a device until the server has marked it. */
+  score: z.number().nullable(),
+  status: z.enum(RECORD_STATUSES),
+  stage: Stage,
+  /** Why it was rejected. */
+  reason: z.string(),
+  /** The slots of the version that it was made on. */
+  slots: z.array(Slot),
+  /** Both are empty for a reader who may not open the files. `files` includes replaced ones. */
+  uploadKeys: z.array(z.string()),
+  files: z.array(InductionFile),
+  completedAt: IsoTime,
+  expiresAt: IsoDate,
+  enteredByOffice: z.boolean(),
+  reviews: z.array(
+    z.object({
+      approved: z.boolean(),
+      reason: z.string(),
+      byName: z.string(),
+      at: IsoTime,
+      selfApproved: z.boolean(),
+    }),
+  ),
+  ...receiptFields,
+  version: z.number(),
+});
+export type InductionRecord = z.infer<typeof InductionRecord>;
+
+const MOST_UPLOADS = LIMITS.inductionSlots * LIMITS.filesPerSlot;
+const Uploads = z.array(z.object({ slotId: Id, key: Id })).max(MOST_UPLOADS);
+
+export const NewAttempt = z.object({
+  id: Id.optional(),
+  inductionId: Id,
+  /** The version that the attempt started on. Default: the current one. */
+  inductionVersion: Version.optional(),
+  answers: z.array(z.int()).max(LIMITS.inductionQuestions).default([]),
+  /** Fills the slots in order, unless `uploads` says which file goes where. */
+  uploadKeys: z.array(Id).max(MOST_UPLOADS).default([]),
+  uploads: Uploads.optional(),
+  completedAt: Instant.optional(),
+});
+export type NewAttempt = z.input<typeof NewAttempt>;
+
+export const Replacement = z.object({
+  id: Id.optional(),
+  recordId: Id,
+  uploads: Uploads.min(1),
+  at: Instant.optional(),
+});
+export type Replacement = z.input<typeof Replacement>;
+
+export const InductionReview = z.object({
+  status: z.enum(["approved", "rejected"]),
+  /** Needed to reject a whole attempt, which the driver then does again. */
+  reason: Note.default(""),
+  /** Approving accepts every file not listed. A rejected file needs a reason, and reopens its slot. */
+  files: z
+    .array(z.object({ key: Id, accepted: z.boolean(), reason: Note.default("") }))
+    .max(MOST_UPLOADS)
+    .default([]),
+  version: Version.optional(),
+});
+export type InductionReview = z.input<typeof InductionReview>;
+
+export const PaperInduction = z.object({
+  id: Id.optional(),
+  inductionId: Id,
+  userId: Id,
+  completedOn: DateInput,
+  uploadKeys: z.array(Id).min(1, "Add a scan of the paper").max(LIMITS.filesPerRegisterItem),
+});
+export type PaperInduction = z.input<typeof PaperInduction>;
+
+export const InductionRecordQuery = PageQuery.extend({
+  inductionId: Id.optional(),
+  userId: Id.optional(),
+  /** "pending" is the review queue, oldest first. Other lists are newest first. */
+  status: z.enum(RECORD_STATUSES).optional(),
+});
+
+export const InductionGrid = z.object({
+  inductions: z.array(z.object({ id: z.string(), title: z.string() })),
+  drivers: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      /** In the order of `inductions`; null where it is not required. */
+      cells: z.array(
+        z
+          .object({
+            validity: z.enum(VALIDITIES),
+            expiresAt: IsoDate.nullable(),
+            underWay: Stage.exclude(["approved"]).nullable(),
+          })
+          .nullable(),
+      ),
+    }),
+  ),
+});
+export type InductionGrid = z.infer<typeof InductionGrid>;
+
+/** Those required of this driver. */
+export const inductionsFirm = { inductions: z.array(DriverInduction) };
+/** Oldest first, without those that a later approval has overtaken. */
+export const inductionsOwnWork = { inductionRecords: z.array(InductionRecord) };

@@ -1,0 +1,61 @@
+import { LIMITS } from "../limits";
+import { atField, refuse, type Refusal } from "../refusals";
+
+export interface Slot {
+  id: string;
+  name: string;
+  required: boolean;
+}
+
+export interface Upload {
+  slotId: string;
+  key: string;
+}
+
+export function checkAnswers(
+  questions: readonly { options: readonly string[] }[],
+  answers: readonly number[],
+): Refusal | null {
+  const isAnswered =
+    answers.length === questions.length &&
+    questions.every(({ options }, place) => options[answers[place]!] !== undefined);
+  return isAnswered ? null : atField("answers", refuse("induction_unanswered", questions.length));
+}
+
+export function checkSlot(slot: Slot, fileCount: number): Refusal | null {
+  if (slot.required && fileCount === 0) return refuse("induction_slot_empty", slot.name);
+  return fileCount > LIMITS.filesPerSlot
+    ? refuse("induction_slot_full", slot.name, LIMITS.filesPerSlot)
+    : null;
+}
+
+export function checkUploads(slots: readonly Slot[], uploads: readonly Upload[]): Refusal | null {
+  if (uploads.some(({ slotId }) => !slots.some(({ id }) => id === slotId)))
+    return refuse("induction_slot_unknown");
+  if (new Set(uploads.map(({ key }) => key)).size < uploads.length)
+    return refuse("induction_file_repeated");
+  for (const slot of slots) {
+    const refusal = checkSlot(slot, uploads.filter(({ slotId }) => slotId === slot.id).length);
+    if (refusal) return refusal;
+  }
+  return null;
+}
+
+/** For keys sent without slots: one each to the required slots, then the others; the last takes the rest. */
+export function fillSlotsInOrder(slots: readonly Slot[], keys: readonly string[]): Upload[] {
+  const order = [
+    ...slots.filter((slot) => slot.required),
+    ...slots.filter((slot) => !slot.required),
+  ];
+  return keys.map((key, place) => ({ key, slotId: (order[place] ?? order.at(-1))?.id ?? "" }));
+}
+
+export const FILE_STATUSES = ["pending", "accepted", "rejected", "replaced"] as const;
+export type FileStatus = (typeof FILE_STATUSES)[number];
+
+/** The slots that a rejected file has reopened. */
+export function reopenedSlots(files: readonly { slotId: string; status: FileStatus }[]): string[] {
+  return [
+    ...new Set(files.filter(({ status }) => status === "rejected").map(({ slotId }) => slotId)),
+  ];
+}

@@ -1,0 +1,130 @@
+import type { Upload } from "@tjd/core/inductions/attempts";
+import type { Attempt } from "@tjd/core/inductions/standing";
+import type { Zone } from "@tjd/core/time/zones";
+import { newId } from "../db/ids";
+import type { Db, NewRow, Row, RowChange } from "../db/schema";
+import type { Scope } from "../http/context";
+
+type Record = Row<"inductionRecords">;
+type FileChange = Pick<RowChange<"inductionFiles">, "status" | "reason">;
+
+export async function insertRecord(db: Db, record: NewRow<"inductionRecords">): Promise<void> {
+  await db.insertInto("inductionRecords").values(record).execute();
+}
+
+export async function updateRecord(
+  db: Db,
+  id: string,
+  change: RowChange<"inductionRecords">,
+): Promise<void> {
+  await db
+    .updateTable("inductionRecords")
+    .set((row) => ({ ...change, version: row("version", "+", 1) }))
+    .where("id", "=", id)
+    .execute();
+}
+
+export async function insertFiles(
+  db: Db,
+  recordId: string,
+  files: (Upload & Required<FileChange>)[],
+): Promise<void> {
+  if (files.length === 0) return;
+  await db
+    .insertInto("inductionFiles")
+    .values(files.map((file) => ({ ...file, recordId, id: newId() })))
+    .execute();
+}
+
+export async function updateFiles(
+  db: Db,
+  recordId: string,
+  keys: string[],
+  change: FileChange,
+): Promise<void> {
+  if (keys.length === 0) return;
+  await db
+    .updateTable("inductionFiles")
+    .set(change)
+    .where("recordId", "=", recordId)
+    .where("key", "in", keys)
+    .execute();
+}
+
+export async function insertReview(db: Db, review: NewRow<"inductionReviews">): Promise<void> {
+  await db.insertInto("inductionReviews").values(review).execute();
+}
+
+/** Marks the earlier, decided attempts that this approval outlasts, and gives their ids. */
+export async function overtakeEarlier(
+  db: Db,
+  approved: Pick<
+    Record,
+    "id" | "userId" | "inductionId" | "inductionVersion" | "completedAt" | "expiresAt"
+  >,
+): Promise<string[]> {
+  const rows = await db
+    .updateTable("inductionRecords")
+    .set({ overtaken: 1, alertDueAt: null })
+    .where("userId", "=", approved.userId)
+    .where("inductionId", "=", approved.inductionId)
+    .where("id", "<>", approved.id)
+    .where("overtaken", "=", 0)
+    .where("stage", "<>", "pending")
+    .where("completedAt", "<=", approved.completedAt)
+    .where("inductionVersion", "<=", approved.inductionVersion)
+    .where((where) => where("stage", "<>", "approved").or("expiresAt", "<=", approved.expiresAt))
+    .returning("id")
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Oldest first. */
+export function standingAttempts(
+  db: Db,
+  orgId: string,
+): Promise<(Attempt & Pick<Record, "userId" | "inductionId">)[]> {
+  return db
+    .selectFrom("inductionRecords")
+    .select(["userId", "inductionId", "stage", "inductionVersion", "expiresAt"])
+    .where("orgId", "=", orgId)
+    .where("overtaken", "=", 0)
+    .orderBy("completedAt")
+    .execute();
+}
+
+type DueRecord = Pick<Record, "id" | "orgId" | "userId" | "inductionId" | "expiresAt"> & {
+  name: string;
+  timezone: Zone;
+};
+
+export function recordsWithAlertDue({ db, now }: Scope): Promise<DueRecord[]> {
+  return db
+    .selectFrom("inductionRecords as record")
+    .innerJoin("users", "users.id", "userId")
+    .innerJoin("organisations", "organisations.id", "record.orgId")
+    .select([
+      "record.id",
+      "record.orgId",
+      "userId",
+      "inductionId",
+      "expiresAt",
+      "users.name",
+      "timezone",
+    ])
+    .where("alertDueAt", "<=", now)
+    .where("deactivatedAt", "is", null)
+    .limit(500)
+    .execute();
+}
+
+/** False when a renewal has overtaken the record meanwhile. */
+export async function setAlertDue(db: Db, id: string, alertDueAt: number | null): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("inductionRecords")
+    .set({ alertDueAt })
+    .where("id", "=", id)
+    .where("overtaken", "=", 0)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}

@@ -1,0 +1,126 @@
+import { can } from "@tjd/core/access/roles";
+import type { Page } from "@tjd/core/contracts/common";
+import type { InductionRecord, InductionRecordQuery } from "@tjd/core/contracts/inductions";
+import { recordStatus } from "@tjd/core/inductions/standing";
+import { dateIn } from "@tjd/core/time/calendar";
+import { iso } from "@tjd/core/time/iso";
+import type { SelectQueryBuilder } from "kysely";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Row, Schema } from "../db/schema";
+import { fromJson } from "../db/table";
+import type { Read } from "../http/context";
+import { presentReceipt } from "../http/device-receipt";
+import { presentFile } from "../media/queries";
+
+type Found = Row<"inductionRecords"> &
+  Pick<Row<"inductionVersions">, "title" | "slots"> & { userName: string };
+type Records = SelectQueryBuilder<
+  Schema,
+  "inductionRecords" | "inductionVersions" | "users",
+  Found
+>;
+
+export function mayOpenUploads({ caller }: Read, record: { userId: string }): boolean {
+  return record.userId === caller.id || can(caller, "comply");
+}
+
+function visibleRecords({ db, caller }: Read): Records {
+  const records = db
+    .selectFrom("inductionRecords")
+    .innerJoin("users", "users.id", "userId")
+    .innerJoin("inductionVersions", (join) =>
+      join
+        .onRef("inductionVersions.inductionId", "=", "inductionRecords.inductionId")
+        .onRef("inductionVersions.version", "=", "inductionVersion"),
+    )
+    .selectAll("inductionRecords")
+    .select(["title", "slots", "users.name as userName"]);
+  return can(caller, "watch")
+    ? records.where("inductionRecords.orgId", "=", caller.orgId)
+    : records.where("userId", "=", caller.id);
+}
+
+async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecord[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map(({ id }) => id);
+  const files = await read.db
+    .selectFrom("inductionFiles")
+    .innerJoin("media", "media.key", "inductionFiles.key")
+    .selectAll("media")
+    .select(["recordId", "slotId", "status", "reason"])
+    .where("recordId", "in", ids)
+    .orderBy("id")
+    .execute();
+  const reviews = await read.db
+    .selectFrom("inductionReviews")
+    .innerJoin("users", "users.id", "byUserId")
+    .select(["recordId", "approved", "reason", "at", "selfApproved", "name as byName"])
+    .where("recordId", "in", ids)
+    .orderBy("inductionReviews.id")
+    .execute();
+  const today = dateIn(read.caller.timezone, read.now);
+  return rows.map((row) => {
+    const own = mayOpenUploads(read, row)
+      ? files.filter(({ recordId }) => recordId === row.id)
+      : [];
+    return {
+      ...row,
+      ...presentReceipt(row),
+      status: recordStatus(row, today),
+      slots: fromJson(row.slots),
+      uploadKeys: own.filter(({ status }) => status !== "replaced").map(({ key }) => key),
+      files: own.map((file) => ({ ...file, ...presentFile(file) })),
+      completedAt: iso(row.completedAt),
+      enteredByOffice: row.enteredByOffice === 1,
+      reviews: reviews
+        .filter(({ recordId }) => recordId === row.id)
+        .map((review) => ({
+          ...review,
+          at: iso(review.at),
+          approved: review.approved === 1,
+          selfApproved: review.selfApproved === 1,
+        })),
+    };
+  });
+}
+
+export async function findRecord(read: Read, id: string): Promise<InductionRecord | undefined> {
+  const rows = await visibleRecords(read).where("inductionRecords.id", "=", id).execute();
+  return (await presentRecords(read, rows))[0];
+}
+
+export async function ownRecords(read: Read): Promise<InductionRecord[]> {
+  const rows = await visibleRecords(read)
+    .where("userId", "=", read.caller.id)
+    .where("overtaken", "=", 0)
+    .orderBy("completedAt")
+    .orderBy("inductionRecords.id")
+    .execute();
+  return presentRecords(read, rows);
+}
+
+export async function listRecords(
+  read: Read,
+  query: z.output<typeof InductionRecordQuery>,
+): Promise<Page<InductionRecord>> {
+  const { inductionId, userId, status } = query;
+  let records = visibleRecords(read);
+  if (inductionId) records = records.where("inductionRecords.inductionId", "=", inductionId);
+  if (userId) records = records.where("userId", "=", userId);
+  if (status === "pending") records = records.where("stage", "=", "pending");
+  if (status === "rejected")
+    records = records.where("stage", "in", ["failed", "files_rejected", "rejected"]);
+  if (status === "approved" || status === "expired") {
+    const today = dateIn(read.caller.timezone, read.now);
+    records = records
+      .where("stage", "=", "approved")
+      .where("expiresAt", status === "expired" ? "<" : ">=", today);
+  }
+  const order = {
+    by: "inductionRecords.completedAt",
+    direction: status === "pending" ? "asc" : "desc",
+  } as const;
+  const page = await readPage(records, order, query, (row) => row);
+  return { ...page, items: await presentRecords(read, page.items) };
+}

@@ -1,0 +1,172 @@
+import type {
+  InductionRecord,
+  InductionReview,
+  PaperInduction,
+} from "@tjd/core/contracts/inductions";
+import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { dateIn, instantAt, plusMonths } from "@tjd/core/time/calendar";
+import type { z } from "zod";
+import { checkCallerMayApprove } from "../accounts/approver";
+import { findUser } from "../accounts/queries";
+import { raiseAlert, resolveAlerts } from "../alerts/raise";
+import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
+import { toFlag, toJson } from "../db/table";
+import type { Write } from "../http/context";
+import { receiptOf } from "../http/device-receipt";
+import { attachFiles } from "../media/attachments";
+import { RECORD_SUBJECT } from "./attempts";
+import {
+  insertFiles,
+  insertRecord,
+  insertReview,
+  overtakeEarlier,
+  updateFiles,
+  updateRecord,
+} from "./queries";
+import { findRecord } from "./record-queries";
+import { findVersion } from "./template-queries";
+
+type Review = z.output<typeof InductionReview>;
+type Decision = Pick<InductionRecord, "stage" | "reason"> & { selfApproved: boolean };
+
+async function decide(
+  write: Write,
+  record: InductionRecord,
+  { stage, reason, selfApproved }: Decision,
+): Promise<InductionRecord> {
+  const { db, now, caller } = write;
+  const { id, userId, title } = record;
+  const approved = stage === "approved";
+  await updateRecord(db, id, { stage, reason, alertDueAt: approved ? now : null });
+  await insertReview(db, {
+    id: newId(),
+    recordId: id,
+    approved: toFlag(approved),
+    reason,
+    byUserId: caller.id,
+    at: now,
+    selfApproved: toFlag(selfApproved),
+  });
+  const overtaken = approved
+    ? await overtakeEarlier(db, { ...record, completedAt: Date.parse(record.completedAt) })
+    : [];
+  for (const refId of overtaken) await resolveAlerts(write, { kind: "expiry", refId }, "Renewed");
+  await resolveAlerts(
+    write,
+    { kind: "review_waiting", refId: id },
+    approved ? "Approved" : "Sent back",
+  );
+  await raiseAlert(write, {
+    orgId: caller.orgId,
+    kind: "review_decided",
+    refId: id,
+    occasion: String(record.version),
+    audience: "driver",
+    driverId: userId,
+    message: approved ? `"${title}" is approved` : `"${title}" was sent back: ${reason}`,
+    detail: { subject: "induction" },
+  });
+  const action = record.enteredByOffice ? "entered from paper" : approved ? "approved" : "rejected";
+  await audit(write, {
+    action,
+    subjectKind: RECORD_SUBJECT,
+    subjectId: id,
+    after: { driver: record.userName, title, reason, selfApproved },
+  });
+  write.changed.driver(userId);
+  return (await findRecord(write, id))!;
+}
+
+function checkReview(record: InductionRecord, review: Review): Refusal | null {
+  if (record.stage === "failed" && review.status === "approved") return refuse("induction_failed");
+  if (record.stage !== "pending") return refuse("induction_decided");
+  if (review.files.some(({ key }) => !record.uploadKeys.includes(key)))
+    return atField("files", refuse("not_found", "File"));
+  const rejected = review.files.filter(({ accepted }) => !accepted);
+  if (review.status === "approved" && rejected.length > 0) return refuse("induction_file_rejected");
+  if (rejected.some(({ reason }) => !reason)) return atField("files", refuse("reason_required"));
+  if (review.status === "rejected" && rejected.length === 0 && !review.reason)
+    return atField("reason", refuse("reason_required"));
+  return checkVersion(review.version, record);
+}
+
+export async function reviewAttempt(
+  write: Write,
+  id: string,
+  review: Review,
+): Promise<InductionRecord | Refusal> {
+  await lockRow(write, "inductionRecords", id);
+  const record = await findRecord(write, id);
+  if (!record) return refuse("not_found", "Attempt");
+  const approval =
+    checkReview(record, review) ?? (await checkCallerMayApprove(write, record.userId, "comply"));
+  if (isRefusal(approval)) return approval;
+
+  if (review.status === "approved") {
+    await updateFiles(write.db, id, record.uploadKeys, { status: "accepted" });
+    return decide(write, record, { ...approval, stage: "approved", reason: "" });
+  }
+  for (const { key, accepted, reason } of review.files) {
+    await updateFiles(write.db, id, [key], {
+      status: accepted ? "accepted" : "rejected",
+      reason: accepted ? "" : reason,
+    });
+  }
+  const fileReasons = [
+    ...new Set(review.files.filter(({ accepted }) => !accepted).map(({ reason }) => reason)),
+  ];
+  const stage = fileReasons.length > 0 ? "files_rejected" : "rejected";
+  return decide(write, record, {
+    ...approval,
+    stage,
+    reason: review.reason || fileReasons.join("; "),
+  });
+}
+
+export async function enterFromPaper(
+  write: Write,
+  request: z.output<typeof PaperInduction>,
+): Promise<InductionRecord | Refusal> {
+  const { db, caller, now } = write;
+  const { id = newId(), inductionId, userId, completedOn } = request;
+  const version = await findVersion(write, inductionId);
+  if (!version) return atField("inductionId", refuse("not_found", "Induction"));
+  if (!(await findUser(db, caller.orgId, userId)))
+    return atField("userId", refuse("not_found", "Driver"));
+  if (completedOn > dateIn(caller.timezone, now))
+    return atField("completedOn", refuse("induction_in_future"));
+  const approval = await checkCallerMayApprove(write, userId, "comply");
+  if (isRefusal(approval)) return approval;
+  const keys = [...new Set(request.uploadKeys)];
+  const unknown = await attachFiles(write, keys, { kind: RECORD_SUBJECT, id });
+  if (unknown) return unknown;
+
+  // The paper gives only a date. Its last minute puts the record after that day's attempts.
+  const completedAt = Math.min(now, instantAt(caller.timezone, completedOn, 24 * 60 - 1));
+  await insertRecord(db, {
+    id,
+    orgId: caller.orgId,
+    inductionId,
+    inductionVersion: version.version,
+    userId,
+    answers: toJson<number[]>([]),
+    stage: "pending",
+    reason: "",
+    completedAt,
+    expiresAt: plusMonths(completedOn, version.validMonths),
+    enteredByOffice: 1,
+    ...receiptOf(write, completedAt),
+  });
+  await insertFiles(
+    db,
+    id,
+    keys.map((key) => ({ key, slotId: "", status: "accepted", reason: "" })),
+  );
+  return decide(write, (await findRecord(write, id))!, {
+    ...approval,
+    stage: "approved",
+    reason: "",
+  });
+}
