@@ -3,15 +3,18 @@ import type { TrackingState } from "@tjd/core/gps/tracking";
 import { SECOND } from "@tjd/core/time/units";
 import { AppState } from "react-native";
 import { create } from "zustand";
+import { toast } from "@/components/Toast";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { location } from "@/device/location";
 import type { LocationPermission } from "@/device/location-types";
 import { withLock } from "@/device/locks";
+import { notifications } from "@/device/notifications";
 import { storage } from "@/device/storage";
 import { t } from "@/locales/en/tracking";
 import { dutyOf, noticeStanding } from "@/sync/gps/duty";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
+import { checkBreakWarnings } from "./break-warnings";
 import { reportFault } from "./engine";
 import {
   pointQueue,
@@ -105,6 +108,12 @@ export async function checkTracking({ takeOver = false } = {}): Promise<void> {
   }
 }
 
+function remindOfBreak(): Promise<void> {
+  const reminder = { title: t("moving.title"), body: t("moving.body") };
+  toast.warning(`${reminder.title}. ${reminder.body}`);
+  return notifications.notifyNow(reminder);
+}
+
 /** Runs with no screen mounted too, so it takes the shift from storage and awaits its writes. */
 async function logFixes(fixes: GpsPoint[]): Promise<void> {
   await restoreSession();
@@ -118,6 +127,9 @@ async function logFixes(fixes: GpsPoint[]): Promise<void> {
   if (logged.kept === 0) return;
 
   useTracking.setState({ faulty: false });
+  if (logged.movingInBreak) await remindOfBreak().catch(reportFault);
+  // In the background, fixes are all that wakes the app.
+  await checkBreakWarnings();
   // The first point goes at once, so that the truck appears on the office's map.
   const sending = sentAPoint ? uploadPointsEachMinute() : uploadPoints();
   sentAPoint = true;

@@ -1,18 +1,47 @@
+import type { DriverStanding } from "@tjd/core/contracts/fatigue";
 import type { LivePosition } from "@tjd/core/contracts/gps";
 import { signalOf, type Signal } from "@tjd/core/gps/tracking";
+import type { MapMarker } from "@/components/Map/types";
+import { t } from "@/locales/en/gps-office";
+import { describeTimeLeft } from "@/utils/fatigue-standing";
 
 export interface LiveDriver extends LivePosition {
   signal: Signal;
+  /** Undefined until it has loaded. */
+  standing: DriverStanding | undefined;
 }
 
 const msOf = (at: string | null | undefined): number | null => (at ? Date.parse(at) : null);
 
 /** Judged on this device, so that a marker still turns grey when the office itself is offline. */
-export function withSignal(driver: LivePosition, now: number): LiveDriver {
+export function describeDriver(
+  driver: LivePosition,
+  standing: DriverStanding | undefined,
+  now: number,
+): LiveDriver {
   const facts = {
     fixAt: msOf(driver.position?.at),
     contactAt: msOf(driver.contactAt),
     state: driver.state,
   };
-  return { ...driver, signal: signalOf(facts, now) };
+  return { ...driver, standing, signal: signalOf(facts, now) };
+}
+
+/** Grey unless live. A live marker takes the colour of the driver's fatigue state. */
+export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMarker | null {
+  const { shiftId, driverName, position, signal, standing } = driver;
+  if (!position) return null;
+  const timeLeft = standing && describeTimeLeft(standing);
+  const isLive = signal.kind === "live";
+  const needsRest = timeLeft?.tone === "warning" || timeLeft?.tone === "danger";
+  const state = isLive ? timeLeft?.label : t(`live.${signal.kind}`);
+  return {
+    id: shiftId,
+    lat: position.lat,
+    lng: position.lng,
+    label: driverName,
+    detail: [ago(position.at), state].filter(Boolean).join(" · "),
+    icon: standing?.state === "break" ? "local-cafe" : "local-shipping",
+    tone: !isLive ? "neutral" : needsRest ? timeLeft.tone : "brand",
+  };
 }

@@ -6,6 +6,7 @@ import IconButton from "@/components/IconButton";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
+import TimeLeftPill from "@/components/TimeLeftPill";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText as useGpsText } from "@/locales/en/gps";
 import { useText } from "@/locales/en/gps-office";
@@ -25,7 +26,7 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
   const gpsText = useGpsText();
   const navigation = useNavigation();
   const { ago } = useTimeText();
-  const { shiftId, driverName, vehicleRego, position, contactAt, signal } = driver;
+  const { shiftId, driverName, vehicleRego, position, contactAt, signal, standing } = driver;
 
   const speedKmh = signal.kind === "live" ? (position?.speedKmh ?? null) : null;
   const facts = [
@@ -52,6 +53,8 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
     >
       <Row gap="xs" wrap>
         <Pill label={t(`live.${signal.kind}`)} tone={SIGNAL_TONES[signal.kind]} />
+        {standing?.state === "break" && <Pill label={t("live.onBreak")} tone="info" />}
+        {standing && <TimeLeftPill standing={standing} />}
       </Row>
       <Text size="caption" tone="muted" numeric>
         {facts.filter(Boolean).join(" · ")}

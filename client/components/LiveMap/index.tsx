@@ -1,4 +1,5 @@
 import type { Page } from "@tjd/core/contracts/common";
+import type { DriverStanding } from "@tjd/core/contracts/fatigue";
 import type { LivePosition } from "@tjd/core/contracts/gps";
 import { useState, type ReactNode } from "react";
 import Button from "@/components/Button";
@@ -7,7 +8,6 @@ import EmptyState from "@/components/EmptyState";
 import SearchInput from "@/components/Inputs/SearchInput";
 import Map from "@/components/Map";
 import SideList from "@/components/Map/side-list";
-import type { MapMarker } from "@/components/Map/types";
 import { useStreets } from "@/components/Map/use-streets";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
@@ -16,20 +16,31 @@ import { useNow } from "@/hooks/use-now";
 import { useServerData } from "@/hooks/use-server-data";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/gps-office";
-import { withSignal, type LiveDriver } from "./describe";
+import { describeDriver, markerOf, type LiveDriver } from "./describe";
 import DriverRow from "./driver-row";
 
 const POLL_MS = 5_000;
+const FATIGUE_POLL_MS = 15_000;
 const SEARCH_FROM = 8;
 const ROWS_AT_A_TIME = 20;
 
 /** Every open shift on a map, with the same facts as text beside it. */
 export default function LiveMap(): ReactNode {
   const query = useServerData<Page<LivePosition>>("/live-positions", { pollMs: POLL_MS });
+  const fatigue = useServerData<{ items: DriverStanding[] }>("/fatigue/drivers", {
+    pollMs: FATIGUE_POLL_MS,
+  });
+  const standings = Object.fromEntries(
+    fatigue.data?.items.map((each) => [each.driverId, each]) ?? [],
+  );
   const now = useNow(POLL_MS);
   return (
     <ServerData query={query}>
-      {({ items }) => <Fleet drivers={items.map((driver) => withSignal(driver, now))} />}
+      {({ items }) => (
+        <Fleet
+          drivers={items.map((driver) => describeDriver(driver, standings[driver.driverId], now))}
+        />
+      )}
     </ServerData>
   );
 }
@@ -49,23 +60,7 @@ function Fleet({ drivers }: { drivers: LiveDriver[] }): ReactNode {
     `${driverName} ${vehicleRego}`.toLowerCase().includes(sought),
   );
   const listed = found.filter(({ shiftId }, i) => i < rows || shiftId === selectedId);
-  const markers = found.flatMap(({ shiftId, driverName, position, signal }): MapMarker[] => {
-    if (!position) return [];
-    const live = signal.kind === "live";
-    const detail = live ? ago(position.at) : `${t(`live.${signal.kind}`)} · ${ago(position.at)}`;
-    const { lat, lng } = position;
-    return [
-      {
-        id: shiftId,
-        lat,
-        lng,
-        label: driverName,
-        detail,
-        icon: "local-shipping",
-        tone: live ? "brand" : "neutral",
-      },
-    ];
-  });
+  const markers = found.flatMap((driver) => markerOf(driver, ago) ?? []);
   const height = isWide ? 460 : 300;
 
   return (
