@@ -7,7 +7,7 @@ const TESTS = ["**/*.test.{ts,tsx}", "**/*.spec.ts", "**/testing/**", "**/testin
 
 const banned = (message, ...group) => ({ group, message });
 const restrictImports = (...patterns) => ({
-  "@typescript-eslint/no-restricted-imports": ["error", { patterns }],
+  "no-restricted-imports": ["error", { patterns }],
 });
 
 const CLIENT_IMPORTS = [
@@ -25,7 +25,12 @@ const SCREENS = {
   ...banned("Screens import their parts, never the reverse.", "@/app/*"),
   allowTypeImports: true,
 };
-const VIEWS = banned("Stores and devices draw nothing.", "@/components/*", "!@/components/Toast");
+const VIEWS = banned(
+  "Stores and devices draw nothing.",
+  "@/components/*",
+  "!@/components/Toast",
+  "!@/components/Confirm",
+);
 
 export default defineConfig([
   globalIgnores(["dist", "test-results", "client/{.expo,android,ios}"]),
@@ -69,10 +74,11 @@ export default defineConfig([
     languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly" } },
   },
   {
-    // Playwright's `use` and the servers' helpers are no React hooks.
+    // Playwright's `use` is no React hook, and only the app has its settings compiled in.
     ignores: ["client/**"],
     rules: {
       "react-hooks/rules-of-hooks": "off",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "expo/no-dynamic-env-var": "off",
       "expo/no-env-var-destructuring": "off",
     },

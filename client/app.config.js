@@ -2,7 +2,7 @@ const { withEntitlementsPlist, withGradleProperties } = require("expo/config-plu
 const { version } = require("../package.json");
 
 const APP_ID = process.env.APP_ID ?? "au.transportjobdispatch.app";
-const { API_URL, GOOGLE_MAPS_KEY } = process.env;
+const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_KEY;
 
 const LOCATION_REASON =
   "Your position is logged while your shift is open, so that your office can follow its jobs.";
@@ -31,7 +31,7 @@ const config = {
   version,
   icon: "./assets/icon.png",
   userInterfaceStyle: "light",
-  extra: { apiUrl: API_URL, googleMapsKey: GOOGLE_MAPS_KEY },
+  extra: { apiUrl: process.env.API_URL, googleMapsKey: GOOGLE_MAPS_KEY },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
