@@ -63,8 +63,6 @@ const Capture = z.object({
   byUserId: z.string(),
   byName: z.string(),
   enteredByOffice: z.boolean(),
-  /** Why it was recorded but not applied to the job. */
-  refusedReason: z.string().nullable(),
   ...receiptFields,
 });
 
@@ -86,6 +84,8 @@ export const Proof = Capture.extend({
   itemCount: z.number().nullable(),
   exception: z.enum(DELIVERY_EXCEPTIONS).nullable(),
   state: z.enum(PROOF_STATES),
+  /** Why it was recorded but not applied to the job. */
+  refusedReason: z.string().nullable(),
   notes: z.array(ProofNote),
 });
 export type Proof = z.infer<typeof Proof>;

@@ -2,9 +2,10 @@ import { z } from "zod";
 import { DELIVERY_PROBLEMS } from "../deliveries/outcomes";
 import { parsePhone } from "../fields/identifiers";
 import { WEIGHT_KG } from "../fields/numbers";
-import { ITEM_COUNT, MAX_TRAILERS_PER_JOB, WORK_MINUTES } from "../jobs/fields";
+import { ITEM_COUNT, WORK_MINUTES } from "../jobs/fields";
 import { JOB_EVENT_KINDS, JOB_STATUSES, LOAD_APPROVALS } from "../jobs/states";
 import { LIMITS } from "../limits";
+import { MAX_TRAILERS } from "../shifts/states";
 import {
   Id,
   Instant,
@@ -122,7 +123,7 @@ const OptionalFields = z
     vehicleId: Id.nullable(),
     trailerIds: z
       .array(Id)
-      .max(MAX_TRAILERS_PER_JOB, `A job takes at most ${MAX_TRAILERS_PER_JOB} trailers`)
+      .max(MAX_TRAILERS, `A job takes at most ${MAX_TRAILERS} trailers`)
       .transform((ids) => [...new Set(ids)]),
     /** Null follows `windowStart`. */
     plannedStart: Instant.nullable(),

@@ -29,3 +29,20 @@ export function exceptionOf(
   const isShort = (proof.itemCount ?? Infinity) < (expectedItemCount ?? 0);
   return isShort ? "short" : null;
 }
+
+/** How each outcome reads inside a sentence. */
+export const EXCEPTION_PHRASES: Record<DeliveryException, string> = {
+  short: "short",
+  damaged: "damaged",
+  part_refused: "in part, and the rest was refused",
+};
+
+export const FAILURE_PHRASES: Record<FailedDeliveryReason, string> = {
+  site_closed: "the site was closed",
+  nobody_to_receive: "nobody was there to receive it",
+  refused: "the receiver refused it",
+  no_access: "there was no safe access",
+  wrong_address: "the address was wrong",
+  out_of_time: "the driver ran out of time or hours",
+  other: "see the driver's note",
+};

@@ -1,7 +1,5 @@
 import { numberParser, type NumberRule } from "../fields/numbers";
 
-export const MAX_TRAILERS_PER_JOB = 4;
-
 export const ITEM_COUNT: NumberRule = { whole: true, max: 1_000_000 };
 export const WORK_MINUTES: NumberRule = {
   units: { min: 1, mins: 1, minutes: 1, m: 1, h: 60, hr: 60, hrs: 60, hour: 60, hours: 60 },

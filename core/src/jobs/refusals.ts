@@ -34,7 +34,8 @@ export const jobRefusals = {
   },
   job_owner_only: { status: 403, reason: "Only the firm that owns this job can do that" },
   job_assignee_only: { status: 403, reason: "Only the firm that carries this job can do that" },
-  driver_unavailable: { status: 409, reason: "Choose an active driver of your own firm" },
+  driver_unavailable: { status: 409, reason: "Choose an active person who has the driver role" },
+  job_vehicle_retired: { status: 409, reason: (rego: string) => `${rego} is retired` },
   job_vehicle_unpowered: { status: 409, reason: "Choose a powered vehicle, not a trailer" },
   job_trailer_powered: { status: 409, reason: "Only a trailer can go behind the vehicle" },
 } satisfies RefusalEntries;

@@ -28,6 +28,15 @@ export interface Standing {
   dispatchesForAssignee: boolean;
 }
 
+/** The job's driver, who holds no office role. */
+export const DRIVER_STANDING: Standing = {
+  drives: true,
+  drove: false,
+  watches: false,
+  dispatchesForOwner: false,
+  dispatchesForAssignee: false,
+};
+
 export function standingOn(job: JobParties, person: Person, everHeld = false): Standing {
   const isOwner = job.ownerOrgId === person.orgId;
   const isAssignee = job.assigneeOrgId === person.orgId;

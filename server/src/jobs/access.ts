@@ -24,3 +24,13 @@ export async function lockOwnJob(write: Write, id: string): Promise<HeldJob | Re
   const standing = standingOn(job, caller, mayHaveDriven && (await everHeld(db, id, caller.id)));
   return maySee(standing) || standing.drove ? { job, standing } : refuse("not_found", "Job");
 }
+
+/** Lists the records of one visible job, or with no `jobId` the caller's own or their firm's. */
+export async function listForJob<Answer>(
+  read: Read,
+  jobId: string | undefined,
+  list: (job: JobRow | undefined) => Promise<Answer>,
+): Promise<Answer | Refusal> {
+  const job = jobId ? await findVisibleJob(read, jobId) : undefined;
+  return jobId && !job ? refuse("not_found", "Job") : list(job);
+}

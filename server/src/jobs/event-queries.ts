@@ -1,5 +1,67 @@
-import type { Db, NewRow } from "../db/schema";
+import { can } from "@tjd/core/access/roles";
+import type { Page } from "@tjd/core/contracts/common";
+import type { JobHistoryEntry } from "@tjd/core/contracts/jobs";
+import { hasReached, type JobEventKind } from "@tjd/core/jobs/states";
+import { sql } from "kysely";
+import { readPage, type PageOrder } from "../db/paging";
+import type { Db, NewRow, Row } from "../db/schema";
+import type { Read } from "../http/context";
+import { presentEvent } from "./present";
+import type { JobRow } from "./queries";
+
+type HistoryRow = Row<"jobEvents"> & {
+  byName: string;
+  driverName: string | null;
+  shiftId: string | null;
+};
+
+const BY_NAME = sql<string>`(select name from users where id = "jobEvents"."byUserId")`;
+const DRIVER_NAME = sql<string | null>`(select name from users where id = "jobEvents"."driverId")`;
+// Worked out on reading, as a shift's start may reach the server after the steps taken in it.
+const SHIFT_ID = sql<string | null>`(select id from shifts
+  where shifts."driverId" = "jobEvents"."driverId" and "startAt" <= "jobEvents".at
+    and ("endAt" is null or "endAt" >= "jobEvents".at)
+  order by "startAt" desc limit 1)`;
+
+/** Their reasons are about the carrier's own people, such as a driver who is too tired. */
+const CARRIERS_AFFAIR: JobEventKind[] = ["declined", "unassigned", "undone"];
 
 export async function insertEvent(db: Db, event: NewRow<"jobEvents">): Promise<void> {
   await db.insertInto("jobEvents").values(event).execute();
+}
+
+function presentEntry(row: HistoryRow, readerOrgId: string): JobHistoryEntry {
+  const isOnTheJob = hasReached(row.status, "at_pickup");
+  const isFieldStep = isOnTheJob && row.kind === "step" && row.byUserId === row.driverId;
+  const isCarrier = row.orgId === readerOrgId;
+  return {
+    ...presentEvent(row),
+    byName: row.byName,
+    driverName: row.driverName,
+    outsideShift: isCarrier && isFieldStep && row.shiftId === null,
+    noPosition: isFieldStep && row.lat === null,
+    // Another firm learns where a driver is only from the pickup on.
+    ...(!isCarrier && !isOnTheJob && { lat: null, lng: null, accuracyM: null }),
+    ...(!isCarrier && CARRIERS_AFFAIR.includes(row.kind) && { reason: null }),
+  };
+}
+
+/** One job's history in the order applied, or else the caller's or their firm's, newest first. */
+export function listEvents(
+  { db, caller }: Read,
+  job: JobRow | undefined,
+  page: { cursor?: string; limit: number },
+): Promise<Page<JobHistoryEntry>> {
+  let events = db
+    .selectFrom("jobEvents")
+    .selectAll()
+    .select([BY_NAME.as("byName"), DRIVER_NAME.as("driverName"), SHIFT_ID.as("shiftId")]);
+  if (job) events = events.where("jobId", "=", job.id);
+  if (!can(caller, "watch")) events = events.where("driverId", "=", caller.id);
+  // A carrier does not see what passed while another firm had the job.
+  if (job?.ownerOrgId !== caller.orgId) events = events.where("orgId", "=", caller.orgId);
+  const order: PageOrder = job
+    ? { by: "jobEvents.sequence", direction: "asc" }
+    : { by: "jobEvents.at", direction: "desc" };
+  return readPage(events, order, page, (row) => presentEntry(row, caller.orgId));
 }

@@ -107,3 +107,29 @@ export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<
     .execute();
   return rows.map((row) => row.id);
 }
+
+/** The names of these people and organisations, and the regos of these vehicles. */
+export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
+  const rows = await db
+    .selectFrom("users")
+    .select(["id", "name"])
+    .where("id", "in", ids)
+    .unionAll(db.selectFrom("organisations").select(["id", "name"]).where("id", "in", ids))
+    .unionAll(db.selectFrom("vehicles").select(["id", "rego as name"]).where("id", "in", ids))
+    .execute();
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+/** Takes a driver's step only if the job stands as expected, which also locks it. */
+export function advanceIfAsExpected(
+  db: Db,
+  expected: Pick<JobRow, "id" | "driverId" | "status"> & { loadApproval?: LoadApproval },
+  status: JobRow["status"],
+): Promise<Pick<JobRow, "assigneeOrgId" | "eventCount"> | undefined> {
+  return db
+    .updateTable("jobs")
+    .set((row) => ({ status, eventCount: row("eventCount", "+", 1) }))
+    .where((where) => where.and(expected))
+    .returning(["assigneeOrgId", "eventCount"])
+    .executeTakeFirst();
+}

@@ -14,8 +14,6 @@ const captureColumns = {
   note: text(),
   at: instant(),
   ...positionColumns,
-  /** Set when it was recorded but not applied. */
-  refusedReason: nullable(text()),
   ...receiptColumns,
 };
 
@@ -34,6 +32,8 @@ export const deliveriesTables = {
       signatureKey: nullable(text()),
       itemCount: nullable(integer()),
       exception: nullable(text<DeliveryException>()),
+      /** Set when it was recorded but not applied. */
+      refusedReason: nullable(text()),
     },
     captureOptions,
   ),

@@ -1,0 +1,17 @@
+import { can } from "@tjd/core/access/roles";
+import type { Read } from "../http/context";
+import { findVisibleJob } from "../jobs/access";
+import { originOf } from "./queries";
+
+/** Whoever made a record may read it, as may their office and any office that sees its job. */
+export async function mayRead(
+  read: Read,
+  table: "proofs" | "failedDeliveries",
+  id: string,
+): Promise<boolean> {
+  const { caller } = read;
+  const origin = await originOf(read.db, table, id);
+  if (!origin) return false;
+  if (!can(caller, "watch")) return origin.byUserId === caller.id;
+  return origin.orgId === caller.orgId || (await findVisibleJob(read, origin.jobId)) !== undefined;
+}

@@ -1,0 +1,43 @@
+import { can } from "@tjd/core/access/roles";
+import { positionOf } from "@tjd/core/contracts/common";
+import type { NewFailedDelivery } from "@tjd/core/contracts/deliveries";
+import { checkAssignee } from "@tjd/core/jobs/standing";
+import { isRefusal, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import { newId } from "../db/ids";
+import { toFlag, toJson } from "../db/table";
+import type { Write } from "../http/context";
+import { receiptOf } from "../http/device-receipt";
+import { lockOwnJob, type HeldJob } from "../jobs/access";
+import { shiftForActivity } from "../shifts/activity";
+import type { CaptureRow } from "./present";
+
+type CaptureRequest = Omit<z.output<typeof NewFailedDelivery>, "reason">;
+
+/** Locks the job that a record from its drop is about, and fills the columns that all such have. */
+export async function beginCapture(
+  write: Write,
+  request: CaptureRequest,
+): Promise<(HeldJob & { capture: CaptureRow }) | Refusal> {
+  const { caller, now } = write;
+  const at = request.at ?? now;
+  if (can(caller, "drive")) await shiftForActivity(write, caller.id, at);
+  const held = await lockOwnJob(write, request.jobId);
+  if (isRefusal(held)) return held;
+  const isDriver = held.standing.drives || held.standing.drove;
+  const refusal = isDriver ? null : checkAssignee(held.standing);
+  if (refusal) return refusal;
+  const capture = {
+    id: request.id ?? newId(),
+    jobId: request.jobId,
+    orgId: caller.orgId,
+    byUserId: caller.id,
+    enteredByOffice: toFlag(!isDriver),
+    photoKeys: toJson([...new Set(request.photoKeys)]),
+    note: request.note ?? "",
+    at,
+    ...positionOf(request),
+    ...receiptOf(write, at),
+  };
+  return { ...held, capture };
+}

@@ -1,0 +1,37 @@
+import type { Proof } from "@tjd/core/contracts/deliveries";
+import { EXCEPTION_PHRASES } from "@tjd/core/deliveries/outcomes";
+import { resolveAlerts } from "../alerts/raise";
+import type { Write } from "../http/context";
+import { jobTitle, settleAlerts, tellBothFirms } from "../jobs/news";
+import type { JobRow } from "../jobs/queries";
+import { recordMove } from "../jobs/record-move";
+
+/** Marks a locked job delivered, at its proof's original time. */
+export async function completeJob(
+  write: Write,
+  before: JobRow,
+  proof: Proof,
+  reason?: string,
+): Promise<JobRow> {
+  const { lat, lng, accuracyM, exception } = proof;
+  const at = Date.parse(proof.at);
+  const enteredByOffice = proof.enteredByOffice || proof.byUserId !== write.caller.id;
+  const { job } = await recordMove(
+    write,
+    before,
+    { status: "delivered", at, lat, lng, accuracyM, reason, enteredByOffice },
+    { proofId: proof.id, deliveryProblem: exception },
+  );
+  await settleAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
+  if (at <= job.windowEnd)
+    await resolveAlerts(write, { kind: "job_late", refId: job.id }, "Was on time");
+  if (exception) {
+    await tellBothFirms(write, job, {
+      kind: "delivery_exception",
+      occurredAt: at,
+      message:
+        `${jobTitle(job)} was delivered ${EXCEPTION_PHRASES[exception]}. ${proof.note}`.trim(),
+    });
+  }
+  return job;
+}

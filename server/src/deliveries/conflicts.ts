@@ -1,0 +1,80 @@
+import type { Proof, Settlement } from "@tjd/core/contracts/deliveries";
+import { checkSettlement } from "@tjd/core/deliveries/rules";
+import { checkAssignee } from "@tjd/core/jobs/standing";
+import { STATUS_PHRASES } from "@tjd/core/jobs/states";
+import { isRefusal, type Refusal } from "@tjd/core/refusals";
+import { resolveAlerts } from "../alerts/raise";
+import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
+import { toFlag } from "../db/table";
+import type { Write } from "../http/context";
+import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm } from "../jobs/news";
+import { updateJob, type JobRow } from "../jobs/queries";
+import { completeJob } from "./complete";
+import { lockProof } from "./notes";
+import { insertProofNote, proofsBy } from "./queries";
+
+export async function raiseConflict(write: Write, job: JobRow, proof: Proof): Promise<void> {
+  await updateJob(write, job, { hasConflict: 1 });
+  const isAnothers = !proof.enteredByOffice && job.driverId !== proof.byUserId;
+  const state = STATUS_PHRASES[job.status] + (isAnothers ? " and no longer theirs" : "");
+  await tellCarrier(write, job, {
+    kind: "job_conflict",
+    occasion: proof.id,
+    occurredAt: Date.parse(proof.at),
+    message: `${proof.byName} recorded a delivery of ${jobTitle(job)}, which is ${state}. Accept it as delivered, or keep the job as it is.`,
+  });
+}
+
+/** Accepting leaves the load approval as it stood, so that a missed one stays on the record. */
+export async function decideConflict(
+  write: Write,
+  before: JobRow,
+  proof: Proof,
+  { accept, reason }: Settlement,
+): Promise<Proof> {
+  const { db, caller, now } = write;
+  const kind = accept ? "accepted" : "set_aside";
+  const note = { id: newId(), proofId: proof.id, text: reason, byUserId: caller.id, at: now };
+  await insertProofNote(db, { ...note, kind });
+  const identity = { kind: "job_conflict", refId: before.id, occasion: proof.id } as const;
+  await resolveAlerts(write, identity, accept ? "Accepted as delivered" : "Kept as is");
+
+  const proofs = await proofsBy(db, "jobId", before.id);
+  const hasConflict = toFlag(proofs.some(({ state }) => state === "conflict"));
+  const job = await updateJob(write, before, { hasConflict, version: before.version + 1 });
+  if (accept) await completeJob(write, job, proof, reason);
+  await tellDrivers(
+    write,
+    job,
+    job,
+    accept ? "was accepted as delivered" : `stays as it was: ${reason}`,
+  );
+  if (accept) await tellOtherFirm(write, job, "was accepted as delivered");
+  return proofs.find(({ id }) => id === proof.id)!;
+}
+
+export async function settleConflict(
+  write: Write,
+  proofId: string,
+  settlement: Settlement,
+): Promise<Proof | Refusal> {
+  const held = await lockProof(write, proofId);
+  if (isRefusal(held)) return held;
+  const { job, standing, proof } = held;
+  const refusal =
+    checkAssignee(standing) ?? checkSettlement(proof.state, job.status, settlement.accept);
+  if (refusal) return refusal;
+  await audit(write, {
+    action: settlement.accept ? "delivery accepted" : "delivery set aside",
+    subjectKind: "job",
+    subjectId: job.id,
+    before: { status: job.status },
+    after: {
+      status: settlement.accept ? "delivered" : job.status,
+      proofId,
+      reason: settlement.reason,
+    },
+  });
+  return decideConflict(write, job, proof, settlement);
+}

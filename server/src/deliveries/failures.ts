@@ -1,0 +1,54 @@
+import type { FailedDelivery, NewFailedDelivery } from "@tjd/core/contracts/deliveries";
+import { FAILURE_PHRASES } from "@tjd/core/deliveries/outcomes";
+import { checkFailedDelivery } from "@tjd/core/deliveries/rules";
+import { isRefusal, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import type { Write } from "../http/context";
+import { jobTitle, tellBothFirms } from "../jobs/news";
+import { recordMove } from "../jobs/record-move";
+import { attachFiles } from "../media/attachments";
+import { beginCapture } from "./capture";
+import { presentCapture } from "./present";
+import { insertFailure } from "./queries";
+
+/** "Could not deliver" alerts the office and leaves the job's status alone. */
+export async function recordFailure(
+  write: Write,
+  request: z.output<typeof NewFailedDelivery>,
+): Promise<FailedDelivery | Refusal> {
+  const begun = await beginCapture(write, request);
+  if (isRefusal(begun)) return begun;
+  const { job, standing, capture } = begun;
+  const { id, at, lat, lng, accuracyM, note } = capture;
+  const { reason, photoKeys } = request;
+  const refusal =
+    checkFailedDelivery(job.status, standing) ??
+    (await attachFiles(write, photoKeys, { kind: "failed_delivery", id }));
+  if (refusal) return refusal;
+
+  await insertFailure(write.db, { ...capture, reason });
+  const failure = { ...presentCapture({ ...capture, byName: write.caller.name }), reason };
+  const { enteredByOffice } = failure;
+  await recordMove(
+    write,
+    job,
+    {
+      kind: "not_delivered",
+      status: job.status,
+      at,
+      lat,
+      lng,
+      accuracyM,
+      reason: note,
+      enteredByOffice,
+    },
+    { deliveryProblem: "not_delivered" },
+  );
+  await tellBothFirms(write, job, {
+    kind: "delivery_failed",
+    occasion: id,
+    occurredAt: at,
+    message: `${jobTitle(job)} could not be delivered: ${FAILURE_PHRASES[reason]}. Set a new window, change the drop or cancel it.`,
+  });
+  return failure;
+}

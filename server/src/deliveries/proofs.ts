@@ -1,0 +1,82 @@
+import type { NewProof, Proof } from "@tjd/core/contracts/deliveries";
+import { exceptionOf } from "@tjd/core/deliveries/outcomes";
+import { checkProof } from "@tjd/core/deliveries/rules";
+import { isRefusal, type Refusal } from "@tjd/core/refusals";
+import { isDeepStrictEqual } from "node:util";
+import type { z } from "zod";
+import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
+import type { Write } from "../http/context";
+import type { JobRow } from "../jobs/queries";
+import { attachFiles } from "../media/attachments";
+import { beginCapture } from "./capture";
+import { completeJob } from "./complete";
+import { decideConflict, raiseConflict } from "./conflicts";
+import { presentProof } from "./present";
+import { insertProof, proofsBy } from "./queries";
+
+type Request = z.output<typeof NewProof>;
+
+export function fileKeysOf({ signatureKey, photoKeys }: Request): string[] {
+  return signatureKey ? [signatureKey, ...photoKeys] : photoKeys;
+}
+
+const CONTENT = [
+  "byUserId",
+  "at",
+  "receiverName",
+  "signatureKey",
+  "photoKeys",
+  "itemCount",
+  "note",
+] as const;
+
+/** A driver may send a refused proof again, and it is already on file. */
+async function resend(
+  write: Write,
+  job: JobRow,
+  stored: Proof,
+  refusal: Refusal | null,
+): Promise<Proof | Refusal> {
+  if (stored.id === job.proofId) return stored;
+  const reason = "Sent again once the job was at the drop";
+  return refusal ?? decideConflict(write, job, stored, { accept: true, reason });
+}
+
+/** Completes the job, or keeps the proof as a conflict and answers with the refusal. */
+export async function recordProof(write: Write, request: Request): Promise<Proof | Refusal> {
+  const begun = await beginCapture(write, request);
+  if (isRefusal(begun)) return begun;
+  const { job, standing, capture } = begun;
+  const refusal = checkProof(job, standing);
+  const row = {
+    ...capture,
+    receiverName: request.receiverName,
+    signatureKey: request.signatureKey ?? null,
+    itemCount: request.itemCount ?? null,
+    exception: exceptionOf(request, job.expectedItemCount),
+    refusedReason: refusal?.reason ?? null,
+  };
+  let proof = presentProof({ ...row, byName: write.caller.name }, []);
+
+  const stored = (await proofsBy(write.db, "jobId", job.id)).find(({ id }) => id === proof.id);
+  if (stored && CONTENT.every((field) => isDeepStrictEqual(stored[field], proof[field]))) {
+    return resend(write, job, stored, refusal);
+  }
+  // Corrected after a refusal: both versions are evidence.
+  if (stored) proof = { ...proof, id: newId() };
+
+  const unusable = await attachFiles(write, fileKeysOf(request), { kind: "proof", id: proof.id });
+  if (unusable) return unusable;
+  await insertProof(write.db, { ...row, id: proof.id });
+  if (proof.enteredByOffice) {
+    await audit(write, {
+      action: "paper proof entered",
+      subjectKind: "job",
+      subjectId: job.id,
+      after: proof,
+    });
+  }
+  await (refusal ? raiseConflict(write, job, proof) : completeJob(write, job, proof));
+  return refusal ?? proof;
+}

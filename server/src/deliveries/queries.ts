@@ -1,0 +1,96 @@
+import { can } from "@tjd/core/access/roles";
+import type { Page } from "@tjd/core/contracts/common";
+import type { FailedDelivery, Proof, ProofNote } from "@tjd/core/contracts/deliveries";
+import { iso } from "@tjd/core/time/iso";
+import { sql, type RawBuilder } from "kysely";
+import { readPage } from "../db/paging";
+import type { Db, NewRow, Row } from "../db/schema";
+import type { Read } from "../http/context";
+import type { JobRow } from "../jobs/queries";
+import { presentCapture, presentProof, type Named } from "./present";
+
+type Paging = { cursor?: string; limit: number };
+
+const BY_NAME = sql<string>`(select name from users where id = "byUserId")`.as("byName");
+
+/** The office sees all of a job's records, or its own firm's; a driver sees only their own. */
+function inScope({ caller }: Read, job: JobRow | undefined): RawBuilder<boolean> {
+  const ofJob = job ? sql<boolean>`"jobId" = ${job.id}` : sql<boolean>`"orgId" = ${caller.orgId}`;
+  return can(caller, "watch") ? ofJob : sql`${ofJob} and "byUserId" = ${caller.id}`;
+}
+
+export async function insertProof(db: Db, proof: NewRow<"proofs">): Promise<void> {
+  await db.insertInto("proofs").values(proof).execute();
+}
+
+export async function insertProofNote(db: Db, note: NewRow<"proofNotes">): Promise<void> {
+  await db.insertInto("proofNotes").values(note).execute();
+}
+
+export async function insertFailure(db: Db, failure: NewRow<"failedDeliveries">): Promise<void> {
+  await db.insertInto("failedDeliveries").values(failure).execute();
+}
+
+async function withNotes(db: Db, rows: Named<Row<"proofs">>[]): Promise<Proof[]> {
+  if (rows.length === 0) return [];
+  const found = await db
+    .selectFrom("proofNotes")
+    .selectAll()
+    .select(BY_NAME)
+    .where(
+      "proofId",
+      "in",
+      rows.map((row) => row.id),
+    )
+    .orderBy("at")
+    .orderBy("id")
+    .execute();
+  const notes = new Map<string, ProofNote[]>(rows.map((row) => [row.id, []]));
+  for (const { proofId, id, kind, text, byName, at } of found) {
+    notes.get(proofId)!.push({ id, kind, text, byName, at: iso(at) });
+  }
+  return rows.map((row) => presentProof(row, notes.get(row.id)!));
+}
+
+/** Any firm's: check that the caller may see its job. */
+export async function proofsBy(db: Db, field: "id" | "jobId", value: string): Promise<Proof[]> {
+  const proofs = db.selectFrom("proofs").selectAll().select(BY_NAME).where(field, "=", value);
+  return withNotes(db, await proofs.orderBy("at").execute());
+}
+
+export async function listProofs(
+  read: Read,
+  job: JobRow | undefined,
+  page: Paging,
+): Promise<Page<Proof>> {
+  const proofs = read.db.selectFrom("proofs").selectAll().select(BY_NAME).where(inScope(read, job));
+  const order = { by: "proofs.at", direction: "desc" } as const;
+  const { items, nextCursor } = await readPage(proofs, order, page, (row) => row);
+  return { items: await withNotes(read.db, items), nextCursor };
+}
+
+export function listFailures(
+  read: Read,
+  job: JobRow | undefined,
+  page: Paging,
+): Promise<Page<FailedDelivery>> {
+  const failures = read.db.selectFrom("failedDeliveries").selectAll().select(BY_NAME);
+  return readPage(
+    failures.where(inScope(read, job)),
+    { by: "failedDeliveries.at", direction: "desc" },
+    page,
+    (row) => ({ ...presentCapture(row), reason: row.reason }),
+  );
+}
+
+export function originOf(
+  db: Db,
+  table: "proofs" | "failedDeliveries",
+  id: string,
+): Promise<{ jobId: string; orgId: string; byUserId: string } | undefined> {
+  return db
+    .selectFrom(table)
+    .select(["jobId", "orgId", "byUserId"])
+    .where("id", "=", id)
+    .executeTakeFirst();
+}

@@ -1,0 +1,50 @@
+import type { AssignmentOutcome } from "@tjd/core/jobs/assignment";
+import { loadChanges, type LoadChange, type LoadFacts } from "@tjd/core/loads/voiding";
+import { fromJson } from "../db/table";
+import type { Write } from "../http/context";
+import { placesOf } from "./fields";
+import { settleAlerts, tellDrivers, tellOtherFirm } from "./news";
+import { jobRowById, type JobRow } from "./queries";
+import { recordMove } from "./record-move";
+import { rememberPlaces } from "./search-queries";
+
+function loadFactsOf(job: JobRow): LoadFacts {
+  return { ...job, trailerIds: fromJson(job.trailerIds), dangerousGoods: job.dangerousGoods === 1 };
+}
+
+/** A new window or drop is the dispatcher's answer to a failed delivery, and to a late job. */
+async function followReplan(write: Write, before: JobRow, job: JobRow): Promise<JobRow> {
+  const differs = (column: keyof JobRow): boolean => job[column] !== before[column];
+  if (differs("windowEnd")) await settleAlerts(write, job, ["job_late"], "New window set");
+  const isReplanned = (["windowStart", "windowEnd", "deliverFrom", "dropAddress"] as const).some(
+    differs,
+  );
+  if (!isReplanned || job.deliveryProblem !== "not_delivered") return job;
+  await settleAlerts(write, job, ["delivery_failed"], "New window or drop set");
+  const replan = { status: job.status, kind: "replanned" } as const;
+  return (await recordMove(write, job, replan, { deliveryProblem: null })).job;
+}
+
+/** All that follows from a saved edit: moves, a voided load approval, and news of it. */
+export async function followEdit(
+  write: Write,
+  before: JobRow,
+  saved: JobRow,
+  outcome: AssignmentOutcome | null,
+): Promise<JobRow> {
+  let job = await followReplan(write, before, saved);
+  const changes: LoadChange[] = loadChanges(loadFactsOf(before), loadFactsOf(job));
+  if (outcome) {
+    const leaving = outcome.status === "draft" ? { ...job, driverId: before.driverId } : job;
+    job = (await recordMove(write, leaving, outcome)).job;
+    if (outcome.kind !== "handover") changes.push("unassigned");
+    await settleAlerts(write, job, ["job_declined", "job_driver_inactive"], "Assignment changed");
+  }
+  //VOID
+  if (JSON.stringify(placesOf(before)) !== JSON.stringify(placesOf(job))) {
+    await rememberPlaces(write, placesOf(job));
+  }
+  await tellDrivers(write, before, job, "was changed by the office");
+  await tellOtherFirm(write, job, "was changed");
+  return (await jobRowById(write.db, job.id))!;
+}

@@ -1,0 +1,90 @@
+import type { Job, JobEdit } from "@tjd/core/contracts/jobs";
+import { assignmentOutcome, checkDeletion } from "@tjd/core/jobs/assignment";
+import { checkUnfinished } from "@tjd/core/jobs/moves";
+import { checkAssignee, checkOwner, type Standing } from "@tjd/core/jobs/standing";
+import { checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import { audit } from "../audit/audit";
+import type { Write } from "../http/context";
+import { findVisibleJob, lockOwnJob } from "./access";
+import { followEdit } from "./after-edit";
+import { checkWindow, withFields, type JobFields } from "./fields";
+import { settleAlerts } from "./news";
+import { checkPlan, lockCrew } from "./plan";
+import { presentJob } from "./present";
+import { deleteJob, updateJob, type JobRow } from "./queries";
+
+type Column = keyof JobRow;
+
+const CREW: Column[] = ["driverId", "vehicleId", "trailerIds"];
+/** The carrier plans these. Everything else is the owner's booking. */
+const PLAN: Column[] = [...CREW, "plannedStart", "workMinutes"];
+
+function changedColumns(before: JobRow, after: JobRow): Column[] {
+  return (Object.keys(after) as Column[]).filter((column) => after[column] !== before[column]);
+}
+
+function checkRights(standing: Standing, fields: JobFields, changed: Column[]): Refusal | null {
+  // Named at all, not only changed: a refusal must not tell a partner whether a guess was right.
+  const touchesBooking =
+    "pricingNotes" in fields || changed.some((column) => !PLAN.includes(column));
+  const touchesPlan = changed.some((column) => PLAN.includes(column) && column in fields);
+  return (
+    (touchesBooking ? checkOwner(standing) : null) ?? (touchesPlan ? checkAssignee(standing) : null)
+  );
+}
+
+export async function editJob(
+  write: Write,
+  id: string,
+  body: z.output<typeof JobEdit>,
+): Promise<Job | Refusal> {
+  const { version, assignmentReason, ...fields } = body;
+  const seen = await findVisibleJob(write, id);
+  if (!seen) return refuse("not_found", "Job");
+  await lockCrew(write, { ...seen, ...fields });
+  const held = await lockOwnJob(write, id);
+  if (isRefusal(held)) return held;
+
+  const { job, standing } = held;
+  const before = await presentJob(write, job);
+  const planned = withFields(job, fields);
+  const changed = changedColumns(job, planned);
+  const outcome = assignmentOutcome(job, planned);
+  const isPricingOnly = changed.every((column) => column === "pricingNotes");
+  const refusal =
+    checkVersion(version, before) ??
+    checkRights(standing, fields, changed) ??
+    // The price is often settled after the delivery, and is no part of its evidence.
+    (isPricingOnly ? null : checkUnfinished(job.status)) ??
+    checkWindow(planned);
+  if (refusal) return refusal;
+  if (isRefusal(outcome)) return outcome;
+  if (changed.length === 0) return before;
+
+  const planRefusal = await checkPlan(write, planned, job); //ASSIGN
+  if (planRefusal) return planRefusal;
+
+  const wasSeen = job.driverSeenVersion === job.version;
+  const saved = await updateJob(write, job, {
+    ...Object.fromEntries(changed.map((column) => [column, planned[column]])),
+    version: job.version + 1,
+    ...(isPricingOnly && wasSeen && { driverSeenVersion: job.version + 1 }),
+  });
+  const final = isPricingOnly ? saved : await followEdit(write, job, saved, outcome);
+  const after = await presentJob(write, final);
+  await audit(write, { action: "changed", subjectKind: "job", subjectId: id, before, after });
+  return after;
+}
+
+export async function removeJob(write: Write, id: string): Promise<{ ok: true } | Refusal> {
+  const held = await lockOwnJob(write, id);
+  if (isRefusal(held)) return held;
+  const before = await presentJob(write, held.job);
+  const refusal = checkOwner(held.standing) ?? checkDeletion(before);
+  if (refusal) return refusal;
+  await deleteJob(write.db, id);
+  await settleAlerts(write, held.job, ["job_late"], "Job deleted");
+  await audit(write, { action: "deleted", subjectKind: "job", subjectId: id, before });
+  return { ok: true };
+}

@@ -1,0 +1,85 @@
+import type { AlertKind } from "@tjd/core/alerts/kinds";
+import { dateIn } from "@tjd/core/time/calendar";
+import { raiseAlert, resolveAlerts, type NewAlert } from "../alerts/raise";
+import type { Work, Write } from "../http/context";
+import type { JobRow } from "./queries";
+
+/** "Job 12 (Acme)", to open an alert's sentence. */
+export function jobTitle({ number, customer }: JobRow): string {
+  return `Job ${number} (${customer})`;
+}
+
+type JobAlert = Pick<NewAlert, "kind" | "message" | "occasion" | "occurredAt" | "detail">;
+
+/** Alerts the office of the firm that carries the job. */
+export async function tellCarrier(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
+  const { id, assigneeOrgId: orgId, driverId } = job;
+  await raiseAlert(work, { ...alert, orgId, refId: id, jobId: id, driverId });
+}
+
+/** Alerts the owner's office, when another firm carries the job. */
+export async function tellOwner(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
+  if (job.ownerOrgId === job.assigneeOrgId) return;
+  await raiseAlert(work, { ...alert, orgId: job.ownerOrgId, refId: job.id, jobId: job.id });
+}
+
+export async function tellBothFirms(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
+  await tellCarrier(work, job, alert);
+  await tellOwner(work, job, alert);
+}
+
+export async function settleAlerts(
+  work: Work,
+  job: JobRow,
+  kinds: AlertKind[],
+  resolution: string,
+): Promise<void> {
+  for (const kind of kinds) await resolveAlerts(work, { kind, refId: job.id }, resolution);
+}
+
+const holderOf = (job?: JobRow): string | null =>
+  job?.status === "draft" ? null : (job?.driverId ?? null);
+
+async function tellDriver(
+  write: Write,
+  job: JobRow,
+  driverId: string,
+  what: string,
+): Promise<void> {
+  if (driverId === write.caller.id) return;
+  await raiseAlert(write, {
+    kind: "job_changed",
+    orgId: job.assigneeOrgId,
+    refId: job.id,
+    occasion: `${job.version} ${driverId}`,
+    audience: "driver",
+    driverId,
+    jobId: job.id,
+    message: `${jobTitle(job)} ${what}.`,
+  });
+}
+
+/** Tells drivers that the office gave them a job for today, took one away, or changed one. */
+export async function tellDrivers(
+  write: Write,
+  before: JobRow | undefined,
+  after: JobRow,
+  what: string | null,
+): Promise<void> {
+  const [previous, current] = [holderOf(before), holderOf(after)];
+  if (previous === current) {
+    if (current && what) await tellDriver(write, after, current, what);
+    return;
+  }
+  if (previous) await tellDriver(write, after, previous, "is no longer yours");
+  const isDue = dateIn(after.timezone, after.plannedStart) <= dateIn(after.timezone, write.now);
+  if (current && isDue) await tellDriver(write, after, current, "is yours today");
+}
+
+/** A change to a subcontracted job alerts the firm that did not make it. */
+export async function tellOtherFirm(write: Write, job: JobRow, what: string): Promise<void> {
+  if (job.ownerOrgId === job.assigneeOrgId) return;
+  const tell = write.caller.orgId === job.ownerOrgId ? tellCarrier : tellOwner;
+  const message = `${jobTitle(job)} ${what} by the partner.`;
+  await tell(write, job, { kind: "job_changed", occasion: String(job.version), message });
+}

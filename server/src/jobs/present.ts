@@ -1,0 +1,139 @@
+import { can } from "@tjd/core/access/roles";
+import type { Job, JobEvent, JobSummary } from "@tjd/core/contracts/jobs";
+import { iso } from "@tjd/core/time/iso";
+import type { Row } from "../db/schema";
+import { fromJson } from "../db/table";
+import type { Caller, Read } from "../http/context";
+import { presentReceipt } from "../http/device-receipt";
+import { namesById, type JobRow } from "./queries";
+
+export const SUMMARY_COLUMNS = [
+  "id",
+  "number",
+  "ownerOrgId",
+  "assigneeOrgId",
+  "driverId",
+  "vehicleId",
+  "customer",
+  "pickupAddress",
+  "pickupLat",
+  "pickupLng",
+  "dropAddress",
+  "dropLat",
+  "dropLng",
+  "windowStart",
+  "windowEnd",
+  "loadDesc",
+  "weightKg",
+  "status",
+  "loadApproval",
+  "deliveryProblem",
+  "hasConflict",
+  "version",
+  "driverSeenVersion",
+  "pricingNotes",
+] as const;
+
+export type SummaryRow = Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]> &
+  Pick<JobSummary, "driverName" | "vehicleRego">;
+
+function isOnDriverPhone(row: SummaryRow): boolean {
+  const hasNewsForDriver =
+    row.driverId !== null && row.status !== "draft" && row.status !== "delivered";
+  return !hasNewsForDriver || row.driverSeenVersion === row.version;
+}
+
+export function presentSummary(row: SummaryRow, caller: Caller): JobSummary {
+  const seesPricing = row.ownerOrgId === caller.orgId && can(caller, "dispatch");
+  return {
+    id: row.id,
+    number: row.number,
+    ownerOrgId: row.ownerOrgId,
+    assigneeOrgId: row.assigneeOrgId,
+    driverId: row.driverId,
+    driverName: row.driverName,
+    vehicleId: row.vehicleId,
+    vehicleRego: row.vehicleRego,
+    customer: row.customer,
+    pickup: { address: row.pickupAddress, lat: row.pickupLat, lng: row.pickupLng },
+    drop: { address: row.dropAddress, lat: row.dropLat, lng: row.dropLng },
+    windowStart: iso(row.windowStart),
+    windowEnd: iso(row.windowEnd),
+    loadDesc: row.loadDesc,
+    weightKg: row.weightKg,
+    status: row.status,
+    loadApproval: row.loadApproval,
+    deliveryProblem: row.deliveryProblem,
+    hasConflict: row.hasConflict === 1,
+    onDriverPhone: isOnDriverPhone(row),
+    ...(seesPricing && { pricingNotes: row.pricingNotes }),
+  };
+}
+
+function presentNamed(row: JobRow, names: Map<string | null, string>, caller: Caller): Job {
+  const trailerIds = fromJson(row.trailerIds);
+  const driverName = names.get(row.driverId) ?? null;
+  const vehicleRego = names.get(row.vehicleId) ?? null;
+  return {
+    ...presentSummary({ ...row, driverName, vehicleRego }, caller),
+    version: row.version,
+    ownerName: names.get(row.ownerOrgId)!,
+    assigneeName: names.get(row.assigneeOrgId)!,
+    reference: row.reference,
+    pickupContactName: row.pickupContactName,
+    pickupContactPhone: row.pickupContactPhone,
+    dropContactName: row.dropContactName,
+    dropContactPhone: row.dropContactPhone,
+    instructions: row.instructions,
+    timezone: row.timezone,
+    pickupBy: iso(row.pickupBy),
+    deliverFrom: iso(row.deliverFrom),
+    plannedStart: iso(row.plannedStart),
+    workMinutes: row.workMinutes,
+    trailerIds,
+    trailerRegos: trailerIds.map((id) => names.get(id)!),
+    expectedItemCount: row.expectedItemCount,
+    dangerousGoods: row.dangerousGoods === 1,
+    wasDispatched: row.wasDispatched === 1,
+    finishedAt: iso(row.finishedAt),
+  };
+}
+
+/** Whole jobs as the caller may see them, with one query for all of their names. */
+export async function presentJobs({ db, caller }: Read, rows: JobRow[]): Promise<Job[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.flatMap((row) => [
+    row.ownerOrgId,
+    row.assigneeOrgId,
+    row.driverId,
+    row.vehicleId,
+    ...fromJson(row.trailerIds),
+  ]);
+  const names = await namesById(
+    db,
+    [...new Set(ids)].filter((id) => id !== null),
+  );
+  return rows.map((row) => presentNamed(row, names, caller));
+}
+
+export async function presentJob(read: Read, row: JobRow): Promise<Job> {
+  return (await presentJobs(read, [row]))[0]!;
+}
+
+export function presentEvent(row: Row<"jobEvents">): JobEvent {
+  const { id, jobId, kind, status, lat, lng, accuracyM, byUserId, reason } = row;
+  return {
+    id,
+    jobId,
+    kind,
+    status,
+    lat,
+    lng,
+    accuracyM,
+    byUserId,
+    reason,
+    at: iso(row.at),
+    enteredByOffice: row.enteredByOffice === 1,
+    ...presentReceipt(row),
+  };
+}

@@ -1,0 +1,58 @@
+import type { Place } from "@tjd/core/contracts/jobs";
+import { sql, type RawBuilder } from "kysely";
+import type { Read, Write } from "../http/context";
+
+const PLACES_OFFERED = 4;
+
+/** Lower case and without accents, so that "nguyen" finds "Nguyễn" on both databases. */
+export function searchable(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/\p{Diacritic}/gu, "")
+    .toLowerCase();
+}
+
+/** True of a row whose `searchText` holds every word, in any order. */
+export function holdsWords(search: string): RawBuilder<boolean> {
+  const tests = searchable(search)
+    .split(" ")
+    .map((word) => sql`"searchText" like ${`%${word.replace(/[!%_]/g, "!$&")}%`} escape '!'`);
+  return sql`(${sql.join(tests, sql` and `)})`;
+}
+
+/** An address keeps the coordinates that it last had. */
+export async function rememberPlaces({ db, caller, now }: Write, places: Place[]): Promise<void> {
+  const byText = new Map(places.map((place) => [searchable(place.address), place]));
+  // Sorted, so that two transactions never wait on each other's rows.
+  const rows = [...byText.keys()]
+    .sort()
+    .map((searchText) => ({
+      ...byText.get(searchText)!,
+      searchText,
+      orgId: caller.orgId,
+      usedAt: now,
+    }));
+  await db
+    .insertInto("jobPlaces")
+    .values(rows)
+    .onConflict((clash) =>
+      clash.columns(["orgId", "searchText"]).doUpdateSet(({ fn, ref }) => ({
+        address: ref("excluded.address"),
+        lat: fn.coalesce("excluded.lat", "jobPlaces.lat"),
+        lng: fn.coalesce("excluded.lng", "jobPlaces.lng"),
+        usedAt: now,
+      })),
+    )
+    .execute();
+}
+
+export function findPlaces({ db, caller }: Read, search: string): Promise<Place[]> {
+  return db
+    .selectFrom("jobPlaces")
+    .select(["address", "lat", "lng"])
+    .where("orgId", "=", caller.orgId)
+    .where(holdsWords(search))
+    .orderBy("usedAt", "desc")
+    .limit(PLACES_OFFERED)
+    .execute();
+}
