@@ -10,17 +10,17 @@ export function readPicked(asset: { uri: string }): Promise<Uint8Array> {
   return new File(asset.uri).bytes();
 }
 
-/** Decodes a photo upright at the size that is kept, and lends it to `use`. */
+/** Decodes a photo upright at the size that is kept, and lends it to `consume`. */
 export async function withFittedImage<Result>(
   asset: ImagePickerAsset,
-  use: (image: ImageRef) => Promise<Result>,
+  consume: (image: ImageRef) => Promise<Result>,
 ): Promise<Result> {
   const context = ImageManipulator.manipulate(asset.uri);
   // The decoded image is upright, which the size reported by a picker need not be.
   const upright = await context.renderAsync();
   const image = await context.resize(fitPhoto(upright)).renderAsync();
   try {
-    return await use(image);
+    return await consume(image);
   } finally {
     for (const shared of [image, upright, context]) shared.release();
   }

@@ -14,7 +14,7 @@ export async function readPicked(asset: { uri: string }): Promise<Uint8Array> {
 
 export async function withFittedImage<Result>(
   asset: ImagePickerAsset,
-  use: (image: ImageRef) => Promise<Result>,
+  consume: (image: ImageRef) => Promise<Result>,
 ): Promise<Result> {
   const size = fitPhoto(asset);
   const context = ImageManipulator.manipulate(asset.uri);
@@ -22,7 +22,7 @@ export async function withFittedImage<Result>(
   // JPEG has no transparency, and a canvas would fill it with black.
   const image = await context.extent({ ...size, backgroundColor: color.page }).renderAsync();
   try {
-    return await use(image);
+    return await consume(image);
   } finally {
     // The web's image holds a lossless copy behind an address that the library never frees.
     if ("uri" in image) URL.revokeObjectURL(String(image.uri));

@@ -29,6 +29,11 @@ export const loadRefusals = {
     reason:
       "The office found a failed item that the code did not cover, so it must decide this load",
   },
+  load_own_authority: { status: 403, reason: "You cannot pre-authorise your own load" },
+  load_authority_unscheduled: {
+    status: 409,
+    reason: "Schedule the job before pre-authorising its load",
+  },
   load_not_in_review: { status: 409, reason: "These photos are not waiting for a review" },
   load_partner_decides: { status: 403, reason: "The firm that carries this job decides its load" },
 } satisfies RefusalEntries;

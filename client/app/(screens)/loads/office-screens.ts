@@ -1,3 +1,22 @@
+import Loads from "@/app/(tabs)/loads";
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+import { t } from "@/locales/en/loads-office";
+import LoadReview from "./load-review";
 
-export const screens: ScreenDefinition[] = [];
+export const screens: ScreenDefinition[] = [
+  {
+    name: "Loads",
+    path: "/office/loads",
+    title: t("title"),
+    component: Loads,
+    right: "decide",
+    tab: "inventory",
+  },
+  {
+    name: "LoadReview",
+    path: "/office/loads/:jobId",
+    title: t("review.title"),
+    component: LoadReview,
+    right: "watch",
+  },
+];

@@ -1,0 +1,26 @@
+import { can } from "@tjd/core/access/roles";
+import { checkLoadIsDue } from "@tjd/core/loads/submission";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import type { Read, Write } from "../http/context";
+import { lockOwnJob } from "../jobs/access";
+import type { JobRow } from "../jobs/queries";
+
+/** The firm that carries a job decides its load. The owner of a subcontracted job only watches. */
+export function decidesLoadOf({ caller }: Read, job: JobRow): boolean {
+  return can(caller, "decide") && job.assigneeOrgId === caller.orgId;
+}
+
+export async function lockJobToDecide(write: Write, jobId: string): Promise<JobRow | Refusal> {
+  const held = await lockOwnJob(write, jobId);
+  if (isRefusal(held)) return held;
+  return decidesLoadOf(write, held.job) ? held.job : refuse("load_partner_decides");
+}
+
+/** Locks a job whose load the caller, as its driver, may check now. */
+export async function lockJobToDrive(write: Write, jobId: string): Promise<JobRow | Refusal> {
+  const held = await lockOwnJob(write, jobId);
+  if (isRefusal(held)) return held;
+  const { job, standing } = held;
+  if (!standing.drives) return refuse(standing.drove ? "job_reassigned" : "not_allowed");
+  return checkLoadIsDue(job.status) ?? job;
+}

@@ -1,0 +1,165 @@
+import type {
+  LoadDecision,
+  NewCodeApproval,
+  NewLoadDecision,
+  NewPhotoReview,
+} from "@tjd/core/contracts/loads";
+import { checkDecision, checkIsWaiting } from "@tjd/core/loads/approval";
+import { checkLoadIsDue } from "@tjd/core/loads/submission";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import type { z } from "zod";
+import { checkCallerMayApprove } from "../accounts/approver";
+import { someoneElseHolds } from "../accounts/queries";
+import { raiseAlert, type NewAlert } from "../alerts/raise";
+import { redeemCode } from "../codes/service";
+import { fromJson } from "../db/table";
+import type { Write } from "../http/context";
+import type { JobRow } from "../jobs/queries";
+import { lockJobToDecide, lockJobToDrive } from "./access";
+import { checkRowsOf, decisionsOf, updateCheck, type CheckRow } from "./queries";
+import { recordDecision, settleCheck } from "./settle";
+
+/** The check that was named, or else the job's latest. */
+async function checkOf(
+  { db }: Write,
+  jobId: string,
+  checkId: string | undefined,
+): Promise<CheckRow | Refusal> {
+  const checks = await checkRowsOf(db, [jobId]);
+  if (checkId === undefined) return checks.at(-1) ?? refuse("load_not_waiting");
+  return checks.find(({ id }) => id === checkId) ?? refuse("not_found", "Load check");
+}
+
+function about(job: JobRow, check: CheckRow): Omit<NewAlert, "kind" | "message"> {
+  return { orgId: check.orgId, refId: check.id, jobId: job.id, driverId: job.driverId };
+}
+
+export async function decideLoad(
+  write: Write,
+  request: z.output<typeof NewLoadDecision>,
+): Promise<LoadDecision | Refusal> {
+  const { caller } = write;
+  const { id, jobId, checkId, approved } = request;
+  const reason = request.reason ?? "";
+  const job = await lockJobToDecide(write, jobId);
+  if (isRefusal(job)) return job;
+  const check = await checkOf(write, jobId, checkId);
+  if (isRefusal(check)) return check;
+
+  // After a handover the load is the new driver's own as well.
+  const driverId = job.driverId === caller.id ? caller.id : check.driverId;
+  const someoneElseMayApprove = driverId !== caller.id || (await someoneElseHolds(write, "decide"));
+  const verdict =
+    checkLoadIsDue(job.status) ??
+    checkDecision(
+      { state: check.state, driverId, failures: fromJson(check.failures) },
+      { approved, reason, deciderId: caller.id, someoneElseMayApprove },
+    );
+  if (isRefusal(verdict)) return verdict;
+
+  const { route } = verdict;
+  const outcome = approved ? "approved" : "rejected";
+  // Only a self-approval can have waited in an outbox.
+  const at = route === "self" ? request.at : undefined;
+  const { decision } = await settleCheck(write, job, check, {
+    id,
+    outcome,
+    route,
+    by: caller,
+    reason,
+    at,
+  });
+  if (route === "person") {
+    const message = `${caller.name} ${outcome} the load of job ${job.number}${reason && `: ${reason}`}`;
+    await raiseAlert(write, {
+      ...about(job, check),
+      kind: "load_decided",
+      audience: "driver",
+      message,
+    });
+  }
+  return decision;
+}
+
+export async function approveByCode(
+  write: Write,
+  request: z.output<typeof NewCodeApproval>,
+): Promise<LoadDecision | Refusal> {
+  const { id, jobId, checkId, proof, at } = request;
+  const { db, caller } = write;
+  const job = await lockJobToDrive(write, jobId);
+  if (isRefusal(job)) return job;
+  const check = await checkOf(write, jobId, checkId);
+  if (isRefusal(check)) return check;
+
+  const conflict = async (refusal: Refusal, what: string): Promise<Refusal> => {
+    const message = `${caller.name} entered a read-back code for job ${job.number}, but ${what}`;
+    await raiseAlert(write, {
+      ...about(job, check),
+      kind: "code_conflict",
+      audience: "both",
+      message,
+      occurredAt: at,
+    });
+    return refusal;
+  };
+
+  const code = await redeemCode(write, {
+    driverId: caller.id,
+    subjectId: checkId,
+    purposes: ["load", "load_with_failures"],
+    proof,
+  });
+  if (!code) return conflict(refuse("code_not_issued"), "no approver issued it");
+  // The check may have synced, and been approved another way, while the driver was on the phone.
+  if (check.state === "approved")
+    return (await decisionsOf(db, [jobId])).find((one) => one.checkId === checkId)!;
+  const decided = checkIsWaiting(check.state);
+  if (decided) return conflict(decided, `the check had been ${check.state}`);
+  if (code.purpose === "load" && fromJson(check.failures).length > 0) {
+    return conflict(refuse("load_code_misses_failure"), "it did not cover a failed item");
+  }
+
+  const by = { id: code.issuedBy, name: code.issuedByName };
+  const { decision } = await settleCheck(write, job, check, {
+    id,
+    outcome: "approved",
+    route: "code",
+    by,
+    reason: code.note,
+    at,
+  });
+  return decision;
+}
+
+/** A concern alerts people, and never changes the approval. */
+export async function reviewPhotos(
+  write: Write,
+  { jobId, checkId, concern }: z.output<typeof NewPhotoReview>,
+): Promise<LoadDecision | Refusal> {
+  const { db, caller } = write;
+  const job = await lockJobToDecide(write, jobId);
+  if (isRefusal(job)) return job;
+  const check = await checkOf(write, jobId, checkId);
+  if (isRefusal(check)) return check;
+  if (check.queue !== "review") return refuse("load_not_in_review");
+  const reviewer = await checkCallerMayApprove(write, check.driverId, "decide");
+  if (isRefusal(reviewer)) return reviewer;
+
+  await updateCheck(db, checkId, { queue: null });
+  write.changed.driver(job.driverId);
+  if (concern) {
+    const message = `${caller.name} raised a concern about the load of job ${job.number}: ${concern}`;
+    await raiseAlert(write, {
+      ...about(job, check),
+      kind: "load_concern",
+      audience: "both",
+      message,
+    });
+  }
+  return recordDecision(write, check, {
+    outcome: concern ? "concern" : "reviewed",
+    by: caller,
+    reason: concern,
+  });
+}

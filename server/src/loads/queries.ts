@@ -1,0 +1,92 @@
+import type { LoadDecision } from "@tjd/core/contracts/loads";
+import { iso } from "@tjd/core/time/iso";
+import type { Db, NewRow, Row, RowChange } from "../db/schema";
+import { fromJson } from "../db/table";
+
+export type CheckRow = Row<"loadChecks"> & { driverName: string };
+
+/** Each job's attempts, oldest first. */
+export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<CheckRow[]> {
+  if (jobIds.length === 0) return [];
+  return db
+    .selectFrom("loadChecks")
+    .innerJoin("users", "users.id", "driverId")
+    .selectAll("loadChecks")
+    .select("users.name as driverName")
+    .where("jobId", "in", jobIds)
+    .orderBy("jobId")
+    .orderBy("attempt")
+    .execute();
+}
+
+export async function insertCheck(db: Db, check: NewRow<"loadChecks">): Promise<void> {
+  await db.insertInto("loadChecks").values(check).execute();
+}
+
+export async function updateCheck(
+  db: Db,
+  id: string,
+  change: Pick<RowChange<"loadChecks">, "state" | "queue" | "alertDueAt">,
+): Promise<void> {
+  await db.updateTable("loadChecks").set(change).where("id", "=", id).execute();
+}
+
+export async function insertDecision(db: Db, decision: NewRow<"loadDecisions">): Promise<void> {
+  await db.insertInto("loadDecisions").values(decision).execute();
+}
+
+export async function decisionsOf(db: Db, jobIds: readonly string[]): Promise<LoadDecision[]> {
+  if (jobIds.length === 0) return [];
+  const rows = await db
+    .selectFrom("loadDecisions")
+    .leftJoin("users", "users.id", "byUserId")
+    .selectAll("loadDecisions")
+    .select("users.name as byName")
+    .where("jobId", "in", jobIds)
+    .orderBy("receivedAt")
+    // Within one millisecond, "approved" sorts ahead of all that can follow it.
+    .orderBy("outcome")
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    changes: fromJson(row.changes),
+    withdrawn: row.withdrawn === 1,
+    at: iso(row.at),
+  }));
+}
+
+/** The dangerous goods licences of one driver and of the firm's vehicles. */
+export function goodsLicencesOf(
+  db: Db,
+  orgId: string,
+  driverId: string,
+): Promise<{ subjectId: string; expiresAt: string }[]> {
+  return db
+    .selectFrom("complianceItems")
+    .select(["subjectId", "sortDate as expiresAt"])
+    .where("orgId", "=", orgId)
+    .where("status", "=", "current")
+    .where("kind", "=", "dangerous_goods")
+    .where((where) =>
+      where.or([where("subjectType", "=", "vehicle"), where("subjectId", "=", driverId)]),
+    )
+    .execute();
+}
+
+/** The firm's unfinished jobs that this driver or this vehicle is booked for. */
+export function openJobsSharing(
+  db: Db,
+  orgId: string,
+  driverId: string,
+  vehicleId: string | null,
+): Promise<Row<"jobs">[]> {
+  return db
+    .selectFrom("jobs")
+    .selectAll()
+    .where("assigneeOrgId", "=", orgId)
+    .where("finishedAt", "is", null)
+    .where((where) =>
+      where.or([where("driverId", "=", driverId), where("vehicleId", "=", vehicleId)]),
+    )
+    .execute();
+}

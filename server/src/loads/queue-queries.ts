@@ -1,0 +1,58 @@
+import type { Page } from "@tjd/core/contracts/common";
+import type { LoadCounts, LoadQueueQuery, QueuedLoad } from "@tjd/core/contracts/loads";
+import { iso } from "@tjd/core/time/iso";
+import type { SelectQueryBuilder } from "kysely";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Schema } from "../db/schema";
+import { fromJson } from "../db/table";
+import type { Read, Scope } from "../http/context";
+
+const SWEEP_BATCH = 500;
+
+/** Nobody waits at a dock for a job that has ended, but its photos may still need a review. */
+function queued({ db, caller }: Read): SelectQueryBuilder<Schema, "loadChecks" | "jobs", object> {
+  return db
+    .selectFrom("loadChecks")
+    .innerJoin("jobs", "jobs.id", "jobId")
+    .where("loadChecks.orgId", "=", caller.orgId)
+    .where("queue", "is not", null)
+    .where((where) => where.or([where("queue", "=", "review"), where("finishedAt", "is", null)]));
+}
+
+export function listQueue(
+  read: Read,
+  query: z.output<typeof LoadQueueQuery>,
+): Promise<Page<QueuedLoad>> {
+  const loads = queued(read)
+    .innerJoin("users", "users.id", "loadChecks.driverId")
+    .selectAll("loadChecks")
+    .select(["jobs.number as jobNumber", "customer", "pickupAddress", "users.name as driverName"])
+    .where("queue", "=", query.list);
+  return readPage(loads, { by: "loadChecks.receivedAt", direction: "asc" }, query, (row) => ({
+    ...row,
+    submittedAt: iso(row.submittedAt),
+    receivedAt: iso(row.receivedAt),
+    regos: fromJson(row.regos),
+    photoKeys: fromJson(row.photoKeys),
+    failures: fromJson(row.failures),
+  }));
+}
+
+export function countQueues(read: Read): Promise<LoadCounts> {
+  return queued(read)
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere("queue", "=", "waiting").as("waiting"),
+      fn.countAll<number>().filterWhere("queue", "=", "review").as("review"),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export function checksWaitingTooLong({ db, now }: Scope): Promise<{ id: string; jobId: string }[]> {
+  return db
+    .selectFrom("loadChecks")
+    .select(["id", "jobId"])
+    .where("alertDueAt", "<=", now)
+    .limit(SWEEP_BATCH)
+    .execute();
+}

@@ -1,0 +1,89 @@
+import { isFinished, isUnderWay } from "@tjd/core/jobs/states";
+import { isStanding } from "@tjd/core/loads/states";
+import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
+import { raiseAlert } from "../alerts/raise";
+import type { Write } from "../http/context";
+import { lockJob, unfinishedJobsOf, type JobRow } from "../jobs/queries";
+import { checkRowsOf, type CheckRow } from "./queries";
+import { loadFactsOf } from "./records";
+import { settleCheck } from "./settle";
+
+const CAUSES: Record<LoadChange, string> = {
+  vehicle: "the vehicle changed",
+  trailers: "the trailers changed",
+  weight: "the weight changed",
+  dangerous_goods: "the dangerous goods changed",
+  step_undone: "the office undid a step",
+  unassigned: "the job was unassigned",
+};
+
+/** Before departure the job returns to the pickup; after it, the job is flagged where it is. */
+export async function voidCheck(
+  write: Write,
+  job: JobRow,
+  check: CheckRow,
+  changes: LoadChange[],
+): Promise<JobRow> {
+  const { caller } = write;
+  const cause = changes.map((change) => CAUSES[change]).join(" and ");
+  const decision = { outcome: "voided", by: caller, changes } as const;
+  const voided = await settleCheck(write, job, check, decision, {
+    kind: "load_voided",
+    reason: `The load needs a new check: ${cause}`,
+  });
+
+  const hasLeft = isUnderWay(job.status);
+  const driverIsUnaware =
+    job.driverId !== null && job.driverId !== caller.id && job.status !== "draft";
+  if (hasLeft || driverIsUnaware) {
+    await raiseAlert(write, {
+      orgId: job.assigneeOrgId,
+      kind: "load_recheck",
+      refId: job.id,
+      occasion: check.id,
+      audience: hasLeft ? "both" : "driver",
+      driverId: job.driverId,
+      jobId: job.id,
+      message: `The load of job ${job.number} needs a new check: ${cause}`,
+    });
+  }
+  return voided.job;
+}
+
+async function voidStanding(
+  write: Write,
+  jobId: string,
+  changesTo: (check: CheckRow) => LoadChange[],
+): Promise<void> {
+  const job = await lockJob(write, jobId);
+  const check = (await checkRowsOf(write.db, [jobId])).at(-1);
+  if (!job || isFinished(job.status) || !check || !isStanding(check.state)) return;
+  const changes = changesTo(check);
+  if (changes.length > 0) await voidCheck(write, job, check, changes);
+}
+
+/** Voids a job's approval, or its waiting check. Call it after saving the change; it may move the job. */
+export async function voidLoadApproval(
+  write: Write,
+  jobId: string,
+  changes: LoadChange[],
+): Promise<void> {
+  if (changes.length > 0) await voidStanding(write, jobId, () => changes);
+}
+
+/** A driver took another vehicle or other trailers at `at`: checks made before then no longer hold. */
+export async function voidLoadsOffCombination(
+  write: Write,
+  driverId: string,
+  combination: Combination,
+  at: number,
+): Promise<void> {
+  for (const job of await unfinishedJobsOf(write.db, driverId)) {
+    if (job.loadApproval === "none") continue;
+    await voidStanding(write, job.id, (check) =>
+      Math.min(check.submittedAt, check.receivedAt) <= at
+        ? combinationChanges(loadFactsOf(check), combination)
+        : [],
+    );
+  }
+}
