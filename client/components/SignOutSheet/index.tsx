@@ -1,6 +1,8 @@
+import type { OwnShift } from "@tjd/core/contracts/shifts";
 import { currentShift } from "@tjd/core/shifts/states";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import Button from "@/components/Button";
+import EndShiftSheet from "@/components/EndShiftSheet";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
 import Sheet from "@/components/Sheet";
@@ -9,6 +11,7 @@ import { useText } from "@/locales/en/sync";
 import { useSyncState } from "@/stores/engine";
 import { useSyncStatus } from "@/stores/outbox";
 import { signOut } from "@/stores/session";
+import { flagSignOut } from "@/stores/tracking";
 
 export interface SignOutSheetProps {
   visible: boolean;
@@ -19,13 +22,16 @@ export default function SignOutSheet({ visible, onClose }: SignOutSheetProps): R
   const t = useText();
   const { pending } = useSyncStatus();
   const shift = useSyncState(({ workset }) => workset && currentShift(workset.shifts));
+  const [ending, setEnding] = useState<OwnShift | null>(null);
   const warned = pending > 0 || shift !== null;
 
   async function leave(): Promise<void> {
+    if (shift) await flagSignOut();
     await signOut();
     onClose();
   }
 
+  if (ending) return <EndShiftSheet shift={ending} onClose={() => setEnding(null)} />;
   return (
     <Sheet
       open={visible}
@@ -39,7 +45,12 @@ export default function SignOutSheet({ visible, onClose }: SignOutSheetProps): R
       }
     >
       {shift && (
-        <Notice tone="warning" title={t("signOut.onShift")} message={t("signOut.onShiftEffect")} />
+        <Notice
+          tone="warning"
+          title={t("signOut.onShift")}
+          message={t("signOut.onShiftEffect")}
+          action={{ label: t("signOut.endShift"), onPress: () => setEnding(shift) }}
+        />
       )}
       {pending > 0 && (
         <Notice
