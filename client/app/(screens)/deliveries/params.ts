@@ -1,3 +1,5 @@
 export type DeliveriesParams = {
   Delivery: { jobId: string };
+  FailedDelivery: { jobId: string };
+  PaperProof: { jobId: string };
 };

@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { checkProof } from "@tjd/core/deliveries/rules";
+import { standingOn } from "@tjd/core/jobs/standing";
+import { refuse } from "@tjd/core/refusals";
+import { useRef, useState, type ReactElement } from "react";
+import { Controller, useForm } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import EmptyState from "@/components/EmptyState";
+import Notice from "@/components/Notice";
+import PhotoField from "@/components/PhotoField";
+import ProofFields, { BLANK_PROOF, exceptionIn, type ProofValues } from "@/components/ProofFields";
+import Screen from "@/components/Screen";
+import SignatureField from "@/components/SignatureField";
+import Skeleton from "@/components/Skeleton";
+import { toast } from "@/components/Toast";
+import { useDraft } from "@/hooks/use-draft";
+import { useDriverJob } from "@/hooks/use-driver-job";
+import { useText } from "@/locales/en/deliveries";
+import { enqueue } from "@/stores/outbox";
+import { useUser } from "@/stores/session";
+import { deliver } from "@/sync/operations/deliveries";
+import { offerToEndBreak } from "@/stores/work-rest";
+import { newJobRecord } from "../jobs/driver/job-record";
+import DropSummary from "./drop-summary";
+
+export default function Delivery({ route }: ScreenProps<"Delivery">): ReactElement {
+  const { jobId } = route.params;
+  const t = useText();
+  const navigation = useNavigation();
+  const user = useUser();
+  const job = useDriverJob(jobId);
+  const form = useForm<ProofValues>({ defaultValues: BLANK_PROOF });
+  const draft = useDraft(`proof:${jobId}`, form);
+  const [signing, setSigning] = useState(false);
+  const signatureSaved = useRef<Promise<void>>(null);
+  // A job delivered elsewhere while this form is open must not take the driver's entry away.
+  const [wasDelivered] = useState(job?.status === "delivered");
+
+  if (wasDelivered && draft.ready && !draft.restored) {
+    return (
+      <Screen title={t("proof.title")}>
+        <EmptyState
+          art="done"
+          title={t("proof.done")}
+          message={t("proof.doneHint")}
+          action={{ label: t("proof.back"), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  const expected = job?.expectedItemCount ?? null;
+  const gate = job ? checkProof(job, standingOn(job, user)) : refuse("job_reassigned");
+  const isGated =
+    gate !== null && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful;
+
+  const save = async (values: ProofValues): Promise<void> => {
+    const { receiverName, signature, photos, itemCount, note } = values;
+    const exception = exceptionIn(values, expected);
+    await offerToEndBreak();
+    await enqueue(
+      deliver,
+      { ...newJobRecord(jobId), receiverName, signature, photos, itemCount, exception, note },
+      job ? t("proof.queued", { number: job.number }) : t("proof.title"),
+    );
+    await draft.clear();
+    toast.success(t("proof.saved"));
+    navigation.goBack();
+  };
+  const submit = async (): Promise<void> => {
+    await signatureSaved.current;
+    await form.handleSubmit(save)();
+  };
+
+  return (
+    <Screen
+      title={t("proof.title")}
+      width="form"
+      scrollEnabled={!signing}
+      footer={
+        <Button
+          label={t(isGated ? "proof.anyway" : "proof.submit")}
+          size="large"
+          disabled={!draft.ready}
+          onPress={submit}
+        />
+      }
+    >
+      {job && <DropSummary job={job} />}
+      {isGated && <Notice tone="warning" title={gate.reason} message={t("proof.kept")} />}
+      {draft.restored && <Notice tone="info" message={t("proof.restored")} />}
+      {draft.ready ? (
+        <ProofFields control={form.control} expected={expected}>
+          <Controller
+            control={form.control}
+            name="signature"
+            render={({ field }) => (
+              <SignatureField
+                value={field.value}
+                onChange={field.onChange}
+                onTouch={setSigning}
+                onSaving={(saved) => (signatureSaved.current = saved)}
+              />
+            )}
+          />
+          <PhotoField control={form.control} name="photos" label={t("proof.photos")} optional />
+        </ProofFields>
+      ) : (
+        <Skeleton count={2} />
+      )}
+    </Screen>
+  );
+}

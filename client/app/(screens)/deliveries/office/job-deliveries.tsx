@@ -1,0 +1,38 @@
+import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
+import type { Job } from "@tjd/core/contracts/jobs";
+import type { ReactElement } from "react";
+import Card from "@/components/Card";
+import Pill from "@/components/Pill";
+import ServerData from "@/components/ServerData";
+import { useServerList } from "@/hooks/use-server-list";
+import { useText } from "@/locales/en/deliveries";
+import { JOB_POLLING } from "../../jobs/office/polling";
+import CaptureFacts from "./capture-facts";
+import ProofCard from "./proof-card";
+
+const NOTHING = { count: 0 };
+
+/** Every proof of delivery and failed attempt that a job has had. */
+export default function JobDeliveries({ job }: { job: Job }): ReactElement {
+  const t = useText();
+  const options = { ...JOB_POLLING, params: { jobId: job.id } };
+  const proofs = useServerList<Proof>("/proofs-of-delivery", options);
+  const failures = useServerList<FailedDelivery>("/failed-deliveries", options);
+  return (
+    <>
+      <ServerData query={proofs} skeleton={NOTHING}>
+        {(items) => items.map((proof) => <ProofCard key={proof.id} proof={proof} job={job} />)}
+      </ServerData>
+      {failures.data?.map((failure) => (
+        <Card
+          key={failure.id}
+          variant="outlined"
+          title={t("failure.title")}
+          right={<Pill label={t(`reason.${failure.reason}`)} tone="danger" />}
+        >
+          <CaptureFacts capture={failure} zone={job.timezone} />
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NewProof } from "@tjd/core/contracts/deliveries";
+import type { Job } from "@tjd/core/contracts/jobs";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import DateTimeField from "@/components/Form/DateTimeField";
+import FormError from "@/components/Form/FormError";
+import PhotoField from "@/components/PhotoField";
+import ProofFields, { BLANK_PROOF, exceptionIn, type ProofValues } from "@/components/ProofFields";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import { api } from "@/config/api";
+import { nowIso } from "@/device/clock";
+import { useDraft } from "@/hooks/use-draft";
+import { useServerData } from "@/hooks/use-server-data";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { t as driverText } from "@/locales/en/deliveries";
+import { useText } from "@/locales/en/deliveries-office";
+import { uploadFiles } from "@/utils/uploads";
+import { mustBePast } from "../jobs/office/past-time";
+
+export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactElement {
+  const { jobId } = route.params;
+  const t = useText();
+  const navigation = useNavigation();
+  const query = useServerData<Job>(`/jobs/${encodeURIComponent(jobId)}`);
+  const form = useForm<ProofValues>({ defaultValues: { ...BLANK_PROOF, at: nowIso() } });
+  const { control } = form;
+  const draft = useDraft(`paper-proof:${jobId}`, form);
+
+  const entry = useServerWrite(async (values: ProofValues) => {
+    const { receiverName, itemCount, note, at } = values;
+    const exception = exceptionIn(values, query.data?.expectedItemCount ?? null);
+    const photoKeys = await uploadFiles(values.photos);
+    const proof: NewProof = { jobId, receiverName, itemCount, exception, note, at, photoKeys };
+    await api.post("/proofs-of-delivery", proof);
+    await draft.clear();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t("paper.title")}
+      width="form"
+      footer={
+        query.data && (
+          <>
+            <FormError error={entry.error} />
+            <Button
+              label={driverText("proof.submit")}
+              busy={entry.isPending}
+              onPress={form.handleSubmit((values) => entry.mutate(values))}
+            />
+          </>
+        )
+      }
+    >
+      <ServerData query={query}>
+        {(job) => (
+          <>
+            <Text tone="muted">{t("paper.hint", { number: job.number })}</Text>
+            <ProofFields control={control} expected={job.expectedItemCount}>
+              <DateTimeField
+                control={control}
+                name="at"
+                label={t("paper.at")}
+                zone={job.timezone}
+                validate={mustBePast}
+              />
+              <PhotoField control={control} name="photos" label={t("paper.scans")} pdfs optional />
+            </ProofFields>
+          </>
+        )}
+      </ServerData>
+    </Screen>
+  );
+}

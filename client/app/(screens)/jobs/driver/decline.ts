@@ -1,0 +1,20 @@
+import type { DriverJob } from "@tjd/core/contracts/jobs";
+import { askReason } from "@/components/Confirm";
+import { t } from "@/locales/en/jobs";
+import { enqueue } from "@/stores/outbox";
+import { declineJob } from "@/sync/operations/jobs";
+import { newJobRecord } from "./job-record";
+
+/** Resolves true once the job has been declined. */
+export function askToDecline({ id, number }: DriverJob): Promise<boolean> {
+  return askReason({
+    title: t("decline.title", { number }),
+    message: t("decline.message"),
+    label: t("decline.reason"),
+    choices: [t("decline.hours"), t("decline.vehicle"), t("decline.unwell"), t("decline.window")],
+    confirmLabel: t("decline.confirm"),
+    danger: true,
+    onSubmit: (reason) =>
+      enqueue(declineJob, { ...newJobRecord(id), reason }, t("decline.queued", { number })),
+  });
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import type { DriverJob } from "@tjd/core/contracts/jobs";
+import { mayDecline } from "@tjd/core/jobs/moves";
+import { isFinished, isUnderWay } from "@tjd/core/jobs/states";
+import type { ReactElement, ReactNode } from "react";
+import Button from "@/components/Button";
+import JobFacts from "@/components/JobFacts";
+import JobHeading from "@/components/JobHeading";
+import JobMap from "@/components/JobMap";
+import JobStops from "@/components/JobStops";
+import LoadStatus from "@/components/LoadStatus";
+import Notice from "@/components/Notice";
+import Screen from "@/components/Screen";
+import { useText } from "@/locales/en/jobs";
+import { syncNow } from "@/stores/outbox";
+import { askToDecline } from "./decline";
+import JobNotices from "./job-notices";
+import StepButtons from "./step-buttons";
+
+export interface JobScreenProps {
+  job: DriverJob;
+  title: string;
+  /** Takes the place of the step buttons once the job is finished. */
+  afterwards?: ReactNode;
+  onDeclined?: () => void;
+  children?: ReactNode;
+}
+
+/** One job as its driver works it: Job detail, and the Active job tab. */
+export default function JobScreen(props: JobScreenProps): ReactElement {
+  const { job, title, afterwards, onDeclined, children } = props;
+  const t = useText();
+  const navigation = useNavigation();
+  const decline = async (): Promise<void> => {
+    if (await askToDecline(job)) onDeclined?.();
+  };
+  return (
+    <Screen
+      title={title}
+      width="form"
+      onRefresh={syncNow}
+      footer={isFinished(job.status) ? afterwards : <StepButtons job={job} />}
+    >
+      <JobHeading job={job} />
+      <JobNotices job={job} />
+      <LoadStatus jobId={job.id} />
+      {job.instructions !== "" && (
+        <Notice tone="info" title={t("facts.instructions")} message={job.instructions} />
+      )}
+      <JobStops job={job} />
+      {isUnderWay(job.status) && (
+        <Button
+          label={t("step.failed")}
+          icon="report-problem"
+          variant="secondary"
+          onPress={() => navigation.navigate("FailedDelivery", { jobId: job.id })}
+        />
+      )}
+      <JobMap job={job} showDriver />
+      <JobFacts job={job} />
+      {mayDecline(job.status) && (
+        <Button label={t("decline.action")} variant="secondary" onPress={decline} />
+      )}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Job } from "@tjd/core/contracts/jobs";
+import { standingOn } from "@tjd/core/jobs/standing";
+import { isFinished } from "@tjd/core/jobs/states";
+import type { ReactElement } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import JobFacts from "@/components/JobFacts";
+import JobHeading from "@/components/JobHeading";
+import JobMap from "@/components/JobMap";
+import JobStops from "@/components/JobStops";
+import LoadHistory from "@/components/LoadHistory";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Stack from "@/components/Stack";
+import { useServerData } from "@/hooks/use-server-data";
+import { useText as useJobText } from "@/locales/en/jobs";
+import { useText } from "@/locales/en/jobs-office";
+import { useUser } from "@/stores/session";
+import JobDeliveries from "../deliveries/office/job-deliveries";
+import JobActions from "./office/job-actions";
+import JobHistory from "./office/job-history";
+import JobPlan from "./office/job-plan";
+import { JOB_POLLING } from "./office/polling";
+import WhatNext from "./office/what-next";
+
+export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactElement {
+  const { jobId } = route.params;
+  const t = useText();
+  const jobText = useJobText();
+  const navigation = useNavigation();
+  const user = useUser();
+  const query = useServerData<Job>(`/jobs/${encodeURIComponent(jobId)}`, JOB_POLLING);
+
+  const editButton = (job: Job): ReactElement | false => {
+    const { dispatchesForOwner, dispatchesForAssignee } = standingOn(job, user);
+    return (
+      (dispatchesForOwner || dispatchesForAssignee) &&
+      !isFinished(job.status) && (
+        <Button
+          label={t("job.edit")}
+          icon="edit"
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate("JobForm", { jobId })}
+        />
+      )
+    );
+  };
+
+  return (
+    <Screen
+      title={query.data ? jobText("name", { number: query.data.number }) : jobText("job")}
+      right={query.data && editButton(query.data)}
+      onRefresh={query.refetch}
+    >
+      <ServerData query={query}>
+        {(job) => (
+          <>
+            <JobHeading job={job} forOffice />
+            <WhatNext job={job} />
+            <Columns weights={[3, 2]}>
+              <Stack gap="xl">
+                <JobDeliveries job={job} />
+                <JobStops job={job} />
+                <JobMap job={job} />
+                <JobFacts job={job} />
+                <LoadHistory jobId={job.id} />
+              </Stack>
+              <Stack gap="xl">
+                <JobPlan job={job} />
+                <JobActions job={job} />
+                <JobHistory job={job} />
+              </Stack>
+            </Columns>
+          </>
+        )}
+      </ServerData>
+    </Screen>
+  );
+}

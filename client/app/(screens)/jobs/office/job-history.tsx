@@ -1,0 +1,85 @@
+import type { Job, JobHistoryEntry } from "@tjd/core/contracts/jobs";
+import { LIMITS } from "@tjd/core/limits";
+import type { JobEventKind } from "@tjd/core/jobs/states";
+import type { ReactElement } from "react";
+import FeedRow from "@/components/FeedRow";
+import type { IconName } from "@/components/Icon";
+import { STATUS_TONES } from "@/components/JobStatusPill";
+import Pill from "@/components/Pill";
+import Row from "@/components/Row";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import Stack from "@/components/Stack";
+import { useServerList } from "@/hooks/use-server-list";
+import { useTimeText } from "@/hooks/use-time-text";
+import { t as jobText } from "@/locales/en/jobs";
+import { t, useText } from "@/locales/en/jobs-office";
+import { JOB_POLLING } from "./polling";
+
+const ICONS: Record<JobEventKind, IconName> = {
+  step: "check-circle",
+  declined: "thumb-down",
+  unassigned: "person-off",
+  reassigned: "swap-horiz",
+  handover: "swap-horiz",
+  undone: "undo",
+  load_voided: "report-problem",
+  not_delivered: "report-problem",
+  replanned: "event",
+};
+
+function titleOf(entry: JobHistoryEntry): string {
+  const status = jobText(`status.${entry.status}`);
+  const values = { status, driver: entry.driverName ?? t("list.unassigned") };
+  if (entry.kind !== "step") return t(`event.${entry.kind}`, values);
+  if (entry.status === "draft") return t("event.created");
+  return entry.status === "scheduled" ? t("event.scheduled", values) : status;
+}
+
+function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactElement {
+  const { dateTime } = useTimeText(job.timezone);
+  const isStep = entry.kind === "step";
+  const marks = [
+    entry.enteredByOffice && t("event.byOffice"),
+    entry.outsideShift && t("event.outsideShift"),
+    entry.clockFlag && t("event.clock", { at: dateTime(entry.receivedAt) }),
+  ].filter((mark) => typeof mark === "string");
+  return (
+    <FeedRow
+      icon={entry.status === "cancelled" && isStep ? "block" : ICONS[entry.kind]}
+      tone={isStep ? STATUS_TONES[entry.status] : "warning"}
+      title={titleOf(entry)}
+      body={entry.reason}
+      time={[dateTime(entry.at), entry.byName, entry.noPosition && t("event.noPosition")]
+        .filter(Boolean)
+        .join(" · ")}
+    >
+      {marks.length > 0 && (
+        <Row gap="xs" wrap>
+          {marks.map((mark) => (
+            <Pill key={mark} label={mark} tone="warning" />
+          ))}
+        </Row>
+      )}
+    </FeedRow>
+  );
+}
+
+export default function JobHistory({ job }: { job: Job }): ReactElement {
+  const title = useText()("job.history");
+  const params = { jobId: job.id, limit: LIMITS.pageItems };
+  const history = useServerList<JobHistoryEntry>("/job-events", { ...JOB_POLLING, params });
+  return (
+    <Section title={title}>
+      <ServerData query={history} skeleton={{ count: 3, height: 56 }}>
+        {(entries) => (
+          <Stack gap="none">
+            {entries.map((entry) => (
+              <Entry key={entry.id} entry={entry} job={job} />
+            ))}
+          </Stack>
+        )}
+      </ServerData>
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import type { JobSummary } from "@tjd/core/contracts/jobs";
+import type { ReactElement } from "react";
+import IconText from "@/components/IconText";
+import JobFlags from "@/components/JobFlags";
+import JobStatusPill from "@/components/JobStatusPill";
+import Stack from "@/components/Stack";
+import Table, { type Column } from "@/components/Table";
+import Text from "@/components/Text";
+import { useSpanText } from "@/hooks/use-span-text";
+import { useText } from "@/locales/en/jobs-office";
+
+export interface JobTableProps {
+  jobs: JobSummary[];
+  empty: ReactElement;
+  onMore: (() => unknown) | undefined;
+}
+
+export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const span = useSpanText();
+  const columns: Column<JobSummary>[] = [
+    {
+      title: t("list.job"),
+      weight: 3,
+      cell: ({ number, customer }) => t("list.name", { number, customer }),
+    },
+    {
+      title: t("list.route"),
+      weight: 4,
+      cell: ({ pickup, drop }) => (
+        <Stack gap="xs">
+          <IconText icon="trip-origin">{pickup.address}</IconText>
+          <IconText icon="place">{drop.address}</IconText>
+        </Stack>
+      ),
+    },
+    { title: t("list.window"), weight: 3, cell: (job) => span(job.windowStart, job.windowEnd) },
+    {
+      title: t("list.driver"),
+      weight: 2,
+      cell: ({ driverName, vehicleRego }) => (
+        <Stack gap="none">
+          <Text tone={driverName ? undefined : "muted"}>{driverName ?? t("list.unassigned")}</Text>
+          {vehicleRego && (
+            <Text size="caption" tone="muted">
+              {vehicleRego}
+            </Text>
+          )}
+        </Stack>
+      ),
+    },
+    {
+      title: t("list.status"),
+      weight: 3,
+      cell: (job) => (
+        <Stack gap="xs" align="start">
+          <JobStatusPill status={job.status} />
+          <JobFlags job={job} forOffice />
+        </Stack>
+      ),
+    },
+  ];
+  return (
+    <Table
+      label={t("list.title")}
+      rows={jobs}
+      rowKey={(job) => job.id}
+      columns={columns}
+      onRowPress={(job) => navigation.navigate("OfficeJob", { jobId: job.id })}
+      empty={empty}
+      onMore={onMore}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import { SECOND } from "@tjd/core/time/units";
+
+/** How often an open job's page asks for news. */
+export const JOB_POLLING = { pollMs: 5 * SECOND };

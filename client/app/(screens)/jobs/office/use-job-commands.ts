@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Job, NewJobEvent } from "@tjd/core/contracts/jobs";
+import { isOnBoard, type JobStatus } from "@tjd/core/jobs/states";
+import { askReason, confirm } from "@/components/Confirm";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { t as jobText } from "@/locales/en/jobs";
+import { t } from "@/locales/en/jobs-office";
+
+export interface JobCommands {
+  move: (event: Omit<NewJobEvent, "jobId">) => Promise<unknown>;
+  cancel: () => Promise<unknown>;
+  undo: (to: JobStatus) => Promise<unknown>;
+  remove: () => Promise<void>;
+}
+
+/** What a dispatcher can do to a job. Those that cannot be taken back ask first. */
+export function useJobCommands({ id, number, status }: Job): JobCommands {
+  const navigation = useNavigation();
+  const { mutateAsync: move } = useServerWrite((event: Omit<NewJobEvent, "jobId">) =>
+    api.post("/job-events", { ...event, jobId: id }),
+  );
+  const deletion = useServerWrite(() => api.delete(`/jobs/${id}`));
+  return {
+    move,
+    cancel: () =>
+      askReason({
+        title: t("job.cancelTitle", { number }),
+        message: t(isOnBoard(status) ? "job.cancelLoaded" : "job.cancelHint"),
+        confirmLabel: t("job.cancel"),
+        cancelLabel: t("job.keep"),
+        danger: true,
+        onSubmit: (reason) => move({ status: "cancelled", reason }),
+      }),
+    undo: (to) =>
+      askReason({
+        title: t("job.undo"),
+        message: t("job.undoHint", { number, status: jobText(`status.${to}`) }),
+        confirmLabel: t("job.undo"),
+        onSubmit: (reason) => move({ status: to, undo: true, reason }),
+      }),
+    async remove() {
+      const agreed = await confirm({
+        title: t("job.deleteTitle", { number }),
+        message: t("job.deleteHint"),
+        confirmLabel: t("job.delete"),
+        cancelLabel: t("job.keep"),
+        danger: true,
+      });
+      if (!agreed) return;
+      await deletion.mutateAsync();
+      toast.success(t("job.deleted", { number }));
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Job } from "@tjd/core/contracts/jobs";
+import { standingOn } from "@tjd/core/jobs/standing";
+import type { ReactElement } from "react";
+import Button from "@/components/Button";
+import Notice from "@/components/Notice";
+import Row from "@/components/Row";
+import { useText } from "@/locales/en/jobs-office";
+import { useUser } from "@/stores/session";
+import { useJobCommands } from "./use-job-commands";
+
+/** What has gone wrong with a job, and what the dispatcher can do about it. */
+export default function WhatNext({ job }: { job: Job }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const { dispatchesForOwner } = standingOn(job, useUser());
+  const { cancel } = useJobCommands(job);
+  const hasFailed = job.deliveryProblem === "not_delivered";
+  return (
+    <>
+      {job.hasConflict && (
+        <Notice tone="danger" title={t("next.conflict")} message={t("next.conflictHint")} />
+      )}
+      {hasFailed && (
+        <Notice tone="danger" title={t("next.failed")} message={t("next.failedHint")}>
+          {dispatchesForOwner && (
+            <Row wrap>
+              <Button
+                label={t("next.replan")}
+                size="small"
+                onPress={() => navigation.navigate("JobForm", { jobId: job.id })}
+              />
+              <Button label={t("job.cancel")} variant="secondary" size="small" onPress={cancel} />
+            </Row>
+          )}
+        </Notice>
+      )}
+      {job.deliveryProblem && !hasFailed && (
+        <Notice tone="warning" title={t("next.exception")} message={t("next.exceptionHint")} />
+      )}
+      {!job.onDriverPhone && job.driverName && (
+        <Notice
+          tone="warning"
+          icon="phonelink-off"
+          message={t("next.unseen", { driver: job.driverName })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { activeJobOf } from "@tjd/core/jobs/run";
+import type { ReactElement } from "react";
+import JobScreen from "@/app/(screens)/jobs/driver/job-screen";
+import EmptyState from "@/components/EmptyState";
+import JobCard from "@/components/JobCard";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import { useRun } from "@/hooks/use-run";
+import { useText } from "@/locales/en/jobs";
+import { syncNow } from "@/stores/outbox";
+
+export default function ActiveJob(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const { current } = useRun();
+  const job = activeJobOf(current);
+
+  if (!job) {
+    return (
+      <Screen title={t("active.title")} onRefresh={syncNow}>
+        <EmptyState
+          art="truck"
+          title={t("active.none")}
+          message={t("active.noneHint")}
+          action={{ label: t("active.home"), onPress: () => navigation.navigate("Home") }}
+        />
+      </Screen>
+    );
+  }
+  const others = current.filter((other) => other !== job);
+  return (
+    // Keyed, so that a half-confirmed step never carries over to the next job.
+    <JobScreen key={job.id} job={job} title={t("name", { number: job.number })}>
+      {others.length > 0 && (
+        <Section title={t("run.others")}>
+          {others.map((other) => (
+            <JobCard
+              key={other.id}
+              job={other}
+              onPress={() => navigation.navigate("JobDetail", { jobId: other.id })}
+            />
+          ))}
+        </Section>
+      )}
+    </JobScreen>
+  );
+}

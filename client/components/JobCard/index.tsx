@@ -1,0 +1,50 @@
+import type { JobSummary } from "@tjd/core/contracts/jobs";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import type { Zone } from "@tjd/core/time/zones";
+import type { ReactElement } from "react";
+import Card from "@/components/Card";
+import IconText from "@/components/IconText";
+import JobFlags from "@/components/JobFlags";
+import JobStatusPill from "@/components/JobStatusPill";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { useSpanText } from "@/hooks/use-span-text";
+import { useText } from "@/locales/en/jobs";
+
+export interface JobCardProps {
+  job: JobSummary & { timezone?: Zone; dangerousGoods?: boolean };
+  /** Its place in the day, from 1. */
+  place?: number;
+  carriedOver?: boolean;
+  onPress: () => void;
+}
+
+export default function JobCard({ job, place, carriedOver, onPress }: JobCardProps): ReactElement {
+  const t = useText();
+  const span = useSpanText(job.timezone);
+  const { customer, number } = job;
+  return (
+    <Card
+      title={place ? t("card.placed", { place, customer }) : customer}
+      right={<JobStatusPill status={job.status} />}
+      onPress={onPress}
+    >
+      <Stack gap="xs">
+        <IconText icon="trip-origin" weight="semibold">
+          {job.pickup.address}
+        </IconText>
+        <IconText icon="place" weight="semibold">
+          {job.drop.address}
+        </IconText>
+      </Stack>
+      <Text size="caption" tone="muted" numeric>
+        {t("card.summary", {
+          number,
+          window: span(job.windowStart, job.windowEnd),
+          weight: t("kg", { weight: formatNumber(job.weightKg) }),
+        })}
+      </Text>
+      <JobFlags job={job} carriedOver={carriedOver} />
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import type { DriverJob } from "@tjd/core/contracts/jobs";
+import { hasReached, JOB_STEPS } from "@tjd/core/jobs/states";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import JobFlags from "@/components/JobFlags";
+import JobStatusPill from "@/components/JobStatusPill";
+import Row from "@/components/Row";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { color, radius, space, tones } from "@/constants/theme";
+
+const STEPS = JOB_STEPS.filter((step) => hasReached(step, "accepted"));
+
+export interface JobHeadingProps {
+  job: DriverJob;
+  forOffice?: boolean;
+}
+
+/** The customer, the status in a word and as a bar of steps, and any flags. */
+export default function JobHeading({ job, forOffice }: JobHeadingProps): ReactElement {
+  const reached = job.status === "delivered" ? styles.delivered : styles.reached;
+  return (
+    <Stack gap="md">
+      <Row justify="between" wrap>
+        <Text size="display" heading>
+          {job.customer}
+        </Text>
+        <JobStatusPill status={job.status} />
+      </Row>
+      <View style={styles.steps} aria-hidden>
+        {STEPS.map((step) => (
+          <View key={step} style={[styles.step, hasReached(job.status, step) && reached]} />
+        ))}
+      </View>
+      <JobFlags job={job} forOffice={forOffice} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: "row", gap: space.xs },
+  step: { flex: 1, height: space.xs, borderRadius: radius.full, backgroundColor: color.track },
+  reached: { backgroundColor: tones.brand.mark },
+  delivered: { backgroundColor: tones.success.mark },
+});

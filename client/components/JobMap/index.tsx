@@ -1,0 +1,22 @@
+import type { JobSummary } from "@tjd/core/contracts/jobs";
+import type { ReactElement } from "react";
+import PlacesMap from "@/components/PlacesMap";
+
+export interface JobMapProps {
+  job: JobSummary;
+  showDriver?: boolean;
+}
+
+/** Left out when neither stop has coordinates, as no pin is ever guessed. */
+export default function JobMap({ job, showDriver }: JobMapProps): ReactElement | null {
+  if (job.pickup.lat === null && job.drop.lat === null) return null;
+  return (
+    <PlacesMap
+      places={[
+        { role: "pickup", ...job.pickup },
+        { role: "drop", ...job.drop },
+      ]}
+      showDriver={showDriver}
+    />
+  );
+}

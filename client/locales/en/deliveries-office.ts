@@ -1,0 +1,47 @@
+import { defineText } from "@/config/i18n";
+
+export const { useText, t } = defineText("deliveries-office", {
+  state: {
+    applied: "Delivered in full",
+    conflict: "Needs a decision",
+    accepted: "Accepted as delivered",
+    set_aside: "Kept, not applied",
+  },
+  proof: {
+    receiver: "Received by",
+    signature: "Signature",
+    unsigned: "Not signed",
+    count: "Items",
+    uncounted: "Not counted",
+    ofBooked: "{{counted}} of {{expected}} booked",
+  },
+  capture: {
+    at: "When",
+    by: "Recorded by",
+    where: "Position",
+    accuracy: "{{coordinates}}, within {{metres}} m",
+    refused: "Recorded, not applied",
+  },
+  note: {
+    add: "Add a note",
+    hint: "A proof of delivery is never changed. Your note is shown with it.",
+    label: "Note",
+    correction: "Note",
+    byline: "{{at}} · {{name}}",
+    accepted: "Accepted as delivered",
+    set_aside: "Kept as is",
+  },
+  settle: {
+    accept: "Accept as delivered",
+    acceptHint: "The job becomes delivered at the time on this proof.",
+    unapproved: "The job becomes delivered. Its missed load approval stays on the record.",
+    keep: "Keep as is",
+    keepHint: "The job does not change. The proof stays on record.",
+  },
+  paper: {
+    title: "Paper proof of delivery",
+    hint: "This completes job {{number}}, labelled “Entered by office”.",
+    at: "Delivered at",
+    scans: "Scan or photos",
+  },
+});
