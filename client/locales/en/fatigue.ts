@@ -107,7 +107,6 @@ export const { useText, t } = defineText("fatigue", {
     cleared: {
       amendment: "Cleared by amendment",
       late_entry: "Cleared by a late entry",
-      settings: "Cleared by a change of base",
     },
   },
   amendments: {

@@ -77,7 +77,8 @@ export const NewDeclaration = z.object({
 });
 export type NewDeclaration = z.input<typeof NewDeclaration>;
 
-export const BREACH_CLEARANCES = ["amendment", "late_entry", "settings"] as const;
+export const BREACH_CLEARANCES = ["amendment", "late_entry"] as const;
+export type BreachClearance = (typeof BREACH_CLEARANCES)[number];
 
 export const FatigueBreach = z.object({
   id: z.string(),
@@ -142,6 +143,8 @@ export type FatigueLimitsPatch = z.input<typeof FatigueLimitsPatch>;
 
 /** What the count needs besides the entries. */
 export const FatigueFacts = z.object({
+  /** The log is whole from here on. */
+  from: IsoTime,
   zone: BaseZone,
   writtenDiary: z.boolean(),
   knownSince: IsoTime.nullable(),

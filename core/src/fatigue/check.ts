@@ -1,9 +1,9 @@
 import { refuse, atField, type Refusal } from "../refusals";
-import { DAY, MINUTE } from "../time/units";
+import { DAY } from "../time/units";
 import type { Zone } from "../time/zones";
 import { findBreaches } from "./breaches";
-import { limitsAhead, timeLeft } from "./next-limit";
-import { countsAt, HISTORY_NEEDED, rosterRecord, STANDARD_VERSION, workUntil } from "./record";
+import { readGauge } from "./gauge";
+import { rosterRecord, STANDARD_VERSION } from "./record";
 import type { RuleId } from "./rules";
 import type { Span } from "./spans";
 
@@ -37,12 +37,8 @@ export function checkRoster({ zone, work, now, counting }: Roster): RosterResult
   const firsts = new Map<RuleId, number>();
   for (const { rule, at } of findBreaches(record, now)) if (!firsts.has(rule)) firsts.set(rule, at);
 
-  // Every limit has lifted after two long periods of rest, so a distant `now` costs nothing.
-  const recent = workUntil(record, now);
-  const isRested = now - (recent[recent.length - 1]?.end ?? now) > HISTORY_NEEDED;
-  const worked = { zone, work: isRested ? [] : recent, counts: countsAt(record, now) };
   return {
     breaches: [...firsts].map(([rule, at]) => ({ rule, at })),
-    workLeftMin: Math.floor(timeLeft(limitsAhead(worked, now)[0]!, now) / MINUTE),
+    workLeftMin: readGauge(record, now).workLeftMin,
   };
 }

@@ -1,7 +1,13 @@
 import { MINUTE } from "../time/units";
 import { limitOf, type Limit } from "./breaches";
 import { earliestRestart, limitsAhead, timeLeft, type Worked } from "./next-limit";
-import { countsAt, isHistoryConfirmed, workUntil, type FatigueRecord } from "./record";
+import {
+  countsAt,
+  HISTORY_NEEDED,
+  isHistoryConfirmed,
+  workUntil,
+  type FatigueRecord,
+} from "./record";
 import { clipSpans, mergeSpans, totalOf } from "./spans";
 import { isWorkingAt, STAGE_LEAD } from "./warnings";
 
@@ -32,7 +38,10 @@ export interface Gauge {
 const wholeMinutes = (duration: number): number => Math.floor(duration / MINUTE);
 
 export function workedBy(record: FatigueRecord, now: number): Worked {
-  return { zone: record.zone, work: workUntil(record, now), counts: countsAt(record, now) };
+  const work = workUntil(record, now);
+  // No limit outlasts a rest this long, and leaving it out spares counting its nights.
+  const isRested = now - (work[work.length - 1]?.end ?? now) > HISTORY_NEEDED;
+  return { zone: record.zone, work: isRested ? [] : work, counts: countsAt(record, now) };
 }
 
 export function dutyStateAt(record: FatigueRecord, now: number): DutyState {

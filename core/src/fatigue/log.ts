@@ -1,6 +1,7 @@
-import type { FatigueBreach, WorkRestEntry, WorkRestLog } from "../contracts/fatigue";
+import type { FatigueBreach, FatigueFacts, WorkRestEntry, WorkRestLog } from "../contracts/fatigue";
 import type { Breach } from "./breaches";
-import { STANDARD_VERSION, type FatigueRecord, type ShiftSpan } from "./record";
+import { STANDARD_VERSION, type FatigueRecord, type LimitsVersion, type ShiftSpan } from "./record";
+import { clipSpans } from "./spans";
 import { workFrom, type Entry } from "./timeline";
 
 const instant = (time: string | null): number | null => (time === null ? null : Date.parse(time));
@@ -13,6 +14,13 @@ export interface ReadEntry extends Entry {
 export interface ReadLog {
   record: FatigueRecord;
   entries: ReadEntry[];
+}
+
+export function readLimits(changes: FatigueFacts["limits"]): LimitsVersion[] {
+  return [
+    STANDARD_VERSION,
+    ...changes.map(({ from, limits }) => ({ from: Date.parse(from), limits })),
+  ];
 }
 
 export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
@@ -29,13 +37,12 @@ export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
     end: instant(endAt) ?? Infinity,
     lightVehicle,
   }));
-  const changes = fatigue.limits.map(({ from, limits }) => ({ from: Date.parse(from), limits }));
   return {
     entries,
     record: {
       zone: fatigue.zone,
-      work: workFrom(entries, shifts),
-      company: [STANDARD_VERSION, ...changes],
+      work: clipSpans(workFrom(entries, shifts), Date.parse(fatigue.from), Infinity),
+      company: readLimits(fatigue.limits),
       writtenDiary: fatigue.writtenDiary,
       knownSince: earliestKnown(instant(fatigue.knownSince), entries, shifts),
       shifts,
@@ -43,7 +50,7 @@ export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
   };
 }
 
-export function earliestKnown(
+function earliestKnown(
   known: number | null,
   entries: readonly Entry[],
   shifts: readonly ShiftSpan[],

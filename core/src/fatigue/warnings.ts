@@ -1,7 +1,7 @@
 import { MINUTE } from "../time/units";
 import { limitOf, type Limit } from "./breaches";
 import { limitsAhead, timeLeft } from "./next-limit";
-import { countsAt, workUntil, type FatigueRecord } from "./record";
+import { countsAt, HISTORY_NEEDED, workUntil, type FatigueRecord } from "./record";
 import { clipSpans, firstCovered, type Span } from "./spans";
 
 /** In order of urgency, with how long before the limit each begins. */
@@ -44,7 +44,7 @@ function countdownsOfWork(record: FatigueRecord, done: Span[], piece: Span): Cou
   const starts = [piece.start, ...changes.filter((at) => piece.start < at && at < piece.end)];
   return starts.flatMap((start, index) => {
     const work = { start, end: starts[index + 1] ?? piece.end };
-    const before = clipSpans(done, -Infinity, start);
+    const before = clipSpans(done, start - HISTORY_NEEDED, start);
     const limits = limitsAhead(
       { zone: record.zone, work: before, counts: countsAt(record, start) },
       start,

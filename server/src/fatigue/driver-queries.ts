@@ -1,0 +1,91 @@
+import { can } from "@tjd/core/access/roles";
+import type { Zone } from "@tjd/core/time/zones";
+import type { RecentWork } from "../db/migrations/first-release/fatigue";
+import type { Db, RowChange } from "../db/schema";
+import { fromJson } from "../db/table";
+
+/** A user with their fatigue settings, which are the defaults until something is stored. */
+export interface FatigueDriver {
+  id: string;
+  orgId: string;
+  name: string;
+  /** Active, and holds the driver's role. */
+  drives: boolean;
+  lastContactAt: number | null;
+  zone: Zone;
+  baseZone: Zone | null;
+  writtenDiary: boolean;
+  entryCount: number;
+  knownSince: number | null;
+  recent: RecentWork;
+  checkFrom: number | null;
+}
+
+type Which = { id: string } | { orgId: string };
+
+export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDriver[]> {
+  const users = db
+    .selectFrom("users")
+    .innerJoin("organisations", "organisations.id", "users.orgId")
+    .leftJoin("fatigueDrivers", "fatigueDrivers.driverId", "users.id")
+    .select(["users.id", "users.orgId", "users.name", "role", "extraRoles", "deactivatedAt"])
+    .select(["lastContactAt", "timezone", "baseZone", "writtenDiary", "entryCount"])
+    .select(["knownSince", "recent", "checkFrom"]);
+  const found =
+    "id" in which
+      ? users.where("users.id", "=", which.id)
+      : users.where("users.orgId", "=", which.orgId).orderBy("users.name");
+  return (await found.execute()).map((row) => ({
+    ...row,
+    drives:
+      row.deactivatedAt === null &&
+      can({ role: row.role, extraRoles: fromJson(row.extraRoles) }, "drive"),
+    zone: row.baseZone ?? row.timezone,
+    writtenDiary: row.writtenDiary === 1,
+    entryCount: row.entryCount ?? 0,
+    recent: row.recent === null ? { work: [], shifts: [] } : fromJson(row.recent),
+  }));
+}
+
+export async function fatigueDriver(db: Db, id: string): Promise<FatigueDriver | undefined> {
+  return (await fatigueDrivers(db, { id }))[0];
+}
+
+export async function saveFatigueDriver(
+  db: Db,
+  { id, orgId }: FatigueDriver,
+  change: RowChange<"fatigueDrivers">,
+): Promise<void> {
+  await db
+    .insertInto("fatigueDrivers")
+    .values({ ...change, driverId: id, orgId })
+    .onConflict((clash) => clash.column("driverId").doUpdateSet(change))
+    .execute();
+}
+
+/** Those whose time has come, and those whose silent phone has been heard from again. */
+export async function driversDue(db: Db, now: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom("fatigueDrivers")
+    .select("driverId")
+    .where("dueAt", "<=", now)
+    .union(
+      db
+        .selectFrom("fatigueDrivers")
+        .innerJoin("users", "users.id", "fatigueDrivers.driverId")
+        .select("driverId")
+        .where("silentSince", "is not", null)
+        .whereRef("lastContactAt", ">", "silentSince"),
+    )
+    .execute();
+  return rows.map(({ driverId }) => driverId);
+}
+
+export async function makeWorkingDriversDue(db: Db, orgId: string, now: number): Promise<void> {
+  await db
+    .updateTable("fatigueDrivers")
+    .set({ dueAt: now })
+    .where("orgId", "=", orgId)
+    .where("dueAt", ">", now)
+    .execute();
+}

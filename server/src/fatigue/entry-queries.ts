@@ -1,0 +1,104 @@
+import type { Page } from "@tjd/core/contracts/common";
+import type { FatigueFacts, WorkRestEntry, WorkRestQuery } from "@tjd/core/contracts/fatigue";
+import { iso } from "@tjd/core/time/iso";
+import type { SelectQueryBuilder } from "kysely";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Db, NewRow, Row, Schema } from "../db/schema";
+import { presentReceipt } from "../http/device-receipt";
+
+type EntryRow = Row<"workRestEntries"> & { byName: string | null };
+
+export function presentEntry(row: EntryRow): WorkRestEntry {
+  return {
+    ...row,
+    ...presentReceipt(row),
+    startAt: iso(row.startAt),
+    endAt: iso(row.endAt),
+    madeAt: iso(row.madeAt),
+    byName: row.source === "amended" ? row.byName : null,
+    selfApproved: row.selfApproved === 1,
+  };
+}
+
+function entries(db: Db): SelectQueryBuilder<Schema, "workRestEntries", EntryRow> {
+  return db
+    .selectFrom("workRestEntries")
+    .selectAll()
+    .select((row) =>
+      row.selectFrom("users").select("name").whereRef("users.id", "=", "byUserId").as("byName"),
+    );
+}
+
+/** False when one of the ids is taken. */
+export async function insertEntries(db: Db, rows: NewRow<"workRestEntries">[]): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto("workRestEntries")
+    .values(rows)
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === BigInt(rows.length);
+}
+
+export function listEntries(
+  db: Db,
+  orgId: string,
+  query: z.output<typeof WorkRestQuery>,
+): Promise<Page<WorkRestEntry>> {
+  let found = entries(db).where("orgId", "=", orgId);
+  if (query.driverId) found = found.where("driverId", "=", query.driverId);
+  if (query.shiftId) found = found.where("shiftId", "=", query.shiftId);
+  return readPage(found, { by: "workRestEntries.startAt", direction: "desc" }, query, presentEntry);
+}
+
+/** With no `to`, everything from `from` on. */
+export interface Window {
+  from: number;
+  to?: number;
+}
+
+/** In order of arrival, with the switch that was in force as the window opened. */
+export async function entriesIn(
+  db: Db,
+  driverId: string,
+  { from, to }: Window,
+): Promise<WorkRestEntry[]> {
+  const own = entries(db).where("driverId", "=", driverId);
+  const inForce = await own
+    .where("reachesTo", "<", from)
+    .where("endAt", "is", null)
+    .orderBy("reachesTo", "desc")
+    .orderBy("position", "desc")
+    .limit(1)
+    .execute();
+  const within = await own
+    .where("reachesTo", ">=", from)
+    .$if(to !== undefined, (found) => found.where("startAt", "<=", to!))
+    .execute();
+  return [...inForce, ...within].sort((a, b) => a.position - b.position).map(presentEntry);
+}
+
+/** With the last shift to end before the window, as that end may be the switch in force. */
+export async function shiftsIn(
+  db: Db,
+  driverId: string,
+  { from, to }: Window,
+): Promise<FatigueFacts["shifts"]> {
+  const own = db
+    .selectFrom("shifts")
+    .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
+    .select(["shifts.id", "workStartAt", "endAt", "vehicles.type"])
+    .where("driverId", "=", driverId)
+    .$if(to !== undefined, (found) => found.where("workStartAt", "<=", to!));
+  const rows = [
+    ...(await own.where("endAt", "<", from).orderBy("endAt", "desc").limit(1).execute()),
+    ...(await own.where("endAt", ">=", from).orderBy("endAt").execute()),
+    ...(await own.where("endAt", "is", null).execute()),
+  ];
+  return rows.map(({ id, workStartAt, endAt, type }) => ({
+    id,
+    workStartAt: iso(workStartAt),
+    endAt: iso(endAt),
+    lightVehicle: type === "light",
+  }));
+}

@@ -1,0 +1,30 @@
+import type { LimitsChange } from "@tjd/core/contracts/fatigue";
+import { iso } from "@tjd/core/time/iso";
+import type { Db, NewRow } from "../db/schema";
+import { fromJson } from "../db/table";
+
+/** Every change that the firm has made to its limits, oldest first. */
+export async function limitsChangesOf(db: Db, orgId: string): Promise<LimitsChange[]> {
+  const rows = await db
+    .selectFrom("fatigueLimits")
+    .innerJoin("users", "users.id", "fatigueLimits.byUserId")
+    .select(["fromAt", "limits", "reason", "users.name as byName"])
+    .where("fatigueLimits.orgId", "=", orgId)
+    .orderBy("fatigueLimits.version")
+    .execute();
+  return rows.map(({ fromAt, limits, ...row }) => ({
+    ...row,
+    from: iso(fromAt),
+    limits: fromJson(limits),
+  }));
+}
+
+/** False when someone else saved that version first. */
+export async function insertLimits(db: Db, row: NewRow<"fatigueLimits">): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto("fatigueLimits")
+    .values(row)
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}

@@ -1,0 +1,113 @@
+import { can } from "@tjd/core/access/roles";
+import type {
+  DriverFatiguePatch,
+  DriverLog,
+  FatigueLimits,
+  FatigueLimitsPatch,
+} from "@tjd/core/contracts/fatigue";
+import { areLooserThanStandard } from "@tjd/core/fatigue/company-limits";
+import { readLimits } from "@tjd/core/fatigue/log";
+import { HISTORY_NEEDED } from "@tjd/core/fatigue/record";
+import { STANDARD_LIMITS } from "@tjd/core/fatigue/rules";
+import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
+import { DAY } from "@tjd/core/time/units";
+import type { z } from "zod";
+import { holdersOf } from "../accounts/queries";
+import { audit } from "../audit/audit";
+import { toFlag, toJson } from "../db/table";
+import type { Read, Write } from "../http/context";
+import {
+  fatigueDriver,
+  makeWorkingDriversDue,
+  saveFatigueDriver,
+  type FatigueDriver,
+} from "./driver-queries";
+import { insertLimits, limitsChangesOf } from "./limit-queries";
+import { lockDriver, recheckFatigue } from "./recheck";
+import { logOf } from "./records";
+import { standingOf } from "./standings";
+
+const CHANGES_SHOWN = 20;
+const SHOWN = 7 * DAY;
+
+export async function limitsOf({ db, caller }: Read): Promise<FatigueLimits> {
+  const changes = await limitsChangesOf(db, caller.orgId);
+  const limits = changes.at(-1)?.limits ?? STANDARD_LIMITS;
+  return {
+    ...limits,
+    custom: areLooserThanStandard(limits),
+    version: changes.length,
+    changes: changes.slice(-CHANGES_SHOWN).reverse(),
+  };
+}
+
+export async function changeLimits(
+  write: Write,
+  { reason = "", version, ...values }: z.output<typeof FatigueLimitsPatch>,
+): Promise<FatigueLimits | Refusal> {
+  const { db, caller, now } = write;
+  const current = await limitsOf(write);
+  const stale = checkVersion(version, current);
+  if (stale) return stale;
+  const before = current.changes[0]?.limits ?? STANDARD_LIMITS;
+  const limits = { ...before, ...values };
+  if (areLooserThanStandard(limits) && !reason)
+    return atField("reason", refuse("looser_limits_need_reason"));
+
+  const { orgId } = caller;
+  const row = { orgId, version: current.version + 1, fromAt: now, limits: toJson(limits), reason };
+  if (!(await insertLimits(db, { ...row, byUserId: caller.id }))) return refuse("stale_edit");
+  await makeWorkingDriversDue(db, orgId, now);
+  for (const { id } of await holdersOf(db, orgId, "drive")) write.changed.driver(id);
+  await audit(write, {
+    action: "changed",
+    subjectKind: "fatigue limits",
+    subjectId: orgId,
+    before,
+    after: { ...limits, reason },
+  });
+  return limitsOf(write);
+}
+
+function maySee({ caller }: Read, driver: FatigueDriver | undefined): driver is FatigueDriver {
+  return driver?.orgId === caller.orgId && (driver.id === caller.id || can(caller, "watch"));
+}
+
+export async function driverLog(
+  read: Read,
+  driverId: string,
+  until?: number,
+): Promise<DriverLog | Refusal> {
+  const driver = await fatigueDriver(read.db, driverId);
+  if (!maySee(read, driver)) return refuse("not_found", "Driver");
+  // In whole days, so that an unchanged log reads the same from one poll to the next.
+  const from = Math.floor(((until ?? read.now) - SHOWN - HISTORY_NEEDED) / DAY) * DAY;
+  const log = await logOf(read.db, driver, { from, to: until });
+  const standing = standingOf(driver, readLimits(log.fatigue.limits), read.now);
+  return { ...log, standing, baseZone: driver.baseZone };
+}
+
+/** A driver may switch their own written diary. Their base is for compliance to set. */
+export async function changeDriverSettings(
+  write: Write,
+  driverId: string,
+  patch: z.output<typeof DriverFatiguePatch>,
+): Promise<DriverLog | Refusal> {
+  const driver = await lockDriver(write, driverId);
+  if (!maySee(write, driver)) return refuse("not_found", "Driver");
+  const isOwnDiary = driverId === write.caller.id && patch.baseZone === undefined;
+  if (!isOwnDiary && !can(write.caller, "comply")) return refuse("not_allowed");
+
+  const before = { baseZone: driver.baseZone, writtenDiary: driver.writtenDiary };
+  const after = { ...before, ...patch };
+  await saveFatigueDriver(write.db, driver, { ...after, writtenDiary: toFlag(after.writtenDiary) });
+  await recheckFatigue(write, driverId, write.now);
+  await audit(write, {
+    action: "changed",
+    subjectKind: "fatigue settings",
+    subjectId: driverId,
+    before,
+    after,
+  });
+  return driverLog(write, driverId);
+}
