@@ -1,9 +1,11 @@
 import type { Feature } from "../http/feature";
 import { gpsRoutes } from "./routes";
+import { sweepGps } from "./sweep";
 import { lastChangeOf, latestNoticeAnswer } from "./tracking-queries";
 
 export const gps: Feature = {
   routes: gpsRoutes,
+  sweep: sweepGps,
   ownWork: async ({ db, caller }) => ({
     tracking: {
       notice: await latestNoticeAnswer(db, caller.id),

@@ -3,7 +3,7 @@ import { packPoints, POINT_BYTES, unpackPoints } from "@tjd/core/gps/packing";
 import type { GpsPoint } from "@tjd/core/gps/point";
 import { CompiledQuery, sql } from "kysely";
 import type { Db } from "../db/schema";
-import type { Scope } from "../http/context";
+import type { Env } from "../http/context";
 
 export interface OwnedShift {
   id: string;
@@ -26,14 +26,15 @@ const INSERT_BATCH = {
 };
 
 export async function insertBatch(
-  { db, env }: Scope,
+  db: Db,
+  dialect: Env["dialect"],
   shift: OwnedShift,
   newestAt: number,
   batch: readonly GpsPoint[],
 ): Promise<void> {
   const { points, digest } = packed(batch);
   const values = [shift.id, shift.driverId, newestAt, digest, points];
-  await db.executeQuery(CompiledQuery.raw(INSERT_BATCH[env.dialect], values));
+  await db.executeQuery(CompiledQuery.raw(INSERT_BATCH[dialect], values));
 }
 
 const unpackRows = (rows: { points: Uint8Array }[]): GpsPoint[] =>

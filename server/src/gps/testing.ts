@@ -1,8 +1,11 @@
 import type { GpsBatchReceipt, NoticeAnswer, Trail } from "@tjd/core/contracts/gps";
+import type { Shift } from "@tjd/core/contracts/shifts";
 import type { GpsPoint } from "@tjd/core/gps/point";
 import { NOTICE_VERSION } from "@tjd/core/gps/tracking";
 import { iso } from "@tjd/core/time/iso";
+import { startShift, type ShiftDetails } from "../shifts/testing";
 import type { Person } from "../testing/person";
+import { addVehicle } from "../vehicles/testing";
 
 type SentPoint = Pick<GpsPoint, "at" | "lat" | "lng"> & Partial<GpsPoint>;
 
@@ -24,4 +27,14 @@ export function sendPoints(
 
 export function trailOf(reader: Person, shiftId: string): Promise<Trail> {
   return reader.get(`/shifts/${shiftId}/trail`);
+}
+
+/** Opens a shift in a new truck, with the tracking notice accepted. */
+export async function startTrackedShift(
+  admin: Person,
+  driver: Person,
+  details?: ShiftDetails,
+): Promise<Shift> {
+  await acceptTrackingNotice(driver);
+  return startShift(driver, await addVehicle(admin), details);
 }
