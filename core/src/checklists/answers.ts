@@ -50,7 +50,8 @@ export function answerFault(
 ): AnswerFault | null {
   if (!answer?.result) return "unanswered";
   if (answer.result === "na") return item.critical && !answer.note?.trim() ? "reason_needed" : null;
-  const hasEvidence = Boolean(answer.photoKeys?.length || answer.prefilled);
+  const hasEvidence =
+    Boolean(answer.photoKeys?.length) || (answer.prefilled && answer.result === "fail");
   return item.photoRequired && !hasEvidence ? "photo_needed" : null;
 }
 

@@ -7,6 +7,7 @@ import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
+import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
 import { contradictEnd } from "./activity";
 import { closeShift } from "./close";
@@ -102,5 +103,7 @@ export async function endShift(write: Write, id: string, end: End): Promise<Shif
     ending: closingOf(before, reason),
   });
   if (reason) shift = await followEnteredEnd(write, before, shift, end);
+  const since = Math.min(endAt, before.endAt ?? endAt);
+  await recheckFatigue(write, shift.driverId, since, reason ? "amendment" : undefined);
   return presentShift(shift);
 }

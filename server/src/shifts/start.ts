@@ -1,18 +1,23 @@
 import { shiftQuestions } from "@tjd/core/checklists/answers";
+import { licenceStanding } from "@tjd/core/compliance/licence";
 import type { NewShift, Shift } from "@tjd/core/contracts/shifts";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { withDriverHolds } from "@tjd/core/shifts/gate";
 import { endingWhenReplaced } from "@tjd/core/shifts/states";
+import { dateIn } from "@tjd/core/time/calendar";
 import { formatDayTime } from "@tjd/core/time/format";
 import type { z } from "zod";
+import { documentsOf } from "../compliance/queries";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import { fromJson, toJson } from "../db/table";
+import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
+import { voidLoadsOffCombination } from "../loads/voiding";
 import { closeShift } from "./close";
 import { recordEvent } from "./event-queries";
-import { raiseConflict } from "./flags";
+import { flagUnlicensed, raiseConflict } from "./flags";
 import { inspect, recordVerdict } from "./inspection";
 import { lockCombination, regosOf } from "./locks";
 import { takeReading } from "./odometer";
@@ -96,5 +101,15 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     const message = `${caller.name} has two shifts at once: in ${shift.vehicleRego}, and in ${other.vehicleRego} from ${began}`;
     shift = await raiseConflict(write, shift, { occasion: other.id, at: startAt, message });
   }
-  return presentShift(shift);
+  await recheckFatigue(write, caller.id, shift.workStartAt);
+  if (shift.status === "open") await voidLoadsOffCombination(write, caller.id, start, startAt);
+
+  // The device may have started from an older copy of the register, so the shift is kept and flagged.
+  const licence = licenceStanding(
+    await documentsOf(db, [caller.id]),
+    dateIn(caller.timezone, startAt),
+  );
+  if (licence.state !== "expired") return presentShift(shift);
+  await flagUnlicensed(write, shift, startAt);
+  return refuse("shift_unlicensed");
 }

@@ -1,10 +1,13 @@
+import { licenceStanding } from "@tjd/core/compliance/licence";
 import { STALE_AFTER, type ShiftFlag } from "@tjd/core/shifts/states";
+import { dateIn } from "@tjd/core/time/calendar";
 import { formatDayTime } from "@tjd/core/time/format";
+import { documentsOf } from "../compliance/queries";
 import { lockRow } from "../db/lock";
 import { fromJson } from "../db/table";
 import type { Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
-import { alertAbout, setFlag } from "./flags";
+import { alertAbout, flagUnlicensed, setFlag } from "./flags";
 import { findShift, runningShifts, type NamedShiftRow, type RunningShift } from "./queries";
 
 const lacks = (flag: ShiftFlag) => (shift: NamedShiftRow) => !fromJson(shift.flags).includes(flag);
@@ -40,7 +43,28 @@ async function flagStaleShifts(scope: Scope, running: RunningShift[]): Promise<v
   }
 }
 
+const DRIVERS_A_QUERY = 500;
+
+async function flagLapsedLicences(scope: Scope, running: RunningShift[]): Promise<void> {
+  const unflagged = running.filter(lacks("licence_expired"));
+  for (let from = 0; from < unflagged.length; from += DRIVERS_A_QUERY) {
+    const batch = unflagged.slice(from, from + DRIVERS_A_QUERY);
+    const documents = await documentsOf(
+      scope.db,
+      batch.map(({ driverId }) => driverId),
+    );
+    for (const found of batch) {
+      const held = documents.filter(({ subjectId }) => subjectId === found.driverId);
+      if (licenceStanding(held, dateIn(found.timezone, scope.now)).state !== "expired") continue;
+      await flagOnce(scope, found, "licence_expired", (work, shift) =>
+        flagUnlicensed(work, shift, scope.now),
+      );
+    }
+  }
+}
+
 export async function sweepShifts(scope: Scope): Promise<void> {
   const running = await runningShifts(scope.db);
   await flagStaleShifts(scope, running);
+  await flagLapsedLicences(scope, running);
 }

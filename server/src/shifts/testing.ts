@@ -1,8 +1,11 @@
+import type { Role } from "@tjd/core/access/roles";
 import type { Defect, NewDefect, NewShift, Shift, ShiftEnd } from "@tjd/core/contracts/shifts";
 import type { Vehicle } from "@tjd/core/contracts/vehicles";
 import { iso } from "@tjd/core/time/iso";
+import { staffedFirm } from "../accounts/testing";
 import { answerChecklist, type Answering } from "../checklists/testing";
-import type { Person } from "../testing/person";
+import type { Person, Site } from "../testing/person";
+import { addVehicle } from "../vehicles/testing";
 
 export type ShiftDetails = Partial<NewShift> & Answering;
 
@@ -59,4 +62,12 @@ export function reportDefect(
     critical: true,
     ...details,
   });
+}
+
+/** A new firm with one person in each role, and a truck. */
+export async function firmWithTruck(
+  site: Site,
+): Promise<Record<Role, Person> & { truck: Vehicle }> {
+  const firm = await staffedFirm(site);
+  return { ...firm, truck: await addVehicle(firm.admin) };
 }

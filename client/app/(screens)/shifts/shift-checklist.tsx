@@ -1,25 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
 import { isPowered } from "@tjd/core/vehicles/types";
 import type { ReactElement } from "react";
+import { licenceStanding } from "@tjd/core/compliance/licence";
+import { dateIn } from "@tjd/core/time/calendar";
+import { MINUTE } from "@tjd/core/time/units";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
+import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/shifts";
 import { syncNow } from "@/stores/outbox";
+import { useWorkset } from "@/stores/workset";
 import StartForm from "./start-form";
 import { useUnitOptions } from "./use-unit-options";
 
 export default function ShiftChecklist(): ReactElement {
   const t = useText();
+  const navigation = useNavigation();
+  const now = useNow(MINUTE);
   const hasVehicles = useUnitOptions(isPowered).length > 0;
+  const documents = useWorkset((workset) => workset.documents);
+  const zone = useWorkset((workset) => workset.organisation.timezone);
+  const isUnlicensed = licenceStanding(documents, dateIn(zone, now)).state === "expired";
 
-  if (hasVehicles) return <StartForm />;
+  if (hasVehicles && !isUnlicensed) return <StartForm />;
   return (
     <Screen title={t("checklist.title")} width="form" onRefresh={syncNow}>
-      <EmptyState
-        art="truck"
-        title={t("checklist.noVehiclesTitle")}
-        message={t("checklist.noVehiclesMessage")}
-        action={{ label: t("checklist.checkAgain"), onPress: syncNow }}
-      />
+      {isUnlicensed ? (
+        <EmptyState
+          art="documents"
+          title={t("checklist.unlicensedTitle")}
+          message={t("checklist.unlicensedMessage")}
+          action={{ label: t("checklist.renew"), onPress: () => navigation.navigate("MyLicence") }}
+        />
+      ) : (
+        <EmptyState
+          art="truck"
+          title={t("checklist.noVehiclesTitle")}
+          message={t("checklist.noVehiclesMessage")}
+          action={{ label: t("checklist.checkAgain"), onPress: syncNow }}
+        />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import FatigueGauge from "@/components/FatigueGauge";
 import LocationStatus from "@/components/LocationStatus";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
+import TodaysJobs from "@/components/TodaysJobs";
 import { useCurrentShift } from "@/hooks/use-current-shift";
 import { useText } from "@/locales/en/shifts";
 import { syncNow } from "@/stores/outbox";
@@ -56,6 +57,7 @@ export default function Home(): ReactElement {
           <FatigueGauge />
         </Stack>
         <Stack gap="xl">
+          <TodaysJobs />
           <LocationStatus />
         </Stack>
       </Columns>
