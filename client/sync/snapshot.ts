@@ -36,7 +36,7 @@ export interface SnapshotPorts {
 export function createSnapshot({ userId, records, api, now }: SnapshotPorts): Snapshot {
   const keyOf = (part: string): string => storageKeys.cache(userId, part);
   let pulled: Pulled = {};
-  let saved: Pulled = {};
+  let saved = pulled;
 
   // Unlike the outbox, a cache that cannot be read is only pulled again.
   const read = <Value>(part: string): Promise<Value | undefined> =>
