@@ -4,9 +4,9 @@ import IconButton from "@/components/IconButton";
 import Sheet from "@/components/Sheet";
 import { useText } from "@/locales/en/kit";
 import Calendar from ".";
-import type { MonthProps } from "./month";
+import type { DayPickerProps } from "./calendars";
 
-interface CalendarButtonProps extends MonthProps {
+interface CalendarButtonProps extends DayPickerProps {
   title: string;
   disabled?: boolean;
   outlined?: boolean;

@@ -1,8 +1,10 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, useState, type ReactNode, type Ref } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import BreakWarningStrip from "@/components/BreakWarningStrip";
 import Button, { type Action } from "@/components/Button";
+import IconButton from "@/components/IconButton";
 import SyncBanner from "@/components/SyncBanner";
 import { color, maxWidth, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
@@ -16,6 +18,8 @@ export interface ScreenProps {
   onBack?: () => void;
   /** The page's one primary action: in the header when wide, in the footer otherwise. */
   action?: Action;
+  /** Like `action`, but only an icon in a phone's header, for a page with no height to spare. */
+  shortcut?: Required<Action>;
   footer?: ReactNode;
   width?: keyof typeof maxWidth | "full";
   scroll?: boolean;
@@ -32,6 +36,7 @@ export default function Screen({
   right,
   onBack,
   action,
+  shortcut,
   footer,
   width = "page",
   scroll = true,
@@ -42,7 +47,7 @@ export default function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { isWide, gutter } = useLayout();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const isAboveTabBar = useNavigation().getState()?.type === "tab" && !isWide;
   const [refreshing, setRefreshing] = useState(false);
 
   const refresh = (): void => {
@@ -73,12 +78,14 @@ export default function Screen({
           right={
             <>
               {right}
+              {shortcut && (isWide ? <Button {...shortcut} /> : <IconButton {...shortcut} />)}
               {isWide && button}
             </>
           }
           onBack={onBack}
         />
         <View role="main" style={styles.fill}>
+          <BreakWarningStrip />
           <SyncBanner />
           {scroll ? (
             <ScrollView

@@ -1,3 +1,3 @@
 export type SchedulerParams = {
-  Scheduler: undefined;
+  Scheduler: { date?: string; span?: string; by?: string } | undefined;
 };

@@ -15,6 +15,7 @@ export default function SelectInput<Value extends OptionValue>({
   onChange,
   onClear,
   placeholder,
+  focusRef,
   ...frame
 }: SelectInputProps<Value>): ReactNode {
   const t = useText();
@@ -35,7 +36,7 @@ export default function SelectInput<Value extends OptionValue>({
   return (
     <Frame {...frame} focused={focused} messageId={messageId} right={arrow}>
       <select
-        ref={frame.focusRef}
+        ref={focusRef}
         aria-label={frame.accessibilityLabel ?? frame.label}
         aria-invalid={Boolean(frame.error)}
         aria-describedby={frame.error || frame.hint ? messageId : undefined}

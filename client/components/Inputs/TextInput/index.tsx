@@ -38,6 +38,7 @@ export default function TextInput({
   suffix,
   autoFocus,
   right,
+  focusRef,
   ...frame
 }: TextInputProps): ReactNode {
   const t = useText();
@@ -70,7 +71,7 @@ export default function TextInput({
     <Frame {...frame} focused={focused} messageId={messageId} right={accessories}>
       <sheet.TextBox
         {...TEXT_KINDS[kind]}
-        ref={frame.focusRef}
+        ref={focusRef}
         aria-label={frame.accessibilityLabel ?? frame.label}
         aria-invalid={Boolean(frame.error)}
         aria-describedby={hasMessage ? messageId : undefined}

@@ -1,0 +1,107 @@
+import type { BoardJob } from "@tjd/core/contracts/scheduler";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { lookOf } from "@/components/FlagList/look";
+import Pill from "@/components/Pill";
+import Text from "@/components/Text";
+import { color, space, tones } from "@/constants/theme";
+import { useText } from "@/locales/en/scheduler";
+import JobChip from "./job-chip";
+import type { Metrics, PlacedRow } from "./lanes";
+import { fractionAt, type Period } from "./period";
+
+interface GridRowProps {
+  placed: PlacedRow;
+  period: Period;
+  metrics: Metrics;
+}
+
+function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProps): ReactNode {
+  const t = useText();
+  const nameIsAbove = metrics.nameWidth === 0;
+  const flag =
+    row.flags[0] ?? jobs.flatMap(({ job }) => job.flags).find(({ kind }) => kind === "fatigue");
+  const look = flag && lookOf(flag);
+
+  const breaksOf = (job: BoardJob, top: number): ReactNode =>
+    job.breaks.map(([from, to]) => {
+      const [left, right] = [from, to].map(
+        (at) => fractionAt(period, Date.parse(at)) * metrics.width,
+      ) as [number, number];
+      return (
+        <View
+          key={job.id + from}
+          style={[
+            styles.break,
+            { left, width: right - left, top: top + metrics.chipHeight - BREAK_HEIGHT },
+          ]}
+        />
+      );
+    });
+
+  return (
+    <View
+      role="group"
+      aria-label={row.name}
+      style={[styles.row, !nameIsAbove && styles.beside, { height }]}
+    >
+      <View
+        style={[
+          nameIsAbove
+            ? [styles.nameAbove, { height: metrics.nameHeight }]
+            : [styles.nameBeside, { width: metrics.nameWidth }],
+          look?.tone === "danger" && styles.flagged,
+        ]}
+      >
+        <Text weight="semibold" lines={1}>
+          {row.name}
+        </Text>
+        {flag && <Pill label={t(`flag.${flag.kind}`)} tone={look?.tone} />}
+      </View>
+      <View style={styles.lanes}>
+        {jobs.map(({ job, ...place }) => (
+          <JobChip
+            key={job.id}
+            job={job}
+            zone={period.zone}
+            height={metrics.chipHeight}
+            {...place}
+          />
+        ))}
+        {period.span === "day" && jobs.map(({ job, top }) => breaksOf(job, top))}
+      </View>
+    </View>
+  );
+}
+
+export default memo(GridRow);
+
+const BREAK_HEIGHT = 4;
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1, borderColor: color.rule },
+  beside: { flexDirection: "row" },
+  nameBeside: {
+    gap: 2,
+    paddingTop: 6,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    overflow: "hidden",
+  },
+  nameAbove: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    backgroundColor: color.card,
+  },
+  flagged: { backgroundColor: tones.danger.wash },
+  lanes: { flex: 1 },
+  break: {
+    position: "absolute",
+    height: BREAK_HEIGHT,
+    backgroundColor: color.ink,
+    pointerEvents: "none",
+  },
+});

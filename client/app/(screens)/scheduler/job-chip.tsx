@@ -1,0 +1,126 @@
+import type { BoardJob } from "@tjd/core/contracts/scheduler";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import { FLAG_LEVEL } from "@tjd/core/scheduler/flags";
+import { formatDayTime, formatTime } from "@tjd/core/time/format";
+import type { Zone } from "@tjd/core/time/zones";
+import { createContext, memo, use, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { lookOf } from "@/components/FlagList/look";
+import { STATUS_TONES } from "@/components/JobStatusPill";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+import { radius, space, tones } from "@/constants/theme";
+import { t as jobText } from "@/locales/en/jobs";
+import { t } from "@/locales/en/scheduler";
+
+export interface ChipActions {
+  /** A pointer went down on the job, which may be the start of a drag. */
+  hold: (job: BoardJob) => void;
+  open: (job: BoardJob) => void;
+}
+
+export const ChipContext = createContext<ChipActions | null>(null);
+
+interface JobChipProps {
+  job: BoardJob;
+  zone: Zone;
+  /** Given on the grid, and left out in the list of unscheduled jobs. */
+  left?: number;
+  top?: number;
+  width?: number;
+  height?: number;
+}
+
+const NARROW = 64;
+
+/** The one thing most worth saying under a job, and the tone that goes with it. */
+function standingOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
+  const [flag] = job.flags;
+  if (flag && FLAG_LEVEL[flag.kind] !== "grey")
+    return { word: t(`flag.${flag.kind}`), tone: lookOf(flag).tone };
+  const tone = STATUS_TONES[job.status];
+  if (job.status === "draft")
+    return { word: t("job.weight", { weight: formatNumber(job.weightKg) }), tone };
+  if (!job.onDriverPhone && job.status !== "delivered") return { word: t("job.notOnPhone"), tone };
+  return {
+    word:
+      flag?.kind === "fatigue_unchecked" ? t(`flag.${flag.kind}`) : jobText(`status.${job.status}`),
+    tone,
+  };
+}
+
+function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNode {
+  const actions = use(ChipContext)!;
+  const { word, tone } = standingOf(job);
+  const startAt = Date.parse(job.plannedStart);
+  const isPlaced = left !== undefined;
+  const isNarrow = width !== undefined && width < NARROW;
+  const number = t("job.number", { number: job.number });
+  const start = (isPlaced ? formatTime : formatDayTime)(zone, startAt);
+  const flags = job.flags.map((flag) => t(`flag.${flag.kind}`));
+  const label = [
+    t("job.name", { number: job.number, customer: job.customer }),
+    formatDayTime(zone, startAt),
+    ...new Set([word, ...flags]),
+  ].join(", ");
+  return (
+    <Touchable
+      aria-label={label}
+      feedback="fade"
+      onPress={() => actions.open(job)}
+      onStartShouldSetResponderCapture={() => {
+        actions.hold(job);
+        return false;
+      }}
+      style={[
+        styles.chip,
+        styles[tone],
+        isPlaced ? styles.placed : styles.listed,
+        isNarrow && styles.narrow,
+        { left, top, width, height },
+      ]}
+    >
+      <Text size="caption" weight="semibold" lines={1} numeric>
+        {isNarrow ? start : `${start}  ${number}`}
+      </Text>
+
+      <Text
+        size={isPlaced ? "caption" : "body"}
+        weight={isPlaced ? undefined : "semibold"}
+        lines={1}
+      >
+        {isNarrow ? number : job.customer}
+      </Text>
+      <Text size="caption" weight="medium" tone={tone} lines={1}>
+        {word}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default memo(JobChip);
+
+const tinted = ({ wash, edge, mark }: (typeof tones)[keyof typeof tones]) => ({
+  backgroundColor: wash,
+  borderColor: edge,
+  borderLeftColor: mark,
+});
+
+const styles = StyleSheet.create({
+  chip: {
+    justifyContent: "center",
+    borderWidth: 1,
+    borderLeftWidth: 3,
+    borderRadius: 6,
+    userSelect: "none",
+  },
+  placed: { position: "absolute", paddingLeft: 5, paddingRight: 2 },
+  narrow: { paddingLeft: 2, paddingRight: 0 },
+  listed: { gap: 2, padding: space.sm, borderRadius: radius.card },
+  neutral: tinted(tones.neutral),
+  info: tinted(tones.info),
+  brand: tinted(tones.brand),
+  success: tinted(tones.success),
+  warning: tinted(tones.warning),
+  danger: { ...tinted(tones.danger), backgroundColor: tones.danger.fill },
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import type { BoardJob } from "@tjd/core/contracts/scheduler";
+import type { Zone } from "@tjd/core/time/zones";
+import type { ReactNode, Ref } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import Button from "@/components/Button";
+import Pill from "@/components/Pill";
+import Row from "@/components/Row";
+import Text from "@/components/Text";
+import { space } from "@/constants/theme";
+import { useText } from "@/locales/en/scheduler";
+import JobChip from "./job-chip";
+
+export const TRAY_WIDTH = 208;
+
+interface TrayProps {
+  jobs: BoardJob[];
+  more: boolean;
+  zone: Zone;
+  /** A column beside the grid, or else a strip above it. */
+  beside: boolean;
+  ref: Ref<View>;
+}
+
+export default function Tray({ jobs, more, zone, beside, ref }: TrayProps): ReactNode {
+  const t = useText();
+  const navigation = useNavigation();
+  const allDrafts = (
+    <Button
+      label={t("tray.more")}
+      variant="quiet"
+      onPress={() => navigation.navigate("Jobs", { status: "draft" })}
+    />
+  );
+  return (
+    <View
+      ref={ref}
+      role="region"
+      aria-label={t("tray.title")}
+      style={[styles.tray, beside && styles.beside]}
+    >
+      <Row>
+        <Text size={beside ? "lead" : "body"} weight="semibold" heading>
+          {t("tray.title")}
+        </Text>
+        <Pill label={`${jobs.length}${more ? "+" : ""}`} />
+      </Row>
+      {beside && (
+        <Text size="caption" tone="muted">
+          {t(jobs.length > 0 ? "tray.hint" : "tray.none")}
+        </Text>
+      )}
+      <FlatList
+        key={String(beside)}
+        data={jobs}
+        horizontal={!beside}
+        keyExtractor={(job) => job.id}
+        renderItem={({ item }) => (
+          <JobChip job={item} zone={zone} width={beside ? undefined : TRAY_WIDTH} />
+        )}
+        ListFooterComponent={more ? allDrafts : null}
+        windowSize={3}
+        contentContainerStyle={styles.jobs}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { gap: space.xs },
+  beside: { width: TRAY_WIDTH, gap: space.sm },
+  jobs: { gap: space.sm },
+});

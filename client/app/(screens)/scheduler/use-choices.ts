@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { parseDate } from "@tjd/core/fields/dates";
+import { dateIn, type CalendarDate } from "@tjd/core/time/calendar";
+import { MINUTE } from "@tjd/core/time/units";
+import { useMemo } from "react";
+import { useNow } from "@/hooks/use-now";
+import { useTimeText } from "@/hooks/use-time-text";
+import type { RowKind } from "./lanes";
+import type { SchedulerParams } from "./params";
+import { periodOf, type Period, type SpanName } from "./period";
+
+export interface Choices {
+  date: CalendarDate;
+  today: CalendarDate;
+  period: Period;
+  kind: RowKind;
+  choose: (change: { date?: CalendarDate; span?: SpanName; by?: RowKind }) => void;
+}
+
+/** What the board shows lives in the address, so that it survives a reload and can be shared. */
+export function useChoices(params: SchedulerParams["Scheduler"] = {}): Choices {
+  const navigation = useNavigation();
+  const { zone } = useTimeText();
+  const today = dateIn(zone, useNow(MINUTE));
+  const asked = parseDate(params.date ?? "");
+  const date = asked.ok ? asked.value : today;
+  const span = params.span === "week" ? "week" : "day";
+  return {
+    date,
+    today,
+    period: useMemo(() => periodOf(zone, span, date), [zone, span, date]),
+    kind: params.by === "vehicles" ? "vehicles" : "drivers",
+    choose: (change) => navigation.setParams(change as never),
+  };
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Dashboard as Summary } from "@tjd/core/contracts/dashboard";
+import type { ReactNode } from "react";
+import FirstSteps from "@/app/(screens)/dashboard/first-steps";
+import JobCounts from "@/app/(screens)/dashboard/job-counts";
+import NeedsAttention from "@/app/(screens)/dashboard/needs-attention";
+import TimeLeft from "@/app/(screens)/dashboard/time-left";
+import AlertBell from "@/components/AlertBell";
+import BlockedShifts from "@/components/BlockedShifts";
+import Columns from "@/components/Columns";
+import LiveMap from "@/components/LiveMap";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import WaitingLoads from "@/components/WaitingLoads";
+import { ALERT_POLL_MS } from "@/hooks/use-alerts";
+import { useArea } from "@/hooks/use-area";
+import { useServerData } from "@/hooks/use-server-data";
+import { refreshServerData } from "@/hooks/use-server-write";
+import { useText } from "@/locales/en/dashboard";
+
+export default function Dashboard(): ReactNode {
+  const t = useText();
+  const navigation = useNavigation();
+  const { canOpen } = useArea();
+  const summary = useServerData<Summary>("/dashboard", { pollMs: ALERT_POLL_MS });
+  const newJob = {
+    label: t("newJob"),
+    icon: "add",
+    onPress: () => navigation.navigate("JobForm"),
+  } as const;
+  return (
+    <Screen
+      title={t("title")}
+      width="full"
+      left={<AlertBell />}
+      shortcut={canOpen("JobForm") ? newJob : undefined}
+      onRefresh={refreshServerData}
+    >
+      <BlockedShifts />
+      <WaitingLoads />
+      <NeedsAttention />
+      {summary.data && <FirstSteps has={summary.data.has} />}
+      <ServerData query={summary} skeleton={{ count: 1, height: 112 }}>
+        {({ jobCounts }) => <JobCounts jobCounts={jobCounts} />}
+      </ServerData>
+      <Section title={t("map")}>
+        <LiveMap />
+      </Section>
+      <Columns minWidth={340}>
+        <TimeLeft />
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { JobStatus } from "@tjd/core/jobs/states";
+import type { Db } from "../db/schema";
+
+interface StatusCount {
+  status: JobStatus;
+  count: number;
+}
+
+/** Each query reads an index of only the jobs that it counts, so history costs nothing. */
+export async function countJobs(
+  db: Db,
+  orgId: string,
+  finishedSince: number,
+): Promise<StatusCount[]> {
+  const counts = db
+    .selectFrom("jobs")
+    .select((rows) => ["status", rows.fn.countAll<number>().as("count")])
+    .groupBy("status");
+  const carried = counts.where("assigneeOrgId", "=", orgId);
+  const subcontracted = counts
+    .where("ownerOrgId", "=", orgId)
+    .whereRef("ownerOrgId", "<>", "assigneeOrgId");
+  const found: StatusCount[] = [];
+  for (const jobs of [carried, subcontracted]) {
+    found.push(...(await jobs.where("finishedAt", "is", null).execute()));
+    found.push(...(await jobs.where("finishedAt", ">=", finishedSince).execute()));
+  }
+  return found;
+}
+
+export async function hasAny(
+  db: Db,
+  table: "vehicles" | "checklistTemplates" | "jobCounters",
+  orgId: string,
+): Promise<boolean> {
+  return (
+    (await db
+      .selectFrom(table)
+      .select("orgId")
+      .where("orgId", "=", orgId)
+      .limit(1)
+      .executeTakeFirst()) !== undefined
+  );
+}

@@ -1,0 +1,65 @@
+import type { Board, BoardQuery } from "@tjd/core/contracts/scheduler";
+import { LIMITS } from "@tjd/core/limits";
+import { driverFlags, inductionFlags, unitFlags } from "@tjd/core/scheduler/crew-flags";
+import { worstFirst } from "@tjd/core/scheduler/flags";
+import { outlooksOf } from "@tjd/core/scheduler/outlook";
+import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
+import { isPowered } from "@tjd/core/vehicles/types";
+import type { z } from "zod";
+import type { Read } from "../http/context";
+import { inductionGaps } from "../inductions/standings";
+import { factsAbout, isActiveDriver, planBegins, plannedJobOf } from "./facts";
+import { presentBoardJob } from "./present";
+import { deliveredJobs, earliestDrafts, peopleOf, plannedJobs, unitsOf } from "./queries";
+
+export async function readBoard(read: Read, query: z.output<typeof BoardQuery>): Promise<Board> {
+  const {
+    db,
+    now,
+    caller: { orgId, timezone },
+  } = read;
+  const from = instantAt(timezone, query.from);
+  const to = instantAt(timezone, plusDays(query.from, query.days));
+  const planned = await plannedJobs(db, orgId, { from: planBegins(now, from), to });
+  const delivered = await deliveredJobs(db, orgId, { from, to });
+  const drafts = await earliestDrafts(db, orgId, LIMITS.pageItems + 1);
+
+  // Someone who has left, or a retired truck, keeps a row for as long as jobs are on it.
+  const inUse = new Set([...planned, ...delivered].flatMap((job) => [job.driverId, job.vehicleId]));
+  const drivers = (await peopleOf(db, orgId)).filter(
+    (row) => isActiveDriver(row) || inUse.has(row.id),
+  );
+  const units = await unitsOf(db, orgId);
+  const facts = await factsAbout(read, drivers, units);
+  const outlooks = outlooksOf(planned.map(plannedJobOf), facts);
+  const today = dateIn(timezone, now);
+  const gaps = await inductionGaps(read, today);
+  const days = { today, lastDay: today };
+
+  const inPeriod = planned.filter(
+    (job) => job.plannedStart >= from || (outlooks.get(job.id)?.endAt ?? 0) > from,
+  );
+  return {
+    drivers: [...facts.drivers].map(([id, driver]) => ({
+      id,
+      name: driver.name,
+      active: driver.active,
+      flags: worstFirst([
+        ...driverFlags(driver, days),
+        ...inductionFlags(driver.name, gaps.get(id)),
+      ]),
+    })),
+    vehicles: units
+      .filter((unit) => isPowered(unit) && (unit.active || inUse.has(unit.id)))
+      .map(({ id, rego, active }) => ({
+        id,
+        name: rego,
+        active: active === 1,
+        flags: worstFirst(unitFlags(facts.units.get(id)!, days)),
+      })),
+    jobs: [...inPeriod, ...delivered, ...drafts.slice(0, LIMITS.pageItems)].map((job) =>
+      presentBoardJob(job, outlooks.get(job.id)),
+    ),
+    moreDrafts: drafts.length > LIMITS.pageItems,
+  };
+}
