@@ -1,4 +1,3 @@
-import type { DriverFatiguePatch } from "@tjd/core/contracts/fatigue";
 import { findBreaches } from "@tjd/core/fatigue/breaches";
 import { readBreach } from "@tjd/core/fatigue/log";
 import { dateIn } from "@tjd/core/time/calendar";
@@ -12,15 +11,12 @@ import AmendmentSheet, {
 import BreakButton from "@/components/BreakButton";
 import Button from "@/components/Button";
 import FatigueGauge from "@/components/FatigueGauge";
-import SwitchInput from "@/components/Inputs/SwitchInput";
 import Screen from "@/components/Screen";
-import { toast } from "@/components/Toast";
 import WorkRestHistory, { WEEK_DAYS } from "@/components/WorkRestHistory";
-import { api } from "@/config/api";
+import WrittenDiarySwitch from "@/components/WrittenDiarySwitch";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { useOwnLog } from "@/hooks/use-own-log";
-import { useServerWrite } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/fatigue";
 import { enqueue, syncNow } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
@@ -31,9 +27,6 @@ export default function RestLog(): ReactNode {
   const { now, ...log } = useOwnLog();
   const { user, fatigue } = useWorkset((workset) => workset);
   const [amending, setAmending] = useState<AmendmentStart | null>(null);
-  const settings = useServerWrite((patch: DriverFatiguePatch) =>
-    api.patch(`/fatigue/drivers/${user.id}`, patch),
-  );
 
   // Counted here, so that they show with no signal. Only the server knows the cleared ones.
   const breaches = [
@@ -65,12 +58,10 @@ export default function RestLog(): ReactNode {
         now={now}
         onAmend={setAmending}
       >
-        <SwitchInput
+        <WrittenDiarySwitch
+          driverId={user.id}
           label={t("limits.diary")}
-          hint={t("limits.diaryHint")}
           value={fatigue.writtenDiary}
-          disabled={settings.isPending}
-          onChange={(writtenDiary) => settings.mutate({ writtenDiary }, { onError: toast.error })}
         />
       </WorkRestHistory>
       {amending && (

@@ -1,7 +1,7 @@
 import { checkAmendment } from "@tjd/core/fatigue/entry-checks";
 import { ENTRY_KINDS, type EntryKind } from "@tjd/core/fatigue/timeline";
 import type { Zone } from "@tjd/core/time/zones";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
 import DateTimeField from "@/components/Form/DateTimeField";
@@ -13,6 +13,7 @@ import Text from "@/components/Text";
 import { toast } from "@/components/Toast";
 import { now } from "@/device/clock";
 import { useDraft } from "@/hooks/use-draft";
+import { useSubmit } from "@/hooks/use-submit";
 import { useText } from "@/locales/en/fatigue";
 
 export interface AmendmentValues {
@@ -48,7 +49,6 @@ export default function AmendmentSheet({
   const form = useForm<AmendmentValues>({ defaultValues: { ...start, reason: "" } });
   const { control } = form;
   const draft = useDraft(`amendment:${driverId}:${start.startAt}`, form);
-  const [error, setError] = useState<unknown>(null);
 
   async function save(values: AmendmentValues): Promise<void> {
     const span = {
@@ -60,15 +60,13 @@ export default function AmendmentSheet({
       const field = refusal.field as keyof typeof span;
       return form.setError(field, { message: refusal.reason }, { shouldFocus: true });
     }
-    try {
-      await onSave(values);
-    } catch (failure) {
-      return setError(failure);
-    }
+    await onSave(values);
     await draft.clear();
     toast.success(t("amendments.saved"));
     onClose();
   }
+
+  const { submit, busy, error } = useSubmit(form, save);
 
   const kinds = ENTRY_KINDS.map((value) => ({ value, label: t(`diary.kind.${value}`) }));
   return (
@@ -79,7 +77,7 @@ export default function AmendmentSheet({
       footer={
         <>
           <FormError error={error} />
-          <Button label={t("amendments.save")} onPress={form.handleSubmit(save)} />
+          <Button label={t("amendments.save")} busy={busy} onPress={submit} />
         </>
       }
     >

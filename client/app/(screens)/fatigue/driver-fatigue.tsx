@@ -1,0 +1,82 @@
+import { can } from "@tjd/core/access/roles";
+import type { DriverLog } from "@tjd/core/contracts/fatigue";
+import { readLog } from "@tjd/core/fatigue/log";
+import { SECOND } from "@tjd/core/time/units";
+import { useState, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import AmendmentSheet, {
+  BLANK_AMENDMENT,
+  type AmendmentStart,
+  type AmendmentValues,
+} from "@/components/AmendmentSheet";
+import GaugeCard from "@/components/GaugeCard";
+import Notice from "@/components/Notice";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import { api } from "@/config/api";
+import { useNow } from "@/hooks/use-now";
+import { useServerData } from "@/hooks/use-server-data";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useTimeText } from "@/hooks/use-time-text";
+import { t as shared } from "@/locales/en/fatigue";
+import { useText } from "@/locales/en/fatigue-office";
+import { useUser } from "@/stores/session";
+import DriverSettings from "./driver-settings";
+import DriverWeek from "./driver-week";
+
+const POLL_MS = 15 * SECOND;
+
+export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): ReactNode {
+  const { driverId } = route.params;
+  const t = useText();
+  const now = useNow(POLL_MS);
+  const { dateTime } = useTimeText();
+  const mayAmend = can(useUser(), "comply");
+  const query = useServerData<DriverLog>(`/fatigue/drivers/${driverId}`, { pollMs: POLL_MS });
+  const [amending, setAmending] = useState<AmendmentStart | null>(null);
+  const amend = useServerWrite((values: AmendmentValues) =>
+    api.post("/work-rest-amendments", { ...values, driverId }),
+  );
+
+  const standing = query.data?.standing;
+  const action = {
+    label: shared("actions.amend"),
+    icon: "edit",
+    onPress: () => setAmending(BLANK_AMENDMENT),
+  } as const;
+  return (
+    <Screen
+      title={standing?.driverName ?? t("driver.title")}
+      action={mayAmend && standing ? action : undefined}
+      onRefresh={query.refetch}
+    >
+      <ServerData query={query}>
+        {(log) => {
+          const { silent, lastContactAt } = log.standing;
+          const silence = lastContactAt
+            ? t("driver.silent", { time: dateTime(lastContactAt) })
+            : t("driver.neverHeard");
+          return (
+            <>
+              {silent && <Notice tone="warning" icon="cloud-off" message={silence} />}
+              <GaugeCard record={readLog(log).record} now={now} silent={silent} />
+              <DriverWeek current={log} now={now} onAmend={mayAmend ? setAmending : undefined}>
+                {mayAmend && <DriverSettings log={log} />}
+              </DriverWeek>
+            </>
+          );
+        }}
+      </ServerData>
+      {amending && standing && (
+        <AmendmentSheet
+          anyPeriod
+          driverId={driverId}
+          zone={standing.zone}
+          start={amending}
+          onSave={amend.mutateAsync}
+          onClose={() => setAmending(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Page } from "@tjd/core/contracts/common";
+import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
+import { SECOND } from "@tjd/core/time/units";
+import { useState, type ReactNode } from "react";
+import Button from "@/components/Button";
+import EmptyState from "@/components/EmptyState";
+import FilterTabs from "@/components/FilterTabs";
+import SearchInput from "@/components/Inputs/SearchInput";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import { useArea } from "@/hooks/use-area";
+import { useServerData } from "@/hooks/use-server-data";
+import { useText } from "@/locales/en/fatigue-office";
+import StandingsTable from "./standings-table";
+
+function Standings({ all }: { all: DriverStanding[] }): ReactNode {
+  const t = useText();
+  const [tab, setTab] = useState<"all" | "onDuty">("all");
+  const [search, setSearch] = useState("");
+  if (all.length === 0)
+    return <EmptyState art="truck" title={t("list.emptyTitle")} message={t("list.emptyMessage")} />;
+
+  const onDuty = all.filter(({ state }) => state !== "off");
+  const name = search.trim().toLowerCase();
+  const rows = (tab === "all" ? all : onDuty).filter((row) =>
+    row.driverName.toLowerCase().includes(name),
+  );
+  return (
+    <>
+      <FilterTabs
+        label={t("list.show")}
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: "all", label: t("list.all"), count: all.length },
+          { value: "onDuty", label: t("list.onDuty"), count: onDuty.length },
+        ]}
+      />
+      <SearchInput label={t("list.search")} onChange={setSearch} />
+      <StandingsTable rows={rows} empty={t(name ? "list.noMatch" : "list.noneOnDuty")} />
+      <Text size="caption" tone="muted">
+        {NOT_A_WORK_DIARY}
+      </Text>
+    </>
+  );
+}
+
+export default function Fatigue(): ReactNode {
+  const t = useText();
+  const { navigate } = useNavigation();
+  const standings = useServerData<Page<DriverStanding>>("/fatigue/drivers", {
+    pollMs: 15 * SECOND,
+  });
+  const limitsButton = useArea().canOpen("FatigueLimits") && (
+    <Button
+      variant="quiet"
+      size="small"
+      icon="tune"
+      fit
+      label={t("list.limits")}
+      onPress={() => navigate("FatigueLimits")}
+    />
+  );
+  return (
+    <Screen title={t("list.title")} width="full" right={limitsButton} onRefresh={standings.refetch}>
+      <ServerData query={standings}>{({ items }) => <Standings all={items} />}</ServerData>
+    </Screen>
+  );
+}

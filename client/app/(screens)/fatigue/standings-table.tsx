@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import { describeLimit } from "@tjd/core/fatigue/explain";
+import type { ReactNode } from "react";
+import EmptyState from "@/components/EmptyState";
+import Table from "@/components/Table";
+import TimeLeftPill from "@/components/TimeLeftPill";
+import { useTimeText } from "@/hooks/use-time-text";
+import { t as shared } from "@/locales/en/fatigue";
+import { useText } from "@/locales/en/fatigue-office";
+
+export default function StandingsTable({
+  rows,
+  empty,
+}: {
+  rows: DriverStanding[];
+  empty: string;
+}): ReactNode {
+  const t = useText();
+  const { navigate } = useNavigation();
+  const { dateTime, ago } = useTimeText();
+
+  function stateOf({ state, since }: DriverStanding): string {
+    const word = shared(`state.${state}`);
+    return since ? t("list.stateSince", { state: word, time: dateTime(since) }) : word;
+  }
+  function limitOf({ limit, nextStartAt }: DriverStanding): string {
+    const name = describeLimit(limit);
+    return nextStartAt ? t("list.nextStart", { limit: name, time: dateTime(nextStartAt) }) : name;
+  }
+
+  return (
+    <Table
+      label={t("list.title")}
+      rows={rows}
+      rowKey={({ driverId }) => driverId}
+      onRowPress={({ driverId }) => navigate("DriverFatigue", { driverId })}
+      empty={<EmptyState icon="timer" message={empty} />}
+      columns={[
+        { title: t("list.driver"), cell: (row) => row.driverName, weight: 2 },
+        {
+          title: t("list.timeLeft"),
+          cell: (row) => <TimeLeftPill standing={row} />,
+          weight: 3,
+          corner: true,
+        },
+        { title: t("list.state"), cell: stateOf, weight: 3 },
+        { title: t("list.nextLimit"), cell: limitOf, weight: 3 },
+        {
+          title: t("list.contact"),
+          cell: (row) => (row.lastContactAt ? ago(row.lastContactAt) : t("list.never")),
+          weight: 2,
+        },
+      ]}
+    />
+  );
+}
