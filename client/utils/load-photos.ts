@@ -17,6 +17,7 @@ export function shownPhotos({ checks, photos }: LoadHistory, check: LoadCheck): 
       facts?.sha256 && earlierHashes.has(facts.sha256) && t("check.repeated"),
       facts?.source === "library" && t("check.library"),
     ];
-    return { ...facts, key, warning: warnings.filter(Boolean).join(" · ") || undefined };
+    const about = check.answers.find(({ photoKeys }) => photoKeys.includes(key))?.text;
+    return { ...facts, key, about, warning: warnings.filter(Boolean).join(" · ") || undefined };
   });
 }

@@ -9,13 +9,14 @@ import { useFileUri } from "@/hooks/use-file-uri";
 import { useText } from "@/locales/en/media";
 import { useUploadProgress } from "@/stores/outbox";
 
-export const THUMB_SIDES = { small: 64, regular: 96, large: 156 } as const;
+/** "large" fills its cell with the whole photo; the others are square crops. */
+export type ThumbSize = "small" | "regular" | "large";
 
 interface ThumbProps {
   file: ShownFile;
   /** For screen readers. */
   label: string;
-  size: keyof typeof THUMB_SIDES;
+  size: ThumbSize;
   onPress(): void;
 }
 
@@ -30,10 +31,18 @@ function Placeholder({ icon, word }: { icon: IconName; word: string }): ReactEle
   );
 }
 
-function Picture({ file }: { file: ShownFile }): ReactElement | null {
+function Picture({ file, whole }: { file: ShownFile; whole: boolean }): ReactElement | null {
   const t = useText();
-  const { uri, error } = useFileUri(file.key, "thumbnail");
-  if (uri) return <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />;
+  const { uri, error } = useFileUri(file.key, whole ? "full" : "thumbnail");
+  if (uri)
+    return (
+      <Image
+        source={{ uri }}
+        resizeMethod="resize"
+        resizeMode={whole ? "contain" : "cover"}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   if (!error) return null;
   return file.missing ? (
     <Placeholder icon="broken-image" word={t("missing")} />
@@ -44,23 +53,22 @@ function Picture({ file }: { file: ShownFile }): ReactElement | null {
 
 export default function Thumb({ file, label, size, onPress }: ThumbProps): ReactElement {
   const t = useText();
-  const side = THUMB_SIDES[size];
   const progress = useUploadProgress(file.key);
   const warning = file.passwordProtected ? t("locked") : file.warning;
   const sending = progress !== undefined && progress < 1;
   const note = sending ? t("sending", { percent: Math.round(progress * 100) }) : warning;
 
   return (
-    <View style={[styles.cell, { width: side }]}>
+    <View style={[styles.cell, styles[size]]}>
       <Touchable
         accessibilityLabel={warning ? `${label}. ${warning}` : label}
         onPress={onPress}
-        style={[styles.tile, { height: side }]}
+        style={[styles.tile, size === "large" && styles.landscape]}
       >
         {isPdf(file) ? (
           <Placeholder icon="picture-as-pdf" word={file.name || t("pdf")} />
         ) : (
-          <Picture file={file} />
+          <Picture file={file} whole={size === "large"} />
         )}
       </Touchable>
       {note ? (
@@ -74,7 +82,12 @@ export default function Thumb({ file, label, size, onPress }: ThumbProps): React
 
 const styles = StyleSheet.create({
   cell: { gap: space.xs },
+  small: { width: 64 },
+  regular: { width: 96 },
+  large: { width: "100%" },
+  landscape: { aspectRatio: 4 / 3 },
   tile: {
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",

@@ -2,16 +2,20 @@ import type { FileFacts } from "@tjd/core/contracts/media";
 import { useState, type ReactElement, type ReactNode } from "react";
 import FileViewer from "@/components/FileViewer";
 import { isPdf, type ShownFile } from "@/components/FileViewer/shown-file";
+import Grid from "@/components/Grid";
 import Row from "@/components/Row";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/media";
 import Thumb from "./Thumb";
+
+const LARGE_MIN_WIDTH = 220;
 
 export interface FileThumbsProps {
   label: string;
   /** The facts of a bare key are fetched. */
   files: readonly (string | ShownFile)[];
   small?: boolean;
+  /** Shows whole photos, which downloads them. */
   large?: boolean;
   /** Buttons that the viewer shows under a file. */
   actions?(file: ShownFile, close: () => void): ReactNode;
@@ -35,22 +39,32 @@ export default function FileThumbs(props: FileThumbsProps): ReactElement | null 
   const open = openIndex === null ? undefined : shown[openIndex];
   const close = (): void => setOpenIndex(null);
 
+  const thumbs = shown.map((file, index) => (
+    <Thumb
+      key={file.key}
+      file={file}
+      label={t("open", {
+        kind: isPdf(file) ? t("pdf") : t("photo").toLowerCase(),
+        number: index + 1,
+        total: shown.length,
+        label,
+      })}
+      size={small ? "small" : large ? "large" : "regular"}
+      onPress={() => setOpenIndex(index)}
+    />
+  ));
+
   return (
-    <Row gap="sm" align="start" wrap>
-      {shown.map((file, index) => (
-        <Thumb
-          key={file.key}
-          file={file}
-          label={t("open", {
-            kind: isPdf(file) ? t("pdf") : t("photo").toLowerCase(),
-            number: index + 1,
-            total: shown.length,
-            label,
-          })}
-          size={small ? "small" : large ? "large" : "regular"}
-          onPress={() => setOpenIndex(index)}
-        />
-      ))}
+    <>
+      {large ? (
+        <Grid minWidth={LARGE_MIN_WIDTH} gap="sm">
+          {thumbs}
+        </Grid>
+      ) : (
+        <Row gap="sm" align="start" wrap>
+          {thumbs}
+        </Row>
+      )}
       {open && openIndex !== null ? (
         <FileViewer
           label={label}
@@ -61,6 +75,6 @@ export default function FileThumbs(props: FileThumbsProps): ReactElement | null 
           actions={actions?.(open, close)}
         />
       ) : null}
-    </Row>
+    </>
   );
 }

@@ -17,7 +17,7 @@ export default function FileCaption({ file }: { file: ShownFile }): ReactElement
       ? formatCoordinates({ lat, lng })
       : t("noPosition");
   const photoFacts = file.source ? [place, t(`source.${file.source}`)] : [];
-  const facts = [at && dateTime(at), ...(isPdf(file) ? [file.name] : photoFacts)];
+  const facts = [file.about, at && dateTime(at), ...(isPdf(file) ? [file.name] : photoFacts)];
 
   return (
     <Row gap="sm" justify="center" wrap>

@@ -5,6 +5,8 @@ import type { StoredFile } from "@/sync/stored-file";
 export type ShownFile = Partial<Omit<FileFacts, "key">> & {
   key: string;
   position?: StoredFile["position"];
+  /** What the file shows, such as the checklist item that it was taken for. */
+  about?: string;
   /** Something that the viewer should weigh, such as "Used on another load". */
   warning?: string;
 };

@@ -40,7 +40,7 @@ export default function WaitingLoads(): ReactNode {
           .map(({ id, jobId, jobNumber, customer, driverName, failures, receivedAt }) => (
             <FeedRow
               key={id}
-              icon={failures.length > 0 ? "error" : "inventory"}
+              icon={failures.length > 0 ? "error" : "fact-check"}
               tone={failures.length > 0 ? "danger" : undefined}
               title={loadText("jobLine", { number: jobNumber, customer })}
               body={`${driverName} · ${failures.length > 0 ? loadText("failed", { count: failures.length }) : t("allPassed")}`}

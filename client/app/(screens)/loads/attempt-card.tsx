@@ -4,6 +4,7 @@ import Accordion from "@/components/Accordion";
 import Card from "@/components/Card";
 import ChecklistAnswers from "@/components/ChecklistAnswers";
 import FileThumbs from "@/components/FileThumbs";
+import IconText from "@/components/IconText";
 import LoadDecisions from "@/components/LoadDecisions";
 import LoadFailures from "@/components/LoadFailures";
 import LoadStatePill from "@/components/LoadStatePill";
@@ -12,6 +13,9 @@ import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
 import { shownPhotos } from "@/utils/load-photos";
 import CheckFacts from "./check-facts";
+
+/** More than these would push the facts out of sight. */
+const MOST_LARGE_PHOTOS = 4;
 
 /** One attempt, failures first. */
 export default function AttemptCard({
@@ -37,7 +41,16 @@ export default function AttemptCard({
       }
     >
       <LoadFailures failures={check.failures} answers={check.answers} />
-      <FileThumbs label={title} files={shownPhotos(history, check)} large />
+      {check.failures.length === 0 ? (
+        <IconText icon="check-circle" tone="success">
+          {t("allPassed")}
+        </IconText>
+      ) : null}
+      <FileThumbs
+        label={title}
+        files={shownPhotos(history, check)}
+        large={check.photoKeys.length <= MOST_LARGE_PHOTOS}
+      />
       <LoadDecisions decisions={check.decisions} />
       <CheckFacts check={check} bookedVehicleId={history.job.vehicleId} />
       <Accordion title={t("check.checklist", { version: check.templateVersion })} icon="checklist">

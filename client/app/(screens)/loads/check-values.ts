@@ -19,7 +19,8 @@ export interface CheckValues {
   weightKg: number;
   weightSource: WeightSource;
   dangerousGoods: "yes" | "no";
-  goods: GoodsDetails;
+  goods: Omit<GoodsDetails, "largeReceptacle">;
+  largeReceptacle: "yes" | "no";
   photos: StoredFile[];
 }
 
@@ -45,10 +46,10 @@ export function startingValues(
     dangerousGoods: job.dangerousGoods || previous?.dangerousGoods ? "yes" : "no",
     goods: {
       unit: "L",
-      largeReceptacle: false,
       ...goods,
       checks: Object.fromEntries(passedChecks),
     },
+    largeReceptacle: goods ? (goods.largeReceptacle ? "yes" : "no") : undefined,
     photos: [],
   };
 }
@@ -62,7 +63,9 @@ export function findingsOf(
     answers: toAnswers(questions, values.answers),
     weightKg: Number(values.weightKg) || 0,
     dangerousGoods,
-    goods: dangerousGoods ? values.goods : null,
+    goods: dangerousGoods
+      ? { ...values.goods, largeReceptacle: values.largeReceptacle === "yes" }
+      : null,
   };
 }
 

@@ -11,13 +11,24 @@ import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
 import Segmented from "@/components/Form/Segmented";
 import Select from "@/components/Form/Select";
-import Switch from "@/components/Form/Switch";
 import Section from "@/components/Section";
 import { useText } from "@/locales/en/loads";
 import type { CheckValues } from "./check-values";
 
 const asOptions = (values: readonly string[]): { value: string; label: string }[] =>
   values.map((value) => ({ value, label: value }));
+
+interface YesOrNoProps {
+  control: Control<CheckValues>;
+  name: "dangerousGoods" | "largeReceptacle";
+  label: string;
+}
+
+function YesOrNo(props: YesOrNoProps): ReactNode {
+  const t = useText();
+  const options = (["no", "yes"] as const).map((value) => ({ value, label: t(`goods.${value}`) }));
+  return <Segmented {...props} options={options} />;
+}
 
 function GoodsDetailFields({ control }: { control: Control<CheckValues> }): ReactNode {
   const t = useText();
@@ -50,7 +61,7 @@ function GoodsDetailFields({ control }: { control: Control<CheckValues> }): Reac
         label={t("goods.unit")}
         options={asOptions(GOODS_UNITS)}
       />
-      <Switch control={control} name="goods.largeReceptacle" label={t("goods.largeReceptacle")} />
+      <YesOrNo control={control} name="largeReceptacle" label={t("goods.largeReceptacle")} />
       {GOODS_CHECKS.map((check) => (
         <Segmented
           key={check}
@@ -77,12 +88,7 @@ export default function GoodsFields({
   const present = useWatch({ control, name: "dangerousGoods" }) === "yes";
   return (
     <Section title={t("goods.title")} hint={t(declared ? "goods.declared" : "goods.undeclared")}>
-      <Segmented
-        control={control}
-        name="dangerousGoods"
-        label={t("goods.present")}
-        options={(["no", "yes"] as const).map((value) => ({ value, label: t(`goods.${value}`) }))}
-      />
+      <YesOrNo control={control} name="dangerousGoods" label={t("goods.present")} />
       {present ? <GoodsDetailFields control={control} /> : null}
     </Section>
   );

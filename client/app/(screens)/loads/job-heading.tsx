@@ -12,7 +12,7 @@ interface JobHeadingProps {
 export default function JobHeading({ job, detail }: JobHeadingProps): ReactNode {
   const t = useText();
   return (
-    <Stack gap="xs" grow>
+    <Stack gap="xs">
       <Text size="title" heading>
         {t("jobLine", { number: job.number, customer: job.customer })}
       </Text>

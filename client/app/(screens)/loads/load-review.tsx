@@ -4,11 +4,10 @@ import { isFinished } from "@tjd/core/jobs/states";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
-import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import FileViewer from "@/components/FileViewer";
 import Grid from "@/components/Grid";
-import Row from "@/components/Row";
+import IconButton from "@/components/IconButton";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
@@ -69,6 +68,13 @@ export default function LoadReview({ route }: ScreenProps<"LoadReview">): ReactN
   return (
     <Screen
       title={t("review.title")}
+      right={
+        <IconButton
+          icon="open-in-new"
+          label={t("review.openJob")}
+          onPress={() => navigation.navigate("OfficeJob", { jobId })}
+        />
+      }
       width={checks.length > 1 ? "page" : "form"}
       footer={
         job && check ? <Bar key={check.id} check={check} jobNumber={job.number} /> : undefined
@@ -77,16 +83,7 @@ export default function LoadReview({ route }: ScreenProps<"LoadReview">): ReactN
       <ServerData query={query}>
         {(history) => (
           <>
-            <Row align="start">
-              <JobHeading job={history.job} detail={history.job.pickupAddress} />
-              <Button
-                label={t("review.openJob")}
-                variant="quiet"
-                size="small"
-                fit
-                onPress={() => navigation.navigate("OfficeJob", { jobId })}
-              />
-            </Row>
+            <JobHeading job={history.job} detail={history.job.pickupAddress} />
             {check && waiting && isWide && Platform.OS === "web" ? (
               <Text size="caption" tone="muted">
                 {t("review.keys")}

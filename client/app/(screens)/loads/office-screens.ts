@@ -10,7 +10,7 @@ export const screens: ScreenDefinition[] = [
     title: t("title"),
     component: Loads,
     right: "decide",
-    tab: "inventory",
+    tab: "fact-check",
   },
   {
     name: "LoadReview",

@@ -1,0 +1,113 @@
+import type { Page } from "@playwright/test";
+import type { LoadHistory } from "@tjd/core/contracts/loads";
+import { firmAtPickup } from "@tjd/server/loads/testing";
+import { makePdf, makePhoto } from "@tjd/server/media/testing";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import sharp from "sharp";
+import { fromRoot } from "../scripts/lib/paths.js";
+import { expect, test } from "./support/fixtures";
+import { answerLoadCheck, photographLoad, pickFiles, submitLoadCheck } from "./support/loads";
+
+const PHOTOS = fromRoot("../shared/samples/photos");
+const LANDSCAPES = [1, 2, 3, 4, 5, 6, 7, 8].map((orientation) => `Landscape_${orientation}.jpg`);
+
+const library = (page: Page) =>
+  page.getByRole("button", { name: "Choose photo: Photos of the load" });
+const thumbs = (page: Page) => page.getByRole("button", { name: /^Open photo/ });
+
+/** The mean difference of two pictures' pixels, from 0 to 255. */
+async function difference(one: Buffer, other: Buffer): Promise<number> {
+  const [a, b] = await Promise.all(
+    [one, other].map((image) => sharp(image).resize(48, 32, { fit: "fill" }).raw().toBuffer()),
+  );
+  return a!.reduce((sum, value, index) => sum + Math.abs(value - b![index]!), 0) / a!.length;
+}
+
+test("real photos arrive upright, fitted, never enlarged and with no metadata", async ({
+  open,
+  server,
+}) => {
+  test.skip(!existsSync(PHOTOS), "../shared is absent");
+  test.slow();
+  const { driver, admin, job } = await firmAtPickup(server);
+  const page = await open(driver, `/jobs/${job.id}/load`);
+
+  const heic = readFileSync(join(PHOTOS, "phone-portrait.heic"));
+  for (const [name, mimeType] of [
+    ["phone-portrait.heic", "image/heic"],
+    ["load.jpg", "image/jpeg"],
+    ["untyped", "application/octet-stream"],
+  ] as const) {
+    await pickFiles(library(page), { name, mimeType, buffer: heic });
+    const called = name === "untyped" ? "That file" : name;
+    await expect(
+      page.getByText(
+        `${called} cannot be read here. If it is a HEIC photo, save it as JPEG or PNG`,
+      ),
+    ).toBeVisible();
+    await expect(page.getByText("Preparing…")).toBeHidden();
+  }
+
+  const names = [...LANDSCAPES, "phone-large-gps.jpg", "rose-alpha.png", "rose-lossy.webp"];
+  await pickFiles(
+    library(page),
+    names.map((name) => join(PHOTOS, name)),
+  );
+  await expect(thumbs(page)).toHaveCount(names.length, { timeout: 45_000 });
+  await answerLoadCheck(page, "4200");
+  await submitLoadCheck(page);
+
+  const history = () => admin.get<LoadHistory>(`/jobs/${job.id}/load-history`);
+  await expect.poll(async () => (await history()).checks.length).toBe(1);
+  const { checks, photos } = await history();
+  expect(photos.map(({ source }) => source)).toEqual(names.map(() => "library"));
+
+  const upright = readFileSync(join(PHOTOS, "Landscape_1.jpg"));
+  for (const [index, name] of names.entries()) {
+    const { bytes } = await admin.send("GET", `/media/${checks[0]!.photoKeys[index]}`);
+    const { format, width, height, exif, xmp } = await sharp(bytes).metadata();
+    const size = name.startsWith("rose")
+      ? [400, 301]
+      : name.startsWith("phone")
+        ? [1600, 686]
+        : [1600, 1067];
+    expect([format, width, height, exif, xmp], name).toEqual([
+      "jpeg",
+      ...size,
+      undefined,
+      undefined,
+    ]);
+    // Each Landscape is one scene with its own number on it; turned or mirrored, it differs by over 30.
+    if (LANDSCAPES.includes(name)) expect(await difference(bytes, upright), name).toBeLessThan(5);
+  }
+});
+
+test("a bad file is explained, and the form keeps everything else, even over a reload", async ({
+  open,
+  server,
+}) => {
+  const { driver, job } = await firmAtPickup(server);
+  const page = await open(driver, `/jobs/${job.id}/load`);
+  await photographLoad(page);
+  await answerLoadCheck(page, "4,150");
+
+  const whole = await makePhoto(900, 700);
+  await pickFiles(library(page), [
+    { name: "cut.jpg", mimeType: "image/jpeg", buffer: whole.subarray(0, whole.length / 2) },
+    { name: "docket.jpg", mimeType: "image/jpeg", buffer: await makePdf() },
+    { name: "whole.jpg", mimeType: "image/jpeg", buffer: whole },
+  ]);
+  await expect(page.getByText("cut.jpg is cut short")).toContainText(
+    "docket.jpg cannot be read here",
+  );
+  await expect(thumbs(page)).toHaveCount(2);
+
+  await thumbs(page).first().click();
+  await page.getByRole("button", { name: "Remove" }).click();
+  await expect(thumbs(page)).toHaveCount(1);
+  await page.reload();
+  await expect(thumbs(page).locator("img")).toHaveCount(1);
+  await expect(page.getByLabel("Actual weight")).toHaveValue("4,150");
+  await expect(page.getByRole("radio", { name: "Pass", checked: true })).toHaveCount(6);
+});
