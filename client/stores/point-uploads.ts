@@ -1,5 +1,5 @@
 import type { GpsBatchReceipt } from "@tjd/core/contracts/gps";
-import { MINUTE } from "@tjd/core/time/units";
+import { SECOND } from "@tjd/core/time/units";
 import { apiFor } from "@/config/api";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
@@ -10,6 +10,9 @@ import { useSession } from "./session";
 
 export const pointQueue = new PointQueue(pointStore, newId);
 
+// Just under a minute, so that a parked truck's point never waits for the next one.
+const UPLOAD_EVERY_MS = 55 * SECOND;
+
 let lastTriedAt = -Infinity;
 let running: Promise<void> = Promise.resolve();
 let following: Promise<void> | null = null;
@@ -18,14 +21,16 @@ async function upload(): Promise<void> {
   const { status, user } = useSession.getState();
   if (status !== "signedIn" || !user) return;
   await pointQueue
-    .upload(user.id, (batch) => apiFor(user.id).post<GpsBatchReceipt>("/gps-batches", batch))
+    .upload(user.id, (batch) => {
+      lastTriedAt = now();
+      return apiFor(user.id).post<GpsBatchReceipt>("/gps-batches", batch);
+    })
     // Whatever the cause, the points are still queued and go with the next minute's.
     .catch(() => undefined);
 }
 
 /** Sends the signed-in driver's points once any upload under way has ended. It never rejects. */
 export function uploadPoints(): Promise<void> {
-  lastTriedAt = now();
   following ??= running.then(() => {
     following = null;
     running = upload();
@@ -35,7 +40,7 @@ export function uploadPoints(): Promise<void> {
 }
 
 export async function uploadPointsEachMinute(): Promise<void> {
-  if (Math.abs(now() - lastTriedAt) >= MINUTE) await uploadPoints();
+  if (Math.abs(now() - lastTriedAt) >= UPLOAD_EVERY_MS) await uploadPoints();
 }
 
 export function uploadPointsOnReconnecting(): void {

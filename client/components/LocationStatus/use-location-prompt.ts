@@ -24,7 +24,11 @@ export function useLocationPrompt(): void {
 
   useEffect(() => {
     if (!due || !focused || prompted.has(occasion)) return;
-    prompted.add(occasion).add(userId);
-    navigation.navigate("Location");
+    // The navigator drops a move made while it is still mounting.
+    const timer = setTimeout(() => {
+      prompted.add(occasion).add(userId);
+      navigation.navigate("Location");
+    });
+    return () => clearTimeout(timer);
   }, [due, focused, navigation, occasion, userId]);
 }

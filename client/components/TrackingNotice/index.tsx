@@ -5,18 +5,14 @@ import Accordion from "@/components/Accordion";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
 import { confirm } from "@/components/Confirm";
-import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { nowIso } from "@/device/clock";
-import { newId } from "@/device/ids";
 import { saveText } from "@/device/sharing";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/location";
-import { enqueue } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
 import { noticeStanding } from "@/sync/gps/duty";
-import { answerNotice } from "@/sync/operations/gps";
+import { recordAnswer } from "./record-answer";
 
 const PARTS = ["what", "how", "when", "who", "choice"] as const;
 
@@ -41,17 +37,10 @@ export default function TrackingNotice(): ReactNode {
         })
       : t("notice.unanswered");
 
-  const answer = (accepted: boolean) =>
-    enqueue(
-      answerNotice,
-      { id: newId(), version: NOTICE_VERSION, accepted, at: nowIso() },
-      t(accepted ? "notice.acceptedLabel" : "notice.declinedLabel"),
-    );
-
   async function withdraw(): Promise<void> {
     const question = { title: t("notice.withdrawTitle"), message: t("notice.withdrawBody") };
     if (await confirm({ ...question, confirmLabel: t("notice.withdraw"), danger: true }))
-      await answer(false);
+      await recordAnswer(false);
   }
 
   function saveCopy(): Promise<void> {
@@ -89,18 +78,9 @@ export default function TrackingNotice(): ReactNode {
   return (
     <Card variant="outlined" title={title}>
       {wording}
-      <Row gap="md">
-        {standing === "unanswered" && (
-          <Button
-            label={t("notice.decline")}
-            variant="secondary"
-            size="large"
-            grow
-            onPress={() => answer(false)}
-          />
-        )}
-        <Button label={t("notice.accept")} size="large" grow onPress={() => answer(true)} />
-      </Row>
+      {standing === "declined" && (
+        <Button label={t("notice.accept")} size="large" onPress={() => recordAnswer(true)} />
+      )}
       {save}
     </Card>
   );

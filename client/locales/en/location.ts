@@ -41,6 +41,8 @@ export const { useText, t } = defineText("location", {
     off: "Location is not being logged",
     searching: "Waiting for a GPS position",
     noGps: "No GPS",
+    gpsOn: "GPS logging on",
+    gpsElsewhere: "GPS on another device",
     permissionOff: "This shift is flagged “No GPS” until you allow location.",
     noticeNotAccepted: "This shift is flagged “No GPS” until you accept the tracking notice.",
     noticeDue: "Tracking notice",
@@ -66,7 +68,7 @@ export const { useText, t } = defineText("location", {
     },
     when: {
       title: "From when, and for how long",
-      body: "From your first shift after you accept. Tracking is continuous during every shift, breaks included, and is ongoing, with no end date. It stops when you end the shift.",
+      body: "From when you accept, whenever you are on a shift. Tracking is continuous during every shift, breaks included, and is ongoing, with no end date. It stops when you end the shift.",
     },
     who: {
       title: "Who sees it",

@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import LocationPermission from "@/components/LocationPermission";
 import LoggingTrouble from "@/components/LocationStatus/logging-trouble";
+import Row from "@/components/Row";
 import Screen from "@/components/Screen";
 import TrackingNotice from "@/components/TrackingNotice";
+import { recordAnswer } from "@/components/TrackingNotice/record-answer";
 import { useText } from "@/locales/en/location";
 import { isAllowed, useTracking } from "@/stores/tracking";
 import { useWorkset } from "@/stores/workset";
@@ -18,18 +20,35 @@ export default function Location(): ReactNode {
   const allowed = useTracking((tracking) => isAllowed(tracking.permission));
   const variant = allowed && standing === "accepted" ? "primary" : "secondary";
   const noticeFirst = standing === "unanswered";
+
+  const answers = (
+    <Row gap="md">
+      <Button
+        label={t("notice.decline")}
+        variant="secondary"
+        size="large"
+        grow
+        onPress={() => recordAnswer(false)}
+      />
+      <Button label={t("notice.accept")} size="large" grow onPress={() => recordAnswer(true)} />
+    </Row>
+  );
+  const onward = (
+    <Button
+      label={t("continue")}
+      size="large"
+      variant={variant}
+      onPress={() => navigation.goBack()}
+    />
+  );
+
   return (
     <Screen
+      // Once the notice is answered, the page starts again from its top.
+      key={String(noticeFirst)}
       title={t("title")}
       width="form"
-      footer={
-        <Button
-          label={t("continue")}
-          size="large"
-          variant={variant}
-          onPress={() => navigation.goBack()}
-        />
-      }
+      footer={noticeFirst ? answers : onward}
     >
       <LoggingTrouble />
       {noticeFirst && <TrackingNotice />}

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
 import FeedRow from "@/components/FeedRow";
+import JobStatusPill from "@/components/JobStatusPill";
 import Map from "@/components/Map";
 import SideList from "@/components/Map/side-list";
 import { useStreets } from "@/components/Map/use-streets";
@@ -91,7 +92,7 @@ export default function TrailView({
                     : time(span.startAt),
                   place ? formatCoordinates(place) : t("trail.noPosition"),
                 ].join(" · ")}
-                right={status && <Pill label={status} tone="info" />}
+                right={status && <JobStatusPill status={status} />}
                 unread={id === selectedId}
                 onPress={place ? () => select(id) : undefined}
               />
