@@ -7,7 +7,7 @@ import { VEHICLE_TYPES, isPowered, type VehicleType } from "@tjd/core/vehicles/t
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "@/components/Button";
-import { confirm } from "@/components/Confirm";
+import { closeOrAsk, confirm } from "@/components/Confirm";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
@@ -15,6 +15,7 @@ import Sheet from "@/components/Sheet";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
 import { useText } from "@/locales/en/vehicles";
 
 interface VehicleValues {
@@ -34,7 +35,7 @@ interface VehicleSheetProps {
 
 export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElement {
   const t = useText();
-  const { control, handleSubmit } = useForm<VehicleValues>({
+  const form = useForm<VehicleValues>({
     defaultValues: {
       rego: vehicle?.rego ?? "",
       type: vehicle?.type ?? "rigid",
@@ -44,6 +45,8 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
       licenceClass: vehicle?.licenceClass ?? null,
     },
   });
+  const { control, formState } = form;
+  const { isDirty } = formState;
   const powered = isPowered({ type: useWatch({ control, name: "type" }) });
   const types = VEHICLE_TYPES.filter(
     (type) => !vehicle || isPowered({ type }) === isPowered(vehicle),
@@ -54,17 +57,15 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
       ? api.patch<Vehicle>(`/vehicles/${vehicle.id}`, { ...body, version: vehicle.version })
       : api.post<Vehicle>("/vehicles", body),
   );
-  const send = (body: VehiclePatch): void =>
-    save.mutate(body, {
-      onSuccess: ({ rego }) => {
-        toast.success(t("saved", { rego }));
-        onClose();
-      },
-    });
+  async function send(body: VehiclePatch): Promise<void> {
+    const { rego } = await save.mutateAsync(body);
+    toast.success(t("saved", { rego }));
+    onClose();
+  }
 
-  const submit = handleSubmit(({ description, odometerKm, ...values }) => {
+  const { submit, busy, error } = useSubmit(form, ({ description, odometerKm, ...values }) => {
     const reading = odometerKm ?? 0;
-    send({
+    return send({
       ...values,
       description: description ?? "",
       // Drivers move the odometer all day, so an untouched one must not be written back.
@@ -76,18 +77,18 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
     const question = { title: t("retireTitle", { rego }), message: t("retireMessage") };
     if (active && !(await confirm({ ...question, confirmLabel: t("retire"), danger: true })))
       return;
-    send({ active: !active });
+    await send({ active: !active });
   }
 
   return (
     <Sheet
       open
       title={vehicle ? t("edit", { rego: vehicle.rego }) : t("add")}
-      onClose={onClose}
+      onClose={() => closeOrAsk(isDirty, onClose)}
       footer={
         <>
-          <FormError error={save.error} />
-          <Button label={t("save")} busy={save.isPending} onPress={submit} />
+          <FormError error={error} />
+          <Button label={t("save")} busy={busy} onPress={submit} />
         </>
       }
     >

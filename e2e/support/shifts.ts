@@ -1,0 +1,43 @@
+import type { Page } from "@playwright/test";
+
+export interface ShiftCheck {
+  /** Leave it out to keep the vehicle that the app offers. */
+  rego?: string;
+  odometer?: string;
+  /** Matches the items to fail. All others pass. */
+  failing?: RegExp;
+}
+
+/** Answers every item that the page is showing. */
+export async function answerItems(page: Page, failing?: RegExp): Promise<void> {
+  const items = page
+    .getByRole("radiogroup")
+    .filter({ has: page.getByRole("radio", { name: "N/A" }) });
+  await items.first().waitFor();
+  for (const item of await items.all()) {
+    const fails = failing?.test((await item.getAttribute("aria-label")) ?? "");
+    await item.getByRole("radio", { name: fails ? "Fail" : "Pass" }).click();
+  }
+}
+
+/** Fills in the Shift checklist screen, without submitting it. */
+export async function fillShiftChecklist(page: Page, check: ShiftCheck = {}): Promise<void> {
+  const { rego, odometer = "120,050", failing } = check;
+  if (rego) await page.getByRole("combobox", { name: "Vehicle" }).selectOption({ label: rego });
+  await page.getByRole("textbox", { name: /^Odometer/ }).fill(odometer);
+  await answerItems(page, failing);
+}
+
+/** From Driver home, through the checklist. */
+export async function startShiftInApp(page: Page, check?: ShiftCheck): Promise<void> {
+  await page.getByRole("button", { name: "Start shift" }).click();
+  await fillShiftChecklist(page, check);
+  await page.getByRole("button", { name: "Submit checklist" }).click();
+}
+
+/** From Driver home. */
+export async function endShiftInApp(page: Page): Promise<void> {
+  await page.getByRole("button", { name: "End shift" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "End shift" }).click();
+  await page.getByRole("button", { name: "Start shift" }).waitFor();
+}
