@@ -1,0 +1,3 @@
+export type GalleryParams = {
+  Gallery: undefined;
+};
