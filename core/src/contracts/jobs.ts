@@ -136,7 +136,13 @@ const OptionalFields = z
 export const NewJob = OptionalFields.extend({ ...requiredDetails, id: Id.optional() });
 export type NewJob = z.input<typeof NewJob>;
 
-export const JobEdit = OptionalFields.extend({ ...requiredDetails, version: Version }).partial();
+export const JobEdit = OptionalFields.extend({
+  ...requiredDetails,
+  version: Version,
+  /** Moves the job as `POST /job-events` does, with `reason` where that needs one. */
+  status: Status,
+  reason: Note,
+}).partial();
 export type JobEdit = z.input<typeof JobEdit>;
 
 export const JOB_VIEWS = ["unfinished", "needs_action"] as const;

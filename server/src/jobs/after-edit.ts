@@ -1,16 +1,13 @@
 import type { AssignmentOutcome } from "@tjd/core/jobs/assignment";
-import { loadChanges, type LoadChange, type LoadFacts } from "@tjd/core/loads/voiding";
-import { fromJson } from "../db/table";
+import { loadChanges, type LoadChange } from "@tjd/core/loads/voiding";
 import type { Write } from "../http/context";
+import { loadFactsOf } from "../loads/records";
+import { voidLoadApproval } from "../loads/voiding";
 import { placesOf } from "./fields";
 import { settleAlerts, tellDrivers, tellOtherFirm } from "./news";
 import { jobRowById, type JobRow } from "./queries";
 import { recordMove } from "./record-move";
 import { rememberPlaces } from "./search-queries";
-
-function loadFactsOf(job: JobRow): LoadFacts {
-  return { ...job, trailerIds: fromJson(job.trailerIds), dangerousGoods: job.dangerousGoods === 1 };
-}
 
 /** A new window or drop is the dispatcher's answer to a failed delivery, and to a late job. */
 async function followReplan(write: Write, before: JobRow, job: JobRow): Promise<JobRow> {
@@ -40,7 +37,7 @@ export async function followEdit(
     if (outcome.kind !== "handover") changes.push("unassigned");
     await settleAlerts(write, job, ["job_declined", "job_driver_inactive"], "Assignment changed");
   }
-  //VOID
+  await voidLoadApproval(write, job.id, changes);
   if (JSON.stringify(placesOf(before)) !== JSON.stringify(placesOf(job))) {
     await rememberPlaces(write, placesOf(job));
   }

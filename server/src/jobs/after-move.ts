@@ -2,6 +2,7 @@ import { hasReached, isOnBoard, STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { audit } from "../audit/audit";
 import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
+import { voidLoadApproval } from "../loads/voiding";
 import { jobTitle, settleAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./news";
 import type { JobRow } from "./queries";
 
@@ -26,7 +27,7 @@ async function followStepBack(
   event: Event,
 ): Promise<void> {
   if (!hasReached(job.status, "loaded")) {
-    //VOID
+    await voidLoadApproval(write, job.id, [event.kind === "undone" ? "step_undone" : "unassigned"]);
   }
   if (job.status === "draft") await settleAlerts(write, job, ["job_driver_inactive"], "Unassigned");
   await tellDrivers(

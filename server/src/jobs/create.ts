@@ -7,6 +7,7 @@ import { newId } from "../db/ids";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { RefusalError } from "../http/refusal-error";
+import { checkAssignment } from "../scheduler/assignment";
 import { checkWindow, placesOf, withFields } from "./fields";
 import { tellDrivers } from "./news";
 import { checkPlan, lockCrew } from "./plan";
@@ -81,7 +82,10 @@ export async function createJob(
     : draft;
 
   await lockCrew(write, planned);
-  const refusal = checkWindow(planned) ?? (await checkPlan(write, planned)); //ASSIGN
+  const refusal =
+    checkWindow(planned) ??
+    (await checkPlan(write, planned)) ??
+    (await checkAssignment(write, planned, assignmentReason));
   // Thrown, so that the number goes back and the sequence has no gap.
   if (refusal) throw new RefusalError(refusal);
 

@@ -6,19 +6,21 @@ import { checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusal
 import type { z } from "zod";
 import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
+import { RefusalError } from "../http/refusal-error";
+import { checkAssignment } from "../scheduler/assignment";
 import { findVisibleJob, lockOwnJob } from "./access";
 import { followEdit } from "./after-edit";
 import { checkWindow, withFields, type JobFields } from "./fields";
+import { moveJob } from "./move";
 import { settleAlerts } from "./news";
 import { checkPlan, lockCrew } from "./plan";
 import { presentJob } from "./present";
-import { deleteJob, updateJob, type JobRow } from "./queries";
+import { deleteJob, jobRowById, updateJob, type JobRow } from "./queries";
 
 type Column = keyof JobRow;
 
-const CREW: Column[] = ["driverId", "vehicleId", "trailerIds"];
 /** The carrier plans these. Everything else is the owner's booking. */
-const PLAN: Column[] = [...CREW, "plannedStart", "workMinutes"];
+const PLAN: Column[] = ["driverId", "vehicleId", "trailerIds", "plannedStart", "workMinutes"];
 
 function changedColumns(before: JobRow, after: JobRow): Column[] {
   return (Object.keys(after) as Column[]).filter((column) => after[column] !== before[column]);
@@ -34,14 +36,14 @@ function checkRights(standing: Standing, fields: JobFields, changed: Column[]): 
   );
 }
 
-export async function editJob(
+type Edit = z.output<typeof JobEdit>;
+
+async function changeFields(
   write: Write,
-  id: string,
-  body: z.output<typeof JobEdit>,
+  seen: JobRow,
+  { version, assignmentReason, ...fields }: Omit<Edit, "status" | "reason">,
 ): Promise<Job | Refusal> {
-  const { version, assignmentReason, ...fields } = body;
-  const seen = await findVisibleJob(write, id);
-  if (!seen) return refuse("not_found", "Job");
+  const { id } = seen;
   await lockCrew(write, { ...seen, ...fields });
   const held = await lockOwnJob(write, id);
   if (isRefusal(held)) return held;
@@ -62,7 +64,17 @@ export async function editJob(
   if (isRefusal(outcome)) return outcome;
   if (changed.length === 0) return before;
 
-  const planRefusal = await checkPlan(write, planned, job); //ASSIGN
+  const isReplanned = changed.some((column) => PLAN.includes(column));
+  const planRefusal =
+    (await checkPlan(write, planned, job)) ??
+    // The flags are about the carrier's driver, so they never answer the owner of a shared job.
+    (isReplanned && standing.dispatchesForAssignee
+      ? await checkAssignment(
+          write,
+          { ...planned, status: outcome?.status ?? job.status },
+          assignmentReason,
+        )
+      : null);
   if (planRefusal) return planRefusal;
 
   const wasSeen = job.driverSeenVersion === job.version;
@@ -75,6 +87,21 @@ export async function editJob(
   const after = await presentJob(write, final);
   await audit(write, { action: "changed", subjectKind: "job", subjectId: id, before, after });
   return after;
+}
+
+/** A new `status` is a move like any other, and if it is refused the whole edit is undone. */
+export async function editJob(
+  write: Write,
+  id: string,
+  { status, reason, ...edit }: Edit,
+): Promise<Job | Refusal> {
+  const seen = await findVisibleJob(write, id);
+  if (!seen) return refuse("not_found", "Job");
+  const job = await changeFields(write, seen, edit);
+  if (isRefusal(job) || !status || status === seen.status || status === job.status) return job;
+  const moved = await moveJob(write, { jobId: id, status, reason });
+  if (isRefusal(moved)) throw new RefusalError(moved);
+  return presentJob(write, (await jobRowById(write.db, id))!);
 }
 
 export async function removeJob(write: Write, id: string): Promise<{ ok: true } | Refusal> {

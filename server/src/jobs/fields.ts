@@ -7,7 +7,10 @@ import { toFlag, toJson } from "../db/table";
 import type { JobRow } from "./queries";
 import { searchable } from "./search-queries";
 
-export type JobFields = Omit<z.output<typeof JobEdit>, "version" | "assignmentReason">;
+export type JobFields = Omit<
+  z.output<typeof JobEdit>,
+  "version" | "assignmentReason" | "status" | "reason"
+>;
 
 /** The job as it would be with these fields. Whatever is left out stays as it is. */
 export function withFields(job: JobRow, fields: JobFields): JobRow {

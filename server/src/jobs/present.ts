@@ -37,7 +37,9 @@ export const SUMMARY_COLUMNS = [
 export type SummaryRow = Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]> &
   Pick<JobSummary, "driverName" | "vehicleRego">;
 
-function isOnDriverPhone(row: SummaryRow): boolean {
+export function isOnDriverPhone(
+  row: Pick<JobRow, "driverId" | "status" | "version" | "driverSeenVersion">,
+): boolean {
   const hasNewsForDriver =
     row.driverId !== null && row.status !== "draft" && row.status !== "delivered";
   return !hasNewsForDriver || row.driverSeenVersion === row.version;

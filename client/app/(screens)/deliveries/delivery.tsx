@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { checkProof } from "@tjd/core/deliveries/rules";
 import { standingOn } from "@tjd/core/jobs/standing";
 import { refuse } from "@tjd/core/refusals";
@@ -108,6 +108,14 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
         </ProofFields>
       ) : (
         <Skeleton count={2} />
+      )}
+      {gate === null && (
+        <Button
+          label={t("failure.title")}
+          icon="report-problem"
+          variant="secondary"
+          onPress={() => navigation.dispatch(StackActions.replace("FailedDelivery", { jobId }))}
+        />
       )}
     </Screen>
   );

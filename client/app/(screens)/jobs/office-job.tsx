@@ -23,6 +23,7 @@ import JobActions from "./office/job-actions";
 import JobHistory from "./office/job-history";
 import JobPlan from "./office/job-plan";
 import { JOB_POLLING } from "./office/polling";
+import RefusedRecords from "./office/refused-records";
 import WhatNext from "./office/what-next";
 
 export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactElement {
@@ -72,6 +73,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
                 <JobPlan job={job} />
                 <JobActions job={job} />
                 <JobHistory job={job} />
+                <RefusedRecords job={job} />
               </Stack>
             </Columns>
           </>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { licenceStanding } from "@tjd/core/compliance/licence";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { checkMove } from "@tjd/core/jobs/moves";
@@ -25,6 +26,7 @@ export interface JobStep {
 }
 
 export function useJobStep(job: DriverJob): JobStep {
+  const navigation = useNavigation();
   const { user, shifts, documents, organisation } = useWorkset((workset) => workset);
   const [refused, setRefused] = useState<{ from: JobStatus; to: JobStatus }>();
   const [waiting, setWaiting] = useState<JobStatus>();
@@ -42,6 +44,7 @@ export function useJobStep(job: DriverJob): JobStep {
     if (status !== "accepted") await offerToEndBreak();
     const label = t("step.queued", { number: job.number, status: t(`status.${status}`) });
     await enqueue(takeStep, { ...newJobRecord(job.id), status }, label);
+    if (status === "at_drop") navigation.navigate("Delivery", { jobId: job.id });
   };
 
   const attempt = async (to: JobStatus): Promise<void> => {

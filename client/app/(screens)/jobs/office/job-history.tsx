@@ -10,6 +10,7 @@ import Row from "@/components/Row";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
+import Text from "@/components/Text";
 import { useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
@@ -32,7 +33,6 @@ function titleOf(entry: JobHistoryEntry): string {
   const status = jobText(`status.${entry.status}`);
   const values = { status, driver: entry.driverName ?? t("list.unassigned") };
   if (entry.kind !== "step") return t(`event.${entry.kind}`, values);
-  if (entry.status === "draft") return t("event.created");
   return entry.status === "scheduled" ? t("event.scheduled", values) : status;
 }
 
@@ -74,6 +74,7 @@ export default function JobHistory({ job }: { job: Job }): ReactElement {
       <ServerData query={history} skeleton={{ count: 3, height: 56 }}>
         {(entries) => (
           <Stack gap="none">
+            {entries.length === 0 && <Text tone="muted">{t("event.none")}</Text>}
             {entries.map((entry) => (
               <Entry key={entry.id} entry={entry} job={job} />
             ))}

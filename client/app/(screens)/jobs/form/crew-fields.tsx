@@ -1,0 +1,87 @@
+import type { User } from "@tjd/core/contracts/accounts";
+import type { Job } from "@tjd/core/contracts/jobs";
+import { parseWorkMinutes } from "@tjd/core/jobs/fields";
+import { formatDuration } from "@tjd/core/time/format";
+import { isPowered } from "@tjd/core/vehicles/types";
+import type { ReactElement } from "react";
+import { Controller, useWatch, type UseFormReturn } from "react-hook-form";
+import AssignmentFlags from "@/components/AssignmentFlags";
+import Columns from "@/components/Columns";
+import DateTimeField from "@/components/Form/DateTimeField";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Select from "@/components/Form/Select";
+import Section from "@/components/Section";
+import { useServerList } from "@/hooks/use-server-list";
+import { useText } from "@/locales/en/jobs-office";
+import TrailerPicker from "../../shifts/trailer-picker";
+import { useUnitOptions } from "../../shifts/use-unit-options";
+import type { JobValues } from "./values";
+
+export interface CrewFieldsProps {
+  form: UseFormReturn<JobValues>;
+  job: Job | undefined;
+}
+
+export default function CrewFields({ form, job }: CrewFieldsProps): ReactElement {
+  const t = useText();
+  const { control } = form;
+  const zone = useWatch({ control, name: "timezone" });
+  const people = useServerList<User>("/users", { params: { role: "driver" }, pollMs: false });
+  const inService = useUnitOptions(isPowered);
+  // Whoever and whatever the job already has stays in its list, even if since retired.
+  const drivers = (people.data ?? [])
+    .filter(({ id, active }) => active || id === job?.driverId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const vehicles =
+    job?.vehicleId && job.vehicleRego && !inService.some(({ value }) => value === job.vehicleId)
+      ? [{ value: job.vehicleId, label: job.vehicleRego }, ...inService]
+      : inService;
+
+  return (
+    <Section title={t("form.crew")} hint={t("form.crewHint")}>
+      <FormError error={people.data ? null : people.error} />
+      <Columns gap="md" minWidth={200}>
+        <Select
+          control={control}
+          name="driverId"
+          label={t("field.driverId")}
+          hint={people.data && drivers.length === 0 ? t("form.noDrivers") : undefined}
+          options={drivers}
+          optional
+        />
+        <Select
+          control={control}
+          name="vehicleId"
+          label={t("field.vehicleId")}
+          hint={vehicles.length === 0 ? t("form.noVehicles") : undefined}
+          options={vehicles}
+          optional
+        />
+      </Columns>
+      <Controller
+        control={control}
+        name="trailerIds"
+        render={({ field }) => <TrailerPicker value={field.value} onChange={field.onChange} />}
+      />
+      <DateTimeField
+        control={control}
+        name="plannedStart"
+        label={t("field.plannedStart")}
+        hint={t("form.plannedHint")}
+        zone={zone}
+        optional
+      />
+      <Field
+        control={control}
+        name="workMinutes"
+        label={t("field.workMinutes")}
+        hint={t("form.workHint")}
+        parse={parseWorkMinutes}
+        format={formatDuration}
+        optional
+      />
+      <AssignmentFlags form={form} job={{ id: job?.id }} />
+    </Section>
+  );
+}

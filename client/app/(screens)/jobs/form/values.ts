@@ -1,0 +1,106 @@
+import type { Job, JobEdit, Place } from "@tjd/core/contracts/jobs";
+import type { Coordinates } from "@tjd/core/fields/position";
+import type { Zone } from "@tjd/core/time/zones";
+
+/** The form's fields. An optional one that is blank holds null. */
+export interface JobValues {
+  customer: string;
+  reference: string | null;
+  pickupAddress: string;
+  pickupAt: Coordinates | null;
+  pickupContactName: string | null;
+  pickupContactPhone: string | null;
+  dropAddress: string;
+  dropAt: Coordinates | null;
+  dropContactName: string | null;
+  dropContactPhone: string | null;
+  timezone: Zone;
+  windowStart: string;
+  pickupBy: string | null;
+  deliverFrom: string | null;
+  windowEnd: string;
+  loadDesc: string;
+  weightKg: number | null;
+  expectedItemCount: number | null;
+  dangerousGoods: boolean;
+  driverId: string | null;
+  vehicleId: string | null;
+  trailerIds: string[];
+  plannedStart: string | null;
+  workMinutes: number | null;
+  instructions: string | null;
+  pricingNotes: string | null;
+  assignmentReason: string;
+}
+
+export type JobField = Exclude<keyof JobValues, "assignmentReason">;
+
+export const TIME_FIELDS = [
+  "windowStart",
+  "pickupBy",
+  "deliverFrom",
+  "windowEnd",
+  "plannedStart",
+] as const;
+
+const coordinatesOf = (place?: Place): Coordinates | null =>
+  place && place.lat !== null && place.lng !== null ? { lat: place.lat, lng: place.lng } : null;
+
+/** A job as the form holds it, or with no job a blank form. */
+export function valuesOf(job: Job | undefined, firmZone: Zone): JobValues {
+  return {
+    customer: job?.customer ?? "",
+    reference: job?.reference || null,
+    pickupAddress: job?.pickup.address ?? "",
+    pickupAt: coordinatesOf(job?.pickup),
+    pickupContactName: job?.pickupContactName || null,
+    pickupContactPhone: job?.pickupContactPhone || null,
+    dropAddress: job?.drop.address ?? "",
+    dropAt: coordinatesOf(job?.drop),
+    dropContactName: job?.dropContactName || null,
+    dropContactPhone: job?.dropContactPhone || null,
+    timezone: job?.timezone ?? firmZone,
+    windowStart: job?.windowStart ?? "",
+    pickupBy: job?.pickupBy ?? null,
+    deliverFrom: job?.deliverFrom ?? null,
+    windowEnd: job?.windowEnd ?? "",
+    loadDesc: job?.loadDesc ?? "",
+    weightKg: job?.weightKg ?? null,
+    expectedItemCount: job?.expectedItemCount ?? null,
+    dangerousGoods: job?.dangerousGoods ?? false,
+    driverId: job?.driverId ?? null,
+    vehicleId: job?.vehicleId ?? null,
+    trailerIds: job?.trailerIds ?? [],
+    plannedStart: job && job.plannedStart !== job.windowStart ? job.plannedStart : null,
+    workMinutes: job?.workMinutes ?? null,
+    instructions: job?.instructions || null,
+    pricingNotes: job?.pricingNotes || null,
+    assignmentReason: "",
+  };
+}
+
+export function requestOf(values: JobValues): JobEdit {
+  const { pickupAddress, pickupAt, dropAddress, dropAt, ...plain } = values;
+  return {
+    ...plain,
+    pickup: { address: pickupAddress, ...pickupAt },
+    drop: { address: dropAddress, ...dropAt },
+    weightKg: values.weightKg ?? undefined,
+    reference: values.reference ?? "",
+    pickupContactName: values.pickupContactName ?? "",
+    pickupContactPhone: values.pickupContactPhone ?? "",
+    dropContactName: values.dropContactName ?? "",
+    dropContactPhone: values.dropContactPhone ?? "",
+    instructions: values.instructions ?? "",
+    pricingNotes: values.pricingNotes ?? "",
+    assignmentReason: values.assignmentReason ?? "",
+  };
+}
+
+/** What `after` holds that `before` does not. */
+export function differences<Values extends object>(before: Values, after: Values): Partial<Values> {
+  const changed = Object.entries(after).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof Values]),
+  );
+  return Object.fromEntries(changed) as Partial<Values>;
+}

@@ -1,0 +1,109 @@
+import type { Job } from "@tjd/core/contracts/jobs";
+import { standingOn } from "@tjd/core/jobs/standing";
+import { useEffect, useRef, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Notice from "@/components/Notice";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import { useServerData } from "@/hooks/use-server-data";
+import { useText } from "@/locales/en/jobs-office";
+import { useUser } from "@/stores/session";
+import CrewFields from "./form/crew-fields";
+import LoadFields from "./form/load-fields";
+import NewerValues from "./form/newer-values";
+import StopFields from "./form/stop-fields";
+import TimeFields from "./form/time-fields";
+import { useJobForm } from "./form/use-job-form";
+
+function Form({ job }: { job?: Job }): ReactElement {
+  const t = useText();
+  const user = useUser();
+  const { form, base, overtaken, discardDraft, submit, busy, error } = useJobForm(job);
+  const { control } = form;
+  const standing = base && standingOn(base, user);
+  const books = standing?.dispatchesForOwner ?? true;
+  const carries = standing?.dispatchesForAssignee ?? true;
+  const page = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (overtaken) page.current?.scrollTo({ y: 0 });
+  }, [overtaken]);
+
+  return (
+    <Screen
+      title={base ? t("form.edit", { number: base.number }) : t("form.create")}
+      width="form"
+      scrollRef={page}
+      footer={
+        <>
+          <FormError error={error} />
+          <Button label={t("form.save")} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      {base && overtaken && <NewerValues job={base} fields={overtaken} />}
+      {discardDraft && (
+        <Notice
+          tone="info"
+          message={t("form.restored")}
+          action={{ label: t("form.discard"), onPress: discardDraft }}
+        />
+      )}
+      {(base?.loadApproval === "approved" || base?.loadApproval === "pending") && (
+        <Notice tone="warning" message={t("form.voids")} />
+      )}
+      {books && (
+        <>
+          <Columns gap="md" minWidth={200}>
+            <Field control={control} name="customer" label={t("field.customer")} />
+            <Field control={control} name="reference" label={t("field.reference")} optional />
+          </Columns>
+          <StopFields form={form} stop="pickup" />
+          <StopFields form={form} stop="drop" />
+          <TimeFields form={form} />
+          <LoadFields control={control} />
+        </>
+      )}
+      {carries && <CrewFields form={form} job={base} />}
+      {books && (
+        <Section title={t("form.notes")}>
+          <Field
+            control={control}
+            name="instructions"
+            label={t("field.instructions")}
+            kind="multiline"
+            optional
+          />
+          <Field
+            control={control}
+            name="pricingNotes"
+            label={t("field.pricingNotes")}
+            hint={t("form.pricingHint")}
+            kind="multiline"
+            optional
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export default function JobForm({ route }: ScreenProps<"JobForm">): ReactElement {
+  const t = useText();
+  const jobId = route.params?.jobId;
+  const query = useServerData<Job>(jobId ? `/jobs/${encodeURIComponent(jobId)}` : null, {
+    pollMs: false,
+  });
+  if (!jobId) return <Form />;
+  if (query.data) return <Form key={jobId} job={query.data} />;
+  return (
+    <Screen title={t("form.title")} width="form">
+      <ServerData query={query}>{() => null}</ServerData>
+    </Screen>
+  );
+}
