@@ -1,0 +1,45 @@
+import type { Session } from "@tjd/core/contracts/accounts";
+import type { Job } from "@tjd/core/contracts/jobs";
+import { addPerson, signUpFirm } from "@tjd/server/accounts/testing";
+import { scheduleJob } from "@tjd/server/jobs/testing";
+import { makePhoto } from "@tjd/server/media/testing";
+import { ApiClient, PASSWORD, type Person } from "@tjd/server/testing/person";
+import { plainPasswords } from "@tjd/server/testing/stand-ins";
+import { startTestServer, type TestServer } from "@tjd/server/testing/test-server";
+import { addVehicle } from "@tjd/server/vehicles/testing";
+
+export const DAWN = Date.parse("2027-03-10T05:00:00+10:00");
+
+export const PHOTO = new Uint8Array(await makePhoto(16, 12));
+export const SIGNATURE = new Uint8Array(await makePhoto(16, 8, "png"));
+
+/** The real server in memory, with tokens that run out and a clock that the run moves. */
+export async function startServer(settings?: Record<string, string>): Promise<TestServer> {
+  const server = await startTestServer({ now: DAWN, realSignIn: true, settings });
+  // Hashing a password takes longer than a whole run.
+  server.env.passwords = plainPasswords;
+  return server;
+}
+
+export interface Depot {
+  admin: Person;
+  driver: Person;
+  jobs: Job[];
+}
+
+/** A new firm with one truck and one driver, whose loads are approved on the device. */
+export async function openDepot(server: TestServer, jobCount: number): Promise<Depot> {
+  const admin = await signUpFirm(server);
+  await admin.patch("/organisation", { loadAutoApprove: true });
+  const driver = await addPerson(admin, "driver");
+  const vehicle = await addVehicle(admin);
+  const jobs: Job[] = [];
+  for (let made = 0; made < jobCount; made++) {
+    jobs.push(await scheduleJob(admin, driver, vehicle));
+  }
+  return { admin, driver, jobs };
+}
+
+export function logIn({ site, user }: Person): Promise<Session> {
+  return new ApiClient(site).post("/auth/login", { email: user.email, password: PASSWORD });
+}

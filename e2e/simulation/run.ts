@@ -1,0 +1,218 @@
+import { HOUR, MINUTE, SECOND } from "@tjd/core/time/units";
+import { addPerson } from "@tjd/server/accounts/testing";
+import type { TestServer } from "@tjd/server/testing/test-server";
+import { deepStrictEqual, equal, ok } from "node:assert/strict";
+import { setImmediate as quiet } from "node:timers/promises";
+import { needsAttention } from "@/sync/outbox/item";
+import type { Action } from "./actions";
+import type { Depot } from "./depot";
+import type { Dice } from "./dice";
+import { Driver } from "./driver";
+import { Network } from "./network";
+import { Phone } from "./phone";
+import { judge, labelOf } from "./verdict";
+
+const MOST_TURNS = 5_000;
+
+export interface RunOptions {
+  note(event: string, detail?: string): void;
+  /** Runs after each request that reaches the server. */
+  afterServer(): Promise<void>;
+}
+
+/** One driver's shift on a bad network, a failing phone and a changing plan. */
+export class Run {
+  private readonly network: Network;
+  private readonly phone: Phone;
+  private readonly driver: Driver;
+  private readonly saved: Action[] = [];
+  private readonly changedJobs = new Set<string>();
+
+  constructor(
+    private readonly server: TestServer,
+    private readonly depot: Depot,
+    private readonly dice: Dice,
+    private readonly options: RunOptions,
+  ) {
+    this.network = new Network(server, dice, options.note, options.afterServer);
+    this.phone = new Phone(this.network.adapter, server.now, dice);
+    this.driver = new Driver(this.phone, dice);
+  }
+
+  async play(): Promise<void> {
+    const { dice, network, phone, depot, saved, changedJobs } = this;
+    await phone.signIn(depot.driver.session);
+    await this.settle();
+
+    network.faultRate = dice.pick([0.05, 0.15, 0.3]);
+    network.up = dice.chance(0.4);
+    while (await this.tap()) await this.liveThrough(dice.between(0, 5));
+    network.up = true;
+    await this.liveThrough(dice.between(10, 80));
+
+    network.faultRate = 0;
+    network.writesToBreak = 0;
+    network.up = true;
+    await this.settle();
+    // What counts is what survives a restart.
+    const shown = phone.app.state.workset;
+    await phone.launch(depot.driver.id);
+    deepStrictEqual(phone.app.state.workset, shown);
+    deepStrictEqual(phone.faults, []);
+    const { badFiles } = this.driver;
+    const parked = await judge({
+      db: this.server.db,
+      ...depot,
+      phone,
+      saved,
+      changedJobs,
+      badFiles,
+    });
+    for (let item = 0; item < parked; item++) this.options.note("action parked in view");
+  }
+
+  /** Ends the requests that a failed run left out. */
+  async stop(): Promise<void> {
+    this.phone.kill();
+    this.network.up = false;
+    while (this.network.busy) await this.network.step();
+  }
+
+  private async tap(): Promise<boolean> {
+    const { phone, dice } = this;
+    this.passTime();
+    const { engine, state, clock } = phone.app;
+    const action = this.driver.choose(
+      { workset: state.workset!, at: clock.now(), id: dice.uuid() },
+      this.saved,
+    );
+    if (!action) return false;
+
+    const label = labelOf(action);
+    let confirmed = false;
+    engine.enqueue(action.operation, action.payload, label).then(
+      () => (confirmed = true),
+      () => this.options.note("save cut short"),
+    );
+    await this.runUntilWaiting();
+    const stored = phone.app.state.items.some((item) => item.label === label);
+    ok(stored || !confirmed, `${label} was said to be saved, and is gone`);
+    if (stored) {
+      this.saved.push(action);
+      this.options.note(`action: ${action.kind}`, label);
+    }
+    void phone.app.engine.sync();
+    return true;
+  }
+
+  /** A request lasts seconds at most, so minutes pass only while none is out. */
+  private passTime(): void {
+    const idle = !this.network.busy || !this.network.up;
+    this.server.clock.advance(this.dice.between(SECOND, idle ? 20 * MINUTE : 3 * SECOND));
+  }
+
+  private async liveThrough(turns: number): Promise<void> {
+    for (let turn = 0; turn < turns; turn++) {
+      await this.misfortune();
+      await this.turn();
+      this.checkScreen();
+    }
+  }
+
+  private async misfortune(): Promise<void> {
+    const { dice, network, phone, options } = this;
+    const roll = dice.fraction();
+    if (roll < 0.04) {
+      network.up = !network.up;
+      options.note(network.up ? "signal found" : "signal lost");
+    } else if (roll < 0.08) {
+      phone.stepsToLive = dice.between(0, 12);
+    } else if (roll < 0.09) {
+      phone.clockError = dice.pick([0, -3 * HOUR, 5 * MINUTE, 26 * HOUR]);
+      options.note("clock moved");
+    } else if (roll < 0.1 && !network.busy) {
+      this.server.clock.advance(16 * MINUTE);
+      options.note("token left to expire");
+    } else if (roll < 0.105) {
+      network.writesToBreak = 12;
+      options.note("server broken for a while");
+    } else if (roll > 0.994) {
+      await this.changePlan();
+    }
+  }
+
+  private async changePlan(): Promise<void> {
+    const { admin, jobs } = this.depot;
+    const { id: jobId } = this.dice.pick(jobs);
+    if (this.changedJobs.has(jobId)) return;
+    const cancels = this.dice.chance(0.5);
+    const { status } = cancels
+      ? await admin.send("POST", "/job-events", {
+          jobId,
+          status: "cancelled",
+          reason: "Customer rang",
+        })
+      : await admin.send("PATCH", `/jobs/${jobId}`, {
+          driverId: (await addPerson(admin, "driver")).id,
+          assignmentReason: "Closer to the pickup",
+        });
+    if (status !== 200) return;
+    this.changedJobs.add(jobId);
+    this.options.note(cancels ? "job cancelled" : "job reassigned");
+  }
+
+  /** Moves one message or, when there is none, waits for the engine's timer. */
+  private async turn(): Promise<void> {
+    const { network, phone, server } = this;
+    await this.runUntilWaiting();
+    if (network.busy) {
+      await network.step();
+    } else if (phone.app.wakeAt < Infinity) {
+      server.clock.set(Math.max(phone.app.wakeAt, server.now()));
+      phone.app.wakeAt = Infinity;
+      void phone.app.engine.sync();
+    }
+    await this.runUntilWaiting();
+  }
+
+  private async runUntilWaiting(): Promise<void> {
+    await quiet();
+    if (this.phone.app.alive) return;
+    this.options.note("app killed");
+    const { engine } = await this.phone.launch(this.depot.driver.id);
+    void engine.sync({ pull: true });
+    await quiet();
+  }
+
+  /** A job that the office left alone always shows the driver's last step, and never flicks back. */
+  private checkScreen(): void {
+    const { state, expired } = this.phone.app;
+    ok(!expired, "The driver was signed out");
+    for (const { id } of this.depot.jobs.filter((job) => !this.changedJobs.has(job.id))) {
+      const last = this.saved.findLast((action) => action.job?.id === id)?.job;
+      const shown = state.workset!.jobs.find((job) => job.id === id)?.status ?? null;
+      equal(shown, last ? last.status : "scheduled");
+    }
+  }
+
+  /** Runs with no faults until nothing is left, tapping "retry" where the app asks for it. */
+  private async settle(): Promise<void> {
+    const { network, phone } = this;
+    phone.stepsToLive = Infinity;
+    for (let turn = 0, pulled = false; turn < MOST_TURNS; turn++) {
+      await this.turn();
+      if (network.busy || phone.app.wakeAt < Infinity) continue;
+      const { engine, state } = phone.app;
+      const failed = state.items.filter((item) => item.state === "failed");
+      if (pulled && failed.length === 0) return;
+      for (const { id } of failed) {
+        this.options.note("tapped to retry");
+        await engine.retry(id);
+      }
+      pulled = true;
+      void engine.sync({ pull: true });
+    }
+    const stuck = phone.app.state.items.filter((item) => !needsAttention(item));
+    throw new Error(`The outbox never settled: ${stuck.map(({ label }) => label).join(", ")}`);
+  }
+}
