@@ -1,3 +1,128 @@
-import type { Operation } from "../operation";
+import type { InductionFile, InductionRecord } from "@tjd/core/contracts/inductions";
+import { reopenedSlots, type Upload } from "@tjd/core/inductions/attempts";
+import { defineOperation, type Operation } from "../operation";
+import type { StoredFile } from "../stored-file";
 
-export const operations: Operation[] = [];
+interface Files {
+  /** Every file by slot, those carried over from an earlier attempt included. */
+  uploads: Upload[];
+  /** Those that the server does not have yet. */
+  files: StoredFile[];
+}
+
+export interface AttemptPayload extends Files {
+  id: string;
+  inductionId: string;
+  inductionVersion: number;
+  answers: number[];
+  completedAt: string;
+}
+
+export interface ReplacementPayload extends Files {
+  id: string;
+  inductionId: string;
+  recordId: string;
+  at: string;
+}
+
+export const inductionSubject = ({ inductionId }: { inductionId: string }): string =>
+  `induction:${inductionId}`;
+
+function filesAwaitingReview({ uploads, files }: Files, earlier: InductionFile[]): InductionFile[] {
+  const fresh = files.map(({ position: _position, ...file }) => ({
+    ...file,
+    missing: false,
+    sha256: null,
+    uploadedAt: file.takenAt,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    passwordProtected: false,
+  }));
+  return uploads.flatMap(({ slotId, key }) => {
+    const file = [...fresh, ...earlier].find((other) => other.key === key);
+    return file ? [{ ...file, slotId, status: "pending" as const, reason: "" }] : [];
+  });
+}
+
+export const submitAttempt = defineOperation<AttemptPayload>({
+  name: "induction.attempt.v1",
+  request: ({ files: _files, ...body }) => ({ method: "POST", path: "/induction-records", body }),
+  subject: inductionSubject,
+  files: ({ files }) => files,
+  apply(workset, attempt) {
+    const { id, inductionId, inductionVersion, completedAt } = attempt;
+    const { inductionRecords, inductions, user } = workset;
+    const induction = inductions.find((other) => other.id === inductionId);
+    if (!induction || inductionRecords.some((record) => record.id === id)) return workset;
+    const unmarked: InductionRecord = {
+      id,
+      inductionId,
+      inductionVersion,
+      completedAt,
+      title: induction.title,
+      slots: induction.slots,
+      userId: user.id,
+      userName: user.name,
+      score: null,
+      status: "pending",
+      stage: "marking",
+      reason: "",
+      uploadKeys: attempt.uploads.map(({ key }) => key),
+      files: filesAwaitingReview(
+        attempt,
+        inductionRecords.flatMap((record) => record.files),
+      ),
+      expiresAt: "",
+      enteredByOffice: false,
+      reviews: [],
+      receivedAt: completedAt,
+      clockOffsetMs: null,
+      clockFlag: null,
+      version: 0,
+    };
+    return { ...workset, inductionRecords: [...inductionRecords, unmarked] };
+  },
+});
+
+function withReplacement(
+  record: InductionRecord,
+  replacement: ReplacementPayload,
+): InductionRecord {
+  const { recordId, uploads } = replacement;
+  if (
+    record.id !== recordId ||
+    record.files.some((file) => uploads.some(({ key }) => key === file.key))
+  )
+    return record;
+  const isReplaced = (file: InductionFile): boolean =>
+    file.status === "rejected" && uploads.some(({ slotId }) => slotId === file.slotId);
+  const files = [
+    ...record.files.map((file) =>
+      isReplaced(file) ? { ...file, status: "replaced" as const } : file,
+    ),
+    ...filesAwaitingReview(replacement, []),
+  ];
+  return reopenedSlots(files).length > 0
+    ? { ...record, files }
+    : { ...record, files, stage: "pending", status: "pending", reason: "" };
+}
+
+export const replaceFiles = defineOperation<ReplacementPayload>({
+  name: "induction.replace.v1",
+  request: ({ id, recordId, uploads, at }) => ({
+    method: "POST",
+    path: "/induction-replacements",
+    body: { id, recordId, uploads, at },
+  }),
+  subject: inductionSubject,
+  files: ({ files }) => files,
+  apply: (workset, replacement) => ({
+    ...workset,
+    inductionRecords: workset.inductionRecords.map((record) =>
+      withReplacement(record, replacement),
+    ),
+  }),
+});
+
+export const operations: Operation[] = [submitAttempt, replaceFiles];

@@ -202,6 +202,8 @@ export const InductionRecordQuery = PageQuery.extend({
   userId: Id.optional(),
   /** "pending" is the review queue, oldest first. Other lists are newest first. */
   status: z.enum(RECORD_STATUSES).optional(),
+  /** Active drivers' latest approvals, soonest expiry first; "due" keeps only the amber and red. */
+  held: z.enum(["all", "due"]).optional(),
 });
 
 export const InductionGrid = z.object({

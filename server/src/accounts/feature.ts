@@ -1,6 +1,6 @@
 import { can } from "@tjd/core/access/roles";
 import type { Feature } from "../http/feature";
-import { dropLapsedTries } from "../http/throttle";
+import { dropLapsedTries } from "../db/throttle";
 import { authRoutes } from "./auth-routes";
 import { deleteExpiredRefreshTokens } from "./credential-queries";
 import { findUser, organisationOf, someoneElseHolds } from "./queries";

@@ -9,7 +9,7 @@ import type { z } from "zod";
 import { audit } from "../audit/audit";
 import type { Row } from "../db/schema";
 import type { Read, Scope, Work } from "../http/context";
-import { forgiveTries, spendTry } from "../http/throttle";
+import { forgiveTries, spendTry } from "../db/throttle";
 import { transact } from "../http/transact";
 import { deletePasswordCodes, deleteRefreshTokensOf, takeCode } from "./credential-queries";
 import { mayStillUpload } from "./deactivation";

@@ -6,7 +6,7 @@ import { DAY } from "@tjd/core/time/units";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
-import type { Row, Schema } from "../db/schema";
+import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Write } from "../http/context";
 
@@ -80,4 +80,31 @@ export async function markAcknowledged({ db, caller, now }: Write, id: string): 
     .where("acknowledgedAt", "is", null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows === 1n;
+}
+
+/** False when that alert has been raised already. */
+export async function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
+  const inserted = await db
+    .insertInto("alerts")
+    .values(alert)
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  return inserted.numInsertedOrUpdatedRows === 1n;
+}
+
+/** An alert keeps its first resolution. */
+export function setAlerts(
+  db: Db,
+  { kind, refId, occasion }: Pick<AlertRow, "kind" | "refId"> & { occasion?: string },
+  change: RowChange<"alerts">,
+): Promise<Pick<AlertRow, "audience" | "driverId">[]> {
+  return db
+    .updateTable("alerts")
+    .set(change)
+    .where("refId", "=", refId)
+    .where("kind", "=", kind)
+    .$if(occasion !== undefined, (alerts) => alerts.where("occasion", "=", occasion!))
+    .$if(!!change.resolvedAt, (alerts) => alerts.where("resolvedAt", "is", null))
+    .returning(["audience", "driverId"])
+    .execute();
 }

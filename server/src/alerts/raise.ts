@@ -4,6 +4,7 @@ import { newId } from "../db/ids";
 import type { RowChange } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Work } from "../http/context";
+import { insertAlert, setAlerts } from "./queries";
 
 export interface AlertIdentity {
   kind: AlertKind;
@@ -29,38 +30,25 @@ export interface NewAlert extends AlertIdentity {
 /** Raises an alert once, however often and from however many processes. True if it is new. */
 export async function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> {
   const { occasion = "", audience = "office", detail = {}, occurredAt = work.now } = alert;
-  const { numInsertedOrUpdatedRows } = await work.db
-    .insertInto("alerts")
-    .values({
-      ...alert,
-      id: newId(),
-      occasion,
-      audience,
-      detail: toJson(detail),
-      occurredAt,
-      createdAt: work.now,
-    })
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  const isNew = numInsertedOrUpdatedRows === 1n;
+  const isNew = await insertAlert(work.db, {
+    ...alert,
+    id: newId(),
+    occasion,
+    audience,
+    detail: toJson(detail),
+    occurredAt,
+    createdAt: work.now,
+  });
   if (isNew && audience !== "office") work.changed.driver(alert.driverId ?? null);
   return isNew;
 }
 
 async function updateAlerts(
   work: Work,
-  { kind, refId, occasion }: AlertIdentity,
+  identity: AlertIdentity,
   change: RowChange<"alerts">,
 ): Promise<void> {
-  const updated = await work.db
-    .updateTable("alerts")
-    .set(change)
-    .where("refId", "=", refId)
-    .where("kind", "=", kind)
-    .$if(occasion !== undefined, (alerts) => alerts.where("occasion", "=", occasion!))
-    .$if(!!change.resolvedAt, (alerts) => alerts.where("resolvedAt", "is", null))
-    .returning(["audience", "driverId"])
-    .execute();
+  const updated = await setAlerts(work.db, identity, change);
   for (const { audience, driverId } of updated)
     if (audience !== "office") work.changed.driver(driverId);
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { newId } from "../db/ids";
 import { toJson } from "../db/table";
 import type { Scope } from "../http/context";
+import { insertAuditEntry } from "./queries";
 
 type Values = Record<string, unknown>;
 
@@ -31,16 +32,13 @@ function differences(of: Values | undefined, from: Values | undefined): Values |
 export async function audit({ db, now, caller }: Actor, entry: Audited): Promise<void> {
   const before = differences(entry.before as Values | undefined, entry.after as Values | undefined);
   const after = differences(entry.after as Values | undefined, entry.before as Values | undefined);
-  await db
-    .insertInto("auditEntries")
-    .values({
-      ...entry,
-      id: newId(),
-      orgId: caller.orgId,
-      userId: caller.id,
-      at: now,
-      before: before ? toJson(before) : null,
-      after: after ? toJson(after) : null,
-    })
-    .execute();
+  await insertAuditEntry(db, {
+    ...entry,
+    id: newId(),
+    orgId: caller.orgId,
+    userId: caller.id,
+    at: now,
+    before: before ? toJson(before) : null,
+    after: after ? toJson(after) : null,
+  });
 }

@@ -9,6 +9,7 @@ import type { Page } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
+import type { Db, NewRow, Row } from "../db/schema";
 import { fromJson, type Json } from "../db/table";
 import type { Caller, Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
@@ -64,4 +65,25 @@ export function listRefusedRecords(
     request: fromJson(row.request),
     fileKeys: fromJson(row.fileKeys),
   }));
+}
+
+export async function insertAuditEntry(db: Db, entry: NewRow<"auditEntries">): Promise<void> {
+  await db.insertInto("auditEntries").values(entry).execute();
+}
+
+export async function insertRefusedRecord(db: Db, record: NewRow<"refusedRecords">): Promise<void> {
+  await db.insertInto("refusedRecords").values(record).execute();
+}
+
+export function findRefusedRecord(
+  db: Db,
+  orgId: string,
+  id: string,
+): Promise<Row<"refusedRecords"> | undefined> {
+  return db
+    .selectFrom("refusedRecords")
+    .selectAll()
+    .where("id", "=", id)
+    .where("orgId", "=", orgId)
+    .executeTakeFirst();
 }

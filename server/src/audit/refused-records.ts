@@ -7,6 +7,7 @@ import { receiptOf } from "../http/device-receipt";
 import type { Evidence } from "../http/route";
 import type { FileAccess } from "../media/access";
 import { attachFiles, usableKeys } from "../media/attachments";
+import { findRefusedRecord, insertRefusedRecord } from "./queries";
 
 /** The transition was refused, but what the driver recorded is kept with its files. */
 export async function keepRefusedRecord(
@@ -19,31 +20,23 @@ export async function keepRefusedRecord(
   const subject = { kind: "refused_record", id: newId() };
   const fileKeys = await usableKeys(write, evidence.fileKeys ?? [], subject);
   await attachFiles(write, fileKeys, subject);
-  await write.db
-    .insertInto("refusedRecords")
-    .values({
-      ...evidence,
-      ...receiptOf(write, at),
-      at,
-      id: subject.id,
-      orgId: write.caller.orgId,
-      userId: write.caller.id,
-      code,
-      reason,
-      request: toJson(request),
-      fileKeys: toJson(fileKeys),
-    })
-    .execute();
+  await insertRefusedRecord(write.db, {
+    ...evidence,
+    ...receiptOf(write, at),
+    at,
+    id: subject.id,
+    orgId: write.caller.orgId,
+    userId: write.caller.id,
+    code,
+    reason,
+    request: toJson(request),
+    fileKeys: toJson(fileKeys),
+  });
 }
 
 /** Files sent for a job or shift are the office's to see; any others are personal documents. */
 export async function mayReadRefusedFiles({ db, caller }: Read, id: string): Promise<FileAccess> {
-  const record = await db
-    .selectFrom("refusedRecords")
-    .select(["userId", "jobId", "shiftId"])
-    .where("id", "=", id)
-    .where("orgId", "=", caller.orgId)
-    .executeTakeFirst();
+  const record = await findRefusedRecord(db, caller.orgId, id);
   if (!record) return false;
   const isOwn = record.userId === caller.id;
   if (record.jobId ?? record.shiftId) return isOwn || can(caller, "watch");

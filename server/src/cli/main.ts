@@ -15,7 +15,7 @@ async function run([command, argument]: string[]): Promise<void> {
       () => server.db.destroy(),
     );
     return console.log(
-      `Within 24 hours, choose "I have an invite" on the sign-in screen and enter ${code}`,
+      `Within 24 hours, choose "Use an invite or reset code" on the sign-in screen and enter ${code}`,
     );
   }
   throw new Error(USAGE);

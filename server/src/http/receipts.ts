@@ -1,6 +1,7 @@
 import { refuse } from "@tjd/core/refusals";
 import { answerFor, type Answer } from "./answer";
 import type { Write } from "./context";
+import { claimReceipt, fillReceipt, readReceipt, releaseReceipt } from "./receipt-queries";
 
 export interface Receipt {
   key: string;
@@ -19,35 +20,14 @@ export async function withReceipt(
   const { key, requestHash } = receipt;
   const identity = { userId: caller.id, key };
 
-  // On PostgreSQL a concurrent twin waits here until this transaction ends.
-  const claim = await db
-    .insertInto("receipts")
-    .values({ ...identity, requestHash, at: now })
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  if (claim.numInsertedOrUpdatedRows === 0n) {
-    const first = await db
-      .selectFrom("receipts")
-      .selectAll()
-      .where((where) => where.and(identity))
-      .executeTakeFirstOrThrow();
+  if (!(await claimReceipt(db, { ...identity, requestHash, at: now }))) {
+    const first = await readReceipt(db, identity);
     return first.requestHash === requestHash
       ? { status: first.status!, json: first.answer! }
       : answerFor(refuse("key_reused"));
   }
-
   const answer = await run();
-  if (answer.status === 200 || receipt.keepsRefusals) {
-    await db
-      .updateTable("receipts")
-      .set({ status: answer.status, answer: answer.json })
-      .where((where) => where.and(identity))
-      .execute();
-  } else {
-    await db
-      .deleteFrom("receipts")
-      .where((where) => where.and(identity))
-      .execute();
-  }
+  if (answer.status === 200 || receipt.keepsRefusals) await fillReceipt(db, identity, answer);
+  else await releaseReceipt(db, identity);
   return answer;
 }

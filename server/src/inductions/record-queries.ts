@@ -1,12 +1,13 @@
 import { can } from "@tjd/core/access/roles";
+import { DUE_WITHIN_DAYS } from "@tjd/core/compliance/expiry";
 import type { Page } from "@tjd/core/contracts/common";
 import type { InductionRecord, InductionRecordQuery } from "@tjd/core/contracts/inductions";
 import { recordStatus } from "@tjd/core/inductions/standing";
-import { dateIn } from "@tjd/core/time/calendar";
+import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
-import { readPage } from "../db/paging";
+import { readPage, type PageOrder } from "../db/paging";
 import type { Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -100,11 +101,27 @@ export async function ownRecords(read: Read): Promise<InductionRecord[]> {
   return presentRecords(read, rows);
 }
 
+function heldRecords({ db, caller, now }: Read, records: Records, which: "all" | "due"): Records {
+  const active = db
+    .selectFrom("inductions")
+    .select("id")
+    .where("orgId", "=", caller.orgId)
+    .where("active", "=", 1);
+  const held = records
+    .where("stage", "=", "approved")
+    .where("overtaken", "=", 0)
+    .where("deactivatedAt", "is", null)
+    .where("inductionRecords.inductionId", "in", active);
+  return which === "all"
+    ? held
+    : held.where("expiresAt", "<=", plusDays(dateIn(caller.timezone, now), DUE_WITHIN_DAYS));
+}
+
 export async function listRecords(
   read: Read,
   query: z.output<typeof InductionRecordQuery>,
 ): Promise<Page<InductionRecord>> {
-  const { inductionId, userId, status } = query;
+  const { inductionId, userId, status, held } = query;
   let records = visibleRecords(read);
   if (inductionId) records = records.where("inductionRecords.inductionId", "=", inductionId);
   if (userId) records = records.where("userId", "=", userId);
@@ -117,10 +134,10 @@ export async function listRecords(
       .where("stage", "=", "approved")
       .where("expiresAt", status === "expired" ? "<" : ">=", today);
   }
-  const order = {
-    by: "inductionRecords.completedAt",
-    direction: status === "pending" ? "asc" : "desc",
-  } as const;
+  if (held) records = heldRecords(read, records, held);
+  const order: PageOrder = held
+    ? { by: "inductionRecords.expiresAt", direction: "asc", isText: true }
+    : { by: "inductionRecords.completedAt", direction: status === "pending" ? "asc" : "desc" };
   const page = await readPage(records, order, query, (row) => row);
   return { ...page, items: await presentRecords(read, page.items) };
 }

@@ -1,4 +1,4 @@
 export type ComplianceParams = {
   MyLicence: undefined;
-  Register: undefined;
+  Register: { tab?: string } | undefined;
 };

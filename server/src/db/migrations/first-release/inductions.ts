@@ -55,7 +55,7 @@ export const inductionsTables = {
       indexes: [
         ["orgId", "completedAt", "id"],
         ["orgId", "stage", "completedAt", "id"],
-        ["orgId", "overtaken", "completedAt"],
+        ["orgId", "overtaken", "expiresAt", "id"],
         ["userId", "inductionId"],
         { on: ["alertDueAt"], where: '"alertDueAt" is not null' },
       ],

@@ -1,6 +1,6 @@
 import { MINUTE } from "@tjd/core/time/units";
 import { sql } from "kysely";
-import type { Scope } from "./context";
+import type { Scope } from "../http/context";
 
 export interface Allowance {
   tries: number;

@@ -1,0 +1,184 @@
+import {
+  DOCUMENT_KINDS,
+  KIND_NAMES,
+  documentName,
+  type DocumentKind,
+} from "@tjd/core/compliance/kinds";
+import type { ComplianceItem, ComplianceItemPatch } from "@tjd/core/contracts/compliance";
+import { parseOdometerKm } from "@tjd/core/fields/numbers";
+import { LIMITS } from "@tjd/core/limits";
+import { useState, type ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import AttachmentsField from "@/components/AttachmentsField";
+import { keysIn, type Attachments } from "@/components/AttachmentsField/attachments";
+import Button from "@/components/Button";
+import { askReason, closeOrAsk } from "@/components/Confirm";
+import DateField from "@/components/Form/DateField";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Select from "@/components/Form/Select";
+import Pill from "@/components/Pill";
+import Sheet from "@/components/Sheet";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { newId } from "@/device/ids";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
+import { t as shared } from "@/locales/en/compliance";
+import { useText } from "@/locales/en/compliance-office";
+import { uploadFiles } from "@/utils/uploads";
+import LicenceFields, { type LicenceValues } from "./licence-fields";
+import { useSubjects } from "./use-subjects";
+
+interface Values
+  extends
+    LicenceValues,
+    Pick<ComplianceItem, "kind" | "subjectId" | "expiresAt" | "dueOdometerKm"> {
+  title: string | null;
+  number: string | null;
+  fileKeys: Attachments;
+}
+
+const BLANK = {
+  subjectId: "",
+  title: "",
+  number: "",
+  expiresAt: null,
+  dueOdometerKm: null,
+  licenceState: null,
+  licenceClass: null,
+};
+
+/** Leaves out what was typed for another kind before the kind was changed. */
+function detailsOf(values: Values): ComplianceItemPatch {
+  const isLicence = values.kind === "licence";
+  return {
+    title: isLicence ? "" : (values.title ?? ""),
+    number: values.number ?? "",
+    expiresAt: values.expiresAt || null,
+    dueOdometerKm: values.kind === "maintenance" ? values.dueOdometerKm : null,
+    licenceState: isLicence ? values.licenceState : null,
+    licenceClass: isLicence ? values.licenceClass : null,
+    fileKeys: keysIn(values.fileKeys),
+  };
+}
+
+export interface ItemFormProps {
+  /** Leave it out to add one. */
+  item?: ComplianceItem;
+  kind: DocumentKind;
+  onClose(): void;
+}
+
+export default function ItemForm({ item, kind: firstKind, onClose }: ItemFormProps): ReactNode {
+  const t = useText();
+  const [id] = useState(newId);
+  const form = useForm<Values>({
+    defaultValues: {
+      ...BLANK,
+      kind: firstKind,
+      ...item,
+      fileKeys: { kept: item?.fileKeys ?? [], added: [] },
+    },
+  });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const kind = useWatch({ control, name: "kind" });
+  const subjects = useSubjects(kind);
+  const typeOf = (subjectId: string) => subjects.find(({ value }) => value === subjectId)?.type;
+
+  const save = useServerWrite(async (values: Values) => {
+    await uploadFiles(values.fileKeys.added);
+    const { subjectId } = values;
+    await (item
+      ? api.patch(`/compliance-items/${item.id}`, { ...detailsOf(values), version: item.version })
+      : api.post("/compliance-items", {
+          ...detailsOf(values),
+          id,
+          kind,
+          subjectId,
+          subjectType: typeOf(subjectId),
+        }));
+    toast.success(t("saved"));
+    onClose();
+  });
+  const { submit, busy, error } = useSubmit(form, save.mutateAsync);
+  const archive = useServerWrite((reason: string) =>
+    api.delete(`/compliance-items/${item?.id}`, { reason }).then(onClose),
+  );
+  const askToDelete = (): void =>
+    void askReason({
+      title: t("deleteTitle"),
+      message: t("deleteMessage"),
+      confirmLabel: t("delete"),
+      danger: true,
+      onSubmit: archive.mutateAsync,
+    });
+
+  return (
+    <Sheet
+      open
+      title={
+        item ? t("expiring.row", { name: documentName(item), subject: item.subjectName }) : t("add")
+      }
+      onClose={() => closeOrAsk(isDirty, onClose)}
+      footer={
+        <>
+          <FormError error={error} />
+          <Button label={t("save")} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      {item?.selfApproved && <Pill tone="warning" label={shared("selfApproved")} />}
+      {!item && (
+        <>
+          <Select
+            control={control}
+            name="kind"
+            label={t("field.kind")}
+            options={DOCUMENT_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }))}
+          />
+          <Select
+            control={control}
+            name="subjectId"
+            label={t("field.subject")}
+            options={subjects}
+            validate={(chosen) => (typeOf(chosen) ? undefined : t("field.chooseAgain"))}
+          />
+        </>
+      )}
+      {kind === "licence" ? (
+        <LicenceFields control={control} optional />
+      ) : (
+        <Field control={control} name="title" label={t("field.title")} optional />
+      )}
+      <Field control={control} name="number" label={shared("field.number")} optional />
+      <DateField
+        control={control}
+        name="expiresAt"
+        label={kind === "maintenance" ? t("field.dueDate") : shared("field.expiresAt")}
+        optional={kind === "maintenance"}
+      />
+      {kind === "maintenance" && (
+        <Field
+          control={control}
+          name="dueOdometerKm"
+          label={t("field.dueOdometerKm")}
+          kind="integer"
+          parse={parseOdometerKm}
+          suffix="km"
+          optional
+        />
+      )}
+      <AttachmentsField
+        control={control}
+        name="fileKeys"
+        label={t("field.files")}
+        max={LIMITS.filesPerRegisterItem}
+      />
+      {item && <Button label={t("delete")} icon="delete" variant="quiet" onPress={askToDelete} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { documentName } from "@tjd/core/compliance/kinds";
+import type { ComplianceItem, RenewalDecision } from "@tjd/core/contracts/compliance";
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import { askReason } from "@/components/Confirm";
+import { dueText } from "@/components/ExpiringDocuments/due-text";
+import Facts from "@/components/Facts";
+import Row from "@/components/Row";
+import Sheet from "@/components/Sheet";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useText } from "@/locales/en/compliance-office";
+import DocumentFacts from "./document-facts";
+
+export interface ItemViewProps {
+  item: ComplianceItem;
+  /** Offers to accept or reject a driver's renewal. */
+  mayDecide: boolean;
+  onClose(): void;
+}
+
+export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): ReactNode {
+  const t = useText();
+  const decide = useServerWrite((decision: Omit<RenewalDecision, "itemId">) =>
+    api.post("/renewal-decisions", { ...decision, itemId: item.id }).then(onClose),
+  );
+  const reject = (): void =>
+    void askReason({
+      title: t("rejectTitle"),
+      message: t("rejectMessage"),
+      choices: [t("rejectChoices.unreadable"), t("rejectChoices.mismatch")],
+      confirmLabel: t("reject"),
+      danger: true,
+      onSubmit: (reason) => decide.mutateAsync({ accepted: false, reason }),
+    });
+  const buttons = (
+    <Row>
+      <Button label={t("reject")} variant="secondary" grow onPress={reject} />
+      <Button label={t("accept")} grow onPress={() => decide.mutateAsync({ accepted: true })} />
+    </Row>
+  );
+  return (
+    <Sheet
+      open
+      title={documentName(item)}
+      onClose={onClose}
+      footer={mayDecide ? buttons : undefined}
+    >
+      <Facts
+        items={[
+          { label: t("column.subject"), value: item.subjectName },
+          { label: t("column.due"), value: item.dueOdometerKm === null ? null : dueText(item) },
+          { label: t("field.reason"), value: item.reason },
+        ]}
+      />
+      <DocumentFacts document={item} label={t("field.files")} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,123 @@
+import { documentState } from "@tjd/core/compliance/expiry";
+import { documentName } from "@tjd/core/compliance/kinds";
+import { licenceStanding } from "@tjd/core/compliance/licence";
+import { LIMITS } from "@tjd/core/limits";
+import { formatDate } from "@tjd/core/time/format";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import ExpiryPill from "@/components/ExpiryPill";
+import DateField from "@/components/Form/DateField";
+import Field from "@/components/Form/Field";
+import Notice from "@/components/Notice";
+import PhotoField from "@/components/PhotoField";
+import Pill from "@/components/Pill";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import { toast } from "@/components/Toast";
+import { nowIso } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { useDraft } from "@/hooks/use-draft";
+import { useToday } from "@/hooks/use-today";
+import { useText } from "@/locales/en/compliance";
+import { enqueue, syncNow } from "@/stores/outbox";
+import { useUser } from "@/stores/session";
+import { useWorkset } from "@/stores/workset";
+import { submitRenewal, type Renewal } from "@/sync/operations/compliance";
+import DocumentFacts from "./document-facts";
+import LicenceFields from "./licence-fields";
+
+type Values = Omit<Renewal, "id" | "subjectId" | "submittedAt">;
+
+export default function MyLicence(): ReactNode {
+  const t = useText();
+  const user = useUser();
+  const today = useToday();
+  const documents = useWorkset((workset) => workset.documents);
+  const { state, expiresAt } = licenceStanding(documents, today);
+  const licences = documents.filter(({ kind }) => kind === "licence");
+  const onFile = licences.find(
+    (licence) => licence.expiresAt === expiresAt && licence.status === "current",
+  );
+  const [latest] = licences;
+  const isWaiting = latest?.status === "pending";
+
+  const { number = "", licenceState = null, licenceClass = null } = latest ?? {};
+  const form = useForm<Values>({
+    defaultValues: { number, licenceState, licenceClass, expiresAt: "", files: [] },
+  });
+  const { control } = form;
+  const draft = useDraft("licence", form);
+  const send = form.handleSubmit(async (values) => {
+    await enqueue(
+      submitRenewal,
+      { ...values, id: newId(), subjectId: user.id, submittedAt: nowIso() },
+      t("mine.outbox"),
+    );
+    await draft.clear();
+    form.reset({ ...values, expiresAt: "", files: [] });
+    toast.success(t("mine.saved"));
+  });
+
+  return (
+    <Screen
+      title={t("mine.title")}
+      width="form"
+      onRefresh={syncNow}
+      footer={
+        isWaiting ? undefined : (
+          <Button label={t("mine.send")} size="large" disabled={!draft.ready} onPress={send} />
+        )
+      }
+    >
+      <Card
+        variant="outlined"
+        title={t("mine.licence")}
+        right={
+          state === "missing" ? (
+            <Pill tone="warning" label={t("mine.missing")} />
+          ) : (
+            <ExpiryPill state={state} />
+          )
+        }
+      >
+        {onFile && <DocumentFacts document={onFile} label={t("mine.licence")} />}
+      </Card>
+      {documents.map((document) =>
+        document.kind === "licence" ? null : (
+          <Card
+            key={document.id}
+            title={documentName(document)}
+            right={<ExpiryPill state={documentState(document, today)} />}
+          >
+            <DocumentFacts document={document} label={documentName(document)} />
+          </Card>
+        ),
+      )}
+      {latest?.status === "rejected" && (
+        <Notice tone="danger" title={t("mine.rejectedTitle")} message={latest.reason} />
+      )}
+      {isWaiting ? (
+        <Notice
+          tone="warning"
+          title={t(latest.version === 0 ? "mine.unsentTitle" : "mine.pendingTitle")}
+          message={t("mine.pending", { date: formatDate(latest.expiresAt!) })}
+        />
+      ) : (
+        <Section title={t("mine.renew")} hint={t("mine.renewHint")}>
+          <PhotoField
+            control={control}
+            name="files"
+            label={t("mine.photos")}
+            max={LIMITS.filesPerRegisterItem}
+            pdfs
+          />
+          <Field control={control} name="number" label={t("field.licenceNumber")} />
+          <LicenceFields control={control} />
+          <DateField control={control} name="expiresAt" label={t("field.expiresAt")} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

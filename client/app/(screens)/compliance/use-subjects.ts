@@ -1,0 +1,26 @@
+import { SUBJECTS_OF_KIND, type DocumentKind, type SubjectType } from "@tjd/core/compliance/kinds";
+import type { User } from "@tjd/core/contracts/accounts";
+import { useServerList } from "@/hooks/use-server-list";
+import { useFirm } from "@/stores/workset";
+
+export interface Subject {
+  value: string;
+  label: string;
+  type: SubjectType;
+}
+
+/** Whom or what an item of this kind can belong to, as a picker's options. */
+export function useSubjects(kind: DocumentKind): Subject[] {
+  const people = useServerList<User>("/users", { params: { active: true } }).data ?? [];
+  const { organisation, vehicles } = useFirm((firm) => firm);
+  const byType = {
+    org: [{ value: organisation.id, label: organisation.name }],
+    user: people.map(({ id, name }) => ({ value: id, label: name })),
+    vehicle: vehicles
+      .filter(({ active }) => active)
+      .map(({ id, rego }) => ({ value: id, label: rego })),
+  };
+  return SUBJECTS_OF_KIND[kind].flatMap((type) =>
+    byType[type].map((option) => ({ ...option, type })),
+  );
+}

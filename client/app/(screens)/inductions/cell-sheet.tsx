@@ -1,0 +1,78 @@
+import { can } from "@tjd/core/access/roles";
+import { LIMITS } from "@tjd/core/limits";
+import { useState, type ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import Accordion from "@/components/Accordion";
+import Button from "@/components/Button";
+import { closeOrAsk } from "@/components/Confirm";
+import DateField from "@/components/Form/DateField";
+import FormError from "@/components/Form/FormError";
+import PhotoField from "@/components/PhotoField";
+import Sheet from "@/components/Sheet";
+import Text from "@/components/Text";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { newId } from "@/device/ids";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
+import { useText } from "@/locales/en/inductions-office";
+import { useUser } from "@/stores/session";
+import type { StoredFile } from "@/sync/stored-file";
+import { uploadFiles } from "@/utils/uploads";
+import AttemptsTable from "./attempts-table";
+import type { GridCell } from "./grid-table";
+
+type Paper = { completedOn: string; scan: StoredFile[] };
+
+/** One driver's attempts at one induction, and the way to record one done on paper. */
+export default function CellSheet({
+  driver,
+  induction,
+  onClose,
+}: GridCell & { onClose(): void }): ReactNode {
+  const t = useText();
+  const [id] = useState(newId);
+  const pair = { userId: driver.id, inductionId: induction.id };
+  const form = useForm<Paper>({ defaultValues: { completedOn: "", scan: [] } });
+  const { isDirty } = form.formState;
+  const write = useServerWrite(async ({ completedOn, scan }: Paper) => {
+    await api.post("/paper-inductions", {
+      id,
+      ...pair,
+      completedOn,
+      uploadKeys: await uploadFiles(scan),
+    });
+    toast.success(t("paper.saved"));
+    onClose();
+  });
+  const { submit, busy, error } = useSubmit(form, write.mutateAsync);
+
+  return (
+    <Sheet
+      open
+      wide
+      title={`${driver.name}: ${induction.title}`}
+      onClose={() => closeOrAsk(isDirty, onClose)}
+    >
+      <AttemptsTable
+        filter={pair}
+        onLeave={onClose}
+        empty={<Text tone="muted">{t("grid.noAttempts")}</Text>}
+      />
+      {can(useUser(), "comply") && (
+        <Accordion title={t("paper.title")} icon="description">
+          <DateField control={form.control} name="completedOn" label={t("paper.date")} />
+          <PhotoField
+            control={form.control}
+            name="scan"
+            label={t("paper.scan")}
+            max={LIMITS.filesPerRegisterItem}
+            pdfs
+          />
+          <FormError error={error} />
+          <Button label={t("paper.save")} busy={busy} onPress={submit} />
+        </Accordion>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import type { InductionGrid as Grid } from "@tjd/core/contracts/inductions";
+import { useState, type ReactNode } from "react";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import EmptyState from "@/components/EmptyState";
+import SearchInput from "@/components/Inputs/SearchInput";
+import SwitchInput from "@/components/Inputs/SwitchInput";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import { useArea } from "@/hooks/use-area";
+import { useServerData } from "@/hooks/use-server-data";
+import { useText } from "@/locales/en/inductions-office";
+import CellSheet from "./cell-sheet";
+import GridTable, { type GridCell } from "./grid-table";
+
+const ROWS_AT_A_TIME = 20;
+
+export default function InductionGrid(): ReactNode {
+  const t = useText();
+  const { navigate } = useNavigation();
+  const query = useServerData<Grid>("/induction-grid");
+  const [search, setSearch] = useState("");
+  const [gapsOnly, setGapsOnly] = useState(false);
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const [open, setOpen] = useState<GridCell | null>(null);
+  const toTemplates = useArea().canOpen("InductionTemplates")
+    ? { label: t("templates.title"), onPress: () => navigate("InductionTemplates") }
+    : undefined;
+  const matches = ({ name, cells }: Grid["drivers"][number]): boolean =>
+    name.toLowerCase().includes(search.trim().toLowerCase()) &&
+    (!gapsOnly || cells.some((cell) => cell && cell.validity !== "current"));
+
+  return (
+    <Screen title={t("grid.title")} width="full" action={toTemplates} onRefresh={query.refetch}>
+      <ServerData query={query}>
+        {({ inductions, drivers }) => {
+          if (inductions.length === 0)
+            return (
+              <EmptyState
+                art="checklist"
+                title={t("templates.emptyTitle")}
+                message={t("templates.empty")}
+              />
+            );
+          const found = drivers.filter(matches);
+          return (
+            <>
+              <Columns>
+                <SearchInput label={t("grid.search")} onChange={setSearch} />
+                <SwitchInput label={t("grid.gapsOnly")} value={gapsOnly} onChange={setGapsOnly} />
+              </Columns>
+              {found.length === 0 ? (
+                <EmptyState
+                  icon="search-off"
+                  title={t("grid.noDrivers")}
+                  message={t("grid.noDriversHint")}
+                />
+              ) : (
+                <GridTable
+                  inductions={inductions}
+                  drivers={found.slice(0, shown)}
+                  onOpen={setOpen}
+                />
+              )}
+              {found.length > shown && (
+                <>
+                  <Text tone="muted" align="center">
+                    {t("grid.shown", { shown, count: found.length })}
+                  </Text>
+                  <Button
+                    label={t("grid.more")}
+                    variant="quiet"
+                    icon="expand-more"
+                    onPress={() => setShown(shown + 2 * ROWS_AT_A_TIME)}
+                  />
+                </>
+              )}
+            </>
+          );
+        }}
+      </ServerData>
+      {open && <CellSheet {...open} onClose={() => setOpen(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { useNavigation } from "@react-navigation/native";
+import type { DriverInduction } from "@tjd/core/contracts/inductions";
+import type { ReactNode } from "react";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import { keysIn } from "@/components/AttachmentsField/attachments";
+import EmptyState from "@/components/EmptyState";
+import InductionSteps from "@/components/InductionSteps";
+import { startingValues, type AttemptValues } from "@/components/InductionSteps/attempt-values";
+import Notice from "@/components/Notice";
+import Screen from "@/components/Screen";
+import Skeleton from "@/components/Skeleton";
+import { nowIso } from "@/device/clock";
+import { newId } from "@/device/ids";
+import { useDraft } from "@/hooks/use-draft";
+import { useOwnInductions } from "@/hooks/use-own-inductions";
+import { useText } from "@/locales/en/inductions";
+import { enqueue } from "@/stores/outbox";
+import { submitAttempt, type AttemptPayload } from "@/sync/operations/inductions";
+import Overview from "./overview";
+
+/** The draft holds the version that was started, so that an edit by the office changes nothing under way. */
+type Values = AttemptValues & { started: DriverInduction | null };
+
+const NOT_STARTED: Values = { started: null, step: 0, answers: [], uploads: [] };
+
+function payloadOf(
+  { id, version, slots }: DriverInduction,
+  { answers, uploads }: Values,
+): AttemptPayload {
+  return {
+    id: newId(),
+    inductionId: id,
+    inductionVersion: version,
+    answers: answers as number[],
+    uploads: slots.flatMap((slot, index) =>
+      keysIn(uploads[index]!).map((key) => ({ slotId: slot.id, key })),
+    ),
+    files: uploads.flatMap(({ added }) => added),
+    completedAt: nowIso(),
+  };
+}
+
+function InductionFlow({ inductionId }: { inductionId: string }): ReactNode {
+  const t = useText();
+  const { navigate } = useNavigation();
+  const own = useOwnInductions().find(({ induction }) => induction.id === inductionId);
+  const form = useForm<Values>({ defaultValues: NOT_STARTED });
+  const draft = useDraft(`induction:${inductionId}`, form);
+  const started = useWatch({ control: form.control, name: "started" });
+
+  function start(induction: DriverInduction): void {
+    const fresh = startingValues(
+      induction,
+      own?.latest?.stage === "failed" ? own.latest.files : [],
+    );
+    const picked = form.getValues("uploads");
+    // Moving to a newer version keeps the files of the slots that it still has.
+    const uploads = induction.slots.map(
+      ({ id }, index) =>
+        picked[started?.slots.findIndex((slot) => slot.id === id) ?? -1] ?? fresh.uploads[index]!,
+    );
+    form.reset({ ...fresh, uploads, started: null });
+    form.setValue("started", induction);
+  }
+
+  async function submit(induction: DriverInduction): Promise<void> {
+    await enqueue(
+      submitAttempt,
+      payloadOf(induction, form.getValues()),
+      t("outbox.attempt", { title: induction.title }),
+    );
+    await draft.clear();
+    form.reset(NOT_STARTED);
+  }
+
+  if (started) {
+    const newer = own && own.induction.version > started.version && own.induction;
+    return (
+      <InductionSteps
+        key={started.version}
+        title={started.title}
+        material={started}
+        form={form as unknown as UseFormReturn<AttemptValues>}
+        finish={{ label: t("step.submit"), onPress: () => submit(started) }}
+        notice={
+          newer && (
+            <Notice
+              tone={newer.redoBeforeVersion > started.version ? "warning" : "info"}
+              title={t("newerTitle")}
+              message={t(newer.redoBeforeVersion > started.version ? "newerRedo" : "newer")}
+              action={{ label: t("startNewer"), onPress: () => start(newer) }}
+            />
+          )
+        }
+      />
+    );
+  }
+  if (own && draft.ready) return <Overview {...own} onStart={() => start(own.induction)} />;
+  return (
+    <Screen title={t("one")} width="form">
+      {draft.ready ? (
+        <EmptyState
+          art="done"
+          title={t("goneTitle")}
+          action={{ label: t("toList"), onPress: () => navigate("Inductions") }}
+        />
+      ) : (
+        <Skeleton count={2} />
+      )}
+    </Screen>
+  );
+}
+
+export default function Induction({ route }: ScreenProps<"Induction">): ReactNode {
+  return <InductionFlow key={route.params.inductionId} inductionId={route.params.inductionId} />;
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import Card from "@/components/Card";
+import EmptyState from "@/components/EmptyState";
+import InductionPill from "@/components/InductionPill";
+import Screen from "@/components/Screen";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { useOwnInductions } from "@/hooks/use-own-inductions";
+import { useText } from "@/locales/en/inductions";
+import { syncNow } from "@/stores/outbox";
+import { contentsText, validityText } from "@/utils/induction-text";
+
+export default function Inductions(): ReactNode {
+  const t = useText();
+  const { navigate } = useNavigation();
+  const inductions = useOwnInductions();
+  return (
+    <Screen title={t("title")} width="form" onRefresh={syncNow}>
+      {inductions.length === 0 && (
+        <EmptyState art="done" title={t("noneTitle")} message={t("none")} />
+      )}
+      <Stack>
+        {inductions.map(({ induction, standing }) => (
+          <Card
+            key={induction.id}
+            title={induction.title}
+            right={<InductionPill standing={standing} />}
+            onPress={() => navigate("Induction", { inductionId: induction.id })}
+          >
+            {standing.expiresAt ? (
+              <Text weight="semibold">
+                {[validityText(standing), standing.underWay && t(`stage.${standing.underWay}`)]
+                  .filter(Boolean)
+                  .join(" · ")}
+              </Text>
+            ) : null}
+            <Text size="caption" tone="muted">
+              {contentsText(induction)}
+            </Text>
+          </Card>
+        ))}
+      </Stack>
+    </Screen>
+  );
+}

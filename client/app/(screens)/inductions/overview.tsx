@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import InductionPill from "@/components/InductionPill";
+import Screen from "@/components/Screen";
+import Text from "@/components/Text";
+import type { OwnInduction } from "@/hooks/use-own-inductions";
+import { useText } from "@/locales/en/inductions";
+import { syncNow } from "@/stores/outbox";
+import { contentsText, validityText } from "@/utils/induction-text";
+import Outcome from "./outcome";
+import OwnFiles from "./own-files";
+import ReplaceFiles from "./replace-files";
+
+export default function Overview({
+  induction,
+  standing,
+  latest,
+  onStart,
+}: OwnInduction & { onStart(): void }): ReactNode {
+  const t = useText();
+  const { validity, underWay } = standing;
+  if (latest && underWay === "files_rejected") return <ReplaceFiles record={latest} />;
+
+  const isWaiting = underWay === "pending" || underWay === "marking";
+  const action = underWay ? "retake" : standing.expiresAt ? "renew" : "start";
+  const labels = [
+    latest?.enteredByOffice && t("enteredByOffice"),
+    latest?.reviews.at(-1)?.selfApproved && t("selfApproved"),
+  ];
+  return (
+    <Screen
+      title={t("one")}
+      width="form"
+      onRefresh={syncNow}
+      footer={
+        isWaiting ? undefined : (
+          <Button
+            label={t(action)}
+            size="large"
+            variant={validity === "current" && !underWay ? "secondary" : "primary"}
+            onPress={onStart}
+          />
+        )
+      }
+    >
+      <Card
+        variant="outlined"
+        title={induction.title}
+        right={<InductionPill standing={standing} />}
+      >
+        {standing.expiresAt ? (
+          <Text size="lead" weight="semibold">
+            {[validityText(standing), ...labels].filter(Boolean).join(" · ")}
+          </Text>
+        ) : null}
+        {validity === "redo" && <Text>{t("redo")}</Text>}
+        <Text tone="neutral">{contentsText(induction)}</Text>
+        {!latest && <Text tone="muted">{t("worksOffline")}</Text>}
+      </Card>
+      {latest && <Outcome record={latest} />}
+      {latest && <OwnFiles record={latest} />}
+    </Screen>
+  );
+}

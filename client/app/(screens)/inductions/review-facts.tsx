@@ -1,0 +1,47 @@
+import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import { formatDate } from "@tjd/core/time/format";
+import type { ReactNode } from "react";
+import Card from "@/components/Card";
+import Facts from "@/components/Facts";
+import FeedRow from "@/components/FeedRow";
+import Notice from "@/components/Notice";
+import Pill from "@/components/Pill";
+import { useTimeText } from "@/hooks/use-time-text";
+import { t as driverText } from "@/locales/en/inductions";
+import { useText } from "@/locales/en/inductions-office";
+import { AttemptPill, scoreText } from "./attempts-table";
+
+export default function ReviewFacts({ record }: { record: InductionRecord }): ReactNode {
+  const t = useText();
+  const { dateTime } = useTimeText();
+  return (
+    <Card variant="outlined" title={record.userName} right={<AttemptPill record={record} />}>
+      <Facts
+        items={[
+          { label: t("reviews.induction"), value: record.title },
+          { label: t("review.version"), value: String(record.inductionVersion) },
+          { label: t("reviews.score"), value: scoreText(record) },
+          { label: t("reviews.completed"), value: dateTime(record.completedAt) },
+          {
+            label: t("reviews.expires"),
+            value: record.stage === "approved" ? formatDate(record.expiresAt) : null,
+          },
+        ]}
+      />
+      {record.clockFlag && (
+        <Notice tone="warning" message={t("review.clock", { time: dateTime(record.receivedAt) })} />
+      )}
+      {record.reviews.map(({ approved, byName, reason, at, selfApproved }, place) => (
+        <FeedRow
+          key={place}
+          icon={approved ? "check-circle" : "undo"}
+          tone={approved ? "success" : "danger"}
+          title={t(approved ? "review.approvedBy" : "review.rejectedBy", { name: byName })}
+          body={reason}
+          time={dateTime(at)}
+          right={selfApproved && <Pill tone="warning" label={driverText("selfApproved")} />}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { can } from "@tjd/core/access/roles";
+import type { InductionRecord, InductionReview as Review } from "@tjd/core/contracts/inductions";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import { askReason } from "@/components/Confirm";
+import FormError from "@/components/Form/FormError";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import Stack from "@/components/Stack";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerData } from "@/hooks/use-server-data";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
+import { useText } from "@/locales/en/inductions-office";
+import { useUser } from "@/stores/session";
+import AttemptsTable from "./attempts-table";
+import ReviewFacts from "./review-facts";
+import ReviewFiles, { type Verdicts } from "./review-files";
+
+function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
+  const t = useText();
+  const navigation = useNavigation();
+  const query = useServerData<InductionRecord>(`/induction-records/${recordId}`);
+  const mayDecide = can(useUser(), "comply") && query.data?.stage === "pending";
+  const form = useForm<Verdicts>({ defaultValues: { byKey: {} } });
+  const files = Object.entries(useWatch({ control: form.control, name: "byKey" })).flatMap(
+    ([key, file]) =>
+      file?.verdict
+        ? [{ key, accepted: file.verdict === "accept", reason: file.reason ?? "" }]
+        : [],
+  );
+  const status = files.every(({ accepted }) => accepted) ? "approved" : "rejected";
+
+  const decide = useServerWrite(async (review: Review) => {
+    const { userName } = await api.patch<InductionRecord>(`/induction-records/${recordId}`, {
+      ...review,
+      version: query.data?.version,
+    });
+    toast.success(
+      review.status === "approved"
+        ? t("review.approved")
+        : t("review.sentBack", { name: userName }),
+    );
+    navigation.goBack();
+  });
+  const { submit, busy, error } = useSubmit(form, () => decide.mutateAsync({ status, files }));
+  const rejectAll = (): void =>
+    void askReason({
+      title: t("review.rejectTitle"),
+      message: t("review.rejectMessage"),
+      confirmLabel: t("review.reject"),
+      danger: true,
+      onSubmit: (reason) => decide.mutateAsync({ status: "rejected", reason }),
+    });
+
+  const footer = (
+    <>
+      <FormError error={error} />
+      <Button
+        label={t(status === "approved" ? "review.approve" : "review.sendBack")}
+        variant={status === "approved" ? "primary" : "danger"}
+        busy={busy}
+        onPress={submit}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t("review.title")}
+      footer={mayDecide ? footer : undefined}
+      onRefresh={query.refetch}
+    >
+      <ServerData query={query}>
+        {(record) => (
+          <>
+            <Columns>
+              <ReviewFacts record={record} />
+              <Stack>
+                <ReviewFiles record={record} control={mayDecide ? form.control : undefined} />
+                {mayDecide && (
+                  <Button label={t("review.rejectAll")} variant="quiet" onPress={rejectAll} />
+                )}
+              </Stack>
+            </Columns>
+            <Section title={t("review.attempts")}>
+              <AttemptsTable filter={{ userId: record.userId, inductionId: record.inductionId }} />
+            </Section>
+          </>
+        )}
+      </ServerData>
+    </Screen>
+  );
+}
+
+export default function InductionReview({ route }: ScreenProps<"InductionReview">): ReactNode {
+  return <ReviewScreen key={route.params.recordId} recordId={route.params.recordId} />;
+}

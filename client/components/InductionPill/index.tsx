@@ -1,0 +1,36 @@
+import type { AttemptStage, Standing, Validity } from "@tjd/core/inductions/standing";
+import type { ReactNode } from "react";
+import Pill, { type PillProps } from "@/components/Pill";
+import type { Tone } from "@/constants/theme";
+import { t } from "@/locales/en/inductions";
+
+const VALIDITY_TONES: Record<Validity, Tone> = {
+  missing: "warning",
+  redo: "warning",
+  current: "success",
+  due: "warning",
+  expired: "danger",
+};
+const STAGE_TONES: Record<AttemptStage, Tone> = {
+  marking: "neutral",
+  failed: "danger",
+  pending: "warning",
+  files_rejected: "danger",
+  rejected: "danger",
+  approved: "success",
+};
+
+export const stageLook = (stage: AttemptStage): PillProps => ({
+  label: t(`stage.${stage}`),
+  tone: STAGE_TONES[stage],
+});
+
+/** While an approval holds it leads; otherwise the attempt under way says more. */
+export function standingLook({ validity, underWay }: Standing): PillProps {
+  if (underWay && (validity === "missing" || validity === "redo")) return stageLook(underWay);
+  return { label: t(`validity.${validity}`), tone: VALIDITY_TONES[validity] };
+}
+
+export default function InductionPill({ standing }: { standing: Standing }): ReactNode {
+  return <Pill {...standingLook(standing)} />;
+}

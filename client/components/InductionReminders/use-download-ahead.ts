@@ -1,0 +1,30 @@
+import type { DriverInduction } from "@tjd/core/contracts/inductions";
+import { useEffect } from "react";
+import { api } from "@/config/api";
+import { keepBytes, localFileUri } from "@/device/files";
+import { useSyncStatus } from "@/stores/outbox";
+import { useWorkset } from "@/stores/workset";
+import { coalesce } from "@/sync/coalesce";
+
+let wanted: DriverInduction[] = [];
+
+const download = coalesce(async () => {
+  for (const { key, type } of wanted.flatMap(({ pageFiles }) => pageFiles.flat())) {
+    if (await localFileUri(key)) continue;
+    // A file that fails now is tried again after the next pull.
+    await api
+      .bytes(`/media/${key}`)
+      .then(({ bytes }) => keepBytes(key, type, bytes))
+      .catch(() => undefined);
+  }
+});
+
+/** Keeps every required induction's images and PDFs on the device, for reading with no signal. */
+export function useDownloadAhead(): void {
+  const inductions = useWorkset((workset) => workset.inductions);
+  const { online, pulledAt } = useSyncStatus();
+  useEffect(() => {
+    wanted = inductions;
+    if (online) void download();
+  }, [inductions, online, pulledAt]);
+}

@@ -1,0 +1,24 @@
+import type { DriverInduction, InductionRecord } from "@tjd/core/contracts/inductions";
+import { inductionStanding, type Standing } from "@tjd/core/inductions/standing";
+import { useWorkset } from "@/stores/workset";
+import { useToday } from "./use-today";
+
+export interface OwnInduction {
+  induction: DriverInduction;
+  standing: Standing;
+  latest: InductionRecord | undefined;
+}
+
+export function useOwnInductions(): OwnInduction[] {
+  const inductions = useWorkset((workset) => workset.inductions);
+  const records = useWorkset((workset) => workset.inductionRecords);
+  const today = useToday();
+  return inductions.map((induction) => {
+    const attempts = records.filter(({ inductionId }) => inductionId === induction.id);
+    return {
+      induction,
+      standing: inductionStanding(induction.redoBeforeVersion, attempts, today),
+      latest: attempts.at(-1),
+    };
+  });
+}
