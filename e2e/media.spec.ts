@@ -1,6 +1,9 @@
 import type { Page } from "@playwright/test";
+import type { Proof } from "@tjd/core/contracts/deliveries";
 import type { LoadHistory } from "@tjd/core/contracts/loads";
-import { firmAtPickup } from "@tjd/server/loads/testing";
+import { LIMITS } from "@tjd/core/limits";
+import { arriveAtDrop } from "@tjd/server/jobs/testing";
+import { firmAtPickup, loadJob } from "@tjd/server/loads/testing";
 import { makePdf, makePhoto } from "@tjd/server/media/testing";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
@@ -8,8 +11,10 @@ import sharp from "sharp";
 import { fromRoot } from "../scripts/lib/paths.js";
 import { expect, test } from "./support/fixtures";
 import { answerLoadCheck, photographLoad, pickFiles, submitLoadCheck } from "./support/loads";
+import { inspect } from "./support/look";
 
 const PHOTOS = fromRoot("../shared/samples/photos");
+const PDFS = fromRoot("../shared/samples/pdf");
 const LANDSCAPES = [1, 2, 3, 4, 5, 6, 7, 8].map((orientation) => `Landscape_${orientation}.jpg`);
 
 const library = (page: Page) =>
@@ -110,4 +115,50 @@ test("a bad file is explained, and the form keeps everything else, even over a r
   await expect(thumbs(page).locator("img")).toHaveCount(1);
   await expect(page.getByLabel("Actual weight")).toHaveValue("4,150");
   await expect(page.getByRole("radio", { name: "Pass", checked: true })).toHaveCount(6);
+});
+
+test("PDFs are checked when picked, labelled when locked, read in place and sent unchanged", async ({
+  open,
+  server,
+}) => {
+  test.skip(!existsSync(PDFS), "../shared is absent");
+  const { driver, dispatcher, job } = await firmAtPickup(server);
+  await loadJob(driver, dispatcher, job);
+  await arriveAtDrop(driver, job);
+  const page = await open(dispatcher, `/office/jobs/${job.id}/paper-proof`);
+
+  const pdf = (name: string, buffer: Buffer) => ({ name, mimeType: "application/pdf", buffer });
+  const oddName = "Licence 50% #2 (Nguyễn).pdf";
+  const plain = readFileSync(join(PDFS, "plain.pdf"));
+  await pickFiles(page.getByRole("button", { name: /^Attach PDF/ }), [
+    pdf(oddName, plain),
+    pdf("locked.pdf", readFileSync(join(PDFS, "password-protected.pdf"))),
+    pdf("notes.pdf", Buffer.from("Only text")),
+    pdf("half.pdf", plain.subarray(0, 5_000)),
+    pdf("scan.pdf", Buffer.alloc(LIMITS.fileBytes + 1)),
+  ]);
+  for (const problem of [
+    "notes.pdf is not a PDF",
+    "half.pdf is cut short",
+    "scan.pdf is over 10 MB: photograph the pages instead",
+  ]) {
+    await expect(page.getByText(problem)).toBeVisible();
+  }
+  await expect(
+    page.getByRole("button", { name: /^Open PDF 2 of 2.*Password-protected/ }),
+  ).toBeVisible();
+  await inspect(page, "pdf-field");
+
+  await page.getByRole("button", { name: /^Open PDF 1 of 2/ }).click();
+  await expect(page.getByTitle(oddName)).toHaveAttribute("src", /^blob:/);
+  await inspect(page, "pdf-viewer");
+  await page.getByRole("button", { name: "Close" }).click();
+
+  await page.getByLabel("Receiver").fill("Rita Receiver");
+  await page.getByRole("button", { name: "Complete delivery" }).click();
+  const proofs = () => dispatcher.list<Proof>(`/proofs-of-delivery?jobId=${job.id}`);
+  await expect.poll(proofs).toHaveLength(1);
+  const [key] = (await proofs())[0]!.photoKeys;
+  expect((await dispatcher.send("GET", `/media/${key}`)).bytes.equals(plain)).toBe(true);
+  expect(await dispatcher.list(`/media?keys=${key}`)).toMatchObject([{ name: oddName }]);
 });

@@ -3,15 +3,22 @@ import { checkPdf, isPasswordProtected } from "@tjd/core/media/pdf";
 import { isCutImage } from "@tjd/core/media/photo";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { fileTypeFromBuffer } from "file-type";
+import pLimit from "p-limit";
 import sharp from "sharp";
 
 /** Ten times what the app sends. Decoding a progressive JPEG takes 6 bytes a pixel. */
 const MOST_MEGAPIXELS = 25;
+const USUAL_MEGAPIXELS = 4;
 const THUMBNAIL_SIDE_PX = 256;
 const THUMBNAIL_QUALITY = 60;
 
 // Each image is decoded once, so a cache would only hold memory.
 sharp.cache(false);
+
+// These bound memory and leave one of Node's four worker threads to other calls. A driver's
+// photo never waits behind somebody's scan.
+const usualImages = pLimit(2);
+const largeImages = pLimit(1);
 
 export interface Inspected {
   type: FileType;
@@ -19,17 +26,23 @@ export interface Inspected {
   thumbnail: Buffer | null;
 }
 
-/** Making the thumbnail decodes the whole image, which proves that it can be read. */
+/** This decodes the whole image, which proves that it can be read. */
+function makeThumbnail(bytes: Buffer): Promise<Buffer> {
+  return sharp(bytes, { autoOrient: true })
+    .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, { withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .toBuffer();
+}
+
 async function inspectImage(bytes: Buffer, type: FileType): Promise<Inspected | Refusal> {
   try {
     const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-    if (width * height > MOST_MEGAPIXELS * 1e6) return refuse("image_too_large", MOST_MEGAPIXELS);
+    const megapixels = (width * height) / 1e6;
+    if (megapixels > MOST_MEGAPIXELS) return refuse("image_too_large", MOST_MEGAPIXELS);
     if (isCutImage(bytes)) return refuse("image_unreadable");
-    const thumbnail = await sharp(bytes, { autoOrient: true })
-      .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, { withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .jpeg({ quality: THUMBNAIL_QUALITY })
-      .toBuffer();
+    const lane = megapixels > USUAL_MEGAPIXELS ? largeImages : usualImages;
+    const thumbnail = await lane(() => makeThumbnail(bytes));
     return { type, passwordProtected: false, thumbnail };
   } catch {
     return refuse("image_unreadable");

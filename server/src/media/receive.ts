@@ -10,6 +10,7 @@ const ENVELOPE_BYTES = 64 * 1024;
 export interface Received {
   /** A temporary file, removed once the request has been answered. */
   path: string;
+  bytes: number;
   facts: CaptureFacts;
 }
 
@@ -39,7 +40,9 @@ export async function receiveUpload(request: FastifyRequest): Promise<Received |
     // The parser does not always throw when it cuts a file at the limit.
     if (upload.file.truncated) return refuse("file_too_large");
     const facts = readFacts((values.facts as MultipartValue | undefined)?.value, upload.filename);
-    return isRefusal(facts) ? facts : { path: upload.filepath, facts };
+    return isRefusal(facts)
+      ? facts
+      : { path: upload.filepath, bytes: upload.file.bytesRead, facts };
   } catch (error) {
     const { code, syscall } = error as NodeJS.ErrnoException;
     // A failed system call is our disk's fault, and the device must try again.

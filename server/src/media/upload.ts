@@ -15,8 +15,10 @@ import { saveFile } from "./queries";
 import type { Received } from "./receive";
 import { storedName } from "./stored-names";
 
-/** Bounds the memory that uploads take, and leaves Node's other worker threads to other calls. */
-const withMemorySlot = pLimit(2);
+/** A file is held in memory only while it is in one of these lanes. */
+const LARGE_FILE_BYTES = 1_000_000;
+const smallFiles = pLimit(8);
+const largeFiles = pLimit(2);
 
 type Content = Pick<NewRow<"media">, "type" | "bytes" | "sha256" | "passwordProtected">;
 
@@ -53,14 +55,15 @@ function ownership(
 export async function storeUpload(
   read: Read,
   key: string,
-  { path, facts }: Received,
+  { path, bytes, facts }: Received,
 ): Promise<UploadedFile | Refusal> {
   const { name = "", takenAt = null, position, source } = facts;
   const { id, deactivatedAt } = read.caller;
   if (deactivatedAt !== null && (takenAt ?? 0) > deactivatedAt)
     return refuse("account_deactivated");
 
-  const content = await withMemorySlot(() => storeContent(read, path));
+  const lane = bytes > LARGE_FILE_BYTES ? largeFiles : smallFiles;
+  const content = await lane(() => storeContent(read, path));
   if (isRefusal(content)) return content;
   const stored = await saveFile(read.db, {
     ...ownership(read, key),
