@@ -6,6 +6,7 @@ export interface LocalNotice {
 }
 
 export interface TimedNotice extends LocalNotice {
+  key: string;
   inMs: number;
 }
 
@@ -19,7 +20,7 @@ export interface LocalNotifications {
   allow(): Promise<void>;
   /** Opens the setting that lets notices fire on the minute. Null where there is no such setting. */
   openExactAlarmSetting: (() => Promise<unknown>) | null;
-  /** Does nothing when a notice with this key is already showing. */
+  /** Does nothing when a notice with this key has been scheduled, unless that was cancelled. */
   notifyNow(notice: LocalNotice): Promise<void>;
   /** Replaces every notice that is waiting to fire. */
   reschedule(notices: TimedNotice[]): Promise<void>;

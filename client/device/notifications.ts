@@ -6,10 +6,13 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { t } from "@/locales/en/fatigue-warnings";
 import type { LocalNotice, LocalNotifications, NoticePermission } from "./notification-types";
+import { records } from "./storage";
 
 const channelId = "break-warnings";
 const VIBRATION_MS = [0, 600, 200, 600];
 const ANDROID_12 = 31;
+const HANDED_OVER = "notifications:handed-over";
+const FIRED_KEPT = 8;
 
 // Without a handler, nothing shows while the app is on screen.
 Notifications.setNotificationHandler({
@@ -39,6 +42,11 @@ function schedule(
   return Notifications.scheduleNotificationAsync({ identifier: key, content, trigger });
 }
 
+/** The keys of notices that the system has fired or is about to. */
+async function handedOver(): Promise<string[]> {
+  return (await records.read<string[]>(HANDED_OVER)) ?? [];
+}
+
 async function permission(): Promise<NoticePermission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return "granted";
@@ -62,18 +70,25 @@ export const notifications: LocalNotifications = {
         })
     : null,
   async notifyNow(notice) {
-    const showing = await Notifications.getPresentedNotificationsAsync();
-    if (showing.some(({ request }) => request.identifier === notice.key)) return;
+    if (notice.key && (await handedOver()).includes(notice.key)) return;
     await createChannel();
     await schedule(notice, { channelId });
   },
   async reschedule(notices) {
     await createChannel();
+    const waiting = await Notifications.getAllScheduledNotificationsAsync();
+    const fired = (await handedOver()).filter(
+      (key) => !waiting.some(({ identifier }) => identifier === key),
+    );
     await Notifications.cancelAllScheduledNotificationsAsync();
     // An interval, not a date: the device's clock may differ from the one that records use.
     const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL;
     for (const notice of notices) {
       await schedule(notice, { type, channelId, seconds: Math.ceil(notice.inMs / SECOND) });
     }
+    await records.write(HANDED_OVER, [
+      ...fired.slice(-FIRED_KEPT),
+      ...notices.map(({ key }) => key),
+    ]);
   },
 };

@@ -37,7 +37,7 @@ function currentWarnings(at: number): Warning[] {
 }
 
 async function give(warning: Warning): Promise<void> {
-  if ((await records.read<string>(LAST_GIVEN)) === warning.key) return;
+  if ((await records.read<string>(LAST_GIVEN).catch(reportFault)) === warning.key) return;
   toast.warning(`${warning.title}. ${warning.body}`);
   await notifications.notifyNow(warning);
   await records.write(LAST_GIVEN, warning.key);
@@ -45,6 +45,14 @@ async function give(warning: Warning): Promise<void> {
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 let scheduled: string | undefined;
+
+async function schedule(ahead: Warning[], at: number): Promise<void> {
+  const keys = ahead.map(({ key }) => key).join();
+  // Until the cache has loaded, what an earlier run scheduled is still right.
+  if (keys === scheduled || (scheduled === undefined && !getWorkset())) return;
+  await notifications.reschedule(ahead.map((each) => ({ ...each, inMs: each.notice.at - at })));
+  scheduled = keys;
+}
 
 async function check(): Promise<void> {
   const at = now();
@@ -57,12 +65,8 @@ async function check(): Promise<void> {
   if (ahead[0]) timer = setTimeout(checkBreakWarnings, Math.min(ahead[0].notice.at - at, MINUTE));
   useFatigue.setState({ notice: due?.notice ?? null });
 
-  const keys = ahead.map(({ key }) => key).join();
-  // Before the cache has loaded, what an earlier run scheduled is still right.
-  if (keys !== scheduled && (getWorkset() || scheduled !== undefined)) {
-    await notifications.reschedule(ahead.map((each) => ({ ...each, inMs: each.notice.at - at })));
-    scheduled = keys;
-  }
+  // First, so that one which Android has held back is cancelled and then given at once.
+  await schedule(ahead, at).catch(reportFault);
   if (due) await give(due);
 }
 

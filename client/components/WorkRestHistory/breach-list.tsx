@@ -4,6 +4,7 @@ import { groupBreaches } from "@tjd/core/fatigue/diary";
 import { explainBreach, limitName } from "@tjd/core/fatigue/explain";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
+import Accordion from "@/components/Accordion";
 import Card from "@/components/Card";
 import Pill, { type PillProps } from "@/components/Pill";
 import Row from "@/components/Row";
@@ -35,32 +36,52 @@ export interface BreachListProps {
   historyConfirmed: boolean;
 }
 
+function Group({
+  group: [breach, ...others],
+  zone,
+}: {
+  group: [ShownBreach, ...ShownBreach[]];
+  zone: Zone;
+}): ReactNode {
+  const text = useText();
+  return (
+    <Card title={limitName(breach.rule, breach.allowed)}>
+      <Row wrap>
+        {pillsOf(breach).map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+      </Row>
+      <Text tone="neutral">{explainBreach(breach, zone)}</Text>
+      {others.length > 0 && (
+        <Text tone="muted">{text("breaches.overlapping", { count: others.length })}</Text>
+      )}
+    </Card>
+  );
+}
+
 export default function BreachList({
   breaches,
   zone,
   historyConfirmed,
 }: BreachListProps): ReactNode {
   const text = useText();
-  const groups = [
-    ...groupBreaches(breaches.filter(({ clearedBy }) => !clearedBy)).reverse(),
-    ...groupBreaches(breaches.filter(({ clearedBy }) => clearedBy)).reverse(),
-  ];
+  const cardsOf = (clearedBy: FatigueBreach["clearedBy"]): ReactNode[] =>
+    groupBreaches(breaches.filter((breach) => (breach.clearedBy ?? null) === clearedBy))
+      .map((group, index) => <Group key={index} group={group} zone={zone} />)
+      .reverse();
+  const standing = cardsOf(null);
+  // These were only ever the server's guesses, so they stay on file but out of the way.
+  const superseded = cardsOf("late_entry");
   const none = text(historyConfirmed ? "breaches.none" : "breaches.noneUnknown");
   return (
-    <Section title={text("breaches.title")} hint={groups.length === 0 ? none : undefined}>
-      {groups.map(([breach, ...others], index) => (
-        <Card key={index} title={limitName(breach.rule, breach.allowed)}>
-          <Row wrap>
-            {pillsOf(breach).map((pill) => (
-              <Pill key={pill.label} {...pill} />
-            ))}
-          </Row>
-          <Text tone="neutral">{explainBreach(breach, zone)}</Text>
-          {others.length > 0 && (
-            <Text tone="muted">{text("breaches.overlapping", { count: others.length })}</Text>
-          )}
-        </Card>
-      ))}
+    <Section title={text("breaches.title")} hint={standing.length === 0 ? none : undefined}>
+      {standing}
+      {cardsOf("amendment")}
+      {superseded.length > 0 && (
+        <Accordion icon="sync" title={text("breaches.superseded", { total: superseded.length })}>
+          {superseded}
+        </Accordion>
+      )}
     </Section>
   );
 }

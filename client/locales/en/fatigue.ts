@@ -6,7 +6,7 @@ export const { useText, t } = defineText("fatigue", {
   level: {
     ok: "Within these limits",
     unknown: "History incomplete",
-    warning: "Rest due soon",
+    warning: "Near a limit",
     limit: "No work time left",
   },
   standing: {
@@ -100,6 +100,7 @@ export const { useText, t } = defineText("fatigue", {
     overlapping_one: "{{count}} overlapping period failed too.",
     overlapping_other: "{{count}} overlapping periods failed too.",
     risk: { minor: "Minor", substantial: "Substantial", severe: "Severe", critical: "Critical" },
+    superseded: "Worked out before the phone synced ({{total}})",
     ungraded: "Not graded",
     company: "Company limit, not an HVNL breach",
     provisional: "Provisional: history incomplete",

@@ -1,11 +1,13 @@
+import fc from "fast-check";
 import { expect, it } from "vitest";
 import { MINUTE } from "../time/units";
 import { findBreaches } from "./breaches";
 import { explainBreach } from "./explain";
-import { STANDARD_VERSION } from "./record";
+import { rosterRecord, STANDARD_VERSION } from "./record";
 import { riskOf } from "./risk";
 import { STANDARD_LIMITS } from "./rules";
 import { at, clock, driver, TWELVE_HOUR_DAY } from "./testing/days";
+import { countByEngine, rosters } from "./testing/rosters";
 
 const summary = (...args: Parameters<typeof findBreaches>) =>
   findBreaches(...args).map((breach) => `${breach.basis} ${breach.rule} ${clock(breach.at)}`);
@@ -67,3 +69,24 @@ it("applies changed limits from then on, and never to the past", () => {
     "company 5.5h 10:15",
   ]);
 });
+
+it("lists, for each rule, the same first breach as the roster check", () => {
+  fc.assert(
+    fc.property(rosters, (roster) => {
+      const work = roster.work.map(([start, end]) => ({
+        start: start * MINUTE,
+        end: end * MINUTE,
+      }));
+      const record = rosterRecord(
+        roster.zone,
+        work,
+        roster.counting === "spec" ? [STANDARD_VERSION] : [],
+      );
+      const firsts = findBreaches(record, roster.now * MINUTE)
+        .filter(({ rule }, index, all) => all.findIndex((other) => other.rule === rule) === index)
+        .map(({ rule, at: instant }) => ({ rule, at: instant / MINUTE }));
+      expect(firsts).toEqual(countByEngine(roster).breaches);
+    }),
+    { seed: 11, numRuns: 300, endOnFailure: true },
+  );
+}, 60_000);

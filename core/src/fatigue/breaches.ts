@@ -1,6 +1,6 @@
 import { MINUTE } from "../time/units";
-import { failuresOf, type Failure } from "./failures";
-import { ledgerOf, type Ledger } from "./ledger";
+import { breachOf, type Failure } from "./failures";
+import { ledgerOf, periodStarts, type Ledger } from "./ledger";
 import { nightRestsBetween, nightRestsIn } from "./night-rests";
 import { basisAt, isHistoryConfirmed, workUntil, type FatigueRecord } from "./record";
 import { riskOf, type Risk } from "./risk";
@@ -11,6 +11,7 @@ import {
   RULE_IDS,
   type Basis,
   type Count,
+  type Rule,
   type RuleId,
 } from "./rules";
 import { firstEndingAfter, type Span } from "./spans";
@@ -70,21 +71,20 @@ function measure(ledger: Ledger, { rule, period }: Failure): { measured: number;
 
 function breachesUnder(record: FatigueRecord, work: Span[], count: Count, since: number): Breach[] {
   const ledger = ledgerOf(work, count, record.zone);
-  const workedAMinutePast = ({ at, period }: Failure): boolean =>
-    totalBetween(ledger.work, at, Math.max(period.end, at + MINUTE)) >= MINUTE;
-  return count.rules
-    .flatMap((rule) => failuresOf(ledger, count, rule, since - count.restBlock))
-    .filter(workedAMinutePast)
-    .map((failure) => {
-      const limit = limitOf(record, failure);
-      const { measured, excess } = measure(ledger, failure);
-      return {
-        ...limit,
-        measured,
-        risk: limit.basis === "law" ? riskOf(limit.rule, excess) : null,
-        provisional: !isShortRule(limit.rule) && !isHistoryConfirmed(record, limit.at),
-      };
-    });
+  const failuresOf = (rule: Rule): Failure[] =>
+    periodStarts(ledger, rule, since - count.restBlock - rule.period).flatMap(
+      (start) => breachOf(ledger, count, rule, start) ?? [],
+    );
+  return count.rules.flatMap(failuresOf).map((failure) => {
+    const limit = limitOf(record, failure);
+    const { measured, excess } = measure(ledger, failure);
+    return {
+      ...limit,
+      measured,
+      risk: limit.basis === "law" ? riskOf(limit.rule, excess) : null,
+      provisional: !isShortRule(limit.rule) && !isHistoryConfirmed(record, limit.at),
+    };
+  });
 }
 
 /**

@@ -1,10 +1,11 @@
 import { refuse, atField, type Refusal } from "../refusals";
 import { DAY } from "../time/units";
 import type { Zone } from "../time/zones";
-import { findBreaches } from "./breaches";
+import { breachOf } from "./failures";
 import { readGauge } from "./gauge";
-import { rosterRecord, STANDARD_VERSION } from "./record";
-import type { RuleId } from "./rules";
+import { ledgerOf, periodStarts } from "./ledger";
+import { countsAt, rosterRecord, STANDARD_VERSION, workUntil, type FatigueRecord } from "./record";
+import { RULE_IDS, type RuleId } from "./rules";
 import type { Span } from "./spans";
 
 export const MOST_ROSTER_DAYS = 400;
@@ -23,6 +24,25 @@ export interface RosterResult {
   workLeftMin: number;
 }
 
+function firstBreaches(record: FatigueRecord, now: number): RosterResult["breaches"] {
+  const work = workUntil(record, now);
+  const firsts = new Map(RULE_IDS.map((id) => [id, Infinity]));
+  for (const count of countsAt(record, now)) {
+    const ledger = ledgerOf(work, count, record.zone);
+    for (const rule of count.rules) {
+      for (const start of periodStarts(ledger, rule, -Infinity)) {
+        const first = firsts.get(rule.id)!;
+        if (start >= first) break;
+        firsts.set(rule.id, Math.min(first, breachOf(ledger, count, rule, start)?.at ?? first));
+      }
+    }
+  }
+  return [...firsts]
+    .map(([rule, at]) => ({ rule, at }))
+    .filter(({ at }) => at < Infinity)
+    .sort((a, b) => a.at - b.at);
+}
+
 export function checkRoster({ zone, work, now, counting }: Roster): RosterResult | Refusal {
   const backwards = work.findIndex(({ start, end }) => end < start);
   if (backwards >= 0)
@@ -34,11 +54,8 @@ export function checkRoster({ zone, work, now, counting }: Roster): RosterResult
     return atField("work", refuse("roster_too_long", MOST_ROSTER_DAYS));
   }
 
-  const firsts = new Map<RuleId, number>();
-  for (const { rule, at } of findBreaches(record, now)) if (!firsts.has(rule)) firsts.set(rule, at);
-
   return {
-    breaches: [...firsts].map(([rule, at]) => ({ rule, at })),
+    breaches: firstBreaches(record, now),
     workLeftMin: readGauge(record, now).workLeftMin,
   };
 }

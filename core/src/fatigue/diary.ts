@@ -3,7 +3,7 @@ import { MINUTE } from "../time/units";
 import type { Breach } from "./breaches";
 import { workUntil, type FatigueRecord } from "./record";
 import { LEGAL_COUNT } from "./rules";
-import { clipSpans, mergeSpans, subtractSpans, totalOf, type Span } from "./spans";
+import { clipSpans, joinSpans, subtractSpans, totalOf, type Span } from "./spans";
 
 /** A pause is a stop too short to earn rest. Time before the record begins is unknown. */
 export type PartKind = "work" | "rest" | "pause" | "unknown";
@@ -26,7 +26,7 @@ export function diaryDays(
   now: number,
 ): DiaryDay[] {
   const work = workUntil(record, now);
-  const stretches = mergeSpans(work, LEGAL_COUNT.restBlock);
+  const stretches = joinSpans(work, LEGAL_COUNT.restBlock);
   const knownSince = record.knownSince ?? now;
   const spans: Record<PartKind, Span[]> = {
     work,

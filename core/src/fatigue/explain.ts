@@ -55,7 +55,8 @@ export function explainBreach(breach: Breach, zone: Zone): string {
   if (needsUnbrokenRest(rule)) {
     return `Work at ${at} left no room for ${formatDuration(allowed)} of unbroken rest in the ${period}, where the longest is ${formatDuration(measured)}.`;
   }
-  const counted = isShortRule(rule) || breach.basis === "company" ? "work and short stops" : "work";
+  const countsPauses = isShortRule(rule) || (rule === "24h-work" && breach.basis === "company");
+  const counted = countsPauses ? "work and short stops" : "work";
   return `The ${period} held ${formatDuration(measured)} of ${counted}, passing the limit of ${formatDuration(allowed)} at ${at}.`;
 }
 

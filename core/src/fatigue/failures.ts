@@ -1,8 +1,9 @@
-import { periodStarts, type Ledger } from "./ledger";
+import { MINUTE } from "../time/units";
+import type { Ledger } from "./ledger";
 import { nightRestsLostAt } from "./night-rests";
 import type { Count, Rule } from "./rules";
 import { firstCovered, firstEndingAfter, type Span } from "./spans";
-import { instantPast, totalUntil } from "./tally";
+import { instantPast, totalBetween, totalUntil } from "./tally";
 
 /** A period that cannot pass, and the first worked instant that made it so. */
 export interface Failure {
@@ -41,17 +42,12 @@ export function failureOf(ledger: Ledger, count: Count, rule: Rule, start: numbe
   return { count, rule, period, at: firstCovered(ledger.work.spans, from) };
 }
 
-/** The rule's failed periods, among those that end after `endingAfter`. */
-export function failuresOf(
-  ledger: Ledger,
-  count: Count,
-  rule: Rule,
-  endingAfter: number,
-): Failure[] {
-  const failures: Failure[] = [];
-  for (const start of periodStarts(ledger, rule, endingAfter - rule.period)) {
-    const failure = failureOf(ledger, count, rule, start);
-    if (failure) failures.push(failure);
-  }
-  return failures;
+/** As `failureOf`, but only once a whole minute has been worked past the limit. */
+export function breachOf(ledger: Ledger, count: Count, rule: Rule, start: number): Failure | null {
+  const failure = failureOf(ledger, count, rule, start);
+  if (!failure) return null;
+  const { at, period } = failure;
+  return totalBetween(ledger.work, at, Math.max(period.end, at + MINUTE)) >= MINUTE
+    ? failure
+    : null;
 }

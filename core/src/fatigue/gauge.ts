@@ -8,7 +8,7 @@ import {
   workUntil,
   type FatigueRecord,
 } from "./record";
-import { clipSpans, mergeSpans, totalOf } from "./spans";
+import { clipSpans, joinSpans, totalOf } from "./spans";
 import { isWorkingAt, STAGE_LEAD } from "./warnings";
 
 export const DUTY_STATES = ["working", "break", "off"] as const;
@@ -66,7 +66,7 @@ export function readGauge(record: FatigueRecord, now: number): Gauge {
   const historyConfirmed = isHistoryConfirmed(record, now);
   const counted =
     next.rule.test === "work-and-pauses"
-      ? mergeSpans(worked.work, next.count.restBlock)
+      ? joinSpans(worked.work, next.count.restBlock)
       : worked.work;
   return {
     state,

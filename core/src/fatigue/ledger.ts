@@ -1,7 +1,7 @@
 import type { Zone } from "../time/zones";
 import { nightRestsIn, type NightRest } from "./night-rests";
 import type { Count, RestKind, Rule } from "./rules";
-import { mergeSpans, type Span } from "./spans";
+import { firstEndingAfter, firstIndex, joinSpans, type Span } from "./spans";
 import { tallyOf, type Tally } from "./tally";
 
 /** A driver's work, indexed for one count. */
@@ -16,7 +16,7 @@ export interface Ledger {
 }
 
 export function ledgerOf(work: readonly Span[], count: Count, zone: Zone): Ledger {
-  const stretches = mergeSpans(work, count.restBlock);
+  const stretches = joinSpans(work, count.restBlock);
   const blocks = stretches.map((stretch, index) => ({
     start: stretches[index - 1]?.end ?? -Infinity,
     end: stretch.start,
@@ -57,17 +57,15 @@ export function ledgerOf(work: readonly Span[], count: Count, zone: Zone): Ledge
  */
 export function periodStarts(ledger: Ledger, rule: Rule, after: number): number[] {
   const rests = ledger.restsOf(rule.rest);
+  const { spans } = ledger.stretches;
   const starts: number[] = [];
-  let next = 0;
-  let lastRested = -Infinity;
-  for (const { start } of ledger.stretches.spans) {
-    if (start === rests[next]?.end) {
-      lastRested = start;
-      next++;
-    }
-    if (start > after && (start === lastRested || start >= lastRested + rule.period)) {
-      starts.push(start);
-    }
+  let next = firstEndingAfter(rests, after);
+  let lastRested = rests[next - 1]?.end ?? -Infinity;
+  let index = firstIndex(spans.length, (candidate) => spans[candidate]!.start > after);
+  for (; index < spans.length; index++) {
+    const { start } = spans[index]!;
+    if (start === rests[next]?.end) lastRested = rests[next++]!.end;
+    if (start === lastRested || start >= lastRested + rule.period) starts.push(start);
   }
   return starts;
 }

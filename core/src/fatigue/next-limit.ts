@@ -1,10 +1,10 @@
 import { HOUR, MINUTE } from "../time/units";
 import type { Zone } from "../time/zones";
-import { failureOf, failuresOf, type Failure } from "./failures";
-import { ledgerOf, type Ledger } from "./ledger";
+import { failureOf, type Failure } from "./failures";
+import { ledgerOf, periodStarts, type Ledger } from "./ledger";
 import { nightRestsIn } from "./night-rests";
 import type { Count, Rule } from "./rules";
-import { mergeSpans, widenToQuarterHours, type Span } from "./spans";
+import { joinSpans, widenToQuarterHours, type Span } from "./spans";
 import { instantPast, totalUntil } from "./tally";
 
 /** Work done, and how it is counted. */
@@ -30,9 +30,14 @@ function fullWindowStart({ stretches }: Ledger, rule: Rule, at: number): number 
 function limitsOfRule(ledger: Ledger, count: Count, rule: Rule, at: number): Failure[] {
   const rests = ledger.restsOf(rule.rest);
   const lastRested = rests[rests.length - 1]!.end;
-  const failures = failuresOf(ledger, count, rule, lastRested).filter(
-    (failure) => failure.period.end > at || failure.at >= (rule.owed ? lastRested : at),
-  );
+  const failures: Failure[] = [];
+  for (const start of periodStarts(ledger, rule, lastRested - rule.period)) {
+    const isOver = start + rule.period <= at;
+    // Of the periods that are over, one is enough to say that the rest is owed.
+    if (isOver && failures.length > 0) continue;
+    const failure = failureOf(ledger, count, rule, start);
+    if (failure && (!isOver || failure.at >= (rule.owed ? lastRested : at))) failures.push(failure);
+  }
   const windowStart = rule.rolling ? fullWindowStart(ledger, rule, at) : null;
   const window = windowStart === null ? null : failureOf(ledger, count, rule, windowStart);
   return window && window.period.end > at ? [...failures, window] : failures;
@@ -43,7 +48,7 @@ function limitsOfRule(ledger: Ledger, count: Count, rule: Rule, at: number): Fai
  * been passed already, and either its period is still open or its rest is still owed.
  */
 export function limitsAhead({ zone, work, counts }: Worked, at: number): Failure[] {
-  const imagined = mergeSpans([...work, { start: at, end: at + LOOK_AHEAD }]);
+  const imagined = joinSpans([...work, { start: at, end: at + LOOK_AHEAD }]);
   return counts
     .flatMap((count) => {
       const ledger = ledgerOf(asRecorded(imagined, count), count, zone);

@@ -5,7 +5,7 @@ import { workedBy } from "./gauge";
 import { earliestRestart, limitsAhead, restMilestones, type Worked } from "./next-limit";
 import { HISTORY_NEEDED, type FatigueRecord } from "./record";
 import { isShortRule } from "./rules";
-import { mergeSpans, type Span } from "./spans";
+import { joinSpans, type Span } from "./spans";
 
 export interface PlannedWork {
   id: string;
@@ -37,7 +37,7 @@ const isShort = (limit: Failure): boolean => isShortRule(limit.rule.id);
 
 const adding = (worked: Worked, span: Span): Worked => ({
   ...worked,
-  work: mergeSpans([...worked.work, span]),
+  work: joinSpans([...worked.work, span]),
 });
 
 /** Works the job through, taking each short break as late and as briefly as the rules allow. */

@@ -9,7 +9,7 @@ import {
   type CompanyLimits,
   type Count,
 } from "./rules";
-import { clipSpans, mergeSpans, type Span } from "./spans";
+import { clipSpans, joinSpans, mergeSpans, type Span } from "./spans";
 
 /** Enough to know every open period and the rest that started it. */
 export const HISTORY_NEEDED = 28 * DAY;
@@ -61,7 +61,7 @@ export function rosterRecord(
  * rest nor makes a stop; work that has only just started is kept.
  */
 export function workUntil(record: FatigueRecord, now: number): Span[] {
-  return mergeSpans(clipSpans(record.work, -Infinity, now), MINUTE).filter(
+  return joinSpans(clipSpans(record.work, -Infinity, now), MINUTE).filter(
     ({ start, end }) => end - start >= MINUTE || end === now,
   );
 }

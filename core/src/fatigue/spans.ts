@@ -8,17 +8,21 @@ export interface Span {
 
 const QUARTER_HOUR = 15 * MINUTE;
 
-/** Sorts, and joins spans that overlap, touch or lie less than `bridge` apart. */
-export function mergeSpans(spans: readonly Span[], bridge = 0): Span[] {
-  const merged: Span[] = [];
-  for (const { start, end } of [...spans].sort((a, b) => a.start - b.start)) {
+/** Joins spans, already in order, that overlap, touch or lie less than `bridge` apart. */
+export function joinSpans(sorted: readonly Span[], bridge = 0): Span[] {
+  const joined: Span[] = [];
+  let last: Span | undefined;
+  for (const { start, end } of sorted) {
     if (end <= start) continue;
-    const last = merged[merged.length - 1];
     if (last && (start <= last.end || start - last.end < bridge))
       last.end = Math.max(last.end, end);
-    else merged.push({ start, end });
+    else joined.push((last = { start, end }));
   }
-  return merged;
+  return joined;
+}
+
+export function mergeSpans(spans: readonly Span[]): Span[] {
+  return joinSpans([...spans].sort((a, b) => a.start - b.start));
 }
 
 /** What is left of `spans` once `holes` are cut out. Both must be merged. */
@@ -49,7 +53,7 @@ export function totalOf(spans: readonly Span[]): number {
 
 /** As a written diary records work. Every Australian zone shares UTC's quarter-hours. */
 export function widenToQuarterHours(spans: readonly Span[]): Span[] {
-  return mergeSpans(
+  return joinSpans(
     spans.map(({ start, end }) => ({
       start: Math.floor(start / QUARTER_HOUR) * QUARTER_HOUR,
       end: Math.ceil(end / QUARTER_HOUR) * QUARTER_HOUR,
