@@ -9,6 +9,8 @@ const project = (name: string, include: string[]) => ({
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("client", import.meta.url)) } },
   test: {
+    // Loading the server for each file would take longer than its tests do.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
