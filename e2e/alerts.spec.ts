@@ -33,7 +33,7 @@ test("the office is told of a new urgent alert, and acknowledging records who sa
     occurredAt: server.now() - HOUR,
   });
   await passTime(5_000);
-  await expect(page.getByRole("alert").filter({ hasText: message })).toBeVisible();
+  await expect(page.getByRole("status").filter({ hasText: message })).toBeVisible();
   await expect(feed).toContainText("arrived");
   await inspect(page, "office-alerts");
 

@@ -32,6 +32,19 @@ jest.mock("expo-linking", () => ({
   openSettings: jest.fn(),
 }));
 
+// Every call is a mock, and location starts out allowed.
+jest.mock("expo-location", () => {
+  const location = jest.createMockFromModule<Record<string, jest.Mock>>("expo-location");
+  const granted = { status: "granted", granted: true, canAskAgain: true };
+  location.getForegroundPermissionsAsync.mockResolvedValue(granted);
+  location.getBackgroundPermissionsAsync.mockResolvedValue(granted);
+  location.hasServicesEnabledAsync.mockResolvedValue(true);
+  return location;
+});
+
+// Under Jest the library takes itself to be in Expo Go, and warns about push.
+jest.mock("expo-notifications/build/warnOfExpoGoPushUsage");
+
 // The phone has no signal.
 jest.requireActual("axios").defaults.adapter = (request: object) =>
   Promise.reject(

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import CurrentArea from "@/app/navigation/current-area";
 import { queryClient } from "@/config/query-client";
 import { replacePath } from "@/device/address";
@@ -21,7 +21,9 @@ afterEach(async () => {
 async function show(path: string): Promise<void> {
   replacePath(path);
   render(<CurrentArea />);
-  await screen.findAllByRole("heading", {}, { timeout: 60_000 });
+  await screen.findAllByRole("heading", {}, { timeout: 20_000 });
+  // The navigators and the icons draw once more just after they mount.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 }
 
 export async function renderSignedOut(path: string): Promise<void> {
@@ -41,7 +43,7 @@ export async function renderAsDriver(
   await cache("own", { etag: "own", body: { ...own, ...changes } });
   await cache("firm", { etag: "firm", body: { ...firm, ...changes } });
   await cache("stamp", { own: "own", firm: "firm", pulledAt: Date.now() });
-  await openEngine(user.id);
   useSession.setState({ status: "signedIn", user });
+  await openEngine(user.id);
   await show(path);
 }

@@ -15,7 +15,7 @@ import { useAlertNotices } from "@/hooks/use-alert-notices";
 import { useOwnAlerts } from "@/hooks/use-alerts";
 
 /** In the order of the More tiles. */
-const screens = [
+export const screens = [
   shifts,
   jobs,
   loads,

@@ -8,6 +8,7 @@ import { screens as compliance } from "@/app/(screens)/compliance/office-screens
 import { screens as dashboard } from "@/app/(screens)/dashboard/office-screens";
 import { screens as deliveries } from "@/app/(screens)/deliveries/office-screens";
 import { screens as fatigue } from "@/app/(screens)/fatigue/office-screens";
+import { screens as gallery } from "@/app/(screens)/gallery/office-screens";
 import { screens as gps } from "@/app/(screens)/gps/office-screens";
 import { screens as inductions } from "@/app/(screens)/inductions/office-screens";
 import { screens as jobs } from "@/app/(screens)/jobs/office-screens";
@@ -41,6 +42,7 @@ const screens = [
   audit,
   alerts,
   accounts,
+  gallery,
 ].flat();
 
 function AlertNotices(): null {

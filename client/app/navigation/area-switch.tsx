@@ -23,6 +23,12 @@ export default function AreaSwitch(): ReactNode {
   };
   const options = AREAS.map((value) => ({ value, label: t(`area.${value}`) }));
   return (
-    <SegmentedInput label={t("area.label")} options={options} value={area} onChange={switchTo} />
+    <SegmentedInput
+      label={t("area.label")}
+      hideLabel
+      options={options}
+      value={area}
+      onChange={switchTo}
+    />
   );
 }

@@ -7,6 +7,7 @@ import type { ComplianceParams } from "@/app/(screens)/compliance/params";
 import type { DashboardParams } from "@/app/(screens)/dashboard/params";
 import type { DeliveriesParams } from "@/app/(screens)/deliveries/params";
 import type { FatigueParams } from "@/app/(screens)/fatigue/params";
+import type { GalleryParams } from "@/app/(screens)/gallery/params";
 import type { GpsParams } from "@/app/(screens)/gps/params";
 import type { InductionsParams } from "@/app/(screens)/inductions/params";
 import type { JobsParams } from "@/app/(screens)/jobs/params";
@@ -27,6 +28,7 @@ export type ScreenParams = AccountsParams &
   DashboardParams &
   DeliveriesParams &
   FatigueParams &
+  GalleryParams &
   GpsParams &
   InductionsParams &
   JobsParams &

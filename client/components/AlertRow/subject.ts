@@ -8,11 +8,11 @@ export type Destination = {
 
 const FATIGUE = ["fatigue_warning", "fatigue_breach", "rest_review", "work_amended"];
 
-function forOffice({ kind, driverId, jobId, shiftId }: Alert): Destination | undefined {
+function forOffice({ kind, driverId, jobId, shiftId, detail }: Alert): Destination | undefined {
   if (driverId && FATIGUE.includes(kind)) return { name: "DriverFatigue", params: { driverId } };
   if (jobId && kind.startsWith("load_")) return { name: "LoadReview", params: { jobId } };
   if (kind.startsWith("partner_") && !jobId) return { name: "Partners" };
-  if (kind === "defect_reported") return { name: "Defects" };
+  if (detail.defectId) return { name: "Defects" };
   if (kind === "expiry") return { name: "Register" };
   if (kind === "review_waiting") return { name: "InductionReviews" };
   if (jobId) return { name: "OfficeJob", params: { jobId } };
