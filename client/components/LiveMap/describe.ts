@@ -34,7 +34,8 @@ export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMa
   const timeLeft = standing && describeTimeLeft(standing);
   const isLive = signal.kind === "live";
   const needsRest = timeLeft?.tone === "warning" || timeLeft?.tone === "danger";
-  const state = isLive ? timeLeft?.label : t(`live.${signal.kind}`);
+  const fatigue = standing?.level === "unknown" ? t("live.historyIncomplete") : timeLeft?.label;
+  const state = isLive ? fatigue : t(`live.${signal.kind}`);
   return {
     id: shiftId,
     lat: position.lat,

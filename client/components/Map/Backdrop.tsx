@@ -7,11 +7,13 @@ import { overlaps, svgPath, type Box } from "./layout";
 import { gridLines, isInside, projector, type Viewport } from "./viewport";
 
 // Closer than these, the sketch's errors would show.
-const LAST_COAST_ZOOM = 6.5;
+const LAST_COAST_ZOOM = 7;
 const LAST_TOWN_ZOOM = 13;
 const WIDEST_GRID = 220;
 const TOWN_TEXT = { fontSize: 12, fontFamily: fontFamily.medium, fill: color.muted };
 const GRID_TEXT = { fontSize: 10, fontFamily: fontFamily.regular, fill: color.muted };
+
+const widthOf = (text: string): number => 6.5 * text.length + space.sm;
 
 interface BackdropProps {
   view: Viewport;
@@ -28,13 +30,19 @@ export default function Backdrop({ view, taken }: BackdropProps) {
 
   const used = [...taken];
   const claim = (x: number, baseline: number, text: string): boolean => {
-    const box = { x, y: baseline - 12, width: 7 * text.length + space.sm, height: 16 };
-    const inView = box.y >= 0 && x + box.width <= width && baseline < height;
+    const box = { x, y: baseline - 12, width: widthOf(text), height: 16 };
+    const inView = x >= 0 && box.y >= 0 && x + box.width <= width && baseline < height;
     return inView && !used.some((other) => overlaps(box, other)) && used.push(box) > 0;
   };
   const towns = TOWNS.filter(({ fromZoom }) => zoom >= fromZoom && zoom <= LAST_TOWN_ZOOM)
     .map((town) => ({ name: town.name, ...project(town) }))
-    .filter((town) => isInside(town, view) && claim(town.x, town.y + 4, town.name));
+    .filter((town) => isInside(town, view))
+    .flatMap((town) => {
+      if (claim(town.x, town.y + 4, town.name)) return [{ ...town, side: 1 }];
+      return claim(town.x - widthOf(town.name), town.y + 4, town.name)
+        ? [{ ...town, side: -1 }]
+        : [];
+    });
   const degrees = [
     ...lngs.map(({ position, label }) => ({ x: position + space.xs, y: 14, label })),
     ...lats.map(({ position, label }) => ({ x: space.sm, y: position - space.xs, label })),
@@ -85,8 +93,14 @@ export default function Backdrop({ view, taken }: BackdropProps) {
             strokeWidth={1.5}
           />
         ))}
-        {towns.map(({ name, x, y }) => (
-          <SvgText key={name} x={x + space.sm} y={y + 4} {...TOWN_TEXT}>
+        {towns.map(({ name, x, y, side }) => (
+          <SvgText
+            key={name}
+            x={x + side * space.sm}
+            textAnchor={side > 0 ? "start" : "end"}
+            y={y + 4}
+            {...TOWN_TEXT}
+          >
             {name}
           </SvgText>
         ))}

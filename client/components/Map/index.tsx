@@ -71,7 +71,7 @@ function Drawing({
   const move = (to: Camera): void => setMoved({ camera: to, selectedId });
   const drag = useDrag(camera, move);
   const view = { ...camera, ...size };
-  const { pins, taken } = placePins(markers, selectedId, view, controlBoxes(size));
+  const { pins, taken } = placePins(markers, selectedId, view, lines, controlBoxes(size));
   const overStreets = streets.status === "shown";
 
   function press(pressed: MapMarker[]): void {

@@ -1,4 +1,4 @@
-import type { Pixel, Size } from "./viewport";
+import { isInside, type Pixel, type Size } from "./viewport";
 
 export type Box = Pixel & Size;
 export type Cluster<Item> = Pixel & { items: [Item, ...Item[]] };
@@ -40,6 +40,10 @@ export function placeLabel(pin: Pixel, label: Size, view: Size, taken: readonly 
     { x: pin.x - reach - label.width, y: level },
     { x: centred, y: pin.y - reach - label.height },
     { x: centred, y: pin.y + reach },
+    ...[pin.y - label.height - LABEL_GAP, pin.y + LABEL_GAP].flatMap((y) => [
+      { x: pin.x + reach, y },
+      { x: pin.x - reach - label.width, y },
+    ]),
   ];
   const fits = (box: Box): boolean =>
     box.x >= 0 &&
@@ -48,6 +52,28 @@ export function placeLabel(pin: Pixel, label: Size, view: Size, taken: readonly 
     box.y + box.height <= view.height &&
     !taken.some((other) => overlaps(box, other));
   return corners.map((corner) => ({ ...corner, ...label })).find(fits) ?? null;
+}
+
+const STRIDE = 10;
+const MOST_STRIDES_A_STEP = 200;
+
+/** Small boxes that cover the part of a line that is in view, for labels to keep off. */
+export function boxesAlong(path: readonly Pixel[], view: Size): Box[] {
+  const boxes: Box[] = [];
+  let from = path[0];
+  for (const to of path) {
+    if (!from || apart(from, to) < STRIDE) continue;
+    const strides = Math.min(MOST_STRIDES_A_STEP, Math.floor(apart(from, to) / STRIDE));
+    for (let i = 1; i <= strides; i++) {
+      const [x, y] = [
+        from.x + ((to.x - from.x) * i) / strides,
+        from.y + ((to.y - from.y) * i) / strides,
+      ];
+      if (isInside({ x, y }, view)) boxes.push({ x: x - 2, y: y - 2, width: 4, height: 4 });
+    }
+    from = to;
+  }
+  return boxes;
 }
 
 /** Drops the steps too short to see, so that drawing costs no more than the screen can show. */

@@ -1,7 +1,7 @@
 import type { Tone } from "@/constants/theme";
 import { t } from "@/locales/en/map";
-import { cluster, pinBox, placeLabel, type Box, type Cluster } from "./layout";
-import type { MapMarker } from "./types";
+import { boxesAlong, cluster, pinBox, placeLabel, type Box, type Cluster } from "./layout";
+import type { MapLine, MapMarker } from "./types";
 import { isInside, projector, type Size, type Viewport } from "./viewport";
 
 export interface Pin extends Cluster<MapMarker> {
@@ -18,23 +18,27 @@ const MOST_LABELS = 14;
 
 /** An estimate: text cannot be measured before it is drawn, and what does not fit is cut short. */
 function labelSize(title: string, detail: string | undefined): Size {
-  const widest = Math.max(title.length * 7, (detail?.length ?? 0) * 6.3);
+  const widest = Math.max(title.length * 6.7, (detail?.length ?? 0) * 5.9);
   return { width: Math.min(200, widest + 18), height: detail ? 42 : 26 };
 }
 
-/** Lays out the markers in view, the selected one first, so that nothing covers anything else. */
+/** Lays out the markers in view, the selected one and those in trouble first, so that nothing covers anything else. */
 export function placePins(
   markers: readonly MapMarker[],
   selectedId: string | null,
   view: Viewport,
+  lines: readonly MapLine[],
   controls: readonly Box[],
 ): { pins: Pin[]; taken: Box[] } {
   const project = projector(view);
+  const prominence = ({ id, tone }: MapMarker): number =>
+    id === selectedId ? 3 : ["warning", "danger"].indexOf(tone) + 1;
   const inView = markers
     .map((item) => ({ ...project(item), item }))
     .filter((pin) => isInside(pin, view))
-    .sort((a, b) => Number(b.item.id === selectedId) - Number(a.item.id === selectedId));
+    .sort((a, b) => prominence(b.item) - prominence(a.item));
   const clusters = cluster(inView);
+  const route = lines.flatMap(({ path }) => boxesAlong(path.map(project), view));
   const taken = [...controls, ...clusters.map(pinBox)];
 
   const pins = clusters.map((group): Pin => {
@@ -44,13 +48,15 @@ export function placePins(
       others.length > 0 ? t("andMore", { name: first.label, count: others.length }) : first.label;
     const detail = others.length === 0 || selected ? first.detail : undefined;
     const labelled = selected || clusters.length <= MOST_LABELS;
+    const place = (avoided: readonly Box[]): Box | null =>
+      placeLabel(group, labelSize(title, detail), view, avoided);
     const labelBox = labelled
-      ? placeLabel(group, labelSize(title, detail), view, selected ? controls : taken)
+      ? (place([...taken, ...route]) ?? place(selected ? controls : taken))
       : null;
     if (labelBox) taken.push(labelBox);
     const tone =
       WORST_FIRST.find((worst) => group.items.some((item) => item.tone === worst)) ?? first.tone;
     return { ...group, title, detail, tone, labelBox };
   });
-  return { pins, taken };
+  return { pins, taken: [...taken, ...route] };
 }

@@ -10,6 +10,7 @@ export const { useText, t } = defineText("gps-office", {
     noMatch: "No driver or rego matches. Clear the search to see everyone.",
     who: "{{name}} · {{rego}}",
     live: "Live",
+    historyIncomplete: "Hours unconfirmed",
     onBreak: "On a break",
     no_gps: "No GPS",
     no_contact: "No contact",

@@ -47,6 +47,11 @@ test("a gap names its cause, and no GPS lasts only while it was true", () => {
   expect(trail.marked).toEqual({ inaccurate: 1 });
 });
 
+test("no GPS from one device ends where another's points begin", () => {
+  const { noGps } = trailOf(driving(10, 60), 60, [{ at: at(0), state: "permission_off" }]);
+  expect(noGps).toMatchObject([{ startAt: at(0), endAt: at(10) }]);
+});
+
 test("a parked truck's drift is a stop, not distance", () => {
   expect(
     trailOf(

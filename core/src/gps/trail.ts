@@ -4,6 +4,7 @@ import { metresBetween, pathMetres } from "./geometry";
 import { goodPoints, markPoints, type MarkedPoint, type ShiftSpan } from "./marks";
 import type { GpsPoint, Mark } from "./point";
 import {
+  FRESH_FIX_MS,
   isSwitchedOff,
   outagesOf,
   SILENCE_MS,
@@ -64,6 +65,12 @@ function causeOf(gap: Span, outages: readonly Outage[]): SilenceCause | null {
   return longest?.cause ?? null;
 }
 
+/** One device can report "no GPS" while another, out of contact, is logging. */
+function untilDisproved(outage: Outage, points: readonly GpsPoint[]): Outage {
+  const logged = points.find(({ at }) => at > outage.startAt + FRESH_FIX_MS);
+  return { ...outage, endAt: Math.min(outage.endAt, logged?.at ?? Infinity) };
+}
+
 function findGaps(marked: readonly MarkedPoint[], span: Span, outages: readonly Outage[]): Gap[] {
   const gaps: Gap[] = [];
   let previous: GpsPoint | undefined;
@@ -119,7 +126,9 @@ export function buildTrail(
     coveragePercent: Math.floor(covered * 100),
     gaps,
     stops,
-    noGps: outages.filter(({ cause }) => isSwitchedOff(cause)),
+    noGps: outages
+      .filter(({ cause }) => isSwitchedOff(cause))
+      .map((outage) => untilDisproved(outage, points)),
     marked,
   };
 }

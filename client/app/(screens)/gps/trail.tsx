@@ -2,7 +2,6 @@ import type { Trail as TrailData } from "@tjd/core/contracts/gps";
 import { useRef, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
-import Button from "@/components/Button";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import { saveDownload } from "@/device/sharing";
@@ -21,19 +20,15 @@ export default function Trail({ route }: ScreenProps<"Trail">): ReactNode {
   const query = useServerData<TrailData>(path, { pollMs: POLL_MS });
   const shift = query.data?.shift;
 
-  const exportButton = shift && (
-    <Button
-      label={t("trail.export")}
-      icon="download"
-      variant="secondary"
-      onPress={() =>
-        saveDownload(
-          `${path}.csv`,
-          `${t("trail.title")} ${shift.driverName} ${date(shift.startAt)}.csv`,
-        )
-      }
-    />
-  );
+  const exportCsv = shift && {
+    label: t("trail.export"),
+    icon: "download" as const,
+    onPress: () =>
+      saveDownload(
+        `${path}.csv`,
+        `${t("trail.title")} ${shift.driverName} ${date(shift.startAt)}.csv`,
+      ),
+  };
 
   return (
     <Screen
@@ -41,7 +36,7 @@ export default function Trail({ route }: ScreenProps<"Trail">): ReactNode {
       width="full"
       scrollRef={page}
       onRefresh={query.refetch}
-      footer={exportButton}
+      shortcut={exportCsv}
     >
       <ServerData query={query}>
         {(trail) => <TrailView trail={trail} onSelect={() => page.current?.scrollTo({ y: 0 })} />}
