@@ -124,7 +124,7 @@ test("with no signal a driver is blocked, opened by a code, swaps trailers, repo
   await button(page, "Check code").click();
   await expect(blocked(page)).toBeHidden();
 
-  await button(page, "Trailers").click();
+  await button(page, "Change trailers").click();
   await page.getByRole("combobox", { name: "Add a trailer" }).selectOption({ label: "TR4401" });
   await expect(page.getByRole("radiogroup")).toHaveCount(3);
   await answerItems(page);

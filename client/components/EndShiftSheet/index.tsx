@@ -1,5 +1,6 @@
 import type { OwnShift } from "@tjd/core/contracts/shifts";
 import { isOnBoard } from "@tjd/core/jobs/states";
+import { iso } from "@tjd/core/time/iso";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
@@ -10,7 +11,7 @@ import Row from "@/components/Row";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { toast } from "@/components/Toast";
-import { nowIso } from "@/device/clock";
+import { now } from "@/device/clock";
 import { useText } from "@/locales/en/shifts";
 import { enqueue } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
@@ -40,7 +41,8 @@ export default function EndShiftSheet(props: EndShiftSheetProps): ReactElement {
 
   const submit = handleSubmit(async ({ endAt, reason, endOdometer }) => {
     if (!(await standsByReading(shift.vehicleId, endOdometer))) return;
-    const end = endAt && reason ? { endAt, reason } : { endAt: nowIso() };
+    const stamped = iso(Math.max(now(), Date.parse(shift.startAt)));
+    const end = endAt && reason ? { endAt, reason } : { endAt: stamped };
     const finish = { ...end, shiftId: shift.id, previousEndAt: shift.endAt, endOdometer };
     await enqueue(endShift, finish, t("end.queued"));
     toast.success(t(isCorrection ? "end.corrected" : "end.saved"));

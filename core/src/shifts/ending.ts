@@ -6,7 +6,10 @@ import type { ShiftEnding } from "./states";
 /** `now` is given for a typed time. One that a device stamped is kept even if its clock is ahead. */
 export function checkEnd(endAt: number, startAt: number, now = Infinity): Refusal | null {
   if (endAt < startAt) return atField("endAt", refuse("shift_ends_before_start"));
-  return endAt > now + CLOCK_TOLERANCE ? atField("endAt", refuse("shift_ends_in_future")) : null;
+  // A shift stamped by a clock that ran ahead can always be closed at its own start.
+  return endAt > Math.max(now, startAt) + CLOCK_TOLERANCE
+    ? atField("endAt", refuse("shift_ends_in_future"))
+    : null;
 }
 
 /** Any approver may close a shift left open, but changing a driver's own end amends their hours. */

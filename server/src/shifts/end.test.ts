@@ -52,6 +52,14 @@ describe("ending a shift", () => {
     );
   });
 
+  it("is possible for a shift that a fast clock started in the future", async () => {
+    const { dispatcher, driver, truck } = await firmWithTruck(server);
+    const shift = await startShift(driver, truck, { startAt: hoursIn(48) });
+    expect(shift.clockFlag).toBe("future");
+    const ended = await endShift(dispatcher, shift, { endAt: shift.startAt, reason: "Wrong date" });
+    expect(ended.status).toBe("closed");
+  });
+
   it("is corrected by the driver for a week or by compliance, keeping the earlier end", async () => {
     const { compliance, dispatcher, driver, shift, tryEnd, detail } = await onShift();
     server.clock.advance(5 * HOUR);

@@ -46,7 +46,7 @@ export const shiftRoutes: Route[] = [
     body: NewShift,
     answer: Shift,
     evidence: ({ id, startAt, checklist }) => ({
-      kind: "shift checklist",
+      kind: "shift_checklist",
       at: startAt,
       shiftId: id,
       fileKeys: photoKeysOf(checklist.answers),
@@ -62,7 +62,7 @@ export const shiftRoutes: Route[] = [
     params: IdParams,
     body: ShiftEnd,
     answer: Shift,
-    evidence: ({ endAt }) => ({ kind: "end of shift", at: endAt }),
+    evidence: ({ endAt }) => ({ kind: "shift_end", at: endAt }),
     handle: (write, { params, body }) => endShift(write, params.id, body),
   }),
   writeRoute({
@@ -73,7 +73,7 @@ export const shiftRoutes: Route[] = [
     body: NewShiftOverride,
     answer: Shift,
     // One that does not say when it was made counts as made now.
-    evidence: ({ shiftId, at = Date.now() }) => ({ kind: "shift override", at, shiftId }),
+    evidence: ({ shiftId, at = Date.now() }) => ({ kind: "shift_override", at, shiftId }),
     handle: (write, { body }) => overrideShift(write, body),
   }),
   writeRoute({
@@ -84,7 +84,7 @@ export const shiftRoutes: Route[] = [
     body: NewTrailerSwap,
     answer: Shift,
     evidence: ({ shiftId, at, checklist }) => ({
-      kind: "trailer change",
+      kind: "trailer_swap",
       at,
       shiftId,
       fileKeys: photoKeysOf(checklist.answers),

@@ -13,6 +13,7 @@ import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
 import IconButton from "@/components/IconButton";
 import Row from "@/components/Row";
+import Text from "@/components/Text";
 import { newId } from "@/device/ids";
 import { useText } from "@/locales/en/checklists-office";
 
@@ -46,32 +47,30 @@ export default function ItemEditor({ control, items, kind, index }: ItemEditorPr
   const number = index + 1;
   const path = `items.${index}` as const;
   return (
-    <Card
-      variant="outlined"
-      title={t("item", { number })}
-      right={
-        <Row gap="none">
-          <IconButton
-            icon="arrow-upward"
-            label={t("moveUp", { number })}
-            disabled={index === 0}
-            onPress={() => items.move(index, index - 1)}
-          />
-          <IconButton
-            icon="arrow-downward"
-            label={t("moveDown", { number })}
-            disabled={number === items.fields.length}
-            onPress={() => items.move(index, index + 1)}
-          />
-          <IconButton
-            icon="delete"
-            label={t("remove", { number })}
-            disabled={items.fields.length === 1}
-            onPress={() => items.remove(index)}
-          />
-        </Row>
-      }
-    >
+    <Card variant="outlined">
+      <Row gap="none">
+        <Text size="lead" weight="bold" heading grow>
+          {t("item", { number })}
+        </Text>
+        <IconButton
+          icon="arrow-upward"
+          label={t("moveUp", { number })}
+          disabled={index === 0}
+          onPress={() => items.move(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-downward"
+          label={t("moveDown", { number })}
+          disabled={number === items.fields.length}
+          onPress={() => items.move(index, index + 1)}
+        />
+        <IconButton
+          icon="delete"
+          label={t("remove", { number })}
+          disabled={items.fields.length === 1}
+          onPress={() => items.remove(index)}
+        />
+      </Row>
       <Columns weights={[3, 2]}>
         <Field control={control} name={`${path}.text`} label={t("text")} parse={parseName} />
         <Field

@@ -11,6 +11,7 @@ import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
+import { useLayout } from "@/hooks/use-layout";
 import { useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/checklists-office";
@@ -20,17 +21,28 @@ export default function Templates(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { dateTime } = useTimeText();
+  const { isWide } = useLayout();
   const [kind, setKind] = useState<ChecklistKind>("shift");
   const versions = useServerList<ChecklistTemplate>("/checklist-templates", {
     params: { kind, limit: 10 },
   });
   const published = (template: ChecklistTemplate): string =>
     t("published", { when: dateTime(template.publishedAt), name: template.publishedByName });
+  const inductionsLink = (
+    <Button
+      variant="secondary"
+      icon="school"
+      label={t("inductions")}
+      onPress={() => navigation.navigate("InductionTemplates")}
+      fit
+    />
+  );
 
   return (
     <Screen
       title={t("title")}
       width="page"
+      right={isWide && inductionsLink}
       action={{
         label: t("edit"),
         icon: "edit",
@@ -77,13 +89,7 @@ export default function Templates(): ReactElement {
           </>
         )}
       </ServerData>
-      <Button
-        variant="secondary"
-        icon="school"
-        label={t("inductions")}
-        onPress={() => navigation.navigate("InductionTemplates")}
-        fit
-      />
+      {!isWide && inductionsLink}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import Button from "@/components/Button";
 import Checkbox from "@/components/Form/Checkbox";
 import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
+import Notice from "@/components/Notice";
 import PhotoField from "@/components/PhotoField";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
@@ -28,7 +29,7 @@ interface DefectValues {
   vehicleId: string | null;
   itemId: string | null;
   problem: string;
-  critical: boolean;
+  unsafe: boolean;
   photos: StoredFile[];
 }
 
@@ -48,21 +49,22 @@ export default function ReportDefect(): ReactElement {
       vehicleId: shift?.vehicleId ?? null,
       itemId: null,
       problem: "",
-      critical: false,
+      unsafe: false,
       photos: [],
     },
   });
   const { control } = form;
   const draft = useDraft("report-defect", form);
-  const chosenId = useWatch({ control, name: "vehicleId" });
+  const [chosenId, itemId] = useWatch({ control, name: ["vehicleId", "itemId"] });
   const unit = useFirm((firm) => firm.vehicles.find(({ id }) => id === chosenId));
   const checklist = useFirm((firm) => currentChecklist(firm.checklistTemplates, "shift"));
   const about = unit && (isPowered(unit) ? "vehicle" : "trailer");
   const items = checklist.items.filter((item) => item.about === about);
+  const item = items.find(({ id }) => id === itemId);
 
-  const submit = form.handleSubmit(async ({ vehicleId, itemId, problem, critical, photos }) => {
+  const submit = form.handleSubmit(async ({ vehicleId, problem, unsafe, photos }) => {
     if (!vehicleId) return;
-    const item = items.find(({ id }) => id === itemId);
+    const critical = unsafe || Boolean(item?.critical);
     const wording = item
       ? { itemId: item.id, text: item.text, note: problem }
       : { itemId: null, text: problem, note: "" };
@@ -92,12 +94,20 @@ export default function ReportDefect(): ReactElement {
           />
         )}
         <Field control={control} name="problem" label={t("defect.text")} parse={parseName} />
-        <Checkbox
-          control={control}
-          name="critical"
-          label={t("defect.critical")}
-          hint={t("defect.criticalHint")}
-        />
+        {item?.critical ? (
+          <Notice
+            tone="danger"
+            title={t("defect.criticalItem")}
+            message={t("defect.criticalHint")}
+          />
+        ) : (
+          <Checkbox
+            control={control}
+            name="unsafe"
+            label={t("defect.critical")}
+            hint={t("defect.criticalHint")}
+          />
+        )}
       </Stack>
       <PhotoField control={control} name="photos" label={t("defect.photos")} optional />
     </Screen>

@@ -39,6 +39,7 @@ export default function TrailerPicker({ value, onChange }: TrailerPickerProps): 
       ))}
       {spare.length > 0 && value.length < MAX_TRAILERS && (
         <SelectInput
+          key={value.length}
           label={t("checklist.addTrailer")}
           options={spare}
           value={null}

@@ -36,7 +36,7 @@ export default function FleetTable({ vehicles, onOpen }: FleetTableProps): React
         { title: t("description"), weight: 2, cell: (vehicle) => vehicle.description },
         { title: t("odometer"), cell: (vehicle) => measure("km", vehicle.odometerKm) },
         { title: t("payload"), cell: (vehicle) => measure("kg", vehicle.payloadKg) },
-        { title: t("licenceClass"), cell: (vehicle) => vehicle.licenceClass ?? t("notRecorded") },
+        { title: t("licenceColumn"), cell: (vehicle) => vehicle.licenceClass ?? t("notRecorded") },
         {
           title: t("condition"),
           corner: true,

@@ -1,12 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { OwnShift } from "@tjd/core/contracts/shifts";
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
 import AlertBell from "@/components/AlertBell";
 import BreakButton from "@/components/BreakButton";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
+import DocumentWarnings from "@/components/DocumentWarnings";
 import EndShiftSheet from "@/components/EndShiftSheet";
 import FatigueGauge from "@/components/FatigueGauge";
+import InductionReminders from "@/components/InductionReminders";
 import LocationStatus from "@/components/LocationStatus";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
@@ -26,6 +29,10 @@ export default function Home(): ReactElement {
   const shift = useCurrentShift();
   const [ending, setEnding] = useState<{ shift: OwnShift; endedEarlier?: boolean } | null>(null);
 
+  // A new or blocked shift is announced at the top, wherever the page was left.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0 }), [shift?.checkId, shift?.status]);
+
   const start = (): void => navigation.navigate("ShiftChecklist");
   const endNow = (): void => setEnding(shift && { shift });
   const enterEnd = (which: OwnShift): void => setEnding({ shift: which, endedEarlier: true });
@@ -35,6 +42,7 @@ export default function Home(): ReactElement {
       title={t("home.title")}
       left={<AlertBell />}
       right={<DutyToggle onShift={shift !== null} onPress={shift ? endNow : start} />}
+      scrollRef={scroll}
       onRefresh={syncNow}
       footer={
         shift ? (
@@ -54,10 +62,12 @@ export default function Home(): ReactElement {
           ) : (
             <OffShiftCard onCorrect={enterEnd} />
           )}
+          <DocumentWarnings />
           <FatigueGauge />
         </Stack>
         <Stack gap="xl">
           <TodaysJobs />
+          <InductionReminders />
           <LocationStatus />
         </Stack>
       </Columns>

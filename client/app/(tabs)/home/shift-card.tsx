@@ -7,6 +7,7 @@ import Button from "@/components/Button";
 import Card from "@/components/Card";
 import IconButton from "@/components/IconButton";
 import IconText from "@/components/IconText";
+import LoggingIndicator from "@/components/LoggingIndicator";
 import Row from "@/components/Row";
 import ShiftStatusPill from "@/components/ShiftStatusPill";
 import Stack from "@/components/Stack";
@@ -28,8 +29,10 @@ export function OnShiftCard({
 }): ReactElement {
   const t = useText();
   const regoOf = useRego();
-  const { time } = useTimeText();
-  const minutes = Math.floor(Math.max(0, useNow(TICK_MS) - Date.parse(shift.startAt)) / MINUTE);
+  const { time, day, dateTime } = useTimeText();
+  const now = useNow(TICK_MS);
+  const began = day(shift.startAt) === day(now) ? time(shift.startAt) : dateTime(shift.startAt);
+  const minutes = Math.floor(Math.max(0, now - Date.parse(shift.startAt)) / MINUTE);
   const { override, trailerIds } = shift;
 
   return (
@@ -43,11 +46,12 @@ export function OnShiftCard({
             <ShiftStatusPill shift={shift} />
           </Row>
           <Text tone="muted" numeric>
-            {t("home.since", { time: time(shift.startAt), duration: formatDuration(minutes) })}
+            {t("home.since", { time: began, duration: formatDuration(minutes) })}
           </Text>
         </Stack>
         <Button variant="secondary" label={t("end.title")} onPress={onEnd} fit />
       </Row>
+      <LoggingIndicator />
       {trailerIds.length > 0 && (
         <IconText icon="rv-hookup">
           {t("home.towing", { regos: trailerIds.map(regoOf).join(", ") })}

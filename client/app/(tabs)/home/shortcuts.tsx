@@ -26,12 +26,13 @@ export default function Shortcuts(): ReactElement {
       {SHORTCUTS.filter(({ name }) => name !== "trailers" || firmHasTrailers).map((shortcut) => (
         <Touchable
           key={shortcut.name}
+          aria-label={t(`shortcuts.${shortcut.name}.action`)}
           onPress={() => navigation.navigate(shortcut.screen)}
           style={styles.shortcut}
         >
           <Icon name={shortcut.icon} />
           <Text size="caption" weight="semibold" align="center">
-            {t(`shortcuts.${shortcut.name}`)}
+            {t(`shortcuts.${shortcut.name}.label`)}
           </Text>
         </Touchable>
       ))}
