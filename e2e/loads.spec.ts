@@ -7,6 +7,7 @@ import {
   answerLoadCheck,
   generatedPhoto,
   loadState,
+  openLoadCheck,
   photographLoad,
   pickFiles,
   submitLoadCheck,
@@ -22,19 +23,20 @@ async function fillCheck(page: Page): Promise<void> {
   await answerLoadCheck(page, "4.2 t");
 }
 
-async function goOffline(page: Page): Promise<void> {
-  await expect(page.getByLabel("Actual weight")).toBeVisible();
+async function openOffline(page: Page): Promise<void> {
+  await openLoadCheck(page);
   await page.context().setOffline(true);
 }
 
 test("a load is rejected, photographed again and approved", async ({ open, server }) => {
   const dock = await firmAtPickup(server, {}, { payloadKg: 9_000 });
   const [phone, office] = await Promise.all([
-    open(dock.driver, `/jobs/${dock.job.id}/load`),
+    open(dock.driver, `/jobs/${dock.job.id}`),
     open(dock.dispatcher, "/office/loads"),
   ]);
   await expect(office.getByText("No loads are waiting")).toBeVisible();
 
+  await openLoadCheck(phone);
   await submitLoadCheck(phone);
   await expect(phone.getByText("Add at least one photo of the load")).toBeVisible();
   await fillCheck(phone);
@@ -70,6 +72,9 @@ test("a load is rejected, photographed again and approved", async ({ open, serve
   await button(office, "Approve").click();
   await expect(loadState(phone, "Approved")).toContainText("Approved by Des Dispatcher");
 
+  await inspect(phone, "load-approved");
+  await expect(button(phone, "Depart")).toBeVisible();
+
   const { job, checks } = await historyOf(dock);
   expect(job.status).toBe("loaded");
   expect(checks).toMatchObject([
@@ -84,8 +89,8 @@ test("with no signal, auto-approval refuses a failed item and approves a clean c
 }) => {
   const dock = await firmAtPickup(server);
   await dock.admin.patch("/organisation", { loadAutoApprove: true });
-  const phone = await open(dock.driver, `/jobs/${dock.job.id}/load`);
-  await goOffline(phone);
+  const phone = await open(dock.driver, `/jobs/${dock.job.id}`);
+  await openOffline(phone);
   await fillCheck(phone);
   await phone.getByRole("radio", { name: "Fail" }).first().click();
   await expect(phone.getByText("A person must decide this load.")).toBeVisible();
@@ -115,10 +120,10 @@ test("a read-back code, wrong and then right, approves a load with no signal", a
 }) => {
   const dock = await firmAtPickup(server);
   const [phone, office] = await Promise.all([
-    open(dock.driver, `/jobs/${dock.job.id}/load`),
+    open(dock.driver, `/jobs/${dock.job.id}`),
     open(dock.dispatcher, "/office/issue-code"),
   ]);
-  await goOffline(phone);
+  await openOffline(phone);
   await fillCheck(phone);
   await submitLoadCheck(phone);
   await button(phone, "Use a read-back code").click();
@@ -173,8 +178,8 @@ test("a pre-authorised load of dangerous goods is approved on the device, and vo
 
   await inspect(office, "office-job-load");
 
-  const phone = await open(dock.driver, `/jobs/${dock.job.id}/load`);
-  await goOffline(phone);
+  const phone = await open(dock.driver, `/jobs/${dock.job.id}`);
+  await openOffline(phone);
   await fillCheck(phone);
   await phone.getByLabel("UN number").fill("UN1203");
   await phone.getByLabel("Class").selectOption("3");

@@ -14,6 +14,12 @@ export async function pickFiles(button: Locator, files: PickedFile | PickedFile[
   await (await chooser).setFiles(files as string[]);
 }
 
+/** From Job detail, to which an approval returns. */
+export async function openLoadCheck(page: Page): Promise<void> {
+  await page.getByRole("button", { name: "Check the load", exact: true }).click();
+  await expect(page.getByLabel("Actual weight")).toBeVisible();
+}
+
 export async function photographLoad(page: Page, photo?: PickedFile): Promise<void> {
   const field = page.getByRole("group", { name: "Photos of the load" });
   const thumbs = field.getByRole("button", { name: /^Open photo/ });

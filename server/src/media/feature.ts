@@ -7,7 +7,6 @@ import {
   UploadedFile,
 } from "@tjd/core/contracts/media";
 import { pageOf } from "@tjd/core/contracts/common";
-import { isRefusal } from "@tjd/core/refusals";
 import type { Feature } from "../http/feature";
 import { route } from "../http/route";
 import { readableFiles } from "./access";
@@ -28,11 +27,9 @@ export const media: Feature = {
       access: "signedIn",
       answer: UploadedFile,
       capturedAt,
-      async handle(read, { request }) {
-        const received = await receiveUpload(request);
-        if (isRefusal(received)) return received;
+      handle(read, { request }) {
         const key = keyFor(read.caller.id, request.headers["idempotency-key"]?.toString());
-        return storeUpload(read, key, received);
+        return receiveUpload(request, (received) => storeUpload(read, key, received));
       },
     }),
     route({

@@ -1,9 +1,12 @@
 import { LIMITS } from "@tjd/core/limits";
 import { createHash, randomUUID } from "node:crypto";
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { request as httpRequest } from "node:http";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { crc32 } from "node:zlib";
 import sharp from "sharp";
-import { describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import { staffedFirm } from "../accounts/testing";
 import { Person } from "../testing/person";
 import { serverForFile } from "../testing/server-for-file";
@@ -11,6 +14,13 @@ import { httpTransport } from "../testing/transport";
 import { fileForm, makePdf, makePhoto, uploadFile, uploadPhoto } from "./testing";
 
 const server = await serverForFile();
+const origin = await server.listen();
+const spoolFolder = mkdtempSync(join(tmpdir(), "tjd-spool-"));
+vi.stubEnv("TMPDIR", spoolFolder);
+afterAll(() => {
+  vi.unstubAllEnvs();
+  rmSync(spoolFolder, { recursive: true });
+});
 const { admin, driver } = await staffedFirm(server);
 const photo = await makePhoto(1600, 1200);
 const pdf = await makePdf();
@@ -100,14 +110,42 @@ test.each([
 });
 
 test("over a real connection, 10 MB is taken and 30 MB is refused", async () => {
-  const remote = new Person(
-    { now: server.now, transport: httpTransport(await server.listen()) },
-    driver.session,
-  );
+  const remote = new Person({ now: server.now, transport: httpTransport(origin) }, driver.session);
   expect((await upload(pdfOfSize(LIMITS.fileBytes), {}, remote)).status).toBe(200);
   expect((await upload(pdfOfSize(3 * LIMITS.fileBytes), {}, remote)).body.code).toBe(
     "file_too_large",
   );
+});
+
+test("an upload that is cut off stores nothing, and the same key can then be sent whole", async () => {
+  const key = randomUUID();
+  const whole = new Request(origin, { method: "POST", body: fileForm(photo) });
+  const body = Buffer.from(await whole.arrayBuffer());
+  const headers = {
+    "content-type": whole.headers.get("content-type"),
+    authorization: `Bearer ${driver.session.accessToken}`,
+    "idempotency-key": key,
+  };
+  const spooled = () => readdirSync(spoolFolder).length;
+
+  const request = httpRequest(`${origin}/api/media`, {
+    method: "POST",
+    headers: { ...headers, "content-length": body.length },
+  });
+  request.on("error", () => {}).write(body.subarray(0, body.length / 2));
+  await expect.poll(spooled).toBe(1);
+  request.destroy();
+  await expect.poll(spooled).toBe(0);
+
+  const ended = await fetch(`${origin}/api/media`, {
+    method: "POST",
+    headers,
+    body: body.subarray(0, body.length / 2),
+  });
+  expect(ended.status).toBe(400);
+  expect(await factsOf(key)).toBeUndefined();
+  expect(await uploadFile(driver, photo, withKey(key))).toBe(key);
+  expect(spooled()).toBe(0);
 });
 
 test("a request with no file, or with unreadable facts, says what is wrong", async () => {

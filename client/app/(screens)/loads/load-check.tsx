@@ -10,6 +10,7 @@ import { useWorkset } from "@/stores/workset";
 import { checksOf } from "@/sync/operations/loads";
 import CheckForm from "./check-form";
 import CheckOutcome from "./check-outcome";
+import { useLeaveOnApproval } from "./use-leave-on-approval";
 
 export default function LoadCheck({ route }: ScreenProps<"LoadCheck">): ReactNode {
   const { jobId } = route.params;
@@ -18,6 +19,7 @@ export default function LoadCheck({ route }: ScreenProps<"LoadCheck">): ReactNod
   const job = useWorkset(({ jobs }) => jobs.find(({ id }) => id === jobId));
   const latest = useWorkset((workset) => checksOf(workset, jobId).at(-1));
   const [redoneId, setRedoneId] = useState<string>();
+  useLeaveOnApproval(latest);
 
   const notDue = job && checkLoadIsDue(job.status);
   if (!job || notDue) {
