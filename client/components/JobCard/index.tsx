@@ -16,10 +16,18 @@ export interface JobCardProps {
   /** Its place in the day, from 1. */
   place?: number;
   carriedOver?: boolean;
+  /** Adds the driver, and whether the job has reached their phone. */
+  forOffice?: boolean;
   onPress: () => void;
 }
 
-export default function JobCard({ job, place, carriedOver, onPress }: JobCardProps): ReactElement {
+export default function JobCard({
+  job,
+  place,
+  carriedOver,
+  forOffice,
+  onPress,
+}: JobCardProps): ReactElement {
   const t = useText();
   const span = useSpanText(job.timezone);
   const { customer, number } = job;
@@ -36,6 +44,11 @@ export default function JobCard({ job, place, carriedOver, onPress }: JobCardPro
         <IconText icon="place" weight="semibold">
           {job.drop.address}
         </IconText>
+        {forOffice && job.driverName !== null && (
+          <IconText icon="person">
+            {[job.driverName, job.vehicleRego].filter(Boolean).join(" · ")}
+          </IconText>
+        )}
       </Stack>
       <Text size="caption" tone="muted" numeric>
         {t("card.summary", {
@@ -44,7 +57,7 @@ export default function JobCard({ job, place, carriedOver, onPress }: JobCardPro
           weight: t("kg", { weight: formatNumber(job.weightKg) }),
         })}
       </Text>
-      <JobFlags job={job} carriedOver={carriedOver} />
+      <JobFlags job={job} carriedOver={carriedOver} forOffice={forOffice} />
     </Card>
   );
 }

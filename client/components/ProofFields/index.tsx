@@ -4,7 +4,7 @@ import {
   type DeliveryException,
 } from "@tjd/core/deliveries/outcomes";
 import { exceptionNoteProblem } from "@tjd/core/deliveries/rules";
-import { parseName, parseNote } from "@tjd/core/fields/text";
+import { parseName } from "@tjd/core/fields/text";
 import { ITEM_COUNT } from "@tjd/core/jobs/fields";
 import type { ReactElement, ReactNode } from "react";
 import { useWatch, type Control } from "react-hook-form";
@@ -59,6 +59,7 @@ export default function ProofFields({
   const t = useText();
   const [condition, itemCount] = useWatch({ control, name: ["condition", "itemCount"] });
   const exception = exceptionIn({ condition, itemCount }, expected);
+  const noteWanted = exceptionNoteProblem(exception, "");
   return (
     <>
       <Field
@@ -93,11 +94,9 @@ export default function ProofFields({
       <Field
         control={control}
         name="note"
-        label={t("proof.note")}
+        label={noteWanted ?? t("proof.note")}
         kind="multiline"
-        parse={parseNote}
-        optional
-        validate={(note, values) => exceptionNoteProblem(exceptionIn(values, expected), note)}
+        optional={!noteWanted}
       />
     </>
   );

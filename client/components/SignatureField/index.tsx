@@ -55,7 +55,9 @@ export default function SignatureField(props: SignatureFieldProps): ReactElement
 
   return (
     <Stack gap="xs" style={{ width: width + 2 * EDGE }}>
-      <Text weight="semibold">{t("signature.label")}</Text>
+      <Text size="lead" weight="medium">
+        {t("signature.label")}
+      </Text>
       <View style={styles.frame}>
         {value && !sheet.drawnOn ? (
           <SignatureImage fileKey={value.key} height={PAD_HEIGHT} />

@@ -8,7 +8,7 @@ export const { useText, t } = defineText("deliveries", {
     booked: "Booked: {{expected}}. Leave blank if you did not count",
     countHint: "Leave blank if you did not count",
     condition: "Condition",
-    clean: "Delivered in full",
+    clean: "In good order",
     isShort: "This is fewer than the {{expected}} booked, so it is recorded as short.",
     photos: "Photos",
     note: "Note",
@@ -39,7 +39,7 @@ export const { useText, t } = defineText("deliveries", {
     kept: "What you enter here is kept on record, but does not change the job.",
     submit: "Tell the office",
     queued: "Could not deliver, job {{number}}",
-    saved: "Saved as not delivered",
+    saved: "Saved for the record",
   },
   reason: {
     site_closed: "Site closed",

@@ -21,6 +21,7 @@ export const { useText, t } = defineText("jobs-office", {
     route: "Route",
     window: "Window",
     unassigned: "Unassigned",
+    more: "Show more",
     none: "No jobs yet",
     noneHint: "Create a job, then give it a driver and a vehicle to schedule it.",
     noneToWatch: "Jobs appear here once a dispatcher creates them.",

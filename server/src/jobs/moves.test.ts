@@ -34,7 +34,7 @@ test.each([
   ["admin", OFFICE],
   ["compliance", ""],
 ] as const)(
-  "of every pair of states, the API lets the %s make only their moves",
+  "of every pair of states, the API passes only the moves of the %s role",
   async (role, moves) => {
     const firm = await jobFirm(server);
     const passed = [];

@@ -65,7 +65,8 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       job ? t("proof.queued", { number: job.number }) : t("proof.title"),
     );
     await draft.clear();
-    toast.success(t("proof.saved"));
+    // The job's own screen says so otherwise, and a toast would cover the pending count.
+    if (!job) toast.success(t("proof.saved"));
     navigation.goBack();
   };
   const submit = async (): Promise<void> => {

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { FAILED_DELIVERY_REASONS } from "@tjd/core/deliveries/outcomes";
 import { checkFailedDelivery, failureNoteProblem } from "@tjd/core/deliveries/rules";
-import { parseNote } from "@tjd/core/fields/text";
 import { standingOn } from "@tjd/core/jobs/standing";
 import { refuse } from "@tjd/core/refusals";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import Field from "@/components/Form/Field";
@@ -32,6 +31,7 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
   const job = useDriverJob(jobId);
   const form = useForm<FailureDetails>({ defaultValues: { photos: [], note: null } });
   const draft = useDraft(`failed-delivery:${jobId}`, form);
+  const noteWanted = failureNoteProblem(useWatch({ control: form.control, name: "reason" }), "");
   const refusal = job
     ? checkFailedDelivery(job.status, standingOn(job, user))
     : refuse("job_reassigned");
@@ -40,7 +40,7 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
     const label = job ? t("failure.queued", { number: job.number }) : t("failure.title");
     await enqueue(failDelivery, { ...newJobRecord(jobId), ...details }, label);
     await draft.clear();
-    toast.success(t("failure.saved"));
+    if (refusal) toast.success(t("failure.saved"));
     navigation.goBack();
   });
 
@@ -68,11 +68,9 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
       <Field
         control={form.control}
         name="note"
-        label={t("proof.note")}
+        label={noteWanted ?? t("proof.note")}
         kind="multiline"
-        parse={parseNote}
-        optional
-        validate={(note, { reason }) => failureNoteProblem(reason, note)}
+        optional={!noteWanted}
       />
     </Screen>
   );

@@ -92,7 +92,7 @@ export default function JobFilters(props: JobFiltersProps): ReactElement {
       />
       {search}
       {isWide ? (
-        <Grid minWidth={150}>{pickers}</Grid>
+        <Grid minWidth={200}>{pickers}</Grid>
       ) : (
         <Accordion title={t("list.filters")} icon="filter-list" startOpen={status !== undefined}>
           {pickers}

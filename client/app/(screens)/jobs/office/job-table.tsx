@@ -1,12 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobSummary } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
+import Button from "@/components/Button";
 import IconText from "@/components/IconText";
+import JobCard from "@/components/JobCard";
 import JobFlags from "@/components/JobFlags";
 import JobStatusPill from "@/components/JobStatusPill";
+import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import Table, { type Column } from "@/components/Table";
 import Text from "@/components/Text";
+import { useLayout } from "@/hooks/use-layout";
 import { useSpanText } from "@/hooks/use-span-text";
 import { useText } from "@/locales/en/jobs-office";
 
@@ -20,6 +24,21 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
   const t = useText();
   const navigation = useNavigation();
   const span = useSpanText();
+  const { isWide } = useLayout();
+  const open = (job: JobSummary): void => navigation.navigate("OfficeJob", { jobId: job.id });
+  if (!isWide && jobs.length > 0) {
+    return (
+      <Stack>
+        {jobs.map((job) => (
+          <JobCard key={job.id} job={job} forOffice onPress={() => open(job)} />
+        ))}
+        {onMore && (
+          <Button label={t("list.more")} variant="quiet" icon="expand-more" onPress={onMore} />
+        )}
+      </Stack>
+    );
+  }
+
   const columns: Column<JobSummary>[] = [
     {
       title: t("list.job"),
@@ -55,10 +74,10 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
       title: t("list.status"),
       weight: 3,
       cell: (job) => (
-        <Stack gap="xs" align="start">
+        <Row gap="xs" wrap>
           <JobStatusPill status={job.status} />
           <JobFlags job={job} forOffice />
-        </Stack>
+        </Row>
       ),
     },
   ];
@@ -68,7 +87,7 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
       rows={jobs}
       rowKey={(job) => job.id}
       columns={columns}
-      onRowPress={(job) => navigation.navigate("OfficeJob", { jobId: job.id })}
+      onRowPress={open}
       empty={empty}
       onMore={onMore}
     />
