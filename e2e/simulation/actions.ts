@@ -1,7 +1,7 @@
 import type { Answer, Question } from "@tjd/core/checklists/answers";
 import { currentChecklist } from "@tjd/core/checklists/built-in";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
-import { stepAfter, type JobStatus } from "@tjd/core/jobs/states";
+import { stepAfter } from "@tjd/core/jobs/states";
 import { currentShift } from "@tjd/core/shifts/states";
 import { iso } from "@tjd/core/time/iso";
 import type { Operation, Workset } from "@/sync/operation";
@@ -10,13 +10,14 @@ import { switchWorkRest } from "@/sync/operations/fatigue";
 import { declineJob, takeStep } from "@/sync/operations/jobs";
 import { loadCheckPayload } from "@/sync/operations/load-check-payload";
 import { submitLoadCheck } from "@/sync/operations/loads";
-import { finishCheck, planStart } from "@/sync/operations/shift-check";
-import { endShift, reportDefect, startShift } from "@/sync/operations/shifts";
+import { finishCheck, planStart, planSwap } from "@/sync/operations/shift-check";
+import { endShift, reportDefect, startShift, swapTrailers } from "@/sync/operations/shifts";
 import { keysOf, type StoredFile } from "@/sync/stored-file";
 
 export type ActionKind =
   | "start shift"
   | "end shift"
+  | "trailer swap"
   | "work or rest"
   | "defect"
   | "job step"
@@ -32,8 +33,7 @@ export interface Action {
   operation: Operation;
   payload: unknown;
   at: number;
-  /** The job that it is about, and the status that the driver then sees; null once it is gone. */
-  job?: { id: string; status: JobStatus | null };
+  jobId?: string;
 }
 
 /** What the driver has in front of them. */
@@ -50,9 +50,9 @@ function action<Payload>(
   { at }: Moment,
   operation: Operation<Payload>,
   payload: Payload,
-  job?: Action["job"],
+  job?: DriverJob,
 ): Action {
-  return { kind, operation, payload, at, job };
+  return { kind, operation, payload, at, jobId: job?.id };
 }
 
 const recordOf = ({ id, at }: Moment, job: DriverJob) => ({
@@ -62,9 +62,12 @@ const recordOf = ({ id, at }: Moment, job: DriverJob) => ({
   ...position,
 });
 
+const truckIn = ({ vehicles }: Workset) => vehicles.find(({ type }) => type !== "trailer")!;
+
 function allPass(questions: Question[], photos: StoredFile[] = []): Answer[] {
-  return questions.map(({ id }, index) => ({
+  return questions.map(({ id, trailerId }, index) => ({
     itemId: id,
+    trailerId,
     result: "pass",
     photoKeys: index === 0 ? keysOf(photos) : [],
   }));
@@ -73,7 +76,7 @@ function allPass(questions: Question[], photos: StoredFile[] = []): Answer[] {
 export function startingShift(moment: Moment, photos: StoredFile[] = []): Action {
   const { workset, id } = moment;
   const at = iso(moment.at);
-  const { id: vehicleId, odometerKm } = workset.vehicles[0]!;
+  const { id: vehicleId, odometerKm } = truckIn(workset);
   const plan = planStart(workset, vehicleId, []);
   const check = finishCheck(plan, { answers: allPass(plan.questions, photos), photos, at });
   const start = {
@@ -97,6 +100,26 @@ export function endingShift(moment: Moment): Action {
   });
 }
 
+/** Couples the firm's trailer, or drops it if it is on. */
+export function swappingTrailer(moment: Moment, takePhotos: () => StoredFile[]): Action {
+  const { workset, id } = moment;
+  const at = iso(moment.at);
+  const shift = currentShift(workset.shifts)!;
+  const trailerIds = workset.vehicles
+    .filter((unit) => unit.type === "trailer" && !shift.trailerIds.includes(unit.id))
+    .map((unit) => unit.id);
+  const plan = planSwap(workset, shift, trailerIds);
+  const photos = plan.questions.length > 0 ? takePhotos() : [];
+  const check = finishCheck(plan, { answers: allPass(plan.questions, photos), photos, at });
+  return action("trailer swap", moment, swapTrailers, {
+    id,
+    shiftId: shift.id,
+    at,
+    trailerIds,
+    check,
+  });
+}
+
 export function switchingTo(moment: Moment, kind: "work" | "rest"): Action {
   const shiftId = currentShift(moment.workset.shifts)?.id ?? null;
   return action("work or rest", moment, switchWorkRest, {
@@ -113,7 +136,7 @@ export function reportingDefect(moment: Moment, photos: StoredFile[] = []): Acti
   return action("defect", moment, reportDefect, {
     ...fault,
     id,
-    vehicleId: workset.vehicles[0]!.id,
+    vehicleId: truckIn(workset).id,
     openedAt: iso(at),
     photos,
   });
@@ -121,18 +144,12 @@ export function reportingDefect(moment: Moment, photos: StoredFile[] = []): Acti
 
 export function stepping(moment: Moment, job: DriverJob): Action {
   const status = stepAfter(job.status)!;
-  return action(
-    "job step",
-    moment,
-    takeStep,
-    { ...recordOf(moment, job), status },
-    { id: job.id, status },
-  );
+  return action("job step", moment, takeStep, { ...recordOf(moment, job), status }, job);
 }
 
 export function declining(moment: Moment, job: DriverJob): Action {
   const payload = { ...recordOf(moment, job), reason: "No room on the truck" };
-  return action("decline", moment, declineJob, payload, { id: job.id, status: null });
+  return action("decline", moment, declineJob, payload, job);
 }
 
 export function checkingLoad(moment: Moment, job: DriverJob, files: StoredFile[]): Action {
@@ -145,10 +162,7 @@ export function checkingLoad(moment: Moment, job: DriverJob, files: StoredFile[]
     goods: null,
   } as const;
   const entry = { ...found, id, at, position, answers, photoKeys: keysOf(files), files };
-  return action("load check", moment, submitLoadCheck, loadCheckPayload(workset, job, entry), {
-    id: job.id,
-    status: "loaded",
-  });
+  return action("load check", moment, submitLoadCheck, loadCheckPayload(workset, job, entry), job);
 }
 
 export function delivering(
@@ -170,18 +184,12 @@ export function delivering(
     signature,
     photos,
   };
-  return action(short ? "short delivery" : "delivery", moment, deliver, proof, {
-    id: job.id,
-    status: "delivered",
-  });
+  return action(short ? "short delivery" : "delivery", moment, deliver, proof, job);
 }
 
 export function failingDelivery(moment: Moment, job: DriverJob, photos: StoredFile[]): Action {
   const failure = { ...recordOf(moment, job), reason: "site_closed", photos, note: null } as const;
-  return action("could not deliver", moment, failDelivery, failure, {
-    id: job.id,
-    status: job.status,
-  });
+  return action("could not deliver", moment, failDelivery, failure, job);
 }
 
 /** The next thing to do for a job that is going to plan. */

@@ -1,14 +1,18 @@
 import type { Session } from "@tjd/core/contracts/accounts";
 import type { Job } from "@tjd/core/contracts/jobs";
+import { DAY } from "@tjd/core/time/units";
 import { addPerson, signUpFirm } from "@tjd/server/accounts/testing";
-import { scheduleJob } from "@tjd/server/jobs/testing";
+import { jobRequest, scheduleJob } from "@tjd/server/jobs/testing";
 import { makePhoto } from "@tjd/server/media/testing";
 import { ApiClient, PASSWORD, type Person } from "@tjd/server/testing/person";
 import { plainPasswords } from "@tjd/server/testing/stand-ins";
 import { startTestServer, type TestServer } from "@tjd/server/testing/test-server";
-import { addVehicle } from "@tjd/server/vehicles/testing";
+import { addTrailer, addVehicle } from "@tjd/server/vehicles/testing";
 
 export const DAWN = Date.parse("2027-03-10T05:00:00+10:00");
+
+/** Under a driver's daily limit, and enough to fit a fortnight's jobs into the week that is pulled. */
+const JOBS_A_DAY = 60;
 
 export const PHOTO = new Uint8Array(await makePhoto(16, 12));
 export const SIGNATURE = new Uint8Array(await makePhoto(16, 8, "png"));
@@ -27,15 +31,17 @@ export interface Depot {
   jobs: Job[];
 }
 
-/** A new firm with one truck and one driver, whose loads are approved on the device. */
+/** A new firm with a truck, a trailer and a driver, whose loads are approved on the device. */
 export async function openDepot(server: TestServer, jobCount: number): Promise<Depot> {
   const admin = await signUpFirm(server);
   await admin.patch("/organisation", { loadAutoApprove: true });
   const driver = await addPerson(admin, "driver");
   const vehicle = await addVehicle(admin);
+  await addTrailer(admin);
   const jobs: Job[] = [];
   for (let made = 0; made < jobCount; made++) {
-    jobs.push(await scheduleJob(admin, driver, vehicle));
+    const opensAt = server.now() + Math.floor(made / JOBS_A_DAY) * DAY;
+    jobs.push(await scheduleJob(admin, driver, vehicle, jobRequest(opensAt)));
   }
   return { admin, driver, jobs };
 }

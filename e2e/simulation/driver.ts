@@ -30,6 +30,7 @@ export class Driver {
     const onBreak = saved.filter(({ kind }) => kind === "work or rest").length % 2 === 1;
     if (onBreak || dice.chance(0.06)) return act.switchingTo(moment, onBreak ? "work" : "rest");
     if (dice.chance(0.04)) return act.reportingDefect(moment, this.photos(0, 1));
+    if (dice.chance(0.04)) return act.swappingTrailer(moment, () => this.photos(0, 1));
 
     const open = workset.jobs
       .filter((job) => !isFinished(job.status) && !this.givenUp.has(job.id))

@@ -20,6 +20,12 @@ const proof: Place = {
 const PLACES: Record<ActionKind, Place> = {
   "start shift": { table: "shifts", user: "driverId", time: "startAt" },
   "end shift": { table: "shifts", user: "driverId", time: "endAt" },
+  "trailer swap": {
+    table: "shiftEvents",
+    user: "byUserId",
+    time: "at",
+    where: "kind = 'trailers_changed'",
+  },
   "work or rest": { table: "workRestEntries", user: "driverId", time: "startAt" },
   defect: { table: "defects", user: "openedBy", time: "openedAt" },
   "job step": jobEvent,

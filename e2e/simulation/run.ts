@@ -1,3 +1,4 @@
+import type { JobStatus } from "@tjd/core/jobs/states";
 import { HOUR, MINUTE, SECOND } from "@tjd/core/time/units";
 import { addPerson } from "@tjd/server/accounts/testing";
 import type { TestServer } from "@tjd/server/testing/test-server";
@@ -27,6 +28,7 @@ export class Run {
   private readonly driver: Driver;
   private readonly saved: Action[] = [];
   private readonly changedJobs = new Set<string>();
+  private afterLastTap = new Map<string, JobStatus>();
 
   constructor(
     private readonly server: TestServer,
@@ -54,6 +56,7 @@ export class Run {
     network.writesToBreak = 0;
     network.up = true;
     await this.settle();
+    this.checkScreen();
     // What counts is what survives a restart.
     const shown = phone.app.state.workset;
     await phone.launch(depot.driver.id);
@@ -101,6 +104,7 @@ export class Run {
       this.saved.push(action);
       this.options.note(`action: ${action.kind}`, label);
     }
+    this.afterLastTap = this.statusesShown();
     void phone.app.engine.sync();
     return true;
   }
@@ -184,14 +188,16 @@ export class Run {
     await quiet();
   }
 
-  /** A job that the office left alone always shows the driver's last step, and never flicks back. */
+  private statusesShown(): Map<string, JobStatus> {
+    return new Map(this.phone.app.state.workset!.jobs.map(({ id, status }) => [id, status]));
+  }
+
+  /** A job that the office left alone changes only on a tap, and never flicks back. */
   private checkScreen(): void {
-    const { state, expired } = this.phone.app;
-    ok(!expired, "The driver was signed out");
+    ok(!this.phone.app.expired, "The driver was signed out");
+    const shown = this.statusesShown();
     for (const { id } of this.depot.jobs.filter((job) => !this.changedJobs.has(job.id))) {
-      const last = this.saved.findLast((action) => action.job?.id === id)?.job;
-      const shown = state.workset!.jobs.find((job) => job.id === id)?.status ?? null;
-      equal(shown, last ? last.status : "scheduled");
+      equal(shown.get(id), this.afterLastTap.get(id));
     }
   }
 

@@ -18,6 +18,7 @@ test("through every kind of fault, each action is applied exactly once or parked
       "action parked in view",
       "action: defect",
       "action: decline",
+      "action: trailer swap",
       "action: short delivery",
       "action: could not deliver",
     ]),

@@ -53,7 +53,7 @@ export async function judge({
       wanted,
       `${label} was ${outcome}, but the server has ${JSON.stringify(copies)}`,
     );
-    ok(!parked || changedJobs?.has(action.job?.id ?? ""), `${label} was ${outcome} for no cause`);
+    ok(!parked || changedJobs?.has(action.jobId ?? ""), `${label} was ${outcome} for no cause`);
 
     for (const { key } of action.operation.files?.(action.payload) ?? []) {
       const bad = badFiles?.has(key);
