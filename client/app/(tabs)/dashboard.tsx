@@ -7,7 +7,9 @@ import NeedsAttention from "@/app/(screens)/dashboard/needs-attention";
 import TimeLeft from "@/app/(screens)/dashboard/time-left";
 import AlertBell from "@/components/AlertBell";
 import BlockedShifts from "@/components/BlockedShifts";
+import Card from "@/components/Card";
 import Columns from "@/components/Columns";
+import ExpiringDocuments from "@/components/ExpiringDocuments";
 import LiveMap from "@/components/LiveMap";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
@@ -49,6 +51,9 @@ export default function Dashboard(): ReactNode {
       </Section>
       <Columns minWidth={340}>
         <TimeLeft />
+        <Card variant="outlined" title={t("expiring")}>
+          <ExpiringDocuments />
+        </Card>
       </Columns>
     </Screen>
   );

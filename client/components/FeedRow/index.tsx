@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: size.input,
     paddingVertical: space.md,
+    // The wash reaches past the text, which stays in line with what is above it.
+    marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
     borderBottomWidth: 1,
     borderColor: color.rule,

@@ -47,15 +47,19 @@ export default function Header({ title, centred, left, right, onBack }: HeaderPr
   }
   return (
     <View role="banner" style={styles.header}>
-      <Row gap="none" style={styles.slot}>
-        {back}
-        {left}
+      <Row style={styles.side}>
+        <Row gap="none" style={styles.slot}>
+          {back}
+          {left}
+        </Row>
       </Row>
       <Text size="bar" heading={1} align="center" lines={2}>
         {title}
       </Text>
-      <Row gap="none" justify="end" style={[styles.slot, styles.rightSlot]}>
-        {right}
+      <Row justify="end" style={styles.side}>
+        <Row gap="none" justify="end" style={styles.slot}>
+          {right}
+        </Row>
       </Row>
     </View>
   );
@@ -73,6 +77,6 @@ const styles = StyleSheet.create({
   },
   wide: { minHeight: size.wideHeader, gap: space.md },
   // Equal shares of the spare width keep the title centred for as long as the slots' content allows.
-  slot: { flexGrow: 1, flexBasis: "auto", minWidth: size.target },
-  rightSlot: { paddingRight: space.xs },
+  side: { flexGrow: 1, paddingHorizontal: 2 },
+  slot: { minWidth: size.target },
 });

@@ -2,6 +2,7 @@ import { useEffect, useId, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { motionMs, size, space } from "@/constants/theme";
+import { useLayout } from "@/hooks/use-layout";
 import ToastBody from "./body";
 import { useToast } from "./message";
 
@@ -11,6 +12,8 @@ const hide = (): void => useToast.setState({ message: undefined });
 export function ToastOutlet(): ReactNode {
   const id = useId();
   const message = useToast((state) => (state.outlets.at(-1) === id ? state.message : undefined));
+  // A narrow header has no room for it, and Back must stay in reach.
+  const { isWide } = useLayout();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -28,7 +31,10 @@ export function ToastOutlet(): ReactNode {
   }, [message]);
 
   return (
-    <View role="status" style={[styles.region, { top: top + size.header + space.sm }]}>
+    <View
+      role="status"
+      style={[styles.region, { top: top + space.sm + (isWide ? 0 : size.header) }]}
+    >
       {message && <ToastBody {...message} onClose={hide} />}
     </View>
   );

@@ -10,6 +10,7 @@ export const { useText, t } = defineText("dashboard", {
   jobs: "Jobs",
   deliveredToday: "Delivered today",
   cancelledToday: "{{count}} cancelled today",
+  expiring: "Expiring documents",
   map: "On the road",
   fatigue: {
     title: "Fatigue",

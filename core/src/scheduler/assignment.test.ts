@@ -179,7 +179,7 @@ test("a job that is moved is not counted twice", () => {
 test("a job under way counts only the work that is left", () => {
   const underWay = job(1, "10T02:00", 5 * 60, { status: "in_transit" });
   const working = facts({ work: [{ start: at("10T02:00"), end: Infinity }] });
-  expect(outlooksOf([underWay], working).get("job-1")).toMatchObject({
+  expect(new Map(outlooksOf([underWay], working)).get("job-1")).toMatchObject({
     endAt: now + HOUR,
     flags: [],
   });
@@ -196,7 +196,7 @@ test("jobs that overlap are both flagged, and jobs that only touch are not", () 
     job(3, "10T10:00", 60),
     job(4, "10T11:00", 30),
   ];
-  const outlooks = outlooksOf(jobs, facts());
+  const outlooks = new Map(outlooksOf(jobs, facts()));
   expect(jobs.map(({ id }) => kinds(outlooks.get(id)))).toEqual([
     ["overlap"],
     ["overlap"],

@@ -17,8 +17,8 @@ const breachIn = (outlook: Outlook | undefined): Flag | undefined =>
  */
 export function assess(job: PlannedJob, plan: readonly PlannedJob[], facts: Facts): Assessment {
   const others = plan.filter((other) => other.id !== job.id);
-  const before = outlooksOf(plan, facts);
-  const after = outlooksOf([...others, job], facts);
+  const before = new Map(outlooksOf(plan, facts));
+  const after = new Map(outlooksOf([...others, job], facts));
   const outlook = after.get(job.id)!;
   const knockOn = others.flatMap((other): Flag[] => {
     const breach = breachIn(after.get(other.id));

@@ -112,9 +112,14 @@ function outlookOf(
   };
 }
 
-/** Each job's outlook, by id. A job whose driver is not among the facts only counts for overlaps. */
-export function outlooksOf(jobs: readonly PlannedJob[], facts: Facts): Map<string, Outlook> {
-  const outlooks = new Map<string, Outlook>();
+/**
+ * Each job's id and outlook, worked out as they are asked for. A job whose driver is not among
+ * the facts only counts for overlaps.
+ */
+export function* outlooksOf(
+  jobs: readonly PlannedJob[],
+  facts: Facts,
+): Generator<[string, Outlook]> {
   const overlaps = overlapFlags(jobs);
   for (const [driverId, own] of groupBy(jobs, (job) => job.driverId)) {
     const driver = facts.drivers.get(driverId);
@@ -134,8 +139,7 @@ export function outlooksOf(jobs: readonly PlannedJob[], facts: Facts): Map<strin
         ...fatigueFlags(job, projection, driver, untimed, facts),
         ...(overlaps.get(job.id) ?? []),
       ];
-      outlooks.set(job.id, { ...outlook, flags: worstFirst(flags) });
+      yield [job.id, { ...outlook, flags: worstFirst(flags) }];
     }
   }
-  return outlooks;
 }

@@ -2,15 +2,27 @@ import type { Board, BoardQuery } from "@tjd/core/contracts/scheduler";
 import { LIMITS } from "@tjd/core/limits";
 import { driverFlags, inductionFlags, unitFlags } from "@tjd/core/scheduler/crew-flags";
 import { worstFirst } from "@tjd/core/scheduler/flags";
-import { outlooksOf } from "@tjd/core/scheduler/outlook";
+import { outlooksOf, type Outlook } from "@tjd/core/scheduler/outlook";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { isPowered } from "@tjd/core/vehicles/types";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { z } from "zod";
 import type { Read } from "../http/context";
 import { inductionGaps } from "../inductions/standings";
 import { factsAbout, isActiveDriver, planBegins, plannedJobOf } from "./facts";
 import { presentBoardJob } from "./present";
 import { deliveredJobs, earliestDrafts, peopleOf, plannedJobs, unitsOf } from "./queries";
+
+const JOBS_PER_TURN = 25;
+
+/** Projecting a large fleet's week takes long enough that other requests must not wait for it. */
+async function inTurns(pending: Iterable<[string, Outlook]>): Promise<Map<string, Outlook>> {
+  const outlooks = new Map<string, Outlook>();
+  for (const [id, outlook] of pending) {
+    if (outlooks.set(id, outlook).size % JOBS_PER_TURN === 0) await nextTurn();
+  }
+  return outlooks;
+}
 
 export async function readBoard(read: Read, query: z.output<typeof BoardQuery>): Promise<Board> {
   const {
@@ -31,7 +43,7 @@ export async function readBoard(read: Read, query: z.output<typeof BoardQuery>):
   );
   const units = await unitsOf(db, orgId);
   const facts = await factsAbout(read, drivers, units);
-  const outlooks = outlooksOf(planned.map(plannedJobOf), facts);
+  const outlooks = await inTurns(outlooksOf(planned.map(plannedJobOf), facts));
   const today = dateIn(timezone, now);
   const gaps = await inductionGaps(read, today);
   const days = { today, lastDay: today };

@@ -2,6 +2,7 @@ import type { BoardJob, JobOutlook } from "@tjd/core/contracts/scheduler";
 import type { Outlook } from "@tjd/core/scheduler/outlook";
 import { iso } from "@tjd/core/time/iso";
 import { fromJson } from "../db/table";
+import { isOnDriverPhone } from "../jobs/present";
 import type { BoardJobRow } from "./queries";
 
 export function presentOutlook({ endAt, breaks, flags, earliestStart }: Outlook): JobOutlook {
@@ -24,6 +25,6 @@ export function presentBoardJob(row: BoardJobRow, outlook?: Outlook): BoardJob {
     plannedStart: iso(row.plannedStart),
     windowStart: iso(row.windowStart),
     windowEnd: iso(row.windowEnd),
-    onDriverPhone: row.driverSeenVersion === row.version,
+    onDriverPhone: isOnDriverPhone(row),
   };
 }

@@ -34,7 +34,7 @@ function metricsFor(gridWidth: number, textScale: number): Metrics {
     nameWidth,
     nameHeight: isRoomy ? 0 : 30 * textScale,
     chipHeight: 48 * textScale + 6,
-    minChipWidth: 84 * textScale,
+    minChipWidth: 92 * textScale,
   };
 }
 

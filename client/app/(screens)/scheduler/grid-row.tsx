@@ -1,4 +1,5 @@
 import type { BoardJob } from "@tjd/core/contracts/scheduler";
+import { worstFirst } from "@tjd/core/scheduler/flags";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { lookOf } from "@/components/FlagList/look";
@@ -19,8 +20,8 @@ interface GridRowProps {
 function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProps): ReactNode {
   const t = useText();
   const nameIsAbove = metrics.nameWidth === 0;
-  const flag =
-    row.flags[0] ?? jobs.flatMap(({ job }) => job.flags).find(({ kind }) => kind === "fatigue");
+  const breaches = jobs.flatMap(({ job }) => job.flags).filter(({ kind }) => kind === "fatigue");
+  const [flag] = worstFirst([...row.flags, ...breaches]);
   const look = flag && lookOf(flag);
 
   const breaksOf = (job: BoardJob, top: number): ReactNode =>

@@ -6,7 +6,9 @@ import type { Zone } from "@tjd/core/time/zones";
 import { createContext, memo, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { lookOf } from "@/components/FlagList/look";
+import Icon from "@/components/Icon";
 import { STATUS_TONES } from "@/components/JobStatusPill";
+import Row from "@/components/Row";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { radius, space, tones } from "@/constants/theme";
@@ -32,6 +34,7 @@ interface JobChipProps {
 }
 
 const NARROW = 64;
+const MARK = 14;
 
 /** The one thing most worth saying under a job, and the tone that goes with it. */
 function standingOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
@@ -41,7 +44,7 @@ function standingOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
   const tone = STATUS_TONES[job.status];
   if (job.status === "draft")
     return { word: t("job.weight", { weight: formatNumber(job.weightKg) }), tone };
-  if (!job.onDriverPhone && job.status !== "delivered") return { word: t("job.notOnPhone"), tone };
+  if (!job.onDriverPhone) return { word: t("job.notOnPhone"), tone };
   return {
     word:
       flag?.kind === "fatigue_unchecked" ? t(`flag.${flag.kind}`) : jobText(`status.${job.status}`),
@@ -58,6 +61,7 @@ function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNo
   const number = t("job.number", { number: job.number });
   const start = (isPlaced ? formatTime : formatDayTime)(zone, startAt);
   const flags = job.flags.map((flag) => t(`flag.${flag.kind}`));
+  if (!job.onDriverPhone) flags.push(t("job.notOnPhone"));
   const label = [
     t("job.name", { number: job.number, customer: job.customer }),
     formatDayTime(zone, startAt),
@@ -91,9 +95,20 @@ function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNo
       >
         {isNarrow ? number : job.customer}
       </Text>
-      <Text size="caption" weight="medium" tone={tone} lines={1}>
-        {word}
-      </Text>
+      <Row gap="none" justify="between">
+        {isNarrow ? (
+          job.flags[0] && (
+            <Icon name={lookOf(job.flags[0]).icon} size={MARK} tone={lookOf(job.flags[0]).tone} />
+          )
+        ) : (
+          <Text size="caption" weight="medium" tone={tone} lines={1}>
+            {word}
+          </Text>
+        )}
+        {!job.onDriverPhone && (isNarrow || word !== t("job.notOnPhone")) && (
+          <Icon name="phonelink-off" size={MARK} tone="neutral" />
+        )}
+      </Row>
     </Touchable>
   );
 }

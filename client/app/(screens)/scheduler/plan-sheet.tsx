@@ -71,9 +71,7 @@ export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps
       <Row wrap>
         <JobStatusPill status={job.status} />
         <Pill label={t("job.weight", { weight: formatNumber(job.weightKg) })} />
-        {isScheduled && !job.onDriverPhone && (
-          <Pill label={jobText("flag.notOnPhone")} tone="warning" />
-        )}
+        {!job.onDriverPhone && <Pill label={jobText("flag.notOnPhone")} tone="warning" />}
       </Row>
       <IconText icon="schedule" tone="neutral">
         {t("range", { from: dateTime(job.windowStart), to: dateTime(job.windowEnd) })}

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { parseDate } from "@tjd/core/fields/dates";
-import { dateIn, type CalendarDate } from "@tjd/core/time/calendar";
-import { MINUTE } from "@tjd/core/time/units";
+import type { CalendarDate } from "@tjd/core/time/calendar";
 import { useMemo } from "react";
-import { useNow } from "@/hooks/use-now";
 import { useTimeText } from "@/hooks/use-time-text";
+import { useToday } from "@/hooks/use-today";
 import type { RowKind } from "./lanes";
 import type { SchedulerParams } from "./params";
 import { periodOf, type Period, type SpanName } from "./period";
@@ -21,7 +20,7 @@ export interface Choices {
 export function useChoices(params: SchedulerParams["Scheduler"] = {}): Choices {
   const navigation = useNavigation();
   const { zone } = useTimeText();
-  const today = dateIn(zone, useNow(MINUTE));
+  const today = useToday();
   const asked = parseDate(params.date ?? "");
   const date = asked.ok ? asked.value : today;
   const span = params.span === "week" ? "week" : "day";
