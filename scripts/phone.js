@@ -17,7 +17,7 @@ The phone will use ${apiUrl} (set API_URL for another server).
 
 1. Start the server where the phone can reach it, in another terminal:
      HOST=${address ?? "0.0.0.0"} npm start
-2. Install a development build. Expo Go cannot log GPS in the background.
+2. Install a development build. Expo Go lacks the background location and alarms.
      cd client && npx expo run:android --device --no-bundler    (or run:ios)
 `);
   await expo(["start", "--dev-client", ...process.argv.slice(2)], { env: { API_URL: apiUrl } });

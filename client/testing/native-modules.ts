@@ -30,6 +30,14 @@ jest.mock("expo-linking", () => ({
   getLinkingURL: () => null,
   addEventListener: jest.fn(),
   openSettings: jest.fn(),
+  openURL: jest.fn(),
+}));
+
+// jest-expo has none of the modules that only Android has.
+jest.mock("expo-intent-launcher/build/ExpoIntentLauncher", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
+  setNotificationChannelAsync: jest.fn(),
 }));
 
 // Every call is a mock, and location starts out allowed.

@@ -26,7 +26,7 @@ export function contextOptions(
     timezoneId: "Australia/Brisbane",
     reducedMotion: "reduce",
     serviceWorkers: offlineCopy ? "allow" : "block",
-    permissions: others.geolocation ? ["geolocation"] : [],
+    permissions: others.geolocation ? ["geolocation"] : undefined,
     ...others,
   };
 }

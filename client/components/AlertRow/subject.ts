@@ -8,21 +8,31 @@ export type Destination = {
 
 const FATIGUE = ["fatigue_warning", "fatigue_breach", "rest_review", "work_amended"];
 
-function forOffice({ kind, driverId, jobId, shiftId, detail }: Alert): Destination | undefined {
+function forOffice({
+  kind,
+  refId,
+  driverId,
+  jobId,
+  shiftId,
+  detail,
+}: Alert): Destination | undefined {
   if (driverId && FATIGUE.includes(kind)) return { name: "DriverFatigue", params: { driverId } };
   if (jobId && kind.startsWith("load_")) return { name: "LoadReview", params: { jobId } };
   if (kind.startsWith("partner_") && !jobId) return { name: "Partners" };
-  if (detail.defectId) return { name: "Defects" };
-  if (kind === "expiry") return { name: "Register" };
-  if (kind === "review_waiting") return { name: "InductionReviews" };
+  if (kind === "defect_reported" || detail.defectId) return { name: "Defects" };
+  if (detail.subject === "licence") return { name: "Register", params: { tab: "pending" } };
+  if (detail.subject === "document") return { name: "Register", params: { tab: "due" } };
+  if (detail.subject === "induction")
+    return { name: "InductionReview", params: { recordId: refId } };
   if (jobId) return { name: "OfficeJob", params: { jobId } };
   return shiftId ? { name: "OfficeShift", params: { shiftId } } : undefined;
 }
 
-function forDriver({ kind, jobId, shiftId }: Alert): Destination | undefined {
+function forDriver({ kind, jobId, shiftId, detail }: Alert): Destination | undefined {
   if (FATIGUE.includes(kind)) return { name: "RestLog" };
-  if (kind === "expiry" || kind === "unlicensed_shift") return { name: "MyLicence" };
-  if (kind === "review_decided") return { name: "Inductions" };
+  if (detail.subject === "induction") return { name: "Inductions" };
+  if (detail.subject === "licence" || detail.subject === "document" || kind === "unlicensed_shift")
+    return { name: "MyLicence" };
   if (jobId) return { name: "JobDetail", params: { jobId } };
   return shiftId ? { name: "Home" } : undefined;
 }
