@@ -163,7 +163,7 @@ test("an amendment keeps its original in view, for the driver and the office", a
   const shift = await startShift(driver, await addVehicle(admin), { startAt: iso(SIX_AM - DAY) });
   await endShift(driver, shift, { endAt: iso(SIX_AM - DAY + 6 * HOUR) });
 
-  const page = await open(driver, "/rest-log");
+  const page = await open(driver, "/rest-log", await allowTracking(driver));
   await expect(mainOf(page)).toContainText(
     "The 5.5 h from Sun 6 Jun, 06:00 held 5 h 30 min of work",
   );
@@ -209,7 +209,7 @@ test("a new driver declares recent work, and the gauge follows the firm's own li
   await expect(mainOf(office)).toContainText("Most work in 24 h: 6 h 30 min");
   await inspect(office, "limits");
 
-  const page = await open(firm.driver, "/home");
+  const page = await open(firm.driver, "/home", await allowTracking(firm.driver));
   await expect(gaugeOn(page)).toContainText("History incomplete");
   await goTo(page, "Rest log");
   await button(page, "Confirm history").click();

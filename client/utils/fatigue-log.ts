@@ -1,6 +1,4 @@
-import { dutyStateAt } from "@tjd/core/fatigue/gauge";
 import { readLog, type ReadLog } from "@tjd/core/fatigue/log";
-import { workUntil } from "@tjd/core/fatigue/record";
 import type { Workset } from "@/sync/operation";
 
 const readLogs = new WeakMap<Workset, ReadLog>();
@@ -21,10 +19,4 @@ export function fatigueLogOf(workset: Workset): ReadLog {
   });
   readLogs.set(workset, log);
   return log;
-}
-
-/** When the break that the driver is on began, or null when they are not on one. */
-export function breakSince(workset: Workset, now: number): number | null {
-  const { record } = fatigueLogOf(workset);
-  return dutyStateAt(record, now) === "break" ? (workUntil(record, now).pop()?.end ?? null) : null;
 }

@@ -1,0 +1,82 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { iso } from "@tjd/core/time/iso";
+import { MINUTE } from "@tjd/core/time/units";
+import { openSettings } from "expo-linking";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { now } from "@/device/clock";
+import { pulls, renderAsDriver } from "@/testing/render-app";
+import { allowBreakWarnings, checkBreakWarnings, startBreakWarnings } from "./break-warnings";
+
+type Request = Notifications.NotificationRequestInput & { trigger: { seconds?: number } };
+
+const mockSystem = { waiting: [] as Request[], shown: [] as Request[], granted: true };
+
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { MAX: 7 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: mockSystem.granted, canAskAgain: false }),
+  getAllScheduledNotificationsAsync: async () => mockSystem.waiting,
+  cancelAllScheduledNotificationsAsync: async () => (mockSystem.waiting = []),
+  scheduleNotificationAsync: async (request: Request) =>
+    (request.trigger.seconds ? mockSystem.waiting : mockSystem.shown).push(request),
+}));
+
+const waiting = () =>
+  mockSystem.waiting.map(({ content, trigger }) => [
+    content.title,
+    Math.round(trigger.seconds! / 60),
+  ]);
+
+async function workingFor(minutes: number) {
+  const { fatigue } = pulls.newDriver.own;
+  const shifts = [
+    { id: "shift", workStartAt: iso(now() - minutes * MINUTE), endAt: null, lightVehicle: false },
+  ];
+  await renderAsDriver("/rest-log", { fatigue: { ...fatigue, shifts } });
+  await act(checkBreakWarnings);
+}
+
+beforeAll(startBreakWarnings);
+beforeEach(() => Object.assign(mockSystem, { waiting: [], shown: [], granted: true }));
+afterEach(() => act(checkBreakWarnings));
+
+test("warnings are scheduled with sound and no signal, and cancelled when work stops", async () => {
+  await workingFor(60);
+  expect(waiting()).toEqual([
+    ["Break due in 30 min", 225],
+    ["Break due in 10 min", 245],
+    ["Work limit reached", 255],
+  ]);
+  expect(mockSystem.waiting[0]).toMatchObject({
+    content: { sound: true },
+    trigger: { channelId: "break-warnings" },
+  });
+  const channels = jest.mocked(Notifications.setNotificationChannelAsync).mock.calls;
+  expect(channels[0]?.[0]).toBe(Platform.OS === "android" ? "break-warnings" : undefined);
+
+  fireEvent.press(screen.getByRole("button", { name: "Stop work" }));
+  await waitFor(() => expect(waiting()).toEqual([]));
+});
+
+test("of the warnings already due, only the most urgent sounds, and only once", async () => {
+  await workingFor(308);
+  await act(checkBreakWarnings);
+  expect(mockSystem.shown.map(({ content }) => content.title)).toEqual(["Break due in 10 min"]);
+  expect(waiting()).toEqual([["Work limit reached", 7]]);
+  expect(screen.getByText(/10 min warning/)).toBeOnTheScreen();
+});
+
+test("with notifications refused, the gauge says so and opens the settings", async () => {
+  await workingFor(60);
+  mockSystem.granted = false;
+  await act(allowBreakWarnings);
+  jest.mocked(openSettings).mockClear();
+  expect(screen.getByText("Break warnings are off")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("button", { name: "Allow notifications" }));
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+});
