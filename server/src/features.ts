@@ -1,6 +1,7 @@
 import { accounts } from "./accounts/feature";
 import { alerts } from "./alerts/feature";
 import { audit } from "./audit/feature";
+import { backup } from "./backup/feature";
 import { checklists } from "./checklists/feature";
 import { codes } from "./codes/feature";
 import { compliance } from "./compliance/feature";
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   accounts,
   alerts,
   audit,
+  backup,
   checklists,
   codes,
   compliance,

@@ -13,20 +13,45 @@ import type { Env, Server } from "./http/context";
 import { diskStore } from "./media/disk-store";
 import type { Settings } from "./settings";
 
+/** Where records and files are kept. */
+export interface Storage extends Pick<Env, "dialect" | "files"> {
+  db: Db;
+}
+
+export async function openStorage({ DATA_DIR, DATABASE_URL, S3_URL }: Settings): Promise<Storage> {
+  // The S3 library is large, and most servers never need it.
+  const files = S3_URL
+    ? (await import("./media/s3-store")).s3Store(S3_URL)
+    : await diskStore(join(DATA_DIR, "files"));
+  if (DATABASE_URL) return { db: openPostgres(DATABASE_URL), dialect: "postgres", files };
+  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+  return { db: openSqlite(join(DATA_DIR, "records.sqlite")), dialect: "sqlite", files };
+}
+
 /** Migrates the database and builds the rest of the server round it. */
 export async function assembleServer(
-  db: Db,
-  parts: Pick<Env, "settings" | "dialect" | "files" | "clock">,
+  { db, dialect, files }: Storage,
+  settings: Settings,
+  clock: () => number,
 ): Promise<Server> {
-  await migrate(db, parts.dialect);
+  await migrate(db, dialect);
   const secret = Buffer.from(
     await settleServerFact(db, "secret", randomBytes(32).toString("hex")),
     "hex",
   );
-  const accessTokens = await signedAccessTokens(secret, parts.clock);
+  const accessTokens = await signedAccessTokens(secret, clock);
   return {
     db,
-    env: { ...parts, secret, accessTokens, passwords: argonPasswords, features: FEATURES },
+    env: {
+      settings,
+      dialect,
+      files,
+      clock,
+      secret,
+      accessTokens,
+      passwords: argonPasswords,
+      features: FEATURES,
+    },
   };
 }
 
@@ -34,16 +59,5 @@ export async function openServer(
   settings: Settings,
   clock: () => number = Date.now,
 ): Promise<Server> {
-  const { DATA_DIR, DATABASE_URL } = settings;
-  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  const files = await diskStore(join(DATA_DIR, "files"));
-  const db = DATABASE_URL
-    ? openPostgres(DATABASE_URL)
-    : openSqlite(join(DATA_DIR, "records.sqlite"));
-  return assembleServer(db, {
-    settings,
-    dialect: DATABASE_URL ? "postgres" : "sqlite",
-    files,
-    clock,
-  });
+  return assembleServer(await openStorage(settings), settings, clock);
 }

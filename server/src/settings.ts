@@ -12,9 +12,19 @@ const Settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, "Must start with postgres://")
     .optional(),
+  S3_URL: z
+    .url()
+    .regex(
+      /^https?:\/\/[^:@/]+:[^@/]+@[^/]+\/[^/?]/,
+      "Must look like https://ACCESS_KEY:SECRET_KEY@host/bucket",
+    )
+    .optional(),
   SIGN_UP: z.enum(["link", "open", "closed"]).default("link"),
   GOOGLE_MAPS_KEY: z.string().optional(),
   SIGN_IN_TRIES: z.coerce.number().int().min(2).default(10),
+  PARTNER_CODE_TRIES: z.coerce.number().int().min(2).default(30),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1_200),
+  LOG_LEVEL: z.enum(["info", "warn", "error"]).default("warn"),
 });
 export type Settings = z.infer<typeof Settings>;
 

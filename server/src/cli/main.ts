@@ -1,27 +1,60 @@
 import { resetPasswordAsOperator } from "../accounts/invites";
-import { openServer } from "../open-server";
-import { readSettings } from "../settings";
+import { backUp } from "../backup/back-up";
+import { restore } from "../backup/restore";
+import { assembleServer, openServer, openStorage, type Storage } from "../open-server";
+import { readSettings, type Settings } from "../settings";
 import { serve } from "./serve";
 
 const USAGE = `Usage:
   tjd serve                  Serve the web app and the API
-  tjd reset-password EMAIL   Print a code that sets a new password`;
+  tjd backup FILE            Back up records and files, even while serving
+  tjd restore FILE           Restore a backup into an empty database
+  tjd reset-password EMAIL   Print a code that sets a new password
 
-async function run([command, argument]: string[]): Promise<void> {
-  if (command === "serve") return serve(await openServer(readSettings(process.env)));
-  if (command === "reset-password" && argument) {
-    const server = await openServer(readSettings(process.env));
-    const code = await resetPasswordAsOperator({ ...server, now: Date.now() }, argument).finally(
-      () => server.db.destroy(),
-    );
-    return console.log(
-      `Within 24 hours, choose "Use an invite or reset code" on the sign-in screen and enter ${code}`,
-    );
-  }
-  throw new Error(USAGE);
+Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, S3_URL, SIGN_UP and more.`;
+
+const NO_BINARY = `SQLite's binary is missing, because npm did not run its install script. Install again with:
+  npm install --global --allow-scripts=better-sqlite3 FILE.tgz`;
+
+/** Commands that take one argument, do their work and give a line to print. */
+const TASKS: Record<
+  string,
+  (storage: Storage, argument: string, settings: Settings) => Promise<string>
+> = {
+  async backup(storage, path) {
+    const { rows, files, lostFiles } = await backUp(storage, path, Date.now());
+    const done = `Backed up ${rows} rows and ${files} files to ${path}`;
+    if (lostFiles.length > 0)
+      throw new Error(
+        `${done}, but these files are missing or damaged in the store:\n${lostFiles.join("\n")}`,
+      );
+    return done;
+  },
+  restore: async (storage, path) =>
+    `Restored the backup taken at ${(await restore(storage, path)).takenAt}`,
+  async "reset-password"(storage, email, settings) {
+    const server = await assembleServer(storage, settings, Date.now);
+    const code = await resetPasswordAsOperator({ ...server, now: Date.now() }, email);
+    return `Within 24 hours, choose "Use an invite or reset code" on the sign-in screen and enter ${code}`;
+  },
+};
+
+async function run([command = "help", ...operands]: string[]): Promise<void> {
+  if (["help", "--help", "-h"].includes(command)) return console.log(USAGE);
+  const settings = readSettings(process.env);
+  if (command === "serve" && operands.length === 0) return serve(await openServer(settings));
+  if (!Object.hasOwn(TASKS, command) || operands.length !== 1) throw new Error(USAGE);
+  const storage = await openStorage(settings);
+  console.log(
+    await TASKS[command]!(storage, operands[0]!, settings).finally(() => storage.db.destroy()),
+  );
 }
 
-await run(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
+await run(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    error.message.includes("Could not locate the bindings file")
+      ? NO_BINARY
+      : error.message || error.code,
+  );
   process.exit(1);
 });

@@ -18,3 +18,11 @@ export async function settleServerFact(db: Db, name: string, value: string): Pro
     .execute();
   return (await readServerFact(db, name))!;
 }
+
+export async function setServerFact(db: Db, name: string, value: string): Promise<void> {
+  await db
+    .insertInto("serverFacts")
+    .values({ name, value })
+    .onConflict((clash) => clash.column("name").doUpdateSet({ value }))
+    .execute();
+}

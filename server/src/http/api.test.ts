@@ -5,6 +5,7 @@ import { serverForFile } from "../testing/server-for-file";
 import { mountRoute } from "./mount-route";
 
 const server = await serverForFile();
+const limited = await serverForFile({ settings: { REQUESTS_PER_MINUTE: "5" } });
 
 test("a repeated write gets its first answer, and a reused key is refused", async () => {
   const { admin } = await staffedFirm(server);
@@ -46,4 +47,13 @@ test("the OpenAPI description lists every route", async () => {
 test("a route that does not say who may call it fails at start-up", () => {
   const route = { kind: "plain", method: "GET", url: "/secret" };
   expect(() => mountRoute(server.app, server, route)).toThrow("does not say who may call it");
+});
+
+test("past the rate limit, only that user is told to wait", async () => {
+  const { driver, dispatcher } = await staffedFirm(limited);
+  const replies = [];
+  for (let count = 0; count < 6; count++) replies.push(await driver.send("GET", "/me"));
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200, 429]);
+  expect(Number(replies[5].headers["retry-after"])).toBeGreaterThan(0);
+  expect((await dispatcher.send("GET", "/me")).status).toBe(200);
 });

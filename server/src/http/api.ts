@@ -15,6 +15,7 @@ import { readServerFact } from "../db/server-facts";
 import { answerFor, sendAnswer } from "./answer";
 import type { Server } from "./context";
 import { mountRoute } from "./mount-route";
+import { limitRequests } from "./rate-limit";
 import { publicRoute } from "./route";
 
 export async function serveApi(api: FastifyInstance, server: Server): Promise<void> {
@@ -38,6 +39,7 @@ export async function serveApi(api: FastifyInstance, server: Server): Promise<vo
     transform: jsonSchemaTransform,
   });
 
+  const countRequest = await limitRequests(api, server.env.settings.REQUESTS_PER_MINUTE);
   const ownRoutes = [
     publicRoute({
       method: "GET",
@@ -54,7 +56,7 @@ export async function serveApi(api: FastifyInstance, server: Server): Promise<vo
     }),
   ];
   for (const route of [...ownRoutes, ...server.env.features.flatMap((feature) => feature.routes)]) {
-    mountRoute(api, server, route);
+    mountRoute(api, server, route, countRequest);
   }
   api.setNotFoundHandler((_request, reply) =>
     sendAnswer(reply, answerFor(refuse("not_found", "Route"))),

@@ -23,7 +23,6 @@ function refusalFor(error: FastifyError): Refusal | null {
   }
   if (error.statusCode === 413) return refuse("request_too_large");
   if (error.statusCode === 415) return refuse("unsupported_request");
-  if (error.statusCode === 429) return refuse("too_many_requests");
   return error.statusCode && error.statusCode < 500 ? refuse("invalid_input", error.message) : null;
 }
 

@@ -5,6 +5,7 @@ import { admit, admitBody } from "./admit";
 import { answerFor, sendAnswer } from "./answer";
 import type { Caller, Server } from "./context";
 import { deviceClockOf } from "./device-receipt";
+import type { CountRequest } from "./rate-limit";
 import type { Route } from "./route";
 import { runWrite } from "./run-write";
 
@@ -65,7 +66,12 @@ async function serve(
   );
 }
 
-export function mountRoute(api: FastifyInstance, server: Server, route: Route): void {
+export function mountRoute(
+  api: FastifyInstance,
+  server: Server,
+  route: Route,
+  countRequest: CountRequest,
+): void {
   if (route.kind !== "public" && !route.access?.length) {
     throw new Error(`${route.method} ${route.url} does not say who may call it`);
   }
@@ -75,7 +81,9 @@ export function mountRoute(api: FastifyInstance, server: Server, route: Route): 
     schema: schemaOf(route),
     onRequest: async (request, reply) => {
       reply.header("server-time", server.env.clock()).header("cache-control", "private, no-cache");
-      if (route.kind !== "public") request.caller = await admit(server, route, request);
+      if (route.kind === "public") return;
+      request.caller = await admit(server, route, request);
+      await countRequest(request, reply);
     },
     preValidation: (request, _reply, done) => {
       request.body ??= {};

@@ -3,7 +3,7 @@ import { buildApp } from "../app";
 import { openPostgres } from "../db/postgres";
 import { openSqlite } from "../db/sqlite";
 import type { Server } from "../http/context";
-import { assembleServer } from "../open-server";
+import { assembleServer, type Storage } from "../open-server";
 import { readSettings } from "../settings";
 import { sweepOnce } from "../sweep/sweep";
 import { ApiClient, type Site } from "./person";
@@ -39,15 +39,16 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const clock = testClock(options.now ?? Date.now(), options.ticking ?? false);
   const clusterUrl = process.env.TEST_DATABASE_URL;
   const scratch = clusterUrl ? await scratchDatabase(clusterUrl) : undefined;
-  const server = await assembleServer(
-    scratch ? openPostgres(scratch.url) : openSqlite(":memory:"),
-    {
-      settings: readSettings({ SIGN_UP: "open", ...options.settings }),
-      dialect: scratch ? "postgres" : "sqlite",
-      files: memoryStore(),
-      clock: clock.now,
-    },
-  );
+  const storage: Storage = scratch
+    ? { db: openPostgres(scratch.url), dialect: "postgres", files: memoryStore() }
+    : { db: openSqlite(":memory:"), dialect: "sqlite", files: memoryStore() };
+  // A test gets through days of requests in a real minute.
+  const settings = readSettings({
+    SIGN_UP: "open",
+    REQUESTS_PER_MINUTE: "1000000000",
+    ...options.settings,
+  });
+  const server = await assembleServer(storage, settings, clock.now);
   if (!options.realSignIn)
     Object.assign(server.env, { accessTokens: fixedTokens, passwords: plainPasswords });
 

@@ -1,0 +1,50 @@
+import { lastMigrationOf, migrate, refuseNewerData } from "../db/migrate";
+import type { Storage } from "../open-server";
+import { readArchive } from "./archive";
+import { FILES, Manifest, MANIFEST, TABLE_PARTS, unpackRows } from "./format";
+import { hasOrganisations, insertRows, prepareToLoad } from "./queries";
+
+const STORED_NAME = /^[0-9a-f]{64}(\.\w+)?$/;
+
+/** Reads the whole file before anything is written, so that a damaged one changes nothing. */
+async function verify(path: string): Promise<Manifest> {
+  let manifest: unknown;
+  try {
+    for await (const { name, bytes } of readArchive(path)) {
+      if (name === MANIFEST) manifest = JSON.parse(bytes.toString());
+      if (name.startsWith(FILES) && !STORED_NAME.test(name.slice(FILES.length)))
+        throw new Error(`${name} is not one of our files`);
+    }
+  } catch (error) {
+    throw new Error(`${path} cannot be read as a whole backup: ${(error as Error).message}`, {
+      cause: error,
+    });
+  }
+  refuseNewerData((manifest as Partial<Manifest> | undefined)?.migration);
+  return Manifest.parse(manifest);
+}
+
+export async function restore({ db, dialect, files }: Storage, path: string): Promise<Manifest> {
+  if ((await lastMigrationOf(db)) && (await hasOrganisations(db))) {
+    throw new Error("This database already holds an organisation. Restore into an empty one");
+  }
+  const manifest = await verify(path);
+  if (((await lastMigrationOf(db)) ?? "") > manifest.migration) {
+    throw new Error("A newer release has already set this database up. Restore into a new one");
+  }
+  await migrate(db, dialect, manifest.migration);
+  // The rows commit last, so that an interrupted restore can simply be run again.
+  await db.transaction().execute(async (loading) => {
+    await prepareToLoad(loading, dialect);
+    for await (const entry of readArchive(path)) {
+      if (entry.name.startsWith(FILES))
+        await files.put(entry.name.slice(FILES.length), entry.bytes);
+      if (entry.name.startsWith(TABLE_PARTS)) {
+        const { table, rows } = unpackRows(entry);
+        await insertRows(loading, table, rows);
+      }
+    }
+  });
+  await migrate(db, dialect);
+  return manifest;
+}

@@ -1,0 +1,36 @@
+import { GetObjectCommand, NoSuchKey, PutObjectCommand, S3Client } from "@aws-sdk/client-s3";
+import { SECOND } from "@tjd/core/time/units";
+import type { Readable } from "node:stream";
+import type { FileStore } from "./file-store";
+
+/** `address` is `https://ACCESS_KEY:SECRET_KEY@host/bucket/optional-folder?region=name`. */
+export function s3Store(address: string): FileStore {
+  const { origin, username, password, pathname, searchParams } = new URL(address);
+  const [Bucket, ...folders] = pathname.split("/").filter(Boolean);
+  const client = new S3Client({
+    endpoint: origin,
+    region: searchParams.get("region") ?? "us-east-1",
+    // Always given, or the SDK would search the environment and the network for some.
+    credentials: {
+      accessKeyId: decodeURIComponent(username),
+      secretAccessKey: decodeURIComponent(password),
+    },
+    forcePathStyle: true,
+    // Without these, a store that has stopped answering would hold each upload open for good.
+    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 30 * SECOND },
+  });
+  const placeOf = (name: string) => ({ Bucket, Key: [...folders, name].join("/") });
+  return {
+    async put(name, bytes) {
+      await client.send(new PutObjectCommand({ ...placeOf(name), Body: bytes }));
+    },
+    async open(name) {
+      try {
+        return (await client.send(new GetObjectCommand(placeOf(name)))).Body as Readable;
+      } catch (error) {
+        if (error instanceof NoSuchKey) return null;
+        throw error;
+      }
+    },
+  };
+}
