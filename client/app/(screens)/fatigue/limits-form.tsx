@@ -3,7 +3,7 @@ import { areLooserThanStandard, LIMIT_FIELDS, limitParser } from "@tjd/core/fati
 import { STANDARD_LIMITS, type CompanyLimits } from "@tjd/core/fatigue/rules";
 import { formatDuration } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import Button from "@/components/Button";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
@@ -44,7 +44,10 @@ export default function LimitsForm({ limits }: { limits: FatigueLimits }): React
     form.reset(valuesOf(await patch.mutateAsync(values)), { keepDirtyValues: false });
     toast.success(t("limits.saved"));
   });
-  const isLooser = areLooserThanStandard(form.watch());
+  const isLooser = useWatch({
+    control,
+    compute: (values: Values) => areLooserThanStandard(values),
+  });
 
   function fillInStandard(): void {
     for (const field of [...LIMIT_FIELDS, "rolling24h"] as const) {
