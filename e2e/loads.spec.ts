@@ -215,7 +215,7 @@ test("an approver works the queue by keyboard, failures first", async ({ open, s
   await button(office, "Job 1 · Harbour Hardware").press("Enter");
   await expect(office.getByText("2 failed items")).toBeVisible();
   await office.keyboard.press("p");
-  const photo = office.getByRole("dialog").getByRole("img");
+  const photo = office.getByRole("dialog").locator("img");
   await expect(photo).toBeVisible();
   const { width } = (await photo.boundingBox())!;
   await office.keyboard.press("+");

@@ -7,7 +7,9 @@ export default function PdfPages({ uri, name }: PdfPagesProps): ReactElement {
   const t = useText();
   // A `sandbox` attribute would stop the browser's viewer from loading.
   if (navigator.pdfViewerEnabled)
-    return <iframe src={uri} title={name} style={{ flex: 1, border: 0 }} />;
+    return (
+      <iframe src={`${uri}#navpanes=0&view=FitH`} title={name} style={{ flex: 1, border: 0 }} />
+    );
 
   const download = (): void =>
     Object.assign(document.createElement("a"), { href: uri, download: name }).click();
