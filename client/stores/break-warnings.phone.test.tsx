@@ -12,7 +12,6 @@ type Request = Notifications.NotificationRequestInput & { trigger: { seconds?: n
 
 const mockSystem = { waiting: [] as Request[], shown: [] as Request[], granted: true };
 
-jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { MAX: 7 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
