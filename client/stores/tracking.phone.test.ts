@@ -1,9 +1,11 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- each launch loads the modules afresh */
 import { fixAt, fixesEvery, START } from "@tjd/core/gps/testing";
 import { iso } from "@tjd/core/time/iso";
 import { SECOND } from "@tjd/core/time/units";
 
 jest.mock("expo-location");
 jest.mock("expo-task-manager");
+jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
   SchedulableTriggerInputTypes: {},

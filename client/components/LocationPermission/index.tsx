@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
 import IconText from "@/components/IconText";
@@ -10,6 +11,8 @@ import { useText } from "@/locales/en/location";
 import { checkTracking, useTracking } from "@/stores/tracking";
 import { adviceFor } from "./advice";
 import BrowserSteps from "./browser-steps";
+
+const RECHECK_MS = 2_000;
 
 const LOOKS = {
   always: { icon: "check-circle", tone: "success" },
@@ -23,7 +26,14 @@ export default function LocationPermission(): ReactNode {
   const t = useText();
   const permission = useTracking((tracking) => tracking.permission);
   const [showsSteps, setShowsSteps] = useState(false);
-  useEffect(() => void checkTracking(), []);
+  useFocusEffect(
+    useCallback(() => {
+      // The driver changes the permission somewhere else, and nothing announces it.
+      const timer = setInterval(checkTracking, RECHECK_MS);
+      void checkTracking();
+      return () => clearInterval(timer);
+    }, []),
+  );
 
   async function ask(): Promise<void> {
     await location.askPermission();

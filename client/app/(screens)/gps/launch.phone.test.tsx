@@ -5,8 +5,8 @@ import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { renderSignedOut } from "@/testing/render-app";
 
-jest.mock("expo-location");
-jest.mock("expo-intent-launcher");
+jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 
 const GRANTED = { status: "granted", granted: true, canAskAgain: true };
 const DENIED = { status: "denied", granted: false, canAskAgain: false };
