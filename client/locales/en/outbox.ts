@@ -30,6 +30,8 @@ export const { useText, t } = defineText("outbox", {
     sent: "Sent",
   },
   savedAt: "Saved {{time}}",
+  keptByServer: "The office has a copy of what you recorded.",
+  stillOffline: "Still no connection. Everything stays saved on this device.",
   heldBy: "Goes after: {{label}}",
   updateNeeded: "A newer version of the app saved this. Update the app to send it.",
   tapToRetry: "Failed, tap to retry",
@@ -37,7 +39,8 @@ export const { useText, t } = defineText("outbox", {
   dismiss: {
     action: "Dismiss",
     title: "Dismiss this item?",
-    refused: "It will be removed from this device with its files, and cannot be sent again.",
+    kept: "It will be removed from this device. The office keeps its copy.",
+    onlyCopy: "This is the only copy. It will be deleted with its files, and cannot be sent again.",
     fileMissing: "The office has the record, and will go on seeing “File missing” for this file.",
   },
   files: {

@@ -24,6 +24,8 @@ export interface OutboxItem {
   /** Failures since the last success or fresh round. Time with no signal adds none. */
   attempts: number;
   reason?: string;
+  /** The server refused it, but stored it as recorded and not applied. */
+  keptByServer?: boolean;
   retryKey?: string;
   /** How often its files were sent again because the server no longer knew them. */
   reuploads?: number;
@@ -63,7 +65,7 @@ export function withFileOutcome(item: OutboxItem, key: string, outcome: FileOutc
 }
 
 export function withFreshRound(item: OutboxItem): OutboxItem {
-  return { ...item, state: "waiting", attempts: 0, reason: undefined };
+  return { ...item, state: "waiting", attempts: 0, reason: undefined, keptByServer: undefined };
 }
 
 export interface OutboxCounts {

@@ -1,5 +1,5 @@
 import type { Api } from "../api/api";
-import { isFinalRefusal } from "../api-error";
+import { isFinalRefusal, type ApiError } from "../api-error";
 import type { OperationRegistry } from "../registry";
 import { filesOf, outstandingFiles, type OutboxItem } from "./item";
 import { inSendingOrder } from "./order";
@@ -38,6 +38,11 @@ function withFilesToSendAgain(item: OutboxItem, retryKey: string): OutboxItem {
   return { ...item, retryKey, reuploads, files: undefined };
 }
 
+/** A conflict commits with its evidence, unless the request itself was at fault. */
+function keepsRecord({ status, code }: ApiError): boolean {
+  return status === 409 && code !== "unknown_file" && code !== "key_reused";
+}
+
 /** True when the next item can be tried. */
 async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
   const { api, queue, retries, operations } = ports;
@@ -53,7 +58,12 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
       (item.reuploads ?? 0) < MAX_RETRIES;
     change = canSendFilesAgain
       ? (latest) => withFilesToSendAgain(latest, ports.newId())
-      : (latest) => ({ ...latest, state: "refused", reason: error.message });
+      : (latest) => ({
+          ...latest,
+          state: "refused",
+          reason: error.message,
+          keptByServer: keepsRecord(error),
+        });
   }
   await queue.update(item.id, change);
   retries.forget(item.id);

@@ -48,9 +48,10 @@ export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
   const retry = (): Promise<void> => retryItem(item.id);
 
   async function dismiss(): Promise<void> {
+    const refused = item.keptByServer ? "dismiss.kept" : "dismiss.onlyCopy";
     const sure = await confirm({
       title: t("dismiss.title"),
-      message: t(item.state === "refused" ? "dismiss.refused" : "dismiss.fileMissing"),
+      message: t(item.state === "refused" ? refused : "dismiss.fileMissing"),
       confirmLabel: t("dismiss.action"),
       danger: true,
     });
@@ -69,6 +70,7 @@ export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
           {item.reason}
         </Text>
       )}
+      {item.keptByServer && <Text>{t("keptByServer")}</Text>}
       {standing === "queued" && heldBy && (
         <Text tone="muted">{t("heldBy", { label: heldBy.label })}</Text>
       )}

@@ -11,17 +11,18 @@ const PAGE = 30;
 interface ItemSectionProps {
   title: string;
   hint?: string;
+  right?: ReactNode;
   items: OutboxItem[];
   /** By an item's id, the earlier item that must go first. */
   holders?: Map<string, OutboxItem | undefined>;
 }
 
-export default function ItemSection({ title, hint, items, holders }: ItemSectionProps): ReactNode {
+export default function ItemSection({ items, holders, ...heading }: ItemSectionProps): ReactNode {
   const t = useText();
   const [shown, setShown] = useState(PAGE);
   if (items.length === 0) return null;
   return (
-    <Section title={title} hint={hint}>
+    <Section {...heading}>
       {items.slice(0, shown).map((item) => (
         <ItemCard key={item.id} item={item} heldBy={holders?.get(item.id)} />
       ))}

@@ -1,14 +1,16 @@
 import { MINUTE } from "@tjd/core/time/units";
 import { useMemo, type ReactNode } from "react";
+import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Notice from "@/components/Notice";
 import OtherUsersWaiting from "@/components/OtherUsersWaiting";
 import Screen from "@/components/Screen";
 import StorageWarning from "@/components/StorageWarning";
+import { toast } from "@/components/Toast";
 import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/outbox";
 import { useSyncState } from "@/stores/engine";
-import { syncNow } from "@/stores/outbox";
+import { retryFailedItems, syncNow } from "@/stores/outbox";
 import { isAnswered, needsAttention } from "@/sync/outbox/item";
 import { inSendingOrder } from "@/sync/outbox/order";
 import { allOperations } from "@/sync/registry";
@@ -32,15 +34,14 @@ export default function Outbox(): ReactNode {
   const waiting = listed.filter((item) => !isAnswered(item));
   const sent = listed.filter((item) => isAnswered(item) && !needsAttention(item));
 
+  async function sendNow(): Promise<void> {
+    await retryFailedItems();
+    await syncNow();
+    if (!useSyncState.getState().online) toast.warning(t("stillOffline"));
+  }
+
   return (
-    <Screen
-      title={t("title")}
-      width="form"
-      onRefresh={syncNow}
-      action={
-        waiting.length > 0 ? { label: t("sendNow"), icon: "sync", onPress: syncNow } : undefined
-      }
-    >
+    <Screen title={t("title")} width="form" onRefresh={sendNow}>
       {unreadable > 0 && (
         <Notice
           tone="danger"
@@ -49,13 +50,14 @@ export default function Outbox(): ReactNode {
         />
       )}
       <StorageWarning />
-      {waiting.length > 0 && <EvictionWarning />}
       <ItemSection title={t("attention.title")} hint={t("attention.hint")} items={attention} />
+      {waiting.length > 0 && <EvictionWarning />}
       <ItemSection
         title={t("waiting.title")}
         hint={t("waiting.hint")}
         items={waiting}
         holders={holders}
+        right={<Button label={t("sendNow")} icon="sync" size="small" fit onPress={sendNow} />}
       />
       <ItemSection title={t("sent")} items={sent} />
       {listed.length === 0 && unreadable === 0 && (
@@ -63,7 +65,7 @@ export default function Outbox(): ReactNode {
           art="done"
           title={t("empty.title")}
           message={t("empty.message", { ago: agoText(now - (pulledAt ?? now)) })}
-          action={{ label: t("empty.check"), onPress: syncNow }}
+          action={{ label: t("empty.check"), onPress: sendNow }}
         />
       )}
       <OtherUsersWaiting />
