@@ -51,7 +51,7 @@ jest.mock("expo-location", () => {
 });
 
 // Under Jest the library takes itself to be in Expo Go, and warns about push.
-jest.mock("expo-notifications/build/warnOfExpoGoPushUsage");
+jest.mock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));
 
 // The phone has no signal.
 jest.requireActual("axios").defaults.adapter = (request: object) =>
