@@ -9,7 +9,7 @@ import { checkCallerMayApprove } from "../accounts/approver";
 import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { redeemCode } from "../codes/service";
-import { fromJson, toJson } from "../db/table";
+import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { voidLoadsOffCombination } from "../loads/voiding";
 import { recordEvent } from "./event-queries";
