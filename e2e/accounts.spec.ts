@@ -48,6 +48,7 @@ test.describe("on a new server", () => {
     await page.getByLabel("Office phone").fill("(07) 3000 1234");
     await button(page, "Save").click();
     await expect(page.getByText("Organisation saved")).toBeVisible();
+    await expect(page.getByText("This server has never been backed up")).toBeVisible();
     await inspect(page, "organisation");
     await button(page, "Make a sign-up link").click();
 

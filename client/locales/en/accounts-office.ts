@@ -48,6 +48,12 @@ export const { useText, t } = defineText("accounts-office", {
     notCopied: "Couldn't copy. Select the link and copy it yourself",
     done: "Done",
   },
+  backup: {
+    title: "Backups",
+    last: "Last backup: {{when}} ({{ago}})",
+    never: "This server has never been backed up",
+    ask: "Ask whoever runs it to run tjd backup.",
+  },
   organisation: {
     title: "Organisation",
     details: "Details",

@@ -10,6 +10,7 @@ import { api } from "@/config/api";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/accounts-office";
 import HandOverSheet, { type HandOver } from "./hand-over-sheet";
+import LastBackup from "./last-backup";
 import OrganisationForm from "./organisation-form";
 import { useSignUpMode } from "./use-sign-up-mode";
 
@@ -58,6 +59,7 @@ export default function Organisation(): ReactElement {
           </>
         )}
       </ServerData>
+      <LastBackup />
       <SurveillanceAdvice />
       {needsLinks && <SignUpLinkSection />}
     </Screen>

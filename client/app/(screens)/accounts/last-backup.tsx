@@ -1,0 +1,32 @@
+import type { BackupStatus } from "@tjd/core/contracts/backup";
+import { DAY, MINUTE } from "@tjd/core/time/units";
+import type { ReactElement } from "react";
+import Notice from "@/components/Notice";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import { useNow } from "@/hooks/use-now";
+import { useServerData } from "@/hooks/use-server-data";
+import { useTimeText } from "@/hooks/use-time-text";
+import { useText } from "@/locales/en/accounts-office";
+
+const OVERDUE_MS = 2 * DAY;
+
+function Standing({ at }: { at: string | null }): ReactElement {
+  const t = useText();
+  const now = useNow(MINUTE);
+  const { dateTime, ago } = useTimeText();
+  const last = at ? t("backup.last", { when: dateTime(at), ago: ago(at) }) : t("backup.never");
+  if (at && now - Date.parse(at) <= OVERDUE_MS) return <Text>{last}</Text>;
+  return <Notice tone="warning" title={last} message={t("backup.ask")} />;
+}
+
+export default function LastBackup(): ReactElement {
+  const t = useText();
+  const query = useServerData<BackupStatus>("/backup-status");
+  return (
+    <Section title={t("backup.title")}>
+      <ServerData query={query}>{({ lastBackupAt }) => <Standing at={lastBackupAt} />}</ServerData>
+    </Section>
+  );
+}
