@@ -62,8 +62,10 @@ export default function Home(): ReactElement {
           ) : (
             <OffShiftCard onCorrect={enterEnd} />
           )}
+          {/* Documents matter most before a shift, and the time left during one. */}
+          {shift && <FatigueGauge />}
           <DocumentWarnings />
-          <FatigueGauge />
+          {!shift && <FatigueGauge />}
         </Stack>
         <Stack gap="xl">
           <TodaysJobs />
