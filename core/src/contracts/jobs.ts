@@ -145,11 +145,9 @@ export const JobEdit = OptionalFields.extend({
 }).partial();
 export type JobEdit = z.input<typeof JobEdit>;
 
-export const JOB_VIEWS = ["unfinished", "needs_action"] as const;
-
 export const JobsQuery = PageQuery.extend({
   status: Status.optional(),
-  view: z.enum(JOB_VIEWS).optional(),
+  view: z.enum(["unfinished", "needs_action"]).optional(),
   driverId: Id.optional(),
   vehicleId: Id.optional(),
   /** Bounds on `windowStart`: `from` is included and `to` is not. */

@@ -57,9 +57,6 @@ export function stepBefore(status: JobStatus): JobStatus | undefined {
   return steps[steps.indexOf(status) - 1];
 }
 
-export const UNFINISHED_STATUSES = JOB_STATUSES.filter((status) => !isFinished(status));
-export const ON_BOARD_STATUSES = JOB_STATUSES.filter(isOnBoard);
-
 /** Each status as it reads inside a sentence. */
 export const STATUS_PHRASES: Record<JobStatus, string> = {
   draft: "in draft",
