@@ -6,7 +6,7 @@ import {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
-import { BackHandler, StyleSheet } from "react-native";
+import { BackHandler, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Stack from "@/components/Stack";
 import { color, maxWidth, radius, space } from "@/constants/theme";
@@ -16,6 +16,15 @@ import type { SheetProps } from "./props";
 import { TextBoxContext, type TextBox } from "./text-box";
 
 const IN_SHEET = { TextBox: BottomSheetTextInput as TextBox };
+
+/** Keeps VoiceOver off the page behind. */
+function ModalLayer({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={styles.layer}>
+      {children}
+    </View>
+  );
+}
 
 export default function Sheet(props: SheetProps): ReactNode {
   return props.open ? <OpenSheet {...props} /> : null;
@@ -56,6 +65,7 @@ function OpenSheet({ title, onClose, footer, wide, children }: SheetProps): Reac
     <BottomSheetModal
       ref={sheet}
       stackBehavior="push"
+      containerComponent={ModalLayer}
       enablePanDownToClose={false}
       accessible={false}
       topInset={insets.top}
@@ -65,7 +75,7 @@ function OpenSheet({ title, onClose, footer, wide, children }: SheetProps): Reac
       handleComponent={null}
       style={{ marginHorizontal: margin }}
     >
-      <BottomSheetScrollView accessibilityViewIsModal keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Head title={title} onClose={onClose} />
         <TextBoxContext value={IN_SHEET}>
           <Stack style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
@@ -79,6 +89,7 @@ function OpenSheet({ title, onClose, footer, wide, children }: SheetProps): Reac
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   sheet: { borderRadius: radius.sheet, backgroundColor: color.page },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs },
 });

@@ -22,7 +22,10 @@ export async function countJobs(
     .whereRef("ownerOrgId", "<>", "assigneeOrgId");
   const found: StatusCount[] = [];
   for (const jobs of [carried, subcontracted]) {
-    found.push(...(await jobs.where("finishedAt", "is", null).execute()));
+    // Every job passes the second test. It leads SQLite to the index of unfinished jobs.
+    found.push(
+      ...(await jobs.where("finishedAt", "is", null).where("windowStart", ">=", 0).execute()),
+    );
     found.push(...(await jobs.where("finishedAt", ">=", finishedSince).execute()));
   }
   return found;

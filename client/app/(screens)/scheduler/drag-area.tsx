@@ -90,6 +90,7 @@ export default function DragArea({
 
   const isWebMouse = (pointer: PointerType): boolean =>
     Platform.OS === "web" && pointer === PointerType.MOUSE;
+  /* eslint-disable react-hooks/refs -- these only register callbacks, which run on input */
   const gesture = Gesture.Simultaneous(
     dragging(Gesture.Pan().activateAfterLongPress(HOLD_MS), (pointer) => !isWebMouse(pointer)),
     dragging(
@@ -99,6 +100,7 @@ export default function DragArea({
       isWebMouse,
     ),
   );
+  /* eslint-enable react-hooks/refs */
   useHoldScroll(() => Boolean(touch.current.active));
 
   const scrollAtEdge = useEffectEvent(() => {

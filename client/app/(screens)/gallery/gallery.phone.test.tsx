@@ -1,0 +1,91 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Dropdown } from "react-native-element-dropdown";
+import Overlays from "@/components/Overlays";
+import SwipeButton from "@/components/SwipeButton";
+import { useSyncState } from "@/stores/engine";
+import Gallery from ".";
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  __esModule: true,
+}));
+
+const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+async function show(content) {
+  useSyncState.setState({ firm: { organisation: { timezone: "Australia/Brisbane" } } });
+  render(
+    <NavigationContainer>
+      <Overlays>{content}</Overlays>
+    </NavigationContainer>,
+  );
+  await act(async () => {});
+}
+
+test("a form keeps what it cannot read, and submits parsed values once it can", async () => {
+  await show(<Gallery />);
+  await press("tab", "Forms");
+  await type("Email", " Mei@Example.com");
+  await type("Password", " spaces are kept ");
+  await type("Weight", "1,25");
+  await type("Expires", "5/4/27");
+  await type("Earliest pickup date", "3 oct 2027");
+  await type("Earliest pickup time", "2:30");
+  await act(async () => screen.UNSAFE_getByType(Dropdown).props.onChange({ value: "XQ42KD" }));
+  await press("radio", "Fail");
+  await press("radio", "Docket");
+  await press("checkbox", "I have read the notice");
+  await press("button", "Submit");
+  expect(screen.getAllByRole("alert").map((alert) => alert.props.children)).toEqual([
+    expect.stringContaining("unclear"),
+    expect.stringContaining("clocks skip"),
+  ]);
+  expect(screen.getByLabelText("Weight")).toHaveDisplayValue("1,25");
+
+  await type("Weight", "1.25 t");
+  await type("Earliest pickup time", "3pm");
+  await press("button", "Submit");
+  expect(JSON.parse(screen.getByText(/^\{/).props.children)).toEqual({
+    email: "mei@example.com",
+    password: " spaces are kept ",
+    weightKg: 1250,
+    expiresAt: "2027-04-05",
+    windowStart: "2027-10-03T04:00:00.000Z",
+    vehicle: "XQ42KD",
+    brakes: "Fail",
+    source: "Docket",
+    agreed: true,
+  });
+});
+
+test("a reason sheet keeps its text after a failure, and asks before dropping it", async () => {
+  await show(<Gallery />);
+  await press("button", "Ask for a reason");
+  await type("Reason", "Wrong day");
+  await press("button", "Cancel job");
+  await screen.findByText("Load not approved", {}, { timeout: 20_000 });
+  await press("button", "Go back");
+  await press("button", "Keep editing");
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Wrong day");
+});
+
+test("a step is taken by a swipe, or by a tap and a confirmation, but never by a tap alone", async () => {
+  const onConfirm = jest.fn();
+  await show(<SwipeButton label="Depart" onConfirm={onConfirm} />);
+  await press("button", "Depart");
+  expect(onConfirm).not.toHaveBeenCalled();
+  await press("button", "Confirm: Depart");
+  await act(async () => fireEvent(screen.getByRole("button", { name: "Depart" }), "swipeSuccess"));
+  expect(onConfirm).toHaveBeenCalledTimes(2);
+});
+
+test("tables and drawings render on a phone", async () => {
+  await show(<Gallery />);
+  await press("tab", "Content");
+  expect(screen.getByRole("button", { name: "Darling Downs Grain" })).toBeOnTheScreen();
+  await press("tab", "States");
+  expect(screen.getByText("documents")).toBeOnTheScreen();
+});
