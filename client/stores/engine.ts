@@ -8,11 +8,13 @@ import { withLock } from "@/device/locks";
 import { records } from "@/device/storage";
 import { ApiError } from "@/sync/api-error";
 import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine";
+import { NO_ITEMS } from "@/sync/outbox/item";
 import { allOperations } from "@/sync/registry";
 import { useSession } from "./session-state";
 
 const NOBODY: SyncState = {
   items: [],
+  counts: NO_ITEMS,
   unreadable: 0,
   firm: null,
   workset: null,

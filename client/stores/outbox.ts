@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import type { Operation } from "@/sync/operation";
-import { countItems, type OutboxCounts, type OutboxItem } from "@/sync/outbox/item";
-import { allOperations } from "@/sync/registry";
+import type { OutboxCounts, OutboxItem } from "@/sync/outbox/item";
 import type { StoredFile } from "@/sync/stored-file";
 import { currentEngine, runSync, useSyncState, useUploads } from "./engine";
 
@@ -67,8 +66,7 @@ export interface SyncStatus extends OutboxCounts {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { items, ...link } = useSyncState(
-    useShallow(({ items, online, pulledAt }) => ({ items, online, pulledAt })),
+  return useSyncState(
+    useShallow(({ counts, online, pulledAt }) => ({ ...counts, online, pulledAt })),
   );
-  return { ...useMemo(() => countItems(items, allOperations), [items]), ...link };
 }

@@ -4,7 +4,14 @@ import type { Api } from "./api/api";
 import { ApiError, messageOf } from "./api-error";
 import { coalesce } from "./coalesce";
 import type { Operation, Workset } from "./operation";
-import { needsAttention, withFileOutcome, withFreshRound, type OutboxItem } from "./outbox/item";
+import {
+  countItems,
+  needsAttention,
+  NO_ITEMS,
+  withFileOutcome,
+  withFreshRound,
+} from "./outbox/item";
+import type { OutboxCounts, OutboxItem } from "./outbox/item";
 import { createQueue } from "./outbox/queue";
 import { awaitsPull, removeItems, saveAndRetire } from "./outbox/retire";
 import { createRetries } from "./outbox/retries";
@@ -19,6 +26,7 @@ import type { StoredFile } from "./stored-file";
 
 export interface SyncState {
   items: readonly OutboxItem[];
+  counts: OutboxCounts;
   /** Stored items that could not be read. They are left in place. */
   unreadable: number;
   firm: Firm | null;
@@ -75,15 +83,19 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
   let pullWanted = false;
   let problem: string | null = null;
   let shutOut = false;
+  let counts = NO_ITEMS;
 
-  function publish(): void {
+  function publish(added?: OutboxItem): void {
     const { own, firm, pulledAt = null } = snapshot.current();
     const items = queue.items();
+    counts = added ? countItems([added], operations, counts) : countItems(items, operations);
+    const view = own && firm && replay(own.body, firm.body, items, added);
     ports.onState({
       items,
+      counts,
       unreadable: queue.unreadable(),
       firm: firm?.body ?? null,
-      workset: own && firm && !shutOut ? replay(own.body, firm.body, items) : null,
+      workset: view && !shutOut ? view : null,
       pulledAt,
       online: retries.online(),
       problem,

@@ -3,7 +3,13 @@ import type { Workset } from "./operation";
 import type { OutboxItem } from "./outbox/item";
 import type { OperationRegistry } from "./registry";
 
-export type Replay = (own: OwnWork, firm: Firm, items: readonly OutboxItem[]) => Workset;
+/** `added` says that the items are those of the last call, and this one. */
+export type Replay = (
+  own: OwnWork,
+  firm: Firm,
+  items: readonly OutboxItem[],
+  added?: OutboxItem,
+) => Workset;
 
 /**
  * What the driver sees: the last pull with the outbox played over it. A new item is applied to the
@@ -25,14 +31,17 @@ export function createReplay(
     }
   }
 
-  return (own, firm, items) => {
+  return (own, firm, items, added) => {
+    const same = last?.own === own && last.firm === firm ? last : undefined;
+    if (same && added) {
+      same.played.push(added);
+      same.workset = play(same.workset, added);
+      return same.workset;
+    }
     const played = items.filter((item) => !item.pulled);
-    const start =
-      last?.own === own &&
-      last.firm === firm &&
-      last.played.every((item, index) => item.id === played[index]?.id)
-        ? last
-        : { played: [], workset: { ...own, ...firm } };
+    const start = same?.played.every((item, index) => item.id === played[index]?.id)
+      ? same
+      : { played: [], workset: { ...own, ...firm } };
     const workset = played.slice(start.played.length).reduce(play, start.workset);
     last = { own, firm, played, workset };
     return workset;

@@ -18,8 +18,8 @@ export const PHOTO = new Uint8Array(await makePhoto(16, 12));
 export const SIGNATURE = new Uint8Array(await makePhoto(16, 8, "png"));
 
 /** The real server in memory, with tokens that run out and a clock that the run moves. */
-export async function startServer(settings?: Record<string, string>): Promise<TestServer> {
-  const server = await startTestServer({ now: DAWN, realSignIn: true, settings });
+export async function startServer(): Promise<TestServer> {
+  const server = await startTestServer({ now: DAWN, realSignIn: true });
   // Hashing a password takes longer than a whole run.
   server.env.passwords = plainPasswords;
   return server;

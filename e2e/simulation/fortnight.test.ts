@@ -10,8 +10,7 @@ const DAYS = 14;
 const JOBS_A_DAY = 22;
 const POINTS_A_DAY = Math.ceil(150_000 / DAYS);
 
-// The run sends in seconds what a phone would send over many minutes.
-const server = await startServer({ REQUESTS_PER_MINUTE: "100000" });
+const server = await startServer();
 afterAll(() => server.close());
 
 test("a fortnight's work fits Android's storage, survives a restart and drains with nothing lost", async () => {

@@ -9,7 +9,12 @@ interface Place {
   where?: string;
 }
 
-const jobEvent: Place = { table: "jobEvents", user: "byUserId", time: "at" };
+const jobEvent: Place = {
+  table: "jobEvents",
+  user: "byUserId",
+  time: "at",
+  where: "kind in ('step', 'declined')",
+};
 const proof: Place = {
   table: "proofs",
   user: "byUserId",

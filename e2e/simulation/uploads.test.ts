@@ -1,6 +1,4 @@
 import { afterAll, expect, test, vi } from "vitest";
-import { countItems } from "@/sync/outbox/item";
-import { allOperations } from "@/sync/registry";
 import * as act from "./actions";
 import { PHOTO, SIGNATURE, startServer } from "./depot";
 import { Rig } from "./rig";
@@ -9,7 +7,7 @@ import { lineOf, noSignal, serverSays, wifiLoginPage } from "./wire";
 const server = await startServer();
 afterAll(() => server.close());
 
-const counts = (rig) => countItems(rig.phone.app.state.items, allOperations);
+const counts = (rig) => rig.phone.app.state.counts;
 const states = (rig) => rig.phone.app.state.items.map((item) => item.state);
 const isUploadOf = (request, file) => request.headers["Idempotency-Key"] === file.key;
 const uploadsOf = (rig, file) => rig.sent.filter((request) => isUploadOf(request, file)).length;

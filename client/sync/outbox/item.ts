@@ -75,11 +75,14 @@ export interface OutboxCounts {
   attention: number;
 }
 
+export const NO_ITEMS: OutboxCounts = { pending: 0, failed: 0, attention: 0 };
+
 export function countItems(
   items: readonly OutboxItem[],
   operations: OperationRegistry,
+  before: OutboxCounts = NO_ITEMS,
 ): OutboxCounts {
-  const counts = { pending: 0, failed: 0, attention: 0 };
+  const counts = { ...before };
   for (const item of items) {
     if (needsAttention(item)) counts.attention += 1;
     if (item.state === "failed") counts.failed += 1;

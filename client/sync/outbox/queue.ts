@@ -8,8 +8,8 @@ export interface QueuePorts {
   records: Records;
   withLock: WithLock;
   newId(): string;
-  /** Called after this tab's items have changed, and before anything else can change them. */
-  onChange(): void;
+  /** Called after every change to this tab's items, with the new item when that is all it was. */
+  onChange(added?: OutboxItem): void;
   /** Awaited after another tab's changes have been read, and before they are shown. */
   onReload(): Promise<void>;
   onFault(error: unknown): void;
@@ -59,9 +59,9 @@ export function createQueue(ports: QueuePorts): Queue {
     });
   }
 
-  async function publish(changed: readonly OutboxItem[]): Promise<void> {
+  async function publish(changed: readonly OutboxItem[], added?: OutboxItem): Promise<void> {
     items = changed;
-    ports.onChange();
+    ports.onChange(added);
     const next = ports.newId();
     await records.write(revisionKey, next).then(() => (revision = next), ports.onFault);
   }
@@ -80,7 +80,7 @@ export function createQueue(ports: QueuePorts): Queue {
           JSON.stringify({ ...fields, id, sequence, state: "waiting", attempts: 0 }),
         );
         await records.write(prefix + id, item);
-        await publish([...items, item]);
+        await publish(items.concat(item), item);
       }),
 
     update: (id, change) =>
