@@ -19,6 +19,10 @@ const DRIVER_NAME = sql<string | null>`(select name from users where id = jobs."
 const VEHICLE_REGO = sql<string | null>`(select rego from vehicles where id = jobs."vehicleId")`;
 const NAMES = [DRIVER_NAME.as("driverName"), VEHICLE_REGO.as("vehicleRego")] as const;
 
+function numberSought({ search }: Query): string | undefined {
+  return search && /^#(\d{1,9})$/.exec(search)?.[1];
+}
+
 function narrowed(jobs: Jobs, query: Query): Jobs {
   const { status, view, search } = query;
   if (status) jobs = jobs.where("status", "=", status);
@@ -32,7 +36,7 @@ function narrowed(jobs: Jobs, query: Query): Jobs {
   if (query.from !== undefined) jobs = jobs.where("windowStart", ">=", query.from);
   if (query.to !== undefined) jobs = jobs.where("windowStart", "<", query.to);
   if (!search) return jobs;
-  const number = /^#(\d{1,9})$/.exec(search)?.[1];
+  const number = numberSought(query);
   return number ? jobs.where("number", "=", Number(number)) : jobs.where(holdsWords(search));
 }
 
@@ -47,6 +51,12 @@ export function listJobs({ db, caller }: Read, query: Query): Promise<Page<JobSu
   if (!can(caller, "watch")) {
     const own = jobs.where("driverId", "=", caller.id).where("status", "<>", "draft");
     return readPage(own.select(NAMES), order, query, present);
+  }
+
+  // These have their own indexes, so the firm is written as a test that no index can serve.
+  if (query.driverId || query.vehicleId || numberSought(query)) {
+    const visible = sql<boolean>`(${caller.orgId} in ("ownerOrgId", "assigneeOrgId")) is true`;
+    return readPage(jobs.where(visible).select(NAMES), order, query, present);
   }
 
   // An "or" would make the database sort all of the firm's jobs; two index scans stop at a page.

@@ -93,6 +93,8 @@ export const jobsTables = {
         { on: ["driverId", "windowStart", "id"], where: '"driverId" is not null' },
         { on: ["vehicleId", "windowStart", "id"], where: '"vehicleId" is not null' },
         { on: ["lateAt"], where: '"lateAt" is not null' },
+        { on: ["ownerOrgId", "finishedAt"], where: SUBCONTRACTED },
+        ["number"],
       ],
     },
   ),
