@@ -1,8 +1,15 @@
-import { MINUTE } from "@tjd/core/time/units";
+import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 import { subtle } from "node:crypto";
 
 const LIFETIME = 15 * MINUTE;
+
+interface Claims {
+  sub: string;
+  exp: number;
+  passwordNumber: number;
+}
 
 export interface TokenHolder {
   id: string;
@@ -23,6 +30,14 @@ export async function signedAccessTokens(
     "sign",
     "verify",
   ]);
+  // A signature that was good stays good, so only the expiry needs another look.
+  const verified = new LRUCache<string, Claims>({ max: 20_000 });
+  async function verify(token: string): Promise<Claims | undefined> {
+    const options = { algorithms: ["HS256"], currentDate: new Date(clock()) };
+    const result = await jwtVerify<Claims>(token, key, options).catch(() => undefined);
+    if (result) verified.set(token, result.payload);
+    return result?.payload;
+  }
   return {
     issue: ({ id, passwordNumber }) =>
       new SignJWT({ passwordNumber })
@@ -30,13 +45,10 @@ export async function signedAccessTokens(
         .setSubject(id)
         .setExpirationTime(new Date(clock() + LIFETIME))
         .sign(key),
-    read: (token) =>
-      jwtVerify<{ sub: string; passwordNumber: number }>(token, key, {
-        algorithms: ["HS256"],
-        currentDate: new Date(clock()),
-      }).then(
-        ({ payload }) => ({ id: payload.sub, passwordNumber: payload.passwordNumber }),
-        () => null,
-      ),
+    async read(token) {
+      const claims = verified.get(token) ?? (await verify(token));
+      if (!claims || claims.exp * SECOND <= clock()) return null;
+      return { id: claims.sub, passwordNumber: claims.passwordNumber };
+    },
   };
 }

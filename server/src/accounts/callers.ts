@@ -1,17 +1,50 @@
 import { SECOND } from "@tjd/core/time/units";
-import type { Caller, Server } from "../http/context";
+import { LRUCache } from "lru-cache";
+import type { Caller, Env, Server } from "../http/context";
 import { callerFor, setLastContact } from "./queries";
 
 const CONTACT_PRECISION = 30 * SECOND;
+/** The longest that a change of role, password or access made by another process goes unseen. */
+export const CALLER_KEPT_FOR = 2 * SECOND;
 
-/** Roles are read afresh for each request, so that a change to them holds at once. */
+interface KeptCaller {
+  passwordNumber: number;
+  /** The read itself is kept, so that forgetting also drops one that is still under way. */
+  caller: Promise<Caller | undefined>;
+}
+
+const keptByServer = new WeakMap<Env, LRUCache<string, KeptCaller>>();
+
+function keptCallers(env: Env): LRUCache<string, KeptCaller> {
+  if (!keptByServer.has(env)) {
+    keptByServer.set(env, new LRUCache({ max: 2_000, ttl: CALLER_KEPT_FOR, ttlResolution: 0 }));
+  }
+  return keptByServer.get(env)!;
+}
+
 export async function findCaller({ db, env }: Server, token: string): Promise<Caller | undefined> {
   const holder = await env.accessTokens.read(token);
-  return holder ? callerFor(db, holder) : undefined;
+  if (!holder) return undefined;
+  const { id, passwordNumber } = holder;
+  const kept = keptCallers(env);
+  const known = kept.get(id);
+  if (known?.passwordNumber === passwordNumber) return known.caller;
+  const caller = callerFor(db, holder);
+  kept.set(id, { passwordNumber, caller });
+  caller.catch(() => kept.delete(id));
+  return caller;
+}
+
+/** Call once a change has committed, so that it holds at once in this process. */
+export function forgetCallers(env: Env, which: Iterable<string> | "everyone"): void {
+  const kept = keptCallers(env);
+  if (which === "everyone") kept.clear();
+  else for (const id of which) kept.delete(id);
 }
 
 export async function noteContact({ db, env }: Server, caller: Caller): Promise<void> {
   const now = env.clock();
-  if (now - (caller.lastContactAt ?? 0) >= CONTACT_PRECISION)
-    await setLastContact(db, caller.id, now);
+  if (now - (caller.lastContactAt ?? 0) < CONTACT_PRECISION) return;
+  await setLastContact(db, caller.id, now);
+  caller.lastContactAt = now;
 }

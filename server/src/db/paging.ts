@@ -43,10 +43,11 @@ export function keyset<Tables, From extends keyof Tables, Found>(
     const past = sql.raw(order.direction === "asc" ? ">" : "<");
     query = query.where(sql<boolean>`(${sortKey}, ${idKey}) ${past} (${value}, ${id})`);
   }
+  // PostgreSQL reuses a plan only when it knows the limit.
   return query
     .orderBy(sortKey, order.direction)
     .orderBy(idKey, order.direction)
-    .limit(page.limit + 1);
+    .limit(sql.lit(page.limit + 1));
 }
 
 export async function readPage<
@@ -60,7 +61,16 @@ export async function readPage<
   page: PageAsked,
   present: (row: Found) => Item,
 ): Promise<Page<Item>> {
-  const rows = await keyset(query, order, page).execute();
+  return pageFrom(await keyset(query, order, page).execute(), order, page, present);
+}
+
+/** The page among the rows that a `keyset` query found. */
+export function pageFrom<Found extends { id: string }, Item>(
+  rows: Found[],
+  order: PageOrder,
+  page: PageAsked,
+  present: (row: Found) => Item,
+): Page<Item> {
   const last = rows.length > page.limit ? rows[page.limit - 1] : undefined;
   const column = order.by.split(".")[1] as keyof Found;
   return {

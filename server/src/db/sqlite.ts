@@ -12,10 +12,26 @@ import {
   type TransactionSettings,
 } from "kysely";
 import { LRUCache } from "lru-cache";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Db } from "./schema";
 
-/** Takes the write lock at the start, so that a second process waits instead of failing midway. */
+const LONGEST_TURN_MS = 10;
+
 class LockingDriver extends SqliteDriver {
+  private turnStartedAt: number | undefined;
+
+  /** SQLite never waits, so a long run of queries, such as a sweep, would hold up every request. */
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    if (this.turnStartedAt === undefined) {
+      this.turnStartedAt = performance.now();
+      setImmediate(() => (this.turnStartedAt = undefined));
+    } else if (performance.now() - this.turnStartedAt > LONGEST_TURN_MS) {
+      await nextTurn();
+    }
+    return super.acquireConnection();
+  }
+
+  /** Takes the write lock at the start, so that a second process waits instead of failing midway. */
   override async beginTransaction(
     connection: DatabaseConnection,
     settings?: TransactionSettings,

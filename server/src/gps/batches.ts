@@ -35,13 +35,7 @@ export async function storeBatch(
     usable.sort(comparePoints);
     // A point from the future must not keep its batch the newest.
     const newestAt = Math.min(usable.at(-1)?.at ?? 0, read.now);
-    await insertBatch(
-      read.db,
-      read.env.dialect,
-      { id: shiftId, driverId },
-      newestAt,
-      faulty.concat(usable),
-    );
+    await insertBatch(read.db, { id: shiftId, driverId }, newestAt, faulty.concat(usable));
   }
   if (changes?.length) {
     await transact(read, async (write) => {

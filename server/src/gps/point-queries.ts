@@ -1,9 +1,9 @@
 import { hash } from "node:crypto";
 import { packPoints, POINT_BYTES, unpackPoints } from "@tjd/core/gps/packing";
 import type { GpsPoint } from "@tjd/core/gps/point";
-import { CompiledQuery, sql } from "kysely";
-import type { Db } from "../db/schema";
-import type { Env } from "../http/context";
+import { sql } from "kysely";
+import { prepared } from "../db/prepared";
+import type { Db, NewRow } from "../db/schema";
 
 export interface OwnedShift {
   id: string;
@@ -15,26 +15,20 @@ function packed(points: readonly GpsPoint[]): { points: Buffer; digest: string }
   return { points: bytes, digest: hash("sha1", bytes, "base64url") };
 }
 
-const insertBatchSql = (values: string): string =>
-  `insert into "gpsBatches" ("shiftId", "driverId", "newestAt", "digest", "points")
-   values (${values}) on conflict do nothing`;
-
-// The busiest statement there is, so it is written once rather than built for each request.
-const INSERT_BATCH = {
-  postgres: insertBatchSql("$1, $2, $3, $4, $5"),
-  sqlite: insertBatchSql("?, ?, ?, ?, ?"),
-};
+const insertPacked = prepared((db, batch: NewRow<"gpsBatches">) =>
+  db
+    .insertInto("gpsBatches")
+    .values(batch)
+    .onConflict((clash) => clash.doNothing()),
+);
 
 export async function insertBatch(
   db: Db,
-  dialect: Env["dialect"],
-  shift: OwnedShift,
+  { id: shiftId, driverId }: OwnedShift,
   newestAt: number,
   batch: readonly GpsPoint[],
 ): Promise<void> {
-  const { points, digest } = packed(batch);
-  const values = [shift.id, shift.driverId, newestAt, digest, points];
-  await db.executeQuery(CompiledQuery.raw(INSERT_BATCH[dialect], values));
+  await insertPacked.run(db, { shiftId, driverId, newestAt, ...packed(batch) });
 }
 
 const unpackRows = (rows: { points: Uint8Array }[]): GpsPoint[] =>

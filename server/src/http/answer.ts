@@ -2,6 +2,7 @@ import { isRefusal } from "@tjd/core/refusals";
 import type { FastifyReply } from "fastify";
 import { hash } from "node:crypto";
 import type { z } from "zod";
+import { compiled } from "./compiled-schemas";
 
 export interface Answer {
   status: number;
@@ -9,8 +10,10 @@ export interface Answer {
 }
 
 export function answerFor(outcome: unknown, allowed?: z.ZodType): Answer {
-  if (!isRefusal(outcome))
-    return { status: 200, json: JSON.stringify(allowed ? allowed.parse(outcome) : { ok: true }) };
+  if (!isRefusal(outcome)) {
+    const body = allowed ? compiled(allowed).parse(outcome) : { ok: true };
+    return { status: 200, json: JSON.stringify(body) };
+  }
   const { status, code, reason, field, current } = outcome;
   return { status, json: JSON.stringify({ code, reason, field, current }) };
 }

@@ -11,15 +11,20 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod";
+import type { z } from "zod";
 import { readServerFact } from "../db/server-facts";
 import { answerFor, sendAnswer } from "./answer";
+import { compiled } from "./compiled-schemas";
 import type { Server } from "./context";
 import { mountRoute } from "./mount-route";
 import { limitRequests } from "./rate-limit";
 import { publicRoute } from "./route";
 
 export async function serveApi(api: FastifyInstance, server: Server): Promise<void> {
-  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  api.setValidatorCompiler<z.ZodType>(
+    (part) => (input) => validatorCompiler({ ...part, schema: compiled(part.schema) })(input),
+  );
+  api.setSerializerCompiler(serializerCompiler);
   api.decorateRequest("caller", null);
   await api.register(compress, {
     encodings: ["gzip"],

@@ -8,6 +8,7 @@ import { deviceClockOf } from "./device-receipt";
 import type { CountRequest } from "./rate-limit";
 import type { Route } from "./route";
 import { runWrite } from "./run-write";
+import { API_HEADERS } from "./security-headers";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -79,8 +80,9 @@ export function mountRoute(
     method: route.method,
     url: route.url,
     schema: schemaOf(route),
+    helmet: false,
     onRequest: async (request, reply) => {
-      reply.header("server-time", server.env.clock()).header("cache-control", "private, no-cache");
+      reply.headers(API_HEADERS).header("server-time", server.env.clock());
       if (route.kind === "public") return;
       request.caller = await admit(server, route, request);
       await countRequest(request, reply);

@@ -1,7 +1,8 @@
 import { refuse } from "@tjd/core/refusals";
 import { answerFor, type Answer } from "./answer";
-import type { Write } from "./context";
-import { claimReceipt, fillReceipt, readReceipt, releaseReceipt } from "./receipt-queries";
+import type { Read, Write } from "./context";
+import { findReceipt, insertReceipt } from "./receipt-queries";
+import { transact } from "./transact";
 
 export interface Receipt {
   key: string;
@@ -10,24 +11,32 @@ export interface Receipt {
   keepsRefusals: boolean;
 }
 
-/** Runs a write once per key. A repeat gets the first answer, before any rule is asked again. */
-export async function withReceipt(
-  write: Write,
-  receipt: Receipt,
-  run: () => Promise<Answer>,
+/**
+ * Commits a write once per key. Repeats are rare, so none is looked for first: the receipt goes in
+ * with the commit, and a repeat fails there at the latest, is undone, and gets the first answer.
+ */
+export async function transactOnce(
+  read: Read,
+  { key, requestHash, keepsRefusals }: Receipt,
+  run: (write: Write) => Promise<Answer>,
 ): Promise<Answer> {
-  const { db, caller, now } = write;
-  const { key, requestHash } = receipt;
-  const identity = { userId: caller.id, key };
-
-  if (!(await claimReceipt(db, { ...identity, requestHash, at: now }))) {
-    const first = await readReceipt(db, identity);
+  const userId = read.caller.id;
+  try {
+    return await transact(read, async (write) => {
+      const { status, json } = await run(write);
+      if (status === 200 || keepsRefusals) {
+        const receipt = { userId, key, requestHash, status, answer: json, at: read.now };
+        await insertReceipt(write.db, receipt);
+      } else if (await findReceipt(write.db, userId, key)) {
+        throw new Error("The write is a repeat");
+      }
+      return { status, json };
+    });
+  } catch (error) {
+    const first = await findReceipt(read.db, userId, key);
+    if (!first) throw error;
     return first.requestHash === requestHash
-      ? { status: first.status!, json: first.answer! }
+      ? { status: first.status, json: first.answer }
       : answerFor(refuse("key_reused"));
   }
-  const answer = await run();
-  if (answer.status === 200 || receipt.keepsRefusals) await fillReceipt(db, identity, answer);
-  else await releaseReceipt(db, identity);
-  return answer;
 }

@@ -6,7 +6,7 @@ import type { z } from "zod";
 import { keepRefusedRecord } from "../audit/refused-records";
 import { answerFor, type Answer } from "./answer";
 import type { Read, Write } from "./context";
-import { withReceipt, type Receipt } from "./receipts";
+import { transactOnce, type Receipt } from "./receipts";
 import { RefusalError } from "./refusal-error";
 import type { AnyWriteRoute, Input } from "./route";
 import { transact } from "./transact";
@@ -52,8 +52,6 @@ async function apply(route: AnyWriteRoute, write: Write, input: AnyInput): Promi
 
 export function runWrite(route: AnyWriteRoute, read: Read, input: AnyInput): Promise<Answer> {
   const receipt = receiptFor(input.request);
-  return transact(read, (write) => {
-    const run = (): Promise<Answer> => apply(route, write, input);
-    return receipt ? withReceipt(write, receipt, run) : run();
-  });
+  const run = (write: Write): Promise<Answer> => apply(route, write, input);
+  return receipt ? transactOnce(read, receipt, run) : transact(read, run);
 }

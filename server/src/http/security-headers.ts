@@ -2,6 +2,15 @@ import type { FastifyHelmetOptions } from "@fastify/helmet";
 
 const GOOGLE_MAPS = ["https://*.googleapis.com", "https://*.gstatic.com", "https://*.google.com"];
 
+/** For answers that no browser renders as a page. Helmet would build its longer set for each one. */
+export const API_HEADERS = {
+  "cache-control": "private, no-cache",
+  "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+  "cross-origin-resource-policy": "same-origin",
+  "strict-transport-security": "max-age=31536000; includeSubDomains",
+  "x-content-type-options": "nosniff",
+};
+
 export function securityHeaders(hasMapKey: boolean): FastifyHelmetOptions {
   const maps = hasMapKey ? GOOGLE_MAPS : [];
   return {

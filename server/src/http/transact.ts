@@ -1,18 +1,24 @@
+import { forgetCallers } from "../accounts/callers";
 import { raisePullVersions } from "../workset/queries";
 import type { Scope, Work } from "./context";
 
-export function transact<Outer extends Scope, Result>(
+export async function transact<Outer extends Scope, Result>(
   scope: Outer,
   run: (work: Outer & Work) => Promise<Result>,
 ): Promise<Result> {
-  return scope.db.transaction().execute(async (db) => {
-    const changedIds = new Set<string>();
-    const note = (id: string | null): void => void (id && changedIds.add(id));
-    const result = await run({ ...scope, db, changed: { driver: note, firm: note } });
+  const [people, firms] = [new Set<string>(), new Set<string>()];
+  const changed: Work["changed"] = {
+    driver: (id) => void (id && people.add(id)),
+    firm: (id) => void firms.add(id),
+  };
+  const result = await scope.db.transaction().execute(async (db) => {
+    const outcome = await run({ ...scope, db, changed });
     // Last of all, so that these shared rows are held only for the commit.
-    await raisePullVersions(db, [...changedIds]);
-    return result;
+    await raisePullVersions(db, [...people, ...firms]);
+    return outcome;
   });
+  forgetCallers(scope.env, firms.size > 0 ? "everyone" : people);
+  return result;
 }
 
 /** Several queries that must see one moment. */

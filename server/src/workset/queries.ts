@@ -1,23 +1,25 @@
 import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/schema";
 
-export async function raisePullVersions(db: Db, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  // Sorted, so that two transactions never wait on each other's rows.
-  await db
+const raise = prepared((db, { id }: { id: string }) =>
+  db
     .insertInto("pullVersions")
-    .values(ids.sort().map((id) => ({ id, version: 1 })))
+    .values({ id, version: 1 })
     .onConflict((clash) =>
       clash.column("id").doUpdateSet({ version: sql`"pullVersions"."version" + 1` }),
-    )
-    .execute();
+    ),
+);
+
+export async function raisePullVersions(db: Db, ids: string[]): Promise<void> {
+  // Sorted, so that two transactions never wait on each other's rows.
+  for (const id of ids.sort()) await raise.send(db, { id });
 }
 
+const versionById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("pullVersions").select("version").where("id", "=", id),
+);
+
 export async function pullVersionOf(db: Db, id: string): Promise<number> {
-  const row = await db
-    .selectFrom("pullVersions")
-    .select("version")
-    .where("id", "=", id)
-    .executeTakeFirst();
-  return row?.version ?? 0;
+  return (await versionById.run(db, { id })).rows[0]?.version ?? 0;
 }

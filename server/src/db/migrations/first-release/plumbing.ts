@@ -1,4 +1,4 @@
-import { instant, integer, nullable, table, text } from "../../table";
+import { instant, integer, table, text } from "../../table";
 
 export const plumbingTables = {
   /** Facts about the whole server, such as its signing key. */
@@ -8,8 +8,8 @@ export const plumbingTables = {
       userId: text(),
       key: text(),
       requestHash: text(),
-      status: nullable(integer()),
-      answer: nullable(text()),
+      status: integer(),
+      answer: text(),
       at: instant(),
     },
     { primaryKey: ["userId", "key"] },
