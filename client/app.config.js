@@ -31,7 +31,7 @@ const config = {
   version,
   icon: "./assets/icon.png",
   userInterfaceStyle: "light",
-  extra: { apiUrl: process.env.API_URL, googleMapsKey: GOOGLE_MAPS_KEY },
+  extra: { apiUrl: process.env.API_URL, hasMapsKey: Boolean(GOOGLE_MAPS_KEY) },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,

@@ -67,6 +67,8 @@ export const location: DeviceLocation = {
       timeInterval: FIX_EVERY_MS,
       // Android would otherwise wait for 50 m, and a parked truck would log nothing.
       distanceInterval: 0,
+      // iOS ignores the interval above, and would wake the app every second.
+      deferredUpdatesInterval: Platform.OS === "ios" ? FIX_EVERY_MS : 0,
       // The native default is true, whatever the types say.
       pausesUpdatesAutomatically: false,
       activityType: Location.ActivityType.AutomotiveNavigation,

@@ -2,7 +2,6 @@ import type { GpsPoint } from "@tjd/core/gps/point";
 import type { TrackingState } from "@tjd/core/gps/tracking";
 import { SECOND } from "@tjd/core/time/units";
 import { AppState } from "react-native";
-import { create } from "zustand";
 import { toast } from "@/components/Toast";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
@@ -24,22 +23,10 @@ import {
 } from "./point-uploads";
 import { forgetFixes, rememberFixes } from "./position";
 import { restoreSession, useSession } from "./session";
+import { refreshPermission, useTracking } from "./tracking-state";
 import { getWorkset, onWorksetChange } from "./workset";
 
-interface Tracking {
-  /** Null until it has been read. */
-  permission: LocationPermission | null;
-  /** Null unless a shift is open. */
-  state: DeviceState | null;
-  /** The device failed to start its receiver or to save a point, and will keep trying. */
-  faulty: boolean;
-}
-
-export const useTracking = create<Tracking>(() => ({
-  permission: null,
-  state: null,
-  faulty: false,
-}));
+export { useTracking };
 
 const CHECK_EVERY_MS = 10 * SECOND;
 const SIGN_OUT_WAIT_MS = 3 * SECOND;
@@ -79,8 +66,7 @@ function noteFault(error: unknown): void {
 }
 
 async function settle(takeOver: boolean): Promise<DeviceState | null> {
-  const permission = await location.readPermission();
-  useTracking.setState({ permission });
+  const permission = await refreshPermission();
   const workset = getWorkset();
   const duty = dutyOf(workset);
   if (!workset || !duty) return null;
@@ -153,6 +139,9 @@ export async function flagSignOut(): Promise<void> {
 export function startShiftTracking(): void {
   location.onFixes((fixes) => logFixes(fixes).catch(noteFault));
   onWorksetChange(() => void checkTracking());
+  useTracking.subscribe(({ permission }, before) => {
+    if (before.permission && permission !== before.permission) void checkTracking();
+  });
   uploadPointsOnReconnecting();
   AppState.addEventListener("change", (appState) => {
     // The system may have ended the stream while the app was away.

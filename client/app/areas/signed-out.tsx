@@ -3,7 +3,7 @@ import { screens as accounts } from "@/app/(screens)/accounts/signed-out-screens
 import { screens as gps } from "@/app/(screens)/gps/signed-out-screens";
 import Container from "@/app/navigation/container";
 import { linkingFor, pathsOf } from "@/app/navigation/links";
-import { NO_HEADER, screensOf, Stack } from "@/app/navigation/navigators";
+import { screensOf, Stack, STACK_OPTIONS } from "@/app/navigation/navigators";
 import { useSession } from "@/stores/session";
 
 const screens = [gps, accounts].flat();
@@ -17,7 +17,7 @@ const linking = linkingFor({ screens: pathsOf(screens) }, (path) => {
 export default function SignedOutArea(): ReactElement {
   return (
     <Container linking={linking}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {screensOf(Stack.Screen, screens)}
       </Stack.Navigator>
     </Container>

@@ -7,7 +7,7 @@ import { useUser } from "@/stores/session";
 import Container from "./container";
 import { linkingFor, pathsOf } from "./links";
 import { MenuContext, menuFor, useMenu } from "./menu";
-import { NO_HEADER, screensOf, Stack } from "./navigators";
+import { NO_HEADER, screensOf, Stack, STACK_OPTIONS } from "./navigators";
 import type { ScreenDefinition } from "./screen-definition";
 import SideMenuLayout from "./side-menu";
 import TabBar from "./tab-bar";
@@ -54,7 +54,7 @@ export default function AreaNavigator({
         <Container linking={linking}>
           <WorksetGate>
             <Stack.Navigator
-              screenOptions={NO_HEADER}
+              screenOptions={STACK_OPTIONS}
               UNSTABLE_router={withTabs}
               layout={({ state, children }) => (
                 <SideMenuLayout state={state}>{children}</SideMenuLayout>

@@ -7,6 +7,9 @@ export const Stack = createNativeStackNavigator();
 /** `Screen` draws every header, so the navigators draw none. */
 export const NO_HEADER = { headerShown: false } as const;
 
+/** From iOS 26 a rightward drag anywhere goes back, which would take swipes and signatures. */
+export const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false } as const;
+
 interface NavigatorScreenProps {
   name: string;
   component: ComponentType;

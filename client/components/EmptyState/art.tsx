@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, Path } from "@/components/Svg";
 import { color, gradient, tones } from "@/constants/theme";
 
 const PAINT = { ink: color.ink, paper: color.page, teal: gradient.button[0], none: "none" };

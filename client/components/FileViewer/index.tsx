@@ -27,7 +27,7 @@ const ZOOM_STEP = 1.6;
 export default function FileViewer(props: FileViewerProps): ReactElement | null {
   const { label, files, index, onIndex, onClose, actions } = props;
   const t = useText();
-  const { top, bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const [zoom, setZoom] = useState(1);
   const zoomTo = (next: number): void => setZoom(clampZoom(next));
   const zoomIn = (): void => zoomTo(zoom * ZOOM_STEP);
@@ -46,15 +46,24 @@ export default function FileViewer(props: FileViewerProps): ReactElement | null 
   const several = files.length > 1;
   const title = several ? t("place", { label, number: index + 1, total: files.length }) : label;
 
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
   return (
     <Modal
       visible
       aria-label={title}
+      // A modal on an iPhone is upright only, unless told.
+      supportedOrientations={["portrait", "landscape"]}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+      <View style={[styles.page, safeArea]}>
         <View style={styles.header}>
           <Text size="bar" lines={2} grow heading>
             {title}

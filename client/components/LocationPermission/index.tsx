@@ -8,7 +8,8 @@ import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { location } from "@/device/location";
 import { useText } from "@/locales/en/location";
-import { checkTracking, useTracking } from "@/stores/tracking";
+import { reportFault } from "@/stores/engine";
+import { refreshPermission, useTracking } from "@/stores/tracking-state";
 import { adviceFor } from "./advice";
 import BrowserSteps from "./browser-steps";
 
@@ -29,15 +30,16 @@ export default function LocationPermission(): ReactNode {
   useFocusEffect(
     useCallback(() => {
       // The driver changes the permission somewhere else, and nothing announces it.
-      const timer = setInterval(checkTracking, RECHECK_MS);
-      void checkTracking();
+      const recheck = () => void refreshPermission().catch(reportFault);
+      const timer = setInterval(recheck, RECHECK_MS);
+      recheck();
       return () => clearInterval(timer);
     }, []),
   );
 
   async function ask(): Promise<void> {
     await location.askPermission();
-    await checkTracking();
+    await refreshPermission();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, Path } from "@/components/Svg";
 import { color, gradient } from "@/constants/theme";
 
 /** A truck with a tick cut from its load. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Line, Path, Rect, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, Line, Path, Rect, Text as SvgText } from "@/components/Svg";
 import { color, space, tones } from "@/constants/theme";
 import { fontFamily } from "@/constants/typography";
 import { BORDERS, COASTS, TOWNS } from "./australia";

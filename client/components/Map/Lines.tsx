@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Path } from "@/components/Svg";
 import { color, tones } from "@/constants/theme";
 import { arrowsAlong, svgPath, visibleSteps } from "./layout";
 import type { MapLine } from "./types";

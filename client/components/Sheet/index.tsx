@@ -5,12 +5,13 @@ import {
   BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { useCallback, useEffect, useRef, type ReactNode } from "react";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Stack from "@/components/Stack";
 import { color, maxWidth, radius, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
+import { useStableCallback } from "@/hooks/use-stable-callback";
 import Head from "./head";
 import type { SheetProps } from "./props";
 import { TextBoxContext, type TextBox } from "./text-box";
@@ -34,10 +35,13 @@ function OpenSheet({ title, onClose, footer, wide, children }: SheetProps): Reac
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { width, isWide } = useLayout();
-  const close = useEffectEvent(onClose);
+  // Only `open` closes the sheet, so that its owner can ask before typed text is lost.
+  const close = useStableCallback(onClose);
 
   useEffect(() => {
     const modal = sheet.current;
+    // A sheet rises only for its own fields, and would open behind the page's keyboard.
+    Keyboard.dismiss();
     modal?.present();
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
       close();
@@ -47,18 +51,22 @@ function OpenSheet({ title, onClose, footer, wide, children }: SheetProps): Reac
       back.remove();
       modal?.dismiss();
     };
-  }, []);
+  }, [close]);
 
-  // Only `open` closes the sheet, so that its owner can ask before typed text is lost.
-  const backdrop = (props: BottomSheetBackdropProps): ReactNode => (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.7}
-      pressBehavior={0}
-      onPress={onClose}
-    />
+  // The library takes this as a component, so a new function would make the backdrop blink.
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps): ReactNode => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.7}
+        pressBehavior={0}
+        onPress={close}
+      />
+    ),
+    [close],
   );
   const margin = isWide && !wide ? (width - maxWidth.form) / 2 : 0;
   return (

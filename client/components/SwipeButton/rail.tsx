@@ -1,12 +1,13 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipe from "rn-swipe-button";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import { color, gradient, radius, size, space } from "@/constants/theme";
 import { useBusyAction } from "@/hooks/use-busy-action";
+import { useStableCallback } from "@/hooks/use-stable-callback";
 import type { RailProps } from "./rail-props";
 
 const Arrow = () => <Icon name="arrow-forward" size={size.smallIcon} />;
@@ -14,12 +15,30 @@ const Arrow = () => <Icon name="arrow-forward" size={size.smallIcon} />;
 export default function Rail({ label, disabled, onSwipe, onTap }: RailProps): ReactNode {
   const [busy, run] = useBusyAction(onSwipe);
   const isOff = disabled || busy;
-  const swiped = (): void => {
+  // Any new prop makes the library forget a swipe that is under way, so none changes needlessly.
+  const swiped = useStableCallback(() => {
     void notificationAsync(NotificationFeedbackType.Success);
     run();
-  };
+  });
+  const tapped = useStableCallback(onTap);
+  const title = useCallback(
+    () => (
+      <Text
+        size="lead"
+        weight="semibold"
+        align="center"
+        lines={2}
+        maxFontSizeMultiplier={1.4}
+        tone={isOff ? "muted" : undefined}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    ),
+    [isOff, label],
+  );
   // The library hands props it does not know to its touchable, though its types leave them out.
-  const tapRoute = { onPress: isOff ? undefined : onTap, accessibilityHint: undefined };
+  const tapRoute = { onPress: isOff ? undefined : tapped, accessibilityHint: undefined };
   return (
     <View style={styles.rail}>
       {!isOff && (
@@ -32,19 +51,7 @@ export default function Rail({ label, disabled, onSwipe, onTap }: RailProps): Re
       <Swipe
         {...tapRoute}
         title={label}
-        titleComponent={() => (
-          <Text
-            size="lead"
-            weight="semibold"
-            align="center"
-            lines={2}
-            maxFontSizeMultiplier={1.4}
-            tone={isOff ? "muted" : undefined}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-        )}
+        titleComponent={title}
         disabled={isOff}
         height={size.driverAction}
         swipeSuccessThreshold={70}

@@ -6,7 +6,7 @@ import Logo from "@/components/Logo";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import { useText } from "@/locales/en/location";
-import { useTracking } from "@/stores/tracking";
+import { useTracking } from "@/stores/tracking-state";
 
 export default function Launch(): ReactNode {
   const t = useText();

@@ -1,0 +1,1 @@
+export { default, Circle, Line, Path, Rect, Text } from "react-native-svg";
