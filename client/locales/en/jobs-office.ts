@@ -142,6 +142,7 @@ export const { useText, t } = defineText("jobs-office", {
     load_voided: "Load approval voided",
     not_delivered: "Could not deliver",
     replanned: "New window or drop set",
+    returned: "Returned to its owner",
     byOffice: "Entered by office",
     outsideShift: "Outside a shift",
     noPosition: "No position",

@@ -54,6 +54,8 @@ export type NewFailedDelivery = z.input<typeof NewFailedDelivery>;
 const Capture = z.object({
   id: z.string(),
   jobId: z.string(),
+  /** The firm of whoever recorded it. */
+  orgId: z.string(),
   photoKeys: z.array(z.string()),
   note: z.string(),
   at: IsoTime,

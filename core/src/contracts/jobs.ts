@@ -56,6 +56,8 @@ export const JobSummary = z.object({
   hasConflict: z.boolean(),
   /** False until the driver's device has stored the office's latest change. */
   onDriverPhone: z.boolean(),
+  /** Present while the draft is on offer to a partner. */
+  offered: z.boolean().optional(),
   /** Present only for the owner's dispatchers and admins. */
   pricingNotes: z.string().optional(),
 });

@@ -54,6 +54,23 @@ export function maySee(standing: Standing): boolean {
   return standing.drives || standing.watches;
 }
 
+/**
+ * Of a job that they may see, whether they also see what one firm recorded on it. The owner's
+ * office sees every carrier's records; nobody else sees another firm's.
+ */
+export function seesRecordsBy(
+  orgId: string,
+  job: Pick<JobParties, "ownerOrgId">,
+  person: Person,
+): boolean {
+  return orgId === person.orgId || (job.ownerOrgId === person.orgId && can(person, "watch"));
+}
+
+/** The firm that settles a proof's conflict: the carrier for its own, and else the owner. */
+export function settlerOf(proof: { orgId: string }, job: JobParties): string {
+  return proof.orgId === job.assigneeOrgId ? job.assigneeOrgId : job.ownerOrgId;
+}
+
 export function checkOwner(standing: Standing): Refusal | null {
   if (standing.dispatchesForOwner) return null;
   return refuse(standing.dispatchesForAssignee ? "job_owner_only" : "not_allowed");

@@ -27,6 +27,7 @@ export const JOB_EVENT_KINDS = [
   "load_voided",
   "not_delivered",
   "replanned",
+  "returned",
 ] as const;
 export type JobEventKind = (typeof JOB_EVENT_KINDS)[number];
 

@@ -10,6 +10,7 @@ import { lockRow } from "../db/lock";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { issuePasswordCode } from "./invites";
+import { isPartyIdTaken } from "./party-ids";
 import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
 
 const EMAIL_TAKEN = atField("email", refuse("email_taken"));
@@ -32,6 +33,7 @@ export async function addUser(
   if (earlier && earlier.orgId === write.caller.orgId && earlier.email === request.email) {
     return { ...presentUser(earlier), ...(await issuePasswordCode(write, earlier)) };
   }
+  if (request.id && (await isPartyIdTaken(write.db, request.id))) return refuse("id_taken");
   const refusal = await checkRoomForUser(write);
   if (refusal) return refusal;
   const extraRoles = [...new Set(request.extraRoles)].filter((role) => role !== request.role);

@@ -1,9 +1,10 @@
 import { can } from "@tjd/core/access/roles";
+import { seesRecordsBy } from "@tjd/core/jobs/standing";
 import type { Read } from "../http/context";
 import { findVisibleJob } from "../jobs/access";
 import { originOf } from "./queries";
 
-/** Whoever made a record may read it, as may their office and any office that sees its job. */
+/** Whoever made a record may read it, as may their office and the office that owns its job. */
 export async function mayRead(
   read: Read,
   table: "proofs" | "failedDeliveries",
@@ -13,5 +14,7 @@ export async function mayRead(
   const origin = await originOf(read.db, table, id);
   if (!origin) return false;
   if (!can(caller, "watch")) return origin.byUserId === caller.id;
-  return origin.orgId === caller.orgId || (await findVisibleJob(read, origin.jobId)) !== undefined;
+  if (origin.orgId === caller.orgId) return true;
+  const job = await findVisibleJob(read, origin.jobId);
+  return job !== undefined && seesRecordsBy(origin.orgId, job, caller);
 }

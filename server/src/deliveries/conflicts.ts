@@ -1,6 +1,6 @@
 import type { Proof, Settlement } from "@tjd/core/contracts/deliveries";
 import { checkSettlement } from "@tjd/core/deliveries/rules";
-import { checkAssignee } from "@tjd/core/jobs/standing";
+import { checkAssignee, checkOwner, settlerOf } from "@tjd/core/jobs/standing";
 import { STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { resolveAlerts } from "../alerts/raise";
@@ -8,7 +8,7 @@ import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm } from "../jobs/news";
+import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm, tellOwner } from "../jobs/news";
 import { updateJob, type JobRow } from "../jobs/queries";
 import { completeJob } from "./complete";
 import { lockProof } from "./notes";
@@ -18,7 +18,8 @@ export async function raiseConflict(write: Write, job: JobRow, proof: Proof): Pr
   await updateJob(write, job, { hasConflict: 1 });
   const isAnothers = !proof.enteredByOffice && job.driverId !== proof.byUserId;
   const state = STATUS_PHRASES[job.status] + (isAnothers ? " and no longer theirs" : "");
-  await tellCarrier(write, job, {
+  const tell = settlerOf(proof, job) === job.assigneeOrgId ? tellCarrier : tellOwner;
+  await tell(write, job, {
     kind: "job_conflict",
     occasion: proof.id,
     occurredAt: Date.parse(proof.at),
@@ -62,8 +63,9 @@ export async function settleConflict(
   const held = await lockProof(write, proofId);
   if (isRefusal(held)) return held;
   const { job, standing, proof } = held;
+  const checkSettler = settlerOf(proof, job) === job.assigneeOrgId ? checkAssignee : checkOwner;
   const refusal =
-    checkAssignee(standing) ?? checkSettlement(proof.state, job.status, settlement.accept);
+    checkSettler(standing) ?? checkSettlement(proof.state, job.status, settlement.accept);
   if (refusal) return refusal;
   await audit(write, {
     action: settlement.accept ? "delivery accepted" : "delivery set aside",

@@ -1,4 +1,5 @@
 import type { NewProofNote, Proof } from "@tjd/core/contracts/deliveries";
+import { seesRecordsBy } from "@tjd/core/jobs/standing";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
@@ -13,7 +14,12 @@ export async function lockProof(
 ): Promise<(HeldJob & { proof: Proof }) | Refusal> {
   const origin = await originOf(write.db, "proofs", id);
   const held = origin && (await lockOwnJob(write, origin.jobId));
-  if (!held || isRefusal(held) || !held.standing.watches)
+  if (
+    !held ||
+    isRefusal(held) ||
+    !held.standing.watches ||
+    !seesRecordsBy(origin.orgId, held.job, write.caller)
+  )
     return refuse("not_found", "Proof of delivery");
   const [proof] = await proofsBy(write.db, "id", id);
   return { ...held, proof: proof! };

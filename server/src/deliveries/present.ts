@@ -11,10 +11,11 @@ export type Named<Stored> = Stored & { byName: string };
 export type CaptureRow = Omit<Row<"failedDeliveries">, "reason">;
 
 export function presentCapture(row: Named<CaptureRow>): Omit<FailedDelivery, "reason"> {
-  const { id, jobId, note, lat, lng, accuracyM, byUserId, byName } = row;
+  const { id, jobId, orgId, note, lat, lng, accuracyM, byUserId, byName } = row;
   return {
     id,
     jobId,
+    orgId,
     note,
     lat,
     lng,

@@ -13,10 +13,14 @@ type Paging = { cursor?: string; limit: number };
 
 const BY_NAME = sql<string>`(select name from users where id = "byUserId")`.as("byName");
 
-/** The office sees all of a job's records, or its own firm's; a driver sees only their own. */
+/** An office sees its own firm's records, and all of a job that it owns; a driver, only their own. */
 function inScope({ caller }: Read, job: JobRow | undefined): RawBuilder<boolean> {
-  const ofJob = job ? sql<boolean>`"jobId" = ${job.id}` : sql<boolean>`"orgId" = ${caller.orgId}`;
-  return can(caller, "watch") ? ofJob : sql`${ofJob} and "byUserId" = ${caller.id}`;
+  const tests = [
+    job && sql`"jobId" = ${job.id}`,
+    job?.ownerOrgId !== caller.orgId && sql`"orgId" = ${caller.orgId}`,
+    !can(caller, "watch") && sql`"byUserId" = ${caller.id}`,
+  ];
+  return sql`${sql.join(tests.filter(Boolean), sql` and `)}`;
 }
 
 export async function insertProof(db: Db, proof: NewRow<"proofs">): Promise<void> {

@@ -25,6 +25,7 @@ export function blankJob(
     ...identity,
     ownerOrgId: owner.orgId,
     assigneeOrgId: owner.orgId,
+    offeredToOrgId: null,
     timezone: owner.timezone,
     status: "draft",
     loadApproval: "none",

@@ -57,6 +57,9 @@ async function changeFields(
   const refusal =
     checkVersion(version, before) ??
     checkRights(standing, fields, changed) ??
+    (job.offeredToOrgId && (planned.driverId ?? planned.vehicleId)
+      ? refuse("job_on_offer")
+      : null) ??
     // The price is often settled after the delivery, and is no part of its evidence.
     (isPricingOnly ? null : checkUnfinished(job.status)) ??
     checkWindow(planned);

@@ -43,7 +43,7 @@ async function checkUnits(
   return atField(field, refuse(wantsPower ? "job_vehicle_unpowered" : "job_trailer_powered"));
 }
 
-async function checkDailyLimits(
+export async function checkDailyLimits(
   write: Write,
   job: JobRow,
   before?: JobRow,

@@ -12,6 +12,7 @@ export const SUMMARY_COLUMNS = [
   "number",
   "ownerOrgId",
   "assigneeOrgId",
+  "offeredToOrgId",
   "driverId",
   "vehicleId",
   "customer",
@@ -68,6 +69,7 @@ export function presentSummary(row: SummaryRow, caller: Caller): JobSummary {
     deliveryProblem: row.deliveryProblem,
     hasConflict: row.hasConflict === 1,
     onDriverPhone: isOnDriverPhone(row),
+    ...(row.offeredToOrgId !== null && { offered: true }),
     ...(seesPricing && { pricingNotes: row.pricingNotes }),
   };
 }

@@ -1,11 +1,10 @@
 import type { Job } from "@tjd/core/contracts/jobs";
 import { expect, test } from "vitest";
 import { deliverJob } from "../deliveries/testing";
-import { transact } from "../http/transact";
 import { loadJob } from "../loads/testing";
 import { uploadSignature } from "../media/testing";
+import { answerOffer, linkFirms, offerJob } from "../partners/testing";
 import { serverForFile } from "../testing/server-for-file";
-import { updateJob } from "./queries";
 import { jobFirm } from "./test-firm";
 import { arriveAtDrop, moveJob } from "./testing";
 
@@ -14,8 +13,11 @@ const server = await serverForFile();
 async function sharedJob() {
   const [owner, carrier] = [await jobFirm(server), await jobFirm(server)];
   const job = await owner.jobAt("draft", { pricingNotes: "marker" });
-  await transact({ ...server, now: server.now() }, (work) =>
-    updateJob(work, job, { assigneeOrgId: carrier.admin.user.orgId, wasDispatched: 1 }),
+  await linkFirms(owner.admin, carrier.admin);
+  await answerOffer(
+    carrier.dispatcher,
+    await offerJob(owner.dispatcher, job, carrier.admin),
+    "accepted",
   );
   const crew = { driverId: carrier.driver.id, vehicleId: carrier.truck.id };
   return { owner, carrier, job, crew, path: `/jobs/${job.id}` };
@@ -31,7 +33,7 @@ test("the owner books and cancels, and the carrier picks the driver", async () =
   expect(await codeFor(carrier, { driverId: owner.driver.id })).toBe("not_found");
   expect(await carrier.admin.patch<Job>(path, crew)).not.toHaveProperty("pricingNotes");
   await owner.admin.patch(path, { weightKg: 5_000 });
-  expect(await owner.alertsOn(job, "job_changed")).toHaveLength(1);
+  expect(await owner.alertsOn(job, "job_changed")).toHaveLength(2);
   expect(await carrier.alertsOn(job, "job_changed")).toHaveLength(1);
   await expect(moveJob(carrier.admin, job, "cancelled", { reason: "No" })).rejects.toThrow(
     "job_owner_only",

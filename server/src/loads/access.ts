@@ -1,9 +1,11 @@
 import { can } from "@tjd/core/access/roles";
+import { seesRecordsBy } from "@tjd/core/jobs/standing";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { Read, Write } from "../http/context";
-import { lockOwnJob } from "../jobs/access";
+import { findVisibleJob, lockOwnJob } from "../jobs/access";
 import type { JobRow } from "../jobs/queries";
+import type { FileSubject } from "../media/attachments";
 
 /** The firm that carries a job decides its load. The owner of a subcontracted job only watches. */
 export function decidesLoadOf({ caller }: Read, job: JobRow): boolean {
@@ -23,4 +25,19 @@ export async function lockJobToDrive(write: Write, jobId: string): Promise<JobRo
   const { job, standing } = held;
   if (!standing.drives) return refuse(standing.drove ? "job_reassigned" : "not_allowed");
   return checkLoadIsDue(job.status) ?? job;
+}
+
+export const LOAD_PHOTOS = "load_photos";
+
+/** Load photos belong to a job and to the firm that took them, as a job can change carriers. */
+export function loadPhotosOf(jobId: string, orgId: string): FileSubject {
+  return { kind: LOAD_PHOTOS, id: `${jobId} ${orgId}` };
+}
+
+export async function mayReadLoadPhotos(read: Read, subjectId: string): Promise<boolean> {
+  const { caller } = read;
+  const [jobId, orgId] = subjectId.split(" ") as [string, string];
+  if (orgId === caller.orgId && can(caller, "watch")) return true;
+  const job = await findVisibleJob(read, jobId);
+  return job !== undefined && seesRecordsBy(orgId, job, caller);
 }

@@ -21,11 +21,11 @@ import { recordDecision, settleCheck } from "./settle";
 
 /** The check that was named, or else the job's latest. */
 async function checkOf(
-  { db }: Write,
+  { db, caller }: Write,
   jobId: string,
   checkId: string | undefined,
 ): Promise<CheckRow | Refusal> {
-  const checks = await checkRowsOf(db, [jobId]);
+  const checks = (await checkRowsOf(db, [jobId])).filter(({ orgId }) => orgId === caller.orgId);
   if (checkId === undefined) return checks.at(-1) ?? refuse("load_not_waiting");
   return checks.find(({ id }) => id === checkId) ?? refuse("not_found", "Load check");
 }

@@ -1,9 +1,9 @@
 import type { Feature } from "../http/feature";
-import { findVisibleJob } from "../jobs/access";
+import { LOAD_PHOTOS, mayReadLoadPhotos } from "./access";
 import { withdrawAuthoritiesBy } from "./authorities";
 import { ownLoads } from "./records";
 import { loadRoutes } from "./routes";
-import { LOAD_PHOTOS } from "./submit";
+
 import { alertOnLongWaits } from "./waiting-alerts";
 
 export const loads: Feature = {
@@ -11,7 +11,7 @@ export const loads: Feature = {
   sweep: alertOnLongWaits,
   ownWork: ownLoads,
   fileReaders: {
-    [LOAD_PHOTOS]: async (read, jobId) => (await findVisibleJob(read, jobId)) !== undefined,
+    [LOAD_PHOTOS]: mayReadLoadPhotos,
   },
   onUserDeactivated: withdrawAuthoritiesBy,
 };

@@ -7,14 +7,18 @@ import { addPerson, signUpFirm, staffedFirm } from "../accounts/testing";
 import { answerChecklist } from "../checklists/testing";
 import { requestNumberOf } from "../codes/testing";
 import { proofRequest } from "../deliveries/testing";
+import { jobFirm } from "../jobs/test-firm";
+import { arriveAtPickup, moveJob } from "../jobs/testing";
+import { answerLink, answerOffer, linkFirms, subcontractJob } from "../partners/testing";
 import { startShift } from "../shifts/testing";
 import { serverForFile } from "../testing/server-for-file";
 import { addTrailer, addVehicle } from "../vehicles/testing";
-import { jobAtPickup, loadCheckRequest } from "./testing";
+import { checkLoad, jobAtPickup, loadCheckRequest, loadJob } from "./testing";
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 30);
 const server = await serverForFile();
 const stranger = await signUpFirm(server);
+const partner = await jobFirm(server);
 
 /**
  * Each action sends one request, as anyone, and notes in `world` what a success must mean. The
@@ -163,6 +167,29 @@ const ACTIONS = {
     if (world.checkedBy === driver && world.job.driverId === driver.id) voided(world);
   },
 
+  /** The whole round trip: the partner's approval must not come back with the job. */
+  async lendToPartner(world, who, pick) {
+    const { admin } = world.people;
+    const path = `/jobs/${world.job.id}`;
+    if ((await who.send("PATCH", path, { driverId: null })).status !== 200) return;
+    Object.assign(voided(world), { preauthorised: false });
+    const link = await linkFirms(admin, partner.admin);
+    const offer = await subcontractJob(admin, world.job, partner);
+    await arriveAtPickup(partner.driver, world.job);
+    await loadJob(partner.driver, partner.dispatcher, world.job);
+    await moveJob(partner.admin, world.job, "at_pickup", { undo: true, reason: "Unloaded" });
+    await partner.admin.post("/load-authorities", { jobId: world.job.id });
+    await checkLoad(partner.driver, world.job, { failing: ["restraint"] });
+    if (pick % 2 === 0) await answerOffer(partner.dispatcher, offer, "returned", "No room");
+    await answerLink(admin, link, "revoked");
+    await admin.patch(path, {
+      driverId: world.people.driver.id,
+      vehicleId: world.trucks[0].id,
+      assignmentReason: "Needed",
+    });
+    await arriveAtPickup(world.people.driver, world.job);
+  },
+
   deliver: (world, who) =>
     who.send("POST", "/proofs-of-delivery", proofRequest(world.job, server.now())),
   failDelivery: (world, who) =>
@@ -232,7 +259,7 @@ const action = fc.record({
   name: fc.oneof(
     ...Object.keys(ACTIONS).map((name) => ({
       arbitrary: fc.constant(name),
-      weight: name === "cancel" ? 1 : 3 * (WEIGHTS[name] ?? 1),
+      weight: name === "cancel" || name === "lendToPartner" ? 1 : 3 * (WEIGHTS[name] ?? 1),
     })),
   ),
   role: fc.oneof(
@@ -267,7 +294,8 @@ test(
             hasReached(job.status, "in_transit") && !hasReached(before.status, "in_transit");
           if (leaves && !world.acceptedByOffice)
             expect([before.status, world.approved]).toEqual(["loaded", true]);
-          if (job.status !== before.status) seen.add(`${name} to ${job.status}`);
+          if (job.status !== before.status || job.version > before.version + 1)
+            seen.add(`${name} to ${job.status}`);
         }
       }),
       { seed: 2027, numRuns: RUNS, endOnFailure: true },
@@ -284,6 +312,7 @@ test(
       "step to in_transit",
       "deliver to delivered",
       "settleConflict to delivered",
+      "lendToPartner to at_pickup",
     ];
     expect(wanted.filter((reached) => !seen.has(reached))).toEqual([]);
   },

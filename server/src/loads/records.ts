@@ -1,4 +1,5 @@
 import type { LoadCheck, LoadHistory, loadsOwnWork } from "@tjd/core/contracts/loads";
+import { seesRecordsBy } from "@tjd/core/jobs/standing";
 import type { LoadFacts } from "@tjd/core/loads/voiding";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
@@ -29,7 +30,10 @@ export function loadFactsOf(
 }
 
 /** Whole checks, oldest first, with no check of who may read them. */
-export async function loadChecksOf(db: Db, jobIds: readonly string[]): Promise<LoadCheck[]> {
+export async function loadChecksOf(
+  db: Db,
+  jobIds: readonly string[],
+): Promise<(LoadCheck & { orgId: string })[]> {
   const rows = await checkRowsOf(db, jobIds);
   if (rows.length === 0) return [];
   const responses = await responsesBy(db, "jobId", jobIds);
@@ -50,10 +54,24 @@ export async function loadChecksOf(db: Db, jobIds: readonly string[]): Promise<L
   }));
 }
 
+/** The checks of a visible job that the caller may read. What else a partner carries is left out. */
+export async function visibleChecks(read: Read, jobId: string): Promise<LoadCheck[] | undefined> {
+  const job = await findVisibleJob(read, jobId);
+  return job && checksOn(read, job);
+}
+
+async function checksOn({ db, caller }: Read, job: Row<"jobs">): Promise<LoadCheck[]> {
+  return (await loadChecksOf(db, [job.id]))
+    .filter(({ orgId }) => seesRecordsBy(orgId, job, caller))
+    .map((check) =>
+      check.orgId === caller.orgId ? check : { ...check, onBoardKg: check.weightKg },
+    );
+}
+
 export async function loadHistoryOf(read: Read, jobId: string): Promise<LoadHistory | undefined> {
   const job = await findVisibleJob(read, jobId);
   if (!job) return undefined;
-  const checks = await loadChecksOf(read.db, [jobId]);
+  const checks = await checksOn(read, job);
   const photos = await filesByKey(
     read.db,
     checks.flatMap(({ photoKeys }) => photoKeys),
@@ -64,7 +82,9 @@ export async function loadHistoryOf(read: Read, jobId: string): Promise<LoadHist
     mayDecide: decidesLoadOf(read, job),
     checks,
     photos: photos.map(presentFile),
-    authorities: authorities.map(presentAuthority),
+    authorities: authorities
+      .filter(({ orgId }) => orgId === read.caller.orgId)
+      .map(presentAuthority),
   };
 }
 
@@ -77,7 +97,7 @@ export async function ownLoads({
   const authorities = usableAuthorities(await authoritiesOf(db, jobIds), caller);
   const carriesGoods = jobs.some(({ dangerousGoods }) => dangerousGoods === 1);
   return {
-    loadChecks: await loadChecksOf(db, jobIds),
+    loadChecks: (await loadChecksOf(db, jobIds)).filter(({ orgId }) => orgId === caller.orgId),
     loadAuthorities: authorities
       .filter(({ withdrawnAt }) => withdrawnAt === null)
       .map(presentAuthority),

@@ -19,13 +19,12 @@ import {
 import { photosOf } from "@tjd/core/loads/submission";
 import { responsesBy } from "../checklists/response-queries";
 import { route, writeRoute, type Route } from "../http/route";
-import { findVisibleJob } from "../jobs/access";
 import { findVisibleShift } from "../shifts/queries";
 import { giveAuthority, withdrawAuthority } from "./authorities";
 import { approveByCode, decideLoad, reviewPhotos } from "./decide";
 import { decisionsOf } from "./queries";
 import { countQueues, listQueue } from "./queue-queries";
-import { loadHistoryOf } from "./records";
+import { loadHistoryOf, visibleChecks } from "./records";
 import { submitCheck } from "./submit";
 
 export const loadRoutes: Route[] = [
@@ -51,16 +50,12 @@ export const loadRoutes: Route[] = [
     access: "signedIn",
     query: ResponsesQuery,
     answer: pageOf(ChecklistResponse),
-    async handle(read, { query }) {
-      const field = query.jobId ? "jobId" : "shiftId";
-      const find = query.jobId ? findVisibleJob : findVisibleShift;
-      const id = query[field]!;
-      return (
-        (await find(read, id)) && {
-          items: await responsesBy(read.db, field, [id]),
-          nextCursor: null,
-        }
-      );
+    async handle(read, { query: { jobId, shiftId } }) {
+      const items = jobId
+        ? await visibleChecks(read, jobId)
+        : (await findVisibleShift(read, shiftId!)) &&
+          (await responsesBy(read.db, "shiftId", [shiftId!]));
+      return items && { items, nextCursor: null };
     },
   }),
   writeRoute({
@@ -79,11 +74,13 @@ export const loadRoutes: Route[] = [
     access: "signedIn",
     query: JobLoadQuery,
     answer: pageOf(LoadDecision),
-    handle: async (read, { query: { jobId } }) =>
-      (await findVisibleJob(read, jobId)) && {
-        items: await decisionsOf(read.db, [jobId]),
-        nextCursor: null,
-      },
+    async handle(read, { query }) {
+      const checks = await visibleChecks(read, query.jobId);
+      if (!checks) return undefined;
+      const decisions = await decisionsOf(read.db, [query.jobId]);
+      const items = decisions.filter(({ checkId }) => checks.some(({ id }) => id === checkId));
+      return { items, nextCursor: null };
+    },
   }),
   writeRoute({
     method: "POST",

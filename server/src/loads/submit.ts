@@ -14,15 +14,12 @@ import { setLoadApproval, type JobRow } from "../jobs/queries";
 import { attachFiles, usableKeys } from "../media/attachments";
 import { filesByKey, keysUsedElsewhere } from "../media/queries";
 import { shiftAt } from "../shifts/queries";
-import { lockJobToDrive } from "./access";
+import { loadPhotosOf, lockJobToDrive } from "./access";
 import { assessLoad, unattendedDecision, type Assessment, type Submission } from "./assess";
 import { checkRowsOf, insertCheck, type CheckRow } from "./queries";
 import { loadChecksOf, loadFactsOf } from "./records";
 import { endWait, settleCheck } from "./settle";
 import { voidCheck } from "./voiding";
-
-/** Load photos are attached to their job, as whoever may see it may see them. */
-export const LOAD_PHOTOS = "load_photos";
 
 interface Photos {
   keys: string[];
@@ -65,7 +62,7 @@ async function attachPhotos(
   );
   if (tooFewOrMany) return tooFewOrMany;
 
-  const subject = { kind: LOAD_PHOTOS, id: check.jobId };
+  const subject = loadPhotosOf(check.jobId, write.caller.orgId);
   const files = await filesByKey(write.db, await usableKeys(write, keys, subject));
   if (files.some(({ type }) => type === "application/pdf")) return refuse("photo_expected");
   return (
@@ -141,7 +138,8 @@ export async function submitCheck(
   if (isRefusal(photos)) return photos;
   if (photos.someAreMissing) assessment.failures.push({ kind: "photo_missing" });
 
-  if (latest?.state === "approved") job = await voidCheck(write, job, latest, changes);
+  if (latest?.state === "approved")
+    job = await voidCheck(write, job, latest, changes, check.submittedAt);
   if (latest?.state === "waiting") await endWait(write, latest, "replaced");
   const { id, jobId, submittedAt } = check;
   await storeResponse(write, answers, { id, jobId, submittedAt });

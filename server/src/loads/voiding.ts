@@ -3,8 +3,9 @@ import { isStanding } from "@tjd/core/loads/states";
 import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
 import { raiseAlert } from "../alerts/raise";
 import type { Write } from "../http/context";
-import { lockJob, unfinishedJobsOf, type JobRow } from "../jobs/queries";
-import { checkRowsOf, type CheckRow } from "./queries";
+import { lockJob, setLoadApproval, unfinishedJobsOf, type JobRow } from "../jobs/queries";
+import { withdrawAuthorities } from "./authority-queries";
+import { checkRowsOf, updateCheck, type CheckRow } from "./queries";
 import { loadFactsOf } from "./records";
 import { settleCheck } from "./settle";
 
@@ -23,10 +24,11 @@ export async function voidCheck(
   job: JobRow,
   check: CheckRow,
   changes: LoadChange[],
+  at?: number,
 ): Promise<JobRow> {
   const { caller } = write;
   const cause = changes.map((change) => CAUSES[change]).join(" and ");
-  const decision = { outcome: "voided", by: caller, changes } as const;
+  const decision = { outcome: "voided", by: caller, changes, at } as const;
   const voided = await settleCheck(write, job, check, decision, {
     kind: "load_voided",
     reason: `The load needs a new check: ${cause}`,
@@ -54,12 +56,13 @@ async function voidStanding(
   write: Write,
   jobId: string,
   changesTo: (check: CheckRow) => LoadChange[],
+  at?: number,
 ): Promise<void> {
   const job = await lockJob(write, jobId);
   const check = (await checkRowsOf(write.db, [jobId])).at(-1);
   if (!job || isFinished(job.status) || !check || !isStanding(check.state)) return;
   const changes = changesTo(check);
-  if (changes.length > 0) await voidCheck(write, job, check, changes);
+  if (changes.length > 0) await voidCheck(write, job, check, changes, at);
 }
 
 /** Voids a job's approval, or its waiting check. Call it after saving the change; it may move the job. */
@@ -71,6 +74,16 @@ export async function voidLoadApproval(
   if (changes.length > 0) await voidStanding(write, jobId, () => changes);
 }
 
+/** A job that leaves its carrier takes none of that firm's approvals, and leaves it no work. */
+export async function releaseLoad(write: Write, jobId: string): Promise<void> {
+  await voidLoadApproval(write, jobId, ["unassigned"]);
+  await withdrawAuthorities(write, "jobId", jobId);
+  for (const { id, queue } of await checkRowsOf(write.db, [jobId])) {
+    if (queue) await updateCheck(write.db, id, { queue: null });
+  }
+  await setLoadApproval(write, jobId, "none");
+}
+
 /** A driver took another vehicle or other trailers at `at`: checks made before then no longer hold. */
 export async function voidLoadsOffCombination(
   write: Write,
@@ -80,10 +93,14 @@ export async function voidLoadsOffCombination(
 ): Promise<void> {
   for (const job of await unfinishedJobsOf(write.db, driverId)) {
     if (job.loadApproval === "none") continue;
-    await voidStanding(write, job.id, (check) =>
-      Math.min(check.submittedAt, check.receivedAt) <= at
-        ? combinationChanges(loadFactsOf(check), combination)
-        : [],
+    await voidStanding(
+      write,
+      job.id,
+      (check) =>
+        Math.min(check.submittedAt, check.receivedAt) <= at
+          ? combinationChanges(loadFactsOf(check), combination)
+          : [],
+      at,
     );
   }
 }

@@ -64,6 +64,7 @@ export function earliestDrafts(db: Db, orgId: string, limit: number): Promise<Bo
   return jobsOf(db, orgId)
     .where("finishedAt", "is", null)
     .where("status", "=", "draft")
+    .where("offeredToOrgId", "is", null)
     .orderBy("windowStart")
     .orderBy("id")
     .limit(limit)

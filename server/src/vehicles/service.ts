@@ -3,6 +3,7 @@ import { formatNumber } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
 import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
 import { isPowered } from "@tjd/core/vehicles/types";
+import { isPartyIdTaken } from "../accounts/party-ids";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
@@ -23,6 +24,7 @@ export async function addVehicle(write: Write, body: NewVehicle): Promise<Vehicl
   if ((await countVehicles(db, caller.orgId)) >= LIMITS.vehicles) {
     return refuse("limit_reached", `${formatNumber(LIMITS.vehicles)} vehicles and trailers`);
   }
+  if (body.id && (await isPartyIdTaken(db, body.id))) return refuse("id_taken");
   const row = await insertVehicle(db, { ...body, id: body.id ?? newId(), orgId: caller.orgId });
   if (!row)
     return (await isRegoTaken(db, caller.orgId, body.rego))

@@ -1,7 +1,7 @@
 import type { NewProofNote, Proof, Settlement } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { checkSettlement } from "@tjd/core/deliveries/rules";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { settlerOf, standingOn } from "@tjd/core/jobs/standing";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import { askReason } from "@/components/Confirm";
@@ -19,14 +19,16 @@ export default function ProofActions({
   job: Job;
 }): ReactElement | null {
   const t = useText();
-  const { dispatchesForOwner, dispatchesForAssignee } = standingOn(job, useUser());
+  const user = useUser();
+  const { dispatchesForOwner, dispatchesForAssignee } = standingOn(job, user);
   const path = `/proofs-of-delivery/${proof.id}`;
   const settlement = useServerWrite((body: Settlement) => api.post(`${path}/settlement`, body));
   const note = useServerWrite((body: NewProofNote) => api.post(`${path}/notes`, body));
   if (!dispatchesForOwner && !dispatchesForAssignee) return null;
 
   const settleButton = (accept: boolean): ReactElement | null => {
-    if (!dispatchesForAssignee || checkSettlement(proof.state, job.status, accept)) return null;
+    if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof.state, job.status, accept))
+      return null;
     const label = t(accept ? "settle.accept" : "settle.keep");
     const ifAccepted = job.loadApproval === "approved" ? "settle.acceptHint" : "settle.unapproved";
     const ask = (): Promise<boolean> =>

@@ -27,6 +27,7 @@ const ICONS: Record<JobEventKind, IconName> = {
   load_voided: "report-problem",
   not_delivered: "report-problem",
   replanned: "event",
+  returned: "undo",
 };
 
 function titleOf(entry: JobHistoryEntry): string {

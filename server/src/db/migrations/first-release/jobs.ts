@@ -25,6 +25,8 @@ export const jobsTables = {
       number: integer(),
       ownerOrgId: ref("organisations"),
       assigneeOrgId: ref("organisations"),
+      /** Set while the draft waits for a partner's answer. */
+      offeredToOrgId: nullable(text()),
       status: text<JobStatus>(),
       loadApproval: withDefault(text<LoadApproval>(), "none"),
       driverId: nullable(ref("users")),

@@ -1,0 +1,88 @@
+import { checkReturn, type OfferAnswer } from "@tjd/core/partners/offers";
+import { resolveAlerts } from "../alerts/raise";
+import type { RowChange } from "../db/schema";
+import { toJson } from "../db/table";
+import type { Write } from "../http/context";
+import { settleAlerts, tellDrivers } from "../jobs/news";
+import { lockJob, updateJob, type JobRow } from "../jobs/queries";
+import { recordMove } from "../jobs/record-move";
+import { releaseLoad } from "../loads/voiding";
+import { auditOffer, tellOfferer, tellPartner, type Deal } from "./news";
+import { liveOfferOf, offeredJobOf, openJobIdsOver, updateOffer } from "./offer-queries";
+
+const LINK_REVOKED = "The link was revoked";
+
+/** A job crosses between firms with nothing of the last one's plan. */
+export function withoutPlan(job: JobRow): RowChange<"jobs"> {
+  return {
+    driverId: null,
+    vehicleId: null,
+    trailerIds: toJson<string[]>([]),
+    plannedStart: job.windowStart,
+    workMinutes: null,
+    version: job.version + 1,
+  };
+}
+
+/** Records an answer, and takes the offer out of the partner's queue. */
+export async function recordAnswer(
+  write: Write,
+  deal: Deal,
+  status: OfferAnswer,
+  reason = "",
+): Promise<void> {
+  const { offer, job } = deal;
+  const lastSeen = status === "accepted" ? null : toJson(offeredJobOf(job));
+  await updateOffer(write, offer.id, { status, reason, lastSeen });
+  if (job.offeredToOrgId) await updateJob(write, job, { offeredToOrgId: null });
+  await resolveAlerts(write, { kind: "job_offer", refId: offer.id }, `Offer ${status}`);
+  await auditOffer(write, deal, `offer ${status}`, { reason });
+}
+
+/** Ends an offer that nobody accepted, and tells the firm that did not end it. */
+export async function closeOffer(
+  write: Write,
+  deal: Deal,
+  status: "declined" | "withdrawn",
+  reason?: string,
+): Promise<void> {
+  await recordAnswer(write, deal, status, reason);
+  await (write.caller.orgId === deal.offer.fromOrgId
+    ? tellPartner(write, deal, "job_changed", "was withdrawn by", reason)
+    : tellOfferer(write, deal, "job_declined", "will not be carried by", reason));
+}
+
+/** Gives an accepted job back to its owner as a draft. The carrier keeps what it recorded. */
+export async function returnJob(write: Write, deal: Deal, reason: string): Promise<void> {
+  const { offer, job: before } = deal;
+  const move = { status: "draft", kind: "returned", reason } as const;
+  const { job } = await recordMove(write, before, move, withoutPlan(before));
+  await releaseLoad(write, job.id);
+  await tellDrivers(write, before, job, null);
+  await settleAlerts(write, job, ["job_declined", "job_driver_inactive"], "Returned to its owner");
+  await updateJob(write, job, { assigneeOrgId: job.ownerOrgId });
+
+  await recordAnswer(write, { offer, job }, "returned", reason);
+  await tellOfferer(write, deal, "job_declined", "is back with you from", reason);
+  if (write.caller.orgId === offer.fromOrgId) {
+    await tellPartner(write, deal, "job_changed", "went back to", reason);
+  }
+}
+
+/** A revoked link withdraws its open offers and returns its jobs that are not yet loaded. */
+export async function endOffersOver(write: Write, linkId: string): Promise<void> {
+  for (const jobId of await openJobIdsOver(write.db, linkId)) {
+    const job = (await lockJob(write, jobId))!;
+    const offer = await liveOfferOf(write.db, jobId);
+    if (offer?.linkId !== linkId) continue;
+    if (offer.status === "offered")
+      await closeOffer(write, { offer, job }, "withdrawn", LINK_REVOKED);
+    else if (!checkReturn(job.status)) await returnJob(write, { offer, job }, LINK_REVOKED);
+  }
+}
+
+/** Call it with the job locked. */
+export async function withdrawOfferOnCancelling(write: Write, job: JobRow): Promise<void> {
+  const offer = job.offeredToOrgId && (await liveOfferOf(write.db, job.id));
+  if (offer) await closeOffer(write, { offer, job }, "withdrawn", "The job was cancelled");
+}
