@@ -8,40 +8,38 @@ import { insertChanges } from "./tracking-queries";
 
 type Batch = z.output<typeof NewGpsBatch>;
 
-/** When the batch's last believable record was made. */
-export function batchCapturedAt({ points, changes = [] }: Batch): number {
-  const dated = points.map(readPoint).filter(({ misdated }) => !misdated);
-  return Math.max(0, ...[...dated, ...changes].map(({ at }) => at));
-}
-
 /**
  * One statement, with no transaction, receipt or look at the shift: repeats, order, marks and
  * whose shift it is are all settled on reading.
  */
 export async function storeBatch(
   read: Read,
-  { shiftId, points, changes }: Batch,
+  { shiftId, points, changes = [] }: Batch,
 ): Promise<GpsBatchReceipt> {
   const driverId = read.caller.id;
+  // What a deactivated driver recorded afterwards is left out. Refusing it would strand the rest.
+  const keptUntil = read.caller.deactivatedAt ?? Infinity;
   const faulty: GpsPoint[] = [];
   const usable: GpsPoint[] = [];
   for (const sent of points) {
     const point = readPoint(sent);
+    if (point.at > keptUntil && !point.misdated) continue;
     (faultOf(point) ? faulty : usable).push(point);
   }
 
-  if (points.length > 0) {
+  if (faulty.length + usable.length > 0) {
     // The live map reads only the end of a batch, so the newest usable points go there.
     usable.sort(comparePoints);
     // A point from the future must not keep its batch the newest.
     const newestAt = Math.min(usable.at(-1)?.at ?? 0, read.now);
     await insertBatch(read.db, { id: shiftId, driverId }, newestAt, faulty.concat(usable));
   }
-  if (changes?.length) {
+  const keptChanges = changes.filter(({ at }) => at <= keptUntil);
+  if (keptChanges.length > 0) {
     await transact(read, async (write) => {
       await insertChanges(
         write.db,
-        changes.map((change) => ({ ...change, shiftId, driverId })),
+        keptChanges.map((change) => ({ ...change, shiftId, driverId })),
       );
       write.changed.driver(driverId);
     });

@@ -12,7 +12,7 @@ import { refuse, type Refusal } from "@tjd/core/refusals";
 import type { Read } from "../http/context";
 import { route, writeRoute, type Route } from "../http/route";
 import { findVisibleShift } from "../shifts/queries";
-import { batchCapturedAt, storeBatch } from "./batches";
+import { storeBatch } from "./batches";
 import { livePositions } from "./live";
 import { answerNotice } from "./notice";
 import type { TrackedShift } from "./shift-queries";
@@ -36,7 +36,8 @@ export const gpsRoutes: Route[] = [
     access: ["drive"],
     body: NewGpsBatch,
     answer: GpsBatchReceipt,
-    capturedAt: batchCapturedAt,
+    // `storeBatch` judges each point by its own time.
+    capturedAt: () => 0,
     handle: (read, { body }) => storeBatch(read, body),
   }),
   route({

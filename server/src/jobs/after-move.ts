@@ -1,7 +1,9 @@
 import { hasReached, isOnBoard, STATUS_PHRASES } from "@tjd/core/jobs/states";
+import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
+import { checkRowsOf } from "../loads/queries";
 import { voidLoadApproval } from "../loads/voiding";
 import { withdrawOfferOnCancelling } from "../partners/endings";
 import { jobTitle, settleAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./news";
@@ -13,9 +15,12 @@ async function followCancellation(write: Write, before: JobRow, job: JobRow): Pr
   await settleAlerts(
     write,
     job,
-    ["job_late", "job_declined", "job_driver_inactive", "delivery_failed", "load_waiting"],
+    ["job_late", "job_declined", "job_driver_inactive", "delivery_failed"],
     "Job cancelled",
   );
+  for (const { id } of await checkRowsOf(write.db, [job.id])) {
+    await resolveAlerts(write, { kind: "load_waiting", refId: id }, "Job cancelled");
+  }
   const freight = isOnBoard(before.status) ? ". Its freight is on board: ring the office" : "";
   await tellDrivers(write, before, job, `was cancelled${freight}`);
   await tellOtherFirm(write, job, "was cancelled");

@@ -4,6 +4,7 @@ import type { JobHistoryEntry } from "@tjd/core/contracts/jobs";
 import { hasReached, type JobEventKind } from "@tjd/core/jobs/states";
 import { sql } from "kysely";
 import { readPage, type PageOrder } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row } from "../db/schema";
 import type { Read } from "../http/context";
 import { presentEvent } from "./present";
@@ -26,8 +27,12 @@ const SHIFT_ID = sql<string | null>`(select id from shifts
 /** Their reasons are about the carrier's own people, such as a driver who is too tired. */
 const CARRIERS_AFFAIR: JobEventKind[] = ["declined", "unassigned", "undone"];
 
+const insert = prepared((db, event: NewRow<"jobEvents">) =>
+  db.insertInto("jobEvents").values(event),
+);
+
 export async function insertEvent(db: Db, event: NewRow<"jobEvents">): Promise<void> {
-  await db.insertInto("jobEvents").values(event).execute();
+  await insert.send(db, event);
 }
 
 function presentEntry(row: HistoryRow, readerOrgId: string): JobHistoryEntry {

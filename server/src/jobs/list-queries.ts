@@ -2,16 +2,23 @@ import { can } from "@tjd/core/access/roles";
 import type { Page } from "@tjd/core/contracts/common";
 import type { JobsQuery, JobSummary } from "@tjd/core/contracts/jobs";
 import { isFinished } from "@tjd/core/jobs/states";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql, type Compilable, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
-import { keyset, readPage, type PageOrder } from "../db/paging";
-import type { Schema } from "../db/schema";
+import { keyset, pageFrom, type PageOrder } from "../db/paging";
+import { prepared } from "../db/prepared";
+import type { Db, Schema } from "../db/schema";
 import type { Read } from "../http/context";
 import { presentSummary, SUMMARY_COLUMNS, type SummaryRow } from "./present";
 import { holdsWords } from "./search-queries";
 
 type Query = z.output<typeof JobsQuery>;
 type Jobs = SelectQueryBuilder<Schema, "jobs", Omit<SummaryRow, "driverName" | "vehicleRego">>;
+
+interface Reader {
+  orgId: string;
+  /** Set for someone who sees only their own jobs. */
+  driverId: string | undefined;
+}
 
 // Written as its partial index is, so that the database can match the two.
 const NEEDS_ACTION = sql<boolean>`("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`;
@@ -40,32 +47,40 @@ function narrowed(jobs: Jobs, query: Query): Jobs {
   return number ? jobs.where("number", "=", Number(number)) : jobs.where(holdsWords(search));
 }
 
-/** One query, whose cost does not grow with the number of jobs stored. */
-export function listJobs({ db, caller }: Read, query: Query): Promise<Page<JobSummary>> {
-  const order: PageOrder = {
-    by: "jobs.windowStart",
-    direction: query.order === "latest" ? "desc" : "asc",
-  };
-  const present = (row: SummaryRow): JobSummary => presentSummary(row, caller);
+function orderOf({ order }: Query): PageOrder {
+  return { by: "jobs.windowStart", direction: order === "latest" ? "desc" : "asc" };
+}
+
+function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilable<SummaryRow> {
+  const order = orderOf(query);
   const jobs = narrowed(db.selectFrom("jobs").select(SUMMARY_COLUMNS), query);
-  if (!can(caller, "watch")) {
-    const own = jobs.where("driverId", "=", caller.id).where("status", "<>", "draft");
-    return readPage(own.select(NAMES), order, query, present);
+  if (driverId) {
+    const own = jobs.where("driverId", "=", driverId).where("status", "<>", "draft");
+    return keyset(own.select(NAMES), order, query);
   }
 
   // These have their own indexes, so the firm is written as a test that no index can serve.
   if (query.driverId || query.vehicleId || numberSought(query)) {
-    const visible = sql<boolean>`(${caller.orgId} in ("ownerOrgId", "assigneeOrgId")) is true`;
-    return readPage(jobs.where(visible).select(NAMES), order, query, present);
+    const visible = sql<boolean>`(${orgId} in ("ownerOrgId", "assigneeOrgId")) is true`;
+    return keyset(jobs.where(visible).select(NAMES), order, query);
   }
 
   // An "or" would make the database sort all of the firm's jobs; two index scans stop at a page.
   const onePage = (side: Jobs): Jobs =>
     db.selectFrom(keyset(side, order, query).as("jobs")).selectAll() as unknown as Jobs;
-  const carried = jobs.where("assigneeOrgId", "=", caller.orgId);
+  const carried = jobs.where("assigneeOrgId", "=", orgId);
   const subcontracted = jobs
-    .where("ownerOrgId", "=", caller.orgId)
+    .where("ownerOrgId", "=", orgId)
     .whereRef("ownerOrgId", "<>", "assigneeOrgId");
   const both = db.selectFrom(onePage(carried).unionAll(onePage(subcontracted)).as("jobs"));
-  return readPage(both.selectAll().select(NAMES), order, { limit: query.limit }, present);
+  return keyset(both.selectAll().select(NAMES), order, { limit: query.limit });
+}
+
+const jobsPage = prepared(selectPage);
+
+/** One query, whose cost does not grow with the number of jobs stored. */
+export async function listJobs({ db, caller }: Read, query: Query): Promise<Page<JobSummary>> {
+  const reader = { orgId: caller.orgId, driverId: can(caller, "watch") ? undefined : caller.id };
+  const { rows } = await jobsPage.run(db, reader, query);
+  return pageFrom(rows, orderOf(query), query, (row) => presentSummary(row, caller));
 }

@@ -1,5 +1,6 @@
 import type { LoadApproval } from "@tjd/core/jobs/states";
 import { lockRow } from "../db/lock";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import type { Work } from "../http/context";
 
@@ -120,16 +121,21 @@ export async function namesById(db: Db, ids: string[]): Promise<Map<string | nul
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-/** Takes a driver's step only if the job stands as expected, which also locks it. */
-export function advanceIfAsExpected(
-  db: Db,
-  expected: Pick<JobRow, "id" | "driverId" | "status"> & { loadApproval?: LoadApproval },
-  status: JobRow["status"],
-): Promise<Pick<JobRow, "assigneeOrgId" | "eventCount"> | undefined> {
-  return db
+type Expected = Pick<JobRow, "id" | "driverId" | "status"> & { loadApproval?: LoadApproval };
+
+const advance = prepared((db, { next, ...expected }: Expected & { next: JobRow["status"] }) =>
+  db
     .updateTable("jobs")
-    .set((row) => ({ status, eventCount: row("eventCount", "+", 1) }))
+    .set((row) => ({ status: next, eventCount: row("eventCount", "+", 1) }))
     .where((where) => where.and(expected))
-    .returning(["assigneeOrgId", "eventCount"])
-    .executeTakeFirst();
+    .returning(["assigneeOrgId", "eventCount"]),
+);
+
+/** Takes a driver's step only if the job stands as expected, which also locks it. */
+export async function advanceIfAsExpected(
+  db: Db,
+  expected: Expected & { driverId: string },
+  next: JobRow["status"],
+): Promise<Pick<JobRow, "assigneeOrgId" | "eventCount"> | undefined> {
+  return (await advance.run(db, { ...expected, next })).rows[0];
 }

@@ -4,9 +4,10 @@ import type { Shift, ShiftQuery } from "@tjd/core/contracts/shifts";
 import { JOB_STATUSES, hasReached } from "@tjd/core/jobs/states";
 import { iso } from "@tjd/core/time/iso";
 import type { Zone } from "@tjd/core/time/zones";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -77,17 +78,20 @@ export function listShifts(read: Read, query: z.output<typeof ShiftQuery>): Prom
 /** Shifts from two devices can overlap, so the newest alone may not be the one that is running. */
 const OVERLAPPING_AT_MOST = 3;
 
-/** The driver's last few shifts to have started by then, newest first. */
-export function shiftsStartedBy(db: Db, driverId: string, at: number): Promise<ShiftRow[]> {
-  return db
+const lastShifts = prepared((db, { driverId, at }: { driverId: string; at: number }) =>
+  db
     .selectFrom("shifts")
     .selectAll()
     .where("driverId", "=", driverId)
     .where("startAt", "<=", at)
     .orderBy("startAt", "desc")
     .orderBy("id", "desc")
-    .limit(OVERLAPPING_AT_MOST)
-    .execute();
+    .limit(sql.lit(OVERLAPPING_AT_MOST)),
+);
+
+/** The driver's last few shifts to have started by then, newest first. */
+export async function shiftsStartedBy(db: Db, driverId: string, at: number): Promise<ShiftRow[]> {
+  return (await lastShifts.run(db, { driverId, at })).rows;
 }
 
 /** At the instant that one shift hands over to the next, it is the one still running. */
