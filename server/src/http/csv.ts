@@ -1,8 +1,29 @@
 import { Readable } from "node:stream";
-import { stringify } from "csv-stringify";
+import { stringify } from "csv-stringify/sync";
 import type { FastifyReply } from "fastify";
 
 export type CsvRow = readonly (string | number | null)[];
+type CsvRows = Iterable<CsvRow> | AsyncIterable<CsvRow>;
+
+// Each chunk costs a trip to the compressor's thread and a write to the socket.
+const CHUNK_ROWS = 200;
+
+async function* chunksOf(columns: readonly string[], rows: CsvRows): AsyncGenerator<string> {
+  const options = {
+    escape_formulas: true,
+    record_delimiter: "\r\n",
+    // By itself the library quotes only a whole CRLF, and a bare line feed would split its row.
+    quoted_match: /[\r\n]/,
+    // A lone empty cell would read as a blank line.
+    quoted_empty: columns.length === 1 || undefined,
+  };
+  yield stringify([columns], { ...options, bom: true });
+  const chunk: CsvRow[] = [];
+  for await (const row of rows) {
+    if (chunk.push(row) === CHUNK_ROWS) yield stringify(chunk.splice(0), options);
+  }
+  yield stringify(chunk, options);
+}
 
 /**
  * Streams UTF-8 that Excel opens, with formula-like text made inert. Pass numbers as numbers:
@@ -12,17 +33,10 @@ export function sendCsv(
   reply: FastifyReply,
   fileName: string,
   columns: readonly string[],
-  rows: Iterable<CsvRow> | AsyncIterable<CsvRow>,
+  rows: CsvRows,
 ): FastifyReply {
-  const writer = stringify({
-    bom: true,
-    header: true,
-    columns: [...columns],
-    escape_formulas: true,
-    record_delimiter: "windows",
-  });
   return reply
     .type("text/csv; charset=utf-8")
     .header("content-disposition", `attachment; filename="${fileName}"`)
-    .send(Readable.from(rows).compose(writer));
+    .send(Readable.from(chunksOf(columns, rows), { objectMode: false }));
 }

@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { ENTITY_NAMES } from "../reports/catalogue";
+import { FIELD_TYPES } from "../reports/fields";
+import { workDaysProblem } from "../reports/filters";
+import { DateInput, Id, IsoTime, Name, PageQuery, TimeZone, Version } from "./common";
+
+const Key = z.string().max(LIMITS.nameChars);
+const MOST_FIELDS = 100;
+
+const definitionFields = {
+  entity: Key,
+  fields: z.array(Key).min(1, "Choose at least one field").max(MOST_FIELDS),
+  /**
+   * By field: text to contain, one choice or several, true or false, or `{from, to}` for numbers
+   * and for days. An empty list also means none.
+   */
+  filters: z.union([z.record(Key, z.unknown()), z.tuple([]).transform(() => ({}))]),
+};
+
+const Definition = z.object({
+  ...definitionFields,
+  filters: definitionFields.filters.default({}),
+});
+
+export const NewReport = Definition.extend({ id: Id.optional(), name: Name });
+export type NewReport = z.input<typeof NewReport>;
+
+export const ReportPatch = z
+  .object({ ...definitionFields, name: Name, version: Version })
+  .partial();
+
+export const ReportRun = Definition.extend(PageQuery.shape);
+export type ReportRun = z.input<typeof ReportRun>;
+
+export const SavedReport = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  entity: z.enum(ENTITY_NAMES),
+  fields: z.array(z.string()),
+  filters: z.record(z.string(), z.unknown()),
+  createdBy: z.string(),
+  createdAt: IsoTime,
+  version: z.number(),
+});
+export type SavedReport = z.infer<typeof SavedReport>;
+
+export const ReportPage = z.object({
+  columns: z.array(z.object({ key: z.string(), label: z.string(), type: z.enum(FIELD_TYPES) })),
+  /** By field. Times are ISO 8601. */
+  items: z.array(z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))),
+  nextCursor: z.string().nullable(),
+  /** On the first page only. Counting stops at one more than a PDF takes. */
+  rowCount: z.number().nullable(),
+  timezone: TimeZone,
+});
+export type ReportPage = z.infer<typeof ReportPage>;
+
+export const ExportQuery = z.object({
+  format: z.enum(["csv", "pdf"], { error: "Must be csv or pdf" }).default("csv"),
+});
+export type ExportFormat = z.output<typeof ExportQuery>["format"];
+
+/** Days at the driver's base, both included. */
+export const WorkDaysQuery = z
+  .object({ from: DateInput, to: DateInput })
+  .superRefine((days, context) => {
+    const message = workDaysProblem(days);
+    if (message) context.addIssue({ code: "custom", path: ["to"], message });
+  });

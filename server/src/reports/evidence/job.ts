@@ -1,0 +1,152 @@
+import type { RefusedRecord } from "@tjd/core/contracts/audit";
+import type { Page } from "@tjd/core/contracts/common";
+import type { Job, JobHistoryEntry } from "@tjd/core/contracts/jobs";
+import { LIMITS } from "@tjd/core/limits";
+import { refuse, type Refusal } from "@tjd/core/refusals";
+import { inWords } from "@tjd/core/reports/values";
+import type { FastifyReply } from "fastify";
+import { audit } from "../../audit/audit";
+import { listRefusedRecords } from "../../audit/queries";
+import { listFailures, listProofs } from "../../deliveries/queries";
+import type { Read } from "../../http/context";
+import { findVisibleJob } from "../../jobs/access";
+import { listEvents } from "../../jobs/event-queries";
+import { presentJob } from "../../jobs/present";
+import type { JobRow } from "../../jobs/queries";
+import type { Block } from "../pdf/content";
+import { sendPdf } from "../pdf/send";
+import { shiftsOfJob } from "../queries/job-shifts";
+import { consignmentFacts, failureBlocks, proofBlocks } from "./delivery";
+import { loadBlocks } from "./load";
+import { photoBlock, type Labelled } from "./photos";
+import { shiftBlocks } from "./shift";
+import { clockDoubt, lines, positionText, when } from "./wording";
+
+/** The same lists as the screens read, so that the file shows no more than they do. */
+async function everyPage<Item>(
+  list: (page: { cursor?: string; limit: number }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await list({ cursor, limit: LIMITS.pageItems });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+function eventRow(read: Read, event: JobHistoryEntry): string[] {
+  const { kind, status, driverName, byName } = event;
+  return [
+    when(read, event.at),
+    inWords(kind === "step" ? status : kind),
+    byName,
+    positionText(event) ?? (event.noPosition ? "No position" : ""),
+    lines(
+      event.reason,
+      kind === "undone" && `Back to: ${inWords(status)}`,
+      driverName !== null && driverName !== byName && `Driver: ${driverName}`,
+      event.enteredByOffice && "Entered by office",
+      event.outsideShift && "Outside a shift",
+      clockDoubt(read, event),
+    ),
+  ];
+}
+
+async function summaryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[]> {
+  const events = await everyPage((page) => listEvents(read, row, page));
+  return [
+    {
+      facts: [
+        ["Status", inWords(job.status)],
+        ...consignmentFacts(job),
+        ["Driver", job.driverName],
+        ["Window", `${when(read, job.windowStart)} to ${when(read, job.windowEnd)}`],
+        ["Load approval", inWords(job.loadApproval)],
+      ],
+    },
+    { heading: "Events" },
+    {
+      columns: ["Time", "Event", "By", "Position", "Remarks"],
+      rows: events.map((event) => eventRow(read, event)),
+      ifEmpty: "The job has not been scheduled.",
+    },
+  ];
+}
+
+async function deliveryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[]> {
+  const failures = await everyPage((page) => listFailures(read, row, page));
+  const proofs = await everyPage((page) => listProofs(read, row, page));
+  const blocks: Block[] = [{ heading: "Delivery" }];
+  for (const failure of failures.reverse()) blocks.push(...(await failureBlocks(read, failure)));
+  for (const proof of proofs.reverse())
+    blocks.push({ subheading: "Proof of delivery" }, ...(await proofBlocks(read, job, proof)));
+  return proofs.length > 0 ? blocks : [...blocks, { text: "No proof of delivery is on record." }];
+}
+
+async function carrierBlocks(read: Read, row: JobRow): Promise<Block[]> {
+  const blocks: Block[] = [];
+  for (const shift of await shiftsOfJob(read, row))
+    blocks.push(...(await shiftBlocks(read, shift)));
+  if (row.assigneeOrgId !== read.caller.orgId) {
+    const text =
+      "Fatigue managed by partner. Its shift checklists, GPS records and refused records are its own.";
+    return [...blocks, { heading: "Partner's shifts" }, { text }];
+  }
+  const text = "No shift is on record for this job, so it has no shift checklist or GPS coverage.";
+  return blocks.length > 0 ? blocks : [{ heading: "Shifts" }, { text }];
+}
+
+function refusedName({ kind, request }: RefusedRecord): string {
+  return typeof request.status === "string" ? `Step: ${inWords(request.status)}` : inWords(kind);
+}
+
+async function refusedBlocks(read: Read, jobId: string): Promise<Block[]> {
+  const records = (
+    await everyPage((page) => listRefusedRecords(read, { ...page, jobId }))
+  ).reverse();
+  const photos = records.flatMap((record) =>
+    record.fileKeys.map((key): Labelled => [
+      key,
+      `${refusedName(record)}, ${when(read, record.at)}`,
+    ]),
+  );
+  return [
+    { heading: "Recorded, not applied" },
+    {
+      columns: ["Time", "Record", "By", "Refused because"],
+      rows: records.map((record) => [
+        when(read, record.at),
+        refusedName(record),
+        record.userName,
+        record.reason,
+      ]),
+      ifEmpty: "Nothing that this organisation's drivers sent for the job was refused.",
+    },
+    await photoBlock(read, photos),
+  ];
+}
+
+export async function sendJobEvidence(
+  read: Read,
+  id: string,
+  reply: FastifyReply,
+): Promise<FastifyReply | Refusal> {
+  const row = await findVisibleJob(read, id);
+  if (!row) return refuse("not_found", "Job");
+  const job = await presentJob(read, row);
+  const after = { number: job.number, file: "Job evidence PDF" };
+  await audit(read, { action: "exported", subjectKind: "job", subjectId: id, after });
+  return sendPdf(read, reply, `job-${job.number}-evidence.pdf`, {
+    title: `Evidence for job ${job.number}`,
+    zone: read.caller.timezone,
+    blocks: [
+      ...(await summaryBlocks(read, row, job)),
+      ...(await carrierBlocks(read, row)),
+      ...(await loadBlocks(read, id)),
+      ...(await deliveryBlocks(read, row, job)),
+      ...(await refusedBlocks(read, id)),
+    ],
+  });
+}

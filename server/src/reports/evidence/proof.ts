@@ -1,0 +1,33 @@
+import { refuse, type Refusal } from "@tjd/core/refusals";
+import type { FastifyReply } from "fastify";
+import { audit } from "../../audit/audit";
+import { mayRead } from "../../deliveries/access";
+import { proofsBy } from "../../deliveries/queries";
+import type { Read } from "../../http/context";
+import { findVisibleJob } from "../../jobs/access";
+import { presentJob } from "../../jobs/present";
+import { sendPdf } from "../pdf/send";
+import { consignmentFacts, proofBlocks } from "./delivery";
+
+export async function sendProof(
+  read: Read,
+  id: string,
+  reply: FastifyReply,
+): Promise<FastifyReply | Refusal> {
+  const [proof] = (await mayRead(read, "proofs", id)) ? await proofsBy(read.db, "id", id) : [];
+  const row = proof && (await findVisibleJob(read, proof.jobId));
+  if (!proof || !row) return refuse("not_found", "Proof of delivery");
+  const job = await presentJob(read, row);
+  const after = { number: job.number, file: "Proof of delivery PDF" };
+  await audit(read, { action: "exported", subjectKind: "job", subjectId: job.id, after });
+  return sendPdf(read, reply, `proof-of-delivery-${job.number}.pdf`, {
+    title: `Proof of delivery: job ${job.number}`,
+    zone: read.caller.timezone,
+    blocks: [
+      { heading: "Consignment" },
+      { facts: consignmentFacts(job) },
+      { heading: "Delivery" },
+      ...(await proofBlocks(read, job, proof)),
+    ],
+  });
+}

@@ -1,0 +1,105 @@
+import type { ExportFormat, SavedReport } from "@tjd/core/contracts/reports";
+import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
+import { formatNumber } from "@tjd/core/fields/numbers";
+import { LIMITS } from "@tjd/core/limits";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { entityOf } from "@tjd/core/reports/catalogue";
+import { isAboutFatigue, readReport, type Report } from "@tjd/core/reports/definition";
+import { cellText, describeFilter, spreadsheetCell } from "@tjd/core/reports/values";
+import type { Zone } from "@tjd/core/time/zones";
+import type { FastifyReply } from "fastify";
+import { audit } from "../audit/audit";
+import type { Read } from "../http/context";
+import { sendCsv, type CsvRow } from "../http/csv";
+import { STANDARD_HOURS_CHECKED } from "./evidence/fatigue-limits";
+import type { PdfContent } from "./pdf/content";
+import { sendPdf } from "./pdf/send";
+import { findReport } from "./queries/saved";
+import { firstRows, type ReportRow, type Rows } from "./rows";
+import { rowsOf } from "./run";
+
+const MOST_ROWS = { csv: LIMITS.csvRows, pdf: LIMITS.pdfRows };
+const PAPER_COLUMNS = { portrait: 5, landscape: 13 };
+
+/** A CSV has one header row and nothing else, so the zone and any notice go in its titles. */
+function csvTitles(report: Report, zone: Zone): string[] {
+  const titles = report.columns.map(({ label, type }) =>
+    type === "time" ? `${label} (${zone})` : label,
+  );
+  return isAboutFatigue(report)
+    ? titles.with(-1, `${titles.at(-1)} [${NOT_A_WORK_DIARY}]`)
+    : titles;
+}
+
+async function* csvRows({ columns }: Report, rows: Rows, zone: Zone): AsyncGenerator<CsvRow> {
+  for await (const batch of rows.batches()) {
+    for (const { cells } of batch)
+      yield cells.map((cell, place) => spreadsheetCell(columns[place]!, cell, zone));
+  }
+}
+
+function paperFor(columnCount: number): PdfContent["paper"] {
+  if (columnCount <= PAPER_COLUMNS.portrait) return "portrait";
+  return columnCount <= PAPER_COLUMNS.landscape ? "landscape" : "wide";
+}
+
+function pdfContent(
+  { name }: SavedReport,
+  report: Report,
+  rows: ReportRow[],
+  zone: Zone,
+): PdfContent {
+  const { columns, filters, entity } = report;
+  return {
+    title: name,
+    zone,
+    paper: paperFor(columns.length),
+    notice: isAboutFatigue(report) ? NOT_A_WORK_DIARY : undefined,
+    blocks: [
+      {
+        facts: [
+          ["Report on", entityOf(entity).label],
+          ["Filters", filters.map(describeFilter).join("\n") || "None"],
+          ["Rows", formatNumber(rows.length)],
+          ["Standard hours checked", isAboutFatigue(report) ? STANDARD_HOURS_CHECKED : null],
+        ],
+      },
+      {
+        columns: columns.map(({ label, type }) => ({
+          title: label,
+          alignRight: type === "number",
+        })),
+        rows: rows.map(({ cells }) =>
+          cells.map((cell, place) => cellText(columns[place]!, cell, zone)),
+        ),
+        ifEmpty: "No rows match.",
+      },
+    ],
+  };
+}
+
+export async function exportReport(
+  read: Read,
+  id: string,
+  format: ExportFormat,
+  reply: FastifyReply,
+): Promise<FastifyReply | Refusal> {
+  const saved = await findReport(read, id);
+  if (!saved) return refuse("not_found", "Report");
+  const report = readReport(saved, read.caller);
+  if (isRefusal(report)) return report;
+  const rows = rowsOf(read, report);
+  const most = MOST_ROWS[format];
+  const rowCount = await rows.count(most + 1);
+  if (rowCount > most) return refuse("too_many_rows", format.toUpperCase(), most);
+
+  const { name, entity, fields, filters } = saved;
+  const after = { name, format, rowCount, entity, fields, filters };
+  await audit(read, { action: "exported", subjectKind: "report", subjectId: id, after });
+  const zone = read.caller.timezone;
+  const fileName = `${entity}-report.${format}`;
+  if (format === "csv")
+    return sendCsv(reply, fileName, csvTitles(report, zone), csvRows(report, rows, zone));
+  const allRows = await firstRows(rows.batches(), Infinity);
+  return sendPdf(read, reply, fileName, pdfContent(saved, report, allRows, zone));
+}

@@ -1,0 +1,36 @@
+import type { Zone } from "@tjd/core/time/zones";
+
+/** A fact with no value is left out. */
+export type Fact = [label: string, value: string | null | undefined];
+
+export interface TableBlock {
+  columns: (string | { title: string; alignRight: boolean })[];
+  rows: string[][];
+  ifEmpty?: string;
+}
+
+export interface Picture {
+  caption: string;
+  /** A JPEG, or null when the file is missing. Called as it is drawn, so that few are held at once. */
+  load(): Promise<Buffer | null>;
+}
+
+export type Block =
+  | { heading: string }
+  | { subheading: string }
+  | { text: string; warning?: boolean }
+  | { facts: Fact[] }
+  | { pictures: Picture[] }
+  | TableBlock;
+
+/** What a PDF says, with nothing of how it is laid out. */
+export interface PdfContent {
+  title: string;
+  /** The zone of every time in it. */
+  zone: Zone;
+  /** Default: portrait. "wide" is A3, and the others are A4. */
+  paper?: "portrait" | "landscape" | "wide";
+  /** Printed at the foot of every page. */
+  notice?: string;
+  blocks: Block[];
+}

@@ -1,0 +1,31 @@
+import type { Picture } from "./content";
+import { INK, lineHeight, MARGIN, type Paper, type Style } from "./paper";
+
+const CAPTION: Style = { size: 7, color: INK.muted };
+const [ACROSS, GAP, HEIGHT] = [2, 12, 160];
+
+export async function drawPictures(paper: Paper, pictures: Picture[]): Promise<void> {
+  const width = (paper.width - GAP * (ACROSS - 1)) / ACROSS;
+  for (let first = 0; first < pictures.length; first += ACROSS) {
+    const row = pictures.slice(first, first + ACROSS);
+    const captions = row.map(({ caption }) => paper.wrap(caption, width, CAPTION));
+    const height =
+      HEIGHT + GAP + Math.max(...captions.map(({ length }) => length)) * lineHeight(CAPTION);
+    paper.makeRoom(height);
+    for (const [place, picture] of row.entries()) {
+      const x = MARGIN + place * (width + GAP);
+      const jpeg = await picture.load();
+      if (jpeg)
+        paper.pdf.image(jpeg, x, paper.y, {
+          fit: [width, HEIGHT],
+          align: "center",
+          valign: "center",
+        });
+      else paper.write("File missing", x + GAP, paper.y + GAP, { size: 9, color: INK.warning });
+      paper.pdf.rect(x, paper.y, width, HEIGHT).lineWidth(0.5).stroke(INK.rule);
+      for (const [index, line] of captions[place]!.entries())
+        paper.write(line, x, paper.y + HEIGHT + 3 + index * lineHeight(CAPTION), CAPTION);
+    }
+    paper.y += height;
+  }
+}

@@ -1,0 +1,102 @@
+import { DUE_WITHIN_DAYS, DUE_WITHIN_KM } from "@tjd/core/compliance/expiry";
+import { DOCUMENT_STATUSES } from "@tjd/core/compliance/kinds";
+import { dateIn, plusDays } from "@tjd/core/time/calendar";
+import { MINUTE } from "@tjd/core/time/units";
+import { sql } from "kysely";
+import type { Read } from "../../http/context";
+import { column, columnsOf, firmOf, nameOf, regoOf, whether, type Source } from "./source";
+
+export function shifts({ caller }: Read): Source<"shifts"> {
+  return {
+    from: sql`shifts s`,
+    scopes: [sql`s."orgId" = ${caller.orgId}`],
+    key: [column("s.startAt"), column("s.id")],
+    fields: {
+      ...columnsOf("s", "startAt", "endAt", "status", "ending", "startOdometer", "endOdometer"),
+      driver: nameOf("s.driverId"),
+      vehicle: regoOf("s.vehicleId"),
+      lengthMin: sql`((s."endAt" - s."startAt") / ${sql.lit(MINUTE)})`,
+      distanceKm: sql`(s."endOdometer" - s."startOdometer")`,
+      overridden: whether(sql`s.override is not null`),
+      licenceExpired: whether(sql`s.flags like '%"licence_expired"%'`),
+    },
+  };
+}
+
+export function alerts({ caller }: Read): Source<"alerts"> {
+  return {
+    from: sql`alerts a`,
+    scopes: [sql`a."orgId" = ${caller.orgId} and a.audience <> 'driver'`],
+    key: [column("a.createdAt"), column("a.id")],
+    fields: {
+      ...columnsOf("a", "createdAt", "occurredAt", "kind", "message"),
+      ...columnsOf("a", "acknowledgedAt", "resolution"),
+      driver: nameOf("a.driverId"),
+      acknowledgedBy: nameOf("a.acknowledgedBy"),
+      open: whether(sql`a."acknowledgedAt" is null and a."resolvedAt" is null`),
+    },
+  };
+}
+
+export function defects({ caller }: Read): Source<"defects"> {
+  return {
+    from: sql`defects d`,
+    scopes: [sql`d."orgId" = ${caller.orgId}`],
+    key: [column("d.openedAt"), column("d.id")],
+    fields: {
+      ...columnsOf("d", "openedAt", "note", "critical", "clearedAt", "clearedNote"),
+      vehicle: regoOf("d.vehicleId"),
+      defect: column("d.text"),
+      openedBy: nameOf("d.openedBy"),
+      clearedBy: nameOf("d.clearedBy"),
+      open: whether(sql`d."clearedAt" is null`),
+    },
+  };
+}
+
+/** `status` is `recordStatus`, put to the database so that it can filter by it. */
+export function inductions({ caller, now }: Read): Source<"inductions"> {
+  const today = dateIn(caller.timezone, now);
+  return {
+    from: sql`"inductionRecords" r`,
+    scopes: [sql`r."orgId" = ${caller.orgId}`],
+    key: [column("r.completedAt"), column("r.id")],
+    fields: {
+      ...columnsOf("r", "score", "completedAt", "enteredByOffice"),
+      driver: nameOf("r.userId"),
+      induction: sql`(select title from "inductionVersions" v
+        where v."inductionId" = r."inductionId" and v.version = r."inductionVersion")`,
+      version: column("r.inductionVersion"),
+      status: sql`(case when r.stage = 'approved' and r."expiresAt" < ${today} then 'expired'
+        when r.stage in ('approved', 'pending') then r.stage else 'rejected' end)`,
+      expiresAt: sql`(case when r.stage = 'approved' then r."expiresAt" end)`,
+      selfApproved: whether(sql`exists (select 1 from "inductionReviews" v
+        where v."recordId" = r.id and v.approved = 1 and v."selfApproved" = 1)`),
+    },
+  };
+}
+
+/** `expiry` is `documentState` in the same way, for the items that are in force. */
+export function complianceItems({ caller, now }: Read): Source<"complianceItems"> {
+  const today = dateIn(caller.timezone, now);
+  const kmLeft = sql`(i."dueOdometerKm"
+    - (select "odometerKm" from vehicles where vehicles.id = i."subjectId"))`;
+  return {
+    from: sql`"complianceItems" i`,
+    scopes: DOCUMENT_STATUSES.map(
+      (status) => sql`i."orgId" = ${caller.orgId} and i.status = ${status}`,
+    ),
+    key: [column("i.sortDate"), column("i.id")],
+    byDate: true,
+    fields: {
+      ...columnsOf("i", "kind", "title", "number", "licenceClass", "licenceState", "expiresAt"),
+      ...columnsOf("i", "dueOdometerKm", "status", "selfApproved", "createdAt"),
+      subject: sql`coalesce(${nameOf("i.subjectId")}, ${regoOf("i.subjectId")}, ${firmOf("i.subjectId")})`,
+      expiry: sql`(case when i.status <> 'current' then null
+        when i."expiresAt" < ${today} or ${kmLeft} <= 0 then 'expired'
+        when i."expiresAt" <= ${plusDays(today, DUE_WITHIN_DAYS)}
+          or ${kmLeft} <= ${DUE_WITHIN_KM} then 'due'
+        else 'current' end)`,
+    },
+  };
+}

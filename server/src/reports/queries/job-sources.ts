@@ -1,0 +1,93 @@
+import { sql } from "kysely";
+import type { Read } from "../../http/context";
+import {
+  column,
+  columnsOf,
+  firmOf,
+  nameOf,
+  regoOf,
+  whether,
+  type Source,
+  type Sql,
+} from "./source";
+
+const ofProof = (name: string): Sql =>
+  sql`(select ${sql.ref(name)} from proofs where proofs.id = j."proofId")`;
+
+/** Nothing once the job has gone back to its owner, when the reader may no longer see it. */
+const ofJob = ({ caller }: Read, jobId: string, name: string): Sql =>
+  sql`(select ${sql.ref(name)} from jobs where jobs.id = ${sql.ref(jobId)}
+    and ${caller.orgId} in ("ownerOrgId", "assigneeOrgId"))`;
+
+const ofDecision = (value: Sql): Sql =>
+  sql`(select ${value} from "loadDecisions" d
+    where d."checkId" = c.id and "outcome" in ('approved', 'rejected'))`;
+
+export function jobs({ caller: { orgId } }: Read): Source<"jobs"> {
+  const deliveredAt = sql`(case when j.status = 'delivered' then j."finishedAt" end)`;
+  return {
+    from: sql`jobs j`,
+    scopes: [
+      sql`j."assigneeOrgId" = ${orgId}`,
+      sql`j."ownerOrgId" = ${orgId} and j."ownerOrgId" <> j."assigneeOrgId"`,
+    ],
+    key: [column("j.windowStart"), column("j.id")],
+    rangeColumns: { deliveredAt: column("j.finishedAt") },
+    fields: {
+      ...columnsOf("j", "number", "status", "customer", "reference", "windowStart", "windowEnd"),
+      ...columnsOf("j", "loadDesc", "weightKg", "dangerousGoods", "loadApproval"),
+      ...columnsOf("j", "deliveryProblem", "createdAt"),
+      pickup: column("j.pickupAddress"),
+      drop: column("j.dropAddress"),
+      driver: nameOf("j.driverId"),
+      vehicle: regoOf("j.vehicleId"),
+      owner: firmOf("j.ownerOrgId"),
+      carrier: firmOf("j.assigneeOrgId"),
+      deliveredAt,
+      late: whether(sql`${deliveredAt} > j."windowEnd"`),
+      receiverName: ofProof("receiverName"),
+      itemCount: ofProof("itemCount"),
+      deliveryNote: ofProof("note"),
+      pricingNotes: sql`(case when j."ownerOrgId" = ${orgId} then j."pricingNotes" end)`,
+    },
+  };
+}
+
+export function loadChecks(read: Read): Source<"loadChecks"> {
+  return {
+    from: sql`"loadChecks" c`,
+    scopes: [sql`c."orgId" = ${read.caller.orgId}`],
+    key: [column("c.submittedAt"), column("c.id")],
+    fields: {
+      ...columnsOf("c", "submittedAt", "attempt", "weightKg", "weightSource", "bookedKg"),
+      ...columnsOf("c", "dangerousGoods", "state"),
+      jobNumber: ofJob(read, "c.jobId", "number"),
+      customer: ofJob(read, "c.jobId", "customer"),
+      driver: nameOf("c.driverId"),
+      vehicle: regoOf("c.vehicleId"),
+      hasFailures: whether(sql`c.failures <> '[]'`),
+      route: ofDecision(column("d.route")),
+      decidedBy: ofDecision(nameOf("d.byUserId")),
+      decidedAt: ofDecision(column("d.at")),
+      reason: ofDecision(column("d.reason")),
+    },
+  };
+}
+
+export function checklistAnswers(read: Read): Source<"checklistAnswers"> {
+  return {
+    from: sql`"checklistResponses" r join "checklistAnswers" a on a."responseId" = r.id`,
+    scopes: [sql`r."orgId" = ${read.caller.orgId}`],
+    // Negated, so that each checklist reads from its top although the newest comes first.
+    key: [column("r.submittedAt"), column("r.id"), sql`(-a.position)`],
+    fields: {
+      ...columnsOf("r", "submittedAt", "kind", "templateVersion"),
+      ...columnsOf("a", "critical", "result", "note"),
+      driver: nameOf("r.userId"),
+      vehicle: regoOf("a.vehicleId"),
+      jobNumber: ofJob(read, "r.jobId", "number"),
+      item: column("a.text"),
+      hasPhotos: whether(sql`a."photoKeys" <> '[]'`),
+    },
+  };
+}

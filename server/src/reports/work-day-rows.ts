@@ -1,0 +1,78 @@
+import type { DiaryDay } from "@tjd/core/fatigue/diary";
+import type { FieldName } from "@tjd/core/reports/catalogue";
+import { daysOf, type Report } from "@tjd/core/reports/definition";
+import { passes, type Filter } from "@tjd/core/reports/filters";
+import type { CellValue } from "@tjd/core/reports/values";
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { fatigueDrivers, type FatigueDriver } from "../fatigue/driver-queries";
+import type { Read } from "../http/context";
+import type { ReportRow, RowKey, Rows } from "./rows";
+import { amendmentsIn, minutesOf, workDiaryOf, type Days, type WorkDiary } from "./work-diary";
+
+type Values = Record<string, CellValue>;
+
+function totalsOf(
+  driver: FatigueDriver,
+  diary: WorkDiary,
+  day: DiaryDay,
+): Record<FieldName<"workDays">, CellValue> {
+  const breaches = diary.breaches.filter(([{ at }]) => at >= day.start && at < day.end);
+  const legalBreaches = breaches.filter(([{ basis }]) => basis === "law").length;
+  return {
+    driver: driver.name,
+    date: day.date,
+    zone: driver.zone,
+    workMin: day.workMin,
+    restMin: day.restMin,
+    pauseMin: minutesOf(day, "pause"),
+    unknownMin: minutesOf(day, "unknown"),
+    legalBreaches,
+    otherBreaches: breaches.length - legalBreaches,
+    amended: amendmentsIn(diary, day).length > 0,
+  };
+}
+
+const passesAll = (filters: Filter[], values: Values): boolean =>
+  filters.every(
+    (filter) => !(filter.field.key in values) || passes(filter, values[filter.field.key]!),
+  );
+
+/** One row for each driver and day, from the first day on their record. */
+export function workDayRows(read: Read, report: Report): Rows {
+  async function rowsOf(driver: FatigueDriver): Promise<ReportRow[]> {
+    const diary = await workDiaryOf(read, driver, daysOf(report) as Days);
+    return diary.days
+      .filter(({ parts }) => parts.some(({ kind }) => kind !== "unknown"))
+      .map((day): Values => totalsOf(driver, diary, day))
+      .filter((values) => passesAll(report.filters, values))
+      .map((values) => ({
+        key: [driver.id, String(values.date)],
+        cells: report.columns.map(({ key }) => values[key] ?? null),
+      }));
+  }
+
+  async function* batches(after?: RowKey): AsyncGenerator<ReportRow[]> {
+    const drivers = (await fatigueDrivers(read.db, { orgId: read.caller.orgId }))
+      .filter(({ name }) => passesAll(report.filters, { driver: name }))
+      .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
+    const [lastDriverId, lastDate = ""] = after ?? [];
+    const resumeAt = drivers.findIndex(({ id }) => id === lastDriverId);
+    for (const driver of drivers.slice(Math.max(0, resumeAt))) {
+      const rows = await rowsOf(driver);
+      yield driver.id === lastDriverId ? rows.filter(({ key }) => key[1]! > lastDate) : rows;
+      await letOthersRun();
+    }
+  }
+
+  return {
+    keyTypes: ["string", "string"],
+    batches,
+    async count(most) {
+      let count = 0;
+      for await (const batch of batches()) {
+        if ((count += batch.length) >= most) return most;
+      }
+      return count;
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { diaryDays, groupBreaches, type DiaryDay, type PartKind } from "@tjd/core/fatigue/diary";
+import { readBreach, readLog, type ReadEntry } from "@tjd/core/fatigue/log";
+import type { FatigueRecord } from "@tjd/core/fatigue/record";
+import { totalOf, type Span } from "@tjd/core/fatigue/spans";
+import { spanOf } from "@tjd/core/fatigue/timeline";
+import type { Range } from "@tjd/core/reports/filters";
+import {
+  dateIn,
+  daysBetween,
+  instantAt,
+  plusDays,
+  type CalendarDate,
+} from "@tjd/core/time/calendar";
+import { DAY, MINUTE } from "@tjd/core/time/units";
+import type { FatigueDriver } from "../fatigue/driver-queries";
+import { logOf } from "../fatigue/records";
+import type { Scope } from "../http/context";
+
+export type Days = Required<Range<CalendarDate>>;
+export type FiledBreach = ReturnType<typeof readBreach>;
+
+/** One driver's work and rest over some days at their base. */
+export interface WorkDiary extends Span {
+  record: FatigueRecord;
+  entries: ReadEntry[];
+  /** Up to today. */
+  days: DiaryDay[];
+  /** Those that stand, each leading the overlapping periods that failed with it. */
+  breaches: [FiledBreach, ...FiledBreach[]][];
+  cleared: FiledBreach[];
+  /** When the vehicle moved during a break. */
+  movedAt: number[];
+}
+
+export async function workDiaryOf(
+  { db, now }: Scope,
+  driver: FatigueDriver,
+  { from, to }: Days,
+): Promise<WorkDiary> {
+  const [start, end] = [instantAt(driver.zone, from), instantAt(driver.zone, plusDays(to, 1))];
+  // A stop across midnight is rest or a pause by its whole length.
+  const log = await logOf(db, driver, { from: start - DAY, to: end + DAY });
+  const { record, entries } = readLog(log);
+  const dayCount = Math.min(daysBetween(from, to), daysBetween(from, dateIn(driver.zone, now))) + 1;
+  const dates = Array.from({ length: dayCount }, (_, index) => plusDays(from, index));
+  const isWithin = (at: number): boolean => at >= start && at < end;
+  const filed = log.fatigue.breaches.map(readBreach).filter(({ at }) => isWithin(at));
+  return {
+    start,
+    end,
+    record,
+    entries,
+    days: diaryDays(record, dates, now),
+    breaches: groupBreaches(filed.filter(({ clearedBy }) => !clearedBy)),
+    cleared: filed.filter(({ clearedBy }) => clearedBy),
+    movedAt: log.fatigue.movedRests.map(({ movedAt }) => Date.parse(movedAt)).filter(isWithin),
+  };
+}
+
+export function minutesOf({ parts }: DiaryDay, kind: PartKind): number {
+  return Math.floor(totalOf(parts.filter((part) => part.kind === kind)) / MINUTE);
+}
+
+export function amendmentsIn({ entries }: WorkDiary, { start, end }: Span): ReadEntry[] {
+  return entries.filter(
+    (entry) => entry.source === "amended" && entry.startAt < end && spanOf(entry).end > start,
+  );
+}
