@@ -15,6 +15,11 @@ export async function deletePasswordCodes(db: Db, userId: string): Promise<void>
     .execute();
 }
 
+/** Their invite or reset, and the sign-up links that they issued. */
+export async function deleteCodesOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom("oneTimeCodes").where("userId", "=", userId).execute();
+}
+
 /** Uses a code up, and gives the id of the user whom it names. */
 export async function takeCode(
   { db, now }: Scope,

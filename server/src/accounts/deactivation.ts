@@ -1,11 +1,20 @@
+import { can, type RoleHolder } from "@tjd/core/access/roles";
 import { DAY } from "@tjd/core/time/units";
 
 const UPLOAD_GRACE = 30 * DAY;
 
-/** For 30 days a deactivated user may still send what they captured before. */
-export function mayStillUpload(
-  { deactivatedAt }: { deactivatedAt: number | null },
-  now: number,
-): boolean {
-  return deactivatedAt === null || now < deactivatedAt + UPLOAD_GRACE;
+interface Member extends RoleHolder {
+  deactivatedAt: number | null;
+}
+
+/** For 30 days a deactivated driver may still send what they captured before. */
+export function mayStillUpload(member: Member, now: number): boolean {
+  const { deactivatedAt } = member;
+  return deactivatedAt === null || (can(member, "drive") && now < deactivatedAt + UPLOAD_GRACE);
+}
+
+/** Office rights end at once: a request says when it was made, so it could be back-dated. */
+export function withRemainingRoles<Person extends Member>(member: Person): Person {
+  const isFormerDriver = member.deactivatedAt !== null && can(member, "drive");
+  return isFormerDriver ? { ...member, role: "driver", extraRoles: [] } : member;
 }

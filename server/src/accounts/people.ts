@@ -9,6 +9,8 @@ import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
+import { deleteCodesOf } from "./credential-queries";
+import { noteHoldersChanged } from "./holders";
 import { issuePasswordCode } from "./invites";
 import { isPartyIdTaken } from "./party-ids";
 import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
@@ -21,9 +23,7 @@ async function checkRoomForUser({ db, caller }: Write): Promise<Refusal | null> 
 }
 
 /** Whether an office person may approve their own work depends on who else there is. */
-async function noteOfficeChanged({ db, caller, changed }: Write): Promise<void> {
-  for (const user of await holdersOf(db, caller.orgId, "decide")) changed.driver(user.id);
-}
+const noteOfficeChanged = (write: Write): Promise<void> => noteHoldersChanged(write, "decide");
 
 export async function addUser(
   write: Write,
@@ -88,7 +88,10 @@ export async function changeUser(
   await audit(write, { action: "changed", subjectKind: "user", subjectId: id, before, after });
   write.changed.driver(id);
   await noteOfficeChanged(write);
+  // The inductions in the firm's pull go only to drivers.
+  if (can(before, "drive") !== can(after, "drive")) write.changed.firm(row.orgId);
   if (before.active && !active) {
+    await deleteCodesOf(write.db, id);
     for (const feature of write.env.features) await feature.onUserDeactivated?.(write, id);
   }
   return after;

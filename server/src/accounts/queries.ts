@@ -7,6 +7,13 @@ import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Caller, Read } from "../http/context";
 import type { TokenHolder } from "./access-tokens";
+import { withRemainingRoles } from "./deactivation";
+
+export function withRoles<Stored extends Pick<Row<"users">, "extraRoles">>(
+  row: Stored,
+): Omit<Stored, "extraRoles"> & Pick<User, "extraRoles"> {
+  return { ...row, extraRoles: fromJson(row.extraRoles) };
+}
 
 export function presentUser(row: Row<"users">): User {
   const { id, orgId, name, phone, email, role, version } = row;
@@ -170,7 +177,7 @@ export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | u
     .where("users.id", "=", holder.id)
     .where("passwordNumber", "=", holder.passwordNumber)
     .executeTakeFirst();
-  return row && { ...row, extraRoles: fromJson(row.extraRoles) };
+  return row && withRemainingRoles(withRoles(row));
 }
 
 export async function setLastContact(db: Db, id: string, lastContactAt: number): Promise<void> {

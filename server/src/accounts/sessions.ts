@@ -8,7 +8,7 @@ import type { Scope } from "../http/context";
 import { transact } from "../http/transact";
 import { extendRefreshToken, insertRefreshToken, retireRefreshToken } from "./credential-queries";
 import { mayStillUpload } from "./deactivation";
-import { presentUser, userRowBy } from "./queries";
+import { presentUser, userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 
 export const REFRESH_LIFETIME = 60 * DAY;
@@ -57,7 +57,7 @@ export function refreshSession(
   return transact(scope, async (work) => {
     const used = await extendRefreshToken(work, hashOfSecret(token), work.now + REFRESH_LIFETIME);
     const user = used && (await userRowBy(work.db, "id", used.userId));
-    if (!user || !mayStillUpload(user, work.now)) return refuse("not_signed_in");
+    if (!user || !mayStillUpload(withRoles(user), work.now)) return refuse("not_signed_in");
     if (used.parentHash) await retireRefreshToken(work.db, used, used.parentHash);
     const lineage = {
       userId: user.id,

@@ -13,7 +13,7 @@ import { forgiveTries, spendTry } from "../db/throttle";
 import { transact } from "../http/transact";
 import { deletePasswordCodes, deleteRefreshTokensOf, takeCode } from "./credential-queries";
 import { mayStillUpload } from "./deactivation";
-import { updateUser, userRowBy } from "./queries";
+import { updateUser, userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 import { startSession, type SignIn } from "./sessions";
 
@@ -45,7 +45,8 @@ export async function signIn(
   const user = await checkPassword(scope, request.email, request.password);
   if (isRefusal(user)) return user;
   const isAdmitted =
-    user.deactivatedAt === null || (request.onlyToUpload && mayStillUpload(user, scope.now));
+    user.deactivatedAt === null ||
+    (request.onlyToUpload && mayStillUpload(withRoles(user), scope.now));
   return isAdmitted
     ? startSession(scope, user, request.keepSignedIn)
     : refuse("account_deactivated");

@@ -44,12 +44,14 @@ export async function settleBreaches(
       const identity = { id: newId(), orgId: driver.orgId, driverId: driver.id, rule, basis };
       const bounds = { periodStart: period.start, periodEnd: period.end };
       await insertBreach(db, { ...identity, ...bounds, ...finding, foundAt: now });
+      work.changed.driver(driver.id);
     } else if (
       known.at !== at ||
       known.measured !== measured ||
       known.provisional !== finding.provisional
     ) {
       await updateBreach(db, known.id, finding);
+      work.changed.driver(driver.id);
     }
   }
 

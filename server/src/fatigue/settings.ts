@@ -12,7 +12,7 @@ import { STANDARD_LIMITS } from "@tjd/core/fatigue/rules";
 import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
 import { DAY } from "@tjd/core/time/units";
 import type { z } from "zod";
-import { holdersOf } from "../accounts/queries";
+import { noteHoldersChanged } from "../accounts/holders";
 import { audit } from "../audit/audit";
 import { toFlag, toJson } from "../db/table";
 import type { Read, Write } from "../http/context";
@@ -58,7 +58,7 @@ export async function changeLimits(
   const row = { orgId, version: current.version + 1, fromAt: now, limits: toJson(limits), reason };
   if (!(await insertLimits(db, { ...row, byUserId: caller.id }))) return refuse("stale_edit");
   await makeWorkingDriversDue(db, orgId, now);
-  for (const { id } of await holdersOf(db, orgId, "drive")) write.changed.driver(id);
+  await noteHoldersChanged(write, "drive");
   await audit(write, {
     action: "changed",
     subjectKind: "fatigue limits",

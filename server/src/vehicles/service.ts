@@ -3,6 +3,7 @@ import { formatNumber } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
 import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
 import { isPowered } from "@tjd/core/vehicles/types";
+import { noteHoldersChanged } from "../accounts/holders";
 import { isPartyIdTaken } from "../accounts/party-ids";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
@@ -68,5 +69,7 @@ export async function changeVehicle(
   );
   await audit(write, { action: "changed", subjectKind: "vehicle", subjectId: id, before, after });
   write.changed.firm(caller.orgId);
+  // A driver's cached jobs name their vehicle by its rego.
+  if (rego !== row.rego) await noteHoldersChanged(write, "drive");
   return after;
 }

@@ -1,0 +1,52 @@
+import { iso } from "@tjd/core/time/iso";
+import { HOUR, MINUTE } from "@tjd/core/time/units";
+import { expect, test } from "vitest";
+import { addInduction } from "../inductions/testing";
+import { scheduleJob } from "../jobs/testing";
+import { firmWithTruck, startShift } from "../shifts/testing";
+import type { Person } from "../testing/person";
+import { serverForFile } from "../testing/server-for-file";
+
+const server = await serverForFile({ now: "2027-03-10T12:00:00+10:00" });
+
+/** The pull's status, for a device that last pulled just before the change. */
+async function pullAfter(person: Person, path: string, change: () => Promise<unknown>) {
+  const { headers } = await person.send("GET", path);
+  await change();
+  return (await person.send("GET", path, undefined, { "if-none-match": headers.etag! })).status;
+}
+
+test("a driver's pull changes with their truck's rego and its dangerous goods licence", async () => {
+  const { admin, driver, truck } = await firmWithTruck(server);
+  await scheduleJob(admin, driver, truck, { dangerousGoods: true });
+  const addToRegister = (kind: string) => () =>
+    admin.post("/compliance-items", {
+      subjectType: "vehicle",
+      subjectId: truck.id,
+      kind,
+      expiresAt: "2030-01-01",
+    });
+  const newRego = () => admin.patch(`/vehicles/${truck.id}`, { rego: "NEW123" });
+
+  expect(await pullAfter(driver, "/me/workset", addToRegister("insurance"))).toBe(304);
+  expect(await pullAfter(driver, "/me/workset", addToRegister("dangerous_goods"))).toBe(200);
+  expect(await pullAfter(driver, "/me/workset", newRego)).toBe(200);
+});
+
+test("a driver's pull changes as their breach worsens", async () => {
+  const { driver, truck } = await firmWithTruck(server);
+  await startShift(driver, truck, { startAt: iso(server.now() - 7.6 * HOUR) });
+  const workOn = () => {
+    server.clock.advance(5 * MINUTE);
+    return server.sweep();
+  };
+  await workOn();
+  expect(await pullAfter(driver, "/me/workset", workOn)).toBe(200);
+});
+
+test("someone who becomes a driver gets the firm's inductions", async () => {
+  const { admin, dispatcher } = await firmWithTruck(server);
+  await addInduction(admin);
+  const promote = () => admin.patch(`/users/${dispatcher.id}`, { extraRoles: ["driver"] });
+  expect(await pullAfter(dispatcher, "/me/firm", promote)).toBe(200);
+});
