@@ -29,6 +29,8 @@ export const takeStep = defineOperation<JobRecord & { status: JobStatus }>({
   name: "job.step.v1",
   request: (step) => ({ method: "POST", path: "/job-events", body: step }),
   subject: jobSubject,
+  // A departure that overtook its shift's override would be refused.
+  after: ({ status }) => (status === "in_transit" ? ["shift"] : []),
   apply: (workset, { jobId, status }) =>
     withJob(workset, jobId, (job) => (stepAfter(job.status) === status ? { status } : null)),
 });

@@ -13,6 +13,7 @@ import { dateIn } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { Workset } from "../operation";
 import type { StoredFile } from "../stored-file";
+import { jobSubject } from "./jobs";
 import { checksOf, decisionOn, type LoadCheckPayload } from "./loads";
 
 export interface LoadCheckEntry extends LoadFindings {
@@ -60,6 +61,28 @@ export function settingOf(workset: Workset, job: DriverJob, at: number): LoadSet
   });
 }
 
+/**
+ * The server weighs a load with whatever it believes is on board. So when the driver's loads could
+ * not all go at once, it must hear of their loading and delivery in the order that they happened.
+ */
+function subjectsWeighedWith(
+  workset: Workset,
+  job: DriverJob,
+  weightKg: number,
+  { payloadLimitKg }: LoadSetting,
+): string[] {
+  const others = workset.jobs.filter(
+    ({ id, loadApproval }) => id !== job.id && loadApproval !== "none",
+  );
+  const totalKg = others.reduce(
+    (sum, other) => sum + (checksOf(workset, other.id).at(-1) ?? other).weightKg,
+    weightKg,
+  );
+  return totalKg > (payloadLimitKg ?? Infinity)
+    ? others.map(({ id }) => jobSubject({ jobId: id }))
+    : [];
+}
+
 /** Judges a check on the device, so that one with no failed item can be approved with no signal. */
 export function loadCheckPayload(
   workset: Workset,
@@ -90,6 +113,7 @@ export function loadCheckPayload(
 
   return {
     files,
+    weighedAfter: subjectsWeighedWith(workset, job, entry.weightKg, setting),
     body: { ...shared, ...position, answers, photoKeys, booking, approval },
     check: {
       ...shared,

@@ -14,6 +14,8 @@ export interface LoadCheckPayload {
   files: StoredFile[];
   /** The check as the device judged it, shown until the server's own is pulled. */
   check: OwnLoadCheck;
+  /** The outbox subjects of other freight that decides whether this load fits, which goes first. */
+  weighedAfter: string[];
 }
 
 export interface DeviceApproval {
@@ -87,7 +89,7 @@ export const submitLoadCheck = defineOperation<LoadCheckPayload>({
   request: ({ body }) => ({ method: "POST", path: "/checklist-responses", body }),
   subject: ({ check }) => jobSubject(check),
   // A trailer swap that arrived after this check would void it.
-  after: () => ["shift"],
+  after: ({ weighedAfter }) => ["shift", ...weighedAfter],
   files: ({ files }) => files,
   apply(workset, { check }) {
     const job = workset.jobs.find(({ id }) => id === check.jobId);

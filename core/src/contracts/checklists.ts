@@ -65,6 +65,8 @@ export const ChecklistTemplatePatch = z.object({ items: ItemsInput, version: Ver
 
 export const ChecklistTemplateQuery = PageQuery.extend({ kind: Kind.optional() });
 
+export const CurrentChecklistQuery = z.object({ kind: Kind });
+
 export const AnswersInput = z
   .array(
     z.object({
@@ -115,6 +117,8 @@ export const ChecklistResponse = z.object({
   submittedAt: IsoTime,
 });
 export type ChecklistResponse = z.infer<typeof ChecklistResponse>;
+
+export const ResponseQuery = PageQuery.extend({ jobId: Id.optional(), shiftId: Id.optional() });
 
 /** The newest version of each kind that the firm has published. Read with `currentChecklist`. */
 export const checklistsFirm = { checklistTemplates: z.array(Checklist) };

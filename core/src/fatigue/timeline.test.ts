@@ -18,6 +18,11 @@ const work = (entries: Entry[], shifts: string[]) =>
   workFrom(entries, shifts.map(span)).map(spanText);
 
 describe("work", () => {
+  it("goes on through rest that was entered ahead of time", () => {
+    const ahead = entry("rest", "09:00-23:00", "logged", "09:28");
+    expect(work([ahead], ["06:00-"])).toEqual(["06:00-09:00", "09:30-"]);
+  });
+
   it("is an open shift, except on a break", () => {
     expect(work([], ["06:00-"])).toEqual(["06:00-"]);
     const entries = [

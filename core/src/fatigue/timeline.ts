@@ -1,3 +1,4 @@
+import { CLOCK_TOLERANCE } from "../time/device-clock";
 import { mergeSpans, subtractSpans, type Span } from "./spans";
 
 export const ENTRY_KINDS = ["work", "rest"] as const;
@@ -27,6 +28,12 @@ const switchTime = (entry: Entry): number =>
 
 export function spanOf(entry: Entry): Span {
   return { start: entry.startAt, end: entry.endAt ?? switchTime(entry) };
+}
+
+/** Rest cannot be taken ahead of time, so it counts only as far as when it was entered. */
+function restTaken(entry: Entry): Span {
+  const { start, end } = spanOf(entry);
+  return { start, end: Math.min(end, entry.madeAt + CLOCK_TOLERANCE) };
 }
 
 function switchedWork(entries: readonly Entry[], shifts: readonly Span[]): Span[] {
@@ -62,7 +69,7 @@ export function workFrom(entries: readonly Entry[], shifts: readonly Span[]): Sp
     else if (entry.source === "amended")
       amendedSince = mergeSpans([...amendedSince, spanOf(entry)]);
   }
-  const switched = subtractSpans(switchedWork(entries, shifts), mergeSpans(rests.map(spanOf)));
+  const switched = subtractSpans(switchedWork(entries, shifts), mergeSpans(rests.map(restTaken)));
   return mergeSpans([...switched, ...enteredWork]);
 }
 

@@ -78,6 +78,13 @@ export function judgeInspection(inspection: Inspection): { blocks: Block[]; foun
   return { blocks, found };
 }
 
+/** A checklist sent with no answers passes nothing, so a person must open a shift that it could block. */
+export function blocksWithoutAnswers(questions: readonly Question[], vehicleId: string): Block[] {
+  return questions.some((question) => question.critical)
+    ? [{ cause: "failed_item", text: "Critical items left unanswered", vehicleId }]
+    : [];
+}
+
 /** A fail about the driver follows them from one attempt to the next until it is overridden. */
 export function withDriverHolds(blocks: Block[], previous: Block[]): Block[] {
   const failedAgain = new Set(driverBlocks(blocks).map((block) => block.text));

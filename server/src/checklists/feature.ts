@@ -1,14 +1,16 @@
 import {
+  Checklist,
   ChecklistTemplate,
   ChecklistTemplatePatch,
   ChecklistTemplateQuery,
+  CurrentChecklistQuery,
   NewChecklistTemplate,
 } from "@tjd/core/contracts/checklists";
 import { IdParams, pageOf } from "@tjd/core/contracts/common";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
 import { listTemplates, newestTemplate } from "./template-queries";
-import { currentTemplates, publishTemplate } from "./templates";
+import { answeredChecklist, currentTemplates, publishTemplate } from "./templates";
 
 export const checklists: Feature = {
   routes: [
@@ -20,6 +22,15 @@ export const checklists: Feature = {
       query: ChecklistTemplateQuery,
       answer: pageOf(ChecklistTemplate),
       handle: ({ db, caller }, { query }) => listTemplates(db, caller.orgId, query),
+    }),
+    route({
+      method: "GET",
+      url: "/checklist-templates/current",
+      summary: "The checklist of one kind that drivers answer now, which may be the built-in one",
+      access: "signedIn",
+      query: CurrentChecklistQuery,
+      answer: Checklist,
+      handle: (read, { query }) => answeredChecklist(read, query.kind, {}),
     }),
     route({
       method: "GET",

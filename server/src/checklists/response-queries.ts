@@ -1,7 +1,13 @@
+import { can } from "@tjd/core/access/roles";
 import type { ChecklistResponse, RecordedAnswer } from "@tjd/core/contracts/checklists";
+import type { Page, PageQuery } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
-import type { Db, NewRow } from "../db/schema";
+import type { SelectQueryBuilder } from "kysely";
+import type { z } from "zod";
+import { readPage } from "../db/paging";
+import type { Db, NewRow, Schema } from "../db/schema";
 import { fromJson, toFlag, toJson } from "../db/table";
+import type { Read } from "../http/context";
 
 export async function insertResponse(
   db: Db,
@@ -53,4 +59,38 @@ export async function responsesBy(
       ?.answers.push({ ...answer, critical: critical === 1, photoKeys: fromJson(photoKeys) });
   }
   return [...byId.values()];
+}
+
+/** The office's are its firm's, and a driver's are those that they gave. */
+function ownResponses({
+  db,
+  caller,
+}: Read): SelectQueryBuilder<Schema, "checklistResponses", { id: string; submittedAt: number }> {
+  const responses = db
+    .selectFrom("checklistResponses")
+    .select(["id", "submittedAt"])
+    .where("orgId", "=", caller.orgId);
+  return can(caller, "watch") ? responses : responses.where("userId", "=", caller.id);
+}
+
+export async function findOwnResponse(
+  read: Read,
+  id: string,
+): Promise<ChecklistResponse | undefined> {
+  const found = await ownResponses(read).where("id", "=", id).executeTakeFirst();
+  return found && (await responsesBy(read.db, "id", [id]))[0];
+}
+
+export async function listOwnResponses(
+  read: Read,
+  page: z.output<typeof PageQuery>,
+): Promise<Page<ChecklistResponse>> {
+  const order = { by: "checklistResponses.submittedAt", direction: "desc" } as const;
+  const { items: ids, nextCursor } = await readPage(
+    ownResponses(read),
+    order,
+    page,
+    ({ id }) => id,
+  );
+  return { items: (await responsesBy(read.db, "id", ids)).reverse(), nextCursor };
 }

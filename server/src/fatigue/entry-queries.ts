@@ -51,6 +51,17 @@ export function listEntries(
   return readPage(found, { by: "workRestEntries.startAt", direction: "desc" }, query, presentEntry);
 }
 
+/** When the driver last switched to work in this shift. */
+export async function lastResumedAt(db: Db, shiftId: string): Promise<number | null> {
+  const { at } = await db
+    .selectFrom("workRestEntries")
+    .select(({ fn }) => fn.max<number | null>("startAt").as("at"))
+    .where("shiftId", "=", shiftId)
+    .where("kind", "=", "work")
+    .executeTakeFirstOrThrow();
+  return at;
+}
+
 /** With no `to`, everything from `from` on. */
 export interface Window {
   from: number;

@@ -4,7 +4,7 @@ import type { JobStatus } from "@tjd/core/jobs/states";
 import { dateIn } from "@tjd/core/time/calendar";
 import { documentsOf } from "../compliance/queries";
 import type { Read } from "../http/context";
-import { shiftAt } from "../shifts/queries";
+import { wasBlockedAt } from "../shifts/blocked";
 
 /** The driver's shift and licence as they stood at the move's own time. Only a departure asks. */
 export async function gateFor(
@@ -15,7 +15,7 @@ export async function gateFor(
   if (status !== "in_transit" || !driverId) return OPEN_GATE;
   const licence = licenceStanding(await documentsOf(db, [driverId]), dateIn(caller.timezone, at));
   return {
-    shiftBlocked: (await shiftAt(db, driverId, at))?.status === "blocked",
+    shiftBlocked: await wasBlockedAt(db, driverId, at),
     licenceExpired: licence.state === "expired",
   };
 }

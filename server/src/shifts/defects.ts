@@ -1,3 +1,4 @@
+import { can } from "@tjd/core/access/roles";
 import type { Defect, NewDefect } from "@tjd/core/contracts/shifts";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import type { NewFault } from "@tjd/core/shifts/gate";
@@ -69,6 +70,10 @@ export async function reportDefect(
     { ...fault, itemId },
     { id, rego: unit.rego, shiftId: shift?.id ?? null, openedAt },
   );
+  if (can(write.caller, "comply")) {
+    const after = { rego: unit.rego, text: fault.text, critical: fault.critical };
+    await audit(write, { action: "reported", subjectKind: "defect", subjectId: id, after });
+  }
   return findDefect(write, id);
 }
 

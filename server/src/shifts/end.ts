@@ -1,19 +1,22 @@
 import type { Shift, ShiftEnd } from "@tjd/core/contracts/shifts";
-import { atField, refuse, type Refusal } from "@tjd/core/refusals";
+import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { checkEnd, officeMayEnterEnd } from "@tjd/core/shifts/ending";
 import { DRIVER_CORRECTS_WITHIN, closingOf } from "@tjd/core/shifts/states";
 import { formatDayTime } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
+import { checkCallerMayApprove } from "../accounts/approver";
 import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
+import { logEntry } from "../fatigue/entries";
+import { lastResumedAt } from "../fatigue/entry-queries";
 import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
 import { contradictEnd } from "./activity";
 import { closeShift } from "./close";
 import { alertAbout, raiseConflict, setFlag } from "./flags";
 import { lockShift } from "./locks";
-import { lastJobStepAt, presentShift, type NamedShiftRow } from "./queries";
+import { lastJobStepAt, presentShift, shiftAt, type NamedShiftRow } from "./queries";
 
 type End = z.output<typeof ShiftEnd>;
 
@@ -21,14 +24,20 @@ type End = z.output<typeof ShiftEnd>;
 const deviceNow = ({ now, deviceClock }: Write): number =>
   now + Math.max(0, deviceClock.offsetMs ?? 0);
 
-function checkMayEnd(write: Write, shift: NamedShiftRow, { endAt, reason }: End): Refusal | null {
+async function checkMayEnd(
+  write: Write,
+  shift: NamedShiftRow,
+  { endAt, reason }: End,
+): Promise<Refusal | null> {
   const { caller, now } = write;
   const isOffice = officeMayEnterEnd(caller, shift);
   if (shift.driverId !== caller.id) {
     if (!isOffice) return refuse("not_allowed");
     if (!reason) return atField("reason", refuse("reason_required"));
-  } else if (reason && !isOffice && now - (shift.endAt ?? now) > DRIVER_CORRECTS_WITHIN) {
-    return refuse("shift_too_old_to_correct");
+  } else if (reason && now - (shift.endAt ?? now) > DRIVER_CORRECTS_WITHIN) {
+    if (!isOffice) return refuse("shift_too_old_to_correct");
+    const approval = await checkCallerMayApprove(write, caller.id, "comply");
+    if (isRefusal(approval)) return approval;
   }
   return checkEnd(endAt, shift.startAt, reason ? deviceNow(write) : undefined);
 }
@@ -46,11 +55,14 @@ async function refuseSecondEnd(
     const [given, entered] = [endAt, shift.endAt!].map((at) => formatDayTime(caller.timezone, at));
     const message = `${caller.name} ended this shift at ${given}, but it had been closed at ${entered}`;
     await raiseConflict(write, shift, { occasion: `end ${endAt}`, at: endAt, message });
+    // Work that the driver resumed after the entered end would otherwise never stop.
+    const covering = (await shiftAt(write.db, caller.id, endAt)) ?? shift;
+    if (covering.id === shift.id) await logEntry(write, { kind: "rest", startAt: endAt });
   }
   return refuse("shift_already_ended");
 }
 
-/** A typed end settles earlier disputes, is told to the driver, and is held against their job steps. */
+/** A typed end settles earlier disputes, is told to the driver, and is held against their later work. */
 async function followEnteredEnd(
   write: Write,
   before: NamedShiftRow,
@@ -81,15 +93,18 @@ async function followEnteredEnd(
       message,
     });
   }
-  const stepAt = await lastJobStepAt(write.db, shift);
-  return stepAt !== null && stepAt > endAt ? contradictEnd(write, shift, stepAt) : shift;
+  const workedAt = Math.max(
+    (await lastJobStepAt(write.db, shift)) ?? endAt,
+    (await lastResumedAt(write.db, shift.id)) ?? endAt,
+  );
+  return workedAt > endAt ? contradictEnd(write, shift, workedAt) : shift;
 }
 
 export async function endShift(write: Write, id: string, end: End): Promise<Shift | Refusal> {
   const { endAt, endOdometer, reason, previousEndAt } = end;
   const before = await lockShift(write, id);
   if (!before) return refuse("not_found", "Shift");
-  const refusal = checkMayEnd(write, before, end);
+  const refusal = await checkMayEnd(write, before, end);
   if (refusal) return refusal;
 
   if (before.endAt === endAt) return presentShift(before);

@@ -1,7 +1,13 @@
 import type { Question } from "@tjd/core/checklists/answers";
 import type { ChecklistItem } from "@tjd/core/checklists/template";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
-import { judgeInspection, unitAskedAbout, type Block, type NewFault } from "@tjd/core/shifts/gate";
+import {
+  blocksWithoutAnswers,
+  judgeInspection,
+  unitAskedAbout,
+  type Block,
+  type NewFault,
+} from "@tjd/core/shifts/gate";
 import {
   photoKeysOf,
   readAnswers,
@@ -33,12 +39,15 @@ export interface Verdict {
   answers: CompleteAnswers;
   blocks: Block[];
   found: NewFault[];
+  /** There were questions, and none was answered. */
+  wasSkipped: boolean;
 }
 
 /** Judges a check against the defects that the server knows, which may be more than the device did. */
 export async function inspect(write: Write, check: Check): Promise<Verdict | Refusal> {
   const { shiftId, vehicleId, unitIds, at, given } = check;
-  const answers = await readAnswers(write, "shift", given, check.ask);
+  const isBlank = given.answers.length === 0;
+  const answers = await readAnswers(write, "shift", given, isBlank ? () => [] : check.ask);
   if (isRefusal(answers)) return answers;
   const missingFile = await attachFiles(write, photoKeysOf(given.answers), {
     kind: "shift",
@@ -47,10 +56,15 @@ export async function inspect(write: Write, check: Check): Promise<Verdict | Ref
   if (missingFile) return missingFile;
 
   const openDefects = await defectsOpenAt(write.db, write.caller.orgId, unitIds, at);
+  const { answered, checklist } = answers;
+  const { blocks, found } = judgeInspection({ answered, vehicleId, unitIds, openDefects });
+  const skipped = isBlank ? check.ask(checklist.items) : [];
   return {
     at,
     answers,
-    ...judgeInspection({ answered: answers.answered, vehicleId, unitIds, openDefects }),
+    found,
+    blocks: [...blocks, ...blocksWithoutAnswers(skipped, vehicleId)],
+    wasSkipped: skipped.length > 0,
   };
 }
 
@@ -59,10 +73,10 @@ export async function recordVerdict(
   write: Write,
   shift: NamedShiftRow,
   units: Units,
-  { at, answers, blocks, found }: Verdict,
+  { at, answers, blocks, found, wasSkipped }: Verdict,
 ): Promise<void> {
   const { id: shiftId, checkId, vehicleId } = shift;
-  if (answers.answered.length > 0) {
+  if (wasSkipped || answers.answered.length > 0) {
     const unitOf = (question: Question): string | null => unitAskedAbout(question, vehicleId);
     await storeResponse(write, answers, { id: checkId, shiftId, submittedAt: at, unitOf });
   }

@@ -88,7 +88,8 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     blocks: toJson(blocks),
     flags: toJson([]),
   });
-  const summary = `Checked ${regosOf(units, [vehicleId, ...trailerIds])}`;
+  const regos = regosOf(units, [vehicleId, ...trailerIds]);
+  const summary = verdict.wasSkipped ? `Took ${regos} with no answers given` : `Checked ${regos}`;
   await recordEvent(write, shift, { kind: "started", at: startAt, byUserId: caller.id, summary });
   await recordVerdict(write, shift, units, { ...verdict, blocks });
   shift = await takeReading(write, shift, "start_odometer");

@@ -1,0 +1,17 @@
+import type { Db } from "../db/schema";
+import { fromJson } from "../db/table";
+import { eventsOf } from "./event-queries";
+import { shiftAt } from "./queries";
+
+/**
+ * Whether a block that has not been overridden held the driver at that instant. Records arrive
+ * out of order, so the shift's present status cannot say: it may have been blocked or closed since.
+ */
+export async function wasBlockedAt(db: Db, driverId: string, at: number): Promise<boolean> {
+  const shift = await shiftAt(db, driverId, at);
+  if (!shift || fromJson(shift.blocks).length === 0) return false;
+  const events = await eventsOf(db, shift.id);
+  return events
+    .slice(events.findLastIndex(({ kind }) => kind === "overridden") + 1)
+    .some((event) => event.kind === "blocked" && Date.parse(event.at) <= at);
+}
