@@ -6,6 +6,7 @@ import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
 import JobFilters, { NO_FILTERS } from "@/app/(screens)/jobs/office/job-filters";
 import JobTable from "@/app/(screens)/jobs/office/job-table";
+import WaitingOffers from "@/app/(screens)/partners/waiting-offers";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
@@ -58,6 +59,7 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
 
   return (
     <Screen title={t("list.title")} width="full" action={add} onRefresh={jobs.refetch}>
+      <WaitingOffers />
       <JobFilters
         filters={filters}
         onChange={(change) => setFilters((current) => ({ ...current, ...change }))}

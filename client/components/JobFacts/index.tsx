@@ -1,4 +1,5 @@
 import type { DriverJob } from "@tjd/core/contracts/jobs";
+import type { OfferedJob } from "@tjd/core/contracts/partners";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
@@ -6,7 +7,7 @@ import Facts from "@/components/Facts";
 import { useText } from "@/locales/en/jobs";
 
 export interface JobFactsProps {
-  job: DriverJob;
+  job: OfferedJob & Partial<DriverJob>;
 }
 
 /** What a job carries, and on what. */
@@ -22,7 +23,7 @@ export default function JobFacts({ job }: JobFactsProps): ReactElement {
           { label: t("facts.items"), value: items === null ? null : formatNumber(items) },
           { label: t("facts.reference"), value: job.reference },
           { label: t("facts.vehicle"), value: job.vehicleRego },
-          { label: t("facts.trailers"), value: job.trailerRegos.join(", ") },
+          { label: t("facts.trailers"), value: job.trailerRegos?.join(", ") },
         ]}
       />
     </Card>

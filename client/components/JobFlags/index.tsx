@@ -1,6 +1,7 @@
 import type { JobSummary } from "@tjd/core/contracts/jobs";
 import { isFinished } from "@tjd/core/jobs/states";
 import { needsFreshCheck } from "@tjd/core/loads/voiding";
+import { isSubcontracted } from "@tjd/core/partners/offers";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
 import Pill from "@/components/Pill";
@@ -20,6 +21,8 @@ const TONES = {
   dangerousGoods: "warning",
   notOnPhone: "warning",
   carriedOver: "neutral",
+  offered: "info",
+  shared: "neutral",
 } satisfies Record<string, Tone>;
 
 export interface JobFlagsProps {
@@ -44,6 +47,8 @@ export default function JobFlags({
     needsFreshCheck(job) && "freshCheck",
     job.dangerousGoods && "dangerousGoods",
     carriedOver && "carriedOver",
+    job.offered && "offered",
+    forOffice && isSubcontracted(job) && "shared",
     forOffice && !job.onDriverPhone && "notOnPhone",
   ];
   const flags = candidates.filter((flag) => typeof flag === "string");

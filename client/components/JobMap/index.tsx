@@ -1,14 +1,16 @@
 import type { JobSummary } from "@tjd/core/contracts/jobs";
+import type { Coordinates } from "@tjd/core/fields/position";
 import type { ReactElement } from "react";
 import PlacesMap from "@/components/PlacesMap";
 
 export interface JobMapProps {
-  job: JobSummary;
+  job: Pick<JobSummary, "pickup" | "drop">;
+  truck?: Coordinates | null;
   showDriver?: boolean;
 }
 
 /** Left out when neither stop has coordinates, as no pin is ever guessed. */
-export default function JobMap({ job, showDriver }: JobMapProps): ReactElement | null {
+export default function JobMap({ job, showDriver, truck }: JobMapProps): ReactElement | null {
   if (job.pickup.lat === null && job.drop.lat === null) return null;
   return (
     <PlacesMap
@@ -17,6 +19,7 @@ export default function JobMap({ job, showDriver }: JobMapProps): ReactElement |
         { role: "drop", ...job.drop },
       ]}
       showDriver={showDriver}
+      truck={truck}
     />
   );
 }

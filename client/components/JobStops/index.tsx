@@ -1,4 +1,5 @@
 import type { DriverJob, Place } from "@tjd/core/contracts/jobs";
+import type { OfferedJob } from "@tjd/core/contracts/partners";
 import { formatPhone } from "@tjd/core/fields/identifiers";
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
@@ -18,11 +19,18 @@ interface StopProps {
   title: string;
   place: Place;
   when: string;
-  contactName: string;
-  contactPhone: string;
+  contactName?: string;
+  contactPhone?: string;
 }
 
-function Stop({ icon, title, place, when, contactName, contactPhone }: StopProps): ReactElement {
+function Stop({
+  icon,
+  title,
+  place,
+  when,
+  contactName = "",
+  contactPhone = "",
+}: StopProps): ReactElement {
   const t = useText();
   return (
     <Row align="start">
@@ -52,7 +60,7 @@ function Stop({ icon, title, place, when, contactName, contactPhone }: StopProps
 }
 
 export interface JobStopsProps {
-  job: DriverJob;
+  job: OfferedJob & Partial<DriverJob>;
 }
 
 /** Where and when a job is picked up and dropped, and whom to ring there. */

@@ -20,6 +20,8 @@ export const { useText, t } = defineText("jobs", {
     part_refused: "Part refused",
     not_delivered: "Not delivered",
     conflict: "Conflict",
+    offered: "Offered",
+    shared: "Subcontracted",
     late: "Late",
     freshCheck: "Load check due",
     notOnPhone: "Not yet on the driver's phone",

@@ -1,6 +1,8 @@
 import type { Job } from "@tjd/core/contracts/jobs";
 import { standingOn } from "@tjd/core/jobs/standing";
+import { hasReached } from "@tjd/core/jobs/states";
 import { useEffect, useRef, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import type { ScrollView } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
@@ -13,10 +15,12 @@ import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/jobs-office";
+import { t as partnerText } from "@/locales/en/partners";
 import { useUser } from "@/stores/session";
 import CrewFields from "./form/crew-fields";
 import LoadFields from "./form/load-fields";
 import NewerValues from "./form/newer-values";
+import PartnerFields from "./form/partner-fields";
 import StopFields from "./form/stop-fields";
 import TimeFields from "./form/time-fields";
 import { useJobForm } from "./form/use-job-form";
@@ -29,6 +33,9 @@ function Form({ job }: { job?: Job }): ReactElement {
   const standing = base && standingOn(base, user);
   const books = standing?.dispatchesForOwner ?? true;
   const carries = standing?.dispatchesForAssignee ?? true;
+  const mayOffer =
+    books && carries && !base?.offered && !(base && hasReached(base.status, "loaded"));
+  const goesToPartner = useWatch({ control, name: "partnerOrgId" }) || base?.offered;
   const page = useRef<ScrollView>(null);
   useEffect(() => {
     if (overtaken) page.current?.scrollTo({ y: 0 });
@@ -69,7 +76,9 @@ function Form({ job }: { job?: Job }): ReactElement {
           <LoadFields control={control} />
         </>
       )}
-      {carries && <CrewFields form={form} job={base} />}
+      {mayOffer && <PartnerFields control={control} />}
+      {base?.offered && <Notice tone="info" message={partnerText("form.onOffer")} />}
+      {carries && !goesToPartner && <CrewFields form={form} job={base} />}
       {books && (
         <Section title={t("form.notes")}>
           <Field

@@ -8,7 +8,7 @@ import Button from "@/components/Button";
 import Columns from "@/components/Columns";
 import JobFacts from "@/components/JobFacts";
 import JobHeading from "@/components/JobHeading";
-import JobMap from "@/components/JobMap";
+
 import JobStops from "@/components/JobStops";
 import LoadHistory from "@/components/LoadHistory";
 import Screen from "@/components/Screen";
@@ -19,6 +19,8 @@ import { useText as useJobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
 import { useUser } from "@/stores/session";
 import JobDeliveries from "../deliveries/office/job-deliveries";
+import JobOffer from "../partners/job-offer";
+import TrackedJobMap from "../partners/tracked-job-map";
 import JobActions from "./office/job-actions";
 import JobHistory from "./office/job-history";
 import JobPlan from "./office/job-plan";
@@ -61,11 +63,12 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
           <>
             <JobHeading job={job} forOffice />
             <WhatNext job={job} />
+            <JobOffer job={job} />
             <Columns weights={[3, 2]}>
               <Stack gap="xl">
                 <JobDeliveries job={job} />
                 <JobStops job={job} />
-                <JobMap job={job} />
+                <TrackedJobMap job={job} />
                 <JobFacts job={job} />
                 <LoadHistory jobId={job.id} />
               </Stack>

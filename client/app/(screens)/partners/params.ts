@@ -1,3 +1,5 @@
 export type PartnersParams = {
   Partners: undefined;
+  Offers: undefined;
+  Offer: { offerId: string };
 };

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Job } from "@tjd/core/contracts/jobs";
+import type { NewJobOffer } from "@tjd/core/contracts/partners";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { toast } from "@/components/Toast";
@@ -10,6 +11,7 @@ import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit, type Submission } from "@/hooks/use-submit";
 import { useTimeText } from "@/hooks/use-time-text";
 import { t } from "@/locales/en/jobs-office";
+import { t as partnerText } from "@/locales/en/partners";
 import { ApiError } from "@/sync/api-error";
 import { differences, requestOf, valuesOf, type JobField, type JobValues } from "./values";
 
@@ -42,6 +44,15 @@ export function useJobForm(opened: Job | undefined): JobFormState {
     return api.patch<Job>(`/jobs/${base.id}`, { ...changes, version: base.version });
   });
 
+  /** The job is saved by now, so a refusal is told and does not hold the form open. */
+  const offer = useServerWrite((body: NewJobOffer) =>
+    api
+      .post("/job-offers", body)
+      .catch((error: ApiError) =>
+        toast.warning(partnerText("form.notOffered", { problem: error.message })),
+      ),
+  );
+
   /** Takes in the newer values, and keeps on top of them whatever was typed here. */
   const rebase = (newer: Job, typed: JobValues): void => {
     const newerValues = valuesOf(newer, zone);
@@ -54,6 +65,8 @@ export function useJobForm(opened: Job | undefined): JobFormState {
     try {
       const job = await write.mutateAsync(values);
       await draft.clear();
+      const { partnerOrgId: toOrgId, partnerNote } = values;
+      if (toOrgId) await offer.mutateAsync({ jobId: job.id, toOrgId, note: partnerNote ?? "" });
       toast.success(t("form.saved", { number: job.number }));
       if (base) navigation.goBack();
       else navigation.dispatch(StackActions.replace("OfficeJob", { jobId: job.id }));

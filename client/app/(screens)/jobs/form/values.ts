@@ -31,9 +31,14 @@ export interface JobValues {
   instructions: string | null;
   pricingNotes: string | null;
   assignmentReason: string;
+  partnerOrgId: string | null;
+  partnerNote: string | null;
 }
 
-export type JobField = Exclude<keyof JobValues, "assignmentReason">;
+export type JobField = Exclude<
+  keyof JobValues,
+  "assignmentReason" | "partnerOrgId" | "partnerNote"
+>;
 
 export const TIME_FIELDS = [
   "windowStart",
@@ -76,13 +81,18 @@ export function valuesOf(job: Job | undefined, firmZone: Zone): JobValues {
     instructions: job?.instructions || null,
     pricingNotes: job?.pricingNotes || null,
     assignmentReason: "",
+    partnerOrgId: null,
+    partnerNote: null,
   };
 }
 
 export function requestOf(values: JobValues): JobEdit {
-  const { pickupAddress, pickupAt, dropAddress, dropAt, ...plain } = values;
+  const { pickupAddress, pickupAt, dropAddress, dropAt, partnerOrgId, partnerNote, ...plain } =
+    values;
   return {
     ...plain,
+    // A partner brings its own driver and vehicle.
+    ...(partnerOrgId && { driverId: null, vehicleId: null, trailerIds: [] }),
     pickup: { address: pickupAddress, ...pickupAt },
     drop: { address: dropAddress, ...dropAt },
     weightKg: values.weightKg ?? undefined,

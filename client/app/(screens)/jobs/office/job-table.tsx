@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { JobSummary } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
-import IconText from "@/components/IconText";
 import JobCard from "@/components/JobCard";
 import JobFlags from "@/components/JobFlags";
 import JobStatusPill from "@/components/JobStatusPill";
@@ -13,6 +12,7 @@ import Text from "@/components/Text";
 import { useLayout } from "@/hooks/use-layout";
 import { useSpanText } from "@/hooks/use-span-text";
 import { useText } from "@/locales/en/jobs-office";
+import JobRoute from "./job-route";
 
 export interface JobTableProps {
   jobs: JobSummary[];
@@ -48,12 +48,7 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
     {
       title: t("list.route"),
       weight: 4,
-      cell: ({ pickup, drop }) => (
-        <Stack gap="xs">
-          <IconText icon="trip-origin">{pickup.address}</IconText>
-          <IconText icon="place">{drop.address}</IconText>
-        </Stack>
-      ),
+      cell: (job) => <JobRoute job={job} />,
     },
     { title: t("list.window"), weight: 3, cell: (job) => span(job.windowStart, job.windowEnd) },
     {

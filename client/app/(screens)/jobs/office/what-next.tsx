@@ -13,7 +13,8 @@ import { useJobCommands } from "./use-job-commands";
 export default function WhatNext({ job }: { job: Job }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const { dispatchesForOwner } = standingOn(job, useUser());
+  const user = useUser();
+  const { dispatchesForOwner } = standingOn(job, user);
   const { cancel } = useJobCommands(job);
   const hasFailed = job.deliveryProblem === "not_delivered";
   return (
@@ -38,7 +39,7 @@ export default function WhatNext({ job }: { job: Job }): ReactElement {
       {job.deliveryProblem && !hasFailed && (
         <Notice tone="warning" title={t("next.exception")} message={t("next.exceptionHint")} />
       )}
-      {!job.onDriverPhone && job.driverName && (
+      {!job.onDriverPhone && job.driverName && job.assigneeOrgId === user.orgId && (
         <Notice
           tone="warning"
           icon="phonelink-off"

@@ -1,0 +1,47 @@
+import type { PartnerLink } from "@tjd/core/contracts/partners";
+import { LIMITS } from "@tjd/core/limits";
+import type { ReactElement } from "react";
+import { useWatch, type Control } from "react-hook-form";
+import Field from "@/components/Form/Field";
+import Select from "@/components/Form/Select";
+import Section from "@/components/Section";
+import { useServerList } from "@/hooks/use-server-list";
+import { useText } from "@/locales/en/partners";
+import type { JobValues } from "./values";
+
+/** Left out for a firm with no partners. */
+export default function PartnerFields({
+  control,
+}: {
+  control: Control<JobValues>;
+}): ReactElement | null {
+  const t = useText();
+  const chosen = useWatch({ control, name: "partnerOrgId" });
+  const params = { status: "active", limit: LIMITS.partners };
+  const links = useServerList<PartnerLink>("/partner-links", { params, pollMs: false });
+  const options = (links.data ?? [])
+    .map(({ partner }) => ({ value: partner.id, label: partner.name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  if (options.length === 0 && !chosen) return null;
+  return (
+    <Section title={t("form.title")}>
+      <Select
+        control={control}
+        name="partnerOrgId"
+        label={t("form.partner")}
+        hint={t("form.hint")}
+        options={options}
+        optional
+      />
+      {chosen && (
+        <Field
+          control={control}
+          name="partnerNote"
+          label={t("offer.note")}
+          kind="multiline"
+          optional
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { NewPartnerLink, PartnerLink } from "@tjd/core/contracts/partners";
+import { parseCode } from "@tjd/core/fields/identifiers";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import Field from "@/components/Form/Field";
+import FormError from "@/components/Form/FormError";
+import Text from "@/components/Text";
+import { toast } from "@/components/Toast";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/use-server-write";
+import { useSubmit } from "@/hooks/use-submit";
+import { useText } from "@/locales/en/partners";
+
+export default function LinkRequestForm(): ReactElement {
+  const t = useText();
+  const form = useForm<NewPartnerLink>({ defaultValues: { code: "" } });
+  const request = useServerWrite((body: NewPartnerLink) =>
+    api.post<PartnerLink>("/partner-links", body),
+  );
+  const { submit, busy, error } = useSubmit(form, async (values) => {
+    const { partner } = await request.mutateAsync(values);
+    toast.success(t("links.sent", { name: partner.name }));
+    form.reset();
+  });
+  return (
+    <Card variant="outlined" title={t("links.ask")}>
+      <Text tone="muted">{t("links.askHint")}</Text>
+      <Field
+        control={form.control}
+        name="code"
+        label={t("links.theirCode")}
+        kind="code"
+        parse={parseCode}
+        onSubmit={submit}
+      />
+      <FormError error={error} />
+      <Button label={t("links.send")} busy={busy} onPress={submit} />
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import type { JobOffer } from "@tjd/core/contracts/partners";
+import { isLive } from "@tjd/core/partners/offers";
+import type { ReactElement } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Button from "@/components/Button";
+import Columns from "@/components/Columns";
+import JobFacts from "@/components/JobFacts";
+import JobMap from "@/components/JobMap";
+import JobStops from "@/components/JobStops";
+import Notice from "@/components/Notice";
+import Pill from "@/components/Pill";
+import Row from "@/components/Row";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
+import { useServerData } from "@/hooks/use-server-data";
+import { t as jobText } from "@/locales/en/jobs";
+import { useText } from "@/locales/en/partners";
+import { JOB_POLLING } from "../jobs/office/polling";
+import OfferCard from "./offer-card";
+
+function Details({ offer }: { offer: JobOffer }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const { job, jobId, status } = offer;
+  const isOwn = offer.toOrgId === offer.partner.id;
+  return (
+    <>
+      <Row justify="between" wrap>
+        <Text size="display" heading>
+          {job.customer}
+        </Text>
+        {job.dangerousGoods && <Pill label={jobText("flag.dangerousGoods")} tone="warning" />}
+      </Row>
+      {!isLive(status) && <Notice tone="neutral" message={t("offer.ended")} />}
+      <Columns weights={[3, 2]}>
+        <Stack gap="xl">
+          <JobStops job={job} />
+          <JobFacts job={job} />
+        </Stack>
+        <Stack gap="xl">
+          <OfferCard offer={offer} />
+          {(isOwn || status === "accepted") && (
+            <Button
+              label={t("offer.openJob")}
+              variant="secondary"
+              onPress={() => navigation.navigate("OfficeJob", { jobId })}
+            />
+          )}
+          <JobMap job={job} />
+        </Stack>
+      </Columns>
+    </>
+  );
+}
+
+export default function Offer({ route }: ScreenProps<"Offer">): ReactElement {
+  const t = useText();
+  const query = useServerData<JobOffer>(
+    `/job-offers/${encodeURIComponent(route.params.offerId)}`,
+    JOB_POLLING,
+  );
+  return (
+    <Screen title={t("offer.title")} onRefresh={query.refetch}>
+      <ServerData query={query}>{(offer) => <Details offer={offer} />}</ServerData>
+    </Screen>
+  );
+}

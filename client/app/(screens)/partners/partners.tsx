@@ -1,0 +1,49 @@
+import type { Organisation } from "@tjd/core/contracts/accounts";
+import type { PartnerLink } from "@tjd/core/contracts/partners";
+import type { ReactElement } from "react";
+import Card from "@/components/Card";
+import Columns from "@/components/Columns";
+import Screen from "@/components/Screen";
+import Section from "@/components/Section";
+import ServerData from "@/components/ServerData";
+import Text from "@/components/Text";
+import { ALERT_POLL_MS } from "@/hooks/use-alerts";
+import { useServerData } from "@/hooks/use-server-data";
+import { useServerList } from "@/hooks/use-server-list";
+import { useText } from "@/locales/en/partners";
+import SignUpLinkSection from "../accounts/sign-up-link-section";
+import { useSignUpMode } from "../accounts/use-sign-up-mode";
+import LinkRequestForm from "./link-request-form";
+import LinkTable from "./link-table";
+
+export default function Partners(): ReactElement {
+  const t = useText();
+  const links = useServerList<PartnerLink>("/partner-links", { pollMs: ALERT_POLL_MS });
+  const organisation = useServerData<Organisation>("/organisation", { pollMs: false });
+  const needsLinks = useSignUpMode() === "link";
+  return (
+    <Screen title={t("links.title")} onRefresh={links.refetch}>
+      <Section title={t("links.list")}>
+        <ServerData query={links}>
+          {(rows) => (
+            <LinkTable links={rows} onMore={links.hasNextPage ? links.fetchNextPage : undefined} />
+          )}
+        </ServerData>
+      </Section>
+      <Columns weights={[3, 2]}>
+        <LinkRequestForm />
+        <Card title={t("links.ownCode")}>
+          <ServerData query={organisation} skeleton={{ count: 1, height: 32 }}>
+            {({ code }) => (
+              <Text size="display" selectable testID="own-code">
+                {code}
+              </Text>
+            )}
+          </ServerData>
+          <Text tone="muted">{t("links.ownCodeHint")}</Text>
+        </Card>
+      </Columns>
+      {needsLinks && <SignUpLinkSection />}
+    </Screen>
+  );
+}
