@@ -10,8 +10,9 @@ import type { Db, Schema } from "../db/schema";
 import type { Read } from "../http/context";
 import { presentSummary, SUMMARY_COLUMNS, type SummaryRow } from "./present";
 import { holdsWords } from "./search-queries";
+import { jobsWithWord, rareWordIn } from "./word-queries";
 
-type Query = z.output<typeof JobsQuery>;
+type Query = z.output<typeof JobsQuery> & { rareWord?: string };
 type Jobs = SelectQueryBuilder<Schema, "jobs", Omit<SummaryRow, "driverName" | "vehicleRego">>;
 
 interface Reader {
@@ -53,14 +54,16 @@ function orderOf({ order }: Query): PageOrder {
 
 function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilable<SummaryRow> {
   const order = orderOf(query);
-  const jobs = narrowed(db.selectFrom("jobs").select(SUMMARY_COLUMNS), query);
+  let jobs = narrowed(db.selectFrom("jobs").select(SUMMARY_COLUMNS), query);
+  if (query.rareWord)
+    jobs = jobs.where(sql<boolean>`id in (${jobsWithWord(orgId, query.rareWord)})`);
   if (driverId) {
     const own = jobs.where("driverId", "=", driverId).where("status", "<>", "draft");
     return keyset(own.select(NAMES), order, query);
   }
 
   // These have their own indexes, so the firm is written as a test that no index can serve.
-  if (query.driverId || query.vehicleId || numberSought(query)) {
+  if (query.driverId || query.vehicleId || query.rareWord || numberSought(query)) {
     const visible = sql<boolean>`(${orgId} in ("ownerOrgId", "assigneeOrgId")) is true`;
     return keyset(jobs.where(visible).select(NAMES), order, query);
   }
@@ -78,9 +81,11 @@ function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilab
 
 const jobsPage = prepared(selectPage);
 
-/** One query, whose cost does not grow with the number of jobs stored. */
+/** Its cost does not grow with the number of jobs stored. */
 export async function listJobs({ db, caller }: Read, query: Query): Promise<Page<JobSummary>> {
   const reader = { orgId: caller.orgId, driverId: can(caller, "watch") ? undefined : caller.id };
-  const { rows } = await jobsPage.run(db, reader, query);
+  const words = numberSought(query) ? undefined : query.search;
+  const rareWord = words && (await rareWordIn(db, caller.orgId, words));
+  const { rows } = await jobsPage.run(db, reader, { ...query, rareWord });
   return pageFrom(rows, orderOf(query), query, (row) => presentSummary(row, caller));
 }

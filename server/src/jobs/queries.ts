@@ -3,6 +3,7 @@ import { lockRow } from "../db/lock";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import type { Work } from "../http/context";
+import { indexWords } from "./word-queries";
 
 export type JobRow = Row<"jobs">;
 
@@ -30,8 +31,10 @@ export async function takeJobNumber(db: Db, orgId: string): Promise<number> {
   return lastNumber;
 }
 
-export function insertJob(db: Db, values: NewRow<"jobs">): Promise<JobRow> {
-  return db.insertInto("jobs").values(values).returningAll().executeTakeFirstOrThrow();
+export async function insertJob(db: Db, values: NewRow<"jobs">): Promise<JobRow> {
+  const job = await db.insertInto("jobs").values(values).returningAll().executeTakeFirstOrThrow();
+  await indexWords(db, job);
+  return job;
 }
 
 /** Changes a locked job, and tells the phones of its driver before and after. */
@@ -46,6 +49,7 @@ export async function updateJob(
     .where("id", "=", job.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (change.searchText || change.assigneeOrgId) await indexWords(work.db, updated);
   work.changed.driver(job.driverId);
   work.changed.driver(updated.driverId);
   return updated;

@@ -4,19 +4,32 @@ import type { Read, Write } from "../http/context";
 
 const PLACES_OFFERED = 4;
 
-/** Lower case and without accents, so that "nguyen" finds "Nguyễn" on both databases. */
+const WORD = /\p{Script=Han}|[^\P{L}\p{Script=Han}]+|\p{N}+/gu;
+const WORD_OR_SIGN = new RegExp(`${WORD.source}|\\S`, "gu");
+
+/**
+ * Lower case and without accents, so that "nguyen" finds "Nguyễn" on both databases, and with a
+ * space before each word, number and sign, so that "4521" finds "PO4521".
+ */
 export function searchable(text: string): string {
-  return text
+  const folded = text
     .normalize("NFD")
     .replace(/\p{Diacritic}/gu, "")
     .toLowerCase();
+  return ` ${(folded.match(WORD_OR_SIGN) ?? []).join(" ")}`;
 }
 
-/** True of a row whose `searchText` holds every word, in any order. */
+/** The distinct words and numbers of a `searchable` text. */
+export function wordsOf(searchText: string): string[] {
+  return [...new Set(searchText.match(WORD))];
+}
+
+/** True of a row whose `searchText` has a word that begins with each of these, in any order. */
 export function holdsWords(search: string): RawBuilder<boolean> {
-  const tests = searchable(search)
-    .split(" ")
-    .map((word) => sql`"searchText" like ${`%${word.replace(/[!%_]/g, "!$&")}%`} escape '!'`);
+  const tests = search.split(" ").map((word) => {
+    const pattern = `%${searchable(word).replace(/[!%_]/g, "!$&")}%`;
+    return sql`"searchText" like ${pattern} escape '!'`;
+  });
   return sql`(${sql.join(tests, sql` and `)})`;
 }
 
@@ -24,14 +37,12 @@ export function holdsWords(search: string): RawBuilder<boolean> {
 export async function rememberPlaces({ db, caller, now }: Write, places: Place[]): Promise<void> {
   const byText = new Map(places.map((place) => [searchable(place.address), place]));
   // Sorted, so that two transactions never wait on each other's rows.
-  const rows = [...byText.keys()]
-    .sort()
-    .map((searchText) => ({
-      ...byText.get(searchText)!,
-      searchText,
-      orgId: caller.orgId,
-      usedAt: now,
-    }));
+  const rows = [...byText.keys()].sort().map((searchText) => ({
+    ...byText.get(searchText)!,
+    searchText,
+    orgId: caller.orgId,
+    usedAt: now,
+  }));
   await db
     .insertInto("jobPlaces")
     .values(rows)

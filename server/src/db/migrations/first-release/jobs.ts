@@ -100,6 +100,11 @@ export const jobsTables = {
       ],
     },
   ),
+  /** An index of each job's `searchText`, for its owner and for each firm that has carried it. */
+  jobWords: table(
+    { orgId: text(), word: text(), jobId: text() },
+    { primaryKey: ["orgId", "word", "jobId"] },
+  ),
   /** The last job number that each organisation gave out. */
   jobCounters: table(
     { orgId: ref("organisations"), lastNumber: integer() },
