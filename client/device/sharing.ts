@@ -6,8 +6,12 @@ const safeName = (fileName: string): string =>
   fileName.replace(/[\\/:*?"<>|#%\s]+/g, " ").replace(/^[. ]+/, "");
 
 /** Fetches a file from the API and hands it to the user. */
-export async function saveDownload(path: string, fileName: string): Promise<void> {
-  const { bytes, type } = await api.bytes(path);
+export async function saveDownload(
+  path: string,
+  fileName: string,
+  onProgress?: (receivedBytes: number) => void,
+): Promise<void> {
+  const { bytes, type } = await api.bytes(path, onProgress);
   await handOver(bytes, safeName(fileName), type.replace(/;.*/, ""));
 }
 

@@ -33,7 +33,10 @@ export interface Api {
   /** Gives back `held` itself when the server's copy is the same. */
   revalidate<Body>(path: string, held?: Tagged<Body>, params?: QueryParams): Promise<Tagged<Body>>;
   write(request: WriteRequest, headers: Record<string, string>): Promise<void>;
-  bytes(path: string): Promise<{ bytes: Uint8Array<ArrayBuffer>; type: string }>;
+  bytes(
+    path: string,
+    onProgress?: (receivedBytes: number) => void,
+  ): Promise<{ bytes: Uint8Array<ArrayBuffer>; type: string }>;
   upload(file: StoredFile, options?: UploadOptions): Promise<void>;
 }
 
@@ -87,12 +90,15 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
       await call({ method, url: path, data: body, headers });
     },
 
-    bytes: (path) =>
+    bytes: (path, onProgress) =>
       unlessStalled(async (config, moved) => {
         const { data, headers } = await http().get<ArrayBuffer>(path, {
           ...config,
           responseType: "arraybuffer",
-          onDownloadProgress: moved,
+          onDownloadProgress({ loaded }) {
+            moved();
+            onProgress?.(loaded);
+          },
         });
         return { bytes: new Uint8Array(data), type: String(headers["content-type"]) };
       }),

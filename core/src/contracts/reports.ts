@@ -47,7 +47,14 @@ export const SavedReport = z.object({
 export type SavedReport = z.infer<typeof SavedReport>;
 
 export const ReportPage = z.object({
-  columns: z.array(z.object({ key: z.string(), label: z.string(), type: z.enum(FIELD_TYPES) })),
+  columns: z.array(
+    z.object({
+      key: z.string(),
+      label: z.string(),
+      type: z.enum(FIELD_TYPES),
+      isSerial: z.boolean().optional(),
+    }),
+  ),
   /** By field. Times are ISO 8601. */
   items: z.array(z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))),
   nextCursor: z.string().nullable(),

@@ -10,7 +10,17 @@ import { JOB_STATUSES, LOAD_APPROVALS } from "../jobs/states";
 import { APPROVAL_ROUTES, CHECK_STATES } from "../loads/states";
 import { WEIGHT_SOURCES } from "../loads/weight";
 import { SHIFT_ENDINGS, SHIFT_STATUSES } from "../shifts/states";
-import { choice, date, flag, number, text, time, type Entity, type ReportField } from "./fields";
+import {
+  choice,
+  date,
+  flag,
+  number,
+  serial,
+  text,
+  time,
+  type Entity,
+  type ReportField,
+} from "./fields";
 
 /** Drives the screen, the query and both exports. An entity's first date is its usual range. */
 export const CATALOGUE = {
@@ -18,7 +28,7 @@ export const CATALOGUE = {
     label: "Jobs",
     usualFields: ["number", "status", "customer", "deliveredAt"],
     fields: {
-      number: number("Job number"),
+      number: serial("Job number"),
       status: choice("Status", JOB_STATUSES),
       customer: text("Customer"),
       reference: text("Reference"),
@@ -71,7 +81,7 @@ export const CATALOGUE = {
       kind: choice("Checklist", CHECKLIST_KINDS),
       templateVersion: number("Version"),
       vehicle: text("Vehicle"),
-      jobNumber: number("Job number"),
+      jobNumber: serial("Job number"),
       item: text("Item"),
       critical: flag("Critical"),
       result: choice("Result", ANSWER_RESULTS),
@@ -84,7 +94,7 @@ export const CATALOGUE = {
     usualFields: ["submittedAt", "jobNumber", "driver", "state", "decidedBy"],
     fields: {
       submittedAt: time("Submitted"),
-      jobNumber: number("Job number"),
+      jobNumber: serial("Job number"),
       customer: text("Customer"),
       attempt: number("Attempt"),
       driver: text("Driver"),

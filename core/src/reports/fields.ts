@@ -7,6 +7,8 @@ export interface ReportField {
   label: string;
   type: FieldType;
   choices?: readonly string[];
+  /** A number that names something, and so is written without commas. */
+  isSerial?: boolean;
   /** Needed to see it. Saved filters are shared, so such a field takes no filter. */
   right?: Right;
 }
@@ -29,6 +31,10 @@ export const flag = ofType("flag");
 export const number = ofType("number");
 export const time = ofType("time");
 export const date = ofType("date");
+
+export function serial(label: string): ReportField {
+  return { label, type: "number", isSerial: true };
+}
 
 export function choice(label: string, choices: readonly string[]): ReportField {
   return { label, type: "choice", choices };

@@ -25,11 +25,7 @@ export function inWords(code: string): string {
 }
 
 /** For the screen and the PDF. */
-export function cellText(
-  { type }: Pick<ReportField, "type">,
-  value: CellValue,
-  zone: Zone,
-): string {
+export function cellText({ type, isSerial }: ReportField, value: CellValue, zone: Zone): string {
   if (value === null) return "";
   switch (type) {
     case "choice":
@@ -37,7 +33,7 @@ export function cellText(
     case "flag":
       return value ? "Yes" : "No";
     case "number":
-      return formatNumber(Number(value));
+      return isSerial ? String(value) : formatNumber(Number(value));
     case "time":
       return formatDateTime(zone, Number(value));
     case "date":

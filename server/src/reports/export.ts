@@ -19,7 +19,11 @@ import { firstRows, type ReportRow, type Rows } from "./rows";
 import { rowsOf } from "./run";
 
 const MOST_ROWS = { csv: LIMITS.csvRows, pdf: LIMITS.pdfRows };
-const PAPER_COLUMNS = { portrait: 5, landscape: 13 };
+const PAPER_COLUMNS = [
+  ["portrait", 5],
+  ["landscape", 10],
+  ["wide", 16],
+] as const;
 
 /** A CSV has one header row and nothing else, so the zone and any notice go in its titles. */
 function csvTitles(report: Report, zone: Zone): string[] {
@@ -39,8 +43,7 @@ async function* csvRows({ columns }: Report, rows: Rows, zone: Zone): AsyncGener
 }
 
 function paperFor(columnCount: number): PdfContent["paper"] {
-  if (columnCount <= PAPER_COLUMNS.portrait) return "portrait";
-  return columnCount <= PAPER_COLUMNS.landscape ? "landscape" : "wide";
+  return PAPER_COLUMNS.find(([, most]) => columnCount <= most)?.[0] ?? "widest";
 }
 
 function pdfContent(

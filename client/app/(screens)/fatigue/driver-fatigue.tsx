@@ -13,6 +13,7 @@ import GaugeCard from "@/components/GaugeCard";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
+import WorkRestPdf from "@/components/WorkRestPdf";
 import { api } from "@/config/api";
 import { useNow } from "@/hooks/use-now";
 import { useServerData } from "@/hooks/use-server-data";
@@ -61,6 +62,7 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
               {silent && <Notice tone="warning" icon="cloud-off" message={silence} />}
               <GaugeCard record={readLog(log).record} now={now} silent={silent} />
               <DriverWeek current={log} now={now} onAmend={mayAmend ? setAmending : undefined}>
+                {mayAmend && <WorkRestPdf driverId={driverId} name={log.standing.driverName} />}
                 {mayAmend && <DriverSettings log={log} />}
               </DriverWeek>
             </>

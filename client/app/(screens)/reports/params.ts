@@ -1,3 +1,3 @@
 export type ReportsParams = {
-  Reports: undefined;
+  Reports: { reportId?: string } | undefined;
 };

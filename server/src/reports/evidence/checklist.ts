@@ -1,3 +1,4 @@
+import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
 import type { ChecklistResponse } from "@tjd/core/contracts/checklists";
 import { inWords } from "@tjd/core/reports/values";
 import type { Block } from "../pdf/content";
@@ -19,6 +20,7 @@ export function answerPhotos({ answers }: ChecklistResponse): Labelled[] {
   return answers.flatMap(({ text, photoKeys }) => photoKeys.map((key): Labelled => [key, text]));
 }
 
-export function versionText({ templateVersion }: ChecklistResponse): string {
-  return templateVersion === 0 ? "Built-in" : `Version ${templateVersion}`;
+export function versionText({ templateId, templateVersion }: ChecklistResponse): string {
+  const isBuiltIn = Object.values(BUILT_IN_CHECKLISTS).some(({ id }) => id === templateId);
+  return `${isBuiltIn ? "Built-in version" : "Version"} ${templateVersion}`;
 }

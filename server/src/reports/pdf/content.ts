@@ -28,8 +28,8 @@ export interface PdfContent {
   title: string;
   /** The zone of every time in it. */
   zone: Zone;
-  /** Default: portrait. "wide" is A3, and the others are A4. */
-  paper?: "portrait" | "landscape" | "wide";
+  /** Default: portrait. "wide" is A3, "widest" is A2, and the others are A4. */
+  paper?: "portrait" | "landscape" | "wide" | "widest";
   /** Printed at the foot of every page. */
   notice?: string;
   blocks: Block[];

@@ -10,6 +10,7 @@ const PAPERS = {
   portrait: { size: "A4", layout: "portrait" },
   landscape: { size: "A4", layout: "landscape" },
   wide: { size: "A3", layout: "landscape" },
+  widest: { size: "A2", layout: "landscape" },
 } as const;
 
 const BODY: Style = { size: 8.5 };

@@ -5,26 +5,20 @@ import { settlerOf, standingOn } from "@tjd/core/jobs/standing";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import { askReason } from "@/components/Confirm";
+import ProofPdfButton from "@/components/ProofPdfButton";
 import Row from "@/components/Row";
 import { api } from "@/config/api";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/deliveries-office";
 import { useUser } from "@/stores/session";
 
-export default function ProofActions({
-  proof,
-  job,
-}: {
-  proof: Proof;
-  job: Job;
-}): ReactElement | null {
+export default function ProofActions({ proof, job }: { proof: Proof; job: Job }): ReactElement {
   const t = useText();
   const user = useUser();
   const { dispatchesForOwner, dispatchesForAssignee } = standingOn(job, user);
   const path = `/proofs-of-delivery/${proof.id}`;
   const settlement = useServerWrite((body: Settlement) => api.post(`${path}/settlement`, body));
   const note = useServerWrite((body: NewProofNote) => api.post(`${path}/notes`, body));
-  if (!dispatchesForOwner && !dispatchesForAssignee) return null;
 
   const settleButton = (accept: boolean): ReactElement | null => {
     if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof.state, job.status, accept))
@@ -55,13 +49,16 @@ export default function ProofActions({
     <Row wrap>
       {settleButton(true)}
       {settleButton(false)}
-      <Button
-        label={t("note.add")}
-        icon="add-comment"
-        variant="quiet"
-        size="small"
-        onPress={addNote}
-      />
+      <ProofPdfButton proof={proof} job={job} />
+      {(dispatchesForOwner || dispatchesForAssignee) && (
+        <Button
+          label={t("note.add")}
+          icon="add-comment"
+          variant="quiet"
+          size="small"
+          onPress={addNote}
+        />
+      )}
     </Row>
   );
 }

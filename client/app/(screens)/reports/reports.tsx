@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SavedReport } from "@tjd/core/contracts/reports";
+import { LIMITS } from "@tjd/core/limits";
+import { useEffect, useState, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
+import Screen from "@/components/Screen";
+import ServerData from "@/components/ServerData";
+import { useServerList } from "@/hooks/use-server-list";
+import { refreshServerData } from "@/hooks/use-server-write";
+import { t } from "@/locales/en/reports";
+import Builder from "./builder";
+
+export default function Reports({ route }: ScreenProps<"Reports">): ReactNode {
+  const navigation = useNavigation();
+  const query = useServerList<SavedReport>("/reports", { params: { limit: LIMITS.pageItems } });
+  const { hasNextPage, fetchNextPage, dataUpdatedAt } = query;
+  useEffect(() => {
+    if (hasNextPage) void fetchNextPage();
+  }, [hasNextPage, fetchNextPage, dataUpdatedAt]);
+
+  // Opening a report starts a fresh form. Saving one only changes the address.
+  const [openings, setOpenings] = useState(0);
+  const showInAddress = (reportId?: string): void => navigation.setParams({ reportId } as never);
+  const open = (reportId?: string): void => {
+    showInAddress(reportId);
+    setOpenings((count) => count + 1);
+  };
+  return (
+    <Screen title={t("title")} onRefresh={refreshServerData}>
+      <ServerData query={query}>
+        {(reports) => (
+          <Builder
+            key={openings}
+            reports={reports}
+            opened={reports.find(({ id }) => id === route.params?.reportId)}
+            onOpen={open}
+            onSaved={showInAddress}
+          />
+        )}
+      </ServerData>
+    </Screen>
+  );
+}
