@@ -2,7 +2,7 @@ import { defineText } from "@/config/i18n";
 
 export const { useText, t } = defineText("audit", {
   title: "Audit log",
-  when: "When ({{zone}})",
+  when: "{{city}} time",
   who: "Who",
   what: "What",
   details: "Details",

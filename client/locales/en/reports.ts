@@ -12,6 +12,8 @@ export const { useText, t } = defineText("reports", {
     fields: "Columns",
     fieldsHint: "They appear in the order that you tick them.",
     withheld: "Your role cannot see “{{fields}}”, so this is a copy without it.",
+    changed: "Someone else has changed this report since you opened it.",
+    reopen: "Open the newer version",
     run: "Run report",
     save: "Save",
     saveChanges: "Save changes",

@@ -3,6 +3,7 @@ import type { AuditEntry } from "@tjd/core/contracts/audit";
 import { LIMITS } from "@tjd/core/limits";
 import { inWords } from "@tjd/core/reports/values";
 import { formatDateTime } from "@tjd/core/time/format";
+import { zoneCity } from "@tjd/core/time/zones";
 import { useState, type ReactNode } from "react";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
@@ -57,7 +58,7 @@ export default function AuditLog(): ReactNode {
       .join(" · ");
   const columns: Column<AuditEntry>[] = [
     { title: t("what"), cell: titleOf, weight: 1.3 },
-    { title: t("when", { zone }), cell: ({ at }) => when(at), weight: 1.2 },
+    { title: t("when", { city: zoneCity(zone) }), cell: ({ at }) => when(at), weight: 1.2 },
     { title: t("who"), cell: who },
     { title: t("details"), cell: (entry) => <Text lines={2}>{summary(entry)}</Text>, weight: 2.5 },
   ];
@@ -117,7 +118,7 @@ export default function AuditLog(): ReactNode {
         >
           <Facts
             items={[
-              { label: t("when", { zone }), value: when(open.at) },
+              { label: t("when", { city: zoneCity(zone) }), value: when(open.at) },
               { label: t("who"), value: who(open) },
               ...changesOf(open, when),
               { label: t("recordId"), value: open.subjectId },

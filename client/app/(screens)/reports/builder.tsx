@@ -71,6 +71,13 @@ export default function Builder({ reports, opened, onOpen, onSaved }: BuilderPro
           message={t("form.withheld", { fields: withheld.map(({ label }) => label).join(", ") })}
         />
       )}
+      {report.isOutOfDate && (
+        <Notice
+          tone="warning"
+          message={t("form.changed")}
+          action={{ label: t("form.reopen"), onPress: () => open(opened?.id) }}
+        />
+      )}
       <Columns key={entity}>
         <Card variant="outlined">
           <ColumnPicker control={control} entity={entity} />

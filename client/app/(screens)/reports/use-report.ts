@@ -16,6 +16,7 @@ export interface ReportState {
   form: UseFormReturn<ReportValues>;
   /** What Save replaces. Nothing for a new report, or for a copy without a withheld column. */
   saved: SavedReport | undefined;
+  isOutOfDate: boolean;
   /** What the table shows. */
   shown: Run | undefined;
   /** How much of an export has arrived, while one is under way. */
@@ -84,6 +85,8 @@ export function useReport(
   return {
     form,
     saved,
+    isOutOfDate:
+      !!saved && opened?.id === saved.id && opened.version > saved.version && !write.isPending,
     shown,
     receivedBytes,
     run: () => runThen(),
