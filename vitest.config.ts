@@ -11,6 +11,8 @@ export default defineConfig({
   test: {
     // Loading the server for each file would take longer than its tests do.
     isolate: false,
+    // Jest runs these, under the phone presets.
+    exclude: ["**/node_modules/**", "**/*.phone.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
