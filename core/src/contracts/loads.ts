@@ -167,10 +167,6 @@ export type LoadHistory = z.infer<typeof LoadHistory>;
 
 export const JobLoadQuery = z.object({ jobId: Id });
 
-export const ResponsesQuery = z
-  .object({ jobId: Id.optional(), shiftId: Id.optional() })
-  .refine(({ jobId, shiftId }) => jobId ?? shiftId, "Give a jobId or a shiftId");
-
 export const NewLoadCheck = ChecklistInput.extend({
   id: Id.optional(),
   jobId: Id,

@@ -33,6 +33,15 @@ export const alerts: Feature = {
       answer: pageOf(Alert),
       handle: (read, { query }) => listAlerts(read, query),
     }),
+    route({
+      method: "GET",
+      url: "/alerts/:id",
+      summary: "One of the office's alerts",
+      access: ["watch"],
+      params: IdParams,
+      answer: Alert,
+      handle: (read, { params }) => findOfficeAlert(read, params.id),
+    }),
     writeRoute({
       method: "PATCH",
       url: "/alerts/:id",

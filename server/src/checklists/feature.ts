@@ -7,13 +7,16 @@ import {
   NewChecklistTemplate,
 } from "@tjd/core/contracts/checklists";
 import { IdParams, pageOf } from "@tjd/core/contracts/common";
+import { refuse } from "@tjd/core/refusals";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
+import { responseRoutes } from "./response-routes";
 import { listTemplates, newestTemplate } from "./template-queries";
 import { answeredChecklist, currentTemplates, publishTemplate } from "./templates";
 
 export const checklists: Feature = {
   routes: [
+    ...responseRoutes,
     route({
       method: "GET",
       url: "/checklist-templates",
@@ -60,10 +63,13 @@ export const checklists: Feature = {
       answer: ChecklistTemplate,
       async handle(write, { params, body: { items, version } }) {
         const edited = await newestTemplate(write.db, write.caller.orgId, params);
-        return (
-          edited &&
-          publishTemplate(write, { ...params, kind: edited.kind, items, basedOnVersion: version })
-        );
+        if (!edited) return refuse("not_found", "Checklist");
+        return publishTemplate(write, {
+          ...params,
+          kind: edited.kind,
+          items,
+          basedOnVersion: version,
+        });
       },
     }),
   ],

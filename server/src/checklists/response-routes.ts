@@ -3,7 +3,7 @@ import { IdParams, pageOf, type Page } from "@tjd/core/contracts/common";
 import type { z } from "zod";
 import type { Read } from "../http/context";
 import { route, type Route } from "../http/route";
-import { findVisibleJob } from "../jobs/access";
+import { visibleChecks } from "../loads/records";
 import { findVisibleShift } from "../shifts/queries";
 import { findOwnResponse, listOwnResponses, responsesBy } from "./response-queries";
 
@@ -11,10 +11,12 @@ async function listResponses(
   read: Read,
   { jobId, shiftId, ...page }: z.output<typeof ResponseQuery>,
 ): Promise<Page<ChecklistResponse> | undefined> {
-  const id = jobId ?? shiftId;
-  if (!id) return listOwnResponses(read, page);
-  if (!(await (jobId ? findVisibleJob : findVisibleShift)(read, id))) return undefined;
-  return { items: await responsesBy(read.db, jobId ? "jobId" : "shiftId", [id]), nextCursor: null };
+  if (!jobId && !shiftId) return listOwnResponses(read, page);
+  const items = jobId
+    ? await visibleChecks(read, jobId)
+    : (await findVisibleShift(read, shiftId!)) &&
+      (await responsesBy(read.db, "shiftId", [shiftId!]));
+  return items && { items, nextCursor: null };
 }
 
 export const responseRoutes: Route[] = [

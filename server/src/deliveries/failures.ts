@@ -3,6 +3,7 @@ import { FAILURE_PHRASES } from "@tjd/core/deliveries/outcomes";
 import { checkFailedDelivery } from "@tjd/core/deliveries/rules";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
+import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
 import { jobTitle, tellBothFirms } from "../jobs/news";
 import { recordMove } from "../jobs/record-move";
@@ -29,6 +30,14 @@ export async function recordFailure(
   await insertFailure(write.db, { ...capture, reason });
   const failure = { ...presentCapture({ ...capture, byName: write.caller.name }), reason };
   const { enteredByOffice } = failure;
+  if (enteredByOffice) {
+    await audit(write, {
+      action: "failed delivery entered",
+      subjectKind: "job",
+      subjectId: job.id,
+      after: failure,
+    });
+  }
   await recordMove(
     write,
     job,

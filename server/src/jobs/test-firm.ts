@@ -20,6 +20,19 @@ export interface JobFirm extends Record<Role, Person> {
   alertsOn(job: { id: string }, kind: Alert["kind"]): Promise<Alert[]>;
 }
 
+/** The driver takes a scheduled job as far as that status. */
+export async function workJob(
+  { driver, dispatcher }: Record<"driver" | "dispatcher", Person>,
+  job: { id: string },
+  status: JobStatus,
+): Promise<void> {
+  for (const step of ["accepted", "at_pickup", "loaded", "in_transit", "at_drop"] as const) {
+    if (!hasReached(status, step)) break;
+    await (step === "loaded" ? loadJob(driver, dispatcher, job) : moveJob(driver, job, step));
+  }
+  if (status === "delivered") await deliverJob(driver, job);
+}
+
 /** Gives a staffed firm a truck, and the means to put a job in any state. */
 export async function withTruck(people: Record<Role, Person>): Promise<JobFirm> {
   const { admin, dispatcher, driver } = people;
@@ -35,11 +48,7 @@ export async function withTruck(people: Record<Role, Person>): Promise<JobFirm> 
       if (status === "draft") return addJob(dispatcher, details);
       const job = await scheduleJob(dispatcher, driver, truck, details);
       if (status === "cancelled") await moveJob(dispatcher, job, status, { reason: "Not needed" });
-      for (const step of ["accepted", "at_pickup", "loaded", "in_transit", "at_drop"] as const) {
-        if (!hasReached(status, step)) break;
-        await (step === "loaded" ? loadJob(driver, dispatcher, job) : moveJob(driver, job, step));
-      }
-      if (status === "delivered") await deliverJob(driver, job);
+      await workJob(people, job, status);
       return read(job);
     },
   };

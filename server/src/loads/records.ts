@@ -1,5 +1,6 @@
 import type { LoadCheck, LoadHistory, loadsOwnWork } from "@tjd/core/contracts/loads";
 import { seesRecordsBy } from "@tjd/core/jobs/standing";
+import { asSharedWithOwner } from "@tjd/core/loads/sharing";
 import type { LoadFacts } from "@tjd/core/loads/voiding";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
@@ -54,7 +55,7 @@ export async function loadChecksOf(
   }));
 }
 
-/** The checks of a visible job that the caller may read. What else a partner carries is left out. */
+/** The checks of a visible job that the caller may read.  */
 export async function visibleChecks(read: Read, jobId: string): Promise<LoadCheck[] | undefined> {
   const job = await findVisibleJob(read, jobId);
   return job && checksOn(read, job);
@@ -63,9 +64,7 @@ export async function visibleChecks(read: Read, jobId: string): Promise<LoadChec
 async function checksOn({ db, caller }: Read, job: Row<"jobs">): Promise<LoadCheck[]> {
   return (await loadChecksOf(db, [job.id]))
     .filter(({ orgId }) => seesRecordsBy(orgId, job, caller))
-    .map((check) =>
-      check.orgId === caller.orgId ? check : { ...check, onBoardKg: check.weightKg },
-    );
+    .map((check) => (check.orgId === caller.orgId ? check : asSharedWithOwner(check)));
 }
 
 export async function loadHistoryOf(read: Read, jobId: string): Promise<LoadHistory | undefined> {

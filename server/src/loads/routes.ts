@@ -1,4 +1,3 @@
-import { ChecklistResponse } from "@tjd/core/contracts/checklists";
 import { Done, IdParams, pageOf } from "@tjd/core/contracts/common";
 import {
   JobLoadQuery,
@@ -14,12 +13,9 @@ import {
   NewLoadDecision,
   NewPhotoReview,
   QueuedLoad,
-  ResponsesQuery,
 } from "@tjd/core/contracts/loads";
 import { photosOf } from "@tjd/core/loads/submission";
-import { responsesBy } from "../checklists/response-queries";
 import { route, writeRoute, type Route } from "../http/route";
-import { findVisibleShift } from "../shifts/queries";
 import { giveAuthority, withdrawAuthority } from "./authorities";
 import { approveByCode, decideLoad, reviewPhotos } from "./decide";
 import { decisionsOf } from "./queries";
@@ -42,21 +38,6 @@ export const loadRoutes: Route[] = [
       fileKeys: photosOf(body),
     }),
     handle: (write, { body }) => submitCheck(write, body),
-  }),
-  route({
-    method: "GET",
-    url: "/checklist-responses",
-    summary: "The checklist responses of one job or one shift, oldest first",
-    access: "signedIn",
-    query: ResponsesQuery,
-    answer: pageOf(ChecklistResponse),
-    async handle(read, { query: { jobId, shiftId } }) {
-      const items = jobId
-        ? await visibleChecks(read, jobId)
-        : (await findVisibleShift(read, shiftId!)) &&
-          (await responsesBy(read.db, "shiftId", [shiftId!]));
-      return items && { items, nextCursor: null };
-    },
   }),
   writeRoute({
     method: "POST",

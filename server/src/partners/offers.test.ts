@@ -171,11 +171,12 @@ test("the owner sees the truck only from the pickup until the job ends", async (
 test("the owner's view of a load check leaves out the weight of the partner's other freight", async () => {
   const { owner, carrier, job, path } = await linkedFirms();
   await carrier.jobAt("loaded", { weightKg: 1_000 });
+  await carrier.admin.patch(`/vehicles/${carrier.truck.id}`, { payloadKg: 5_000 });
   await subcontractJob(owner.admin, job, carrier);
   await arriveAtPickup(carrier.driver, job);
   expect(await checkLoad(carrier.driver, job)).toMatchObject({ onBoardKg: job.weightKg + 1_000 });
   expect(await owner.admin.get(`${path}/load-history`)).toMatchObject({
-    checks: [{ onBoardKg: job.weightKg }],
+    checks: [{ onBoardKg: job.weightKg, failures: [{ kind: "item", itemId: "over_payload" }] }],
   });
 });
 

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
+import JobEvidenceButton from "@/components/JobEvidenceButton";
 import JobFacts from "@/components/JobFacts";
 import JobHeading from "@/components/JobHeading";
 
@@ -75,6 +76,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
               <Stack gap="xl">
                 <JobPlan job={job} />
                 <JobActions job={job} />
+                <JobEvidenceButton job={job} />
                 <JobHistory job={job} />
                 <RefusedRecords job={job} />
               </Stack>

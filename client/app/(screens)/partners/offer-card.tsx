@@ -7,6 +7,7 @@ import Card from "@/components/Card";
 import Facts from "@/components/Facts";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
+import { useLayout } from "@/hooks/use-layout";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/partners";
 import OfferPill from "./offer-pill";
@@ -16,6 +17,7 @@ import { useOfferActions } from "./use-offer-actions";
 export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement {
   const t = useText();
   const { dateTime } = useTimeText();
+  const { isWide } = useLayout();
   const actions = useOfferActions(offer);
   const { partner, status } = offer;
   const isOwn = offer.toOrgId === partner.id;
@@ -41,7 +43,7 @@ export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement 
       {actions.length > 0 && (
         <Row gap="sm" wrap>
           {actions.map((action) => (
-            <Button key={action.label} variant="secondary" grow {...action} />
+            <Button key={action.label} variant="secondary" grow={!isWide} {...action} />
           ))}
         </Row>
       )}
