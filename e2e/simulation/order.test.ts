@@ -1,8 +1,13 @@
+import { iso } from "@tjd/core/time/iso";
+import { readBack } from "@tjd/server/codes/testing";
+import { startShift } from "@tjd/server/shifts/testing";
+import { randomUUID } from "node:crypto";
 import { afterAll, expect, test } from "vitest";
+import { overrideShift } from "@/sync/operations/shifts";
 import * as act from "./actions";
 import { PHOTO, startServer } from "./depot";
 import { Rig } from "./rig";
-import { serverSays } from "./wire";
+import { lineOf, serverSays } from "./wire";
 
 const server = await startServer();
 afterAll(() => server.close());
@@ -33,4 +38,35 @@ test("two full loads in a row both stand, though the first delivery's photo is s
   await rig.sync(10);
   expect(await rig.judge()).toBe(0);
   expect([rig.job(0).status, rig.job(1).status]).toEqual(["delivered", "delivered"]);
+});
+
+test("a departure waits for the read-back code that opened its shift", async () => {
+  const rig = await Rig.start(server, 1);
+  const { admin, driver, jobs } = rig.depot;
+  const { id: shiftId, checkId } = await startShift(
+    driver,
+    { id: jobs[0]!.vehicleId! },
+    { failing: ["brakes"] },
+  );
+  const proof = await readBack(admin, driver, "shift", checkId);
+  await rig.sync();
+  const advance = () =>
+    rig.tap((moment) => act.advancing(moment, rig.job(0), () => [rig.phone.keep(PHOTO)]));
+  while (rig.job(0).status !== "loaded") await advance();
+  await rig.sync();
+
+  const override = { id: randomUUID(), shiftId, checkId, at: iso(server.now()), proof };
+  await rig.phone.app.engine.enqueue(overrideShift, override, "Override");
+  await advance();
+  let failures = 2;
+  rig.meddle = (request) =>
+    lineOf(request) === "POST /shift-overrides" && failures-- > 0
+      ? serverSays(request, server.now(), 500, {})
+      : undefined;
+  await rig.sync(10);
+  expect(await rig.judge()).toBe(0);
+  expect(rig.phone.app.state.workset).toMatchObject({
+    shifts: [{ status: "open", override: { route: "code" } }],
+    jobs: [{ status: "in_transit" }],
+  });
 });

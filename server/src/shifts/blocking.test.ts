@@ -197,3 +197,11 @@ describe("a reported defect", () => {
     expect((await startShift(next, truck)).status).toBe("blocked");
   });
 });
+
+it("puts a defect that the office reports in the audit log", async () => {
+  const { compliance, truck } = await firmWithTruck(server);
+  const { id } = await reportDefect(compliance, truck);
+  expect(await compliance.list(`/audit-entries?subjectId=${id}`)).toMatchObject([
+    { action: "reported" },
+  ]);
+});

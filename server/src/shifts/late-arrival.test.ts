@@ -104,3 +104,9 @@ describe("an end entered by the office", () => {
     expect(await endShift(admin, shift, shorter)).toMatchObject({ endAt: hoursIn(5) });
   });
 });
+
+it("raises a conflict for a start dated before a fail about the driver that still stands", async () => {
+  const { driver, truck } = await firmWithTruck(server);
+  await endShift(driver, await startShift(driver, truck, { failing: ["fit-for-duty"] }));
+  expect((await startShift(driver, truck, { startAt: hoursIn(-1) })).flags).toContain("conflict");
+});

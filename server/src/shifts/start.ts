@@ -2,7 +2,7 @@ import { shiftQuestions } from "@tjd/core/checklists/answers";
 import { licenceStanding } from "@tjd/core/compliance/licence";
 import type { NewShift, Shift } from "@tjd/core/contracts/shifts";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
-import { withDriverHolds } from "@tjd/core/shifts/gate";
+import { driverBlocks, withDriverHolds } from "@tjd/core/shifts/gate";
 import { endingWhenReplaced } from "@tjd/core/shifts/states";
 import { dateIn } from "@tjd/core/time/calendar";
 import { formatDayTime } from "@tjd/core/time/format";
@@ -36,6 +36,12 @@ type Start = z.output<typeof NewShift>;
 function isReplacedBy({ startAt, replaces }: Start, other: NamedShiftRow): boolean {
   const givesWay = other.id === replaces?.shiftId || other.status === "blocked";
   return givesWay && other.endAt === null && other.startAt <= startAt;
+}
+
+/** An earlier shift may arrive after a later one, but must not slip in ahead of a fail about the driver. */
+function clashesWith({ startAt }: Start, other: NamedShiftRow): boolean {
+  const holdsDriver = driverBlocks(fromJson(other.blocks)).length > 0;
+  return other.endAt === null || other.startAt <= startAt || holdsDriver;
 }
 
 export async function startShift(write: Write, start: Start): Promise<Shift | Refusal> {
@@ -95,7 +101,7 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
   shift = await takeReading(write, shift, "start_odometer");
 
   const overlapping = others.filter(
-    (other) => !replaced.includes(other) && (other.endAt === null || other.startAt <= startAt),
+    (other) => !replaced.includes(other) && clashesWith(start, other),
   );
   for (const other of overlapping) {
     const began = formatDayTime(caller.timezone, other.startAt);
