@@ -2,6 +2,7 @@ import type { Role } from "@tjd/core/access/roles";
 import type { NewVehicle, Vehicle } from "@tjd/core/contracts/vehicles";
 import { addPerson, signUpFirm } from "@tjd/server/accounts/testing";
 import { acceptTrackingNotice } from "@tjd/server/gps/testing";
+import { linkFirms } from "@tjd/server/partners/testing";
 import type { Person, Site } from "@tjd/server/testing/person";
 import { addTrailer, addVehicle } from "@tjd/server/vehicles/testing";
 import { YARDS, type Yard } from "./roads";
@@ -115,5 +116,6 @@ export async function setUpFirms(site: Site): Promise<Firms> {
     ["Steph Kuhl", "steph", primeMover("XB21DD", "Western Star 4800", 845_300)],
     { depot: YARDS.toowoomba, dispatcher: owner },
   );
+  await linkFirms(admin, owner);
   return { admin, dispatcher, compliance, crews, spare, owner, partnerCrew };
 }

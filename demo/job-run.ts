@@ -38,7 +38,7 @@ async function sendLoadCheck(
 ): Promise<void> {
   const now = driver.site.now();
   const facts = { source: "camera", takenAt: iso(now), position: truck.position };
-  const photo = await uploadFile(driver, await loadPhoto(cargo, now, looseStrap), { facts });
+  const photo = await uploadFile(driver, await loadPhoto(cargo, looseStrap), { facts });
   await checkLoad(driver, job, {
     ...truck.position,
     photoKeys: [photo],
@@ -96,7 +96,7 @@ export async function* runJob(crew: Crew, truck: Truck, job: Job, freight: Consi
     ...(freight.mishap === "damaged" && {
       exception: "damaged",
       note: "One corner was crushed by the forklift at the drop.",
-      photoKeys: [await uploadFile(driver, await loadPhoto(freight.cargo, driver.site.now()))],
+      photoKeys: [await uploadFile(driver, await loadPhoto(freight.cargo))],
     }),
   });
 }

@@ -5,6 +5,7 @@ import { keepSweeping, sweepOnce } from "@tjd/server/sweep/sweep";
 import { PASSWORD } from "@tjd/server/testing/person";
 import { testClock } from "@tjd/server/testing/test-clock";
 import { injectedTransport } from "@tjd/server/testing/transport";
+import { sql } from "kysely";
 import { once } from "node:events";
 import { rm } from "node:fs/promises";
 import { createServer } from "node:net";
@@ -33,6 +34,8 @@ console.log("Seeding a week of work…");
 await rm(settings.DATA_DIR, { recursive: true, force: true });
 const clock = testClock(Date.now(), true);
 const server = await openServer(settings, clock.now);
+// Nothing here need outlast a power cut, and seeding makes thousands of writes.
+await sql`pragma synchronous = off`.execute(server.db);
 const app = await buildApp(server, { webRoot: fromRoot("dist/web"), logger: { level: "warn" } });
 const { signIns, unfinished } = await seedDemo({
   transport: injectedTransport(app),

@@ -108,10 +108,16 @@ async function fillRegister(
   for (const item of items) await compliance.post("/compliance-items", item);
 }
 
-/** The register and inductions, with a renewal and an induction left for compliance to review. */
+/** The register, a report and inductions, with a renewal and an induction left for compliance to review. */
 export async function* paperwork(firms: Firms, now: number): Script {
   const { compliance, crews, spare } = firms;
   await fillRegister(firms, now);
+  await compliance.post("/reports", {
+    name: "Deliveries by customer",
+    entity: "jobs",
+    fields: ["customer", "status", "deliveredAt"],
+    filters: { status: "delivered" },
+  });
   const depotSafety = await addInduction(compliance, DEPOT_SAFETY);
   const restraint = await addInduction(compliance, LOAD_RESTRAINT);
   const takeRestraint = async (driver: Person) =>

@@ -6,6 +6,7 @@ import { setUpFirms, ZONE, type Firms } from "./firms";
 import { booking, FREIGHT } from "./freight";
 import { minutesFor } from "./job-run";
 import { paperwork } from "./paperwork";
+import { openOffers, subcontractedDays } from "./partners";
 import { playUntil, type Paused, type Script, type Stage } from "./player";
 import { roster } from "./roster";
 import { workday } from "./workday";
@@ -31,15 +32,18 @@ async function* unscheduledJobs({ dispatcher, crews }: Firms, now: number): Scri
 }
 
 /** Plays two firms' past days through the API, and leaves the clock at the time it found. */
-export async function seedDemo(stage: Stage, daysBack = 7): Promise<Demo> {
+export async function seedDemo(stage: Stage, daysBack = 6): Promise<Demo> {
   const now = stage.now();
   stage.clock.set(now - (daysBack + 3) * DAY);
   const firms = await setUpFirms(stage);
   const { mick, jess } = firms.crews;
-  const days = roster(firms, now, daysBack).map((day) => ({ ...day, script: workday(day, now) }));
+  const days = [...roster(firms, now, daysBack), ...subcontractedDays(firms, now, daysBack)].map(
+    (day) => ({ ...day, script: workday(day, now) }),
+  );
   const scripts = [
     paperwork(firms, now),
     unscheduledJobs(firms, now),
+    openOffers(firms, now),
     ...days.map(({ script }) => script),
   ];
   const paused = await playUntil(stage, scripts, now);

@@ -1,5 +1,5 @@
 import { addPerson } from "@tjd/server/accounts/testing";
-import { goTo, signInAt } from "./support/browser";
+import { goTo, signInAt, SIZES } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/look";
 
@@ -24,6 +24,7 @@ test("screens have addresses and titles, Back works, and a reload returns to the
   await page.reload();
   await signInAt(page, firm.admin);
   await expect(heading(page, "Settings")).toBeVisible();
+  await page.setViewportSize(SIZES.tablet);
   await goTo(page, "More");
   await expect(page).toHaveURL("/office/more");
   await inspect(page, "office-more");

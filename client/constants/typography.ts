@@ -31,6 +31,8 @@ export const typeScale = {
   lead: role(16, 21, "regular"),
   body: role(14, 19, "regular"),
   caption: role(12, 16, "regular"),
+  // Only for labels under an icon in a bar of fixed width. A phone's own bars do not scale either.
+  tab: { fontSize: 12, lineHeight: 16, fontFamily: fontFamily.semibold },
   // Only for count badges, which must stay smaller than the icon that they mark.
   micro: { fontSize: 10, lineHeight: 13, fontFamily: fontFamily.bold },
 } as const;

@@ -2,10 +2,12 @@ import { ALERT_URGENCY } from "@tjd/core/alerts/kinds";
 import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState } from "react";
 import { toast } from "@/components/Toast";
+import type { Tone } from "@/constants/theme";
 import { createFeedNotifier } from "@/device/notifier";
 import { t } from "@/locales/en/alerts";
 import { usePreferences, type NoticeLevel } from "@/stores/preferences";
 import { useUser } from "@/stores/session";
+import { lookOfAlert } from "@/utils/alert-look";
 import { useArea } from "./use-area";
 
 /** A driver gets few alerts and an office many, so the office starts with the urgent ones. */
@@ -20,10 +22,19 @@ const isUrgent = ({ kind }: Alert): boolean => ALERT_URGENCY[kind] === "urgent";
 const isOwnBreakWarning = ({ kind, driverId }: Alert, userId: string): boolean =>
   driverId === userId && (kind === "fatigue_warning" || kind === "fatigue_breach");
 
+/** Several alerts share one toast, in the gravest of their tones. */
+const TOASTS = [
+  ["danger", toast.error],
+  ["warning", toast.warning],
+  ["info", toast.info],
+  ["success", toast.success],
+] as const;
+
 function announce(alerts: Alert[]): void {
   const [first] = alerts;
   if (!first) return;
-  const show = alerts.some(isUrgent) ? toast.error : toast.warning;
+  const has = (tone: Tone): boolean => alerts.some((alert) => lookOfAlert(alert).tone === tone);
+  const [, show] = TOASTS.find(([tone]) => has(tone))!;
   show(alerts.length === 1 ? first.message : t("several", { count: alerts.length }));
 }
 

@@ -14,7 +14,7 @@ export interface TimeText {
   time(at: Instant): string;
   /** "6 Jan 2027". */
   date(at: Instant): string;
-  /** "Wed 6 Jan". */
+  /** "Wed 6 Jan", or "6 Jan 2026" in another year. */
   day(at: Instant): string;
   /** "Wed 6 Jan, 14:05", or "6 Jan 2026, 14:05" in another year. */
   dateTime(at: Instant): string;
@@ -37,14 +37,14 @@ export function timeTextFor(zone: Zone, now: () => number): TimeText {
     return deviceOffset === zoneOffset(zone, at) ? text : `${text} ${zoneAbbreviation(zone, at)}`;
   }
   const yearOf = (at: number): string => dateIn(zone, at).slice(0, 4);
+  const isThisYear = (at: Instant): boolean => yearOf(msOf(at)) === yearOf(now());
 
   return {
     zone,
     time: (at) => labelled(formatTime, msOf(at)),
     date: (at) => formatDate(dateIn(zone, msOf(at))),
-    day: (at) => formatDay(dateIn(zone, msOf(at))),
-    dateTime: (at) =>
-      labelled(yearOf(msOf(at)) === yearOf(now()) ? formatDayTime : formatDateTime, msOf(at)),
+    day: (at) => (isThisYear(at) ? formatDay : formatDate)(dateIn(zone, msOf(at))),
+    dateTime: (at) => labelled(isThisYear(at) ? formatDayTime : formatDateTime, msOf(at)),
     ago: (at) => agoText(now() - msOf(at)),
   };
 }

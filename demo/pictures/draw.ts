@@ -1,8 +1,12 @@
 import sharp, { type Sharp } from "sharp";
 
-export function drawing(width: number, height: number, shapes: string): Sharp {
+const drawn = new Map<string, Promise<Buffer>>();
+
+/** Turning shapes into pixels is slow, so each picture is drawn once. */
+export async function drawing(width: number, height: number, shapes: string): Promise<Sharp> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`;
-  return sharp(Buffer.from(svg));
+  if (!drawn.has(svg)) drawn.set(svg, sharp(Buffer.from(svg)).removeAlpha().raw().toBuffer());
+  return sharp(await drawn.get(svg), { raw: { width, height, channels: 3 } });
 }
 
 export function box(x: number, y: number, w: number, h: number, fill: string, radius = 0): string {

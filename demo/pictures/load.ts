@@ -77,9 +77,15 @@ function strap(x: number, top: number, colour: string, slack: number): string {
   return box(x - 15, top - 2, 30, 20, "#202124", 3) + webbing + box(x - 9, 2, 18, 26, "#73787d", 3);
 }
 
-/** A strapped load on a tray, from the side. No two `take`s have the same bytes. */
-export function loadPhoto(cargo: Cargo, take: number, looseStrap = false): Promise<Buffer> {
-  const colour = ["#f26a1b", "#f2c21b", "#1fa35c"][take % 3]!;
+const STRAP_COLOURS: Record<Cargo, string> = {
+  cartons: "#f26a1b",
+  bricks: "#f2c21b",
+  timber: "#1fa35c",
+  drums: "#f26a1b",
+};
+
+function scene(cargo: Cargo, looseStrap: boolean): string {
+  const colour = STRAP_COLOURS[cargo];
   const top = -24 - CARGO_HEIGHT[cargo];
   const stacks = repeat(3, (n) => {
     const straps =
@@ -87,8 +93,17 @@ export function loadPhoto(cargo: Cargo, take: number, looseStrap = false): Promi
       strap(STACK_WIDTH - 48, top, colour, looseStrap && n === 2 ? 95 : 0);
     return `<g transform="translate(${58 + n * 228} ${DECK})">${pallet()}<g transform="translate(0 -24)">${CARGOES[cargo]()}</g>${straps}</g>`;
   });
-  const camera = `translate(400 300) rotate(${Math.sin(take) * 2}) scale(${1.07 + Math.cos(take * 3) / 50}) translate(-400 -300)`;
-  return drawing(800, 600, `<g transform="${camera}">${SHED}${TRAY}${stacks}</g>`)
+  return `<g transform="translate(400 300) rotate(-1.5) scale(1.04) translate(-400 -300)">${SHED}${TRAY}${stacks}</g>`;
+}
+
+let takes = 0;
+
+/** A strapped load on a tray. Each is framed differently, or the server would call it reused. */
+export async function loadPhoto(cargo: Cargo, looseStrap = false): Promise<Buffer> {
+  const take = takes++;
+  const frame = { left: take % 40, top: Math.floor(take / 40) % 30, width: 760, height: 570 };
+  return (await drawing(800, 600, scene(cargo, looseStrap)))
+    .extract(frame)
     .jpeg({ quality: 70 })
     .toBuffer();
 }

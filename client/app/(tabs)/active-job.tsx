@@ -6,6 +6,7 @@ import EmptyState from "@/components/EmptyState";
 import JobCard from "@/components/JobCard";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
+import { useOwnOffice } from "@/hooks/use-own-office";
 import { useRun } from "@/hooks/use-run";
 import { useText } from "@/locales/en/jobs";
 import { syncNow } from "@/stores/outbox";
@@ -15,6 +16,7 @@ export default function ActiveJob(): ReactElement {
   const navigation = useNavigation();
   const { current } = useRun();
   const job = activeJobOf(current);
+  const newJob = useOwnOffice("dispatch", t("run.newJob"), "/office/job-form");
 
   if (!job) {
     return (
@@ -22,8 +24,8 @@ export default function ActiveJob(): ReactElement {
         <EmptyState
           art="truck"
           title={t("active.none")}
-          message={t("active.noneHint")}
-          action={{ label: t("active.home"), onPress: () => navigation.navigate("Home") }}
+          message={t(newJob ? "run.newJobHint" : "active.noneHint")}
+          action={newJob ?? { label: t("active.home"), onPress: () => navigation.navigate("Home") }}
         />
       </Screen>
     );

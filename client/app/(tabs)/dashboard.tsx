@@ -5,6 +5,7 @@ import FirstSteps from "@/app/(screens)/dashboard/first-steps";
 import JobCounts from "@/app/(screens)/dashboard/job-counts";
 import NeedsAttention from "@/app/(screens)/dashboard/needs-attention";
 import TimeLeft from "@/app/(screens)/dashboard/time-left";
+import AreaSwitch from "@/app/navigation/area-switch";
 import AlertBell from "@/components/AlertBell";
 import BlockedShifts from "@/components/BlockedShifts";
 import Card from "@/components/Card";
@@ -17,6 +18,7 @@ import ServerData from "@/components/ServerData";
 import WaitingLoads from "@/components/WaitingLoads";
 import { ALERT_POLL_MS } from "@/hooks/use-alerts";
 import { useArea } from "@/hooks/use-area";
+import { useLayout } from "@/hooks/use-layout";
 import { useServerData } from "@/hooks/use-server-data";
 import { refreshServerData } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/dashboard";
@@ -25,6 +27,7 @@ export default function Dashboard(): ReactNode {
   const t = useText();
   const navigation = useNavigation();
   const { canOpen } = useArea();
+  const { isDesktop } = useLayout();
   const summary = useServerData<Summary>("/dashboard", { pollMs: ALERT_POLL_MS });
   const newJob = {
     label: t("newJob"),
@@ -39,16 +42,24 @@ export default function Dashboard(): ReactNode {
       shortcut={canOpen("JobForm") ? newJob : undefined}
       onRefresh={refreshServerData}
     >
-      <BlockedShifts />
-      <WaitingLoads />
-      <NeedsAttention />
-      {summary.data && <FirstSteps has={summary.data.has} />}
-      <ServerData query={summary} skeleton={{ count: 1, height: 112 }}>
-        {({ jobCounts }) => <JobCounts jobCounts={jobCounts} />}
-      </ServerData>
-      <Section title={t("map")}>
-        <LiveMap />
-      </Section>
+      {/* The sidebar has its own. */}
+      {!isDesktop && <AreaSwitch />}
+      <Columns weights={[2, 3]} minWidth={380}>
+        <>
+          <BlockedShifts />
+          <WaitingLoads />
+          {summary.data && <FirstSteps has={summary.data.has} />}
+          <NeedsAttention />
+        </>
+        <>
+          <Section title={t("map")}>
+            <LiveMap />
+          </Section>
+          <ServerData query={summary} skeleton={{ count: 1, height: 112 }}>
+            {({ jobCounts }) => <JobCounts jobCounts={jobCounts} />}
+          </ServerData>
+        </>
+      </Columns>
       <Columns minWidth={340}>
         <TimeLeft />
         <Card variant="outlined" title={t("expiring")}>

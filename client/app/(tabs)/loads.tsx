@@ -29,6 +29,7 @@ export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
       action={{
         label: t("issueCode"),
         icon: "dialpad",
+        variant: "secondary",
         onPress: () => navigation.navigate("IssueCode"),
       }}
       onRefresh={queue.refetch}

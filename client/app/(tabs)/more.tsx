@@ -12,6 +12,7 @@ import Text from "@/components/Text";
 import Tile from "@/components/Tile";
 import { useLayout } from "@/hooks/use-layout";
 import { useText } from "@/locales/en/accounts";
+import { useText as useShellText } from "@/locales/en/shell";
 import { useUser } from "@/stores/session";
 import { useFirm } from "@/stores/workset";
 
@@ -22,7 +23,8 @@ export default function More(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   const firmName = useFirm((firm) => firm.organisation.name);
-  const { tiles } = useMenu();
+  const shellText = useShellText();
+  const { groups } = useMenu();
   const { isDesktop } = useLayout();
   return (
     <Screen title={t("more.title")} width="form">
@@ -35,16 +37,25 @@ export default function More(): ReactElement {
       </Stack>
       {/* The sidebar has its own. */}
       {!isDesktop && <AreaSwitch />}
-      <Grid minWidth={TILE_MIN_WIDTH}>
-        {tiles.map(({ name, icon, title }) => (
-          <Tile
-            key={name}
-            icon={icon}
-            label={title}
-            onPress={() => navigation.dispatch(CommonActions.navigate(name))}
-          />
-        ))}
-      </Grid>
+      {groups.map(({ heading, tiles }) => (
+        <Stack key={heading ?? ""} gap="sm">
+          {heading && (
+            <Text size="lead" weight="semibold" heading>
+              {shellText(`group.${heading}`)}
+            </Text>
+          )}
+          <Grid minWidth={TILE_MIN_WIDTH}>
+            {tiles.map(({ name, icon, title }) => (
+              <Tile
+                key={name}
+                icon={icon}
+                label={title}
+                onPress={() => navigation.dispatch(CommonActions.navigate(name))}
+              />
+            ))}
+          </Grid>
+        </Stack>
+      ))}
       <SignOutButton />
     </Screen>
   );

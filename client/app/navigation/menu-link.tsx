@@ -37,9 +37,9 @@ export default function MenuLink({ item, isActive, shape }: MenuLinkProps): Reac
       {...semantics}
       style={[styles.link, styles[shape], isActive && styles.active]}
     >
-      <Icon name={item.icon} />
+      <Icon name={item.icon} size={isBlock ? undefined : size.smallIcon} />
       <Text
-        size={isBlock ? "caption" : "body"}
+        size={isBlock ? "tab" : "body"}
         weight={item.tab || isActive ? "semibold" : "medium"}
         align={isBlock ? "center" : "left"}
         maxFontSizeMultiplier={1.4}

@@ -3,15 +3,39 @@ import { createContext, use } from "react";
 import type { IconName } from "@/components/Icon";
 import type { CurrentArea } from "@/hooks/use-area";
 import type { Area } from "@/stores/preferences";
+import type { ScreenName } from "./params";
 import type { ScreenDefinition } from "./screen-definition";
 import { TAB_NAMES } from "./tab-router";
 
 export type MenuItem = ScreenDefinition & { icon: IconName };
 
+const OFFICE_GROUPS = {
+  operations: ["Alerts", "Shifts", "Fatigue", "Defects", "Offers", "IssueCode"],
+  compliance: ["Register", "InductionReviews", "InductionGrid", "Templates", "Reports", "AuditLog"],
+} satisfies Record<string, ScreenName[]>;
+
+export interface TileGroup {
+  /** A driver's few tiles need no heading. */
+  heading?: keyof typeof OFFICE_GROUPS | "firm";
+  tiles: MenuItem[];
+}
+
+/** A tile that no group names comes last, with the firm's set-up. */
+function groupsOf(area: Area, tiles: MenuItem[]): TileGroup[] {
+  if (area === "driver") return [{ tiles }];
+  const named = (["operations", "compliance"] as const).map((heading) => ({
+    heading,
+    tiles: OFFICE_GROUPS[heading].flatMap((name) => tiles.filter((tile) => tile.name === name)),
+  }));
+  const others = tiles.filter((tile) => !named.some((group) => group.tiles.includes(tile)));
+  const groups: TileGroup[] = [...named, { heading: "firm", tiles: others }];
+  return groups.filter((group) => group.tiles.length > 0);
+}
+
 /** An area's screens, as far as one person may open them. */
 export interface Menu extends CurrentArea {
   tabs: MenuItem[];
-  tiles: MenuItem[];
+  groups: TileGroup[];
   pushed: ScreenDefinition[];
 }
 
@@ -22,15 +46,16 @@ export function menuFor(area: Area, screens: ScreenDefinition[], person: RoleHol
   return {
     area,
     canOpen: (name) => allowed.some((screen) => screen.name === name),
+    isListed: (name) => allowed.some((screen) => screen.name === name && screen.tile),
     tabs: withIcon("tab").sort((a, b) => TAB_NAMES.indexOf(a.name) - TAB_NAMES.indexOf(b.name)),
-    tiles: withIcon("tile"),
+    groups: groupsOf(area, withIcon("tile")),
     pushed: allowed.filter(({ tab }) => !tab),
   };
 }
 
-type MenuLists = Pick<Menu, "tabs" | "tiles">;
+type MenuLists = Pick<Menu, "tabs" | "groups">;
 
-export const MenuContext = createContext<MenuLists>({ tabs: [], tiles: [] });
+export const MenuContext = createContext<MenuLists>({ tabs: [], groups: [] });
 
 export function useMenu(): MenuLists {
   return use(MenuContext);

@@ -15,10 +15,14 @@ import AreaSwitch from "./area-switch";
 import { useMenu, type MenuItem } from "./menu";
 import MenuLink from "./menu-link";
 
-/** The topmost open screen that the menu lists, or else the tab beneath. */
+/** The item for the topmost open screen that has one: its own, or that of the list it is linked under. */
 function activeIn(state: NavigationState, items: MenuItem[]): string | undefined {
-  const open = state.routes.map((route) => getFocusedRouteNameFromRoute(route) ?? route.name);
-  return open.findLast((name) => items.some((item) => item.name === name)) ?? items[0]?.name;
+  const itemFor = (route: NavigationState["routes"][number]): MenuItem | undefined => {
+    const name = getFocusedRouteNameFromRoute(route) ?? route.name;
+    const list = /office\/[^/]+(?=\/)/.exec(route.path ?? "")?.[0];
+    return items.find((item) => item.name === name || item.path === `/${list}`);
+  };
+  return (state.routes.map(itemFor).findLast(Boolean) ?? items[0])?.name;
 }
 
 function Identity(): ReactElement {
@@ -44,8 +48,10 @@ function SideMenu({
 }): ReactElement {
   const t = useText();
   const menu = useMenu();
-  const tiles = isSidebar ? menu.tiles : [];
-  const active = activeIn(state, [...menu.tabs, ...tiles]);
+  // A sidebar lists everything that More does.
+  const tabs = isSidebar ? menu.tabs.slice(0, -1) : menu.tabs;
+  const groups = isSidebar ? menu.groups : [];
+  const active = activeIn(state, [...menu.tabs, ...groups.flatMap(({ tiles }) => tiles)]);
   const link = (item: MenuItem) => (
     <MenuLink
       key={item.name}
@@ -67,9 +73,19 @@ function SideMenu({
       </View>
       <ScrollView contentContainerStyle={styles.links}>
         {isSidebar && <AreaSwitch />}
-        <Stack gap={isSidebar ? "none" : "xs"}>{menu.tabs.map(link)}</Stack>
-        {tiles.length > 0 && <Divider />}
-        <Stack gap="none">{tiles.map(link)}</Stack>
+        <Stack gap={isSidebar ? "none" : "xs"}>{tabs.map(link)}</Stack>
+        {groups.map(({ heading, tiles }) => (
+          <Stack key={heading ?? ""} gap="none">
+            {heading ? (
+              <Text size="caption" weight="semibold" tone="muted" style={styles.heading}>
+                {t(`group.${heading}`)}
+              </Text>
+            ) : (
+              <Divider />
+            )}
+            {tiles.map(link)}
+          </Stack>
+        ))}
       </ScrollView>
     </SafeAreaView>
   );
@@ -106,5 +122,6 @@ const styles = StyleSheet.create({
     borderColor: color.rule,
   },
   sidebarHead: { width: size.sidebar, paddingHorizontal: space.lg },
+  heading: { paddingHorizontal: space.md, paddingVertical: space.xs },
   links: { gap: space.sm, padding: space.sm },
 });

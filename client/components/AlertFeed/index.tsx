@@ -4,10 +4,12 @@ import type { ReactElement } from "react";
 import AlertRow from "@/components/AlertRow";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
+import IconButton from "@/components/IconButton";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import { api } from "@/config/api";
 import { ALERT_POLL_MS } from "@/hooks/use-alerts";
+import { useLayout } from "@/hooks/use-layout";
 import { useServerList } from "@/hooks/use-server-list";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/alerts";
@@ -24,20 +26,32 @@ export interface AlertFeedProps {
 }
 
 /** An alert with its Acknowledge button, which records who saw it and leaves the cause as it is. */
-export function OfficeAlertRow({ alert }: { alert: Alert }): ReactElement {
+export function OfficeAlertRow({
+  alert,
+  compact,
+}: {
+  alert: Alert;
+  compact?: boolean;
+}): ReactElement {
   const t = useText();
   const acknowledge = useServerWrite(() => api.patch<Alert>(`/alerts/${alert.id}`, {}));
   const isOpen = !alert.acknowledgedAt && !alert.resolvedAt;
-  const button = isOpen && (
-    <Button
-      label={t("acknowledge")}
-      accessibilityLabel={t("acknowledgeOne", { message: alert.message })}
-      variant="secondary"
-      size="small"
-      fit
-      onPress={() => acknowledge.mutateAsync()}
-    />
-  );
+  const { isWide } = useLayout();
+  const name = t("acknowledgeOne", { message: alert.message });
+  const onPress = (): Promise<Alert> => acknowledge.mutateAsync();
+  const button =
+    isOpen &&
+    (isWide && !compact ? (
+      <Button
+        label={t("acknowledge")}
+        accessibilityLabel={name}
+        variant="secondary"
+        size="small"
+        onPress={onPress}
+      />
+    ) : (
+      <IconButton icon="done" label={name} outlined onPress={onPress} />
+    ));
   return <AlertRow alert={alert} right={button} />;
 }
 

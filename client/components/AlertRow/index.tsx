@@ -1,5 +1,4 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { ALERT_URGENCY } from "@tjd/core/alerts/kinds";
 import type { Alert } from "@tjd/core/contracts/alerts";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactElement, ReactNode } from "react";
@@ -10,13 +9,8 @@ import Text from "@/components/Text";
 import { useArea } from "@/hooks/use-area";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/alerts";
+import { lookOfAlert, outcomeOf } from "@/utils/alert-look";
 import { subjectOf } from "./subject";
-
-const LOOKS = {
-  urgent: { icon: "error", tone: "danger" },
-  attention: { icon: "warning", tone: "warning" },
-  news: { icon: "info", tone: "info" },
-} as const;
 
 /** A longer delay than this is worth showing, as when a phone had no signal. */
 const LATE_MS = 2 * MINUTE;
@@ -38,13 +32,16 @@ export default function AlertRow({ alert, unread, right }: AlertRowProps): React
     subject && canOpen(subject.name)
       ? () => navigation.dispatch(CommonActions.navigate(subject.name, subject.params))
       : undefined;
+  const outcome = outcomeOf(alert);
   const happened = dateTime(occurredAt);
   const isLate = Date.parse(createdAt) - Date.parse(occurredAt) > LATE_MS;
 
   return (
     <FeedRow
-      {...LOOKS[ALERT_URGENCY[kind]]}
-      title={t(`kind.${kind}`)}
+      {...lookOfAlert(alert)}
+      title={
+        outcome ? t(`${kind === "load_decided" ? "load" : "review"}.${outcome}`) : t(`kind.${kind}`)
+      }
       body={alert.message}
       time={isLate ? t("arrivedLate", { happened, arrived: dateTime(createdAt) }) : happened}
       unread={unread}

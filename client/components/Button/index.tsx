@@ -5,7 +5,10 @@ import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, gradient, radius, size as sizes, space } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
 import { useBusyAction } from "@/hooks/use-busy-action";
+
+const LARGEST_WITH_ICON = 1.4;
 
 const LABEL_TONE = {
   primary: undefined,
@@ -52,6 +55,8 @@ export default function Button({
   testID,
 }: ButtonProps): ReactNode {
   const [running, run] = useBusyAction(onPress);
+  // Large text needs all of a shared row's width.
+  const isTight = useTextScale() > LARGEST_WITH_ICON && grow;
   const isBusy = busy || running;
   const isOff = isBusy || disabled;
   const tone = isOff ? "muted" : LABEL_TONE[variant];
@@ -72,6 +77,7 @@ export default function Button({
         isOff && variant !== "quiet" && styles.off,
         fit && styles.fit,
         grow && styles.grow,
+        isTight && styles.tight,
       ]}
     >
       {variant === "primary" && !isOff && (
@@ -84,7 +90,7 @@ export default function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color.focus} />
       ) : (
-        icon && <Icon name={icon} size={sizes.smallIcon} tone={tone} />
+        icon && !isTight && <Icon name={icon} size={sizes.smallIcon} tone={tone} />
       )}
       <Text size={size === "large" ? "lead" : "body"} weight="bold" tone={tone} align="center">
         {label}
@@ -114,5 +120,6 @@ const styles = StyleSheet.create({
   off: { backgroundColor: color.track, borderColor: color.track },
   fit: { alignSelf: "flex-start" },
   grow: { flex: 1 },
+  tight: { paddingHorizontal: space.xs },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: radius.button },
 });

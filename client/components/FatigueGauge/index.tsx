@@ -4,7 +4,7 @@ import BreakButton from "@/components/BreakButton";
 import GaugeCard from "@/components/GaugeCard";
 import RestDeclaration from "@/components/RestDeclaration";
 import Stack from "@/components/Stack";
-import WarningStatus from "@/components/WarningStatus";
+import WarningStatus, { BrowserWarning } from "@/components/WarningStatus";
 import { useCurrentShift } from "@/hooks/use-current-shift";
 import { useOwnLog } from "@/hooks/use-own-log";
 
@@ -18,7 +18,8 @@ export default function FatigueGauge({ detailed }: { detailed?: boolean }): Reac
       <GaugeCard record={record} now={now} detailed={detailed} />
       {isOtherWork && !detailed && <BreakButton />}
       <WarningStatus problemsOnly />
-      <RestDeclaration historyOnly />
+      {detailed && <BrowserWarning />}
+      {detailed && <RestDeclaration historyOnly />}
     </Stack>
   );
 }

@@ -5,6 +5,9 @@ import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { Surface, SurfaceTitle } from "@/components/Touchable/surface";
 import { color, radius, size, space, type Tone } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
+
+const WORDS_MIN_WIDTH = 150;
 
 export interface FeedRowProps {
   icon?: IconName;
@@ -29,6 +32,7 @@ export default function FeedRow({
   onPress,
   children,
 }: FeedRowProps): ReactNode {
+  const flexBasis = WORDS_MIN_WIDTH * useTextScale();
   return (
     <Surface onPress={onPress} style={[styles.row, unread && styles.unread]}>
       {icon && (
@@ -37,7 +41,7 @@ export default function FeedRow({
         </View>
       )}
       <View style={styles.content}>
-        <Stack gap="xs" style={styles.words}>
+        <Stack gap="xs" style={[styles.words, { flexBasis }]}>
           <SurfaceTitle onPress={onPress}>
             <Text size="lead" weight={unread ? "semibold" : "medium"}>
               {title}
@@ -74,5 +78,5 @@ const styles = StyleSheet.create({
   unread: { backgroundColor: color.wash, borderRadius: radius.card, borderColor: color.page },
   onFirstLine: { alignSelf: "flex-start" },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -18,7 +18,7 @@ import { useWhen } from "@/hooks/use-when";
 export interface GaugeCardProps {
   record: FatigueRecord;
   now: number;
-  /** Shows what a rest buys at all times, not only when one is due or under way. */
+  /** Shows the limit and what a rest buys at all times, not only when one is due or under way. */
   detailed?: boolean;
   /** The driver's phone has not been heard from, so a break may be missing. */
   silent?: boolean;
@@ -37,6 +37,8 @@ export default function GaugeCard({
   const { tone } = describeTimeLeft({ ...gauge, silent });
   const restart = level === "limit" ? nextStart(record, now) : null;
   const isUrgent = level === "limit" || level === "warning";
+
+  const showsMore = detailed || isUrgent || state === "break";
 
   const available =
     state === "working"
@@ -80,18 +82,20 @@ export default function GaugeCard({
         tone={tone}
         status={silent ? t("breaches.unconfirmed") : t(`level.${level}`)}
       />
-      <Facts
-        items={[
-          {
-            label: t(restart ? "gauge.limitReached" : "gauge.nextLimit"),
-            value: describeLimit(gauge.limit),
-          },
-          { label: t("gauge.legalLeft"), value: legalText },
-          { label: t("gauge.resting"), value: restingText },
-          { label: t("gauge.nextStart"), value: restartText },
-        ]}
-      />
-      {(detailed || isUrgent || state === "break") && <RestOptions record={record} now={now} />}
+      {(showsMore || legalText) && (
+        <Facts
+          items={[
+            {
+              label: t(restart ? "gauge.limitReached" : "gauge.nextLimit"),
+              value: describeLimit(gauge.limit),
+            },
+            { label: t("gauge.legalLeft"), value: legalText },
+            { label: t("gauge.resting"), value: restingText },
+            { label: t("gauge.nextStart"), value: restartText },
+          ]}
+        />
+      )}
+      {showsMore && <RestOptions record={record} now={now} />}
     </Card>
   );
 }

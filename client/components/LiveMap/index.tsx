@@ -64,7 +64,7 @@ function Fleet({ drivers }: { drivers: LiveDriver[] }): ReactNode {
   const height = isWide ? 460 : 300;
 
   return (
-    <Columns weights={[3, 2]} minWidth={260} gap="md">
+    <Columns weights={[3, 2]} minWidth={250} gap="md">
       <Map
         label={t("live.map")}
         height={height}

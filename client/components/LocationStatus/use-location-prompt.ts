@@ -1,6 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { reportFault } from "@/stores/engine";
 import { isAllowed, useTracking } from "@/stores/tracking";
+import { refreshPermission } from "@/stores/tracking-state";
 import { useWorkset } from "@/stores/workset";
 import { dutyOf, noticeStanding } from "@/sync/gps/duty";
 
@@ -19,16 +21,26 @@ export function useLocationPrompt(): void {
 
   const justBegun = shiftId !== undefined && shiftId !== shiftAtFirst;
   const unready = permission !== null && (unanswered || !isAllowed(permission));
-  const due = permission?.level === "denied" || (justBegun && unready);
+  const level = permission?.level;
+  const due = level === "denied" || (justBegun && unready);
   const occasion = shiftId ?? userId;
 
   useEffect(() => {
     if (!due || !focused || prompted.has(occasion)) return;
-    // The navigator drops a move made while it is still mounting.
-    const timer = setTimeout(() => {
-      prompted.add(occasion).add(userId);
-      navigation.navigate("Location");
-    });
-    return () => clearTimeout(timer);
-  }, [due, focused, navigation, occasion, userId]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isStale = false;
+    // The driver may have allowed it in the device's settings since it was last read.
+    refreshPermission().then((latest) => {
+      if (isStale || latest.level !== level) return;
+      // The navigator drops a move made while it is still mounting.
+      timer = setTimeout(() => {
+        prompted.add(occasion).add(userId);
+        navigation.navigate("Location");
+      });
+    }, reportFault);
+    return () => {
+      isStale = true;
+      clearTimeout(timer);
+    };
+  }, [due, focused, level, navigation, occasion, userId]);
 }

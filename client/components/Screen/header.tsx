@@ -5,6 +5,7 @@ import IconButton from "@/components/IconButton";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
 import { color, size, space } from "@/constants/theme";
+import { useArea } from "@/hooks/use-area";
 import { useLayout } from "@/hooks/use-layout";
 import { useText } from "@/locales/en/kit";
 
@@ -20,8 +21,11 @@ interface HeaderProps {
 export default function Header({ title, centred, left, right, onBack }: HeaderProps): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const { isWide, gutter } = useLayout();
-  const isPushed = navigation.getState()?.type === "stack" && navigation.canGoBack();
+  const { isWide, isDesktop, gutter } = useLayout();
+  const state = navigation.getState();
+  const { isListed } = useArea();
+  const isInSidebar = isDesktop && state?.index === 1 && isListed(state.routes[1]?.name);
+  const isPushed = state?.type === "stack" && navigation.canGoBack() && !isInSidebar;
   const back = (onBack || isPushed) && (
     <IconButton icon="arrow-back" label={t("back")} onPress={onBack ?? navigation.goBack} />
   );
@@ -40,8 +44,10 @@ export default function Header({ title, centred, left, right, onBack }: HeaderPr
         <Text size="display" heading={1} lines={2} grow>
           {title}
         </Text>
-        {left}
-        {right}
+        <Row gap="md">
+          {left}
+          {right}
+        </Row>
       </View>
     );
   }

@@ -3,7 +3,7 @@ import { useState, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import BreakWarningStrip from "@/components/BreakWarningStrip";
-import Button, { type Action } from "@/components/Button";
+import Button, { type Action, type ButtonProps } from "@/components/Button";
 import IconButton from "@/components/IconButton";
 import SyncBanner from "@/components/SyncBanner";
 import { color, maxWidth, space } from "@/constants/theme";
@@ -17,7 +17,7 @@ export interface ScreenProps {
   /** Replaces what Back does. */
   onBack?: () => void;
   /** The page's one primary action: in the header when wide, in the footer otherwise. */
-  action?: Action;
+  action?: Action & Pick<ButtonProps, "variant">;
   /** Like `action`, but only an icon in a phone's header, for a page with no height to spare. */
   shortcut?: Required<Action>;
   footer?: ReactNode;

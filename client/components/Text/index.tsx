@@ -31,6 +31,7 @@ export default function Text({
   return (
     <NativeText
       numberOfLines={lines}
+      allowFontScaling={size !== "tab"}
       {...(heading && { role: "heading", "aria-level": heading === true ? 2 : heading })}
       style={[
         styles.text,

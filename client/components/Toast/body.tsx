@@ -9,6 +9,7 @@ import type { ToastMessage } from "./message";
 
 const LOOKS = {
   success: { fill: tones.success.mark, ink: "onDark", icon: "check-circle" },
+  info: { fill: color.ink, ink: "onDark", icon: "info" },
   warning: { fill: color.warningFill, ink: undefined, icon: "warning" },
   error: { fill: color.dangerFill, ink: "onDark", icon: "error" },
 } as const;

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
 export interface ToastMessage {
-  tone: "success" | "warning" | "error";
+  tone: "success" | "info" | "warning" | "error";
   text: string;
 }
 

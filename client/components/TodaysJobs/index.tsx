@@ -1,17 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
 import JobCard from "@/components/JobCard";
 import Section from "@/components/Section";
+import { useOwnOffice } from "@/hooks/use-own-office";
 import { useRun } from "@/hooks/use-run";
 import { useText } from "@/locales/en/jobs";
 
-/** The driver's run: what is due, then what is finished and what is still to come. */
-export default function TodaysJobs(): ReactElement {
+/** The driver's run: what is due, then the children, then what is finished and what is still to come. */
+export default function TodaysJobs({ children }: { children?: ReactNode }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { current, carriedOver, later, finishedToday } = useRun();
+  const newJob = useOwnOffice("dispatch", t("run.newJob"), "/office/job-form");
   const card = (job: DriverJob, place?: number): ReactElement => (
     <JobCard
       key={job.id}
@@ -29,10 +31,12 @@ export default function TodaysJobs(): ReactElement {
           <EmptyState
             icon="local-shipping"
             title={t(finishedToday.length > 0 ? "run.allDone" : "run.none")}
-            message={t("run.noneHint")}
+            message={t(newJob ? "run.newJobHint" : "run.noneHint")}
+            action={newJob}
           />
         )}
       </Section>
+      {children}
       {finishedToday.length > 0 && (
         <Section title={t("run.finished")}>{finishedToday.map((job) => card(job))}</Section>
       )}

@@ -7,7 +7,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { useTextScale } from "@/device/text-scale";
 import Touchable from ".";
+
+const TITLE_MIN_WIDTH = 170;
 
 interface SurfaceProps {
   onPress?: () => void;
@@ -39,7 +42,8 @@ export function SurfaceTitle({
   besideOthers,
   children,
 }: Pick<SurfaceProps, "onPress" | "children"> & { besideOthers?: boolean }): ReactNode {
-  const style = besideOthers && styles.besideOthers;
+  const flexBasis = TITLE_MIN_WIDTH * useTextScale();
+  const style = besideOthers && [styles.besideOthers, { flexBasis }];
   if (!onPress) return <View style={style}>{children}</View>;
   return (
     <Pressable role="button" onPress={onPress} style={style}>
@@ -48,4 +52,4 @@ export function SurfaceTitle({
   );
 }
 
-const styles = StyleSheet.create({ besideOthers: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });
+const styles = StyleSheet.create({ besideOthers: { flexGrow: 1, flexShrink: 1 } });

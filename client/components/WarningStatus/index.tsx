@@ -42,19 +42,24 @@ function ExactAlarmNotice({
   );
 }
 
+/** There is no fix for this one, so it need not stand above the day's jobs. */
+export function BrowserWarning(): ReactNode {
+  const t = useText();
+  if (useFatigue((state) => state.permission) !== "browser") return null;
+  return (
+    <IconText icon="notifications-none" size="caption" tone="muted">
+      {t("browser")}
+    </IconText>
+  );
+}
+
 /** Says whether break warnings can fire on this device, and offers the fix. */
 export default function WarningStatus({ problemsOnly }: { problemsOnly?: boolean }): ReactNode {
   const t = useText();
   const permission = useFatigue((state) => state.permission);
   const { openExactAlarmSetting } = notifications;
   if (permission === null) return null;
-  if (permission === "browser") {
-    return (
-      <IconText icon="notifications-none" size="caption" tone="muted">
-        {t("browser")}
-      </IconText>
-    );
-  }
+  if (permission === "browser") return problemsOnly ? null : <BrowserWarning />;
   if (permission !== "granted") {
     return (
       <Notice

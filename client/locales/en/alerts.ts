@@ -39,6 +39,8 @@ export const { useText, t } = defineText("alerts", {
   bell_one: "Alerts, {{count}} new",
   bell_other: "Alerts, {{count}} new",
   kind,
+  load: { approved: "Load approved", rejected: "Load rejected" },
+  review: { approved: "Approved", rejected: "Sent back" },
   several: "{{count}} new alerts",
   arrivedLate: "{{happened}} · arrived {{arrived}}",
   acknowledge: "Acknowledge",

@@ -130,6 +130,10 @@ export const { useText, t } = defineText("jobs-office", {
     title: "Recorded, not applied",
     step: "Move to “{{status}}”",
     loadCheck: "Load check",
+    shift_checklist: "Shift checklist",
+    shift_override: "Override",
+    trailer_swap: "Change of trailers",
+    work_rest_entry: "Work or rest entry",
   },
   event: {
     none: "Its history starts when it is scheduled.",

@@ -59,6 +59,9 @@ export const { useText, t } = defineText("jobs", {
     none: "No jobs today",
     allDone: "Nothing more today",
     noneHint: "Jobs appear here when the office schedules them for you.",
+    newJob: "New job",
+    newJobHint: "Create a job with yourself as its driver, and it appears here.",
+    drive: "Drive this job",
   },
   active: {
     title: "Active job",

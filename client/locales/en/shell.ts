@@ -5,6 +5,7 @@ export const { useText, t } = defineText("shell", {
   pageTitle: "{{title}} · Transport Job Dispatch",
   opening: "Opening",
   menu: "Main",
+  group: { operations: "Operations", compliance: "Compliance", firm: "Set-up" },
   area: { label: "Working as", driver: "Drive", office: "Office" },
   crash: {
     title: "This screen didn't open",

@@ -3,6 +3,7 @@ import { defineText } from "@/config/i18n";
 export const { useText, t } = defineText("shifts", {
   status: { open: "On shift", blocked: "Blocked", closed: "Ended", abandoned: "Abandoned" },
   flag: {
+    no_gps: "No GPS",
     licence_expired: "Licence expired",
     conflict: "Conflict",
     stale: "Left open",
@@ -46,7 +47,6 @@ export const { useText, t } = defineText("shifts", {
     staleAction: "Enter when it ended",
   },
   shortcuts: {
-    restLog: { label: "Rest log", action: "Open the rest log" },
     defect: { label: "Defect", action: "Report defect" },
     trailers: { label: "Trailers", action: "Change trailers" },
     vehicle: { label: "Vehicle", action: "Change vehicle" },
@@ -87,6 +87,8 @@ export const { useText, t } = defineText("shifts", {
     workStartTooEarly: "That is over 24 hours ago. Enter earlier work in the Rest log",
     noVehiclesTitle: "No vehicles yet",
     noVehiclesMessage: "Ask the office to add your vehicle, then check again.",
+    addVehicle: "Add a vehicle",
+    addVehicleMessage: "Add your truck in Office, then switch back to Drive.",
     checkAgain: "Check again",
     unlicensedTitle: "Your licence has expired",
     unlicensedMessage:

@@ -57,6 +57,8 @@ export type OwnShift = z.infer<typeof OwnShift>;
 export const Shift = OwnShift.extend({
   driverName: z.string(),
   vehicleRego: z.string(),
+  /** Location was off or not agreed to for some of it. Only the list says. */
+  noGps: z.boolean().optional(),
   ...receiptFields,
 });
 export type Shift = z.infer<typeof Shift>;

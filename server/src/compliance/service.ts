@@ -217,7 +217,7 @@ export async function decideRenewal(
     audience: "driver",
     driverId: item.subjectId,
     message: `${documentName(item)} renewal ${action}${reason && `: ${reason}`}`,
-    detail: { subject: "licence" },
+    detail: { subject: "licence", outcome: accepted ? "approved" : "rejected" },
   });
   return item;
 }

@@ -66,7 +66,7 @@ async function decide(
     audience: "driver",
     driverId: userId,
     message: approved ? `"${title}" is approved` : `"${title}" was sent back: ${reason}`,
-    detail: { subject: "induction" },
+    detail: { subject: "induction", outcome: approved ? "approved" : "rejected" },
   });
   const action = record.enteredByOffice ? "entered from paper" : approved ? "approved" : "rejected";
   await audit(write, {

@@ -76,6 +76,7 @@ export async function decideLoad(
       kind: "load_decided",
       audience: "driver",
       message,
+      detail: { outcome },
     });
   }
   return decision;

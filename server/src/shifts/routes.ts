@@ -10,6 +10,7 @@ import {
   ShiftQuery,
 } from "@tjd/core/contracts/shifts";
 import { photoKeysOf } from "../checklists/responses";
+import { withNoGps } from "../gps/no-gps-queries";
 import { route, writeRoute, type Route } from "../http/route";
 import { endShift } from "./end";
 import { reviewReading } from "./odometer";
@@ -27,7 +28,10 @@ export const shiftRoutes: Route[] = [
     access: "signedIn",
     query: ShiftQuery,
     answer: pageOf(Shift),
-    handle: (read, { query }) => listShifts(read, query),
+    async handle(read, { query }) {
+      const page = await listShifts(read, query);
+      return { ...page, items: await withNoGps(read, page.items) };
+    },
   }),
   route({
     method: "GET",

@@ -61,7 +61,7 @@ export default function NeedsAttention(): ReactNode {
               </IconText>
             )}
             {alerts.map((alert) => (
-              <OfficeAlertRow key={alert.id} alert={alert} />
+              <OfficeAlertRow key={alert.id} alert={alert} compact />
             ))}
           </Stack>
         )}

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { DriverStanding } from "@tjd/core/contracts/fatigue";
 import { describeLimit } from "@tjd/core/fatigue/explain";
+import { MINUTE } from "@tjd/core/time/units";
 import type { ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
 import Table from "@/components/Table";
 import TimeLeftPill from "@/components/TimeLeftPill";
+import { useNow } from "@/hooks/use-now";
 import { useTimeText } from "@/hooks/use-time-text";
+import { useWhen } from "@/hooks/use-when";
 import { t as shared } from "@/locales/en/fatigue";
 import { useText } from "@/locales/en/fatigue-office";
 
@@ -18,15 +21,18 @@ export default function StandingsTable({
 }): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const { dateTime, ago } = useTimeText();
+  const { zone, ago } = useTimeText();
+  const when = useWhen(zone, useNow(MINUTE));
 
   function stateOf({ state, since }: DriverStanding): string {
     const word = shared(`state.${state}`);
-    return since ? t("list.stateSince", { state: word, time: dateTime(since) }) : word;
+    return since ? t("list.stateSince", { state: word, time: when(Date.parse(since)) }) : word;
   }
   function limitOf({ limit, nextStartAt }: DriverStanding): string {
     const name = describeLimit(limit);
-    return nextStartAt ? t("list.nextStart", { limit: name, time: dateTime(nextStartAt) }) : name;
+    return nextStartAt
+      ? t("list.nextStart", { limit: name, time: when(Date.parse(nextStartAt)) })
+      : name;
   }
 
   return (
@@ -37,7 +43,7 @@ export default function StandingsTable({
       onRowPress={({ driverId }) => navigate("DriverFatigue", { driverId })}
       empty={<EmptyState icon="timer" message={empty} />}
       columns={[
-        { title: t("list.driver"), cell: (row) => row.driverName, weight: 2 },
+        { title: t("list.driver"), cell: (row) => row.driverName, weight: 3 },
         {
           title: t("list.timeLeft"),
           cell: (row) => <TimeLeftPill standing={row} />,

@@ -16,7 +16,7 @@ export type GridCell = { driver: Driver; induction: InductionGrid["inductions"][
 
 const ROW_HEIGHT = 56;
 const CELL_WIDTH = 132;
-const NAME_WIDTH = { narrow: 112, wide: 220 };
+const NAME_WIDTH = { narrow: 124, wide: 220 };
 
 interface CellsProps extends Pick<InductionGrid, "inductions"> {
   driver: Driver;
@@ -68,7 +68,8 @@ export default function GridTable({
 }: InductionGrid & Pick<CellsProps, "onOpen">): ReactNode {
   const scale = useTextScale();
   const height = ROW_HEIGHT * scale;
-  const nameWidth = NAME_WIDTH[useLayout().isWide ? "wide" : "narrow"];
+  const { isWide, width } = useLayout();
+  const nameWidth = Math.min(NAME_WIDTH[isWide ? "wide" : "narrow"] * scale, width / 2);
   return (
     <View style={styles.frame}>
       <View style={{ width: nameWidth }}>

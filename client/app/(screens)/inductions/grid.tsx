@@ -26,7 +26,11 @@ export default function InductionGrid(): ReactNode {
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const [open, setOpen] = useState<GridCell | null>(null);
   const toTemplates = useArea().canOpen("InductionTemplates")
-    ? { label: t("templates.title"), onPress: () => navigate("InductionTemplates") }
+    ? {
+        label: t("templates.title"),
+        variant: "secondary" as const,
+        onPress: () => navigate("InductionTemplates"),
+      }
     : undefined;
   const matches = ({ name, cells }: Grid["drivers"][number]): boolean =>
     name.toLowerCase().includes(search.trim().toLowerCase()) &&

@@ -12,6 +12,7 @@ import JobHeading from "@/components/JobHeading";
 
 import JobStops from "@/components/JobStops";
 import LoadHistory from "@/components/LoadHistory";
+import RefusedRecords from "@/components/RefusedRecords";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
@@ -26,7 +27,6 @@ import JobActions from "./office/job-actions";
 import JobHistory from "./office/job-history";
 import JobPlan from "./office/job-plan";
 import { JOB_POLLING } from "./office/polling";
-import RefusedRecords from "./office/refused-records";
 import WhatNext from "./office/what-next";
 
 export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactElement {
@@ -78,7 +78,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
                 <JobActions job={job} />
                 <JobEvidenceButton job={job} />
                 <JobHistory job={job} />
-                <RefusedRecords job={job} />
+                <RefusedRecords of={{ jobId: job.id }} zone={job.timezone} />
               </Stack>
             </Columns>
           </>

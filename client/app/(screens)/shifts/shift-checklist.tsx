@@ -7,6 +7,7 @@ import { MINUTE } from "@tjd/core/time/units";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
 import { useNow } from "@/hooks/use-now";
+import { useOwnOffice } from "@/hooks/use-own-office";
 import { useText } from "@/locales/en/shifts";
 import { syncNow } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
@@ -21,6 +22,7 @@ export default function ShiftChecklist(): ReactElement {
   const documents = useWorkset((workset) => workset.documents);
   const zone = useWorkset((workset) => workset.organisation.timezone);
   const isUnlicensed = licenceStanding(documents, dateIn(zone, now)).state === "expired";
+  const addVehicle = useOwnOffice("comply", t("checklist.addVehicle"), "/office/vehicles");
 
   if (hasVehicles && !isUnlicensed) return <StartForm />;
   return (
@@ -36,8 +38,8 @@ export default function ShiftChecklist(): ReactElement {
         <EmptyState
           art="truck"
           title={t("checklist.noVehiclesTitle")}
-          message={t("checklist.noVehiclesMessage")}
-          action={{ label: t("checklist.checkAgain"), onPress: syncNow }}
+          message={t(addVehicle ? "checklist.addVehicleMessage" : "checklist.noVehiclesMessage")}
+          action={addVehicle ?? { label: t("checklist.checkAgain"), onPress: syncNow }}
         />
       )}
     </Screen>

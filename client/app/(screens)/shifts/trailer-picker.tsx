@@ -43,6 +43,7 @@ export default function TrailerPicker({ value, onChange }: TrailerPickerProps): 
           label={t("checklist.addTrailer")}
           options={spare}
           value={null}
+          optional
           onChange={(trailerId) => trailerId && onChange([...value, trailerId])}
         />
       )}

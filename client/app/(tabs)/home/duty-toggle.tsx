@@ -15,7 +15,7 @@ export default function DutyToggle({ onShift, onPress }: DutyToggleProps): React
   const t = useText();
   const half = (label: string, isChosen: boolean): ReactElement => (
     <View style={[styles.half, isChosen && styles.chosen]}>
-      <Text size="caption" weight="semibold" style={isChosen && styles.chosenLabel}>
+      <Text size="tab" style={isChosen && styles.chosenLabel}>
         {label}
       </Text>
     </View>

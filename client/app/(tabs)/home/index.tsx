@@ -11,9 +11,11 @@ import EndShiftSheet from "@/components/EndShiftSheet";
 import FatigueGauge from "@/components/FatigueGauge";
 import InductionReminders from "@/components/InductionReminders";
 import LocationStatus from "@/components/LocationStatus";
+import RestDeclaration from "@/components/RestDeclaration";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import TodaysJobs from "@/components/TodaysJobs";
+import { BrowserWarning } from "@/components/WarningStatus";
 import { useCurrentShift } from "@/hooks/use-current-shift";
 import { useText } from "@/locales/en/shifts";
 import { syncNow } from "@/stores/outbox";
@@ -54,7 +56,6 @@ export default function Home(): ReactElement {
     >
       <Columns>
         <Stack gap="md">
-          {shift?.status === "open" && <Shortcuts />}
           {shift?.status === "blocked" && <BlockedNotice shift={shift} />}
           {shift && <ShiftWarnings shift={shift} onEnterEnd={enterEnd} />}
           {shift ? (
@@ -68,9 +69,15 @@ export default function Home(): ReactElement {
           {!shift && <FatigueGauge />}
         </Stack>
         <Stack gap="xl">
-          <TodaysJobs />
-          <InductionReminders />
-          <LocationStatus />
+          <TodaysJobs>
+            <Stack gap="md">
+              {shift?.status === "open" && <Shortcuts />}
+              <InductionReminders />
+              <RestDeclaration historyOnly />
+              <LocationStatus />
+              <BrowserWarning />
+            </Stack>
+          </TodaysJobs>
         </Stack>
       </Columns>
       {ending && <EndShiftSheet {...ending} onClose={() => setEnding(null)} />}

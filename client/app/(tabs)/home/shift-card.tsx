@@ -12,6 +12,7 @@ import Row from "@/components/Row";
 import ShiftStatusPill from "@/components/ShiftStatusPill";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
+import { useTextScale } from "@/device/text-scale";
 import { useNow } from "@/hooks/use-now";
 import { useRego } from "@/hooks/use-rego";
 import { useTimeText } from "@/hooks/use-time-text";
@@ -19,6 +20,7 @@ import { useText } from "@/locales/en/shifts";
 import { useWorkset } from "@/stores/workset";
 
 const TICK_MS = 15_000;
+const WORDS_MIN_WIDTH = 170;
 
 export function OnShiftCard({
   shift,
@@ -33,12 +35,13 @@ export function OnShiftCard({
   const now = useNow(TICK_MS);
   const began = day(shift.startAt) === day(now) ? time(shift.startAt) : dateTime(shift.startAt);
   const minutes = Math.floor(Math.max(0, now - Date.parse(shift.startAt)) / MINUTE);
+  const textScale = useTextScale();
   const { override, trailerIds } = shift;
 
   return (
     <Card>
-      <Row gap="md">
-        <Stack gap="xs" grow>
+      <Row gap="md" wrap>
+        <Stack gap="xs" style={{ flexGrow: 1, flexBasis: WORDS_MIN_WIDTH * textScale }}>
           <Row gap="sm" wrap>
             <Text size="heading" weight="bold" heading>
               {regoOf(shift.vehicleId)}

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { isPowered } from "@tjd/core/vehicles/types";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Grid from "@/components/Grid";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
@@ -9,11 +10,12 @@ import { radius, size, space } from "@/constants/theme";
 import { useText } from "@/locales/en/shifts";
 import { useFirm } from "@/stores/workset";
 
+const SHORTCUT_MIN_WIDTH = 76;
+
 const SHORTCUTS = [
   { name: "defect", icon: "build", screen: "ReportDefect" },
   { name: "trailers", icon: "rv-hookup", screen: "TrailerSwap" },
   { name: "vehicle", icon: "swap-horiz", screen: "ShiftChecklist" },
-  { name: "restLog", icon: "hotel", screen: "RestLog" },
   { name: "inductions", icon: "school", screen: "Inductions" },
 ] as const;
 
@@ -22,7 +24,7 @@ export default function Shortcuts(): ReactElement {
   const navigation = useNavigation();
   const firmHasTrailers = useFirm((firm) => !firm.vehicles.every(isPowered));
   return (
-    <View style={styles.strip}>
+    <Grid minWidth={SHORTCUT_MIN_WIDTH} gap="none">
       {SHORTCUTS.filter(({ name }) => name !== "trailers" || firmHasTrailers).map((shortcut) => (
         <Touchable
           key={shortcut.name}
@@ -36,14 +38,12 @@ export default function Shortcuts(): ReactElement {
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row" },
   shortcut: {
-    flex: 1,
     alignItems: "center",
     gap: space.xs,
     minHeight: size.driverAction,

@@ -29,7 +29,7 @@ export default function Group({
   return (
     <Stack gap="xs">
       {!hideLabel && (
-        <Text weight="medium" tone="neutral">
+        <Text size="lead" weight="medium">
           {optional ? t("field.optional", { label }) : label}
         </Text>
       )}

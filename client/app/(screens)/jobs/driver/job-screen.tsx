@@ -11,6 +11,7 @@ import JobStops from "@/components/JobStops";
 import LoadStatus from "@/components/LoadStatus";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
+import { useLoadCheck } from "@/hooks/use-load-check";
 import { useText } from "@/locales/en/jobs";
 import { syncNow } from "@/stores/outbox";
 import { askToDecline } from "./decline";
@@ -31,9 +32,14 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
   const { job, title, afterwards, onDeclined, children } = props;
   const t = useText();
   const navigation = useNavigation();
+  const hasConcern = useLoadCheck(job.id).latest?.check.decisions.some(
+    ({ outcome }) => outcome === "concern",
+  );
   const decline = async (): Promise<void> => {
     if (await askToDecline(job)) onDeclined?.();
   };
+  // On the road, an approval is old news and the drop comes first.
+  const isLoadSettled = isUnderWay(job.status) && job.loadApproval === "approved" && !hasConcern;
   return (
     <Screen
       title={title}
@@ -43,7 +49,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
     >
       <JobHeading job={job} />
       <JobNotices job={job} />
-      <LoadStatus jobId={job.id} />
+      {!isLoadSettled && <LoadStatus jobId={job.id} />}
       {job.instructions !== "" && (
         <Notice tone="info" title={t("facts.instructions")} message={job.instructions} />
       )}
@@ -58,6 +64,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
       )}
       <JobMap job={job} showDriver />
       <JobFacts job={job} />
+      {isLoadSettled && <LoadStatus jobId={job.id} />}
       {mayDecline(job.status) && (
         <Button label={t("decline.action")} variant="secondary" onPress={decline} />
       )}

@@ -13,6 +13,7 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { t } from "@/locales/en/jobs-office";
 import { t as partnerText } from "@/locales/en/partners";
 import { ApiError } from "@/sync/api-error";
+import { useOwnCrew } from "./use-own-crew";
 import { differences, requestOf, valuesOf, type JobField, type JobValues } from "./values";
 
 export interface JobFormState extends Submission {
@@ -34,7 +35,8 @@ export function useJobForm(opened: Job | undefined): JobFormState {
   // Made once, so that saving again after a lost answer cannot create the job twice.
   const [id] = useState(newId);
   const [draftName] = useState(opened ? `job:${opened.id}:${opened.version}` : "job:new");
-  const baseValues = valuesOf(base, zone);
+  const ownCrew = useOwnCrew();
+  const baseValues = { ...valuesOf(base, zone), ...(!base && ownCrew) };
   const form = useForm<JobValues>({ defaultValues: baseValues });
   const draft = useDraft(draftName, form);
 

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { standingOn } from "@tjd/core/jobs/standing";
+import { isFinished } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
+import { openPath } from "@/device/address";
+import { t as jobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
 import { useUser } from "@/stores/session";
 import { useJobCommands } from "./use-job-commands";
@@ -15,6 +18,7 @@ export default function WhatNext({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   const { dispatchesForOwner } = standingOn(job, user);
+  const isOwn = job.driverId === user.id;
   const { cancel } = useJobCommands(job);
   const hasFailed = job.deliveryProblem === "not_delivered";
   return (
@@ -39,7 +43,15 @@ export default function WhatNext({ job }: { job: Job }): ReactElement {
       {job.deliveryProblem && !hasFailed && (
         <Notice tone="warning" title={t("next.exception")} message={t("next.exceptionHint")} />
       )}
-      {!job.onDriverPhone && job.driverName && job.assigneeOrgId === user.orgId && (
+      {isOwn && !isFinished(job.status) && (
+        <Button
+          label={jobText("run.drive")}
+          icon="local-shipping"
+          fit
+          onPress={() => openPath(`/jobs/${job.id}`)}
+        />
+      )}
+      {!isOwn && !job.onDriverPhone && job.driverName && job.assigneeOrgId === user.orgId && (
         <Notice
           tone="warning"
           icon="phonelink-off"

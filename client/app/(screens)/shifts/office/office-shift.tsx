@@ -9,6 +9,7 @@ import Card from "@/components/Card";
 import ChecklistAnswers from "@/components/ChecklistAnswers";
 import Columns from "@/components/Columns";
 import Facts from "@/components/Facts";
+import RefusedRecords from "@/components/RefusedRecords";
 import Row from "@/components/Row";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
@@ -54,6 +55,7 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
                   </Section>
                 )}
                 <ShiftHistory events={shift.events} />
+                <RefusedRecords of={{ shiftId }} />
               </Stack>
               <Stack gap="xl">
                 {shift.checklists.map(({ id, templateVersion, submittedAt, answers }) => (

@@ -29,6 +29,7 @@ export function ShiftPills({ shift }: { shift: Shift }): ReactElement {
   return (
     <Row gap="xs" wrap>
       <ShiftStatusPill shift={shift} />
+      {shift.noGps && <Pill tone="warning" label={shiftText("flag.no_gps")} />}
       {shift.flags.map((flag) => (
         <Pill
           key={flag}

@@ -6,6 +6,7 @@ import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
+import Grid from "@/components/Grid";
 import SelectInput from "@/components/Inputs/SelectInput";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
@@ -45,15 +46,17 @@ export default function Shifts(): ReactElement {
           label: t(`list.tabs.${value}`),
         }))}
       />
-      <SelectInput
-        label={t("list.driver")}
-        value={driverId}
-        onChange={(id) => setDriverId(id ?? ALL)}
-        options={[
-          { value: ALL, label: t("list.allDrivers") },
-          ...drivers.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-      />
+      <Grid minWidth={280}>
+        <SelectInput
+          label={t("list.driver")}
+          value={driverId}
+          onChange={(id) => setDriverId(id ?? ALL)}
+          options={[
+            { value: ALL, label: t("list.allDrivers") },
+            ...drivers.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      </Grid>
       <ServerData query={shifts}>
         {(rows) => (
           <Table

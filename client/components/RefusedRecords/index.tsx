@@ -1,6 +1,6 @@
 import type { RefusedRecord } from "@tjd/core/contracts/audit";
-import type { Job } from "@tjd/core/contracts/jobs";
 import { JOB_STATUSES } from "@tjd/core/jobs/states";
+import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
 import FileThumbs from "@/components/FileThumbs";
@@ -11,18 +11,31 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
 
+const SHIFT_KINDS = [
+  "shift_checklist",
+  "shift_override",
+  "trailer_swap",
+  "work_rest_entry",
+] as const;
+
+interface RefusedRecordsProps {
+  of: { jobId: string } | { shiftId: string };
+  zone?: Zone;
+}
+
 function titleOf({ kind, request }: RefusedRecord): string {
   const status = JOB_STATUSES.find((known) => known === request.status);
   if (kind === "job_event" && status)
     return t("refused.step", { status: jobText(`status.${status}`) });
-  return t(kind === "failed_delivery" ? "event.not_delivered" : "refused.loadCheck");
+  if (kind === "failed_delivery") return t("event.not_delivered");
+  return t(`refused.${SHIFT_KINDS.find((known) => known === kind) ?? "loadCheck"}`);
 }
 
-/** What drivers sent for this job that could not be applied. A refused proof has its own card. */
-export default function RefusedRecords({ job }: { job: Job }): ReactElement | null {
-  const { dateTime } = useTimeText(job.timezone);
+/** What drivers sent for a job or a shift that could not be applied. A refused proof has its own card. */
+export default function RefusedRecords({ of, zone }: RefusedRecordsProps): ReactElement | null {
+  const { dateTime } = useTimeText(zone);
   const { data = [] } = useServerList<RefusedRecord>("/refused-records", {
-    params: { jobId: job.id },
+    params: of,
   });
   const records = data.filter(({ kind }) => kind !== "proof_of_delivery");
   if (records.length === 0) return null;

@@ -1,0 +1,77 @@
+import { seedDemo } from "../demo/seed";
+import { expect, test } from "./support/fixtures";
+import { inspect } from "./support/look";
+import { addressOf, screenPaths } from "./support/screen-list";
+
+const MOST_TAB_PRESSES = 200;
+
+/** Words that reach past either edge of the window, and are not in something that scrolls sideways. */
+function textPastTheEdge() {
+  const scrollsSideways = (element) =>
+    element !== null &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll("[dir=auto], input, select, textarea")]
+    .filter((element) => {
+      const { left, right, width } = element.getBoundingClientRect();
+      const isPast = width > 0 && (left < -1 || right > innerWidth + 1);
+      return isPast && !element.closest("[aria-hidden=true]") && !scrollsSideways(element);
+    })
+    .map((element) => element.textContent || element.ariaLabel);
+}
+
+/** The teal button where there is one, and otherwise the first control on the page. */
+async function mainAction(page) {
+  const teal = page.getByRole("button").filter({ has: page.locator("> [style*=gradient]") });
+  const controls = page.locator("[tabindex='0'], input, select").filter({ visible: true });
+  const candidates = [teal, page.getByRole("main").locator(controls), controls];
+  for (const candidate of candidates) if ((await candidate.count()) > 0) return candidate.first();
+  throw new Error("The screen has no control");
+}
+
+async function tabReaches(page, control) {
+  const handle = await control.elementHandle();
+  await handle.evaluate((element) => element.addEventListener("focus", () => (element.wasReached = true)));
+  for (let presses = 0; presses < MOST_TAB_PRESSES; presses++) {
+    await page.keyboard.press("Tab");
+    if (await handle.evaluate((element) => element.wasReached)) return true;
+  }
+  return false;
+}
+
+async function visit(page, paths, demo) {
+  expect(paths).not.toEqual([]);
+  for (const path of paths) {
+    await test.step(path, async () => {
+      const address = await addressOf(path, demo);
+      await page.goto(address);
+      await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+      await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+      expect(new URL(page.url()).pathname).toBe(address);
+      await inspect(page, `screen${path.replace(/\W+/g, "-")}`);
+      expect.soft(await page.evaluate(textPastTheEdge), `${path} fits`).toEqual([]);
+      expect.soft(await tabReaches(page, await mainAction(page)), `${path} by keyboard`).toBe(true);
+    });
+  }
+}
+
+const RULE = "is accessible, fits a small phone and works by keyboard";
+const DAYS_OF_HISTORY = 1;
+const OFFICE_PARTS = 2;
+
+test.describe.configure({ timeout: 300_000 });
+
+test(`every driver's and signed-out screen ${RULE}`, async ({ open, server }) => {
+  const demo = await seedDemo(server, DAYS_OF_HISTORY);
+  await visit(await open(null, "/", { size: "phone" }), screenPaths("signed-out"), demo);
+  const geolocation = { latitude: -27.55, longitude: 153 };
+  const phone = await open(demo.crews.jess.driver, "/home", { geolocation });
+  await visit(phone, screenPaths("driver"), demo);
+});
+
+for (let part = 0; part < OFFICE_PARTS; part++) {
+  test(`every office screen ${RULE}: part ${part + 1}`, async ({ open, server }) => {
+    const demo = await seedDemo(server, DAYS_OF_HISTORY);
+    const paths = screenPaths("office").filter((_, place) => place % OFFICE_PARTS === part);
+    await visit(await open(demo.admin, "/office", { size: "phone" }), paths, demo);
+  });
+}
