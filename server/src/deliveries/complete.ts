@@ -5,6 +5,7 @@ import type { Write } from "../http/context";
 import { jobTitle, settleAlerts, tellBothFirms } from "../jobs/news";
 import type { JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
+import { withdrawOfferOfFinished } from "../partners/endings";
 
 /** Marks a locked job delivered, at its proof's original time. */
 export async function completeJob(
@@ -22,6 +23,7 @@ export async function completeJob(
     { status: "delivered", at, lat, lng, accuracyM, reason, enteredByOffice },
     { proofId: proof.id, deliveryProblem: exception },
   );
+  await withdrawOfferOfFinished(write, job);
   await settleAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
   if (at <= job.windowEnd)
     await resolveAlerts(write, { kind: "job_late", refId: job.id }, "Was on time");

@@ -5,7 +5,7 @@ import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
 import { checkRowsOf } from "../loads/queries";
 import { voidLoadApproval } from "../loads/voiding";
-import { withdrawOfferOnCancelling } from "../partners/endings";
+import { withdrawOfferOfFinished } from "../partners/endings";
 import { jobTitle, settleAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./news";
 import type { JobRow } from "./queries";
 
@@ -24,7 +24,7 @@ async function followCancellation(write: Write, before: JobRow, job: JobRow): Pr
   const freight = isOnBoard(before.status) ? ". Its freight is on board: ring the office" : "";
   await tellDrivers(write, before, job, `was cancelled${freight}`);
   await tellOtherFirm(write, job, "was cancelled");
-  await withdrawOfferOnCancelling(write, job);
+  await withdrawOfferOfFinished(write, job);
 }
 
 async function followStepBack(

@@ -81,8 +81,8 @@ export async function endOffersOver(write: Write, linkId: string): Promise<void>
   }
 }
 
-/** Call it with the job locked. */
-export async function withdrawOfferOnCancelling(write: Write, job: JobRow): Promise<void> {
+/** Call it with the job locked, once it is cancelled or delivered. */
+export async function withdrawOfferOfFinished(write: Write, job: JobRow): Promise<void> {
   const offer = job.offeredToOrgId && (await liveOfferOf(write.db, job.id));
-  if (offer) await closeOffer(write, { offer, job }, "withdrawn", "The job was cancelled");
+  if (offer) await closeOffer(write, { offer, job }, "withdrawn", `The job was ${job.status}`);
 }

@@ -247,3 +247,33 @@ test("a proof for a job that went back meanwhile is its owner's to settle, not t
   await owner.admin.post(...settle);
   expect(await owner.read(job)).toMatchObject({ status: "delivered" });
 });
+
+test("accepting a late proof withdraws an offer that was made meanwhile", async () => {
+  const { owner, carrier, job } = await linkedFirms();
+  await answerOffer(
+    carrier.admin,
+    await subcontractJob(owner.admin, job, carrier),
+    "returned",
+    "No signal",
+  );
+  const offer = await offerJob(owner.admin, job, carrier.admin);
+  await expect(deliverJob(carrier.driver, job)).rejects.toThrow("409");
+  const [proof] = await owner.admin.list<{ id: string }>(`/proofs-of-delivery?jobId=${job.id}`);
+  await owner.admin.post(`/proofs-of-delivery/${proof!.id}/settlement`, {
+    accept: true,
+    reason: "It arrived",
+  });
+  await expect(answerOffer(carrier.admin, offer, "accepted")).rejects.toThrow("already withdrawn");
+});
+
+test("a search finds a job for the firm that carries it, and no longer once it has gone back", async () => {
+  const { owner, carrier, job } = await linkedFirms();
+  const found = (firm: typeof owner) => firm.admin.list("/jobs?search=pavers");
+  const offer = await subcontractJob(owner.admin, job, carrier);
+  expect([await found(owner), await found(carrier)]).toMatchObject([
+    [{ id: job.id }],
+    [{ id: job.id }],
+  ]);
+  await answerOffer(carrier.admin, offer, "returned", "No truck");
+  expect([await found(owner), await found(carrier)]).toMatchObject([[{ id: job.id }], []]);
+});
