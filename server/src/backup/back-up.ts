@@ -23,7 +23,7 @@ export interface BackupReport {
   lostFiles: string[];
 }
 
-/** Stored files never change or go, so those that the snapshot names are all still there. */
+/** Stored files never change or go, so a listing made after the snapshot has all that it names. */
 async function* fileEntries({ db, files }: Storage, report: BackupReport): AsyncGenerator<Entry> {
   for await (const page of rowsOf(db, "media", TABLES.media)) {
     for (const { key, sha256 } of page as Row<"media">[]) {
@@ -40,20 +40,30 @@ async function* fileEntries({ db, files }: Storage, report: BackupReport): Async
   }
 }
 
+/** The snapshot ends before the files, which can take hours, as it stops the database reusing space. */
 async function* entriesOf(
-  snapshot: Storage,
+  storage: Storage,
   manifest: Manifest,
   report: BackupReport,
 ): AsyncGenerator<Entry> {
   yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };
-  for (const [name, table] of Object.entries(TABLES)) {
-    let partNumber = 0;
-    for await (const rows of rowsOf(snapshot.db, name, table)) {
-      report.rows += rows.length;
-      yield packRows(name, table, ++partNumber, rows);
+  const snapshot = await storage.db
+    .startTransaction()
+    .setAccessMode("read only")
+    .setIsolationLevel("repeatable read")
+    .execute();
+  try {
+    for (const [name, table] of Object.entries(TABLES)) {
+      let partNumber = 0;
+      for await (const rows of rowsOf(snapshot, name, table)) {
+        report.rows += rows.length;
+        yield packRows(name, table, ++partNumber, rows);
+      }
     }
+  } finally {
+    await snapshot.rollback().execute();
   }
-  yield* fileEntries(snapshot, report);
+  yield* fileEntries(storage, report);
 }
 
 async function checkSource({ db }: Storage): Promise<void> {
@@ -79,11 +89,7 @@ export async function backUp(storage: Storage, path: string, now: number): Promi
   const report: BackupReport = { rows: 0, files: 0, lostFiles: [] };
   const draft = `${path}.part`;
   try {
-    await storage.db
-      .transaction()
-      .setAccessMode("read only")
-      .setIsolationLevel("repeatable read")
-      .execute((db) => writeArchive(draft, entriesOf({ ...storage, db }, manifest, report)));
+    await writeArchive(draft, entriesOf(storage, manifest, report));
     await rename(draft, path);
     await flushFolder(dirname(path));
   } finally {

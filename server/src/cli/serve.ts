@@ -1,30 +1,45 @@
-import type { FastifyRequest } from "fastify";
+import { MINUTE, SECOND } from "@tjd/core/time/units";
+import type { FastifyInstance } from "fastify";
 import { fileURLToPath } from "node:url";
 import { buildApp } from "../app";
 import type { Server } from "../http/context";
 import { keepSweeping } from "../sweep/sweep";
+import { openLog } from "./log";
 
-/** Resolves once the server listens; it then runs until SIGINT or SIGTERM. */
+/** A phone that drives into a dead spot never closes its connection. */
+const LONGEST_SILENCE = 5 * MINUTE;
+/** Inside the 10 seconds that Docker waits before it kills. */
+const SHUTDOWN_GRACE = 8 * SECOND;
+
+/** Takes no new requests and lets those under way finish. A device sends again whatever is cut off. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const hangUp = setInterval(() => app.server.closeIdleConnections(), SECOND / 10);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE);
+  await app.close();
+  clearInterval(hangUp);
+  clearTimeout(cutOff);
+}
+
+/** The listeners stay, as Ctrl-C under `npm start` arrives twice: from the terminal and from npm. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+}
+
+/** Runs until SIGINT or SIGTERM. */
 export async function serve(server: Server): Promise<void> {
+  const { HOST: host, PORT: port, LOG_LEVEL } = server.env.settings;
   // The bundle sits beside the built web app.
   const webRoot = fileURLToPath(new URL("web", import.meta.url));
-  const logger = {
-    level: server.env.settings.LOG_LEVEL,
-    // The route's pattern, never its address, which can hold an invite code or a search.
-    serializers: {
-      req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url }),
-    },
-  };
-  const app = await buildApp(server, { webRoot, logger });
-  const { HOST: host, PORT: port } = server.env.settings;
+  const app = await buildApp(server, { webRoot, logger: openLog(LOG_LEVEL) });
+  app.server.setTimeout(LONGEST_SILENCE);
+  const stopped = stopSignal();
   const address = await app.listen({ host, port });
   const stopSweeping = keepSweeping(server, (fault) =>
     app.log.error({ stack: fault.stack }, "sweep failed"),
   );
-  const shutDown = async (): Promise<void> => {
-    await Promise.all([app.close(), stopSweeping()]);
-    await server.db.destroy();
-  };
-  process.once("SIGINT", shutDown).once("SIGTERM", shutDown);
   console.log(`Transport Job Dispatch is running at ${address}`);
+
+  await stopped;
+  await Promise.all([drain(app), stopSweeping()]);
+  await server.db.destroy();
 }

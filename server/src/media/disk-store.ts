@@ -4,18 +4,31 @@ import { dirname, join } from "node:path";
 import type { FileStore } from "./file-store";
 
 export async function flushFolder(path: string): Promise<void> {
+  // Windows refuses to flush a folder.
+  if (process.platform === "win32") return;
   const folder = await open(path, "r");
   await folder.sync().finally(() => folder.close());
 }
 
+/** All made at the start, so that no upload can land in a folder that is not yet on disk itself. */
+async function makeFolders(root: string): Promise<void> {
+  const firstMade = await mkdir(root, { recursive: true, mode: 0o700 });
+  const prefixes = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
+  await Promise.all(prefixes.map((prefix) => mkdir(join(root, prefix), { recursive: true })));
+  await flushFolder(root);
+  for (let made = root; firstMade && made.startsWith(firstMade); made = dirname(made)) {
+    await flushFolder(dirname(made));
+  }
+}
+
+/** `root` is an absolute path. */
 export async function diskStore(root: string): Promise<FileStore> {
-  await mkdir(root, { recursive: true, mode: 0o700 });
+  await makeFolders(root);
   const pathOf = (name: string): string => join(root, name.slice(0, 2), name);
   return {
     async put(name, bytes) {
       const path = pathOf(name);
       const draft = `${path}.${randomUUID()}.part`;
-      if (await mkdir(dirname(path), { recursive: true })) await flushFolder(root);
       try {
         await writeFile(draft, bytes, { flush: true });
         await rename(draft, path);

@@ -17,7 +17,9 @@ export function s3Store(address: string): FileStore {
     },
     forcePathStyle: true,
     // Without these, a store that has stopped answering would hold each upload open for good.
-    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 30 * SECOND },
+    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 15 * SECOND },
+    // The device tries again too, and should hear of a fault before it gives up waiting.
+    maxAttempts: 2,
   });
   const placeOf = (name: string) => ({ Bucket, Key: [...folders, name].join("/") });
   return {
