@@ -5,7 +5,7 @@ import { callerFor, setLastContact } from "./queries";
 
 const CONTACT_PRECISION = 30 * SECOND;
 /** The longest that a change of role, password or access made by another process goes unseen. */
-export const CALLER_KEPT_FOR = 2 * SECOND;
+export const CALLER_KEPT_FOR = 5 * SECOND;
 
 interface KeptCaller {
   passwordNumber: number;
@@ -17,7 +17,7 @@ const keptByServer = new WeakMap<Env, LRUCache<string, KeptCaller>>();
 
 function keptCallers(env: Env): LRUCache<string, KeptCaller> {
   if (!keptByServer.has(env)) {
-    keptByServer.set(env, new LRUCache({ max: 2_000, ttl: CALLER_KEPT_FOR, ttlResolution: 0 }));
+    keptByServer.set(env, new LRUCache({ max: 5_000, ttl: CALLER_KEPT_FOR, ttlResolution: 0 }));
   }
   return keptByServer.get(env)!;
 }

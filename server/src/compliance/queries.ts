@@ -11,6 +11,7 @@ import type { Zone } from "@tjd/core/time/zones";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Scope } from "../http/context";
@@ -104,19 +105,28 @@ export function listItems(
   );
 }
 
-/** What governs these people and vehicles: current items, and deleted licences, which may still block. */
-export async function documentsOf(db: Db, subjectIds: readonly string[]): Promise<HeldDocument[]> {
-  if (subjectIds.length === 0) return [];
-  const rows = await db
+const countingDocuments = (db: Db) =>
+  db
     .selectFrom("complianceItems")
     .selectAll()
-    .where("subjectId", "in", subjectIds)
     .where((where) =>
       where("status", "=", "current").or(
         where("status", "=", "archived").and("kind", "=", "licence"),
       ),
-    )
-    .execute();
+    );
+
+const documentsOfOne = prepared((db, { id }: { id: string }) =>
+  countingDocuments(db).where("subjectId", "=", id),
+);
+
+/** What governs these people and vehicles: current items, and deleted licences, which may still block. */
+export async function documentsOf(db: Db, subjectIds: readonly string[]): Promise<HeldDocument[]> {
+  const [id] = subjectIds;
+  if (id === undefined) return [];
+  const rows =
+    subjectIds.length === 1
+      ? (await documentsOfOne.run(db, { id })).rows
+      : await countingDocuments(db).where("subjectId", "in", subjectIds).execute();
   return rows.map(presentDocument);
 }
 

@@ -1,5 +1,5 @@
 import type { DatabaseConnection, QueryResult } from "kysely";
-import type pg from "pg";
+import pg from "pg";
 import type { UnreadQuery } from "./prepared";
 
 // Every connection keeps a plan for each name. Long lists of values seldom repeat, so take none.
@@ -28,15 +28,25 @@ export class PipelinedConnection implements DatabaseConnection {
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    return this.client.query({ text, values: values as unknown[], name: nameOf(text, values) });
+    // Given an options object instead, the library copies it slowly for every statement.
+    return new Promise((resolve, reject) => {
+      const query = new pg.Query(text, values as unknown[], (fault, result) =>
+        fault ? reject(fault) : resolve(result),
+      );
+      this.client.query(Object.assign(query, { name: nameOf(text, values) }));
+    });
   }
 
   private async ask(text: string, values?: readonly unknown[]): Promise<pg.QueryResult> {
-    const result = await this.transmit(text, values).catch((fault: Error) => {
+    try {
+      const result = await this.transmit(text, values);
+      if (!this.fault) return result;
+    } catch (fault) {
+      // Its own stack leads only to the socket.
+      Error.captureStackTrace(fault as Error);
       throw this.fault ?? fault;
-    });
-    if (this.fault) throw this.fault;
-    return result;
+    }
+    throw this.fault;
   }
 
   send(text: string, values?: readonly unknown[]): void {

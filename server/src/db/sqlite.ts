@@ -74,6 +74,10 @@ export function openSqlite(path: string): Db {
   });
   const database = {
     prepare: (text: string) => statements.memo(text),
+    // After a full disk SQLite rolls back by itself, and a second rollback would hide the cause.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
     close: () => sqlite.close(),
   };
   return new Kysely({ dialect: new Dialect({ database }) });

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { packPoints, POINT_BYTES, unpackPoints } from "@tjd/core/gps/packing";
 import type { GpsPoint } from "@tjd/core/gps/point";
 import { sql } from "kysely";
-import { prepared } from "../db/prepared";
+import { groupCommit } from "../db/group-commit";
 import type { Db, NewRow } from "../db/schema";
 
 export interface OwnedShift {
@@ -15,11 +15,13 @@ function packed(points: readonly GpsPoint[]): { points: Buffer; digest: string }
   return { points: bytes, digest: hash("sha1", bytes, "base64url") };
 }
 
-const insertPacked = prepared((db, batch: NewRow<"gpsBatches">) =>
+const insertPacked = groupCommit((db, batches: NewRow<"gpsBatches">[]) =>
   db
     .insertInto("gpsBatches")
-    .values(batch)
-    .onConflict((clash) => clash.doNothing()),
+    // Sorted, so that two groups that hold the same retries never wait on each other.
+    .values(batches.sort((a, b) => (a.digest + a.shiftId < b.digest + b.shiftId ? -1 : 1)))
+    .onConflict((clash) => clash.doNothing())
+    .execute(),
 );
 
 export async function insertBatch(
@@ -28,7 +30,7 @@ export async function insertBatch(
   newestAt: number,
   batch: readonly GpsPoint[],
 ): Promise<void> {
-  await insertPacked.run(db, { shiftId, driverId, newestAt, ...packed(batch) });
+  await insertPacked(db, { shiftId, driverId, newestAt, ...packed(batch) });
 }
 
 const unpackRows = (rows: { points: Uint8Array }[]): GpsPoint[] =>

@@ -1,4 +1,4 @@
-import { isRefusal } from "@tjd/core/refusals";
+import { isRefusal, refuse } from "@tjd/core/refusals";
 import type { FastifyReply } from "fastify";
 import { hash } from "node:crypto";
 import type { z } from "zod";
@@ -10,6 +10,7 @@ export interface Answer {
 }
 
 export function answerFor(outcome: unknown, allowed?: z.ZodType): Answer {
+  if (outcome === undefined && allowed) return answerFor(refuse("not_found", "Record"));
   if (!isRefusal(outcome)) {
     const body = allowed ? compiled(allowed).parse(outcome) : { ok: true };
     return { status: 200, json: JSON.stringify(body) };
@@ -19,7 +20,7 @@ export function answerFor(outcome: unknown, allowed?: z.ZodType): Answer {
 }
 
 /** Sets the ETag, and says whether the caller already holds that version. */
-export function callerHolds(reply: FastifyReply, version: string): boolean {
+export function callerHolds(reply: FastifyReply, version: string | Buffer): boolean {
   const etag = `W/"${hash("sha1", version, "base64url")}"`;
   reply.header("etag", etag);
   return reply.request.headers["if-none-match"] === etag;
@@ -27,6 +28,8 @@ export function callerHolds(reply: FastifyReply, version: string): boolean {
 
 export function sendAnswer(reply: FastifyReply, { status, json }: Answer): FastifyReply {
   const wantsEtag = status === 200 && reply.request.method === "GET" && !reply.hasHeader("etag");
-  if (wantsEtag && callerHolds(reply, json)) return reply.code(304).send();
-  return reply.code(status).type("application/json; charset=utf-8").send(json);
+  // Encoded once, where the hash, the length and the socket would each do so again.
+  const body = wantsEtag ? Buffer.from(json) : json;
+  if (wantsEtag && callerHolds(reply, body)) return reply.code(304).send();
+  return reply.code(status).type("application/json; charset=utf-8").send(body);
 }

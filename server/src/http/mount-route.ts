@@ -1,5 +1,4 @@
 import { RefusalAnswer } from "@tjd/core/contracts/common";
-import { refuse } from "@tjd/core/refusals";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
 import { admit, admitBody } from "./admit";
 import { answerFor, sendAnswer } from "./answer";
@@ -60,11 +59,7 @@ async function serve(
   // A returned reply is a thenable: awaiting it waits until the handler's own answer has gone.
   const outcome = await pending;
   if (reply.sent || reply.raw.headersSent || reply.raw.destroyed) return reply;
-  const isMissing = outcome === undefined && route.answer;
-  return sendAnswer(
-    reply,
-    answerFor(isMissing ? refuse("not_found", "Record") : outcome, route.answer),
-  );
+  return sendAnswer(reply, answerFor(outcome, route.answer));
 }
 
 export function mountRoute(

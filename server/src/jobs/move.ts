@@ -34,7 +34,7 @@ async function tryUsualStep(write: Write, request: Request): Promise<JobEvent | 
   if (checkMove({ loadApproval: "none", ...expected }, moveOf(request), DRIVER_STANDING, gate)) {
     return undefined;
   }
-  const moved = await advanceIfAsExpected(write.db, expected, status);
+  const moved = await advanceIfAsExpected(write.db, expected, status, request.at);
   return moved && presentEvent(await recordEvent(write, { ...moved, id, driverId }, request));
 }
 
@@ -72,7 +72,9 @@ export async function moveJob(
 ): Promise<JobEvent | Refusal> {
   const request = { ...body, at: body.at ?? write.now };
   if (!can(write.caller, "drive")) return makeAnyMove(write, request);
+  const usual = await tryUsualStep(write, request);
+  if (usual) return usual;
   const isWork = hasReached(request.status, "at_pickup") && !request.undo;
   if (isWork) await shiftForActivity(write, write.caller.id, request.at);
-  return (await tryUsualStep(write, request)) ?? makeAnyMove(write, request);
+  return makeAnyMove(write, request);
 }

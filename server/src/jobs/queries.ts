@@ -3,6 +3,7 @@ import { lockRow } from "../db/lock";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import type { Work } from "../http/context";
+import { endsTypedAfter } from "../shifts/queries";
 import { indexWords } from "./word-queries";
 
 export type JobRow = Row<"jobs">;
@@ -125,21 +126,25 @@ export async function namesById(db: Db, ids: string[]): Promise<Map<string | nul
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-type Expected = Pick<JobRow, "id" | "driverId" | "status"> & { loadApproval?: LoadApproval };
+type Expected = Pick<JobRow, "id" | "status"> & { driverId: string; loadApproval?: LoadApproval };
 
-const advance = prepared((db, { next, ...expected }: Expected & { next: JobRow["status"] }) =>
+type Step = Expected & { next: JobRow["status"]; at: number };
+
+const advance = prepared((db, { next, at, ...expected }: Step) =>
   db
     .updateTable("jobs")
     .set((row) => ({ status: next, eventCount: row("eventCount", "+", 1) }))
     .where((where) => where.and(expected))
+    .where((where) => where.not(where.exists(endsTypedAfter(db, expected.driverId, at))))
     .returning(["assigneeOrgId", "eventCount"]),
 );
 
-/** Takes a driver's step only if the job stands as expected, which also locks it. */
+/** Takes a driver's step, and locks the job, only if it stands as expected and no end of shift could dispute it. */
 export async function advanceIfAsExpected(
   db: Db,
-  expected: Expected & { driverId: string },
+  expected: Expected,
   next: JobRow["status"],
+  at: number,
 ): Promise<Pick<JobRow, "assigneeOrgId" | "eventCount"> | undefined> {
-  return (await advance.run(db, { ...expected, next })).rows[0];
+  return (await advance.run(db, { ...expected, next, at })).rows[0];
 }

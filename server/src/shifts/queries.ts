@@ -4,7 +4,7 @@ import type { Shift, ShiftQuery } from "@tjd/core/contracts/shifts";
 import { JOB_STATUSES, hasReached } from "@tjd/core/jobs/states";
 import { iso } from "@tjd/core/time/iso";
 import type { Zone } from "@tjd/core/time/zones";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
 import { prepared } from "../db/prepared";
@@ -92,6 +92,15 @@ const lastShifts = prepared((db, { driverId, at }: { driverId: string; at: numbe
 /** The driver's last few shifts to have started by then, newest first. */
 export async function shiftsStartedBy(db: Db, driverId: string, at: number): Promise<ShiftRow[]> {
   return (await lastShifts.run(db, { driverId, at })).rows;
+}
+
+/** Only these can be contradicted by something that the driver did at that instant. */
+export function endsTypedAfter(db: Db, driverId: string, at: number): Expression<{ id: string }> {
+  return db
+    .selectFrom("shifts")
+    .select("shifts.id")
+    .where("shifts.driverId", "=", driverId)
+    .where("endEnteredAt", ">", at);
 }
 
 /** At the instant that one shift hands over to the next, it is the one still running. */

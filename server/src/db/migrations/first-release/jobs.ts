@@ -89,6 +89,10 @@ export const jobsTables = {
         },
         { on: ["ownerOrgId", "windowStart", "id"], where: SUBCONTRACTED },
         { on: ["ownerOrgId", "windowStart", "id"], where: `${SUBCONTRACTED} and ${UNFINISHED}` },
+        {
+          on: ["ownerOrgId", "finishedAt", "id"],
+          where: `${SUBCONTRACTED} and "finishedAt" is not null`,
+        },
         ["assigneeOrgId", "plannedStart"],
         { on: ["assigneeOrgId", "finishedAt"], where: '"finishedAt" is not null' },
         { on: ["driverId", "finishedAt"], where: '"driverId" is not null' },

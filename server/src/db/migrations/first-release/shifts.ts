@@ -34,6 +34,7 @@ export const shiftsTables = {
         ["orgId", "status", "startAt", "id"],
         ["driverId", "startAt", "id"],
         ["driverId", "endAt"],
+        { on: ["driverId", "endEnteredAt"], where: '"endEnteredAt" is not null' },
         ["vehicleId", "startAt", "id"],
         { on: ["startAt"], where: '"endAt" is null' },
       ],
