@@ -4,7 +4,6 @@ import { codeRefusals } from "./codes/refusals";
 import { complianceRefusals } from "./compliance/refusals";
 import { deliveryRefusals } from "./deliveries/refusals";
 import { fatigueRefusals } from "./fatigue/refusals";
-import { gpsRefusals } from "./gps/refusals";
 import { inductionRefusals } from "./inductions/refusals";
 import { jobRefusals } from "./jobs/refusals";
 import { loadRefusals } from "./loads/refusals";
@@ -41,7 +40,6 @@ const catalogue = {
   ...complianceRefusals,
   ...deliveryRefusals,
   ...fatigueRefusals,
-  ...gpsRefusals,
   ...inductionRefusals,
   ...jobRefusals,
   ...loadRefusals,

@@ -2,19 +2,14 @@ import type { GpsPoint } from "@tjd/core/gps/point";
 import { SECOND } from "@tjd/core/time/units";
 import { randomUUID } from "node:crypto";
 import type { Api } from "@/sync/api/api";
-import { PointQueue, type ChunkStore, type ShiftOwner } from "@/sync/gps/point-queue";
+import { PointQueue, type ShiftOwner } from "@/sync/gps/point-queue";
+import { chunkStoreOn } from "@/sync/gps/testing";
 
 const POINTS_A_CHUNK = 100;
 
 /** The real GPS queue. Its chunks are files on a phone, so they are kept apart from AsyncStorage. */
 export function pointQueueOn(chunks: Map<string, string>): PointQueue {
-  const store: ChunkStore = {
-    names: async () => [...chunks.keys()],
-    read: async (name) => chunks.get(name),
-    write: async (name, text) => void chunks.set(name, text),
-    remove: async (name) => void chunks.delete(name),
-  };
-  return new PointQueue(store, randomUUID);
+  return new PointQueue(chunkStoreOn(chunks), randomUUID);
 }
 
 /** Queues a steady drive west, with as many decimals as a receiver gives. */

@@ -1,6 +1,15 @@
 import type { ChunkStore } from "./point-queue";
 import type { TrackerParts } from "./tracker";
 
+export function chunkStoreOn(chunks: Map<string, string>): ChunkStore {
+  return {
+    names: async () => [...chunks.keys()],
+    read: async (name) => chunks.get(name),
+    write: async (name, text) => void chunks.set(name, text),
+    remove: async (name) => void chunks.delete(name),
+  };
+}
+
 /** A device's lasting storage, which a test keeps while it throws the app away. */
 export function memoryDisk(): {
   chunks: Map<string, string>;
@@ -11,12 +20,7 @@ export function memoryDisk(): {
   const values = new Map<string, string>();
   return {
     chunks,
-    store: {
-      names: async () => [...chunks.keys()],
-      read: async (name) => chunks.get(name),
-      write: async (name, text) => void chunks.set(name, text),
-      remove: async (name) => void chunks.delete(name),
-    },
+    store: chunkStoreOn(chunks),
     storage: {
       getItem: async (key) => values.get(key) ?? null,
       setItem: async (key, value) => void values.set(key, value),

@@ -1,5 +1,5 @@
 import type { InductionFile, InductionRecord } from "@tjd/core/contracts/inductions";
-import { reopenedSlots, type Upload } from "@tjd/core/inductions/attempts";
+import { isReplacedBy, reopenedSlots, type Upload } from "@tjd/core/inductions/attempts";
 import { defineOperation, type Operation } from "../operation";
 import type { StoredFile } from "../stored-file";
 
@@ -95,11 +95,10 @@ function withReplacement(
     record.files.some((file) => uploads.some(({ key }) => key === file.key))
   )
     return record;
-  const isReplaced = (file: InductionFile): boolean =>
-    file.status === "rejected" && uploads.some(({ slotId }) => slotId === file.slotId);
+
   const files = [
     ...record.files.map((file) =>
-      isReplaced(file) ? { ...file, status: "replaced" as const } : file,
+      isReplacedBy(file, uploads) ? { ...file, status: "replaced" as const } : file,
     ),
     ...filesAwaitingReview(replacement, []),
   ];

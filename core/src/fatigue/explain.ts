@@ -3,7 +3,7 @@ import { MINUTE } from "../time/units";
 import type { Zone } from "../time/zones";
 import type { Breach, Limit } from "./breaches";
 import { isShortRule, LEGAL_COUNT, type RuleId } from "./rules";
-import type { Notice } from "./warnings";
+import { isWarningStage, type Notice } from "./warnings";
 
 export const NOT_A_WORK_DIARY =
   "Not an NHVR-approved electronic work diary: keep your official work diary where the law requires one.";
@@ -70,7 +70,7 @@ export function describeNotice({ countdown, stage, at }: Notice, zone: Zone): No
   const { limit, limitAt, legalAt } = countdown;
   const rest = isShortRule(limit.rule) ? "Break" : "Rest";
   const name = describeLimit(limit);
-  if (stage === "30min" || stage === "10min") {
+  if (isWarningStage(stage)) {
     const minutes = Math.floor((limitAt - at) / MINUTE);
     return {
       title: `${rest} due in ${minutes} min`,

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from "../time/units";
+import { DAY, HOUR, MINUTE } from "../time/units";
 
 /** In the order that breaks a tie between two breaches at the same instant. */
 export const RULE_IDS = [
@@ -66,7 +66,6 @@ export interface Count {
   from: number;
 }
 
-export const DAY_PERIOD = 24 * HOUR;
 export const NIGHT_RESTS_NEEDED = 4;
 
 export function isShortRule(id: RuleId): boolean {
@@ -114,14 +113,14 @@ export const LEGAL_COUNT: Count = {
   from: -Infinity,
   rules: [
     ...shortRules(STANDARD_LIMITS),
-    workRule("24h-work", DAY_PERIOD, 7 * HOUR, 12 * HOUR),
-    restRule("24h-rest", DAY_PERIOD, 7 * HOUR),
-    workRule("7d-work", 7 * DAY_PERIOD, 24 * HOUR, 72 * HOUR),
-    restRule("7d-rest", 7 * DAY_PERIOD, 24 * HOUR),
-    workRule("14d-work", 14 * DAY_PERIOD, "night", 144 * HOUR),
+    workRule("24h-work", DAY, 7 * HOUR, 12 * HOUR),
+    restRule("24h-rest", DAY, 7 * HOUR),
+    workRule("7d-work", 7 * DAY, 24 * HOUR, 72 * HOUR),
+    restRule("7d-rest", 7 * DAY, 24 * HOUR),
+    workRule("14d-work", 14 * DAY, "night", 144 * HOUR),
     {
       id: "14d-night-rests",
-      period: 14 * DAY_PERIOD,
+      period: 14 * DAY,
       rest: "night",
       test: "night-rests",
       amount: NIGHT_RESTS_NEEDED,
@@ -145,11 +144,11 @@ export function companyCount(limits: CompanyLimits, from: number): Count {
     rules: [
       ...shortRules(limits),
       {
-        ...workRule("24h-work", DAY_PERIOD, dayStartsAfter, limits.workIn24hMin * MINUTE),
+        ...workRule("24h-work", DAY, dayStartsAfter, limits.workIn24hMin * MINUTE),
         test: "work-and-pauses",
         rolling: limits.rolling24h,
       },
-      restRule("24h-rest", DAY_PERIOD, longRest),
+      restRule("24h-rest", DAY, longRest),
     ],
   };
 }

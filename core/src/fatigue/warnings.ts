@@ -14,6 +14,9 @@ export const STAGE_LEAD = {
 export type Stage = keyof typeof STAGE_LEAD;
 export const STAGES = Object.keys(STAGE_LEAD) as [Stage, ...Stage[]];
 
+/** Given ahead of the limit, while there is still time to stop. */
+export const isWarningStage = (stage: Stage): boolean => STAGE_LEAD[stage] > 0;
+
 /**
  * The limit that one unbroken piece of work runs towards. It is fixed when the work starts, so the
  * device and the server name the same instant whenever each of them looks.
@@ -78,7 +81,7 @@ export function countdownsSince(record: FatigueRecord, since: number, now: numbe
 /** Every notice of a countdown. Of several that are due as the work starts, only the last is kept. */
 export function noticesOf(countdown: Countdown): Notice[] {
   const { limitAt, work, isSecond } = countdown;
-  return STAGES.filter((stage) => !isSecond || STAGE_LEAD[stage] <= 0)
+  return STAGES.filter((stage) => !isSecond || !isWarningStage(stage))
     .map((stage) => ({ countdown, stage, at: Math.max(limitAt - STAGE_LEAD[stage], work.start) }))
     .filter(({ at }, index, all) => at <= work.end && at !== all[index + 1]?.at);
 }
@@ -97,5 +100,5 @@ export function dueNotices(countdowns: readonly Countdown[], now: number): Notic
 
 /** Reaching a limit and passing it are one event, so they share a key. */
 export function noticeKey(limitAt: number, stage: Stage): string {
-  return `${limitAt}:${STAGE_LEAD[stage] > 0 ? stage : "limit"}`;
+  return `${limitAt}:${isWarningStage(stage) ? stage : "limit"}`;
 }

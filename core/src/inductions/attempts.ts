@@ -59,3 +59,11 @@ export function reopenedSlots(files: readonly { slotId: string; status: FileStat
     ...new Set(files.filter(({ status }) => status === "rejected").map(({ slotId }) => slotId)),
   ];
 }
+
+/** A rejected file gives way to any new upload for its slot. */
+export function isReplacedBy(
+  file: { slotId: string; status: string },
+  uploads: readonly { slotId: string }[],
+): boolean {
+  return file.status === "rejected" && uploads.some(({ slotId }) => slotId === file.slotId);
+}

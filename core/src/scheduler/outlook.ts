@@ -3,6 +3,7 @@ import { projectPlan, type JobProjection, type PlannedWork } from "../fatigue/pl
 import { isHistoryConfirmed } from "../fatigue/record";
 import { clipSpans, totalOf, type Span } from "../fatigue/spans";
 import { formatNumber } from "../fields/numbers";
+import { groupBy } from "../group-by";
 import { hasReached } from "../jobs/states";
 import { payloadLimitKg } from "../loads/weight";
 import { dateIn } from "../time/calendar";
@@ -11,7 +12,7 @@ import { DAY, MINUTE } from "../time/units";
 import { classFlags, driverFlags, unitFlags } from "./crew-flags";
 import { nameOf, type DriverFacts, type Facts, type PlannedJob, type UnitFacts } from "./facts";
 import { worstFirst, type Flag } from "./flags";
-import { groupBy, overlapFlags } from "./overlaps";
+import { overlapFlags } from "./overlaps";
 
 export interface Outlook {
   endAt: number | null;

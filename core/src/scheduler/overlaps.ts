@@ -1,19 +1,7 @@
+import { groupBy } from "../group-by";
 import { MINUTE } from "../time/units";
 import { nameOf, type PlannedJob } from "./facts";
 import type { Flag } from "./flags";
-
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}
 
 /** A job with no duration takes up only its first minute. */
 const plannedEnd = (job: PlannedJob): number => job.plannedStart + (job.workMinutes ?? 1) * MINUTE;

@@ -1,4 +1,4 @@
-import { can } from "@tjd/core/access/roles";
+import { can, type Role } from "@tjd/core/access/roles";
 import type { InvitedUser, NewUser, User, UserPatch } from "@tjd/core/contracts/accounts";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
@@ -7,6 +7,7 @@ import type { z } from "zod";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
+import type { Row } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { deleteCodesOf } from "./credential-queries";
@@ -25,6 +26,13 @@ async function checkRoomForUser({ db, caller }: Write): Promise<Refusal | null> 
 /** Whether an office person may approve their own work depends on who else there is. */
 const noteOfficeChanged = (write: Write): Promise<void> => noteHoldersChanged(write, "decide");
 
+function storedExtraRoles(
+  role: Role,
+  extraRoles: readonly Role[] = [],
+): Row<"users">["extraRoles"] {
+  return toJson([...new Set(extraRoles)].filter((extra) => extra !== role));
+}
+
 export async function addUser(
   write: Write,
   request: z.output<typeof NewUser>,
@@ -36,12 +44,12 @@ export async function addUser(
   if (request.id && (await isPartyIdTaken(write.db, request.id))) return refuse("id_taken");
   const refusal = await checkRoomForUser(write);
   if (refusal) return refusal;
-  const extraRoles = [...new Set(request.extraRoles)].filter((role) => role !== request.role);
+
   const row = await insertUser(write.db, {
     ...request,
     id: request.id ?? newId(),
     orgId: write.caller.orgId,
-    extraRoles: toJson(extraRoles),
+    extraRoles: storedExtraRoles(request.role, request.extraRoles),
     createdAt: write.now,
   });
   if (!row) return EMAIL_TAKEN;
@@ -80,7 +88,7 @@ export async function changeUser(
   if (full) return full;
 
   const { name, phone, email, role, active } = wanted;
-  const extraRoles = toJson([...new Set(wanted.extraRoles)].filter((extra) => extra !== role));
+  const extraRoles = storedExtraRoles(role, wanted.extraRoles);
   const deactivatedAt = active ? null : (row.deactivatedAt ?? write.now);
   const after = presentUser(
     await updateUser(write.db, id, { name, phone, email, role, extraRoles, deactivatedAt }),

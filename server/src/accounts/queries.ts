@@ -15,6 +15,12 @@ export function withRoles<Stored extends Pick<Row<"users">, "extraRoles">>(
   return { ...row, extraRoles: fromJson(row.extraRoles) };
 }
 
+export function isActiveDriver(
+  row: Pick<Row<"users">, "role" | "extraRoles" | "deactivatedAt">,
+): boolean {
+  return row.deactivatedAt === null && can(withRoles(row), "drive");
+}
+
 export function presentUser(row: Row<"users">): User {
   const { id, orgId, name, phone, email, role, version } = row;
   const [active, invited] = [row.deactivatedAt === null, row.passwordHash === null];

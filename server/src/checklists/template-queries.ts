@@ -2,6 +2,7 @@ import type { ChecklistKind } from "@tjd/core/checklists/template";
 import type { ChecklistTemplate } from "@tjd/core/contracts/checklists";
 import type { Page } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
+import { insertIfNew } from "../db/insert";
 import { readPage } from "../db/paging";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -55,14 +56,6 @@ export async function isTemplateIdTaken(db: Db, id: string): Promise<boolean> {
 }
 
 /** False when someone else published that version first. */
-export async function insertTemplate(
-  db: Db,
-  values: NewRow<"checklistTemplates">,
-): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto("checklistTemplates")
-    .values(values)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+export function insertTemplate(db: Db, values: NewRow<"checklistTemplates">): Promise<boolean> {
+  return insertIfNew(db, "checklistTemplates", [values]);
 }

@@ -1,3 +1,4 @@
+import { insertIfNew } from "../db/insert";
 import type { Db, NewRow, Row } from "../db/schema";
 
 export type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
@@ -18,13 +19,8 @@ export function findIssuedCode(
 }
 
 /** False when a code was already issued for this request. */
-export async function insertIssuedCode(db: Db, code: NewRow<"issuedCodes">): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto("issuedCodes")
-    .values(code)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+export function insertIssuedCode(db: Db, code: NewRow<"issuedCodes">): Promise<boolean> {
+  return insertIfNew(db, "issuedCodes", [code]);
 }
 
 /** False when it was already spent on something else. */

@@ -1,6 +1,7 @@
 import { describeNotice } from "@tjd/core/fatigue/explain";
 import {
   dueNotices,
+  isWarningStage,
   noticeKey,
   noticesOf,
   type Countdown,
@@ -21,7 +22,7 @@ const CLEARED = {
 };
 
 const keyOf = ({ countdown, stage }: Notice): string => noticeKey(countdown.limitAt, stage);
-const isWarning = ({ stage }: Notice): boolean => stage === "30min" || stage === "10min";
+const isWarning = ({ stage }: Notice): boolean => isWarningStage(stage);
 
 function isUnconfirmed({ driver }: Check, notice: Notice, now: number): boolean {
   return !isWarning(notice) && isSilent(driver, now) && (driver.lastContactAt ?? 0) < notice.at;

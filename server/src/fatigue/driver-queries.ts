@@ -1,5 +1,5 @@
-import { can } from "@tjd/core/access/roles";
 import type { Zone } from "@tjd/core/time/zones";
+import { isActiveDriver } from "../accounts/queries";
 import type { RecentWork } from "../db/migrations/first-release/fatigue";
 import type { Db, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -37,9 +37,7 @@ export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDrive
       : users.where("users.orgId", "=", which.orgId).orderBy("users.name");
   return (await found.execute()).map((row) => ({
     ...row,
-    drives:
-      row.deactivatedAt === null &&
-      can({ role: row.role, extraRoles: fromJson(row.extraRoles) }, "drive"),
+    drives: isActiveDriver(row),
     zone: row.baseZone ?? row.timezone,
     writtenDiary: row.writtenDiary === 1,
     entryCount: row.entryCount ?? 0,

@@ -3,6 +3,7 @@ import type { FatigueFacts, WorkRestEntry, WorkRestQuery } from "@tjd/core/contr
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { insertIfNew } from "../db/insert";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { presentReceipt } from "../http/device-receipt";
@@ -31,13 +32,8 @@ function entries(db: Db): SelectQueryBuilder<Schema, "workRestEntries", EntryRow
 }
 
 /** False when one of the ids is taken. */
-export async function insertEntries(db: Db, rows: NewRow<"workRestEntries">[]): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto("workRestEntries")
-    .values(rows)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === BigInt(rows.length);
+export function insertEntries(db: Db, rows: NewRow<"workRestEntries">[]): Promise<boolean> {
+  return insertIfNew(db, "workRestEntries", rows);
 }
 
 export function listEntries(

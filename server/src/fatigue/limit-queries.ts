@@ -1,5 +1,6 @@
 import type { LimitsChange } from "@tjd/core/contracts/fatigue";
 import { iso } from "@tjd/core/time/iso";
+import { insertIfNew } from "../db/insert";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson } from "../db/table";
 
@@ -20,11 +21,6 @@ export async function limitsChangesOf(db: Db, orgId: string): Promise<LimitsChan
 }
 
 /** False when someone else saved that version first. */
-export async function insertLimits(db: Db, row: NewRow<"fatigueLimits">): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto("fatigueLimits")
-    .values(row)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+export function insertLimits(db: Db, row: NewRow<"fatigueLimits">): Promise<boolean> {
+  return insertIfNew(db, "fatigueLimits", [row]);
 }

@@ -1,73 +1,19 @@
 import { can } from "@tjd/core/access/roles";
-import type {
-  DriverFatiguePatch,
-  DriverLog,
-  FatigueLimits,
-  FatigueLimitsPatch,
-} from "@tjd/core/contracts/fatigue";
-import { areLooserThanStandard } from "@tjd/core/fatigue/company-limits";
+import type { DriverFatiguePatch, DriverLog } from "@tjd/core/contracts/fatigue";
 import { readLimits } from "@tjd/core/fatigue/log";
 import { HISTORY_NEEDED } from "@tjd/core/fatigue/record";
-import { STANDARD_LIMITS } from "@tjd/core/fatigue/rules";
-import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
+import { refuse, type Refusal } from "@tjd/core/refusals";
 import { DAY } from "@tjd/core/time/units";
 import type { z } from "zod";
-import { noteHoldersChanged } from "../accounts/holders";
 import { audit } from "../audit/audit";
-import { toFlag, toJson } from "../db/table";
+import { toFlag } from "../db/table";
 import type { Read, Write } from "../http/context";
-import {
-  fatigueDriver,
-  makeWorkingDriversDue,
-  saveFatigueDriver,
-  type FatigueDriver,
-} from "./driver-queries";
-import { insertLimits, limitsChangesOf } from "./limit-queries";
+import { fatigueDriver, saveFatigueDriver, type FatigueDriver } from "./driver-queries";
 import { lockDriver, recheckFatigue } from "./recheck";
 import { logOf } from "./records";
 import { standingOf } from "./standings";
 
-const CHANGES_SHOWN = 20;
 const SHOWN = 7 * DAY;
-
-export async function limitsOf({ db, caller }: Read): Promise<FatigueLimits> {
-  const changes = await limitsChangesOf(db, caller.orgId);
-  const limits = changes.at(-1)?.limits ?? STANDARD_LIMITS;
-  return {
-    ...limits,
-    custom: areLooserThanStandard(limits),
-    version: changes.length,
-    changes: changes.slice(-CHANGES_SHOWN).reverse(),
-  };
-}
-
-export async function changeLimits(
-  write: Write,
-  { reason = "", version, ...values }: z.output<typeof FatigueLimitsPatch>,
-): Promise<FatigueLimits | Refusal> {
-  const { db, caller, now } = write;
-  const current = await limitsOf(write);
-  const stale = checkVersion(version, current);
-  if (stale) return stale;
-  const before = current.changes[0]?.limits ?? STANDARD_LIMITS;
-  const limits = { ...before, ...values };
-  if (areLooserThanStandard(limits) && !reason)
-    return atField("reason", refuse("looser_limits_need_reason"));
-
-  const { orgId } = caller;
-  const row = { orgId, version: current.version + 1, fromAt: now, limits: toJson(limits), reason };
-  if (!(await insertLimits(db, { ...row, byUserId: caller.id }))) return refuse("stale_edit");
-  await makeWorkingDriversDue(db, orgId, now);
-  await noteHoldersChanged(write, "drive");
-  await audit(write, {
-    action: "changed",
-    subjectKind: "fatigue limits",
-    subjectId: orgId,
-    before,
-    after: { ...limits, reason },
-  });
-  return limitsOf(write);
-}
 
 function maySee({ caller }: Read, driver: FatigueDriver | undefined): driver is FatigueDriver {
   return driver?.orgId === caller.orgId && (driver.id === caller.id || can(caller, "watch"));

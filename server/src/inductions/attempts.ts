@@ -3,6 +3,7 @@ import {
   checkAnswers,
   checkUploads,
   fillSlotsInOrder,
+  isReplacedBy,
   reopenedSlots,
   type Upload,
 } from "@tjd/core/inductions/attempts";
@@ -116,9 +117,7 @@ export async function replaceFiles(
   if (record.files.some(({ key }) => keysOf(uploads).includes(key)))
     return refuse("induction_file_repeated");
 
-  const replaced = record.files.filter(
-    (file) => file.status === "rejected" && uploads.some(({ slotId }) => slotId === file.slotId),
-  );
+  const replaced = record.files.filter((file) => isReplacedBy(file, uploads));
   const standing = record.files.filter(
     (file) => file.status !== "replaced" && !replaced.includes(file),
   );

@@ -2,6 +2,7 @@ import { can } from "@tjd/core/access/roles";
 import { DUE_WITHIN_DAYS } from "@tjd/core/compliance/expiry";
 import type { Page } from "@tjd/core/contracts/common";
 import type { InductionRecord, InductionRecordQuery } from "@tjd/core/contracts/inductions";
+import { groupBy } from "@tjd/core/group-by";
 import { recordStatus } from "@tjd/core/inductions/standing";
 import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
@@ -60,11 +61,11 @@ async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecor
     .where("recordId", "in", ids)
     .orderBy("inductionReviews.id")
     .execute();
+  const filesOf = groupBy(files, ({ recordId }) => recordId);
+  const reviewsOf = groupBy(reviews, ({ recordId }) => recordId);
   const today = dateIn(read.caller.timezone, read.now);
   return rows.map((row) => {
-    const own = mayOpenUploads(read, row)
-      ? files.filter(({ recordId }) => recordId === row.id)
-      : [];
+    const own = mayOpenUploads(read, row) ? (filesOf.get(row.id) ?? []) : [];
     return {
       ...row,
       ...presentReceipt(row),
@@ -74,14 +75,12 @@ async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecor
       files: own.map((file) => ({ ...file, ...presentFile(file) })),
       completedAt: iso(row.completedAt),
       enteredByOffice: row.enteredByOffice === 1,
-      reviews: reviews
-        .filter(({ recordId }) => recordId === row.id)
-        .map((review) => ({
-          ...review,
-          at: iso(review.at),
-          approved: review.approved === 1,
-          selfApproved: review.selfApproved === 1,
-        })),
+      reviews: (reviewsOf.get(row.id) ?? []).map((review) => ({
+        ...review,
+        at: iso(review.at),
+        approved: review.approved === 1,
+        selfApproved: review.selfApproved === 1,
+      })),
     };
   });
 }

@@ -1,37 +1,21 @@
-import type {
-  InductionRecord,
-  InductionReview,
-  PaperInduction,
-} from "@tjd/core/contracts/inductions";
+import type { InductionRecord, InductionReview } from "@tjd/core/contracts/inductions";
 import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
-import { dateIn, instantAt, plusMonths } from "@tjd/core/time/calendar";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
-import { findUser } from "../accounts/queries";
 import { raiseAlert, resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
-import { toFlag, toJson } from "../db/table";
+import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import { receiptOf } from "../http/device-receipt";
-import { attachFiles } from "../media/attachments";
 import { RECORD_SUBJECT } from "./attempts";
-import {
-  insertFiles,
-  insertRecord,
-  insertReview,
-  overtakeEarlier,
-  updateFiles,
-  updateRecord,
-} from "./queries";
+import { insertReview, overtakeEarlier, updateFiles, updateRecord } from "./queries";
 import { findRecord } from "./record-queries";
-import { findVersion } from "./template-queries";
 
 type Review = z.output<typeof InductionReview>;
 type Decision = Pick<InductionRecord, "stage" | "reason"> & { selfApproved: boolean };
 
-async function decide(
+export async function decide(
   write: Write,
   record: InductionRecord,
   { stage, reason, selfApproved }: Decision,
@@ -122,51 +106,5 @@ export async function reviewAttempt(
     ...approval,
     stage,
     reason: review.reason || fileReasons.join("; "),
-  });
-}
-
-export async function enterFromPaper(
-  write: Write,
-  request: z.output<typeof PaperInduction>,
-): Promise<InductionRecord | Refusal> {
-  const { db, caller, now } = write;
-  const { id = newId(), inductionId, userId, completedOn } = request;
-  const version = await findVersion(write, inductionId);
-  if (!version) return atField("inductionId", refuse("not_found", "Induction"));
-  if (!(await findUser(db, caller.orgId, userId)))
-    return atField("userId", refuse("not_found", "Driver"));
-  if (completedOn > dateIn(caller.timezone, now))
-    return atField("completedOn", refuse("induction_in_future"));
-  const approval = await checkCallerMayApprove(write, userId, "comply");
-  if (isRefusal(approval)) return approval;
-  const keys = [...new Set(request.uploadKeys)];
-  const unknown = await attachFiles(write, keys, { kind: RECORD_SUBJECT, id });
-  if (unknown) return unknown;
-
-  // The paper gives only a date. Its last minute puts the record after that day's attempts.
-  const completedAt = Math.min(now, instantAt(caller.timezone, completedOn, 24 * 60 - 1));
-  await insertRecord(db, {
-    id,
-    orgId: caller.orgId,
-    inductionId,
-    inductionVersion: version.version,
-    userId,
-    answers: toJson<number[]>([]),
-    stage: "pending",
-    reason: "",
-    completedAt,
-    expiresAt: plusMonths(completedOn, version.validMonths),
-    enteredByOffice: 1,
-    ...receiptOf(write, completedAt),
-  });
-  await insertFiles(
-    db,
-    id,
-    keys.map((key) => ({ key, slotId: "", status: "accepted", reason: "" })),
-  );
-  return decide(write, (await findRecord(write, id))!, {
-    ...approval,
-    stage: "approved",
-    reason: "",
   });
 }

@@ -14,8 +14,9 @@ import {
 import { dateIn } from "@tjd/core/time/calendar";
 import { route, writeRoute, type Route } from "../http/route";
 import { replaceFiles, submitAttempt } from "./attempts";
+import { enterFromPaper } from "./paper";
 import { findRecord, listRecords } from "./record-queries";
-import { enterFromPaper, reviewAttempt } from "./reviews";
+import { reviewAttempt } from "./reviews";
 import { inductionGrid } from "./standings";
 import { visibleInductions } from "./template-queries";
 import { addInduction, changeInduction } from "./templates";

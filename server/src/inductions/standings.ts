@@ -1,10 +1,6 @@
 import type { InductionGrid } from "@tjd/core/contracts/inductions";
-import {
-  inductionStanding,
-  isInducted,
-  isRequiredOf,
-  type Attempt,
-} from "@tjd/core/inductions/standing";
+import { groupBy } from "@tjd/core/group-by";
+import { inductionStanding, isInducted, isRequiredOf } from "@tjd/core/inductions/standing";
 import type { CalendarDate } from "@tjd/core/time/calendar";
 import { holdersOf } from "../accounts/queries";
 import type { Read } from "../http/context";
@@ -16,11 +12,10 @@ export async function inductionGrid(
   date: CalendarDate,
 ): Promise<InductionGrid> {
   const inductions = await activeInductions(db, caller.orgId);
-  const attempts = new Map<string, Attempt[]>();
-  for (const attempt of await standingAttempts(db, caller.orgId)) {
-    const pair = attempt.userId + attempt.inductionId;
-    attempts.set(pair, [...(attempts.get(pair) ?? []), attempt]);
-  }
+  const attempts = groupBy(
+    await standingAttempts(db, caller.orgId),
+    (attempt) => attempt.userId + attempt.inductionId,
+  );
   const drivers = (await holdersOf(db, caller.orgId, "drive")).map(({ id, name }) => ({
     id,
     name,

@@ -7,9 +7,10 @@ import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { z } from "zod";
+import { isActiveDriver } from "../accounts/queries";
 import type { Read } from "../http/context";
 import { inductionGaps } from "../inductions/standings";
-import { factsAbout, isActiveDriver, planBegins, plannedJobOf } from "./facts";
+import { factsAbout, planBegins, plannedJobOf } from "./facts";
 import { presentBoardJob } from "./present";
 import { deliveredJobs, earliestDrafts, peopleOf, plannedJobs, unitsOf } from "./queries";
 

@@ -1,8 +1,7 @@
-import { can } from "@tjd/core/access/roles";
+import { groupBy } from "@tjd/core/group-by";
 import type { Facts, PlannedJob } from "@tjd/core/scheduler/facts";
-import { groupBy } from "@tjd/core/scheduler/overlaps";
 import { DAY } from "@tjd/core/time/units";
-import { presentUser } from "../accounts/queries";
+import { isActiveDriver } from "../accounts/queries";
 import { documentsOf } from "../compliance/queries";
 import type { Row } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -35,10 +34,6 @@ export type JobToPlan = Pick<
 
 export function plannedJobOf(row: JobToPlan): PlannedJob {
   return { ...row, driverId: row.driverId!, trailerIds: fromJson(row.trailerIds) };
-}
-
-export function isActiveDriver(row: Row<"users">): boolean {
-  return row.deactivatedAt === null && can(presentUser(row), "drive");
 }
 
 /** A fixed number of queries, however many drivers and units there are. */

@@ -1,3 +1,0 @@
-import type { RefusalEntries } from "../refusal-entry";
-
-export const gpsRefusals = {} satisfies RefusalEntries;
