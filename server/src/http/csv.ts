@@ -6,7 +6,7 @@ export type CsvRow = readonly (string | number | null)[];
 type CsvRows = Iterable<CsvRow> | AsyncIterable<CsvRow>;
 
 // Each chunk costs a trip to the compressor's thread and a write to the socket.
-const CHUNK_ROWS = 200;
+const CHUNK_ROWS = 100;
 
 async function* chunksOf(columns: readonly string[], rows: CsvRows): AsyncGenerator<string> {
   const options = {

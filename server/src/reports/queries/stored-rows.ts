@@ -2,7 +2,7 @@ import type { EntityName } from "@tjd/core/reports/catalogue";
 import type { Report } from "@tjd/core/reports/definition";
 import type { CellValue } from "@tjd/core/reports/values";
 import { sql } from "kysely";
-import { setImmediate as letOthersRun } from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Read } from "../../http/context";
 import type { ReportRow, RowKey, Rows } from "../rows";
 import { allOf, conditionFor } from "./conditions";
@@ -17,8 +17,10 @@ const SOURCES: { [Name in StoredEntity]: (read: Read) => Source<Name> } = {
   ...jobSources,
 };
 
-// SQLite answers on the server's one thread, so a driver's write waits for the batch in hand.
-const BATCH_ROWS = 200;
+// A driver's write waits for the batch in hand at each of its steps, so batches are small, and
+// the pause between them is long enough for several steps.
+const BATCH_ROWS = 100;
+const PAUSE_MS = 2;
 
 interface Plan extends Pick<Source, "from" | "byDate"> {
   key: Sql[];
@@ -94,7 +96,7 @@ export function storedRows(read: Read, entity: StoredEntity, report: Report): Ro
         yield batch;
         if (batch.length < BATCH_ROWS) return;
         after = batch.at(-1)!.key;
-        await letOthersRun();
+        await sleep(PAUSE_MS);
       }
     },
     async count(most) {
