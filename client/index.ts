@@ -1,3 +1,4 @@
+import "@/device/first-fonts";
 import { registerRootComponent } from "expo";
 import RootLayout from "@/app/_layout";
 

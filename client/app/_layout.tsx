@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactElement } from "react";
+import { startTransition, Suspense, useEffect, useState, type ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { fontFiles } from "@/constants/fonts";
 import CrashGuard from "./navigation/crash-guard";
@@ -18,7 +18,8 @@ export default function RootLayout(): ReactElement {
   const isReady = hasStarted && (hasFonts || fontFault !== null);
 
   useEffect(() => {
-    void starting.finally(() => setHasStarted(true));
+    // Outside a transition, React holds a lazy area back for 300 ms behind the fallback.
+    void starting.finally(() => startTransition(() => setHasStarted(true)));
   }, []);
 
   useEffect(() => {
@@ -28,7 +29,9 @@ export default function RootLayout(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <CrashGuard>{isReady ? <CurrentArea /> : <Opening />}</CrashGuard>
+      <CrashGuard>
+        <Suspense fallback={<Opening />}>{isReady ? <CurrentArea /> : <Opening />}</Suspense>
+      </CrashGuard>
     </SafeAreaProvider>
   );
 }

@@ -11,6 +11,6 @@ export async function startApp(): Promise<void> {
   enableScreens(true);
   startSync();
   startShiftServices();
+  void fetchRestOfApp();
   await Promise.all([restoreSession(), restorePreferences()]);
-  fetchRestOfApp();
 }

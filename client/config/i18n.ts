@@ -56,9 +56,20 @@ export interface FeatureText<S> {
  */
 export function defineText<const S extends Strings>(namespace: string, strings: S): FeatureText<S> {
   i18n.addResourceBundle(LANGUAGE, namespace, strings);
-  const typed = (translate: unknown) => translate as Translate<S>;
+  const translate = i18n.getFixedT(null, namespace);
+  // Most strings take no values, and looking them up was a twentieth of each tap's work.
+  const plain = new Map<string, string>();
+  i18n.on("languageChanged", () => plain.clear());
+  const t = ((key: string, values?: Record<string, string | number>) => {
+    if (values) return translate(key, values);
+    if (!plain.has(key)) plain.set(key, translate(key));
+    return plain.get(key);
+  }) as Translate<S>;
   return {
-    useText: () => typed(useTranslation(namespace, { i18n }).t),
-    t: typed(i18n.getFixedT(null, namespace)),
+    useText() {
+      useTranslation(namespace, { i18n });
+      return t;
+    },
+    t,
   };
 }

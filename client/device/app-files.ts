@@ -1,2 +1,2 @@
 /** An installed app already holds all of its files. */
-export function fetchRestOfApp(): void {}
+export async function fetchRestOfApp(): Promise<void> {}

@@ -1,3 +1,5 @@
+import { firstFonts } from "./first-fonts";
+
 declare global {
   /** Metro's hook for fetching the chunk behind an `import()`. Expo's loads each address once. */
   var __loadBundleAsync: (address: string) => Promise<void>;
@@ -9,10 +11,14 @@ const loadChunk = globalThis.__loadBundleAsync;
 
 const loadShared = async (): Promise<void> => (sharedChunk ? loadChunk(sharedChunk) : undefined);
 
-globalThis.__loadBundleAsync = (address) => loadShared().then(() => loadChunk(address));
+globalThis.__loadBundleAsync = async (address) => {
+  await Promise.all([loadShared(), loadChunk(address)]);
+};
 
 /** Fetches what the first screen did not need, and stores the app so that it opens with no signal. */
-export function fetchRestOfApp(): void {
+export async function fetchRestOfApp(): Promise<void> {
+  // On a slow link these would hold up the first screen's fonts.
+  await Promise.all(firstFonts);
   // Both fail with no signal, and both are tried again when they are next needed.
   loadShared().catch(() => undefined);
   // Browsers offer service workers only over HTTPS and on localhost.

@@ -1,16 +1,37 @@
 import type { Firm } from "@tjd/core/contracts/workset";
-import { useLastKnown } from "@/hooks/use-last-known";
+import { useState } from "react";
+import { shallow } from "zustand/shallow";
+import { useStoreWithEqualityFn } from "zustand/traditional";
+import type { SyncState } from "@/sync/engine";
 import type { Workset } from "@/sync/operation";
 import { useSyncState } from "./engine";
 
+/** Draws again only when the selection changes. Screens that outlive a sign-out keep the last. */
+function useRecords<Records, Selected>(
+  pick: (state: SyncState) => Records | null,
+  select: (records: Records) => Selected,
+): Selected {
+  const [store] = useState(() => {
+    let known: Records | null = null;
+    function getState(): Records {
+      known = pick(useSyncState.getState()) ?? known;
+      if (known === null) throw new Error("This hook needs a user whose records have loaded");
+      return known;
+    }
+    const subscribe = useSyncState.subscribe as () => () => void;
+    return { getState, getInitialState: getState, subscribe };
+  });
+  return useStoreWithEqualityFn(store, select, shallow);
+}
+
 /** Reads the driver's last pull with their outbox replayed over it. Use it under `WorksetGate`. */
 export function useWorkset<Selected>(select: (workset: Workset) => Selected): Selected {
-  return select(useLastKnown(useSyncState((state) => state.workset)));
+  return useRecords((state) => state.workset, select);
 }
 
 /** Reads the firm's records, for drivers and the office alike. Use it under `WorksetGate`. */
 export function useFirm<Selected>(select: (firm: Firm) => Selected): Selected {
-  return select(useLastKnown(useSyncState((state) => state.workset ?? state.firm)));
+  return useRecords((state) => state.workset ?? state.firm, select);
 }
 
 /** Null before the first pull and after a sign-out, but not while a sign-in has merely expired. */

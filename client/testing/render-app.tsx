@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen } from "@testing-library/react-native";
+import { Suspense } from "react";
 import CurrentArea from "@/app/navigation/current-area";
 import { queryClient } from "@/config/query-client";
 import { replacePath } from "@/device/address";
@@ -20,7 +21,7 @@ afterEach(async () => {
 
 async function show(path: string): Promise<void> {
   replacePath(path);
-  render(<CurrentArea />);
+  render(<CurrentArea />, { wrapper: Suspense });
   await screen.findAllByRole("heading", {}, { timeout: 20_000 });
   // The navigators and the icons draw once more just after they mount.
   await act(() => new Promise((resolve) => setTimeout(resolve, 100)));

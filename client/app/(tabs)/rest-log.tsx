@@ -8,6 +8,7 @@ import AmendmentSheet, {
   type AmendmentStart,
   type AmendmentValues,
 } from "@/components/AmendmentSheet";
+import BelowFold from "@/components/BelowFold";
 import BreakButton from "@/components/BreakButton";
 import Button from "@/components/Button";
 import FatigueGauge from "@/components/FatigueGauge";
@@ -39,31 +40,33 @@ export default function RestLog(): ReactNode {
   return (
     <Screen title={t("restLog")} footer={<BreakButton offersOtherWork />} onRefresh={syncNow}>
       <FatigueGauge detailed />
-      <WorkRestHistory
-        log={log}
-        breaches={breaches}
-        movedRests={fatigue.movedRests}
-        title={t("diary.title")}
-        controls={
-          <Button
-            variant="quiet"
-            size="small"
-            icon="edit"
-            fit
-            label={t("actions.amend")}
-            onPress={() => setAmending(BLANK_AMENDMENT)}
+      <BelowFold>
+        <WorkRestHistory
+          log={log}
+          breaches={breaches}
+          movedRests={fatigue.movedRests}
+          title={t("diary.title")}
+          controls={
+            <Button
+              variant="quiet"
+              size="small"
+              icon="edit"
+              fit
+              label={t("actions.amend")}
+              onPress={() => setAmending(BLANK_AMENDMENT)}
+            />
+          }
+          lastDate={dateIn(fatigue.zone, now)}
+          now={now}
+          onAmend={setAmending}
+        >
+          <WrittenDiarySwitch
+            driverId={user.id}
+            label={t("limits.diary")}
+            value={fatigue.writtenDiary}
           />
-        }
-        lastDate={dateIn(fatigue.zone, now)}
-        now={now}
-        onAmend={setAmending}
-      >
-        <WrittenDiarySwitch
-          driverId={user.id}
-          label={t("limits.diary")}
-          value={fatigue.writtenDiary}
-        />
-      </WorkRestHistory>
+        </WorkRestHistory>
+      </BelowFold>
       {amending && (
         <AmendmentSheet
           driverId={user.id}

@@ -1,11 +1,10 @@
 import type { User } from "@tjd/core/contracts/accounts";
-import { lazy, Suspense, useSyncExternalStore, type ReactElement } from "react";
+import { lazy, useSyncExternalStore, type ReactElement } from "react";
 import SignedOutArea from "@/app/areas/signed-out";
 import { currentPath, onPathChange, replacePath } from "@/device/address";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { areaFor, isJoiningPath } from "./area-choice";
-import Opening from "./opening";
 
 // On the web each is a chunk, so a driver never downloads the office's screens.
 const AREAS = {
@@ -23,11 +22,7 @@ function SignedInArea({ user }: { user: User }): ReactElement {
   const last = usePreferences(user.id).area;
   const area = useSyncExternalStore(onPathChange, () => areaFor(user, currentPath(), last));
   const Area = AREAS[area];
-  return (
-    <Suspense fallback={<Opening />}>
-      <Area />
-    </Suspense>
-  );
+  return <Area />;
 }
 
 export default function CurrentArea(): ReactElement {

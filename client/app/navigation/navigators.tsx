@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import type { ScreenDefinition } from "./screen-definition";
+import { screenLayout } from "./screen-layout";
 
 export const Stack = createNativeStackNavigator();
 
@@ -14,6 +15,7 @@ interface NavigatorScreenProps {
   name: string;
   component: ComponentType;
   options: { title: string };
+  layout: typeof screenLayout;
 }
 
 /** A screen list as the children of a navigator. */
@@ -27,6 +29,7 @@ export function screensOf(
       name={name}
       component={component as ComponentType}
       options={{ title }}
+      layout={screenLayout}
     />
   ));
 }

@@ -5,8 +5,9 @@ import {
   type Question,
 } from "@tjd/core/checklists/answers";
 import { parseNote } from "@tjd/core/fields/text";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { get, useController, useWatch, type Control, type FieldValues } from "react-hook-form";
+import { shallow } from "zustand/shallow";
 import Card from "@/components/Card";
 import Field from "@/components/Form/Field";
 import IconButton from "@/components/IconButton";
@@ -26,7 +27,7 @@ interface QuestionCardProps {
 }
 
 /** A pass takes one tap. The note and photos open only when they are wanted. */
-export default function QuestionCard({ control, path, question }: QuestionCardProps): ReactElement {
+function QuestionCard({ control, path, question }: QuestionCardProps): ReactElement {
   const t = useText();
   const [askedForDetail, setAskedForDetail] = useState(false);
   const draft: AnswerDraft = useWatch({ control, name: path }) ?? {};
@@ -108,3 +109,9 @@ export default function QuestionCard({ control, path, question }: QuestionCardPr
     </Card>
   );
 }
+
+// Each card watches its own answer, so the rest of the form has no reason to draw it again.
+export default memo(
+  QuestionCard,
+  (a, b) => a.control === b.control && a.path === b.path && shallow(a.question, b.question),
+);

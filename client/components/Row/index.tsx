@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Stack, { type StackProps } from "@/components/Stack";
+import { styleTable } from "@/utils/style-table";
 
 const JUSTIFY = {
   start: "flex-start",
@@ -26,12 +27,13 @@ export default function Row({
     <Stack
       gap={gap}
       align={align}
-      style={[styles.row, { justifyContent: JUSTIFY[justify] }, wrap && styles.wrap, style]}
+      style={[styles.row, justified[justify], wrap && styles.wrap, style]}
       {...rest}
     />
   );
 }
 
+const justified = styleTable(JUSTIFY, (justifyContent) => ({ justifyContent }));
 const styles = StyleSheet.create({
   row: { flexDirection: "row", maxWidth: "100%" },
   wrap: { flexWrap: "wrap" },

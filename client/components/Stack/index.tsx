@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { space, type Space } from "@/constants/theme";
+import { styleTable } from "@/utils/style-table";
 
 const ALIGN = {
   start: "flex-start",
@@ -23,12 +24,9 @@ export default function Stack({
   style,
   ...rest
 }: StackProps): ReactNode {
-  return (
-    <View
-      style={[{ gap: space[gap], alignItems: ALIGN[align] }, grow && styles.grow, style]}
-      {...rest}
-    />
-  );
+  return <View style={[gaps[gap], aligns[align], grow && styles.grow, style]} {...rest} />;
 }
 
+const gaps = styleTable(space, (gap) => ({ gap }));
+const aligns = styleTable(ALIGN, (alignItems) => ({ alignItems }));
 const styles = StyleSheet.create({ grow: { flex: 1 } });

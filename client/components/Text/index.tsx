@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { fontFamily, typeScale, type TextSize, type Weight } from "@/constants/typography";
-import { inkOf, type InkTone } from "./ink";
+import { styleTable } from "@/utils/style-table";
+import { inkOf, INKS, type InkTone } from "./ink";
 
 export interface TextProps extends NativeTextProps {
   size?: TextSize;
@@ -36,8 +37,9 @@ export default function Text({
       style={[
         styles.text,
         styles[size],
-        weight && { fontFamily: fontFamily[weight] },
-        { color: inkOf(tone), textAlign: align },
+        weight && weights[weight],
+        tone ? inks[tone] : styles.ink,
+        align && aligned[align],
         numeric && styles.numeric,
         grow && styles.grow,
         style,
@@ -47,9 +49,17 @@ export default function Text({
   );
 }
 
+const inks = styleTable(INKS, (color) => ({ color }));
+const weights = styleTable(fontFamily, (fontFamily) => ({ fontFamily }));
+const aligned = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
 const styles = StyleSheet.create({
   ...typeScale,
   text: { flexShrink: 1, minWidth: 0 },
+  ink: { color: inkOf(undefined) },
   numeric: { fontVariant: ["tabular-nums"] },
   grow: { flex: 1 },
 });

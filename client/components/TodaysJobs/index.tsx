@@ -1,26 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
-import JobCard from "@/components/JobCard";
+import JobCard, { type JobCardProps } from "@/components/JobCard";
 import Section from "@/components/Section";
 import { useOwnOffice } from "@/hooks/use-own-office";
 import { useRun } from "@/hooks/use-run";
 import { useText } from "@/locales/en/jobs";
 
+/** A step of one job, or a break, leaves the other cards as they are. */
+const RunCard = memo(function RunCard(props: Omit<JobCardProps, "onPress">): ReactElement {
+  const navigation = useNavigation();
+  const open = (): void => navigation.navigate("JobDetail", { jobId: props.job.id });
+  return <JobCard {...props} onPress={open} />;
+});
+
 /** The driver's run: what is due, then the children, then what is finished and what is still to come. */
 export default function TodaysJobs({ children }: { children?: ReactNode }): ReactElement {
   const t = useText();
-  const navigation = useNavigation();
   const { current, carriedOver, later, finishedToday } = useRun();
   const newJob = useOwnOffice("dispatch", t("run.newJob"), "/office/job-form");
   const card = (job: DriverJob, place?: number): ReactElement => (
-    <JobCard
+    <RunCard
       key={job.id}
       job={job}
       place={place}
       carriedOver={place !== undefined && place <= carriedOver}
-      onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
     />
   );
   return (

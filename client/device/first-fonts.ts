@@ -1,0 +1,2 @@
+/** An installed app holds its fonts. */
+export const firstFonts: Promise<unknown>[] = [];
