@@ -3,6 +3,7 @@ import type { Organisation, User, UserQuery } from "@tjd/core/contracts/accounts
 import type { Page } from "@tjd/core/contracts/common";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Caller, Read } from "../http/context";
@@ -166,8 +167,8 @@ export async function someoneElseHolds({ db, caller }: Read, right: Right): Prom
   return (await holdersOf(db, caller.orgId, right)).some((user) => user.id !== caller.id);
 }
 
-export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
-  const row = await db
+const callerRow = prepared((db, holder: TokenHolder) =>
+  db
     .selectFrom("users")
     .innerJoin("organisations", "organisations.id", "users.orgId")
     .select([
@@ -181,11 +182,18 @@ export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | u
       "timezone",
     ])
     .where("users.id", "=", holder.id)
-    .where("passwordNumber", "=", holder.passwordNumber)
-    .executeTakeFirst();
+    .where("passwordNumber", "=", holder.passwordNumber),
+);
+
+export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
+  const [row] = (await callerRow.run(db, holder)).rows;
   return row && withRemainingRoles(withRoles(row));
 }
 
+const updateContact = prepared((db, { id, lastContactAt }: { id: string; lastContactAt: number }) =>
+  db.updateTable("users").set({ lastContactAt }).where("id", "=", id),
+);
+
 export async function setLastContact(db: Db, id: string, lastContactAt: number): Promise<void> {
-  await db.updateTable("users").set({ lastContactAt }).where("id", "=", id).execute();
+  await updateContact.run(db, { id, lastContactAt });
 }

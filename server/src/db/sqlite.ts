@@ -62,10 +62,20 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** Of two processes that switch a new database together, one is refused with no wait. It asks again. */
+function switchToWal(sqlite: Database.Database, triesLeft = 5): void {
+  try {
+    sqlite.pragma("journal_mode = WAL");
+  } catch (error) {
+    if ((error as { code?: string }).code !== "SQLITE_BUSY" || triesLeft === 0) throw error;
+    switchToWal(sqlite, triesLeft - 1);
+  }
+}
+
 /** `path` may be ":memory:". */
 export function openSqlite(path: string): Db {
   const sqlite = new Database(path);
-  sqlite.pragma("journal_mode = WAL");
+  switchToWal(sqlite);
   // In WAL mode the library's default skips the flush, and a power cut loses acknowledged writes.
   sqlite.pragma("synchronous = FULL");
   const statements = new LRUCache<string, Database.Statement>({

@@ -1,7 +1,7 @@
 import type { Page } from "@tjd/core/contracts/common";
 import type { FatigueFacts, WorkRestEntry, WorkRestQuery } from "@tjd/core/contracts/fatigue";
 import { iso } from "@tjd/core/time/iso";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { insertIfNew } from "../db/insert";
 import { readPage } from "../db/paging";
@@ -80,7 +80,8 @@ export async function entriesIn(
     .execute();
   const within = await own
     .where("reachesTo", ">=", from)
-    .$if(to !== undefined, (found) => found.where("startAt", "<=", to!))
+    // The plus keeps the database off the index of starts, which would read all earlier entries.
+    .$if(to !== undefined, (found) => found.where(sql`+"startAt"`, "<=", to!))
     .execute();
   return [...inForce, ...within].sort((a, b) => a.position - b.position).map(presentEntry);
 }

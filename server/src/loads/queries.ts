@@ -80,13 +80,17 @@ export function openJobsSharing(
   driverId: string,
   vehicleId: string | null,
 ): Promise<Row<"jobs">[]> {
-  return db
-    .selectFrom("jobs")
-    .selectAll()
-    .where("assigneeOrgId", "=", orgId)
-    .where("finishedAt", "is", null)
-    .where((where) =>
-      where.or([where("driverId", "=", driverId), where("vehicleId", "=", vehicleId)]),
-    )
-    .execute();
+  return (
+    db
+      .selectFrom("jobs")
+      .selectAll()
+      .where("assigneeOrgId", "=", orgId)
+      .where("finishedAt", "is", null)
+      // Every job passes this. It leads SQLite to the index of unfinished jobs.
+      .where("windowStart", ">=", 0)
+      .where((where) =>
+        where.or([where("driverId", "=", driverId), where("vehicleId", "=", vehicleId)]),
+      )
+      .execute()
+  );
 }

@@ -3,7 +3,7 @@ import type { JobOffer, JobOfferQuery, OfferedJob } from "@tjd/core/contracts/pa
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
-import { readPage } from "../db/paging";
+import { keyset, pageFrom } from "../db/paging";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Scope } from "../http/context";
@@ -65,19 +65,26 @@ export async function findOffer(read: Read, id: string): Promise<JobOffer | unde
   return (await presentOffers(read, rows))[0];
 }
 
+const SIDES = { sent: "fromOrgId", received: "toOrgId" } as const;
+
 export async function listOffers(
   read: Read,
   query: z.output<typeof JobOfferQuery>,
 ): Promise<Page<JobOffer>> {
   const { direction, status, jobId } = query;
   let offers = visibleOffers(read);
-  if (direction) {
-    offers = offers.where(direction === "sent" ? "fromOrgId" : "toOrgId", "=", read.caller.orgId);
-  }
   if (status) offers = offers.where("status", "=", status);
   if (jobId) offers = offers.where("jobId", "=", jobId);
   const order = { by: "jobOffers.createdAt", direction: "desc" } as const;
-  const page = await readPage(offers, order, query, (row) => row);
+  // An "or" would make the database sort all of the firm's offers; two index scans stop at a page.
+  const rows: NamedOffer[] = [];
+  for (const side of direction ? [SIDES[direction]] : Object.values(SIDES)) {
+    rows.push(
+      ...(await keyset(offers.where(side, "=", read.caller.orgId), order, query).execute()),
+    );
+  }
+  rows.sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1));
+  const page = pageFrom(rows, order, query, (row) => row);
   return { ...page, items: await presentOffers(read, page.items) };
 }
 

@@ -18,14 +18,17 @@ export async function shiftsOfJob(
     .filter(({ driverId, status }) => driverId && hasReached(status, "at_pickup"));
   if (held.length === 0) return [];
   const from = Math.min(...held.map(({ at }) => at));
-  const shifts = await db
+  const own = db
     .selectFrom("shifts")
     .selectAll()
-    .where("driverId", "in", [...new Set(held.map(({ driverId }) => driverId!))])
-    .where((where) => where.or([where("endAt", ">=", from), where("endAt", "is", null)]))
-    .where("orgId", "=", caller.orgId)
-    .orderBy("startAt")
-    .execute();
+    .where("driverId", "in", [...new Set(held.map(({ driverId }) => driverId!))]);
+  // Asked apart, as an "or" would read every shift that these drivers ever had.
+  const shifts = [
+    ...(await own.where("endAt", ">=", from).execute()),
+    ...(await own.where("endAt", "is", null).execute()),
+  ]
+    .filter(({ orgId }) => orgId === caller.orgId)
+    .sort((a, b) => a.startAt - b.startAt);
   return shifts.filter((shift) =>
     held.some(
       ({ driverId, at, until }) =>

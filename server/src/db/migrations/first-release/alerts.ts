@@ -2,6 +2,8 @@ import type { AlertAudience, AlertKind } from "@tjd/core/alerts/kinds";
 import type { AlertDetail } from "@tjd/core/contracts/alerts";
 import { instant, json, nullable, ref, table, text } from "../../table";
 
+const OPEN = `"acknowledgedAt" is null and "resolvedAt" is null and "audience" <> 'driver'`;
+
 export const alertsTables = {
   alerts: table(
     {
@@ -28,13 +30,13 @@ export const alertsTables = {
       indexes: [
         { on: ["refId", "kind", "occasion", "orgId"], unique: true },
         ["orgId", "createdAt", "id"],
-        {
-          on: ["orgId", "createdAt", "id"],
-          where: `"acknowledgedAt" is null and "resolvedAt" is null and "audience" <> 'driver'`,
-        },
-        { on: ["driverId", "createdAt"], where: '"driverId" is not null' },
-        { on: ["jobId"], where: '"jobId" is not null' },
-        { on: ["shiftId"], where: '"shiftId" is not null' },
+        { on: ["orgId", "createdAt", "id"], where: OPEN },
+        ["orgId", "kind", "createdAt", "id"],
+        { on: ["orgId", "kind", "createdAt", "id"], where: OPEN },
+        { on: ["driverId", "createdAt", "id"], where: '"driverId" is not null' },
+        ["refId", "orgId", "createdAt", "id"],
+        { on: ["jobId", "orgId", "createdAt", "id"], where: '"jobId" is not null' },
+        { on: ["shiftId", "orgId", "createdAt", "id"], where: '"shiftId" is not null' },
       ],
     },
   ),

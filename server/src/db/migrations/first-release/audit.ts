@@ -17,7 +17,15 @@ export const auditTables = {
       before: nullable(json<Values>()),
       after: nullable(json<Values>()),
     },
-    { indexes: [["orgId", "at", "id"], ["subjectId"]], appendOnly: true },
+    {
+      indexes: [
+        ["orgId", "at", "id"],
+        ["orgId", "userId", "at", "id"],
+        ["orgId", "subjectKind", "at", "id"],
+        ["subjectId", "orgId", "at", "id"],
+      ],
+      appendOnly: true,
+    },
   ),
   refusedRecords: table(
     {
@@ -34,6 +42,14 @@ export const auditTables = {
       request: json<Values>(),
       fileKeys: json<string[]>(),
     },
-    { indexes: [["orgId", "at", "id"], ["jobId"], ["shiftId"]], appendOnly: true },
+    {
+      indexes: [
+        ["orgId", "at", "id"],
+        ["orgId", "userId", "at", "id"],
+        ["jobId", "orgId", "at", "id"],
+        ["shiftId", "orgId", "at", "id"],
+      ],
+      appendOnly: true,
+    },
   ),
 };

@@ -18,7 +18,7 @@ const captureColumns = {
 };
 
 const indexes: (keyof typeof captureColumns)[][] = [
-  ["jobId"],
+  ["jobId", "at", "id"],
   ["orgId", "at", "id"],
   ["byUserId", "at", "id"],
 ];

@@ -43,7 +43,7 @@ export const fatigueTables = {
         ["driverId", "reachesTo"],
         ["driverId", "startAt", "id"],
         ["orgId", "startAt", "id"],
-        { on: ["shiftId"], where: '"shiftId" is not null' },
+        { on: ["shiftId", "orgId", "startAt", "id"], where: '"shiftId" is not null' },
       ],
       appendOnly: true,
     },
@@ -95,6 +95,7 @@ export const fatigueTables = {
       indexes: [
         ["driverId", "periodEnd"],
         ["orgId", "at", "id"],
+        ["orgId", "driverId", "at", "id"],
       ],
     },
   ),

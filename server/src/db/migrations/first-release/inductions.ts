@@ -56,6 +56,7 @@ export const inductionsTables = {
         ["orgId", "completedAt", "id"],
         ["orgId", "stage", "completedAt", "id"],
         ["orgId", "overtaken", "expiresAt", "id"],
+        ["orgId", "userId", "completedAt", "id"],
         ["userId", "inductionId"],
         { on: ["alertDueAt"], where: '"alertDueAt" is not null' },
       ],

@@ -16,6 +16,8 @@ import {
 import { positionColumns, receiptColumns } from "./columns";
 
 const UNFINISHED = '"finishedAt" is null';
+const CANCELLED = '"cancelledAt" is not null';
+const NEEDS_ACTION = `("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`;
 const SUBCONTRACTED = '"ownerOrgId" <> "assigneeOrgId"';
 
 export const jobsTables = {
@@ -82,24 +84,22 @@ export const jobsTables = {
         { on: ["ownerOrgId", "number"], unique: true },
         ["assigneeOrgId", "windowStart", "id"],
         { on: ["assigneeOrgId", "windowStart", "id"], where: UNFINISHED },
-        { on: ["assigneeOrgId", "windowStart", "id"], where: '"cancelledAt" is not null' },
+        { on: ["assigneeOrgId", "windowStart", "id"], where: CANCELLED },
         {
           on: ["assigneeOrgId", "windowStart", "id"],
-          where: `("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`,
+          where: NEEDS_ACTION,
         },
         { on: ["ownerOrgId", "windowStart", "id"], where: SUBCONTRACTED },
         { on: ["ownerOrgId", "windowStart", "id"], where: `${SUBCONTRACTED} and ${UNFINISHED}` },
-        {
-          on: ["ownerOrgId", "finishedAt", "id"],
-          where: `${SUBCONTRACTED} and "finishedAt" is not null`,
-        },
+        { on: ["ownerOrgId", "windowStart", "id"], where: `${SUBCONTRACTED} and ${CANCELLED}` },
+        { on: ["ownerOrgId", "windowStart", "id"], where: `${SUBCONTRACTED} and ${NEEDS_ACTION}` },
         ["assigneeOrgId", "plannedStart"],
         { on: ["assigneeOrgId", "finishedAt"], where: '"finishedAt" is not null' },
         { on: ["driverId", "finishedAt"], where: '"driverId" is not null' },
         { on: ["driverId", "windowStart", "id"], where: '"driverId" is not null' },
         { on: ["vehicleId", "windowStart", "id"], where: '"vehicleId" is not null' },
         { on: ["lateAt"], where: '"lateAt" is not null' },
-        { on: ["ownerOrgId", "finishedAt"], where: SUBCONTRACTED },
+        { on: ["ownerOrgId", "finishedAt", "id"], where: SUBCONTRACTED },
         ["number"],
       ],
     },

@@ -41,10 +41,12 @@ export const partnersTables = {
     },
     {
       indexes: [
-        ["jobId"],
+        ["jobId", "fromOrgId", "createdAt", "id"],
+        ["jobId", "toOrgId", "createdAt", "id"],
         ["linkId"],
         ["fromOrgId", "createdAt", "id"],
         ["toOrgId", "createdAt", "id"],
+        ["fromOrgId", "status", "createdAt", "id"],
         ["toOrgId", "status", "createdAt", "id"],
       ],
     },

@@ -77,7 +77,7 @@ export const shiftsTables = {
         ["orgId", "openedAt", "id"],
         { on: ["orgId", "openedAt", "id"], where: '"clearedAt" is null' },
         ["vehicleId", "openedAt", "id"],
-        { on: ["shiftId"], where: '"shiftId" is not null' },
+        { on: ["shiftId", "orgId", "openedAt", "id"], where: '"shiftId" is not null' },
       ],
     },
   ),
