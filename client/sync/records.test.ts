@@ -1,11 +1,10 @@
+import { DAY } from "@tjd/core/time/units";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { androidStorage } from "../testing/android-storage";
 import { createRecords } from "./records";
 import { storageKeys } from "./storage-keys";
 import { sweepFiles } from "./sweep";
-
-const DAY = 24 * 60 * 60 * 1000;
 
 function setUp() {
   const storage = androidStorage();

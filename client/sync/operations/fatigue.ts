@@ -1,4 +1,5 @@
 import type { WorkRestEntry } from "@tjd/core/contracts/fatigue";
+import { declaredEntries } from "@tjd/core/fatigue/declarations";
 import type { EntryKind } from "@tjd/core/fatigue/timeline";
 import { defineOperation, type Operation, type Workset } from "../operation";
 
@@ -67,13 +68,7 @@ export const declareRest = defineOperation<DeclaredSpan & { work: DeclaredSpan[]
   name: "fatigue.declare.v1",
   request: (declaration) => ({ method: "POST", path: "/rest-declarations", body: declaration }),
   subject,
-  apply(workset, { work, ...rest }) {
-    const declared = { source: "declared", madeAt: rest.endAt } as const;
-    return withEntries(workset, [
-      { ...rest, ...declared, kind: "rest" },
-      ...work.map((span) => ({ ...span, ...declared, kind: "work" as const })),
-    ]);
-  },
+  apply: (workset, { work, ...rest }) => withEntries(workset, declaredEntries(rest, work)),
 });
 
 export const operations: Operation[] = [switchWorkRest, amendWorkRest, declareRest];

@@ -74,6 +74,13 @@ export const receiptFields = {
   clockFlag: z.enum(CLOCK_FLAGS).nullable(),
 };
 
+/** Spread into the answer of a record that says where it was made, if the device knew. */
+export const recordedPosition = {
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+};
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -7,14 +7,12 @@ import {
   SUBJECT_TYPES,
 } from "../compliance/kinds";
 import { LIMITS } from "../limits";
-import { LICENCE_CLASSES } from "../vehicles/licence-class";
 import { DateInput, Id, Instant, IsoDate, Line, Note, PageQuery, Version } from "./common";
-import { OdometerKm } from "./vehicles";
+import { LicenceClass, OdometerKm } from "./vehicles";
 
 const Kind = z.enum(DOCUMENT_KINDS);
 const Status = z.enum(DOCUMENT_STATUSES);
 const SubjectType = z.enum(SUBJECT_TYPES);
-const LicenceClass = z.enum(LICENCE_CLASSES);
 const LicenceState = z.enum(LICENCE_STATES);
 
 export const HeldDocument = z.object({

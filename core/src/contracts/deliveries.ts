@@ -13,6 +13,7 @@ import {
   positionFields,
   Reason,
   receiptFields,
+  recordedPosition,
 } from "./common";
 
 const captureFields = {
@@ -59,9 +60,7 @@ const Capture = z.object({
   photoKeys: z.array(z.string()),
   note: z.string(),
   at: IsoTime,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  accuracyM: z.number().nullable(),
+  ...recordedPosition,
   byUserId: z.string(),
   byName: z.string(),
   enteredByOffice: z.boolean(),

@@ -19,6 +19,7 @@ import {
   positionFields,
   Reason,
   receiptFields,
+  recordedPosition,
   TimeZone,
   Version,
 } from "./common";
@@ -168,9 +169,7 @@ export const JobEvent = z.object({
   kind: z.enum(JOB_EVENT_KINDS),
   status: Status,
   at: IsoTime,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  accuracyM: z.number().nullable(),
+  ...recordedPosition,
   byUserId: z.string(),
   reason: z.string().nullable(),
   enteredByOffice: z.boolean(),

@@ -27,6 +27,7 @@ import {
   positionFields,
   Reason,
   receiptFields,
+  recordedPosition,
 } from "./common";
 import { JobSummary } from "./jobs";
 import { FileFacts } from "./media";
@@ -109,9 +110,7 @@ export const OwnLoadCheck = ChecklistResponse.extend({
 export type OwnLoadCheck = z.infer<typeof OwnLoadCheck>;
 
 export const LoadCheck = OwnLoadCheck.extend({
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  accuracyM: z.number().nullable(),
+  ...recordedPosition,
   /** Photos whose bytes were already used on another job's load. */
   reusedPhotoKeys: z.array(z.string()),
   /** Approved by someone who had not seen its photos, and nobody has since. */

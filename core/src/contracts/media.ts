@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { Id, Instant, IsoTime, Line, positionFields } from "./common";
+import { Id, Instant, IsoTime, Line, positionFields, recordedPosition } from "./common";
 
 export const FileType = z.enum(["image/jpeg", "image/png", "application/pdf"]);
 export type FileType = z.infer<typeof FileType>;
@@ -35,9 +35,7 @@ export const FileFacts = z.object({
   sha256: z.string().nullable(),
   takenAt: IsoTime.nullable(),
   uploadedAt: IsoTime,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  accuracyM: z.number().nullable(),
+  ...recordedPosition,
   source: FileSource,
   passwordProtected: z.boolean(),
 });

@@ -7,7 +7,7 @@ import { VEHICLE_TYPES } from "../vehicles/types";
 import { Id, Line, PageQuery, Version, numberWithin, parsedBy } from "./common";
 
 const Type = z.enum(VEHICLE_TYPES);
-const LicenceClass = z.enum(LICENCE_CLASSES);
+export const LicenceClass = z.enum(LICENCE_CLASSES);
 export const OdometerKm = numberWithin(ODOMETER_KM);
 
 export const Vehicle = z.object({

@@ -6,7 +6,7 @@ import {
   type FatigueRecord,
 } from "./record";
 import { LEGAL_COUNT } from "./rules";
-import type { Entry } from "./timeline";
+import type { Entry, EntryKind } from "./timeline";
 
 export interface Unconfirmed {
   /** A new driver's last 14 days, or the time since the last shift. */
@@ -38,4 +38,24 @@ export function unconfirmedRest(
   return now - accountedUntil >= LEGAL_COUNT.restBlock
     ? since("between_shifts", accountedUntil)
     : null;
+}
+
+type Declared<Part extends { endAt: unknown }> = Part & {
+  kind: EntryKind;
+  source: "declared";
+  madeAt: Part["endAt"];
+};
+
+/** A declaration goes on record as one rest, followed by the work that was listed within it. */
+export function declaredEntries<Part extends { endAt: number | string }>(
+  rest: Part,
+  work: readonly Part[],
+): [Declared<Part>, ...Declared<Part>[]] {
+  const entry = (part: Part, kind: EntryKind): Declared<Part> => ({
+    ...part,
+    kind,
+    source: "declared",
+    madeAt: rest.endAt,
+  });
+  return [entry(rest, "rest"), ...work.map((part) => entry(part, "work"))];
 }

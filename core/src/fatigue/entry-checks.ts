@@ -12,10 +12,15 @@ export interface TypedSpan {
   endAt: number | null;
 }
 
+export function checkRunsForwards({ startAt, endAt }: TypedSpan): Refusal | null {
+  return endAt !== null && endAt <= startAt ? atField("endAt", refuse("span_backwards")) : null;
+}
+
 /** For a span that a person typed at `madeAt`. */
 export function checkTypedSpan({ startAt, endAt }: TypedSpan, madeAt: number): Refusal | null {
   if (startAt > madeAt) return atField("startAt", refuse("span_in_future"));
-  if (endAt !== null && endAt <= startAt) return atField("endAt", refuse("span_backwards"));
+  const backwards = checkRunsForwards({ startAt, endAt });
+  if (backwards) return backwards;
   const end = endAt ?? madeAt;
   if (end > madeAt + CLOCK_TOLERANCE) return atField("endAt", refuse("span_in_future"));
   return end - startAt > HISTORY_NEEDED
@@ -39,7 +44,8 @@ export function checkAmendment(
 type PastSpan = TypedSpan & { endAt: number };
 
 export function checkDeclaredWork(work: PastSpan, declared: PastSpan): Refusal | null {
-  if (work.endAt <= work.startAt) return atField("endAt", refuse("span_backwards"));
+  const backwards = checkRunsForwards(work);
+  if (backwards) return backwards;
   if (work.startAt < declared.startAt)
     return atField("startAt", refuse("work_outside_declaration"));
   return work.endAt > declared.endAt ? atField("endAt", refuse("work_outside_declaration")) : null;

@@ -5,8 +5,3 @@ export type Parser<Value> = (typed: string) => Parsed<Value>;
 
 export const clean = <Value>(value: Value): Parsed<Value> => ({ ok: true, value });
 export const problem = (message: string): Parsed<never> => ({ ok: false, problem: message });
-
-/** Lets the field be left blank, which reads as null. */
-export function optional<Value>(parse: Parser<Value>): Parser<Value | null> {
-  return (typed) => (typed.trim() === "" ? clean(null) : parse(typed));
-}

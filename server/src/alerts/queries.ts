@@ -5,6 +5,8 @@ import { iso } from "@tjd/core/time/iso";
 import { DAY } from "@tjd/core/time/units";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { insertIfNew } from "../db/insert";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -33,13 +35,7 @@ function alertsFor(
   const alerts = db
     .selectFrom("alerts")
     .selectAll()
-    .select((row) =>
-      row
-        .selectFrom("users")
-        .select("name")
-        .whereRef("users.id", "=", "acknowledgedBy")
-        .as("acknowledgedByName"),
-    );
+    .select(nameOf<string | null>("acknowledgedBy").as("acknowledgedByName"));
   return reader === "office"
     ? alerts.where("orgId", "=", caller.orgId).where("audience", "<>", DRIVER_ONLY)
     : alerts.where("driverId", "=", caller.id).where("audience", "<>", "office");
@@ -83,13 +79,8 @@ export async function markAcknowledged({ db, caller, now }: Write, id: string): 
 }
 
 /** False when that alert has been raised already. */
-export async function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
-  const inserted = await db
-    .insertInto("alerts")
-    .values(alert)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return inserted.numInsertedOrUpdatedRows === 1n;
+export function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
+  return insertIfNew(db, "alerts", [alert]);
 }
 
 /** An alert keeps its first resolution. */

@@ -30,7 +30,7 @@ export const deliveries: Feature = {
       answer: Proof,
       evidence: (proof) => ({
         kind: "proof_of_delivery",
-        at: proof.at ?? Date.now(),
+        at: proof.at,
         jobId: proof.jobId,
         fileKeys: fileKeysOf(proof),
       }),
@@ -87,7 +87,7 @@ export const deliveries: Feature = {
       answer: FailedDelivery,
       evidence: ({ at, jobId, photoKeys }) => ({
         kind: "failed_delivery",
-        at: at ?? Date.now(),
+        at,
         jobId,
         fileKeys: photoKeys,
       }),

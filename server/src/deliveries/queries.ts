@@ -3,6 +3,7 @@ import type { Page } from "@tjd/core/contracts/common";
 import type { FailedDelivery, Proof, ProofNote } from "@tjd/core/contracts/deliveries";
 import { iso } from "@tjd/core/time/iso";
 import { sql, type RawBuilder } from "kysely";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row } from "../db/schema";
 import type { Read } from "../http/context";
@@ -11,7 +12,7 @@ import { presentCapture, presentProof, type Named } from "./present";
 
 type Paging = { cursor?: string; limit: number };
 
-const BY_NAME = sql<string>`(select name from users where id = "byUserId")`.as("byName");
+const BY_NAME = nameOf("byUserId").as("byName");
 
 /** An office sees its own firm's records, and all of a job that it owns; a driver, only their own. */
 function inScope({ caller }: Read, job: JobRow | undefined): RawBuilder<boolean> {

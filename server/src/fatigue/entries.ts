@@ -5,9 +5,14 @@ import type {
   NewWorkRestEntry,
   WorkRestEntry,
 } from "@tjd/core/contracts/fatigue";
-import { checkAmendment, checkDeclaration } from "@tjd/core/fatigue/entry-checks";
+import { declaredEntries } from "@tjd/core/fatigue/declarations";
+import {
+  checkAmendment,
+  checkDeclaration,
+  checkRunsForwards,
+} from "@tjd/core/fatigue/entry-checks";
 import { spanOf, type Entry } from "@tjd/core/fatigue/timeline";
-import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { formatDayTime } from "@tjd/core/time/format";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
@@ -67,7 +72,8 @@ export async function logEntry(
   body: z.output<typeof NewWorkRestEntry>,
 ): Promise<WorkRestEntry | Refusal> {
   const { startAt, endAt = null } = body;
-  if (endAt !== null && endAt <= startAt) return atField("endAt", refuse("span_backwards"));
+  const backwards = checkRunsForwards({ startAt, endAt });
+  if (backwards) return backwards;
   const driver = (await lockDriver(write, write.caller.id))!;
   if (body.shiftId) await shiftForActivity(write, driver.id, startAt);
   const madeAt = endAt === null ? startAt : write.now;
@@ -80,11 +86,8 @@ export async function declareRest(
 ): Promise<WorkRestEntry | Refusal> {
   const refusal = checkDeclaration(rest, work);
   if (refusal) return refusal;
-  const declared = { source: "declared", madeAt: rest.endAt } as const;
-  return addEntries(write, (await lockDriver(write, write.caller.id))!, [
-    { ...rest, ...declared, kind: "rest" },
-    ...work.map((span) => ({ ...span, ...declared, kind: "work" as const })),
-  ]);
+  const driver = (await lockDriver(write, write.caller.id))!;
+  return addEntries(write, driver, declaredEntries(rest, work));
 }
 
 async function announce(

@@ -4,6 +4,7 @@ import { iso } from "@tjd/core/time/iso";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { insertIfNew } from "../db/insert";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { presentReceipt } from "../http/device-receipt";
@@ -26,9 +27,7 @@ function entries(db: Db): SelectQueryBuilder<Schema, "workRestEntries", EntryRow
   return db
     .selectFrom("workRestEntries")
     .selectAll()
-    .select((row) =>
-      row.selectFrom("users").select("name").whereRef("users.id", "=", "byUserId").as("byName"),
-    );
+    .select(nameOf<string | null>("byUserId").as("byName"));
 }
 
 /** False when one of the ids is taken. */

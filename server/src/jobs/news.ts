@@ -1,4 +1,5 @@
 import type { AlertKind } from "@tjd/core/alerts/kinds";
+import { isSubcontracted } from "@tjd/core/partners/offers";
 import { dateIn } from "@tjd/core/time/calendar";
 import { raiseAlert, resolveAlerts, type NewAlert } from "../alerts/raise";
 import type { Work, Write } from "../http/context";
@@ -19,7 +20,7 @@ export async function tellCarrier(work: Work, job: JobRow, alert: JobAlert): Pro
 
 /** Alerts the owner's office, when another firm carries the job. */
 export async function tellOwner(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
-  if (job.ownerOrgId === job.assigneeOrgId) return;
+  if (!isSubcontracted(job)) return;
   await raiseAlert(work, { ...alert, orgId: job.ownerOrgId, refId: job.id, jobId: job.id });
 }
 
@@ -78,7 +79,7 @@ export async function tellDrivers(
 
 /** A change to a subcontracted job alerts the firm that did not make it. */
 export async function tellOtherFirm(write: Write, job: JobRow, what: string): Promise<void> {
-  if (job.ownerOrgId === job.assigneeOrgId) return;
+  if (!isSubcontracted(job)) return;
   const tell = write.caller.orgId === job.ownerOrgId ? tellCarrier : tellOwner;
   const message = `${jobTitle(job)} ${what} by the partner.`;
   await tell(write, job, { kind: "job_changed", occasion: String(job.version), message });

@@ -104,7 +104,7 @@ export const jobRoutes: Route[] = [
     access: ["drive", "dispatch"],
     body: NewJobEvent,
     answer: JobEvent,
-    evidence: ({ jobId, at }) => ({ kind: "job_event", jobId, at: at ?? Date.now() }),
+    evidence: ({ jobId, at }) => ({ kind: "job_event", jobId, at }),
     stamped: true,
     handle: (write, { body }) => moveJob(write, body),
   }),

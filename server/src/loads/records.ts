@@ -55,7 +55,7 @@ export async function loadChecksOf(
   }));
 }
 
-/** The checks of a visible job that the caller may read.  */
+/** The checks of a visible job that the caller may read. */
 export async function visibleChecks(read: Read, jobId: string): Promise<LoadCheck[] | undefined> {
   const job = await findVisibleJob(read, jobId);
   return job && checksOn(read, job);

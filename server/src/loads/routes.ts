@@ -33,7 +33,7 @@ export const loadRoutes: Route[] = [
     answer: LoadCheck,
     evidence: (body) => ({
       kind: "load_check",
-      at: body.submittedAt ?? Date.now(),
+      at: body.submittedAt,
       jobId: body.jobId,
       fileKeys: photosOf(body),
     }),
@@ -70,7 +70,7 @@ export const loadRoutes: Route[] = [
     access: ["drive"],
     body: NewCodeApproval,
     answer: LoadDecision,
-    evidence: ({ at, jobId }) => ({ kind: "load_code", at: at ?? Date.now(), jobId }),
+    evidence: ({ at, jobId }) => ({ kind: "load_code", at, jobId }),
     handle: (write, { body }) => approveByCode(write, body),
   }),
   writeRoute({

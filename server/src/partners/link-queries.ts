@@ -5,6 +5,7 @@ import { otherFirm, type LinkStatus } from "@tjd/core/partners/links";
 import { iso } from "@tjd/core/time/iso";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { insertIfNew } from "../db/insert";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import type { Read, Scope } from "../http/context";
@@ -108,13 +109,8 @@ export async function countPartners(db: Db, orgId: string): Promise<number> {
 }
 
 /** False when the id is taken, or the pair has a live link already. */
-export async function insertLink(db: Db, link: NewRow<"partnerLinks">): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto("partnerLinks")
-    .values(link)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+export function insertLink(db: Db, link: NewRow<"partnerLinks">): Promise<boolean> {
+  return insertIfNew(db, "partnerLinks", [link]);
 }
 
 export async function setLinkStatus(

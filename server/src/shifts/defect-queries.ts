@@ -4,6 +4,7 @@ import type { Defect, DefectQuery } from "@tjd/core/contracts/shifts";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -25,20 +26,10 @@ function defectsOf(db: Db, orgId: string): SelectQueryBuilder<Schema, "defects",
   return db
     .selectFrom("defects")
     .selectAll()
-    .select(({ selectFrom }) => [
-      selectFrom("vehicles")
-        .select("rego")
-        .whereRef("vehicles.id", "=", "vehicleId")
-        .$asScalar()
-        .$notNull()
-        .as("vehicleRego"),
-      selectFrom("users")
-        .select("name")
-        .whereRef("users.id", "=", "openedBy")
-        .$asScalar()
-        .$notNull()
-        .as("openedByName"),
-      selectFrom("users").select("name").whereRef("users.id", "=", "clearedBy").as("clearedByName"),
+    .select([
+      regoOf("vehicleId").as("vehicleRego"),
+      nameOf("openedBy").as("openedByName"),
+      nameOf<string | null>("clearedBy").as("clearedByName"),
     ])
     .where("orgId", "=", orgId);
 }

@@ -21,7 +21,7 @@ export const defectRoutes: Route[] = [
     access: ["drive", "comply"],
     body: NewDefect,
     answer: Defect,
-    evidence: ({ openedAt = Date.now(), photoKeys }) => ({
+    evidence: ({ openedAt, photoKeys }) => ({
       kind: "defect",
       at: openedAt,
       fileKeys: photoKeys,

@@ -76,8 +76,7 @@ export const shiftRoutes: Route[] = [
     access: ["drive", "decide"],
     body: NewShiftOverride,
     answer: Shift,
-    // One that does not say when it was made counts as made now.
-    evidence: ({ shiftId, at = Date.now() }) => ({ kind: "shift_override", at, shiftId }),
+    evidence: ({ shiftId, at }) => ({ kind: "shift_override", at, shiftId }),
     handle: (write, { body }) => overrideShift(write, body),
   }),
   writeRoute({
