@@ -1,5 +1,6 @@
+import type { Alert } from "@tjd/core/contracts/alerts";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
-import { DAY, HOUR } from "@tjd/core/time/units";
+import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { addJob } from "@tjd/server/jobs/testing";
 import type { Person } from "@tjd/server/testing/person";
 import { setUpFirms, ZONE, type Firms } from "./firms";
@@ -31,6 +32,14 @@ async function* unscheduledJobs({ dispatcher, crews }: Firms, now: number): Scri
   }
 }
 
+async function* acknowledgeOldAlerts(office: Person, now: number): Script {
+  yield now - 45 * MINUTE;
+  for (const { id, kind, occurredAt } of await office.list<Alert>("/alerts?open=true")) {
+    const isOld = Date.parse(occurredAt) < now - DAY || kind === "partner_changed";
+    if (isOld) await office.patch(`/alerts/${id}`, {});
+  }
+}
+
 /** Plays two firms' past days through the API, and leaves the clock at the time it found. */
 export async function seedDemo(stage: Stage, daysBack = 6): Promise<Demo> {
   const now = stage.now();
@@ -44,6 +53,7 @@ export async function seedDemo(stage: Stage, daysBack = 6): Promise<Demo> {
     paperwork(firms, now),
     unscheduledJobs(firms, now),
     openOffers(firms, now),
+    ...[firms.admin, firms.owner].map((office) => acknowledgeOldAlerts(office, now)),
     ...days.map(({ script }) => script),
   ];
   const paused = await playUntil(stage, scripts, now);

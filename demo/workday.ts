@@ -32,7 +32,9 @@ async function bookRun({ crew, startAt, run, book }: Workday): Promise<Job[]> {
     const { driver, truck, trailerIds } = crew;
     const assignment = { driverId: driver.id, vehicleId: truck.id, trailerIds };
     const { id } = await (book?.(details) ?? addJob(crew.dispatcher, details));
-    jobs.push(await crew.dispatcher.patch(`/jobs/${id}`, assignment));
+    // At some times of day the roster earns a red flag, which needs a reason.
+    const assignmentReason = "Talked through with the driver";
+    jobs.push(await crew.dispatcher.patch(`/jobs/${id}`, { ...assignment, assignmentReason }));
     at += (minutes + BREAK_MIN) * MINUTE;
   }
   await crew.driver.post("/job-sightings", {

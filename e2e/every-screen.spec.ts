@@ -9,7 +9,8 @@ const MOST_TAB_PRESSES = 200;
 function textPastTheEdge() {
   const scrollsSideways = (element) =>
     element !== null &&
-    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
   return [...document.querySelectorAll("[dir=auto], input, select, textarea")]
     .filter((element) => {
       const { left, right, width } = element.getBoundingClientRect();
@@ -30,7 +31,9 @@ async function mainAction(page) {
 
 async function tabReaches(page, control) {
   const handle = await control.elementHandle();
-  await handle.evaluate((element) => element.addEventListener("focus", () => (element.wasReached = true)));
+  await handle.evaluate((element) =>
+    element.addEventListener("focus", () => (element.wasReached = true)),
+  );
   for (let presses = 0; presses < MOST_TAB_PRESSES; presses++) {
     await page.keyboard.press("Tab");
     if (await handle.evaluate((element) => element.wasReached)) return true;

@@ -3,12 +3,13 @@ import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { button, shown, sign, takeStep, textbox } from "./support/jobs";
 import { answerLoadCheck, openLoadCheck, photographLoad, submitLoadCheck } from "./support/loads";
-import { screenshot } from "./support/look";
 import { startShiftInApp } from "./support/shifts";
 
 test.use({ now: "2026-12-09T06:00:00+10:00", settings: { SIGN_UP: "link" } });
 
-test("a new owner-driver gets from sign-up to a delivered job by following the screens", async ({ open }) => {
+test("a new owner-driver gets from sign-up to a delivered job by following the screens", async ({
+  open,
+}) => {
   const geolocation = { latitude: -27.54, longitude: 153 };
   const page = await open(null, "/", { size: "phone", geolocation });
   const sheet = page.getByRole("dialog");
@@ -18,9 +19,13 @@ test("a new owner-driver gets from sign-up to a delivered job by following the s
   };
 
   await press("Continue");
-  await screenshot(page, "owner-1");
   await page.getByRole("button", { name: /^Set up/ }).click();
-  await fill({ "Organisation name": "Tanner Haulage", ABN: "51 824 753 556", "Your name": "Mick Tanner", Email: "mick@example.com" });
+  await fill({
+    "Organisation name": "Tanner Haulage",
+    ABN: "51 824 753 556",
+    "Your name": "Mick Tanner",
+    Email: "mick@example.com",
+  });
   await page.getByRole("combobox", { name: "Time zone" }).selectOption({ label: "Brisbane" });
   await page.getByLabel("Password", { exact: true }).filter({ visible: true }).fill(PASSWORD);
   await page.getByRole("checkbox", { name: "I also drive" }).click();
@@ -28,17 +33,14 @@ test("a new owner-driver gets from sign-up to a delivered job by following the s
 
   // He goes straight to driving, and is sent back for what is missing.
   await expect(shown(page, "Add a vehicle")).toBeVisible();
-  await screenshot(page, "owner-2");
   await page.getByRole("radio", { name: "Drive" }).click();
   await expect(shown(page, "No jobs today")).toBeVisible();
-  await screenshot(page, "owner-3");
   await press("Start shift");
   await press("Add a vehicle");
   await button(page, "Add vehicle").first().click();
   await fill({ Rego: "xq41kd", Odometer: "120,000" }, sheet);
   await button(sheet, "Save").click();
   await expect(sheet).toBeHidden();
-  await screenshot(page, "owner-4");
   await press("Back");
 
   await press("Create a job");
@@ -49,42 +51,46 @@ test("a new owner-driver gets from sign-up to a delivered job by following the s
     "Load description": "7 pallets of blocks",
     Weight: "8,750",
   });
-  await page.getByRole("textbox", { name: /^Earliest pickup/ }).first().fill("9/12/2026");
-  await page.getByRole("textbox", { name: /^Earliest pickup/ }).last().fill("7:00");
-  await page.getByRole("textbox", { name: /^Latest delivery/ }).first().fill("9/12/2026");
-  await page.getByRole("textbox", { name: /^Latest delivery/ }).last().fill("15:00");
-  await screenshot(page, "owner-5");
+  await page
+    .getByRole("textbox", { name: /^Earliest pickup/ })
+    .first()
+    .fill("9/12/2026");
+  await page
+    .getByRole("textbox", { name: /^Earliest pickup/ })
+    .last()
+    .fill("7:00");
+  await page
+    .getByRole("textbox", { name: /^Latest delivery/ })
+    .first()
+    .fill("9/12/2026");
+  await page
+    .getByRole("textbox", { name: /^Latest delivery/ })
+    .last()
+    .fill("15:00");
   await press("Save job");
   await expect(button(page, "Drive this job")).toBeVisible();
-  await screenshot(page, "owner-6");
   await press("Drive this job");
-  await takeStep(page, "Accept job");
-  await screenshot(page, "owner-7");
+  await press("Accept job");
   await press("Back");
 
   await startShiftInApp(page);
-  await screenshot(page, "owner-8");
-  await page.getByRole("button", { name: /^(I )?[Aa]ccept/ }).click();
+  await press("Accept");
   await press("Continue");
-  await screenshot(page, "owner-9");
   await goTo(page, "Active job");
   await takeStep(page, "Arrived at pickup");
   await openLoadCheck(page);
   await photographLoad(page);
   await answerLoadCheck(page, "8,750");
-  await screenshot(page, "owner-10");
   await submitLoadCheck(page);
-  await screenshot(page, "owner-11");
-  await page.getByRole("button", { name: /^Approve/ }).click();
-  await screenshot(page, "owner-12");
-  await sheet.getByRole("button", { name: /approve/i }).click();
+  await expect(shown(page, "Waiting for your approval")).toBeVisible();
+  await press("Approve my own load");
+  await press("Self-approve");
   await takeStep(page, "Depart");
   await takeStep(page, "Arrived at drop");
-  await press("Deliver");
   await fill({ "Receiver name": "Paul Vella" });
   await sign(page);
   await press("Complete delivery");
-  await screenshot(page, "owner-13");
+  await expect(page.getByText("Delivery saved")).toBeVisible();
 
   await goTo(page, "More");
   await page.getByRole("radio", { name: "Office" }).click();

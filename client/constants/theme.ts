@@ -79,6 +79,7 @@ export const radius = {
 
 export const size = {
   target: 44,
+  mouseRow: 32,
   button: 46,
   input: 52,
   driverAction: 56,

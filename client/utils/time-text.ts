@@ -1,6 +1,12 @@
 import { dateIn } from "@tjd/core/time/calendar";
-import { formatDate, formatDateTime, formatDay, formatDayTime } from "@tjd/core/time/format";
-import { formatDuration, formatTime } from "@tjd/core/time/format";
+import {
+  formatDate,
+  formatDateTime,
+  formatDay,
+  formatDayTime,
+  formatDuration,
+  formatTime,
+} from "@tjd/core/time/format";
 import { DAY, MINUTE } from "@tjd/core/time/units";
 import { zoneAbbreviation, zoneOffset, type Zone } from "@tjd/core/time/zones";
 import { t } from "@/locales/en/sync";

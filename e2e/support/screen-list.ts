@@ -30,6 +30,7 @@ export async function addressOf(path: string, { admin, crews }: Demo): Promise<s
     driverId: () => crews.gary.driver.id,
     inductionId: () => firstId(admin, "/inductions"),
     recordId: () => firstId(admin, "/induction-records?status=pending"),
+    offerId: () => firstId(admin, "/job-offers"),
     kind: () => "shift",
   };
   const parts = path.split("/").filter((part) => !part.endsWith("?"));

@@ -6,6 +6,7 @@ import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
+import { hasMouse } from "@/device/pointer";
 import type { MenuItem } from "./menu";
 
 interface MenuLinkProps {
@@ -64,6 +65,11 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.xs,
   },
-  row: { flexDirection: "row", minHeight: size.target, gap: space.md, paddingHorizontal: space.md },
+  row: {
+    flexDirection: "row",
+    minHeight: hasMouse ? size.mouseRow : size.target,
+    gap: space.md,
+    paddingHorizontal: space.md,
+  },
   active: { borderColor: color.ink },
 });

@@ -51,7 +51,9 @@ function SideMenu({
   // A sidebar lists everything that More does.
   const tabs = isSidebar ? menu.tabs.slice(0, -1) : menu.tabs;
   const groups = isSidebar ? menu.groups : [];
-  const active = activeIn(state, [...menu.tabs, ...groups.flatMap(({ tiles }) => tiles)]);
+  const current = activeIn(state, [...menu.tabs, ...menu.groups.flatMap(({ tiles }) => tiles)]);
+  const isUnderMore = !isSidebar && !tabs.some(({ name }) => name === current);
+  const active = isUnderMore ? tabs.at(-1)?.name : current;
   const link = (item: MenuItem) => (
     <MenuLink
       key={item.name}

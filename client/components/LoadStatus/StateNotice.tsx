@@ -10,6 +10,7 @@ import { useLoadCheck } from "@/hooks/use-load-check";
 import { useNow } from "@/hooks/use-now";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/loads";
+import { useWorkset } from "@/stores/workset";
 import { decisionText } from "@/utils/load-text";
 
 const AGE_TICK_MS = 30_000;
@@ -25,6 +26,7 @@ export default function StateNotice({
   const t = useText();
   const { ago } = useTimeText();
   const { latest, refusal } = useLoadCheck(job.id);
+  const soleDecider = useWorkset((workset) => workset.soleDecider);
   useFastPull(latest?.state === "waiting");
   useNow(AGE_TICK_MS);
 
@@ -45,20 +47,26 @@ export default function StateNotice({
     replaced: undefined,
   }[state];
 
+  const isOwnToDecide = soleDecider && (state === "unsent" || state === "waiting");
+
   return (
     <>
       {refused}
       {concern ? (
         <Notice tone="danger" icon="flag" title={decisionText(concern)} message={concern.reason} />
       ) : null}
-      <Notice {...STATE_LOOKS[state]} title={t(`state.${state}`)} action={action}>
+      <Notice
+        {...STATE_LOOKS[state]}
+        title={t(isOwnToDecide ? "status.yours" : `state.${state}`)}
+        action={action}
+      >
         {decision?.reason ? (
           <Text size="lead" weight="medium">
             {decision.reason}
           </Text>
         ) : null}
         {decision ? <Text>{decisionText(decision)}</Text> : null}
-        {nextStep ? <Text tone="neutral">{nextStep}</Text> : null}
+        {nextStep && !isOwnToDecide ? <Text tone="neutral">{nextStep}</Text> : null}
       </Notice>
     </>
   );

@@ -10,7 +10,7 @@ import {
 import { useTextScale } from "@/device/text-scale";
 import Touchable from ".";
 
-const TITLE_MIN_WIDTH = 170;
+const TITLE_MIN_WIDTH = 140;
 
 interface SurfaceProps {
   onPress?: () => void;

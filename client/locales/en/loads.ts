@@ -99,6 +99,7 @@ export const { useText, t } = defineText("loads", {
   status: {
     unsent: "Saved on this device. The office has not been told yet.",
     waiting: "Sent {{ago}}. Do not leave until it is approved.",
+    yours: "Waiting for your approval",
     justApproved: "Load approved",
     approvedUnsent: "The office will get the check when there is signal.",
     rejected: "Put it right, then check the load again.",

@@ -65,8 +65,9 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       job ? t("proof.queued", { number: job.number }) : t("proof.title"),
     );
     await draft.clear();
-    // The job's own screen says so otherwise, and a toast would cover the pending count.
-    if (!job) toast.success(t("proof.saved"));
+    // Job detail says so itself, where a toast would cover the pending count. Active job moves on.
+    const returnsToJob = job && navigation.getState()?.routes.at(-2)?.name === "JobDetail";
+    if (!returnsToJob) toast.success(t("proof.saved"));
     navigation.goBack();
   };
   const submit = async (): Promise<void> => {

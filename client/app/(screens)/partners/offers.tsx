@@ -34,7 +34,7 @@ export default function Offers(): ReactElement {
       weight: 3,
       cell: ({ job: { number, customer } }) => jobText("list.name", { number, customer }),
     },
-    { title: t("queue.partner"), weight: 2, cell: ({ partner }) => partner.name },
+    { title: t("queue.partner"), weight: 3, cell: ({ partner }) => partner.name },
     { title: t("queue.route"), weight: 4, cell: ({ job }) => <JobRoute job={job} /> },
     {
       title: t("queue.window"),

@@ -73,11 +73,11 @@ export default function Shifts(): ReactElement {
               />
             }
             columns={[
-              { title: t("list.driver"), weight: 3, cell: (shift) => shift.driverName },
-              { title: t("list.vehicle"), weight: 2, cell: (shift) => shift.vehicleRego },
-              { title: t("list.started"), weight: 3, cell: (shift) => dateTime(shift.startAt) },
-              { title: t("list.length"), weight: 2, cell: (shift) => lengthText(shift, now) },
-              { title: t("list.distance"), weight: 2, cell: distanceText },
+              { title: t("list.driver"), weight: 4, cell: (shift) => shift.driverName },
+              { title: t("list.vehicle"), weight: 3, cell: (shift) => shift.vehicleRego },
+              { title: t("list.started"), weight: 4, cell: (shift) => dateTime(shift.startAt) },
+              { title: t("list.length"), weight: 3, cell: (shift) => lengthText(shift, now) },
+              { title: t("list.distance"), weight: 3, cell: distanceText },
               {
                 title: t("list.status"),
                 weight: 4,
