@@ -50,6 +50,10 @@ export const BUILT_IN_CHECKLISTS: Record<ChecklistKind, Checklist> = {
   },
 };
 
+export function isBuiltInChecklist(id: string): boolean {
+  return Object.values(BUILT_IN_CHECKLISTS).some((checklist) => checklist.id === id);
+}
+
 /** The checklist that drivers answer now: the newest published one, or else the built-in one. */
 export function currentChecklist(published: readonly Checklist[], kind: ChecklistKind): Checklist {
   const ofKind = published.filter((checklist) => checklist.kind === kind);

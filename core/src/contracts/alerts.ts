@@ -1,13 +1,10 @@
 import { z } from "zod";
 import { ALERT_KINDS } from "../alerts/kinds";
-import { Id, IsoTime, PageQuery } from "./common";
+import { Id, IsoTime, PageQuery, Scalar } from "./common";
 
 const Kind = z.enum(ALERT_KINDS);
 
-export const AlertDetail = z.record(
-  z.string(),
-  z.union([z.string(), z.number(), z.boolean(), z.null()]),
-);
+export const AlertDetail = z.record(z.string(), Scalar);
 export type AlertDetail = z.infer<typeof AlertDetail>;
 
 export const Alert = z.object({

@@ -65,6 +65,7 @@ export function positionOf({ lat, lng, accuracyM }: Partial<PositionColumns>): P
 // What answers are made of. They list what may be sent, and check no formats, which is slow.
 export const IsoTime = z.string().meta({ format: "date-time" });
 export const IsoDate = z.string().meta({ format: "date" });
+export const Scalar = z.union([z.string(), z.number(), z.boolean(), z.null()]);
 export const Done = z.object({ ok: z.literal(true) });
 
 /** Spread into the answer of a record that a device made. */

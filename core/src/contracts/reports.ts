@@ -3,10 +3,13 @@ import { LIMITS } from "../limits";
 import { ENTITY_NAMES } from "../reports/catalogue";
 import { FIELD_TYPES } from "../reports/fields";
 import { workDaysProblem } from "../reports/filters";
-import { DateInput, Id, IsoTime, Name, PageQuery, TimeZone, Version } from "./common";
+import { DateInput, Id, IsoTime, Name, PageQuery, Scalar, TimeZone, Version } from "./common";
 
 const Key = z.string().max(LIMITS.nameChars);
 const MOST_FIELDS = 100;
+
+/** Only its depth is checked here. What each field takes is the report's own rule. */
+const Filter: z.ZodType<unknown> = z.union([Scalar, z.array(Scalar), z.record(Key, Scalar)]);
 
 const definitionFields = {
   entity: Key,
@@ -15,7 +18,7 @@ const definitionFields = {
    * By field: text to contain, one choice or several, true or false, or `{from, to}` for numbers
    * and for days. An empty list also means none.
    */
-  filters: z.union([z.record(Key, z.unknown()), z.tuple([]).transform(() => ({}))]),
+  filters: z.union([z.record(Key, Filter), z.tuple([]).transform(() => ({}))]),
 };
 
 const Definition = z.object({
@@ -56,7 +59,7 @@ export const ReportPage = z.object({
     }),
   ),
   /** By field. Times are ISO 8601. */
-  items: z.array(z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))),
+  items: z.array(z.record(z.string(), Scalar)),
   nextCursor: z.string().nullable(),
   /** On the first page only. Counting stops at one more than a PDF takes. */
   rowCount: z.number().nullable(),

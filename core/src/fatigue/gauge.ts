@@ -8,7 +8,7 @@ import {
   workUntil,
   type FatigueRecord,
 } from "./record";
-import { clipSpans, joinSpans, totalOf } from "./spans";
+import { clipSpans, covers, joinSpans, totalOf } from "./spans";
 import { isWorkingAt, STAGE_LEAD } from "./warnings";
 
 export const DUTY_STATES = ["working", "break", "off"] as const;
@@ -46,7 +46,7 @@ export function workedBy(record: FatigueRecord, now: number): Worked {
 
 export function dutyStateAt(record: FatigueRecord, now: number): DutyState {
   if (isWorkingAt(record, now)) return "working";
-  return record.shifts.some(({ start, end }) => start <= now && now < end) ? "break" : "off";
+  return record.shifts.some((shift) => covers(shift, now)) ? "break" : "off";
 }
 
 function levelOf(left: number, historyConfirmed: boolean): GaugeLevel {

@@ -8,6 +8,10 @@ export interface Span {
 
 const QUARTER_HOUR = 15 * MINUTE;
 
+export function covers({ start, end }: Span, at: number): boolean {
+  return start <= at && at < end;
+}
+
 /** Joins spans, already in order, that overlap, touch or lie less than `bridge` apart. */
 export function joinSpans(sorted: readonly Span[], bridge = 0): Span[] {
   const joined: Span[] = [];

@@ -5,6 +5,11 @@ export function formatNumber(value: number): string {
   return String(value).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ","));
 }
 
+/** A weight's number, to a tenth of a kilogram. */
+export function formatWeight(kg: number): string {
+  return formatNumber(Math.round(kg * 10) / 10);
+}
+
 export interface NumberRule {
   /** Each suffix that may follow the number, with what it multiplies by: `{ kg: 1, t: 1000 }`. */
   units?: Record<string, number>;

@@ -2,7 +2,7 @@ import { isOnBoard, type JobStatus, type LoadApproval } from "../jobs/states";
 import type { VehicleType } from "../vehicles/types";
 
 /** Over this share above the booked weight, a load goes to a person. */
-const BOOKED_WEIGHT_TOLERANCE_PERCENT = 10;
+export const BOOKED_WEIGHT_TOLERANCE_PERCENT = 10;
 
 export const WEIGHT_SOURCES = ["docket", "weighbridge", "estimate"] as const;
 export type WeightSource = (typeof WEIGHT_SOURCES)[number];

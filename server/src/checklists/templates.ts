@@ -1,4 +1,4 @@
-import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
+import { BUILT_IN_CHECKLISTS, isBuiltInChecklist } from "@tjd/core/checklists/built-in";
 import { CHECKLIST_KINDS, type Checklist, type ChecklistKind } from "@tjd/core/checklists/template";
 import type { ChecklistTemplate, NewChecklistTemplate } from "@tjd/core/contracts/checklists";
 import { checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
@@ -8,9 +8,6 @@ import { newId } from "../db/ids";
 import { toJson } from "../db/table";
 import type { Read, Write } from "../http/context";
 import { insertTemplate, isTemplateIdTaken, newestTemplate } from "./template-queries";
-
-const isBuiltIn = (id: string): boolean =>
-  CHECKLIST_KINDS.some((kind) => BUILT_IN_CHECKLISTS[kind].id === id);
 
 /** Published versions never change: each edit is the next version of its kind. */
 export async function publishTemplate(
@@ -24,7 +21,7 @@ export async function publishTemplate(
   if (stale) return stale;
 
   const id = body.id ?? current?.id ?? newId();
-  if (id !== current?.id && (isBuiltIn(id) || (await isTemplateIdTaken(db, id))))
+  if (id !== current?.id && (isBuiltInChecklist(id) || (await isTemplateIdTaken(db, id))))
     return refuse("id_taken");
   const version = (current?.version ?? 0) + 1;
   const items = body.items.map((item) => ({

@@ -10,3 +10,7 @@ export function nameOf<Name extends string | null = string>(userId: string): Raw
 export function regoOf<Rego extends string | null = string>(vehicleId: string): RawBuilder<Rego> {
   return sql`(select rego from vehicles where vehicles.id = ${sql.ref(vehicleId)})`;
 }
+
+export function firmOf(orgId: string): RawBuilder<string> {
+  return sql`(select name from organisations where organisations.id = ${sql.ref(orgId)})`;
+}

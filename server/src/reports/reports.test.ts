@@ -134,6 +134,7 @@ describe("running a report", () => {
     [{ filters: { pricingNotes: "4" } }, "unknown_filter", "pricingNotes"],
     [{ filters: { status: "lost" } }, "invalid_filter", "Status: Choose from draft"],
     [{ filters: { weightKg: { min: 1 } } }, "invalid_filter", "Weight"],
+    [{ filters: { weightKg: { from: [[1]] } } }, "invalid_input", "filters"],
     [
       { filters: { deliveredAt: { from: WEEK.to, to: WEEK.from } } },
       "invalid_filter",

@@ -1,4 +1,5 @@
 import type { DiaryDay } from "@tjd/core/fatigue/diary";
+import { covers } from "@tjd/core/fatigue/spans";
 import type { FieldName } from "@tjd/core/reports/catalogue";
 import { daysOf, type Report } from "@tjd/core/reports/definition";
 import { passes, type Filter } from "@tjd/core/reports/filters";
@@ -16,7 +17,7 @@ function totalsOf(
   diary: WorkDiary,
   day: DiaryDay,
 ): Record<FieldName<"workDays">, CellValue> {
-  const breaches = diary.breaches.filter(([{ at }]) => at >= day.start && at < day.end);
+  const breaches = diary.breaches.filter(([{ at }]) => covers(day, at));
   const legalBreaches = breaches.filter(([{ basis }]) => basis === "law").length;
   return {
     driver: driver.name,

@@ -1,7 +1,7 @@
 import { diaryDays, groupBreaches, type DiaryDay, type PartKind } from "@tjd/core/fatigue/diary";
 import { readBreach, readLog, type ReadEntry } from "@tjd/core/fatigue/log";
 import type { FatigueRecord } from "@tjd/core/fatigue/record";
-import { totalOf, type Span } from "@tjd/core/fatigue/spans";
+import { covers, totalOf, type Span } from "@tjd/core/fatigue/spans";
 import { spanOf } from "@tjd/core/fatigue/timeline";
 import type { Range } from "@tjd/core/reports/filters";
 import {
@@ -43,7 +43,7 @@ export async function workDiaryOf(
   const { record, entries } = readLog(log);
   const dayCount = Math.min(daysBetween(from, to), daysBetween(from, dateIn(driver.zone, now))) + 1;
   const dates = Array.from({ length: dayCount }, (_, index) => plusDays(from, index));
-  const isWithin = (at: number): boolean => at >= start && at < end;
+  const isWithin = (at: number): boolean => covers({ start, end }, at);
   const filed = log.fatigue.breaches.map(readBreach).filter(({ at }) => isWithin(at));
   return {
     start,

@@ -1,4 +1,4 @@
-import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
+import { isBuiltInChecklist } from "@tjd/core/checklists/built-in";
 import type { ChecklistResponse } from "@tjd/core/contracts/checklists";
 import { inWords } from "@tjd/core/reports/values";
 import type { Block } from "../pdf/content";
@@ -21,6 +21,5 @@ export function answerPhotos({ answers }: ChecklistResponse): Labelled[] {
 }
 
 export function versionText({ templateId, templateVersion }: ChecklistResponse): string {
-  const isBuiltIn = Object.values(BUILT_IN_CHECKLISTS).some(({ id }) => id === templateId);
-  return `${isBuiltIn ? "Built-in version" : "Version"} ${templateVersion}`;
+  return `${isBuiltInChecklist(templateId) ? "Built-in version" : "Version"} ${templateVersion}`;
 }

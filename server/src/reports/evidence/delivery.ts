@@ -1,6 +1,7 @@
 import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { EXCEPTION_PHRASES, FAILURE_PHRASES, type ProofState } from "@tjd/core/deliveries/outcomes";
+import { isSubcontracted } from "@tjd/core/partners/offers";
 import { inWords } from "@tjd/core/reports/values";
 import type { Read } from "../../http/context";
 import type { Block, Fact } from "../pdf/content";
@@ -17,14 +18,13 @@ const STATE_WARNINGS: Record<ProofState, string | null> = {
 
 /** Never the pricing notes: these files go to customers and auditors. */
 export function consignmentFacts(job: Job): Fact[] {
-  const isSubcontracted = job.ownerOrgId !== job.assigneeOrgId;
   return [
     ["Customer", job.customer],
     ["Reference", job.reference],
     ["Pickup", job.pickup.address],
     ["Drop", job.drop.address],
     ["Load", lines(job.loadDesc, kg(job.weightKg), job.dangerousGoods && "Dangerous goods")],
-    ["Booked by", isSubcontracted ? job.ownerName : null],
+    ["Booked by", isSubcontracted(job) ? job.ownerName : null],
     ["Carried by", job.assigneeName],
     ["Vehicle", [job.vehicleRego, ...job.trailerRegos].filter(Boolean).join(" + ")],
   ];

@@ -1,6 +1,7 @@
 import type { LoadCheck, LoadDecision } from "@tjd/core/contracts/loads";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
 import type { LoadFailure } from "@tjd/core/loads/failures";
+import { BOOKED_WEIGHT_TOLERANCE_PERCENT } from "@tjd/core/loads/weight";
 import { inWords } from "@tjd/core/reports/values";
 import type { Read } from "../../http/context";
 import { loadHistoryOf } from "../../loads/records";
@@ -11,7 +12,7 @@ import { clockDoubt, kg, lines, positionText, when } from "./wording";
 
 const PLAIN_FAILURES = {
   over_payload: "Over the payload limit",
-  over_booked: "More than 10% above the booked weight",
+  over_booked: `More than ${BOOKED_WEIGHT_TOLERANCE_PERCENT}% above the booked weight`,
   goods_undeclared: "Dangerous goods not declared on the job",
   goods_not_found: "Declared dangerous goods not reported",
   goods_details_missing: "Dangerous goods details missing",

@@ -1,4 +1,4 @@
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatWeight } from "@tjd/core/fields/numbers";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import type { ClockFlag } from "@tjd/core/time/device-clock";
 import { formatDateTime } from "@tjd/core/time/format";
@@ -14,7 +14,7 @@ type Part = string | false | null | undefined;
 
 export const lines = (...parts: Part[]): string => parts.filter(Boolean).join("\n");
 
-export const kg = (weight: number): string => `${formatNumber(Math.round(weight * 10) / 10)} kg`;
+export const kg = (weight: number): string => `${formatWeight(weight)} kg`;
 
 export function when({ caller }: Read, time: string): string {
   return formatDateTime(caller.timezone, Date.parse(time));

@@ -2,7 +2,7 @@ import type { DiaryDay, PartKind } from "@tjd/core/fatigue/diary";
 import { explainBreach, NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import type { ReadEntry } from "@tjd/core/fatigue/log";
 import { isHistoryConfirmed } from "@tjd/core/fatigue/record";
-import type { Span } from "@tjd/core/fatigue/spans";
+import { covers, type Span } from "@tjd/core/fatigue/spans";
 import { originalOf, spanOf } from "@tjd/core/fatigue/timeline";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { describeDays } from "@tjd/core/reports/filters";
@@ -100,7 +100,7 @@ function breachRow(
 function dayRow(diary: WorkDiary, day: DiaryDay): string[] {
   const { zone } = diary.record;
   const clock = (at: number): string => (at === day.end ? "24:00" : formatTime(zone, at));
-  const isInDay = (at: number): boolean => at >= day.start && at < day.end;
+  const isInDay = (at: number): boolean => covers(day, at);
   const starting = diary.entries.filter(({ startAt }) => isInDay(startAt));
   const unknownMin = minutesOf(day, "unknown");
   return [

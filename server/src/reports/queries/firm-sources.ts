@@ -3,8 +3,9 @@ import { DOCUMENT_STATUSES } from "@tjd/core/compliance/kinds";
 import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
 import { sql } from "kysely";
+import { firmOf, nameOf, regoOf } from "../../db/names";
 import type { Read } from "../../http/context";
-import { column, columnsOf, firmOf, nameOf, regoOf, whether, type Source } from "./source";
+import { column, columnsOf, whether, type Source } from "./source";
 
 export function shifts({ caller }: Read): Source<"shifts"> {
   return {

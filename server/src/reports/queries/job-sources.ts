@@ -1,15 +1,7 @@
 import { sql } from "kysely";
+import { firmOf, nameOf, regoOf } from "../../db/names";
 import type { Read } from "../../http/context";
-import {
-  column,
-  columnsOf,
-  firmOf,
-  nameOf,
-  regoOf,
-  whether,
-  type Source,
-  type Sql,
-} from "./source";
+import { column, columnsOf, whether, type Source, type Sql } from "./source";
 
 const ofProof = (name: string): Sql =>
   sql`(select ${sql.ref(name)} from proofs where proofs.id = j."proofId")`;

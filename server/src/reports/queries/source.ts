@@ -19,15 +19,6 @@ export interface Source<Name extends EntityName = EntityName> {
 
 export const column = (name: string): Sql => sql.ref(name);
 
-export const nameOf = (userId: string): Sql =>
-  sql`(select name from users where users.id = ${sql.ref(userId)})`;
-
-export const regoOf = (vehicleId: string): Sql =>
-  sql`(select rego from vehicles where vehicles.id = ${sql.ref(vehicleId)})`;
-
-export const firmOf = (orgId: string): Sql =>
-  sql`(select name from organisations where organisations.id = ${sql.ref(orgId)})`;
-
 /** 1, 0, or null when the condition is unknown. */
 export const whether = (condition: Sql): Sql => sql`cast((${condition}) as integer)`;
 
