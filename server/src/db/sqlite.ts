@@ -16,6 +16,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Db } from "./schema";
 
 const LONGEST_TURN_MS = 10;
+const CACHE_KIBIBYTES = 64 * 1024;
 
 class LockingDriver extends SqliteDriver {
   private turnStartedAt: number | undefined;
@@ -78,6 +79,7 @@ export function openSqlite(path: string): Db {
   switchToWal(sqlite);
   // In WAL mode the library's default skips the flush, and a power cut loses acknowledged writes.
   sqlite.pragma("synchronous = FULL");
+  sqlite.pragma(`cache_size = -${CACHE_KIBIBYTES}`);
   const statements = new LRUCache<string, Database.Statement>({
     max: 1_000,
     memoMethod: (text) => sqlite.prepare(text),

@@ -72,9 +72,19 @@ function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilab
   const onePage = (side: Jobs): Jobs =>
     db.selectFrom(keyset(side, order, query).as("jobs")).selectAll() as unknown as Jobs;
   const carried = jobs.where("assigneeOrgId", "=", orgId);
-  const subcontracted = jobs
+  let subcontracted = jobs
     .where("ownerOrgId", "=", orgId)
     .whereRef("ownerOrgId", "<>", "assigneeOrgId");
+  // No index serves these filters, so the second scan stops where the first one's page does.
+  if (query.search || query.status === "delivered") {
+    const starts = keyset(carried, order, query).clearSelect().select("windowStart");
+    const pageEnd = starts.limit(sql.lit(1)).offset(sql.lit(query.limit));
+    subcontracted = subcontracted.where(
+      order.direction === "desc"
+        ? sql<boolean>`"windowStart" >= coalesce(${pageEnd}, 0)`
+        : sql<boolean>`"windowStart" <= coalesce(${pageEnd}, ${sql.lit(Number.MAX_SAFE_INTEGER)})`,
+    );
+  }
   const both = db.selectFrom(onePage(carried).unionAll(onePage(subcontracted)).as("jobs"));
   return keyset(both.selectAll().select(NAMES), order, { limit: query.limit });
 }

@@ -38,3 +38,21 @@ test("a firm finds a job once it carries it, and not before", async () => {
   await answerOffer(carrier, offer, "accepted");
   expect([await finder(carrier)("harbour"), await finder(owner)("harbour")]).toEqual([[1], [1]]);
 });
+
+test("pages of a search hold carried and subcontracted jobs in one order, either way round", async () => {
+  const [owner, carrier] = [await signUpFirm(server), await signUpFirm(server)];
+  await linkFirms(owner, carrier);
+  for (let place = 1; place <= 7; place++) {
+    const windowStart = new Date(server.now() + place * 1000).toISOString();
+    const job = await addJob(owner, { windowStart, reference: "%" });
+    if (place % 3 === 1)
+      await answerOffer(carrier, await offerJob(owner, job, carrier), "accepted");
+  }
+  const pagedThrough = async (order, cursor = "") => {
+    const page = await owner.get(`/jobs?search=%25&limit=2&order=${order}&cursor=${cursor}`);
+    const rest = page.nextCursor ? await pagedThrough(order, page.nextCursor) : [];
+    return [...page.items.map((job) => job.number), ...rest];
+  };
+  expect(await pagedThrough("earliest")).toEqual([1, 2, 3, 4, 5, 6, 7]);
+  expect(await pagedThrough("latest")).toEqual([7, 6, 5, 4, 3, 2, 1]);
+});
