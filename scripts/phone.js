@@ -12,13 +12,13 @@ await main(async () => {
   }
   const apiUrl = process.env.API_URL ?? `http://${address}:${process.env.PORT ?? 3000}/api`;
   await ensureInstalled();
+  const serverHint = `Start it where the phone can reach it, in another terminal, or set API_URL:
+  HOST=${address} npm start`;
   console.log(`
-The phone will use ${apiUrl} (set API_URL for another server).
-
-1. Start the server where the phone can reach it, in another terminal:
-     HOST=${address ?? "0.0.0.0"} npm start
-2. Install a development build. Expo Go lacks the background location and alarms.
-     cd client && npx expo run:android --device --no-bundler    (or run:ios)
+The phone will use the server at ${apiUrl}
+${process.env.API_URL ? "" : serverHint}
+Install a debug build on the phone, as Expo Go lacks background location and alarms:
+  cd client && npx expo run:android --device --no-bundler    (or run:ios)
 `);
   await expo(["start", "--dev-client", ...process.argv.slice(2)], { env: { API_URL: apiUrl } });
 });
