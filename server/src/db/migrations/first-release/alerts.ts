@@ -34,6 +34,10 @@ export const alertsTables = {
         ["orgId", "kind", "createdAt", "id"],
         { on: ["orgId", "kind", "createdAt", "id"], where: OPEN },
         { on: ["driverId", "createdAt", "id"], where: '"driverId" is not null' },
+        {
+          on: ["driverId", "orgId", "createdAt", "id"],
+          where: `"driverId" is not null and "audience" <> 'driver'`,
+        },
         ["refId", "orgId", "createdAt", "id"],
         { on: ["jobId", "orgId", "createdAt", "id"], where: '"jobId" is not null' },
         { on: ["shiftId", "orgId", "createdAt", "id"], where: '"shiftId" is not null' },
