@@ -2,7 +2,7 @@ import type { Notice } from "@tjd/core/fatigue/warnings";
 import { create } from "zustand";
 import type { NoticePermission } from "@/device/notification-types";
 
-export interface FatigueState {
+interface FatigueState {
   /** The most urgent warning for the work now under way. */
   notice: Notice | null;
   permission: NoticePermission | null;

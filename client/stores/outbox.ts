@@ -44,7 +44,7 @@ export function syncNow(): Promise<void> {
   return runSync(true);
 }
 
-export type QueuedItem<Payload> = OutboxItem & { payload: Payload };
+type QueuedItem<Payload> = OutboxItem & { payload: Payload };
 
 /** The items of one operation that are still in the outbox, oldest first. */
 export function useQueued<Payload>({ name }: Operation<Payload>): QueuedItem<Payload>[] {

@@ -5,9 +5,9 @@ import { create } from "zustand";
  * `expired` shows Sign-in but keeps the user, so that an open shift keeps its GPS logging and its
  * break warnings until they sign in again.
  */
-export type SessionStatus = "restoring" | "signedOut" | "expired" | "signedIn";
+type SessionStatus = "restoring" | "signedOut" | "expired" | "signedIn";
 
-export interface SessionState {
+interface SessionState {
   status: SessionStatus;
   user: User | null;
 }

@@ -11,6 +11,7 @@ import type { ClockMemory } from "@/sync/steady-clock";
 import { OUTBOXES, storageKeys } from "@/sync/storage-keys";
 import { closeEngine, openEngine, reportFault } from "./engine";
 import { useSession } from "./session-state";
+import { waitAtMost } from "./wait-at-most";
 
 export { useSession };
 
@@ -77,7 +78,7 @@ async function mayOpenBrowser(user: User): Promise<boolean> {
     () => false,
   );
   if (!can(user, "drive")) return refreshed;
-  await Promise.race([refreshed, new Promise((resolve) => setTimeout(resolve, RESUME_WAIT_MS))]);
+  await waitAtMost(RESUME_WAIT_MS, refreshed);
   return useSession.getState().status !== "expired";
 }
 

@@ -24,6 +24,7 @@ import {
 import { forgetFixes, rememberFixes } from "./position";
 import { restoreSession, useSession } from "./session";
 import { refreshPermission, useTracking } from "./tracking-state";
+import { waitAtMost } from "./wait-at-most";
 import { getWorkset, onWorksetChange } from "./workset";
 
 export { useTracking };
@@ -126,13 +127,13 @@ async function logFixes(fixes: GpsPoint[]): Promise<void> {
 export async function flagSignOut(): Promise<void> {
   const duty = dutyOf(getWorkset());
   if (!duty) return;
-  await Promise.race([
+  await waitAtMost(
+    SIGN_OUT_WAIT_MS,
     withLock(LOCK, async () => {
       await tracker.settle(duty, "signed_out");
       await uploadPoints();
     }).catch(reportFault),
-    new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS)),
-  ]);
+  );
 }
 
 /** Call it once as the app loads, outside React: the background task must exist by then. */

@@ -8,7 +8,7 @@ import { t } from "@/locales/en/sync";
  * - `signedOut`: the request needs a new sign-in.
  * - `fault`: the server broke while answering.
  */
-export type ApiErrorKind = "refused" | "unreachable" | "signedOut" | "fault";
+type ApiErrorKind = "refused" | "unreachable" | "signedOut" | "fault";
 
 /** Why a call failed. Its message is fit to show. */
 export class ApiError extends Error {

@@ -1,4 +1,4 @@
-export interface Coalesced {
+interface Coalesced {
   (): Promise<void>;
   /** Waits for the run in progress, if there is one, without asking for another. */
   idle(): Promise<void>;

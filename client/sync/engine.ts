@@ -40,7 +40,7 @@ export interface SyncState {
   shutOut: boolean;
 }
 
-export interface EnginePorts {
+interface EnginePorts {
   userId: string;
   drives(): boolean;
   /** Bound to this user, so that their items never go under another's token. */

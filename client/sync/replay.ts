@@ -4,7 +4,7 @@ import type { OutboxItem } from "./outbox/item";
 import type { OperationRegistry } from "./registry";
 
 /** `added` says that the items are those of the last call, and this one. */
-export type Replay = (
+type Replay = (
   own: OwnWork,
   firm: Firm,
   items: readonly OutboxItem[],

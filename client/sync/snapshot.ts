@@ -3,7 +3,7 @@ import type { Api, Tagged } from "./api/api";
 import type { Records } from "./records";
 import { storageKeys } from "./storage-keys";
 
-export interface Pulled {
+interface Pulled {
   own?: Tagged<OwnWork>;
   firm?: Tagged<Firm>;
   pulledAt?: number;
@@ -26,7 +26,7 @@ interface Stamp {
 
 const PARTS = ["own", "firm"] as const;
 
-export interface SnapshotPorts {
+interface SnapshotPorts {
   userId: string;
   records: Records;
   api: Api;

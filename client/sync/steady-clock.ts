@@ -4,7 +4,7 @@ import { MINUTE } from "@tjd/core/time/units";
 /** The two clocks may part by this much between readings without anyone having changed one. */
 const JUMP_MS = MINUTE / 2;
 
-export interface ClockSources {
+interface ClockSources {
   wall(): number;
   /** Cannot be set, but stands still while the device sleeps and restarts with the app. */
   monotonic(): number;

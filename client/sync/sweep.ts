@@ -6,7 +6,7 @@ const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 /** A photo that was just taken is named by nothing until its form is next saved. */
 const GRACE_MS = DAY;
 
-export interface SweepPorts {
+interface SweepPorts {
   records: Records;
   files: { keys(): Promise<string[]>; remove(keys: string[]): Promise<void> };
   now(): number;

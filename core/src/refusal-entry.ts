@@ -1,4 +1,4 @@
-export interface RefusalEntry {
+interface RefusalEntry {
   status: 400 | 401 | 403 | 404 | 409 | 413 | 415 | 429;
   /** A sentence that the reader can act on. */
   reason: string | ((...details: never[]) => string);

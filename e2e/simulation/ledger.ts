@@ -44,7 +44,7 @@ const PLACES: Record<ActionKind, Place> = {
 const REFUSED: Place = { table: "refusedRecords", user: "userId", time: "at" };
 const CONFLICTS: Place = { ...proof, where: '"refusedReason" is not null' };
 
-export interface Copies {
+interface Copies {
   applied: number;
   /** Recorded, but not applied. */
   refused: number;

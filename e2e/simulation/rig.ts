@@ -13,7 +13,7 @@ import { deliver, lineOf, noSignal, responseTo, type Request } from "./wire";
 export const TAP_EVERY_MS = 4 * MINUTE;
 
 /** Answers a request in the server's place, or gives undefined to let it through. */
-export type Meddler = (
+type Meddler = (
   request: Request,
   serve: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse> | AxiosResponse | undefined;

@@ -15,7 +15,7 @@ import { judge, labelOf } from "./verdict";
 
 const MOST_TURNS = 5_000;
 
-export interface RunOptions {
+interface RunOptions {
   note(event: string, detail?: string): void;
   /** Runs after each request that reaches the server. */
   afterServer(): Promise<void>;

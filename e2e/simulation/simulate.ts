@@ -6,7 +6,7 @@ import { Run } from "./run";
 /** Each seed has a firm of its own. A new server now and then keeps memory level. */
 const SEEDS_PER_SERVER = 250;
 
-export interface Simulation {
+interface Simulation {
   firstSeed: number;
   seeds: number;
   /** Forgets each receipt as soon as it is written, to show that the checks can fail. */
@@ -20,7 +20,7 @@ export interface Failure {
   story: string[];
 }
 
-export interface Findings {
+interface Findings {
   failures: Failure[];
   /** How often each action and each fault came up. */
   tally: Record<string, number>;

@@ -2,7 +2,7 @@ import type { StoredFile } from "@/sync/stored-file";
 import * as act from "./actions";
 import type { Rig } from "./rig";
 
-export interface Workday {
+interface Workday {
   /** Indexes into the depot's jobs. Each takes six actions. */
   jobs: number[];
   /** Each takes two actions. */

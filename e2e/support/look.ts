@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { SIZES } from "./browser";
 
 /** Fails on any serious or critical accessibility finding in what the page is showing. */
-export async function expectAccessible(page: Page): Promise<void> {
+async function expectAccessible(page: Page): Promise<void> {
   // Legacy mode checks in place, without opening a second page.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import type { Demo } from "../../demo/seed";
 import { filesUnder, fromRoot } from "../../scripts/lib/paths.js";
 
-export type Area = "signed-out" | "driver" | "office";
+type Area = "signed-out" | "driver" | "office";
 
 /** The paths in an area's screen lists. They are read as text, since only the app can import them. */
 export function screenPaths(area: Area): string[] {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-export interface ShiftCheck {
+interface ShiftCheck {
   /** Leave it out to keep the vehicle that the app offers. */
   rego?: string;
   odometer?: string;

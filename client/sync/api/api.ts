@@ -17,7 +17,7 @@ export interface Tagged<Body> {
   body: Body;
 }
 
-export interface UploadOptions {
+interface UploadOptions {
   /** Stores the file under this key in place of its own, to fill a "File missing" placeholder. */
   asKey?: string;
   onProgress?: (fraction: number) => void;

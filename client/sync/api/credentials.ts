@@ -3,7 +3,7 @@ import type { AxiosInstance } from "axios";
 import { ApiError, isFinalRefusal } from "../api-error";
 import type { TokenStore, WithLock } from "../ports";
 
-export interface CredentialPorts {
+interface CredentialPorts {
   /** Sends no token. */
   http: AxiosInstance;
   tokens: TokenStore;

@@ -12,7 +12,7 @@ export interface ChunkStore {
   remove(name: string): Promise<void>;
 }
 
-export interface Logged {
+interface Logged {
   points: GpsPoint[];
   changes: (TrackingChange & { deviceId: string })[];
 }

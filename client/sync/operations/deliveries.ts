@@ -8,7 +8,7 @@ import { defineOperation, type Operation } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
 import { jobSubject, withJob, type JobRecord } from "./jobs";
 
-export interface ProofDetails {
+interface ProofDetails {
   receiverName: string;
   signature: StoredFile | null;
   photos: StoredFile[];

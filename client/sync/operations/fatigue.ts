@@ -26,7 +26,7 @@ function withEntries(workset: Workset, queued: QueuedEntry[]): Workset {
   return { ...workset, workRest: [...workset.workRest, ...entries] };
 }
 
-export interface WorkRestSwitch {
+interface WorkRestSwitch {
   id: string;
   shiftId: string | null;
   kind: EntryKind;
@@ -41,7 +41,7 @@ export const switchWorkRest = defineOperation<WorkRestSwitch>({
     withEntries(workset, [{ ...entry, source: "logged", madeAt: entry.startAt }]),
 });
 
-export interface Amendment {
+interface Amendment {
   id: string;
   kind: EntryKind;
   startAt: string;

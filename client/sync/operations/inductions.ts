@@ -18,14 +18,14 @@ export interface AttemptPayload extends Files {
   completedAt: string;
 }
 
-export interface ReplacementPayload extends Files {
+interface ReplacementPayload extends Files {
   id: string;
   inductionId: string;
   recordId: string;
   at: string;
 }
 
-export const inductionSubject = ({ inductionId }: { inductionId: string }): string =>
+const inductionSubject = ({ inductionId }: { inductionId: string }): string =>
   `induction:${inductionId}`;
 
 function filesAwaitingReview({ uploads, files }: Files, earlier: InductionFile[]): InductionFile[] {

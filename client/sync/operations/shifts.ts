@@ -53,7 +53,7 @@ function withClosed(
   return withReading(closed, shift.vehicleId, closing.endOdometer);
 }
 
-export interface ShiftStart {
+interface ShiftStart {
   id: string;
   vehicleId: string;
   trailerIds: string[];
@@ -103,7 +103,7 @@ export const startShift = defineOperation<ShiftStart>({
   },
 });
 
-export interface ShiftFinish {
+interface ShiftFinish {
   shiftId: string;
   endAt: string;
   previousEndAt: string | null;
@@ -122,7 +122,7 @@ export const endShift = defineOperation<ShiftFinish>({
   },
 });
 
-export type ShiftOverride = { id: string; shiftId: string; checkId: string; at: string } & (
+type ShiftOverride = { id: string; shiftId: string; checkId: string; at: string } & (
   { proof: ReadBackProof } | { note: string }
 );
 
@@ -146,7 +146,7 @@ export const overrideShift = defineOperation<ShiftOverride>({
   },
 });
 
-export interface TrailerSwap {
+interface TrailerSwap {
   id: string;
   shiftId: string;
   at: string;

@@ -1,7 +1,7 @@
 import type { OperationRegistry } from "../registry";
 import type { StoredFile } from "../stored-file";
 
-export type ItemState = "waiting" | "failed" | "sent" | "refused";
+type ItemState = "waiting" | "failed" | "sent" | "refused";
 
 /** What has become of one of an item's files. A file with no entry has yet to be uploaded. */
 export type FileOutcome =

@@ -3,7 +3,7 @@ import type { Records } from "../records";
 import { storageKeys } from "../storage-keys";
 import type { OutboxItem } from "./item";
 
-export interface QueuePorts {
+interface QueuePorts {
   userId: string;
   records: Records;
   withLock: WithLock;
@@ -15,7 +15,7 @@ export interface QueuePorts {
   onFault(error: unknown): void;
 }
 
-export type NewItem = Pick<OutboxItem, "op" | "payload" | "label" | "createdAt" | "clockJumped">;
+type NewItem = Pick<OutboxItem, "op" | "payload" | "label" | "createdAt" | "clockJumped">;
 
 /** One user's items, oldest first, each under a key of its own. */
 export interface Queue {

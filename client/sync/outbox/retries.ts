@@ -8,7 +8,7 @@ export const MAX_RETRIES = 5;
 const FIRST_WAIT_MS = SECOND;
 const LONGEST_WAIT_MS = MINUTE;
 
-export interface RetryPorts {
+interface RetryPorts {
   api: Api;
   queue: Queue;
   now(): number;

@@ -6,7 +6,7 @@ import { inSendingOrder } from "./order";
 import type { Queue } from "./queue";
 import { MAX_RETRIES, type Retries } from "./retries";
 
-export interface SenderPorts {
+interface SenderPorts {
   api: Api;
   queue: Queue;
   retries: Retries;

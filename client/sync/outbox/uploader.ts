@@ -10,7 +10,7 @@ import type { Retries } from "./retries";
 /** Enough that one slow file holds up no other job, and few enough that each keeps moving. */
 const SUBJECTS_AT_ONCE = 3;
 
-export interface UploaderPorts {
+interface UploaderPorts {
   api: Api;
   queue: Queue;
   retries: Retries;
@@ -23,7 +23,7 @@ export interface UploaderPorts {
   onFault(error: unknown): void;
 }
 
-export interface Uploader {
+interface Uploader {
   start(): void;
   busy(): boolean;
   idle(): Promise<void>;

@@ -1,6 +1,6 @@
 import { refuse, type Refusal } from "../refusals";
 
-export interface Approval {
+interface Approval {
   approverId: string;
   /** Whose load, shift, induction, licence or amendment it is. */
   ownerId: string;

@@ -15,12 +15,12 @@ export const CODE_PURPOSES = ["load", "load_with_failures", "shift"] as const;
 export type CodePurpose = (typeof CODE_PURPOSES)[number];
 
 const CODE_DIGITS = 6;
-export const TRIES_PER_REQUEST = 5;
+const TRIES_PER_REQUEST = 5;
 const SUBJECT_DIGITS = 6;
 const CHECK_DIGITS = 2;
 const REQUEST_DIGITS = 1 + SUBJECT_DIGITS + CHECK_DIGITS;
 
-export interface CodeRequest {
+interface CodeRequest {
   purpose: CodePurpose;
   /** The load check or shift that the code is for. */
   subjectId: string;

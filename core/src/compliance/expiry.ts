@@ -41,7 +41,7 @@ export function documentState(
 /** Days left at which an alert falls due; -1 is the morning after the last valid day. */
 export const ALERT_AT_DAYS_LEFT = [DUE_WITHIN_DAYS, 7, -1];
 
-export interface ExpiryAlerts {
+interface ExpiryAlerts {
   /** The latest alert that has fallen due, as its days left. Earlier ones are overtaken. */
   reached: number | null;
   nextAt: number | null;

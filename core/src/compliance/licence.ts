@@ -10,7 +10,7 @@ export interface HeldDocument {
   licenceClass: LicenceClass | null;
 }
 
-export type LicenceStanding =
+type LicenceStanding =
   | { state: "missing"; expiresAt: null; licenceClass: null }
   | { state: ExpiryState; expiresAt: CalendarDate; licenceClass: LicenceClass | null };
 

@@ -67,7 +67,7 @@ export const ChecklistTemplateQuery = PageQuery.extend({ kind: Kind.optional() }
 
 export const CurrentChecklistQuery = z.object({ kind: Kind });
 
-export const AnswersInput = z
+const AnswersInput = z
   .array(
     z.object({
       itemId: ItemId,

@@ -77,7 +77,7 @@ export const NewDeclaration = z.object({
 });
 export type NewDeclaration = z.input<typeof NewDeclaration>;
 
-export const BREACH_CLEARANCES = ["amendment", "late_entry"] as const;
+const BREACH_CLEARANCES = ["amendment", "late_entry"] as const;
 export type BreachClearance = (typeof BREACH_CLEARANCES)[number];
 
 export const FatigueBreach = z.object({
@@ -205,7 +205,7 @@ export type DriverFatiguePatch = z.input<typeof DriverFatiguePatch>;
 
 export const BreachQuery = PageQuery.extend({ driverId: Id.optional(), basis: Basis.optional() });
 
-export const MOST_ROSTER_ENTRIES = 20_000;
+const MOST_ROSTER_ENTRIES = 20_000;
 
 export const RosterCheck = z.object({
   timezone: TimeZone,

@@ -18,8 +18,8 @@ const Fix = z.object({
 });
 export type Fix = z.infer<typeof Fix>;
 
-export const GpsPoint = Fix.extend({ id: z.string(), driverId: z.string(), shiftId: z.string() });
-export type GpsPoint = z.infer<typeof GpsPoint>;
+const GpsPoint = Fix.extend({ id: z.string(), driverId: z.string(), shiftId: z.string() });
+type GpsPoint = z.infer<typeof GpsPoint>;
 
 const SentPoint = Fix.partial({ speedKmh: true, accuracyM: true }).extend({
   mocked: z.boolean().optional(),

@@ -8,9 +8,9 @@ import { countsAt, rosterRecord, STANDARD_VERSION, workUntil, type FatigueRecord
 import { RULE_IDS, type RuleId } from "./rules";
 import type { Span } from "./spans";
 
-export const MOST_ROSTER_DAYS = 400;
+const MOST_ROSTER_DAYS = 400;
 
-export interface Roster {
+interface Roster {
   zone: Zone;
   work: Span[];
   now: number;
@@ -18,7 +18,7 @@ export interface Roster {
   counting: "law" | "spec";
 }
 
-export interface RosterResult {
+interface RosterResult {
   /** The first breach of each rule, earliest first. */
   breaches: { rule: RuleId; at: number }[];
   workLeftMin: number;

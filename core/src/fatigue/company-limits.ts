@@ -3,7 +3,7 @@ import { problem, type Parser } from "../fields/parsed";
 import { formatDuration } from "../time/format";
 import { STANDARD_LIMITS, type CompanyLimits } from "./rules";
 
-export type LimitField = Exclude<keyof CompanyLimits, "rolling24h">;
+type LimitField = Exclude<keyof CompanyLimits, "rolling24h">;
 
 const minutes = (min: number, max: number): NumberRule => ({ whole: true, min, max });
 

@@ -8,7 +8,7 @@ import {
 import { LEGAL_COUNT } from "./rules";
 import type { Entry, EntryKind } from "./timeline";
 
-export interface Unconfirmed {
+interface Unconfirmed {
   /** A new driver's last 14 days, or the time since the last shift. */
   kind: "history" | "between_shifts";
   from: number;

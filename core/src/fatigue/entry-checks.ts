@@ -3,10 +3,10 @@ import { CLOCK_TOLERANCE } from "../time/device-clock";
 import { DAY } from "../time/units";
 import { HISTORY_NEEDED } from "./record";
 
-export const DRIVER_AMENDS_DAYS = 7;
+const DRIVER_AMENDS_DAYS = 7;
 export const MOST_DECLARED_SPANS = 200;
 
-export interface TypedSpan {
+interface TypedSpan {
   startAt: number;
   /** Null when it is still going. */
   endAt: number | null;
@@ -17,7 +17,7 @@ export function checkRunsForwards({ startAt, endAt }: TypedSpan): Refusal | null
 }
 
 /** For a span that a person typed at `madeAt`. */
-export function checkTypedSpan({ startAt, endAt }: TypedSpan, madeAt: number): Refusal | null {
+function checkTypedSpan({ startAt, endAt }: TypedSpan, madeAt: number): Refusal | null {
   if (startAt > madeAt) return atField("startAt", refuse("span_in_future"));
   const backwards = checkRunsForwards({ startAt, endAt });
   if (backwards) return backwards;
@@ -43,7 +43,7 @@ export function checkAmendment(
 
 type PastSpan = TypedSpan & { endAt: number };
 
-export function checkDeclaredWork(work: PastSpan, declared: PastSpan): Refusal | null {
+function checkDeclaredWork(work: PastSpan, declared: PastSpan): Refusal | null {
   const backwards = checkRunsForwards(work);
   if (backwards) return backwards;
   if (work.startAt < declared.startAt)

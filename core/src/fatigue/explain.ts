@@ -60,7 +60,7 @@ export function explainBreach(breach: Breach, zone: Zone): string {
   return `The ${period} held ${formatDuration(measured)} of ${counted}, passing the limit of ${formatDuration(allowed)} at ${at}.`;
 }
 
-export interface NoticeText {
+interface NoticeText {
   title: string;
   body: string;
 }

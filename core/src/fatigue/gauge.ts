@@ -12,13 +12,13 @@ import { clipSpans, covers, joinSpans, totalOf } from "./spans";
 import { isWorkingAt, STAGE_LEAD } from "./warnings";
 
 export const DUTY_STATES = ["working", "break", "off"] as const;
-export type DutyState = (typeof DUTY_STATES)[number];
+type DutyState = (typeof DUTY_STATES)[number];
 
 /** "unknown" takes the place of "ok" until the driver's history is confirmed. */
 export const GAUGE_LEVELS = ["ok", "unknown", "warning", "limit"] as const;
 export type GaugeLevel = (typeof GAUGE_LEVELS)[number];
 
-export interface Gauge {
+interface Gauge {
   state: DutyState;
   /** When the present work or rest began; null for a driver with no work on record. */
   since: number | null;
@@ -82,7 +82,7 @@ export function readGauge(record: FatigueRecord, now: number): Gauge {
 }
 
 /** When a rest ends, and the work that is available then. */
-export interface RestOutcome {
+interface RestOutcome {
   at: number;
   /** The rest still to take, rounded up. */
   restMin: number;

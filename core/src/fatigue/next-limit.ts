@@ -72,7 +72,7 @@ export function restMilestones({ zone, work }: Worked, { count, rule }: Failure)
   return [stoppedAt + count.restBlock, ...longRests];
 }
 
-export interface Restart {
+interface Restart {
   at: number;
   /** The limit that work from then would reach first. */
   limit: Failure;

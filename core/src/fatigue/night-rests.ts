@@ -45,7 +45,7 @@ function dayOf(zone: Zone, at: number): number {
 }
 
 /** When a rest that runs on from `from` completes its first night rest. */
-export function nextNightRest(zone: Zone, from: number): number {
+function nextNightRest(zone: Zone, from: number): number {
   const today = dayOf(zone, from);
   const thisMorning = nightEnding(zone, today);
   const night = from + NIGHT_REST <= thisMorning.end ? thisMorning : nightEnding(zone, today + 1);

@@ -11,8 +11,8 @@ export const STAGE_LEAD = {
   reached: 0,
   exceeded: -MINUTE,
 } as const;
-export type Stage = keyof typeof STAGE_LEAD;
-export const STAGES = Object.keys(STAGE_LEAD) as [Stage, ...Stage[]];
+type Stage = keyof typeof STAGE_LEAD;
+const STAGES = Object.keys(STAGE_LEAD) as [Stage, ...Stage[]];
 
 /** Given ahead of the limit, while there is still time to stop. */
 export const isWarningStage = (stage: Stage): boolean => STAGE_LEAD[stage] > 0;

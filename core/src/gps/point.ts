@@ -11,7 +11,7 @@ export type GpsPoint = Coordinates & {
   misdated: boolean;
 };
 
-export const WORST_ACCURACY_M = 100;
+const WORST_ACCURACY_M = 100;
 
 export const MARKS = [
   "no_fix",

@@ -2,8 +2,8 @@ import { DAY, MINUTE } from "../time/units";
 import { metresBetween } from "./geometry";
 import { faultOf, type GpsPoint } from "./point";
 
-export const LOG_EVERY_MS = MINUTE;
-export const LOG_EVERY_M = 200;
+const LOG_EVERY_MS = MINUTE;
+const LOG_EVERY_M = 200;
 
 // The system may hold fixes back for hours, but it never delivers one from the future.
 const OLDEST_BELIEVABLE_MS = DAY;

@@ -42,7 +42,7 @@ export function outagesOf(
 export type Signal =
   { kind: "live" } | { kind: "no_gps"; cause: SilenceCause } | { kind: "no_contact" };
 
-export type SignalFacts = {
+type SignalFacts = {
   fixAt: number | null;
   contactAt: number | null;
   state: TrackingState | null;

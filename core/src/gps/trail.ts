@@ -17,9 +17,9 @@ const STOP_RADIUS_M = 50;
 const SHORTEST_STOP_MS = 5 * MINUTE;
 
 type Span = { startAt: number; endAt: number };
-export type Stop = Span & Coordinates;
+type Stop = Span & Coordinates;
 /** `distanceKm` is the straight line across the gap; 0 at either end of the shift. */
-export type Gap = Span & { cause: SilenceCause | null; distanceKm: number };
+type Gap = Span & { cause: SilenceCause | null; distanceKm: number };
 
 export type Trail = {
   points: GpsPoint[];

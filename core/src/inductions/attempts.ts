@@ -1,7 +1,7 @@
 import { LIMITS } from "../limits";
 import { atField, refuse, type Refusal } from "../refusals";
 
-export interface Slot {
+interface Slot {
   id: string;
   name: string;
   required: boolean;

@@ -1,7 +1,7 @@
 export const PASS_PERCENT = 80;
 export const FAILED_REASON = `Score below ${PASS_PERCENT}%`;
 
-export interface Mark {
+interface Mark {
   /** A percentage, rounded down. */
   score: number;
   passed: boolean;

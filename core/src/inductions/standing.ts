@@ -17,7 +17,7 @@ export const VALIDITIES = ["missing", "redo", ...EXPIRY_STATES] as const;
 export type Validity = (typeof VALIDITIES)[number];
 
 export const RECORD_STATUSES = ["pending", "approved", "rejected", "expired"] as const;
-export type RecordStatus = (typeof RECORD_STATUSES)[number];
+type RecordStatus = (typeof RECORD_STATUSES)[number];
 
 export interface Attempt {
   stage: AttemptStage;

@@ -2,7 +2,7 @@ import { dateIn } from "../time/calendar";
 import type { Zone } from "../time/zones";
 import { hasReached, isFinished, type JobStatus } from "./states";
 
-export interface RunJob {
+interface RunJob {
   status: JobStatus;
   number: number;
   plannedStart: string;

@@ -10,7 +10,7 @@ export interface JobParties {
   status: JobStatus;
 }
 
-export interface Person extends RoleHolder {
+interface Person extends RoleHolder {
   id: string;
   orgId: string;
 }

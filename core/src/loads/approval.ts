@@ -10,10 +10,9 @@ export const LOAD_WAIT_ALERT_MS = 10 * MINUTE;
 const LONGEST_UNHEARD_MS = 14 * DAY;
 
 /** An approval that needs nobody at the time. */
-export type UnattendedApproval =
-  { route: "auto" } | { route: "preauthorised"; authorityId: string };
+type UnattendedApproval = { route: "auto" } | { route: "preauthorised"; authorityId: string };
 
-export interface Authorities {
+interface Authorities {
   autoApprove: boolean;
   /** The job's standing pre-authorisation. */
   authorityId: string | null;
@@ -29,7 +28,7 @@ export function unattendedApproval(
   return authorityId === null ? null : { route: "preauthorised", authorityId };
 }
 
-export interface Arrival extends Authorities {
+interface Arrival extends Authorities {
   failures: readonly LoadFailure[];
   /** The approval that the device gave, and when its setting or authority was withdrawn. */
   claim: { approval: UnattendedApproval; withdrawnAt: number | null } | null;
@@ -52,13 +51,13 @@ export function approvalOnArrival(
     : null;
 }
 
-export interface DecidedCheck {
+interface DecidedCheck {
   state: CheckState;
   driverId: string;
   failures: readonly LoadFailure[];
 }
 
-export interface Verdict {
+interface Verdict {
   approved: boolean;
   reason: string;
   deciderId: string;

@@ -14,7 +14,7 @@ export function unitIdsOf({ vehicleId, trailerIds }: Combination): string[] {
 }
 
 /** The records that a check is judged by, as the device or the server holds them. */
-export interface LoadRecords {
+interface LoadRecords {
   job: LoadFacts & { id: string };
   driverId: string;
   combination: Combination;

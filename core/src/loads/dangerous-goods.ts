@@ -20,7 +20,7 @@ export const GOODS_CLASSES = [
   "8",
   "9",
 ] as const;
-export type GoodsClass = (typeof GOODS_CLASSES)[number];
+type GoodsClass = (typeof GOODS_CLASSES)[number];
 
 export const GOODS_CHECKS = ["placards", "segregation", "document"] as const;
 export type GoodsCheck = (typeof GOODS_CHECKS)[number];

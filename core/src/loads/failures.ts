@@ -36,7 +36,7 @@ function itemFailures({ answers }: LoadFindings, { items }: LoadSetting): LoadFa
     .map((item) => ({ kind: "item", itemId: item.id, text: item.text }));
 }
 
-export function weightFailures(weightKg: number, setting: LoadSetting): LoadFailure[] {
+function weightFailures(weightKg: number, setting: LoadSetting): LoadFailure[] {
   const failures: LoadFailure[] = [];
   const onBoardKg = weightKg + setting.otherFreightKg;
   const { payloadLimitKg: limitKg } = setting;

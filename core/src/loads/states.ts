@@ -11,7 +11,7 @@ export type ApprovalRoute = (typeof APPROVAL_ROUTES)[number];
 export const DECISION_OUTCOMES = ["approved", "rejected", "voided", "reviewed", "concern"] as const;
 export type DecisionOutcome = (typeof DECISION_OUTCOMES)[number];
 
-export interface LoadStanding {
+interface LoadStanding {
   status: JobStatus;
   loadApproval: LoadApproval;
 }

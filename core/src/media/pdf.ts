@@ -7,7 +7,7 @@ const CAPITAL_E = 0x45;
 
 const asText = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
 
-export type PdfCheck = "whole" | "cut" | "other";
+type PdfCheck = "whole" | "cut" | "other";
 
 /** A type check, not a validator: a PDF's header, then its end marker. */
 export function checkPdf(bytes: Uint8Array): PdfCheck {

@@ -1,7 +1,7 @@
 export const PHOTO_LONG_EDGE_PX = 1600;
 export const PHOTO_JPEG_QUALITY = 0.7;
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }

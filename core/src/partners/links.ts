@@ -5,7 +5,7 @@ export const LINK_STATUSES = ["pending", ...LINK_ANSWERS] as const;
 export type LinkAnswer = (typeof LINK_ANSWERS)[number];
 export type LinkStatus = (typeof LINK_STATUSES)[number];
 
-export interface Link {
+interface Link {
   fromOrgId: string;
   toOrgId: string;
   status: LinkStatus;

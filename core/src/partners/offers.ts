@@ -9,7 +9,7 @@ export const OFFER_STATUSES = ["offered", ...OFFER_ANSWERS] as const;
 export type OfferAnswer = (typeof OFFER_ANSWERS)[number];
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
-export interface OfferParties {
+interface OfferParties {
   fromOrgId: string;
   toOrgId: string;
   status: OfferStatus;

@@ -23,7 +23,7 @@ import {
 } from "./fields";
 
 /** Drives the screen, the query and both exports. An entity's first date is its usual range. */
-export const CATALOGUE = {
+const CATALOGUE = {
   jobs: {
     label: "Jobs",
     usualFields: ["number", "status", "customer", "deliveredAt"],

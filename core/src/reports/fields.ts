@@ -1,7 +1,7 @@
 import type { Right } from "../access/roles";
 
 export const FIELD_TYPES = ["text", "choice", "flag", "number", "time", "date"] as const;
-export type FieldType = (typeof FIELD_TYPES)[number];
+type FieldType = (typeof FIELD_TYPES)[number];
 
 export interface ReportField {
   label: string;

@@ -16,7 +16,7 @@ export interface Range<End> {
 /** Text to contain, choices to be among, a yes or no, or a range of numbers or of days. */
 export type FilterValue = string | string[] | boolean | Range<number> | Range<CalendarDate>;
 
-export type Test =
+type Test =
   | { test: "contains"; value: string }
   | { test: "among"; value: string[] }
   | { test: "is"; value: boolean }
@@ -26,7 +26,7 @@ export type Test =
 export type Filter = Test & { field: NamedField };
 
 /** The most days of work and rest that one report or PDF covers. */
-export const MOST_WORK_DAYS = 366;
+const MOST_WORK_DAYS = 366;
 
 export function rangeProblem({ from, to }: Range<number | CalendarDate>): string | undefined {
   const isBackwards = from !== undefined && to !== undefined && from > to;

@@ -9,7 +9,7 @@ import type { Document, DriverFacts, UnitFacts } from "./facts";
 import type { Flag } from "./flags";
 
 /** `lastDay` is the day on which the work ends, and never before `today`. */
-export interface Days {
+interface Days {
   today: CalendarDate;
   lastDay: CalendarDate;
 }

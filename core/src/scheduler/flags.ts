@@ -1,5 +1,5 @@
 /** Red needs a recorded reason, amber only warns, and grey says what could not be checked. */
-export const FLAG_LEVELS = ["red", "amber", "grey"] as const;
+const FLAG_LEVELS = ["red", "amber", "grey"] as const;
 export type FlagLevel = (typeof FLAG_LEVELS)[number];
 
 export const FLAG_LEVEL = {
@@ -19,7 +19,7 @@ export const FLAG_LEVEL = {
   fatigue_partial: "grey",
 } as const satisfies Record<string, FlagLevel>;
 
-export type FlagKind = keyof typeof FLAG_LEVEL;
+type FlagKind = keyof typeof FLAG_LEVEL;
 export const FLAG_KINDS = Object.keys(FLAG_LEVEL) as [FlagKind, ...FlagKind[]];
 
 export interface Flag {

@@ -23,7 +23,7 @@ export interface NewFault extends Fault {
   photoKeys: string[];
 }
 
-export interface Inspection {
+interface Inspection {
   answered: Answered[];
   vehicleId: string;
   /** The units being checked: all of them at the start, only those just coupled at a swap. */

@@ -1,7 +1,7 @@
-export const ODOMETER_MAX_STEP_KM = 2000;
+const ODOMETER_MAX_STEP_KM = 2000;
 
-export const ODOMETER_DOUBTS = ["below_last", "far_above_last"] as const;
-export type OdometerDoubt = (typeof ODOMETER_DOUBTS)[number];
+const ODOMETER_DOUBTS = ["below_last", "far_above_last"] as const;
+type OdometerDoubt = (typeof ODOMETER_DOUBTS)[number];
 
 /** Why a reading should be queried, or null for an ordinary one. A last reading of 0 means none. */
 export function odometerDoubt(readingKm: number, lastKm: number): OdometerDoubt | null {

@@ -6,7 +6,7 @@ import { toJson } from "../db/table";
 import type { Work } from "../http/context";
 import { insertAlert, setAlerts } from "./queries";
 
-export interface AlertIdentity {
+interface AlertIdentity {
   kind: AlertKind;
   refId: string;
   /** Tells apart several alerts of one kind about one record. */

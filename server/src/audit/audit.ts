@@ -6,7 +6,7 @@ import { insertAuditEntry } from "./queries";
 
 type Values = Record<string, unknown>;
 
-export interface Audited {
+interface Audited {
   /** What was done, in words: "created", "changed", "overridden", "exported". */
   action: string;
   subjectKind: string;

@@ -7,7 +7,7 @@ import { readPage } from "../db/paging";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson } from "../db/table";
 
-export interface TemplateFilter {
+interface TemplateFilter {
   id?: string | undefined;
   kind?: ChecklistKind | undefined;
   version?: number | undefined;

@@ -1,7 +1,7 @@
 import { insertIfNew } from "../db/insert";
 import type { Db, NewRow, Row } from "../db/schema";
 
-export type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
+type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
 
 export function findIssuedCode(
   db: Db,

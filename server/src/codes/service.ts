@@ -20,7 +20,7 @@ import { newId } from "../db/ids";
 import type { Env, Read, Write } from "../http/context";
 import { findIssuedCode, insertIssuedCode, spendCode } from "./queries";
 
-export interface Redemption {
+interface Redemption {
   driverId: string;
   subjectId: string;
   /** The code must have been asked for as one of these. */
@@ -28,7 +28,7 @@ export interface Redemption {
   proof: ReadBackProof;
 }
 
-export interface RedeemedCode {
+interface RedeemedCode {
   issuedBy: string;
   issuedByName: string;
   note: string;

@@ -13,7 +13,7 @@ import {
   type NamedItemRow,
 } from "./queries";
 
-export interface ExpiringRecord {
+interface ExpiringRecord {
   id: string;
   orgId: string;
   /** Set when the record is a driver's own, so that they are told too. */

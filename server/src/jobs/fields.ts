@@ -37,11 +37,18 @@ export function withFields(job: JobRow, fields: JobFields): JobRow {
   return next;
 }
 
+export function stopsOf(job: Pick<JobRow, `${"pickup" | "drop"}${"Address" | "Lat" | "Lng"}`>): {
+  pickup: Place;
+  drop: Place;
+} {
+  return {
+    pickup: { address: job.pickupAddress, lat: job.pickupLat, lng: job.pickupLng },
+    drop: { address: job.dropAddress, lat: job.dropLat, lng: job.dropLng },
+  };
+}
+
 export function placesOf(job: JobRow): Place[] {
-  return [
-    { address: job.pickupAddress, lat: job.pickupLat, lng: job.pickupLng },
-    { address: job.dropAddress, lat: job.dropLat, lng: job.dropLng },
-  ];
+  return Object.values(stopsOf(job));
 }
 
 export function checkWindow(job: JobRow): Refusal | null {

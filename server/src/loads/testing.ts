@@ -12,7 +12,7 @@ import { addVehicle } from "../vehicles/testing";
 
 type Job = { id: string };
 /** `failing` holds the ids of the items to fail, such as "restraint". */
-export type CheckDetails = Partial<NewLoadCheck> & { failing?: string[] };
+type CheckDetails = Partial<NewLoadCheck> & { failing?: string[] };
 
 /** A check made now of the load as booked, with a new photo. */
 export async function loadCheckRequest(

@@ -10,7 +10,7 @@ import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import type { Read, Scope } from "../http/context";
 
-export type LinkRow = Row<"partnerLinks">;
+type LinkRow = Row<"partnerLinks">;
 
 export interface PartnerColumns {
   partnerName: string;

@@ -7,6 +7,7 @@ import { keyset, pageFrom } from "../db/paging";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Scope } from "../http/context";
+import { stopsOf } from "../jobs/fields";
 import type { JobRow } from "../jobs/queries";
 import { involves, partnerOf, presentBetween, type PartnerColumns } from "./link-queries";
 
@@ -24,8 +25,7 @@ export function offeredJobOf(job: JobRow): OfferedJob {
     loadDesc,
     weightKg,
     expectedItemCount,
-    pickup: { address: job.pickupAddress, lat: job.pickupLat, lng: job.pickupLng },
-    drop: { address: job.dropAddress, lat: job.dropLat, lng: job.dropLng },
+    ...stopsOf(job),
     windowStart: iso(job.windowStart),
     windowEnd: iso(job.windowEnd),
     pickupBy: iso(job.pickupBy),

@@ -25,7 +25,7 @@ function jobsOf(db: Db, orgId: string): SelectQueryBuilder<Schema, "jobs", Board
   return db.selectFrom("jobs").select(JOB_COLUMNS).where("assigneeOrgId", "=", orgId);
 }
 
-export interface Range {
+interface Range {
   from: number;
   to: number;
 }

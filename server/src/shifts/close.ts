@@ -7,7 +7,7 @@ import { setFlag } from "./flags";
 import { takeReading } from "./odometer";
 import { updateShift, type NamedShiftRow } from "./queries";
 
-export interface Closing {
+interface Closing {
   endAt: number;
   ending: ShiftEnding;
   endOdometer?: number | null | undefined;

@@ -6,7 +6,7 @@ import type { Db } from "../db/schema";
 import type { Work } from "../http/context";
 import type { ShiftRow } from "./queries";
 
-export interface NewShiftEvent {
+interface NewShiftEvent {
   kind: ShiftEventKind;
   at: number;
   /** Null when the server noticed it. */

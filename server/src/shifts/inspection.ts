@@ -34,7 +34,7 @@ interface Check {
   ask(items: ChecklistItem[]): Question[];
 }
 
-export interface Verdict {
+interface Verdict {
   at: number;
   answers: CompleteAnswers;
   blocks: Block[];

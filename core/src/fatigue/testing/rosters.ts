@@ -59,7 +59,7 @@ const turns = fc.oneof(
   month(routine(lightDay, 2, 9)),
 );
 
-export interface SampleRoster extends MinuteRoster {
+interface SampleRoster extends MinuteRoster {
   zone: Zone;
 }
 

@@ -12,7 +12,7 @@ const FILES = {
     "@openfonts/noto-sans-sc_chinese-simplified/files/noto-sans-sc-chinese-simplified-400.woff",
 };
 
-export type Face = keyof typeof FILES;
+type Face = keyof typeof FILES;
 export type Fonts = Record<Face, Font>;
 
 /** Text that one font draws in one direction. */

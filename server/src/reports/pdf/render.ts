@@ -19,7 +19,7 @@ const BLOCK_GAP = 8;
 /** Enough that a heading is never the last thing on a page. */
 const ROOM_FOR_HEADING = 110;
 
-export interface Letterhead {
+interface Letterhead {
   organisation: string;
   /** Who made the file and when. */
   byline: string;
