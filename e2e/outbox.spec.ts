@@ -162,6 +162,7 @@ test("a browser that is not kept signed in opens offline, and sends after the ne
   const page = await open(driver, `/jobs/${job.id}`, { keepSignedIn: false, offlineCopy: true });
   await button(page, "Deliver").click();
   await textbox(page, "Receiver name").fill("Rae");
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("Rae"));
 
   await page.reload();
   await signInAt(page, driver, { keepSignedIn: false });
