@@ -47,6 +47,7 @@ test("someone who drives and works in the office switches between the two", asyn
   const page = await open(both, "/sign-in", { size: "tablet" });
   await goTo(page, "More");
   await page.getByRole("radio", { name: "Drive" }).click();
+  await expect(heading(page, "Home")).toBeVisible();
   await expect(page).toHaveURL("/home");
   await page.goBack();
   await expect(page).toHaveURL("/office/more");

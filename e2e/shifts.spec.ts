@@ -32,6 +32,7 @@ test("acceptance 3: a critical fail blocks the shift and alerts the office", asy
   const driver = await open(firm.driver, "/home", await allowTracking(firm.driver));
   await inspect(driver, "home-off-shift");
   await button(driver, "Start shift").click();
+  await expect(driver.getByRole("radio", { name: "Pass" })).toHaveCount(8);
   await button(driver, "Submit checklist").click();
   await expect(driver.getByText("Choose Pass, Fail or N/A")).toHaveCount(8);
   await inspect(driver, "checklist-unanswered");
@@ -212,7 +213,7 @@ test.describe(() => {
     const page = await open(firm.driver, "/shift-checklist", await allowTracking(firm.driver));
     const passes = page.getByRole("radio", { name: "Pass", checked: true });
     await fillShiftChecklist(page);
-    await passTime(5_000);
+    await page.waitForFunction(() => JSON.stringify(localStorage).match(/pass\\"/g)?.length === 8);
     await page.reload();
     await expect(passes).toHaveCount(8);
 
