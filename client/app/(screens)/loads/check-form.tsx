@@ -8,7 +8,6 @@ import type { Question } from "@tjd/core/checklists/answers";
 import type { ReactNode } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
 import Accordion from "@/components/Accordion";
-import BelowFold from "@/components/BelowFold";
 import Button from "@/components/Button";
 import ChecklistItems from "@/components/ChecklistItems";
 import LoadFailures from "@/components/LoadFailures";
@@ -114,17 +113,15 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
               }
             />
           </Section>
-          <BelowFold>
-            <Section title={t("form.checklist")}>
-              <Accordion title={t("form.standardsTitle")} icon="info">
-                <Text>{t("form.standards")}</Text>
-              </Accordion>
-              <ChecklistItems control={control} questions={questions} />
-            </Section>
-            <WeightFields control={control} setting={setting} />
-            <GoodsFields control={control} declared={job.dangerousGoods} />
-            <FailuresSoFar control={control} questions={questions} setting={setting} />
-          </BelowFold>
+          <Section title={t("form.checklist")}>
+            <Accordion title={t("form.standardsTitle")} icon="info">
+              <Text>{t("form.standards")}</Text>
+            </Accordion>
+            <ChecklistItems control={control} questions={questions} />
+          </Section>
+          <WeightFields control={control} setting={setting} />
+          <GoodsFields control={control} declared={job.dangerousGoods} />
+          <FailuresSoFar control={control} questions={questions} setting={setting} />
         </>
       ) : (
         <Skeleton count={3} />

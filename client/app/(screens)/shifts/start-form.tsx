@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { useState, type ReactElement } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
-import BelowFold from "@/components/BelowFold";
 import Button from "@/components/Button";
 import Select from "@/components/Form/Select";
 import Notice from "@/components/Notice";
@@ -126,9 +125,7 @@ export default function StartForm(): ReactElement {
         {!current && <WorkStart control={control} />}
       </Section>
       {plan ? (
-        <BelowFold>
-          <CheckQuestions control={control} plan={plan} />
-        </BelowFold>
+        <CheckQuestions control={control} plan={plan} />
       ) : (
         <Text tone="muted" align="center">
           {t("checklist.chooseVehicle")}
