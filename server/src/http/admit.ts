@@ -9,10 +9,12 @@ import type { Route } from "./route";
 
 type GuardedRoute = Exclude<Route, { kind: "public" }>;
 
-function captureTimeOf(route: GuardedRoute): ((body: unknown) => number) | undefined {
+type CaptureTime = (body: unknown, params: unknown) => number;
+
+function captureTimeOf(route: GuardedRoute): CaptureTime | undefined {
   if (route.kind === "plain") return route.capturedAt;
   const { evidence } = route;
-  return evidence && ((body) => evidence(body).at ?? Infinity);
+  return evidence && ((body, params) => evidence(body, params).at ?? Infinity);
 }
 
 /** Runs before the body is read, so that a stranger cannot make the server parse anything. */
@@ -38,8 +40,12 @@ export async function admit(
   return caller;
 }
 
-export function admitBody(caller: Caller, route: GuardedRoute, body: unknown): void {
-  if (caller.deactivatedAt !== null && captureTimeOf(route)!(body) > caller.deactivatedAt) {
+export function admitBody(
+  caller: Caller,
+  route: GuardedRoute,
+  { body, params }: FastifyRequest,
+): void {
+  if (caller.deactivatedAt !== null && captureTimeOf(route)!(body, params) > caller.deactivatedAt) {
     throw new RefusalError(refuse("account_deactivated"));
   }
 }

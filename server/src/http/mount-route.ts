@@ -52,7 +52,7 @@ async function serve(
       caller: request.caller!,
       deviceClock: deviceClockOf(request, scope.now),
     };
-    admitBody(read.caller, route, request.body);
+    admitBody(read.caller, route, request);
     if (route.kind === "write") return sendAnswer(reply, await runWrite(route, read, input));
     pending = route.handle(read, input);
   }

@@ -78,7 +78,7 @@ interface WriteRoute<
 > extends Contract<P, Q, B, A> {
   access: Access;
   /** Also opens the route to a deactivated user, as `capturedAt` does. */
-  evidence?(body: Parsed<B>): Evidence;
+  evidence?(body: Parsed<B>, params: Parsed<P>): Evidence;
   /** Refusals after which the handler has stored the evidence itself. */
   keepsOwnEvidence?: Refusal["code"][];
   /** A driver's write marks their own work as changed, unless an `ownWorkStamp` covers it. */

@@ -41,7 +41,7 @@ async function apply(route: AnyWriteRoute, write: Write, input: AnyInput): Promi
     if (isUnkept && route.evidence) {
       await keepRefusedRecord(
         write,
-        route.evidence(input.body),
+        route.evidence(input.body, input.params),
         input.body as Record<string, unknown>,
         outcome,
       );

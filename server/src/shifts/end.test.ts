@@ -52,6 +52,16 @@ describe("ending a shift", () => {
     );
   });
 
+  it("that is refused is kept with its shift", async () => {
+    const { admin, driver, shift, tryEnd } = await onShift();
+    server.clock.advance(5 * HOUR);
+    await endShift(driver, shift, { endAt: hoursIn(4) });
+    await tryEnd(driver, { endAt: hoursIn(5) });
+    expect(await admin.list(`/refused-records?shiftId=${shift.id}`)).toMatchObject([
+      { kind: "shift_end" },
+    ]);
+  });
+
   it("is possible for a shift that a fast clock started in the future", async () => {
     const { dispatcher, driver, truck } = await firmWithTruck(server);
     const shift = await startShift(driver, truck, { startAt: hoursIn(48) });

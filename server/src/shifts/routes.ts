@@ -66,7 +66,7 @@ export const shiftRoutes: Route[] = [
     params: IdParams,
     body: ShiftEnd,
     answer: Shift,
-    evidence: ({ endAt }) => ({ kind: "shift_end", at: endAt }),
+    evidence: ({ endAt }, { id }) => ({ kind: "shift_end", at: endAt, shiftId: id }),
     handle: (write, { params, body }) => endShift(write, params.id, body),
   }),
   writeRoute({
