@@ -23,7 +23,7 @@ import { useAlertNotices } from "@/hooks/use-alert-notices";
 import { useOpenAlerts } from "@/hooks/use-alerts";
 
 /** In the order of the More tiles. */
-const screens = [
+export const screens = [
   dashboard,
   shifts,
   jobs,

@@ -1,12 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { memo, type ReactElement, type ReactNode } from "react";
+import BelowFold from "@/components/BelowFold";
 import EmptyState from "@/components/EmptyState";
 import JobCard, { type JobCardProps } from "@/components/JobCard";
 import Section from "@/components/Section";
 import { useOwnOffice } from "@/hooks/use-own-office";
 import { useRun } from "@/hooks/use-run";
 import { useText } from "@/locales/en/jobs";
+
+const FIRST_CARDS = 4;
 
 /** A step of one job, or a break, leaves the other cards as they are. */
 const RunCard = memo(function RunCard(props: Omit<JobCardProps, "onPress">): ReactElement {
@@ -28,10 +31,12 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
       carriedOver={place !== undefined && place <= carriedOver}
     />
   );
+  const due = current.map((job, index) => card(job, index + 1));
   return (
     <>
       <Section title={t("run.today")}>
-        {current.map((job, index) => card(job, index + 1))}
+        {due.slice(0, FIRST_CARDS)}
+        <BelowFold>{due.slice(FIRST_CARDS)}</BelowFold>
         {current.length === 0 && (
           <EmptyState
             icon="local-shipping"
@@ -46,7 +51,9 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
         <Section title={t("run.finished")}>{finishedToday.map((job) => card(job))}</Section>
       )}
       {later.length > 0 && (
-        <Section title={t("run.later")}>{later.map((job) => card(job))}</Section>
+        <Section title={t("run.later")}>
+          <BelowFold>{later.map((job) => card(job))}</BelowFold>
+        </Section>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import Pill from "@/components/Pill";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useServerList } from "@/hooks/use-server-list";
 import { t as account } from "@/locales/en/accounts";
 import { t, useText } from "@/locales/en/accounts-office";
@@ -14,7 +15,6 @@ import HandOverSheet, { type HandOver } from "./hand-over-sheet";
 import PersonSheet from "./person-sheet";
 import { rolesText } from "./roles";
 
-const ROWS_AT_A_TIME = 50;
 const STATE_TONES = { active: "success", invited: "warning", deactivated: "neutral" } as const;
 
 function StatePill({ person }: { person: User }): ReactElement {
@@ -50,7 +50,7 @@ export default function People(): ReactElement {
   const t = useText();
   const people = useServerList<User>("/users");
   const [search, setSearch] = useState("");
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const page = useFirstRows(matching(people.data ?? [], search));
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const close = () => setSheet(null);
 
@@ -62,35 +62,31 @@ export default function People(): ReactElement {
     >
       <SearchInput label={t("people.search")} onChange={setSearch} />
       <ServerData query={people}>
-        {(everyone) => {
-          const found = matching(everyone, search);
-          return (
-            <>
-              <Table
-                label={t("people.title")}
-                columns={COLUMNS}
-                rows={found.slice(0, shown)}
-                rowKey={(person) => person.id}
-                onRowPress={(person) => setSheet({ person })}
-                onMore={found.length > shown ? () => setShown(shown + ROWS_AT_A_TIME) : undefined}
-                empty={
-                  <EmptyState
-                    icon="search-off"
-                    title={t("people.noMatchTitle")}
-                    message={t("people.noMatch")}
-                  />
-                }
-              />
-              {everyone.length === 1 && (
+        {(everyone) => (
+          <>
+            <Table
+              label={t("people.title")}
+              columns={COLUMNS}
+              {...page}
+              rowKey={(person) => person.id}
+              onRowPress={(person) => setSheet({ person })}
+              empty={
                 <EmptyState
-                  icon="group-add"
-                  title={t("people.aloneTitle")}
-                  message={t("people.alone")}
+                  icon="search-off"
+                  title={t("people.noMatchTitle")}
+                  message={t("people.noMatch")}
                 />
-              )}
-            </>
-          );
-        }}
+              }
+            />
+            {everyone.length === 1 && (
+              <EmptyState
+                icon="group-add"
+                title={t("people.aloneTitle")}
+                message={t("people.alone")}
+              />
+            )}
+          </>
+        )}
       </ServerData>
       {sheet &&
         ("handOver" in sheet ? (

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
 import Table from "@/components/Table";
 import TimeLeftPill from "@/components/TimeLeftPill";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useNow } from "@/hooks/use-now";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useWhen } from "@/hooks/use-when";
@@ -21,6 +22,7 @@ export default function StandingsTable({
 }): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
+  const page = useFirstRows(rows);
   const { zone, ago } = useTimeText();
   const when = useWhen(zone, useNow(MINUTE));
 
@@ -38,7 +40,7 @@ export default function StandingsTable({
   return (
     <Table
       label={t("list.title")}
-      rows={rows}
+      {...page}
       rowKey={({ driverId }) => driverId}
       onRowPress={({ driverId }) => navigate("DriverFatigue", { driverId })}
       empty={<EmptyState icon="timer" message={empty} />}

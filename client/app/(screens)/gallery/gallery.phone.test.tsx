@@ -1,7 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import Overlays from "@/components/Overlays";
+import Sheet from "@/components/Sheet";
 import SwipeButton from "@/components/SwipeButton";
 import { useSyncState } from "@/stores/engine";
 import Gallery from ".";
@@ -80,6 +82,25 @@ test("a step is taken by a swipe, or by a tap and a confirmation, but never by a
   await press("button", "Confirm: Depart");
   await act(async () => fireEvent(screen.getByRole("button", { name: "Depart" }), "swipeSuccess"));
   expect(onConfirm).toHaveBeenCalledTimes(2);
+});
+
+test("a redraw does not take the swipe from the finger", async () => {
+  const step = () => <SwipeButton label="Depart" onConfirm={() => undefined} />;
+  render(step());
+  await act(async () =>
+    fireEvent(screen.getByTestId("SwipeButton"), "layout", {
+      nativeEvent: { layout: { width: 300 } },
+    }),
+  );
+  const { onResponderMove } = screen.getByTestId("SwipeThumb").props;
+  screen.rerender(step());
+  expect(screen.getByTestId("SwipeThumb").props.onResponderMove).toBe(onResponderMove);
+});
+
+test("a sheet puts away the page's keyboard, which would cover it", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await show(<Sheet open title="End shift" onClose={jest.fn()} />);
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test("tables and drawings render on a phone", async () => {

@@ -1,14 +1,13 @@
 import type { OpenDefect } from "@tjd/core/contracts/shifts";
 import type { Vehicle } from "@tjd/core/contracts/vehicles";
 import { formatNumber } from "@tjd/core/fields/numbers";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import Pill from "@/components/Pill";
 import Table from "@/components/Table";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useText } from "@/locales/en/vehicles";
 import { useFirm } from "@/stores/workset";
-
-const ROWS_AT_A_TIME = 100;
 
 interface FleetTableProps {
   vehicles: Vehicle[];
@@ -18,17 +17,16 @@ interface FleetTableProps {
 export default function FleetTable({ vehicles, onOpen }: FleetTableProps): ReactElement {
   const t = useText();
   const defects = useFirm((firm) => firm.defects);
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const page = useFirstRows(vehicles);
   const measure = (unit: "km" | "kg", value: number | null): string =>
     value ? t(unit, { value: formatNumber(value) }) : t("notRecorded");
 
   return (
     <Table
       label={t("title")}
-      rows={vehicles.slice(0, shown)}
+      {...page}
       rowKey={(vehicle) => vehicle.id}
       onRowPress={onOpen}
-      onMore={shown < vehicles.length ? () => setShown(shown + ROWS_AT_A_TIME) : undefined}
       empty={<EmptyState icon="search-off" message={t("noMatch")} />}
       columns={[
         { title: t("rego"), cell: (vehicle) => vehicle.rego },
