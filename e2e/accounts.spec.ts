@@ -1,9 +1,8 @@
 import { PASSWORD } from "@tjd/server/testing/person";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { inspect } from "./support/look";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("sign-in names a wrong password and a lost server, and keeps what was typed", async ({
   open,

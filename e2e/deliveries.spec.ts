@@ -6,17 +6,11 @@ import { moveJob } from "@tjd/server/jobs/testing";
 import { startShift } from "@tjd/server/shifts/testing";
 import type { Person } from "@tjd/server/testing/person";
 import sharp from "sharp";
+import { giveReason } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
-import {
-  addDeliveryPhoto,
-  button,
-  giveReason,
-  shown,
-  sign,
-  takeStep,
-  textbox,
-} from "./support/jobs";
+import { addDeliveryPhoto, sign, takeStep } from "./support/jobs";
+import { button, shown, textbox } from "./support/locators";
 import { inspect, screenshot } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });

@@ -8,15 +8,13 @@ import { addVehicle } from "@tjd/server/vehicles/testing";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
+import { button, mainOf } from "./support/locators";
 import { inspect } from "./support/look";
 
 const SIX_AM = Date.parse("2027-06-07T06:00:00+10:00");
 test.use({ now: SIX_AM });
 
-const button = (within: Page | Locator, name: string) =>
-  within.getByRole("button", { name, exact: true });
 const gaugeOn = (page: Page) => page.getByTestId("fatigue-gauge").filter({ visible: true });
-const mainOf = (page: Page) => page.getByRole("main");
 
 /** Starts a shift at six, and gives the options that open its phone. */
 async function onShift({ admin, driver }: Record<"admin" | "driver", Person>) {

@@ -2,9 +2,10 @@ import { signUpFirm } from "@tjd/server/accounts/testing";
 import { PASSWORD } from "@tjd/server/testing/person";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { inspect } from "./support/look";
 
-const press = (page, name) => page.getByRole("button", { name, exact: true }).first().click();
+const press = (page, name) => button(page, name).first().click();
 
 test("acceptance 1: a new firm's vehicle, driver and checklist are listed, and the driver has no jobs", async ({
   open,

@@ -1,5 +1,4 @@
 import { readFile } from "node:fs/promises";
-import type { Page } from "@playwright/test";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import { fixesEvery, START } from "@tjd/core/gps/testing";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
@@ -9,13 +8,10 @@ import { addVehicle } from "@tjd/server/vehicles/testing";
 import { signInAt } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { DEPOT, moveTo } from "./support/gps";
+import { button, mainOf } from "./support/locators";
 import { inspect } from "./support/look";
 
 test.use({ now: START });
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-const main = (page: Page) => page.getByRole("main");
 
 test("acceptance 2: with location denied the prompt says so, and its button shows the steps", async ({
   open,
@@ -43,7 +39,7 @@ test("acceptance 2: with location denied the prompt says so, and its button show
   await signInAt(page, firm.driver);
   await expect(page).toHaveURL(/\/location$/);
   await button(page, "Continue").click();
-  await expect(main(page)).toContainText("flagged “No GPS” until you allow location");
+  await expect(mainOf(page)).toContainText("flagged “No GPS” until you allow location");
   await expect
     .poll(() => firm.dispatcher.list("/live-positions"))
     .toMatchObject([{ state: "permission_off" }]);
@@ -58,7 +54,7 @@ test("nothing is logged until the driver accepts the notice, and only one device
   const pointCount = async () => (await trailOf(firm.driver, shift.id)).points.length;
   const phone = await open(firm.driver, "/home", { geolocation: DEPOT });
   await button(phone, "Read the notice").click();
-  await expect(main(phone)).toContainText("continuous during every shift");
+  await expect(mainOf(phone)).toContainText("continuous during every shift");
   await inspect(phone, "tracking-notice");
   const saved = phone.waitForEvent("download");
   await button(phone, "Save a copy to print").click();
@@ -76,14 +72,14 @@ test("nothing is logged until the driver accepts the notice, and only one device
   await expect.poll(pointCount).toBe(1);
   await inspect(phone, "location");
   await button(phone, "Continue").click();
-  await expect(main(phone)).toContainText("Location is being logged");
+  await expect(mainOf(phone)).toContainText("Location is being logged");
   await inspect(phone, "home-logging");
 
   const tablet = await open(firm.driver, "/home", { geolocation: DEPOT });
   await button(tablet, "Log on this device").click();
   await expect.poll(pointCount).toBe(2);
   await passTime(MINUTE);
-  await expect(main(phone)).toContainText("Another device is logging this shift");
+  await expect(mainOf(phone)).toContainText("Another device is logging this shift");
 });
 
 test("a marker moves, greys when the phone falls silent, and its trail fills in later", async ({
@@ -133,17 +129,17 @@ test("a marker moves, greys when the phone falls silent, and its trail fills in 
   await expect(marker).toHaveAccessibleName(/[67] min ago · No contact/);
   expect(await colourOfMarker()).not.toBe(liveColour);
   await button(office, "Trail of Dana Driver").click();
-  await expect(main(office)).toContainText(/Gap [67] min/);
+  await expect(mainOf(office)).toContainText(/Gap [67] min/);
 
   await phone.context().setOffline(false);
   await expect.poll(pointCount).toBeGreaterThanOrEqual(9);
   await passTime(15 * SECOND);
-  await expect(main(office)).toContainText("100%");
-  await expect(main(office)).not.toContainText(/Gap \d/);
+  await expect(mainOf(office)).toContainText("100%");
+  await expect(mainOf(office)).not.toContainText(/Gap \d/);
 
   await button(phone, "End shift").click();
   await phone.getByRole("dialog").getByRole("button", { name: "End shift" }).click();
-  await expect(main(phone)).toContainText("Location is not being logged");
+  await expect(mainOf(phone)).toContainText("Location is not being logged");
   await expect.poll(async () => (await trailOf(firm.driver, shift.id)).shift.endAt).not.toBeNull();
   const endedAt = server.now();
   const uploads: { at: string }[] = [];
@@ -181,8 +177,8 @@ test.describe("with a map key", () => {
     );
     await signInAt(page, firm.dispatcher);
 
-    await expect(main(page)).toContainText("Streets did not load");
-    await expect(main(page)).toContainText("9.0 km");
+    await expect(mainOf(page)).toContainText("Streets did not load");
+    await expect(mainOf(page)).toContainText("9.0 km");
     await expect(page.getByRole("group", { name: "Timeline" })).toContainText(
       "-27.54191, 153.00000",
     );

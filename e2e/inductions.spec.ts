@@ -7,11 +7,11 @@ import { fromRoot } from "../scripts/lib/paths.js";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { generatedPhoto, pickFiles } from "./support/loads";
+import { button } from "./support/locators";
 import { inspect, screenshot } from "./support/look";
 
 const SAMPLE_PDFS = fromRoot("../shared/samples/pdf");
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const shown = (page, text) => expect(page.getByRole("main").getByText(text).first()).toBeVisible();
 const pdf = async (name = "medical.pdf") => ({
   name,

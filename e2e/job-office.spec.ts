@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { withTruck } from "@tjd/server/jobs/test-firm";
-import { goTo } from "./support/browser";
+import { giveReason, goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
-import { button, giveReason, shown, textbox } from "./support/jobs";
+import { button, shown, textbox } from "./support/locators";
 import { inspect, screenshot } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });

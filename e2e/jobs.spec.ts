@@ -1,10 +1,11 @@
 import { withTruck } from "@tjd/server/jobs/test-firm";
 import { startShift } from "@tjd/server/shifts/testing";
-import { goTo } from "./support/browser";
+import { giveReason, goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
-import { button, giveReason, shown, sign, takeStep, textbox } from "./support/jobs";
+import { sign, takeStep } from "./support/jobs";
 import { answerLoadCheck, photographLoad, submitLoadCheck } from "./support/loads";
+import { button, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 
 test("acceptance 5: a job cannot depart without load approval", async ({ open, firm }) => {

@@ -12,10 +12,9 @@ import {
   pickFiles,
   submitLoadCheck,
 } from "./support/loads";
+import { button } from "./support/locators";
 import { inspect } from "./support/look";
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const historyOf = ({ admin, job }: Dock) => admin.get<LoadHistory>(`/jobs/${job.id}/load-history`);
 
 async function fillCheck(page: Page): Promise<void> {

@@ -10,8 +10,9 @@ import { scheduleJob } from "@tjd/server/jobs/testing";
 import { addVehicle } from "@tjd/server/vehicles/testing";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
-import { addDeliveryPhoto, button, shown, sign, takeStep, textbox } from "./support/jobs";
+import { addDeliveryPhoto, sign, takeStep } from "./support/jobs";
 import { answerLoadCheck, openLoadCheck, photographLoad, submitLoadCheck } from "./support/loads";
+import { button, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 import { endShiftInApp, startShiftInApp } from "./support/shifts";
 

@@ -8,8 +8,9 @@ import { startShift } from "@tjd/server/shifts/testing";
 import { goTo, signInAt } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
-import { addDeliveryPhoto, button, shown, takeStep, textbox } from "./support/jobs";
+import { addDeliveryPhoto, takeStep } from "./support/jobs";
 import { generatedPhoto, pickFiles } from "./support/loads";
+import { button, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });

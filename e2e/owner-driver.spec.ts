@@ -1,8 +1,9 @@
 import { PASSWORD } from "@tjd/server/testing/person";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
-import { button, shown, sign, takeStep, textbox } from "./support/jobs";
+import { sign, takeStep } from "./support/jobs";
 import { answerLoadCheck, openLoadCheck, photographLoad, submitLoadCheck } from "./support/loads";
+import { button, shown, textbox } from "./support/locators";
 import { startShiftInApp } from "./support/shifts";
 
 test.use({ now: "2026-12-09T06:00:00+10:00", settings: { SIGN_UP: "link" } });

@@ -8,8 +8,9 @@ import { loadJob } from "@tjd/server/loads/testing";
 import { linkFirms, offerJob, subcontractJob } from "@tjd/server/partners/testing";
 import { startShift } from "@tjd/server/shifts/testing";
 import type { Site } from "@tjd/server/testing/person";
+import { giveReason } from "./support/browser";
 import { expect, test } from "./support/fixtures";
-import { button, giveReason, shown, textbox } from "./support/jobs";
+import { button, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });

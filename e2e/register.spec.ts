@@ -3,11 +3,11 @@ import { addVehicle } from "@tjd/server/vehicles/testing";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { generatedPhoto, pickFiles } from "./support/loads";
+import { button } from "./support/locators";
 import { inspect } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const row = (page, text) => page.getByRole("row").filter({ hasText: text });
 
 test("compliance adds, edits and deletes register items, which turn amber and red", async ({

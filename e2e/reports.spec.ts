@@ -5,11 +5,11 @@ import { addReport, pdfText } from "@tjd/server/reports/testing";
 import { parse } from "csv-parse/sync";
 import { readFile } from "node:fs/promises";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { inspect } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const tick = (page, group, name) =>
   page.getByRole("group", { name: group }).getByRole("checkbox", { name, exact: true }).click();
 

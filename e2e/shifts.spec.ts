@@ -8,6 +8,7 @@ import { loadJob } from "@tjd/server/loads/testing";
 import { confirmHistory } from "@tjd/server/fatigue/testing";
 import { startShift } from "@tjd/server/shifts/testing";
 import { addTrailer, addVehicle } from "@tjd/server/vehicles/testing";
+import { giveReason } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { generatedPhoto, pickFiles } from "./support/loads";
@@ -16,13 +17,6 @@ import { answerItems, endShiftInApp, fillShiftChecklist, startShiftInApp } from 
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 const blocked = (page: Page) => page.getByText("Shift blocked: do not drive");
-
-async function giveReason(page: Page, reason: string, action: string): Promise<void> {
-  const dialog = page.getByRole("dialog");
-  await dialog.getByRole("textbox").fill(reason);
-  await dialog.getByRole("button", { name: action, exact: true }).click();
-  await expect(dialog).toBeHidden();
-}
 
 test("acceptance 3: a critical fail blocks the shift and alerts the office", async ({
   open,

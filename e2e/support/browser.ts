@@ -1,5 +1,6 @@
 import { expect, type BrowserContextOptions, type Page } from "@playwright/test";
 import { PASSWORD, type Person } from "@tjd/server/testing/person";
+import { button } from "./locators";
 
 export const SIZES = {
   phone: { width: 360, height: 740 },
@@ -41,7 +42,7 @@ export async function signInAt(
   await page.getByLabel("Email").fill(person.user.email);
   await password.fill(PASSWORD);
   if (keepSignedIn) await page.getByRole("checkbox", { name: "Keep me signed in" }).click();
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await button(page, "Sign in").click();
   await expect(password).toBeHidden();
   await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
 }
@@ -49,4 +50,12 @@ export async function signInAt(
 /** Follows a link in the tab bar, the rail or the sidebar. */
 export async function goTo(page: Page, name: string): Promise<void> {
   await page.getByRole("navigation").getByRole("link", { name, exact: true }).click();
+}
+
+/** Answers a sheet that asks for a reason. */
+export async function giveReason(page: Page, reason: string, confirmLabel: string): Promise<void> {
+  const sheet = page.getByRole("dialog");
+  await sheet.getByRole("textbox").fill(reason);
+  await button(sheet, confirmLabel).click();
+  await expect(sheet).toBeHidden();
 }

@@ -1,18 +1,6 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { generatedPhoto, pickFiles, type PickedFile } from "./loads";
-
-export function button(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole("button", { name, exact: true });
-}
-
-export function textbox(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole("textbox", { name: new RegExp(`^${name}( \\(optional\\))?$`) });
-}
-
-/** Text on the screen that is showing, and not on one underneath it or in a toast. */
-export function shown(page: Page, text: string | RegExp): Locator {
-  return page.getByRole("main").getByText(text, { exact: true }).first();
-}
+import { button, shown } from "./locators";
 
 /** Takes a step by the swipe control's tap-then-confirm route. */
 export async function takeStep(page: Page, step: string): Promise<void> {
@@ -38,12 +26,4 @@ export async function addDeliveryPhoto(page: Page, photo?: PickedFile): Promise<
   const before = await thumbs.count();
   await pickFiles(button(page, "Take photo: Photos"), photo ?? (await generatedPhoto()));
   await expect(thumbs).toHaveCount(before + 1);
-}
-
-/** Answers a sheet that asks for a reason. */
-export async function giveReason(page: Page, reason: string, confirmLabel: string): Promise<void> {
-  const sheet = page.getByRole("dialog");
-  await sheet.getByRole("textbox").fill(reason);
-  await button(sheet, confirmLabel).click();
-  await expect(sheet).toBeHidden();
 }
