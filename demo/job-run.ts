@@ -13,7 +13,7 @@ import { minutesAlong, routeBetween, type Yard } from "./roads";
 import type { Truck } from "./truck";
 
 /** What goes wrong. With "undecided" the load waits for the visitor to approve or reject it. */
-export type Mishap = "loose_strap" | "undecided" | "damaged";
+type Mishap = "loose_strap" | "undecided" | "damaged";
 
 export interface Consignment extends Freight {
   mishap?: Mishap;

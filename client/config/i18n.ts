@@ -41,9 +41,9 @@ type TranslateEntries<E extends Entry> = <Key extends E["key"]>(
   ...values: Values<Extract<E, { key: Key }>["needs"]>
 ) => string;
 
-export type Translate<S> = TranslateEntries<Extract<Entries<S>, Entry>>;
+type Translate<S> = TranslateEntries<Extract<Entries<S>, Entry>>;
 
-export interface FeatureText<S> {
+interface FeatureText<S> {
   /** For components: they draw again when the language changes. */
   useText: () => Translate<S>;
   /** For code outside React. */

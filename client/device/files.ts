@@ -5,7 +5,7 @@ import { nowIso } from "./clock";
 import { fileStore } from "./file-store";
 import { newId } from "./ids";
 
-export interface FileToKeep
+interface FileToKeep
   extends
     Pick<StoredFile, "type" | "name">,
     Partial<Pick<StoredFile, "takenAt" | "position" | "source">> {

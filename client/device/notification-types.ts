@@ -5,7 +5,7 @@ export interface LocalNotice {
   body: string;
 }
 
-export interface TimedNotice extends LocalNotice {
+interface TimedNotice extends LocalNotice {
   key: string;
   inMs: number;
 }

@@ -1,14 +1,14 @@
 import type { Alert } from "@tjd/core/contracts/alerts";
 
 /** How alerts reach this device. A push service would be another implementation. */
-export interface Notifier {
+interface Notifier {
   /** Starts delivery. Alerts from before it are not announced. */
   register: () => Promise<void>;
   /** The handler gets alerts that arrived together. Returns a function that removes it. */
   onMessage: (handler: (alerts: Alert[]) => void) => () => void;
 }
 
-export interface FeedNotifier extends Notifier {
+interface FeedNotifier extends Notifier {
   /** Takes the latest reading of the alert feed. */
   read: (feed: Alert[]) => void;
 }

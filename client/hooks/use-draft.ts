@@ -7,7 +7,7 @@ import { useUser } from "@/stores/session";
 import { coalesce } from "@/sync/coalesce";
 import { storageKeys } from "@/sync/storage-keys";
 
-export interface Draft {
+interface Draft {
   /** The stored values, if there were any, are in the form. */
   ready: boolean;
   restored: boolean;

@@ -3,7 +3,7 @@ import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { useServerWrite } from "./use-server-write";
 
-export interface FatigueSettings {
+interface FatigueSettings {
   change: (patch: DriverFatiguePatch) => void;
   saving: boolean;
 }

@@ -6,7 +6,7 @@ import { useOnline } from "./use-online";
 
 type Size = "thumbnail" | "full";
 
-export interface FileUri {
+interface FileUri {
   uri?: string;
   error?: Error;
   retry(): void;

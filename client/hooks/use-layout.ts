@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { breakpoint, space } from "@/constants/theme";
 
-export interface Layout {
+interface Layout {
   width: number;
   isWide: boolean;
   isDesktop: boolean;

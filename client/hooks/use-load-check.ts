@@ -4,7 +4,7 @@ import { useQueued } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
 import { approveByCode, approveOwnLoad, checksOf, submitLoadCheck } from "@/sync/operations/loads";
 
-export interface LoadCheckStanding {
+interface LoadCheckStanding {
   /** The job's latest check, with the one state that the driver sees. */
   latest?: { check: OwnLoadCheck; state: ShownState; unsent: boolean };
   /** Why the server refused the last check or approval that this device sent. */

@@ -2,12 +2,13 @@ import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { runOf, type Run } from "@tjd/core/jobs/run";
 import { MINUTE } from "@tjd/core/time/units";
 import { useWorkset } from "@/stores/workset";
+import { useFirmZone } from "./use-firm-zone";
 import { useNow } from "./use-now";
 
 /** The driver's jobs in the order that they are to be done. */
 export function useRun(): Run<DriverJob> {
   const now = useNow(MINUTE);
   const jobs = useWorkset((workset) => workset.jobs);
-  const zone = useWorkset((workset) => workset.organisation.timezone);
+  const zone = useFirmZone();
   return runOf(jobs, zone, now);
 }

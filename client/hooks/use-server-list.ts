@@ -33,3 +33,10 @@ export function useServerList<Item>(
     queryClient,
   );
 }
+
+/** What a table's "Show more" does, while there is more to show. */
+export function moreOf(
+  list: Pick<UseInfiniteQueryResult, "hasNextPage" | "fetchNextPage">,
+): (() => Promise<unknown>) | undefined {
+  return list.hasNextPage ? list.fetchNextPage : undefined;
+}

@@ -3,7 +3,7 @@ import type { KeyValueStore } from "../sync/ports";
 const MEGABYTE = 1024 * 1024;
 const ROW_LIMIT = 2 * MEGABYTE;
 
-export interface AndroidStorage extends KeyValueStore {
+interface AndroidStorage extends KeyValueStore {
   entries: Map<string, string>;
   /** The most that it holds. Android's default is 6 MB. */
   limit: number;

@@ -4,7 +4,7 @@ import { formatDuration } from "@tjd/core/time/format";
 import type { Tone } from "@/constants/theme";
 import { t } from "@/locales/en/fatigue";
 
-export const LEVEL_TONE: Record<GaugeLevel, Tone> = {
+const LEVEL_TONE: Record<GaugeLevel, Tone> = {
   ok: "brand",
   unknown: "neutral",
   warning: "warning",

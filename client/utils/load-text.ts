@@ -1,11 +1,10 @@
 import type { LoadDecision } from "@tjd/core/contracts/loads";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatWeight } from "@tjd/core/fields/numbers";
 import type { LoadFailure } from "@tjd/core/loads/failures";
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import { t } from "@/locales/en/loads";
 
-export const kgText = (kg: number): string =>
-  t("kg", { kg: formatNumber(Math.round(kg * 10) / 10) });
+export const kgText = (kg: number): string => t("kg", { kg: formatWeight(kg) });
 
 const changesText = (changes: readonly LoadChange[]): string =>
   changes.map((change) => t(`change.${change}`)).join(", ");

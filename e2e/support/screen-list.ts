@@ -5,14 +5,18 @@ import { filesUnder, fromRoot } from "../../scripts/lib/paths.js";
 
 type Area = "signed-out" | "driver" | "office";
 
-/** The paths in an area's screen lists. They are read as text, since only the app can import them. */
-export function screenPaths(area: Area): string[] {
+/** An area's screen lists. They are read as text, since only the app can import them. */
+export function screensIn(area: Area): { name: string; path: string }[] {
   const lists: string[] = filesUnder(fromRoot("client/app/(screens)"));
   return lists
     .filter((file) => file.endsWith(`${area}-screens.ts`) && !file.includes("gallery"))
-    .flatMap((file) => [...readFileSync(file, "utf8").matchAll(/\bpath: "([^"]+)"/g)])
-    .map(([, path]) => path!);
+    .flatMap((file) => [
+      ...readFileSync(file, "utf8").matchAll(/name: "(\w+)",\s+path: "([^"]+)"/g),
+    ])
+    .map(([, name, path]) => ({ name: name!, path: path! }));
 }
+
+export const screenPaths = (area: Area): string[] => screensIn(area).map(({ path }) => path);
 
 async function firstId(person: Person, list: string): Promise<string> {
   const [first] = await person.list<{ id: string }>(list);

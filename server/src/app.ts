@@ -6,7 +6,7 @@ import { answerError } from "./http/errors";
 import { securityHeaders } from "./http/security-headers";
 import { serveWebApp } from "./http/web-app";
 
-export interface AppOptions {
+interface AppOptions {
   /** The folder of the built web app. */
   webRoot?: string;
   logger: FastifyServerOptions["logger"];

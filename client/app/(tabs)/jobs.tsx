@@ -11,7 +11,7 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/jobs-office";
 import { useUser } from "@/stores/session";
@@ -67,13 +67,7 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
         onStatus={(next) => navigation.setParams({ status: next })}
       />
       <ServerData query={jobs}>
-        {(rows) => (
-          <JobTable
-            jobs={rows}
-            empty={empty()}
-            onMore={jobs.hasNextPage ? jobs.fetchNextPage : undefined}
-          />
-        )}
+        {(rows) => <JobTable jobs={rows} empty={empty()} onMore={moreOf(jobs)} />}
       </ServerData>
     </Screen>
   );

@@ -14,7 +14,7 @@ const OFFICE_GROUPS = {
   compliance: ["Register", "InductionReviews", "InductionGrid", "Templates", "Reports", "AuditLog"],
 } satisfies Record<string, ScreenName[]>;
 
-export interface TileGroup {
+interface TileGroup {
   /** A driver's few tiles need no heading. */
   heading?: keyof typeof OFFICE_GROUPS | "firm";
   tiles: MenuItem[];
@@ -33,7 +33,7 @@ function groupsOf(area: Area, tiles: MenuItem[]): TileGroup[] {
 }
 
 /** An area's screens, as far as one person may open them. */
-export interface Menu extends CurrentArea {
+interface Menu extends CurrentArea {
   tabs: MenuItem[];
   groups: TileGroup[];
   pushed: ScreenDefinition[];

@@ -7,7 +7,7 @@ import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
 import { useEased } from "@/hooks/use-eased";
 
-export interface AccordionProps {
+interface AccordionProps {
   title: string;
   icon?: IconName;
   right?: ReactNode;

@@ -15,7 +15,7 @@ import { subjectOf } from "./subject";
 /** A longer delay than this is worth showing, as when a phone had no signal. */
 const LATE_MS = 2 * MINUTE;
 
-export interface AlertRowProps {
+interface AlertRowProps {
   alert: Alert;
   unread?: boolean;
   right?: ReactNode;

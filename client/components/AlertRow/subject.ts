@@ -2,7 +2,7 @@ import type { Alert } from "@tjd/core/contracts/alerts";
 import type { ScreenName, ScreenParams } from "@/app/navigation/params";
 import type { Area } from "@/stores/preferences";
 
-export type Destination = {
+type Destination = {
   [Name in ScreenName]: { name: Name; params?: ScreenParams[Name] };
 }[ScreenName];
 

@@ -27,7 +27,7 @@ export type AmendmentStart = Omit<AmendmentValues, "reason">;
 
 export const BLANK_AMENDMENT: AmendmentStart = { kind: "rest", startAt: "", endAt: null };
 
-export interface AmendmentSheetProps {
+interface AmendmentSheetProps {
   driverId: string;
   zone: Zone;
   start: AmendmentStart;

@@ -10,10 +10,10 @@ import Text from "@/components/Text";
 import { useText } from "@/locales/en/compliance";
 import { keyOf, type Attachments } from "./attachments";
 
-export type AttachmentsFieldProps<
-  Values extends FieldValues,
-  Name extends FieldPath<Values>,
-> = Binding<Values, Name> & {
+type AttachmentsFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
+  Values,
+  Name
+> & {
   label: string;
   hint?: string;
   max: number;

@@ -7,7 +7,7 @@ import { useText } from "@/locales/en/fatigue";
 import { startRest, startWork } from "@/stores/work-rest";
 import { useWorkset } from "@/stores/workset";
 
-export interface BreakButtonProps {
+interface BreakButtonProps {
   /** Off duty, offers to record work that has no shift, such as yard work. */
   offersOtherWork?: boolean;
 }

@@ -6,7 +6,7 @@ import Touchable from "@/components/Touchable";
 import { Surface, SurfaceTitle } from "@/components/Touchable/surface";
 import { color, radius, space, tones, type Tone } from "@/constants/theme";
 
-export interface CardProps {
+interface CardProps {
   variant?: "filled" | "outlined";
   tone?: Tone;
   title?: string;

@@ -6,6 +6,7 @@ import FileThumbs from "@/components/FileThumbs";
 import Pill from "@/components/Pill";
 import Stack from "@/components/Stack";
 import { useText } from "@/locales/en/checklists";
+import { dotted } from "@/utils/dotted";
 
 const LOOK = {
   fail: { icon: "cancel", tone: "danger" },
@@ -13,7 +14,7 @@ const LOOK = {
   pass: { icon: "check-circle", tone: "success" },
 } as const satisfies Record<AnswerResult, object>;
 
-export interface ChecklistAnswersProps {
+interface ChecklistAnswersProps {
   answers: RecordedAnswer[];
 }
 
@@ -31,9 +32,7 @@ export default function ChecklistAnswers({ answers }: ChecklistAnswersProps): Re
           key={`${answer.itemId} ${answer.vehicleId}`}
           {...LOOK[answer.result]}
           title={answer.text}
-          body={[answer.vehicleRego, answer.critical && t("critical"), answer.note]
-            .filter(Boolean)
-            .join(" · ")}
+          body={dotted([answer.vehicleRego, answer.critical && t("critical"), answer.note])}
           right={<Pill tone={LOOK[answer.result].tone} label={t(`result.${answer.result}`)} />}
         >
           {answer.photoKeys.length > 0 && (

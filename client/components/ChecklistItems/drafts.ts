@@ -22,7 +22,7 @@ export function draftKey(question: Question): string {
   return `q${key.replace(/[^a-z0-9-]/gi, (mark) => `_${mark.charCodeAt(0)}_`)}`;
 }
 
-export function blankDrafts(questions: Question[]): AnswerDrafts {
+function blankDrafts(questions: Question[]): AnswerDrafts {
   return Object.fromEntries(
     questions.map((question) => [draftKey(question), { result: null, note: null, photos: [] }]),
   );

@@ -5,7 +5,7 @@ import Stack from "@/components/Stack";
 import { draftKey } from "./drafts";
 import QuestionCard from "./question-card";
 
-export interface ChecklistItemsProps<Values extends FieldValues> {
+interface ChecklistItemsProps<Values extends FieldValues> {
   control: Control<Values>;
   questions: Question[];
   /** Where the form holds its `AnswerDrafts`. */

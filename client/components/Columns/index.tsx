@@ -4,7 +4,7 @@ import { space, type Space } from "@/constants/theme";
 import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
 
-export interface ColumnsProps {
+interface ColumnsProps {
   children: ReactNode;
   weights?: number[];
   /** The columns stack when the narrowest would fall below this. */

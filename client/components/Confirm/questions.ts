@@ -16,7 +16,7 @@ export interface ReasonQuestion extends Question {
   onSubmit: (reason: string) => unknown;
 }
 
-export interface OpenQuestion {
+interface OpenQuestion {
   id: number;
   question: Question | ReasonQuestion;
   answer: (agreed: boolean) => void;

@@ -5,6 +5,7 @@ import RadioInput from "@/components/Inputs/RadioInput";
 import TextInput from "@/components/Inputs/TextInput";
 import { useText } from "@/locales/en/kit";
 import { closeOrAsk } from ".";
+import { plainOption } from "@/utils/options";
 import QuestionSheet from "./question-sheet";
 import type { ReasonQuestion } from "./questions";
 
@@ -43,7 +44,7 @@ export default function ReasonSheet({ question, answer }: ReasonSheetProps): Rea
         <RadioInput
           label={t("quickChoices")}
           hideLabel
-          options={choices.map((choice) => ({ value: choice, label: choice }))}
+          options={choices.map(plainOption)}
           value={text}
           onChange={change}
         />

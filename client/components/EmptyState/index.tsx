@@ -7,7 +7,7 @@ import Text from "@/components/Text";
 import { space } from "@/constants/theme";
 import Art, { type ArtName } from "./art";
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   art?: ArtName;
   /** In place of `art`, for an empty list that shares its page. */
   icon?: IconName;

@@ -18,7 +18,7 @@ import { useWorkset } from "@/stores/workset";
 import { endShift } from "@/sync/operations/shifts";
 import { standsByReading } from "@/utils/odometer";
 
-export interface EndShiftSheetProps {
+interface EndShiftSheetProps {
   /** A closed shift has its end time corrected instead. */
   shift: OwnShift;
   /** Opens asking when the shift ended, for one that was left running. */

@@ -13,7 +13,7 @@ export interface EndValues {
   endOdometer: number | null;
 }
 
-export interface EnteredEndFieldsProps {
+interface EnteredEndFieldsProps {
   control: Control<EndValues>;
   startAt: string;
   hint?: string | undefined;

@@ -9,7 +9,7 @@ import { useTextScale } from "@/device/text-scale";
 
 const WORDS_MIN_WIDTH = 150;
 
-export interface FeedRowProps {
+interface FeedRowProps {
   icon?: IconName;
   tone?: Tone;
   title: string;

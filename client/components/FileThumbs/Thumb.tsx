@@ -10,7 +10,7 @@ import { useText } from "@/locales/en/media";
 import { useUploadProgress } from "@/stores/outbox";
 
 /** "large" fills its cell with the whole photo; the others are square crops. */
-export type ThumbSize = "small" | "regular" | "large";
+type ThumbSize = "small" | "regular" | "large";
 
 interface ThumbProps {
   file: ShownFile;

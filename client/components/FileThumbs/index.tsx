@@ -10,7 +10,7 @@ import Thumb from "./Thumb";
 
 const LARGE_MIN_WIDTH = 220;
 
-export interface FileThumbsProps {
+interface FileThumbsProps {
   label: string;
   /** The facts of a bare key are fetched. */
   files: readonly (string | ShownFile)[];

@@ -12,7 +12,7 @@ import FileCaption from "./FileCaption";
 import { isPdf, type ShownFile } from "./shown-file";
 import { clampZoom } from "./zoom";
 
-export interface FileViewerProps {
+interface FileViewerProps {
   label: string;
   files: readonly ShownFile[];
   index: number;

@@ -1,4 +1,6 @@
-export const MOST_ZOOM = 8;
+import { clamp } from "@/utils/clamp";
+
+const MOST_ZOOM = 8;
 /** What a tap on an unzoomed photo zooms to. */
 export const TAP_ZOOM = 2.5;
 
@@ -10,4 +12,4 @@ export interface ZoomablePhotoProps {
   onZoom(zoom: number): void;
 }
 
-export const clampZoom = (zoom: number): number => Math.min(MOST_ZOOM, Math.max(1, zoom));
+export const clampZoom = (zoom: number): number => clamp(zoom, 1, MOST_ZOOM);

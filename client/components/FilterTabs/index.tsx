@@ -5,7 +5,7 @@ import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 
-export interface FilterTabsProps<Value extends string> {
+interface FilterTabsProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;

@@ -15,7 +15,7 @@ import { describeTimeLeft } from "@/utils/fatigue-standing";
 import RestOptions from "./rest-options";
 import { useWhen } from "@/hooks/use-when";
 
-export interface GaugeCardProps {
+interface GaugeCardProps {
   record: FatigueRecord;
   now: number;
   /** Shows the limit and what a rest buys at all times, not only when one is due or under way. */

@@ -4,7 +4,7 @@ import { space, type Space } from "@/constants/theme";
 import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
 
-export interface GridProps {
+interface GridProps {
   children: ReactNode;
   minWidth?: number;
   gap?: Space;

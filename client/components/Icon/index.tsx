@@ -6,7 +6,7 @@ import { size as sizes } from "@/constants/theme";
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
-export interface IconProps {
+interface IconProps {
   name: IconName;
   size?: number;
   tone?: InkTone;

@@ -6,7 +6,7 @@ import type { InkTone } from "@/components/Text/ink";
 import Touchable from "@/components/Touchable";
 import { color, radius, size } from "@/constants/theme";
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => unknown;

@@ -5,7 +5,7 @@ import Row from "@/components/Row";
 import Text, { type TextProps } from "@/components/Text";
 import { size } from "@/constants/theme";
 
-export interface IconTextProps extends TextProps {
+interface IconTextProps extends TextProps {
   icon: IconName;
 }
 

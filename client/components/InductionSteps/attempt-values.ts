@@ -11,7 +11,7 @@ export interface AttemptValues {
 }
 
 /** A page's index, or one of the two closing steps. */
-export type Step = number | "questions" | "uploads";
+type Step = number | "questions" | "uploads";
 
 export function stepsOf({ pages, questions, slots }: Material): Step[] {
   return [

@@ -17,7 +17,7 @@ import { useText } from "@/locales/en/inductions";
 import { stepsOf, type AttemptValues, type Material } from "./attempt-values";
 import PageStep from "./page-step";
 
-export interface InductionStepsProps {
+interface InductionStepsProps {
   title: string;
   material: Material;
   form: UseFormReturn<AttemptValues>;

@@ -37,7 +37,7 @@ function Picture({ file, label }: { file: ShownFile; label: string }): ReactNode
   );
 }
 
-export interface PageStepProps {
+interface PageStepProps {
   title: string;
   text: string;
   files: ShownFile[];

@@ -10,6 +10,7 @@ import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { useSpanText } from "@/hooks/use-span-text";
 import { useText } from "@/locales/en/jobs";
+import { dotted } from "@/utils/dotted";
 
 export interface JobCardProps {
   job: JobSummary & { timezone?: Zone; dangerousGoods?: boolean };
@@ -45,9 +46,7 @@ export default function JobCard({
           {job.drop.address}
         </IconText>
         {forOffice && job.driverName !== null && (
-          <IconText icon="person">
-            {[job.driverName, job.vehicleRego].filter(Boolean).join(" · ")}
-          </IconText>
+          <IconText icon="person">{dotted([job.driverName, job.vehicleRego])}</IconText>
         )}
       </Stack>
       <Text size="caption" tone="muted" numeric>

@@ -6,7 +6,7 @@ import Card from "@/components/Card";
 import Facts from "@/components/Facts";
 import { useText } from "@/locales/en/jobs";
 
-export interface JobFactsProps {
+interface JobFactsProps {
   job: OfferedJob & Partial<DriverJob>;
 }
 

@@ -25,7 +25,7 @@ const TONES = {
   shared: "neutral",
 } satisfies Record<string, Tone>;
 
-export interface JobFlagsProps {
+interface JobFlagsProps {
   job: JobSummary & { dangerousGoods?: boolean };
   carriedOver?: boolean;
   /** Adds whether the job has reached the driver's phone. */

@@ -11,7 +11,7 @@ import { color, radius, space, tones } from "@/constants/theme";
 
 const STEPS = JOB_STEPS.filter((step) => hasReached(step, "accepted"));
 
-export interface JobHeadingProps {
+interface JobHeadingProps {
   job: DriverJob;
   forOffice?: boolean;
 }

@@ -3,7 +3,7 @@ import type { Coordinates } from "@tjd/core/fields/position";
 import type { ReactElement } from "react";
 import PlacesMap from "@/components/PlacesMap";
 
-export interface JobMapProps {
+interface JobMapProps {
   job: Pick<JobSummary, "pickup" | "drop">;
   truck?: Coordinates | null;
   showDriver?: boolean;

@@ -16,7 +16,7 @@ export const STATUS_TONES: Record<JobStatus, Tone> = {
   cancelled: "neutral",
 };
 
-export interface JobStatusPillProps {
+interface JobStatusPillProps {
   status: JobStatus;
 }
 

@@ -59,7 +59,7 @@ function Stop({
   );
 }
 
-export interface JobStopsProps {
+interface JobStopsProps {
   job: OfferedJob & Partial<DriverJob>;
 }
 

@@ -3,6 +3,7 @@ import type { LivePosition } from "@tjd/core/contracts/gps";
 import { signalOf, type Signal } from "@tjd/core/gps/tracking";
 import type { MapMarker } from "@/components/Map/types";
 import { t } from "@/locales/en/gps-office";
+import { dotted } from "@/utils/dotted";
 import { describeTimeLeft } from "@/utils/fatigue-standing";
 
 export interface LiveDriver extends LivePosition {
@@ -41,7 +42,7 @@ export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMa
     lat: position.lat,
     lng: position.lng,
     label: driverName,
-    detail: [ago(position.at), state].filter(Boolean).join(" · "),
+    detail: dotted([ago(position.at), state]),
     icon: standing?.state === "break" ? "local-cafe" : "local-shipping",
     tone: !isLive ? "neutral" : needsRest ? timeLeft.tone : "brand",
   };

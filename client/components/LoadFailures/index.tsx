@@ -5,7 +5,7 @@ import Text from "@/components/Text";
 import { useText } from "@/locales/en/loads";
 import { failureText } from "@/utils/load-text";
 
-export interface LoadFailuresProps {
+interface LoadFailuresProps {
   failures: readonly LoadFailure[];
   /** The driver's notes on failed items. */
   answers?: readonly { itemId: string; note: string }[];

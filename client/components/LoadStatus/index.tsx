@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import type { ReactNode } from "react";
 import Notice from "@/components/Notice";
+import { useDriverJob } from "@/hooks/use-driver-job";
 import { useText } from "@/locales/en/loads";
 import { useWorkset } from "@/stores/workset";
 import { authorityOf } from "@/sync/operations/load-check-payload";
@@ -11,7 +12,7 @@ import StateNotice from "./StateNotice";
 export default function LoadStatus({ jobId }: { jobId: string }): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const job = useWorkset(({ jobs }) => jobs.find(({ id }) => id === jobId));
+  const job = useDriverJob(jobId);
   const authority = useWorkset((workset) => authorityOf(workset, jobId));
   if (!job) return null;
 

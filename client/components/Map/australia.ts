@@ -39,7 +39,7 @@ export const BORDERS = [
   ),
 ];
 
-export type Town = Coordinates & { name: string; fromZoom: number };
+type Town = Coordinates & { name: string; fromZoom: number };
 
 function towns(fromZoom: number, places: Record<string, string>): Town[] {
   return Object.entries(places).map(([name, pair]) => ({ name, fromZoom, ...path(pair)[0]! }));

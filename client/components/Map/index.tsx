@@ -16,7 +16,7 @@ import { fitted, MAX_ZOOM, zoomed, type Camera, type Size } from "./viewport";
 
 const Streets = lazy(() => import("./Streets"));
 
-export interface MapProps {
+interface MapProps {
   label: string;
   height: number;
   streets: StreetsState;

@@ -1,5 +1,6 @@
 import type { Coordinates } from "@tjd/core/fields/position";
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from "@tjd/core/gps/geometry";
+import { clamp } from "@/utils/clamp";
 
 export type Pixel = { x: number; y: number };
 export type Size = { width: number; height: number };
@@ -7,7 +8,7 @@ export type Size = { width: number; height: number };
 export type Camera = { centre: Coordinates; zoom: number };
 export type Viewport = Camera & Size;
 
-export const MIN_ZOOM = 2;
+const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
 const CLOSEST_FIT_ZOOM = 15;
 const LAST_LATITUDE = 85;
@@ -17,8 +18,6 @@ const AUSTRALIA = [
   { lat: -43.6, lng: 153.6 },
 ];
 
-const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 const worldWidth = (zoom: number): number => 256 * 2 ** zoom;
 
 /** The place on a world one unit wide and high. */
@@ -103,7 +102,7 @@ export function scaleBar(
   return { metres, width: metres / metresPerPixel };
 }
 
-export type GridLine = { position: number; label: string };
+type GridLine = { position: number; label: string };
 
 /** Lines of latitude and longitude at round intervals, at most `widest` pixels apart. */
 export function gridLines(view: Viewport, widest: number): { lats: GridLine[]; lngs: GridLine[] } {

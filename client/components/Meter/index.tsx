@@ -4,8 +4,9 @@ import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { color, radius, tones, type Tone } from "@/constants/theme";
+import { clamp } from "@/utils/clamp";
 
-export interface MeterProps {
+interface MeterProps {
   label: string;
   value: number;
   max: number;
@@ -23,7 +24,7 @@ export default function Meter({
   status,
   hideLabel,
 }: MeterProps): ReactNode {
-  const percent = max > 0 ? Math.round(100 * Math.min(1, Math.max(0, value / max))) : 0;
+  const percent = max > 0 ? Math.round(100 * clamp(value / max, 0, 1)) : 0;
   return (
     <Stack gap="xs">
       {(!hideLabel || Boolean(status)) && (

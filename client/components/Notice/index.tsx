@@ -8,7 +8,7 @@ import { radius, size, space, tones, type Tone } from "@/constants/theme";
 import Strip from "./strip";
 import { TONE_ICON } from "./tone-icon";
 
-export interface NoticeProps {
+interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;

@@ -5,7 +5,7 @@ import Field from "@/components/Form/Field";
 import { useText } from "@/locales/en/shifts";
 import { useFirm } from "@/stores/workset";
 
-export interface OdometerFieldProps<Values extends FieldValues> {
+interface OdometerFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: Path<Values>;
   label: string;

@@ -8,7 +8,7 @@ import { useServerWrite } from "@/hooks/use-server-write";
 import { t as shiftText } from "@/locales/en/shifts";
 import { useText } from "@/locales/en/shifts-office";
 
-export interface OverrideButtonProps {
+interface OverrideButtonProps {
   shift: Shift;
 }
 

@@ -4,7 +4,7 @@ import { useBinding, type Binding, type Unbound } from "@/components/Form/bindin
 import { useText } from "@/locales/en/media";
 import PhotoInput, { type PhotoInputProps } from "./PhotoInput";
 
-export type PhotoFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
+type PhotoFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
   Values,
   Name
 > &

@@ -1,4 +1,4 @@
-import { formatCoordinates, type Coordinates } from "@tjd/core/fields/position";
+import { coordinatesOf, formatCoordinates, type Coordinates } from "@tjd/core/fields/position";
 import { metresBetween } from "@tjd/core/gps/geometry";
 import { useState } from "react";
 import Map from "@/components/Map";
@@ -11,14 +11,14 @@ import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/map";
 import { lastPosition } from "@/stores/position";
 
-export interface MapPlace {
+interface MapPlace {
   role: "pickup" | "drop";
   address: string;
   lat: number | null;
   lng: number | null;
 }
 
-export interface PlacesMapProps {
+interface PlacesMapProps {
   places: readonly MapPlace[];
   /** Adds this device's own position, while it has a fresh one. */
   showDriver?: boolean;
@@ -30,9 +30,6 @@ const LOOKS = {
   pickup: { icon: "inventory-2", tone: "info" },
   drop: { icon: "flag", tone: "success" },
 } as const;
-
-const coordinatesOf = ({ lat, lng }: MapPlace): Coordinates | null =>
-  lat === null || lng === null ? null : { lat, lng };
 
 /** A job's places on the map, and as text wherever streets or coordinates are lacking. */
 export default function PlacesMap({ places, showDriver, truck, onPick }: PlacesMapProps) {

@@ -42,7 +42,7 @@ export function exceptionIn(
   return exceptionOf({ exception: condition === "clean" ? null : condition, itemCount }, expected);
 }
 
-export interface ProofFieldsProps {
+interface ProofFieldsProps {
   control: Control<ProofValues>;
   /** The item count on the booking. */
   expected: number | null;

@@ -19,7 +19,7 @@ import { errorText } from "@/utils/error-text";
 import SpokenNumber from "./SpokenNumber";
 import { useWrongTries } from "./use-wrong-tries";
 
-export interface ReadBackSheetProps {
+interface ReadBackSheetProps {
   open: boolean;
   purpose: CodePurpose;
   /** The load check or shift check that the code is for. */

@@ -21,7 +21,7 @@ interface Values {
   work: OtherWork[];
 }
 
-export interface DeclarationSheetProps {
+interface DeclarationSheetProps {
   from: number;
   zone: Zone;
   startsWithWork: boolean;

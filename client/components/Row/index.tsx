@@ -10,7 +10,7 @@ const JUSTIFY = {
   between: "space-between",
 } as const;
 
-export interface RowProps extends StackProps {
+interface RowProps extends StackProps {
   justify?: keyof typeof JUSTIFY;
   wrap?: boolean;
 }

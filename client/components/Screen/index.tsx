@@ -10,7 +10,7 @@ import { color, maxWidth, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import Header from "./header";
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   left?: ReactNode;
   right?: ReactNode;

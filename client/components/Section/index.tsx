@@ -3,7 +3,7 @@ import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 
-export interface SectionProps {
+interface SectionProps {
   title: string;
   hint?: string;
   right?: ReactNode;

@@ -7,7 +7,7 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/kit";
 import type { ApiError } from "@/sync/api-error";
 
-export interface ServerDataProps<Data> {
+interface ServerDataProps<Data> {
   query: Pick<UseQueryResult<Data, ApiError>, "error" | "dataUpdatedAt"> & {
     data: Data | undefined;
     refetch: () => unknown;

@@ -5,7 +5,7 @@ import Stack from "@/components/Stack";
 import { useRego } from "@/hooks/use-rego";
 import { useText } from "@/locales/en/shifts";
 
-export interface ShiftBlocksProps {
+interface ShiftBlocksProps {
   blocks: Block[];
 }
 

@@ -10,7 +10,7 @@ const TONES = {
   abandoned: "warning",
 } as const;
 
-export interface ShiftStatusPillProps {
+interface ShiftStatusPillProps {
   shift: Pick<OwnShift, "status" | "ending">;
 }
 

@@ -13,7 +13,7 @@ import { useSyncStatus } from "@/stores/outbox";
 import { signOut } from "@/stores/session";
 import { flagSignOut } from "@/stores/tracking";
 
-export interface SignOutSheetProps {
+interface SignOutSheetProps {
   visible: boolean;
   onClose: () => void;
 }

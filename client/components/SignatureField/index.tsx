@@ -15,7 +15,7 @@ import Pad from "./Pad";
 const PAD_HEIGHT = 200;
 const EDGE = 1;
 
-export interface SignatureFieldProps {
+interface SignatureFieldProps {
   value: StoredFile | null;
   onChange: (signature: StoredFile | null) => void;
   /** Whether a finger is on the pad, so that the page can stop scrolling. */

@@ -4,7 +4,7 @@ import Text from "@/components/Text";
 import { useFileUri } from "@/hooks/use-file-uri";
 import { useText } from "@/locales/en/deliveries";
 
-export interface SignatureImageProps {
+interface SignatureImageProps {
   fileKey: string;
   height: number;
 }

@@ -4,7 +4,7 @@ import Row from "@/components/Row";
 import { useText } from "@/locales/en/kit";
 import Rail from "./rail";
 
-export interface SwipeButtonProps {
+interface SwipeButtonProps {
   label: string;
   onConfirm: () => unknown;
   disabled?: boolean;

@@ -13,7 +13,7 @@ export type { Column } from "./column";
 const MIN_TABLE_WIDTH = 560;
 const MIN_COLUMN_WIDTH = 104;
 
-export interface TableProps<Row> extends RowsProps<Row> {
+interface TableProps<Row> extends RowsProps<Row> {
   empty?: ReactNode;
   /** Fetches the next page; leave it out on the last. */
   onMore?: () => unknown;

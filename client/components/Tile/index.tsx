@@ -7,7 +7,7 @@ import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, space, type Tone } from "@/constants/theme";
 
-export interface TileProps {
+interface TileProps {
   icon: IconName;
   label: string;
   count?: number | string;

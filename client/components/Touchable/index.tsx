@@ -10,7 +10,7 @@ import {
 } from "react-native";
 import { color } from "@/constants/theme";
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
+interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** Washes the background when pressed or hovered, or fades a control that has its own fill. */

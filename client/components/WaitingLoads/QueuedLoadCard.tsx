@@ -9,6 +9,7 @@ import Text from "@/components/Text";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
+import { dotted } from "@/utils/dotted";
 import { failureText, kgText } from "@/utils/load-text";
 import WaitPill from "./WaitPill";
 
@@ -53,9 +54,7 @@ export default function QueuedLoadCard({ load }: { load: QueuedLoad }): ReactNod
         <Text tone="danger">{t("andMore", { count: failures.length - MOST_FAILURES })}</Text>
       ) : null}
       <IconText icon="local-shipping">
-        {[load.driverName, load.regos.join(" + "), kgText(load.weightKg), attempt]
-          .filter(Boolean)
-          .join(" · ")}
+        {dotted([load.driverName, load.regos.join(" + "), kgText(load.weightKg), attempt])}
       </IconText>
       <IconText icon="place">{load.pickupAddress}</IconText>
       <Row>

@@ -30,7 +30,7 @@ function pillsOf({ clearedBy, basis, risk, provisional, unconfirmed }: ShownBrea
   ];
 }
 
-export interface BreachListProps {
+interface BreachListProps {
   breaches: ShownBreach[];
   zone: Zone;
   historyConfirmed: boolean;

@@ -12,7 +12,7 @@ import { color, radius, space, tones } from "@/constants/theme";
 import { useText } from "@/locales/en/fatigue";
 import Lanes, { HOUR_MARKS, MARK_COLOR, type Marks } from "./lanes";
 
-export interface ChartProps {
+interface ChartProps {
   days: DiaryDay[];
   zone: Zone;
   marks: Marks;

@@ -22,7 +22,7 @@ const ICON: Record<PartKind, IconName> = {
   unknown: "help",
 };
 
-export interface DayPartsProps {
+interface DayPartsProps {
   day: DiaryDay;
   log: ReadLog;
   movedRests: FatigueFacts["movedRests"];

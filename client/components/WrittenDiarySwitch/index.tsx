@@ -3,7 +3,7 @@ import SwitchInput from "@/components/Inputs/SwitchInput";
 import { useFatigueSettings } from "@/hooks/use-fatigue-settings";
 import { useText } from "@/locales/en/fatigue";
 
-export interface WrittenDiarySwitchProps {
+interface WrittenDiarySwitchProps {
   driverId: string;
   label: string;
   value: boolean;

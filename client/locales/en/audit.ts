@@ -1,6 +1,6 @@
 import { defineText } from "@/config/i18n";
 
-export const { useText, t } = defineText("audit", {
+export const { t } = defineText("audit", {
   title: "Audit log",
   when: "{{city}} time",
   who: "Who",

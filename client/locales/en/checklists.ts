@@ -1,6 +1,6 @@
 import { defineText } from "@/config/i18n";
 
-export const { useText, t } = defineText("checklists", {
+export const { useText } = defineText("checklists", {
   result: { pass: "Pass", fail: "Fail", na: "N/A" },
   critical: "Critical",
   addDetail: "Add a note or photo: {{item}}",

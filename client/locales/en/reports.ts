@@ -1,6 +1,6 @@
 import { defineText } from "@/config/i18n";
 
-export const { useText, t } = defineText("reports", {
+export const { t } = defineText("reports", {
   title: "Reports",
   saved: "Saved report",
   newReport: "New report",

@@ -28,7 +28,6 @@ export const { useText, t } = defineText("shifts", {
   home: {
     title: "Home",
     greeting: "G’day, {{name}}",
-    duty: "Shift",
     offShift: "Off shift",
     onShift: "On shift",
     start: "Start shift",

@@ -15,6 +15,17 @@ export function isPlace({ lat, lng }: Coordinates): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !(lat === 0 && lng === 0);
 }
 
+/** Null for a record or an address that has none. */
+export function coordinatesOf({
+  lat,
+  lng,
+}: {
+  lat: number | null;
+  lng: number | null;
+}): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)°? ?`;
 const PAIR = new RegExp(`^\\(?${DEGREES}([NS])?(?: ?[,;] ?| )${DEGREES}([EW])?\\)?$`);
 

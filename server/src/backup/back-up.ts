@@ -16,7 +16,7 @@ import { hasOrganisations, rowsOf } from "./queries";
 
 export const LAST_BACKUP = "lastBackupAt";
 
-export interface BackupReport {
+interface BackupReport {
   rows: number;
   files: number;
   /** The keys of files that the store has lost or damaged. Everything else is in the backup. */

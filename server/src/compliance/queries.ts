@@ -10,13 +10,14 @@ import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import type { Zone } from "@tjd/core/time/zones";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { firmOf, nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Scope } from "../http/context";
 
-export type ItemRow = Row<"complianceItems">;
+type ItemRow = Row<"complianceItems">;
 export type NamedItemRow = ItemRow & {
   subjectName: string;
   odometerKm: number | null;
@@ -25,9 +26,7 @@ export type NamedItemRow = ItemRow & {
 
 const ODOMETER = sql<number | null>`(select "odometerKm" from "vehicles" where "id" = "subjectId")`;
 const SUBJECT_NAME = sql<string>`coalesce(
-  (select "name" from "users" where "id" = "subjectId"),
-  (select "rego" from "vehicles" where "id" = "subjectId"),
-  (select "name" from "organisations" where "id" = "subjectId"))`;
+  ${nameOf("subjectId")}, ${regoOf("subjectId")}, ${firmOf("subjectId")})`;
 const TIMEZONE = sql<Zone>`(select "timezone" from "organisations" where "id" = "orgId")`;
 // Nobody needs telling that a former driver's licence, or a sold truck's service, has lapsed.
 const SUBJECT_IS_ACTIVE = sql<boolean>`not exists (select 1 from "users" where "id" = "subjectId" and "deactivatedAt" is not null)

@@ -10,7 +10,7 @@ class Slot {
 /** A query whose result nobody reads. */
 export type UnreadQuery = CompiledQuery & { unread?: true };
 
-export interface Prepared<Args, Found, Shape> {
+interface Prepared<Args, Found, Shape> {
   run(db: Db, args: Args, shape?: Shape): Promise<QueryResult<Found>>;
   /**
    * In a PostgreSQL transaction this does not wait for the reply, which saves a round trip. Order

@@ -6,7 +6,7 @@ export const toJson = <Value>(value: Value): Json<Value> => JSON.stringify(value
 export const fromJson = <Value>(stored: Json<Value>): Value => JSON.parse(stored) as Value;
 
 /** SQLite has no boolean. */
-export type Flag = 0 | 1;
+type Flag = 0 | 1;
 export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 
 export interface Column<Value = unknown> {
@@ -43,7 +43,7 @@ export function withDefault<Value extends string | number>(
 
 type Columns = Record<string, Column>;
 
-export interface Index<Name = string> {
+interface Index<Name = string> {
   on: Name[];
   unique?: boolean;
   /** SQL for a partial index, with column names in double quotes. */

@@ -2,7 +2,7 @@ import { MINUTE } from "@tjd/core/time/units";
 import { sql } from "kysely";
 import type { Scope } from "../http/context";
 
-export interface Allowance {
+interface Allowance {
   tries: number;
   /** How long tries are remembered, and how long the pause lasts once they are used up. */
   withinMs: number;

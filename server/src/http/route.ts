@@ -37,7 +37,7 @@ type Outcome<Answer extends Schema> = Promise<
 >;
 
 /** Anyone signed in, or the holder of any one of these rights. */
-export type Access = "signedIn" | readonly [Right, ...Right[]];
+type Access = "signedIn" | readonly [Right, ...Right[]];
 
 /** What a driver's write records, for keeping it as "recorded, not applied" after a 409. */
 export interface Evidence {

@@ -3,6 +3,7 @@ import type { Page } from "@tjd/core/contracts/common";
 import type { JobHistoryEntry } from "@tjd/core/contracts/jobs";
 import { hasReached, type JobEventKind } from "@tjd/core/jobs/states";
 import { sql } from "kysely";
+import { nameOf } from "../db/names";
 import { readPage, type PageOrder } from "../db/paging";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row } from "../db/schema";
@@ -16,8 +17,8 @@ type HistoryRow = Row<"jobEvents"> & {
   shiftId: string | null;
 };
 
-const BY_NAME = sql<string>`(select name from users where id = "jobEvents"."byUserId")`;
-const DRIVER_NAME = sql<string | null>`(select name from users where id = "jobEvents"."driverId")`;
+const BY_NAME = nameOf("jobEvents.byUserId");
+const DRIVER_NAME = nameOf<string | null>("jobEvents.driverId");
 // Worked out on reading, as a shift's start may reach the server after the steps taken in it.
 const SHIFT_ID = sql<string | null>`(select id from shifts
   where shifts."driverId" = "jobEvents"."driverId" and "startAt" <= "jobEvents".at

@@ -4,6 +4,7 @@ import type { JobsQuery, JobSummary } from "@tjd/core/contracts/jobs";
 import { isFinished } from "@tjd/core/jobs/states";
 import { sql, type Compilable, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { nameOf, regoOf } from "../db/names";
 import { keyset, pageFrom, type PageOrder } from "../db/paging";
 import { prepared } from "../db/prepared";
 import type { Db, Schema } from "../db/schema";
@@ -23,8 +24,8 @@ interface Reader {
 
 // Written as its partial index is, so that the database can match the two.
 const NEEDS_ACTION = sql<boolean>`("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`;
-const DRIVER_NAME = sql<string | null>`(select name from users where id = jobs."driverId")`;
-const VEHICLE_REGO = sql<string | null>`(select rego from vehicles where id = jobs."vehicleId")`;
+const DRIVER_NAME = nameOf<string | null>("jobs.driverId");
+const VEHICLE_REGO = regoOf<string | null>("jobs.vehicleId");
 const NAMES = [DRIVER_NAME.as("driverName"), VEHICLE_REGO.as("vehicleRego")] as const;
 
 function numberSought({ search }: Query): string | undefined {

@@ -6,7 +6,7 @@ import { attachmentsOf, filesByKey } from "./queries";
 /** "personal" is a yes, for a document whose opening goes in the audit log. */
 export type FileAccess = boolean | "personal";
 
-export interface ReadableFile {
+interface ReadableFile {
   file: Row<"media">;
   /** Set when the caller may read it only as this record's personal document. */
   personalTo: FileSubject | null;

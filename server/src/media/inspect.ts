@@ -20,7 +20,7 @@ sharp.cache(false);
 const usualImages = pLimit(2);
 const largeImages = pLimit(1);
 
-export interface Inspected {
+interface Inspected {
   type: FileType;
   passwordProtected: boolean;
   thumbnail: Buffer | null;

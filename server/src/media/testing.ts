@@ -8,7 +8,7 @@ import type { Headers } from "../testing/transport";
 
 const PATCHES_ACROSS = 4;
 
-export interface UploadOptions {
+interface UploadOptions {
   name?: string;
   /** What a device says of the file: `takenAt`, `position`, `source`. */
   facts?: object;

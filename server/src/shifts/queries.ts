@@ -6,6 +6,7 @@ import { iso } from "@tjd/core/time/iso";
 import type { Zone } from "@tjd/core/time/zones";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
@@ -36,20 +37,7 @@ function namedShifts(db: Db): SelectQueryBuilder<Schema, "shifts", NamedShiftRow
   return db
     .selectFrom("shifts")
     .selectAll()
-    .select(({ selectFrom }) => [
-      selectFrom("users")
-        .select("name")
-        .whereRef("users.id", "=", "driverId")
-        .$asScalar()
-        .$notNull()
-        .as("driverName"),
-      selectFrom("vehicles")
-        .select("rego")
-        .whereRef("vehicles.id", "=", "vehicleId")
-        .$asScalar()
-        .$notNull()
-        .as("vehicleRego"),
-    ]);
+    .select([nameOf("driverId").as("driverName"), regoOf("vehicleId").as("vehicleRego")]);
 }
 
 /** The office sees its firm's shifts, and a driver their own. */

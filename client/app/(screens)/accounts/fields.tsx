@@ -1,7 +1,6 @@
 import { parsePassword } from "@tjd/core/fields/identifiers";
 import type { Parser } from "@tjd/core/fields/parsed";
 import { LIMITS } from "@tjd/core/limits";
-import { zoneCity, ZONES } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import type { Control, FieldValues, Path, PathValue } from "react-hook-form";
 import { Platform } from "react-native";
@@ -9,6 +8,7 @@ import Checkbox from "@/components/Form/Checkbox";
 import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
 import { useText } from "@/locales/en/accounts";
+import { ZONE_OPTIONS } from "@/utils/options";
 
 interface Bound<Values extends FieldValues> {
   control: Control<Values>;
@@ -29,8 +29,6 @@ export function KeepSignedInField<Values extends FieldValues>(props: Bound<Value
   const t = useText();
   return Platform.OS === "web" && <Checkbox {...props} label={t("field.keepSignedIn")} />;
 }
-
-const ZONE_OPTIONS = ZONES.map((zone) => ({ value: zone, label: zoneCity(zone) }));
 
 export function ZoneField<Values extends FieldValues>(props: Bound<Values>): ReactNode {
   const t = useText();

@@ -16,9 +16,10 @@ import ServerData from "@/components/ServerData";
 import Sheet from "@/components/Sheet";
 import Table, { type Column } from "@/components/Table";
 import Text from "@/components/Text";
-import { useServerList } from "@/hooks/use-server-list";
+import { useFirmZone } from "@/hooks/use-firm-zone";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { t } from "@/locales/en/audit";
-import { useFirm } from "@/stores/workset";
+import { namedOption } from "@/utils/options";
 import { changesOf, titleOf } from "./entry-text";
 
 const SUBJECT_KINDS = [
@@ -43,7 +44,7 @@ const SUBJECT_KINDS = [
 type Filter = { userId?: string; subjectKind?: string; subjectId?: string };
 
 export default function AuditLog(): ReactNode {
-  const zone = useFirm((firm) => firm.organisation.timezone);
+  const zone = useFirmZone();
   const [filter, setFilter] = useState<Filter>({});
   const [open, setOpen] = useState<AuditEntry | null>(null);
   const entries = useServerList<AuditEntry>("/audit-entries", { params: filter });
@@ -81,7 +82,7 @@ export default function AuditLog(): ReactNode {
         <SelectInput
           label={t("who")}
           placeholder={t("anyone")}
-          options={(people.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+          options={(people.data ?? []).map(namedOption)}
           value={filter.userId}
           onChange={(userId) => setFilter({ ...filter, userId })}
           onClear={() => setFilter({ ...filter, userId: undefined })}
@@ -102,7 +103,7 @@ export default function AuditLog(): ReactNode {
             rows={rows}
             rowKey={({ id }) => id}
             onRowPress={setOpen}
-            onMore={entries.hasNextPage ? entries.fetchNextPage : undefined}
+            onMore={moreOf(entries)}
             empty={<EmptyState art="documents" title={t("empty")} message={t("emptyHint")} />}
           />
         )}

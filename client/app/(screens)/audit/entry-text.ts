@@ -5,7 +5,7 @@ import { t } from "@/locales/en/audit";
 const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const INTERNAL_FIELD = /^(id|version)$|(Id|Key)s?$/;
 
-export interface Change {
+interface Change {
   label: string;
   value: string;
   /** An id, which says little until it is looked up. */

@@ -4,6 +4,7 @@ import FeedRow from "@/components/FeedRow";
 import Pill from "@/components/Pill";
 import Stack from "@/components/Stack";
 import { useText } from "@/locales/en/checklists-office";
+import { dotted } from "@/utils/dotted";
 
 const ICONS = { vehicle: "local-shipping", trailer: "rv-hookup", driver: "person" } as const;
 
@@ -17,13 +18,11 @@ export default function ItemList({ checklist }: { checklist: Checklist }): React
           key={item.id}
           icon={isShift ? ICONS[item.about] : "inventory-2"}
           title={item.text}
-          body={[
+          body={dotted([
             isShift && t(`subjects.${item.about}`),
             item.photoRequired && t("photoRequired"),
             item.help,
-          ]
-            .filter(Boolean)
-            .join(" · ")}
+          ])}
           right={item.critical && <Pill tone="danger" label={t("critical")} />}
         />
       ))}

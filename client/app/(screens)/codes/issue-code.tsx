@@ -21,6 +21,7 @@ import { useServerData } from "@/hooks/use-server-data";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/codes";
+import { namedOption } from "@/utils/options";
 
 /** Says what the request is for as soon as its last digit is typed, while the driver is on the line. */
 function RequestPurpose({ control }: { control: Control<NewCode> }): ReactNode {
@@ -95,7 +96,7 @@ export default function IssueCode(): ReactNode {
                 control={control}
                 name="driverId"
                 label={t("issue.driver")}
-                options={items.map(({ id, name }) => ({ value: id, label: name }))}
+                options={items.map(namedOption)}
               />
               <Field
                 control={control}

@@ -63,7 +63,7 @@ function detailsOf(values: Values): ComplianceItemPatch {
   };
 }
 
-export interface ItemFormProps {
+interface ItemFormProps {
   /** Leave it out to add one. */
   item?: ComplianceItem;
   kind: DocumentKind;

@@ -12,7 +12,7 @@ import { useServerWrite } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/compliance-office";
 import DocumentFacts from "./document-facts";
 
-export interface ItemViewProps {
+interface ItemViewProps {
   item: ComplianceItem;
   /** Offers to accept or reject a driver's renewal. */
   mayDecide: boolean;

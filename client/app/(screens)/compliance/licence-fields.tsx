@@ -6,10 +6,9 @@ import type { Control, Path } from "react-hook-form";
 import Columns from "@/components/Columns";
 import Select from "@/components/Form/Select";
 import { useText } from "@/locales/en/compliance";
+import { plainOption } from "@/utils/options";
 
 export type LicenceValues = Pick<HeldDocument, "licenceState" | "licenceClass">;
-
-const optionsOf = (values: readonly string[]) => values.map((value) => ({ value, label: value }));
 
 export default function LicenceFields<Values extends LicenceValues>({
   control,
@@ -25,14 +24,14 @@ export default function LicenceFields<Values extends LicenceValues>({
         control={control}
         name={"licenceState" as Path<Values>}
         label={t("field.licenceState")}
-        options={optionsOf(LICENCE_STATES)}
+        options={LICENCE_STATES.map(plainOption)}
         optional={optional}
       />
       <Select
         control={control}
         name={"licenceClass" as Path<Values>}
         label={t("field.licenceClass")}
-        options={optionsOf(LICENCE_CLASSES)}
+        options={LICENCE_CLASSES.map(plainOption)}
         optional={optional}
       />
     </Columns>

@@ -13,10 +13,11 @@ import Pill from "@/components/Pill";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { refreshServerData } from "@/hooks/use-server-write";
 import { t } from "@/locales/en/compliance-office";
 import { useUser } from "@/stores/session";
+import { dotted } from "@/utils/dotted";
 import ItemForm from "./item-form";
 import ItemView from "./item-view";
 
@@ -38,7 +39,7 @@ const COLUMNS: Column<ComplianceItem>[] = [
   { title: t("column.subject"), cell: (item) => item.subjectName, weight: 1.4 },
   {
     title: t("column.number"),
-    cell: (item) => [item.number, item.licenceClass].filter(Boolean).join(" · "),
+    cell: (item) => dotted([item.number, item.licenceClass]),
   },
   { title: t("column.due"), cell: dueText, weight: 1.3 },
   {
@@ -98,7 +99,7 @@ export default function Register({ route }: ScreenProps<"Register">): ReactNode 
               rows={rows}
               rowKey={(item) => item.id}
               onRowPress={(item) => setOpen({ item })}
-              onMore={items.hasNextPage ? items.fetchNextPage : undefined}
+              onMore={moreOf(items)}
               empty={empty}
             />
           )}

@@ -2,8 +2,9 @@ import { SUBJECTS_OF_KIND, type DocumentKind, type SubjectType } from "@tjd/core
 import type { User } from "@tjd/core/contracts/accounts";
 import { useServerList } from "@/hooks/use-server-list";
 import { useFirm } from "@/stores/workset";
+import { namedOption } from "@/utils/options";
 
-export interface Subject {
+interface Subject {
   value: string;
   label: string;
   type: SubjectType;
@@ -15,7 +16,7 @@ export function useSubjects(kind: DocumentKind): Subject[] {
   const { organisation, vehicles } = useFirm((firm) => firm);
   const byType = {
     org: [{ value: organisation.id, label: organisation.name }],
-    user: people.map(({ id, name }) => ({ value: id, label: name })),
+    user: people.map(namedOption),
     vehicle: vehicles
       .filter(({ active }) => active)
       .map(({ id, rego }) => ({ value: id, label: rego })),

@@ -1,11 +1,12 @@
 import type { DriverLog } from "@tjd/core/contracts/fatigue";
-import { zoneCity, ZONES, type Zone } from "@tjd/core/time/zones";
+import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import SelectInput from "@/components/Inputs/SelectInput";
 import Section from "@/components/Section";
 import WrittenDiarySwitch from "@/components/WrittenDiarySwitch";
 import { useFatigueSettings } from "@/hooks/use-fatigue-settings";
 import { useText } from "@/locales/en/fatigue-office";
+import { ZONE_OPTIONS } from "@/utils/options";
 
 const FIRM = "firm";
 
@@ -21,10 +22,7 @@ export default function DriverSettings({ log }: { log: DriverLog }): ReactNode {
         disabled={saving}
         value={log.baseZone ?? FIRM}
         onChange={(zone) => change({ baseZone: zone === FIRM ? null : zone })}
-        options={[
-          { value: FIRM, label: t("driver.firmZone") },
-          ...ZONES.map((zone) => ({ value: zone, label: zoneCity(zone) })),
-        ]}
+        options={[{ value: FIRM, label: t("driver.firmZone") }, ...ZONE_OPTIONS]}
       />
       <WrittenDiarySwitch
         driverId={driverId}

@@ -14,10 +14,7 @@ import WorkRestHistory, {
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/fatigue-office";
 
-export interface DriverWeekProps extends Pick<
-  WorkRestHistoryProps,
-  "now" | "onAmend" | "children"
-> {
+interface DriverWeekProps extends Pick<WorkRestHistoryProps, "now" | "onAmend" | "children"> {
   current: DriverLog;
 }
 

@@ -18,8 +18,9 @@ import SearchInput from "@/components/Inputs/SearchInput";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
 import { toast } from "@/components/Toast";
+import { plainOption } from "@/utils/options";
 
-const optionsOf = (...labels: string[]) => labels.map((label) => ({ value: label, label }));
+const optionsOf = (...labels: string[]) => labels.map(plainOption);
 
 export default function Forms(): ReactNode {
   const { control, handleSubmit } = useForm();

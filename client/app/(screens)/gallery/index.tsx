@@ -4,6 +4,7 @@ import FilterTabs from "@/components/FilterTabs";
 import IconButton from "@/components/IconButton";
 import Screen from "@/components/Screen";
 import { toast } from "@/components/Toast";
+import { plainOption } from "@/utils/options";
 import Actions from "./actions";
 import Content from "./content";
 import Forms from "./forms";
@@ -16,7 +17,7 @@ type PageName = keyof typeof PAGES;
 export default function Gallery(): ReactNode {
   const [name, setName] = useState<PageName>("Actions");
   const Page = PAGES[name];
-  const options = (Object.keys(PAGES) as PageName[]).map((value) => ({ value, label: value }));
+  const options = (Object.keys(PAGES) as PageName[]).map(plainOption);
   return (
     <Screen
       title="Component gallery"

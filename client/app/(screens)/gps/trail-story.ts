@@ -1,5 +1,5 @@
 import type { Trail } from "@tjd/core/contracts/gps";
-import type { Coordinates } from "@tjd/core/fields/position";
+import { coordinatesOf, type Coordinates } from "@tjd/core/fields/position";
 import { SILENCE_MS } from "@tjd/core/gps/tracking";
 import type { JobStatus } from "@tjd/core/jobs/states";
 import { formatDuration } from "@tjd/core/time/format";
@@ -10,7 +10,7 @@ import type { Tone } from "@/constants/theme";
 import { t } from "@/locales/en/gps";
 
 /** One line of a trail's timeline, and its marker when it has a place. */
-export interface Moment {
+interface Moment {
   id: string;
   startAt: string;
   endAt?: string | null;
@@ -112,7 +112,7 @@ export function momentsOf(trail: Trail, time: (at: string) => string): Moment[] 
     status,
     icon: "inventory-2",
     tone: "info",
-    place: lat === null || lng === null ? null : { lat, lng },
+    place: coordinatesOf({ lat, lng }),
   }));
 
   return [...endsOf(trail), ...breaks, ...steps, ...stops, ...gaps].sort((a, b) =>

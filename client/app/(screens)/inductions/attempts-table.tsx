@@ -8,7 +8,7 @@ import { stageLook } from "@/components/InductionPill";
 import Pill from "@/components/Pill";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useToday } from "@/hooks/use-today";
 import { t as driverText } from "@/locales/en/inductions";
@@ -29,7 +29,7 @@ export function AttemptPill({ record }: { record: InductionRecord }): ReactNode 
   );
 }
 
-export interface AttemptsTableProps {
+interface AttemptsTableProps {
   filter: Record<string, string | undefined>;
   empty?: ReactNode;
   /** Runs before a row's attempt opens. */
@@ -65,7 +65,7 @@ export default function AttemptsTable({ filter, empty, onLeave }: AttemptsTableP
             onLeave?.();
             navigate("InductionReview", { recordId: id });
           }}
-          onMore={records.hasNextPage ? records.fetchNextPage : undefined}
+          onMore={moreOf(records)}
           empty={empty}
         />
       )}

@@ -14,6 +14,7 @@ import Stack from "@/components/Stack";
 import { newId } from "@/device/ids";
 import { useServerList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/inductions-office";
+import { namedOption } from "@/utils/options";
 import EditorList from "./editor-list";
 import { blankPage, type EditorValues } from "./editor-values";
 import QuestionFields from "./question-fields";
@@ -30,7 +31,7 @@ function NamedDrivers({ control }: { control: Control<EditorValues> }): ReactNod
           control={control}
           name="driverIds"
           label={t("editor.drivers")}
-          options={all.map(({ id, name }) => ({ value: id, label: name }))}
+          options={all.map(namedOption)}
         />
       )}
     </ServerData>

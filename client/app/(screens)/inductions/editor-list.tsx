@@ -12,7 +12,7 @@ import type { EditorValues } from "./editor-values";
 
 type ListName = "pages" | "questions" | "slots";
 
-export interface EditorListProps<Name extends ListName> {
+interface EditorListProps<Name extends ListName> {
   control: Control<EditorValues>;
   name: Name;
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { InductionFile, InductionRecord } from "@tjd/core/contracts/inductions";
 import { t } from "@/locales/en/inductions";
 
-export interface FilledSlot {
+interface FilledSlot {
   slot: InductionRecord["slots"][number];
   files: InductionFile[];
 }

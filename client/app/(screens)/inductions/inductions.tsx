@@ -9,6 +9,7 @@ import Text from "@/components/Text";
 import { useOwnInductions } from "@/hooks/use-own-inductions";
 import { useText } from "@/locales/en/inductions";
 import { syncNow } from "@/stores/outbox";
+import { dotted } from "@/utils/dotted";
 import { contentsText, validityText } from "@/utils/induction-text";
 
 export default function Inductions(): ReactNode {
@@ -30,9 +31,10 @@ export default function Inductions(): ReactNode {
           >
             {standing.expiresAt ? (
               <Text weight="semibold">
-                {[validityText(standing), standing.underWay && t(`stage.${standing.underWay}`)]
-                  .filter(Boolean)
-                  .join(" · ")}
+                {dotted([
+                  validityText(standing),
+                  standing.underWay && t(`stage.${standing.underWay}`),
+                ])}
               </Text>
             ) : null}
             <Text size="caption" tone="muted">

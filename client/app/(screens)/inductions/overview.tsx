@@ -7,6 +7,7 @@ import Text from "@/components/Text";
 import type { OwnInduction } from "@/hooks/use-own-inductions";
 import { useText } from "@/locales/en/inductions";
 import { syncNow } from "@/stores/outbox";
+import { dotted } from "@/utils/dotted";
 import { contentsText, validityText } from "@/utils/induction-text";
 import Outcome from "./outcome";
 import OwnFiles from "./own-files";
@@ -51,7 +52,7 @@ export default function Overview({
       >
         {standing.expiresAt ? (
           <Text size="lead" weight="semibold">
-            {[validityText(standing), ...labels].filter(Boolean).join(" · ")}
+            {dotted([validityText(standing), ...labels])}
           </Text>
         ) : null}
         {validity === "redo" && <Text>{t("redo")}</Text>}

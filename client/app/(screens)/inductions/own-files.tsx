@@ -7,7 +7,7 @@ import Text from "@/components/Text";
 import { useText } from "@/locales/en/inductions";
 import { filesBySlot } from "./files-by-slot";
 
-export interface OwnFilesProps {
+interface OwnFilesProps {
   record: InductionRecord;
   /** Goes at the foot of each slot's card. */
   under?(slot: InductionRecord["slots"][number]): ReactNode;

@@ -13,10 +13,8 @@ import Segmented from "@/components/Form/Segmented";
 import Select from "@/components/Form/Select";
 import Section from "@/components/Section";
 import { useText } from "@/locales/en/loads";
+import { plainOption } from "@/utils/options";
 import type { CheckValues } from "./check-values";
-
-const asOptions = (values: readonly string[]): { value: string; label: string }[] =>
-  values.map((value) => ({ value, label: value }));
 
 interface YesOrNoProps {
   control: Control<CheckValues>;
@@ -46,7 +44,7 @@ function GoodsDetailFields({ control }: { control: Control<CheckValues> }): Reac
         control={control}
         name="goods.goodsClass"
         label={t("goods.goodsClass")}
-        options={asOptions(GOODS_CLASSES)}
+        options={GOODS_CLASSES.map(plainOption)}
       />
       <Field
         control={control}
@@ -59,7 +57,7 @@ function GoodsDetailFields({ control }: { control: Control<CheckValues> }): Reac
         control={control}
         name="goods.unit"
         label={t("goods.unit")}
-        options={asOptions(GOODS_UNITS)}
+        options={GOODS_UNITS.map(plainOption)}
       />
       <YesOrNo control={control} name="largeReceptacle" label={t("goods.largeReceptacle")} />
       {GOODS_CHECKS.map((check) => (

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/loads";
+import { dotted } from "@/utils/dotted";
 
 interface JobHeadingProps {
   job: Pick<JobSummary, "number" | "customer" | "loadDesc">;
@@ -17,7 +18,7 @@ export default function JobHeading({ job, detail }: JobHeadingProps): ReactNode 
         {t("jobLine", { number: job.number, customer: job.customer })}
       </Text>
       <Text tone="muted" lines={3}>
-        {[detail, job.loadDesc].filter(Boolean).join(" · ")}
+        {dotted([detail, job.loadDesc])}
       </Text>
     </Stack>
   );

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
+import { useDriverJob } from "@/hooks/use-driver-job";
 import { useText } from "@/locales/en/loads";
 import { useWorkset } from "@/stores/workset";
 import { checksOf } from "@/sync/operations/loads";
@@ -16,7 +17,7 @@ export default function LoadCheck({ route }: ScreenProps<"LoadCheck">): ReactNod
   const { jobId } = route.params;
   const t = useText();
   const navigation = useNavigation();
-  const job = useWorkset(({ jobs }) => jobs.find(({ id }) => id === jobId));
+  const job = useDriverJob(jobId);
   const latest = useWorkset((workset) => checksOf(workset, jobId).at(-1));
   const [redoneId, setRedoneId] = useState<string>();
   useLeaveOnApproval(latest);

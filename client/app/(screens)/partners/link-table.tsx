@@ -32,7 +32,7 @@ function stateOf({ status, toOrgId, partner }: PartnerLink): keyof typeof STATES
   return status === "pending" && toOrgId === partner.id ? "asked" : status;
 }
 
-export interface LinkTableProps {
+interface LinkTableProps {
   links: PartnerLink[];
   onMore: (() => unknown) | undefined;
 }

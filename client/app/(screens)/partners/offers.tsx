@@ -8,7 +8,7 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
 import { ALERT_POLL_MS } from "@/hooks/use-alerts";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useSpanText } from "@/hooks/use-span-text";
 import { t as jobText } from "@/locales/en/jobs-office";
 import { useText } from "@/locales/en/partners";
@@ -75,7 +75,7 @@ export default function Offers(): ReactElement {
                 message={t(`queue.noneHint.${view}`)}
               />
             }
-            onMore={offers.hasNextPage ? offers.fetchNextPage : undefined}
+            onMore={moreOf(offers)}
           />
         )}
       </ServerData>

@@ -9,7 +9,7 @@ import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
 import { ALERT_POLL_MS } from "@/hooks/use-alerts";
 import { useServerData } from "@/hooks/use-server-data";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/partners";
 import SignUpLinkSection from "../accounts/sign-up-link-section";
 import { useSignUpMode } from "../accounts/use-sign-up-mode";
@@ -25,9 +25,7 @@ export default function Partners(): ReactElement {
     <Screen title={t("links.title")} onRefresh={links.refetch}>
       <Section title={t("links.list")}>
         <ServerData query={links}>
-          {(rows) => (
-            <LinkTable links={rows} onMore={links.hasNextPage ? links.fetchNextPage : undefined} />
-          )}
+          {(rows) => <LinkTable links={rows} onMore={moreOf(links)} />}
         </ServerData>
       </Section>
       <Columns weights={[3, 2]}>

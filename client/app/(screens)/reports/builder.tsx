@@ -11,6 +11,7 @@ import SelectInput from "@/components/Inputs/SelectInput";
 import Notice from "@/components/Notice";
 import { t } from "@/locales/en/reports";
 import { useUser } from "@/stores/session";
+import { namedOption } from "@/utils/options";
 import Actions from "./actions";
 import ColumnPicker from "./column-picker";
 import Filters from "./filters";
@@ -20,7 +21,7 @@ import { blankReport, withheldFrom } from "./values";
 
 const ENTITY_OPTIONS = ENTITY_NAMES.map((value) => ({ value, label: entityOf(value).label }));
 
-export interface BuilderProps {
+interface BuilderProps {
   reports: SavedReport[];
   opened: SavedReport | undefined;
   /** With no id, a new report. */
@@ -45,7 +46,7 @@ export default function Builder({ reports, opened, onOpen, onSaved }: BuilderPro
         <SelectInput
           label={t("saved")}
           placeholder={t("newReport")}
-          options={reports.map(({ id, name }) => ({ value: id, label: name }))}
+          options={reports.map(namedOption)}
           value={opened?.id}
           onChange={open}
           onClear={open}

@@ -27,7 +27,7 @@ function endsProblem(filter: FilterValues): string | undefined {
   return (filter.from ?? filter.to) === null ? t("filter.needsEnd") : rangeProblem(endsOf(filter));
 }
 
-export interface FilterInputProps {
+interface FilterInputProps {
   control: Control<ReportValues>;
   index: number;
   field: NamedField;

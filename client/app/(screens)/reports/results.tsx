@@ -13,6 +13,7 @@ import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
 import { api } from "@/config/api";
 import { queryClient } from "@/config/query-client";
+import { moreOf } from "@/hooks/use-server-list";
 import { t } from "@/locales/en/reports";
 import type { ApiError } from "@/sync/api-error";
 
@@ -81,7 +82,7 @@ export default function Results({ run }: { run: Run | undefined }): ReactNode {
             columns={columnsOf(pages[0]!)}
             rows={pages.flatMap(({ items }) => items)}
             rowKey={(_, index) => String(index)}
-            onMore={query.hasNextPage ? query.fetchNextPage : undefined}
+            onMore={moreOf(query)}
             empty={
               <EmptyState
                 icon="search-off"

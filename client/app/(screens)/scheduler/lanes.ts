@@ -16,7 +16,7 @@ export interface Metrics {
   minChipWidth: number;
 }
 
-export interface PlacedJob {
+interface PlacedJob {
   job: BoardJob;
   left: number;
   top: number;

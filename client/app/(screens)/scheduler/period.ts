@@ -8,6 +8,7 @@ import {
 } from "@tjd/core/time/calendar";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import type { Zone } from "@tjd/core/time/zones";
+import { clamp } from "@/utils/clamp";
 
 export type SpanName = "day" | "week";
 
@@ -45,11 +46,11 @@ export const hoursIn = (day: Day): number => (day.endAt - day.startAt) / HOUR;
 
 /** How far through the period an instant is, held between 0 and 1. */
 export function fractionAt({ startAt, endAt }: Period, at: number): number {
-  return Math.min(1, Math.max(0, (at - startAt) / (endAt - startAt)));
+  return clamp((at - startAt) / (endAt - startAt), 0, 1);
 }
 
 export function dayIndexAt({ days }: Period, fraction: number): number {
-  return Math.min(days.length - 1, Math.max(0, Math.floor(fraction * days.length)));
+  return clamp(Math.floor(fraction * days.length), 0, days.length - 1);
 }
 
 export interface Mark {
@@ -91,5 +92,5 @@ export function startAfterDrop(
       : startAt + (fraction - heldAt) * length;
   if (Math.abs(wanted - startAt) < SNAP) return startAt;
   const earliest = heldAt === undefined ? period.startAt : Math.min(period.startAt, startAt);
-  return Math.min(period.endAt - SNAP, Math.max(earliest, Math.round(wanted / SNAP) * SNAP));
+  return clamp(Math.round(wanted / SNAP) * SNAP, earliest, period.endAt - SNAP);
 }

@@ -8,6 +8,7 @@ import Touchable from "@/components/Touchable";
 import { color, size, space, tones } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/scheduler";
+import { dotted } from "@/utils/dotted";
 import type { Metrics } from "./lanes";
 import { fractionAt, hourMarks, hoursIn, type Day, type Mark, type Period } from "./period";
 
@@ -52,7 +53,7 @@ export function AxisHead({
           tone="muted"
           style={[styles.corner, { width: metrics.nameWidth }]}
         >
-          {[...corner, [...zones].join(", ")].filter(Boolean).join(" · ")}
+          {dotted([...corner, [...zones].join(", ")])}
         </Text>
       )}
       <View style={[styles.axis, { width: metrics.width }]}>

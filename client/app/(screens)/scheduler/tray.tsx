@@ -11,7 +11,7 @@ import { space } from "@/constants/theme";
 import { useText } from "@/locales/en/scheduler";
 import JobChip from "./job-chip";
 
-export const TRAY_WIDTH = 208;
+const TRAY_WIDTH = 208;
 
 interface TrayProps {
   jobs: BoardJob[];

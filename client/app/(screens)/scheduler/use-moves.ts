@@ -14,7 +14,7 @@ import type { DropTarget } from "./drop-target";
 import type { RowKind } from "./lanes";
 import { crewAfterDrop } from "./pairing";
 
-export type Plan = Pick<
+type Plan = Pick<
   JobEdit,
   "driverId" | "vehicleId" | "plannedStart" | "workMinutes" | "assignmentReason"
 >;

@@ -6,6 +6,7 @@ import { dateIn } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
+import { useFirmZone } from "@/hooks/use-firm-zone";
 import { useNow } from "@/hooks/use-now";
 import { useOwnOffice } from "@/hooks/use-own-office";
 import { useText } from "@/locales/en/shifts";
@@ -20,7 +21,7 @@ export default function ShiftChecklist(): ReactElement {
   const now = useNow(MINUTE);
   const hasVehicles = useUnitOptions(isPowered).length > 0;
   const documents = useWorkset((workset) => workset.documents);
-  const zone = useWorkset((workset) => workset.organisation.timezone);
+  const zone = useFirmZone();
   const isUnlicensed = licenceStanding(documents, dateIn(zone, now)).state === "expired";
   const addVehicle = useOwnOffice("comply", t("checklist.addVehicle"), "/office/vehicles");
 

@@ -17,6 +17,7 @@ import { api } from "@/config/api";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit } from "@/hooks/use-submit";
 import { useText } from "@/locales/en/vehicles";
+import { plainOption } from "@/utils/options";
 
 interface VehicleValues {
   rego: string;
@@ -133,7 +134,7 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
           control={control}
           name="licenceClass"
           label={t("licenceClass")}
-          options={LICENCE_CLASSES.map((value) => ({ value, label: value }))}
+          options={LICENCE_CLASSES.map(plainOption)}
           optional
         />
       )}

@@ -16,10 +16,11 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/kit";
 import { formatDateAndTime, halves, joined, parseDateAndTime } from "./date-and-time";
 
-export type DateTimeFieldProps<
-  Values extends FieldValues,
-  Name extends FieldPath<Values>,
-> = Binding<Values, Name> & Unbound<InputProps> & { zone?: Zone };
+type DateTimeFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
+  Values,
+  Name
+> &
+  Unbound<InputProps> & { zone?: Zone };
 
 export default function DateTimeField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,

@@ -7,7 +7,7 @@ import { useParsedText, type Reading } from "@/components/Form/use-parsed-text";
 import TextInput, { type TextInputProps } from "@/components/Inputs/TextInput";
 import type { TextKind } from "@/components/Inputs/TextInput/kinds";
 
-export type FieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
+type FieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
   Values,
   Name
 > &

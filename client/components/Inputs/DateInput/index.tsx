@@ -5,7 +5,7 @@ import type { InputProps } from "@/components/Inputs/parts/props";
 import DateTextInput from "./date-text-input";
 import { dayFirst } from "./day-first";
 
-export interface DateInputProps extends InputProps {
+interface DateInputProps extends InputProps {
   value: CalendarDate | null | undefined;
   /** Called only with a whole date, or with null when the field is emptied. */
   onChange: (date: CalendarDate | null) => void;

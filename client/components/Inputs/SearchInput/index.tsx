@@ -9,7 +9,7 @@ import { useText } from "@/locales/en/kit";
 
 const PAUSE_MS = 250;
 
-export interface SearchInputProps {
+interface SearchInputProps {
   label: string;
   /** Called with the trimmed text once typing pauses. */
   onChange: (text: string) => void;

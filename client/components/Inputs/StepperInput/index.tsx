@@ -6,6 +6,7 @@ import TextInput from "@/components/Inputs/TextInput";
 import Row from "@/components/Row";
 import { space } from "@/constants/theme";
 import { useText } from "@/locales/en/kit";
+import { clamp } from "@/utils/clamp";
 
 export interface StepperInputProps extends InputProps {
   value: number | null | undefined;
@@ -29,7 +30,7 @@ export default function StepperInput({
     const digits = text.replace(/[\s,]/g, "");
     if (/^\d{0,9}$/.test(digits)) onChange(digits === "" ? null : Number(digits));
   };
-  const step = (by: number): void => onChange(Math.min(max, Math.max(min, (value ?? 0) + by)));
+  const step = (by: number): void => onChange(clamp((value ?? 0) + by, min, max));
   const steps = (
     <Row style={styles.steps}>
       <IconButton

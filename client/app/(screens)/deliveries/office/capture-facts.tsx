@@ -19,7 +19,7 @@ function whereOf({ lat, lng, accuracyM }: Capture): string {
   return t("capture.accuracy", { coordinates, metres: Math.round(accuracyM) });
 }
 
-export interface CaptureFactsProps {
+interface CaptureFactsProps {
   capture: Capture;
   zone: Zone;
   /** Shown ahead of the facts that every capture has. */

@@ -19,7 +19,7 @@ import { askToDecline } from "./decline";
 import JobNotices from "./job-notices";
 import StepButtons from "./step-buttons";
 
-export interface JobScreenProps {
+interface JobScreenProps {
   job: DriverJob;
   title: string;
   /** Takes the place of the step buttons once the job is finished. */

@@ -14,11 +14,12 @@ import Select from "@/components/Form/Select";
 import Section from "@/components/Section";
 import { useServerList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/jobs-office";
+import { namedOption } from "@/utils/options";
 import TrailerPicker from "../../shifts/trailer-picker";
 import { useUnitOptions } from "../../shifts/use-unit-options";
 import type { JobValues } from "./values";
 
-export interface CrewFieldsProps {
+interface CrewFieldsProps {
   form: UseFormReturn<JobValues>;
   job: Job | undefined;
 }
@@ -32,7 +33,7 @@ export default function CrewFields({ form, job }: CrewFieldsProps): ReactElement
   // Whoever and whatever the job already has stays in its list, even if since retired.
   const drivers = (people.data ?? [])
     .filter(({ id, active }) => active || id === job?.driverId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map(namedOption);
   const vehicles =
     job?.vehicleId && job.vehicleRego && !inService.some(({ value }) => value === job.vehicleId)
       ? [{ value: job.vehicleId, label: job.vehicleRego }, ...inService]

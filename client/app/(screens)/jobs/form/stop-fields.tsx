@@ -1,5 +1,5 @@
 import { formatPhone, parsePhone } from "@tjd/core/fields/identifiers";
-import { formatCoordinates, parseCoordinates } from "@tjd/core/fields/position";
+import { coordinatesOf, formatCoordinates, parseCoordinates } from "@tjd/core/fields/position";
 import { useState, type ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import Button from "@/components/Button";
@@ -12,7 +12,7 @@ import { useText } from "@/locales/en/jobs-office";
 import UsedPlaces from "./used-places";
 import type { JobValues } from "./values";
 
-export interface StopFieldsProps {
+interface StopFieldsProps {
   form: UseFormReturn<JobValues>;
   stop: "pickup" | "drop";
 }
@@ -35,7 +35,7 @@ export default function StopFields({ form, stop }: StopFieldsProps): ReactElemen
         field={`${stop}Address`}
         onPick={({ address, lat, lng }) => {
           form.setValue(`${stop}Address`, address, checked);
-          form.setValue(`${stop}At`, lat === null || lng === null ? null : { lat, lng }, checked);
+          form.setValue(`${stop}At`, coordinatesOf({ lat, lng }), checked);
         }}
       />
       <Field

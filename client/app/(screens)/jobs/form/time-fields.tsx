@@ -1,13 +1,14 @@
 import { windowProblems, type JobWindow } from "@tjd/core/jobs/fields";
 import { dateIn, instantAt, minuteOfDay } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
-import { zoneCity, ZONES, type Zone } from "@tjd/core/time/zones";
+import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import DateTimeField from "@/components/Form/DateTimeField";
 import SelectInput from "@/components/Inputs/SelectInput";
 import Section from "@/components/Section";
 import { useText } from "@/locales/en/jobs-office";
+import { ZONE_OPTIONS } from "@/utils/options";
 import { TIME_FIELDS, type JobValues } from "./values";
 
 /** A time that is blank or half typed is NaN, which no comparison finds fault with. */
@@ -54,7 +55,7 @@ export default function TimeFields({ form }: { form: UseFormReturn<JobValues> })
       <SelectInput
         label={t("field.timezone")}
         hint={t("form.zoneHint")}
-        options={ZONES.map((value) => ({ value, label: zoneCity(value) }))}
+        options={ZONE_OPTIONS}
         value={zone}
         onChange={changeZone}
       />

@@ -16,7 +16,7 @@ import { ApiError } from "@/sync/api-error";
 import { useOwnCrew } from "./use-own-crew";
 import { differences, requestOf, valuesOf, type JobField, type JobValues } from "./values";
 
-export interface JobFormState extends Submission {
+interface JobFormState extends Submission {
   form: UseFormReturn<JobValues>;
   /** The copy of the job that the form's changes are measured against. */
   base: Job | undefined;

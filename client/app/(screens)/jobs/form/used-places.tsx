@@ -14,7 +14,7 @@ import type { JobValues } from "./values";
 const TYPING_PAUSE_MS = 250;
 const FEWEST_LETTERS = 3;
 
-export interface UsedPlacesProps {
+interface UsedPlacesProps {
   form: UseFormReturn<JobValues>;
   field: "pickupAddress" | "dropAddress";
   onPick: (place: Place) => void;

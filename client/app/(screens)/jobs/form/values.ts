@@ -1,5 +1,5 @@
-import type { Job, JobEdit, Place } from "@tjd/core/contracts/jobs";
-import type { Coordinates } from "@tjd/core/fields/position";
+import type { Job, JobEdit } from "@tjd/core/contracts/jobs";
+import { coordinatesOf, type Coordinates } from "@tjd/core/fields/position";
 import type { Zone } from "@tjd/core/time/zones";
 
 /** The form's fields. An optional one that is blank holds null. */
@@ -48,20 +48,17 @@ export const TIME_FIELDS = [
   "plannedStart",
 ] as const;
 
-const coordinatesOf = (place?: Place): Coordinates | null =>
-  place && place.lat !== null && place.lng !== null ? { lat: place.lat, lng: place.lng } : null;
-
 /** A job as the form holds it, or with no job a blank form. */
 export function valuesOf(job: Job | undefined, firmZone: Zone): JobValues {
   return {
     customer: job?.customer ?? "",
     reference: job?.reference || null,
     pickupAddress: job?.pickup.address ?? "",
-    pickupAt: coordinatesOf(job?.pickup),
+    pickupAt: job ? coordinatesOf(job.pickup) : null,
     pickupContactName: job?.pickupContactName || null,
     pickupContactPhone: job?.pickupContactPhone || null,
     dropAddress: job?.drop.address ?? "",
-    dropAt: coordinatesOf(job?.drop),
+    dropAt: job ? coordinatesOf(job.drop) : null,
     dropContactName: job?.dropContactName || null,
     dropContactPhone: job?.dropContactPhone || null,
     timezone: job?.timezone ?? firmZone,

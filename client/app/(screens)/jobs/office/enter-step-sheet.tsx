@@ -13,7 +13,7 @@ import { useText } from "@/locales/en/jobs-office";
 import { mustBePast } from "./past-time";
 import { useJobCommands } from "./use-job-commands";
 
-export interface EnterStepSheetProps {
+interface EnterStepSheetProps {
   job: Job;
   to: JobStatus;
   onClose: () => void;

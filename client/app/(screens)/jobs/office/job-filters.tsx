@@ -13,10 +13,11 @@ import { useLayout } from "@/hooks/use-layout";
 import { useServerList } from "@/hooks/use-server-list";
 import { useText as useJobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
+import { namedOption } from "@/utils/options";
 
 const VIEWS = ["all", "unfinished", "needs_action"] as const;
 
-export interface Filters {
+interface Filters {
   view: (typeof VIEWS)[number];
   search: string;
   driverId: string | null;
@@ -32,7 +33,7 @@ export const NO_FILTERS: Filters = {
   to: null,
 };
 
-export interface JobFiltersProps {
+interface JobFiltersProps {
   filters: Filters;
   onChange: (change: Partial<Filters>) => void;
   status: JobStatus | undefined;
@@ -67,7 +68,7 @@ export default function JobFilters(props: JobFiltersProps): ReactElement {
       key="driver"
       label={t("list.driver")}
       placeholder={t("list.anyDriver")}
-      options={(drivers.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+      options={(drivers.data ?? []).map(namedOption)}
       value={filters.driverId}
       onChange={(driverId) => onChange({ driverId })}
       onClear={() => onChange({ driverId: null })}

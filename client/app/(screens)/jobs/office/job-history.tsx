@@ -15,6 +15,7 @@ import { useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { t, useText } from "@/locales/en/jobs-office";
+import { dotted } from "@/utils/dotted";
 import { JOB_POLLING } from "./polling";
 
 const ICONS: Record<JobEventKind, IconName> = {
@@ -51,9 +52,7 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
       tone={isStep ? STATUS_TONES[entry.status] : "warning"}
       title={titleOf(entry)}
       body={entry.reason}
-      time={[dateTime(entry.at), entry.byName, entry.noPosition && t("event.noPosition")]
-        .filter(Boolean)
-        .join(" · ")}
+      time={dotted([dateTime(entry.at), entry.byName, entry.noPosition && t("event.noPosition")])}
     >
       {marks.length > 0 && (
         <Row gap="xs" wrap>

@@ -1,4 +1,5 @@
 import type { Job } from "@tjd/core/contracts/jobs";
+import { isSubcontracted } from "@tjd/core/partners/offers";
 import { formatDuration } from "@tjd/core/time/format";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
@@ -10,7 +11,7 @@ import { useText } from "@/locales/en/jobs-office";
 export default function JobPlan({ job }: { job: Job }): ReactElement {
   const t = useText();
   const { dateTime } = useTimeText(job.timezone);
-  const isShared = job.ownerOrgId !== job.assigneeOrgId;
+  const isShared = isSubcontracted(job);
   return (
     <Card variant="outlined" title={t("job.plan")}>
       <Facts

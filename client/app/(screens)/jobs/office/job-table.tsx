@@ -14,7 +14,7 @@ import { useSpanText } from "@/hooks/use-span-text";
 import { useText } from "@/locales/en/jobs-office";
 import JobRoute from "./job-route";
 
-export interface JobTableProps {
+interface JobTableProps {
   jobs: JobSummary[];
   empty: ReactElement;
   onMore: (() => unknown) | undefined;

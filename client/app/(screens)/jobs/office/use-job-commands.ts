@@ -8,7 +8,7 @@ import { useServerWrite } from "@/hooks/use-server-write";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
 
-export interface JobCommands {
+interface JobCommands {
   move: (event: Omit<NewJobEvent, "jobId">) => Promise<unknown>;
   cancel: () => Promise<unknown>;
   undo: (to: JobStatus) => Promise<unknown>;

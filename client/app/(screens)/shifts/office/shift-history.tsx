@@ -9,6 +9,7 @@ import Stack from "@/components/Stack";
 import type { Tone } from "@/constants/theme";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
+import { dotted } from "@/utils/dotted";
 
 const LOOK: Record<ShiftEventKind, { icon: IconName; tone?: Tone }> = {
   started: { icon: "play-arrow" },
@@ -31,9 +32,11 @@ export default function ShiftHistory({ events }: { events: ShiftEvent[] }): Reac
 
   function stamp({ at, receivedAt, byName }: ShiftEvent): string {
     const late = Date.parse(receivedAt) - Date.parse(at) > ARRIVED_LATE_AFTER;
-    return [dateTime(at), byName, late && t("shift.received", { when: dateTime(receivedAt) })]
-      .filter(Boolean)
-      .join(" · ");
+    return dotted([
+      dateTime(at),
+      byName,
+      late && t("shift.received", { when: dateTime(receivedAt) }),
+    ]);
   }
 
   return (

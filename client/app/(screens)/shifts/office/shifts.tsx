@@ -12,9 +12,10 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table from "@/components/Table";
 import { useNow } from "@/hooks/use-now";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
+import { namedOption } from "@/utils/options";
 import { ShiftPills, distanceText, lengthText } from "./shift-measures";
 
 const ALL = "all";
@@ -51,10 +52,7 @@ export default function Shifts(): ReactElement {
           label={t("list.driver")}
           value={driverId}
           onChange={(id) => setDriverId(id ?? ALL)}
-          options={[
-            { value: ALL, label: t("list.allDrivers") },
-            ...drivers.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={[{ value: ALL, label: t("list.allDrivers") }, ...drivers.map(namedOption)]}
         />
       </Grid>
       <ServerData query={shifts}>
@@ -64,7 +62,7 @@ export default function Shifts(): ReactElement {
             rows={rows}
             rowKey={(shift) => shift.id}
             onRowPress={({ id }) => navigation.navigate("OfficeShift", { shiftId: id })}
-            onMore={shifts.hasNextPage ? shifts.fetchNextPage : undefined}
+            onMore={moreOf(shifts)}
             empty={
               <EmptyState
                 art="route"
