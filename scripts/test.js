@@ -10,7 +10,7 @@ import { main, run, tool } from "./lib/run.js";
 import { runSteps } from "./lib/steps.js";
 
 const WORKERS = Math.max(2, Math.floor(availableParallelism() / 2));
-const PROJECTS = ["core", "server", "client", "e2e", "bench", "demo"];
+const PROJECTS = ["core", "client", "tsconfig.node.json"];
 const NOT_DURABLE = { fsync: "off", synchronous_commit: "off", full_page_writes: "off" };
 
 let building;
