@@ -71,7 +71,10 @@ export default defineConfig([
   },
   {
     files: ["client/**/*.js"],
-    languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly" } },
+    languageOptions: {
+      sourceType: "commonjs",
+      globals: { __dirname: "readonly", __filename: "readonly" },
+    },
   },
   {
     // Playwright's `use` is no React hook, and only the app has its settings compiled in.

@@ -1,6 +1,5 @@
 /** Red needs a recorded reason, amber only warns, and grey says what could not be checked. */
-const FLAG_LEVELS = ["red", "amber", "grey"] as const;
-export type FlagLevel = (typeof FLAG_LEVELS)[number];
+export type FlagLevel = "red" | "amber" | "grey";
 
 export const FLAG_LEVEL = {
   licence_expired: "red",

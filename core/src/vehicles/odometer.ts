@@ -1,7 +1,6 @@
 const ODOMETER_MAX_STEP_KM = 2000;
 
-const ODOMETER_DOUBTS = ["below_last", "far_above_last"] as const;
-type OdometerDoubt = (typeof ODOMETER_DOUBTS)[number];
+type OdometerDoubt = "below_last" | "far_above_last";
 
 /** Why a reading should be queried, or null for an ordinary one. A last reading of 0 means none. */
 export function odometerDoubt(readingKm: number, lastKm: number): OdometerDoubt | null {

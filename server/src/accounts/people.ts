@@ -13,7 +13,7 @@ import type { Write } from "../http/context";
 import { deleteCodesOf } from "./credential-queries";
 import { noteHoldersChanged } from "./holders";
 import { issuePasswordCode } from "./invites";
-import { isPartyIdTaken } from "./party-ids";
+import { isPartyIdTaken } from "./party-id-queries";
 import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
 
 const EMAIL_TAKEN = atField("email", refuse("email_taken"));

@@ -4,7 +4,7 @@ import { LIMITS } from "@tjd/core/limits";
 import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { noteHoldersChanged } from "../accounts/holders";
-import { isPartyIdTaken } from "../accounts/party-ids";
+import { isPartyIdTaken } from "../accounts/party-id-queries";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
