@@ -40,6 +40,28 @@ test("two full loads in a row both stand, though the first delivery's photo is s
   expect([rig.job(0).status, rig.job(1).status]).toEqual(["delivered", "delivered"]);
 });
 
+test("a trailer swap waits for a delivery that was made before it", async () => {
+  const rig = await Rig.start(server, 1);
+  const advance = () =>
+    rig.tap((moment) => act.advancing(moment, rig.job(0), () => [rig.phone.keep(PHOTO)]));
+  await rig.tap(act.startingShift);
+  while (rig.job(0).status !== "loaded") await advance();
+  await rig.sync();
+
+  rig.online = false;
+  while (rig.job(0).status !== "delivered") await advance();
+  await rig.tap((moment) => act.swappingTrailer(moment, () => [rig.phone.keep(PHOTO)]));
+  let failures = 2;
+  rig.meddle = (request) =>
+    lineOf(request) === "POST /job-events" && failures-- > 0
+      ? serverSays(request, server.now(), 500, {})
+      : undefined;
+  rig.online = true;
+  await rig.sync(10);
+  expect(await rig.judge()).toBe(0);
+  expect(rig.job(0).status).toBe("delivered");
+});
+
 test("a departure waits for the read-back code that opened its shift", async () => {
   const rig = await Rig.start(server, 1);
   const { admin, driver, jobs } = rig.depot;

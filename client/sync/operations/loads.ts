@@ -60,14 +60,14 @@ function voided(check: OwnLoadCheck, changes: LoadChange[], at: string): OwnLoad
 
 function checksOffCombination(workset: Workset, combination: Combination): OwnLoadCheck[] {
   return workset.loadChecks.filter(
-    (check) =>
-      isStanding(check.state) &&
-      combinationChanges(check, combination).length > 0 &&
-      workset.jobs.some((job) => job.id === check.jobId && !isFinished(job.status)),
+    (check) => isStanding(check.state) && combinationChanges(check, combination).length > 0,
   );
 }
 
-/** The outbox subjects whose checks must reach the server before the change that voids them. */
+/**
+ * The outbox subjects that must reach the server before this change of units. Jobs delivered on
+ * the device are among them: until its proof arrives, the server would void such a job's load.
+ */
 export function subjectsVoidedBy(workset: Workset, combination: Combination): string[] {
   return checksOffCombination(workset, combination).map(jobSubject);
 }
@@ -79,6 +79,9 @@ export function voidOffCombination(
   at: string,
 ): Workset {
   return checksOffCombination(workset, combination)
+    .filter((check) =>
+      workset.jobs.some((job) => job.id === check.jobId && !isFinished(job.status)),
+    )
     .filter((check) => Date.parse(check.submittedAt) <= Date.parse(at))
     .map((check) => voided(check, combinationChanges(check, combination), at))
     .reduce(withCheck, workset);
