@@ -19,8 +19,8 @@ const SOURCES: { [Name in StoredEntity]: (read: Read) => Source<Name> } = {
 
 // A driver's write waits for the batch in hand at each of its steps, so batches are small, and
 // the pause between them is long enough for several steps.
-const BATCH_ROWS = 100;
-const PAUSE_MS = 2;
+const BATCH_ROWS = 40;
+const PAUSE_MS = 3;
 
 interface Plan extends Pick<Source, "from" | "byDate"> {
   key: Sql[];
