@@ -2,8 +2,7 @@ import { MINUTE } from "@tjd/core/time/units";
 import { buildApp } from "@tjd/server/app";
 import { openServer } from "@tjd/server/open-server";
 import { readSettings } from "@tjd/server/settings";
-import { ApiClient, PASSWORD, Person } from "@tjd/server/testing/person";
-import { httpTransport } from "@tjd/server/testing/transport";
+import { ApiClient, PASSWORD, Person, siteAt } from "@tjd/server/testing/person";
 import { startServerProcess } from "../bench/support/server-process";
 import { fromRoot } from "../scripts/lib/paths.js";
 import { goTo } from "./support/browser";
@@ -32,7 +31,7 @@ async function serveFrom(dataDir, clock) {
 }
 
 async function ownerAt(origin) {
-  const site = { transport: httpTransport(origin), now: Date.now };
+  const site = siteAt(origin);
   return new Person(
     site,
     await new ApiClient(site).post("/auth/login", { email: OWNER, password: PASSWORD }),

@@ -1,10 +1,8 @@
 import type { LoadDecision } from "@tjd/core/contracts/loads";
-import { formatWeight } from "@tjd/core/fields/numbers";
+import { formatKg } from "@tjd/core/fields/numbers";
 import type { LoadFailure } from "@tjd/core/loads/failures";
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import { t } from "@/locales/en/loads";
-
-export const kgText = (kg: number): string => t("kg", { kg: formatWeight(kg) });
 
 const changesText = (changes: readonly LoadChange[]): string =>
   changes.map((change) => t(`change.${change}`)).join(", ");
@@ -15,13 +13,13 @@ export function failureText(failure: LoadFailure): string {
       return t("failure.item", { text: failure.text });
     case "over_payload":
       return t("failure.over_payload", {
-        onBoard: kgText(failure.onBoardKg),
-        limit: kgText(failure.limitKg),
+        onBoard: formatKg(failure.onBoardKg),
+        limit: formatKg(failure.limitKg),
       });
     case "over_booked":
       return t("failure.over_booked", {
-        weight: kgText(failure.weightKg),
-        booked: kgText(failure.bookedKg),
+        weight: formatKg(failure.weightKg),
+        booked: formatKg(failure.bookedKg),
       });
     case "goods_check":
       return t("failure.item", { text: t(`goods.checks.${failure.check}`) });

@@ -1,7 +1,7 @@
 // Installs the packed file outside the checkout, and takes a job from shift to delivery through it.
 // Given the path of a `tjd` that is already installed, as from a git URL, it checks that one instead.
 import { signUpFirm } from "@tjd/server/accounts/testing";
-import { httpTransport } from "@tjd/server/testing/transport";
+import { siteAt } from "@tjd/server/testing/person";
 import { deepEqual, equal, match, rejects } from "node:assert/strict";
 import { cp, readdir, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
@@ -54,7 +54,7 @@ await withCleanUp(async (keep) => {
     startServerProcess("sqlite", { PATH: process.env.PATH }, { command: [tjd] }),
   );
   await checkWebApp(server.url);
-  const admin = await signUpFirm({ transport: httpTransport(server.url), now: Date.now });
+  const admin = await signUpFirm(siteAt(server.url));
   const crew = await hireCrew(admin);
   const jobId = await workShift(crew, 0);
   // A PDF needs the fonts, which are found at run time.

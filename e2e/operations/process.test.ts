@@ -1,7 +1,6 @@
 import { signUpFirm } from "@tjd/server/accounts/testing";
 import { makePdf } from "@tjd/server/media/testing";
-import { ApiClient, PASSWORD } from "@tjd/server/testing/person";
-import { httpTransport } from "@tjd/server/testing/transport";
+import { ApiClient, PASSWORD, siteAt } from "@tjd/server/testing/person";
 import { sql } from "kysely";
 import { hash } from "node:crypto";
 import { once } from "node:events";
@@ -14,14 +13,12 @@ import { hireCrew } from "../../bench/faults/traffic";
 import { DEPOT, workShift } from "../../bench/faults/workday";
 import { startServerProcess } from "../../bench/support/server-process";
 
-const siteOf = ({ url }) => ({ transport: httpTransport(url), now: Date.now });
-
 test("the log is JSON, and holds no token, password, code, search or position", () =>
   withCleanUp(async (keep) => {
     let log = "";
     const onOutput = (text) => (log += text);
     const server = await keep(startServerProcess("sqlite", { LOG_LEVEL: "info" }, { onOutput }));
-    const admin = await signUpFirm(siteOf(server));
+    const admin = await signUpFirm(siteAt(server.url));
     const crew = await hireCrew(admin);
     await workShift(crew, 0);
     const { inviteCode } = await admin.post(`/users/${crew.driver.id}/invite`);
@@ -59,7 +56,7 @@ test("the log is JSON, and holds no token, password, code, search or position", 
 test("SIGTERM lets an upload finish, takes nothing new, and leaves one tidy database file", () =>
   withCleanUp(async (keep) => {
     const server = await keep(startServerProcess());
-    const admin = await signUpFirm(siteOf(server));
+    const admin = await signUpFirm(siteAt(server.url));
     const file = await makePdf();
     const upload = request(`${server.url}/api/media`, {
       method: "POST",
@@ -91,8 +88,8 @@ test("two servers on one database share sign-ins and the count of wrong password
   withCleanUp(async (keep) => {
     const first = await keep(startServerProcess("sqlite", { SIGN_IN_TRIES: "2" }));
     const second = await keep(startServerProcess("sqlite", first.env));
-    const { session, user } = await signUpFirm(siteOf(first));
-    const [one, other] = [first, second].map((server) => new ApiClient(siteOf(server)));
+    const { session, user } = await signUpFirm(siteAt(first.url));
+    const [one, other] = [first, second].map((server) => new ApiClient(siteAt(server.url)));
     const authorization = `Bearer ${session.accessToken}`;
     expect((await other.send("GET", "/me", undefined, { authorization })).status).toBe(200);
 

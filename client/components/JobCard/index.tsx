@@ -1,5 +1,5 @@
 import type { JobSummary } from "@tjd/core/contracts/jobs";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKg } from "@tjd/core/fields/numbers";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
@@ -53,7 +53,7 @@ export default function JobCard({
         {t("card.summary", {
           number,
           window: span(job.windowStart, job.windowEnd),
-          weight: t("kg", { weight: formatNumber(job.weightKg) }),
+          weight: formatKg(job.weightKg),
         })}
       </Text>
       <JobFlags job={job} carriedOver={carriedOver} forOffice={forOffice} />

@@ -1,6 +1,6 @@
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import type { OfferedJob } from "@tjd/core/contracts/partners";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKg, formatNumber } from "@tjd/core/fields/numbers";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
 import Facts from "@/components/Facts";
@@ -19,7 +19,7 @@ export default function JobFacts({ job }: JobFactsProps): ReactElement {
       <Facts
         items={[
           { label: t("facts.description"), value: job.loadDesc },
-          { label: t("facts.weight"), value: t("kg", { weight: formatNumber(job.weightKg) }) },
+          { label: t("facts.weight"), value: formatKg(job.weightKg) },
           { label: t("facts.items"), value: items === null ? null : formatNumber(items) },
           { label: t("facts.reference"), value: job.reference },
           { label: t("facts.vehicle"), value: job.vehicleRego },

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { QueuedLoad } from "@tjd/core/contracts/loads";
+import { formatKg } from "@tjd/core/fields/numbers";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import FileThumbs from "@/components/FileThumbs";
@@ -10,7 +11,7 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
 import { dotted } from "@/utils/dotted";
-import { failureText, kgText } from "@/utils/load-text";
+import { failureText } from "@/utils/load-text";
 import WaitPill from "./WaitPill";
 
 const MOST_THUMBS = 3;
@@ -54,7 +55,7 @@ export default function QueuedLoadCard({ load }: { load: QueuedLoad }): ReactNod
         <Text tone="danger">{t("andMore", { count: failures.length - MOST_FAILURES })}</Text>
       ) : null}
       <IconText icon="local-shipping">
-        {dotted([load.driverName, load.regos.join(" + "), kgText(load.weightKg), attempt])}
+        {dotted([load.driverName, load.regos.join(" + "), formatKg(load.weightKg), attempt])}
       </IconText>
       <IconText icon="place">{load.pickupAddress}</IconText>
       <Row>

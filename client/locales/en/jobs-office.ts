@@ -76,7 +76,6 @@ export const { useText, t } = defineText("jobs-office", {
     usedBefore: "Used before",
     pin: "Pin on the map",
     zoneHint: "The times here are typed in this zone",
-    kg: "kg",
     crewHint: "With both, the job is scheduled. Otherwise it stays a draft.",
     noDrivers: "Invite a driver under People first",
     noVehicles: "Add a vehicle under Vehicles first",

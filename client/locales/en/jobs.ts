@@ -33,7 +33,6 @@ export const { useText, t } = defineText("jobs", {
     span: "{{from}} to {{to}}",
     summary: "Job {{number}} · {{window}} · {{weight}}",
   },
-  kg: "{{weight}} kg",
   stop: {
     pickup: "Pickup",
     drop: "Drop",

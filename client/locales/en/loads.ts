@@ -3,7 +3,6 @@ import { defineText } from "@/config/i18n";
 export const { useText, t } = defineText("loads", {
   title: "Load check",
   jobLine: "Job {{number}} · {{customer}}",
-  kg: "{{kg}} kg",
   attempt: "Attempt {{number}}",
   photos: "Photos of the load",
   state: {

@@ -36,7 +36,6 @@ export const { useText, t } = defineText("scheduler", {
   job: {
     name: "Job {{number}}, {{customer}}",
     number: "#{{number}}",
-    weight: "{{weight}} kg",
     notOnPhone: "Not on phone",
   },
   flag: {

@@ -23,7 +23,6 @@ export const { useText, t } = defineText("shiftsOffice", {
     ended: "Ended",
     startOdometer: "Start odometer",
     endOdometer: "End odometer",
-    km: "{{km}} km",
     clock: {
       skew: "The device's clock was out, so these times may be wrong.",
       jump: "The device's clock was changed around this time.",

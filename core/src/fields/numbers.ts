@@ -5,9 +5,13 @@ export function formatNumber(value: number): string {
   return String(value).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ","));
 }
 
-/** A weight's number, to a tenth of a kilogram. */
-export function formatWeight(kg: number): string {
-  return formatNumber(Math.round(kg * 10) / 10);
+/** "1,250.5 kg", to a tenth. */
+export function formatKg(kg: number): string {
+  return `${formatNumber(Math.round(kg * 10) / 10)} kg`;
+}
+
+export function formatKm(km: number): string {
+  return `${formatNumber(km)} km`;
 }
 
 export interface NumberRule {

@@ -1,7 +1,7 @@
 import { documentState } from "../compliance/expiry";
 import { documentName } from "../compliance/kinds";
 import { licenceStanding } from "../compliance/licence";
-import { formatNumber } from "../fields/numbers";
+import { formatKm } from "../fields/numbers";
 import type { CalendarDate } from "../time/calendar";
 import { formatDate } from "../time/format";
 import { LICENCE_CLASSES } from "../vehicles/licence-class";
@@ -31,7 +31,7 @@ function documentFlags(
       const { expiresAt, dueOdometerKm } = item;
       const when =
         expiresAt === null || expiresAt >= lastDay
-          ? `fell due at ${formatNumber(dueOdometerKm ?? 0)} km`
+          ? `fell due at ${formatKm(dueOdometerKm ?? 0)}`
           : `${expiresAt < today ? "expired" : "expires"} on ${formatDate(expiresAt)}`;
       return { kind: "document_expired", text: `${owner}: ${documentName(item)} ${when}` };
     });

@@ -2,7 +2,7 @@ import { describeLimit } from "../fatigue/explain";
 import { projectPlan, type JobProjection, type PlannedWork } from "../fatigue/plan";
 import { isHistoryConfirmed } from "../fatigue/record";
 import { clipSpans, totalOf, type Span } from "../fatigue/spans";
-import { formatNumber } from "../fields/numbers";
+import { formatKg } from "../fields/numbers";
 import { groupBy } from "../group-by";
 import { hasReached } from "../jobs/states";
 import { payloadLimitKg } from "../loads/weight";
@@ -74,7 +74,7 @@ function bookingFlags(
   if (weightKg !== undefined && limitKg !== null && weightKg > limitKg) {
     flags.push({
       kind: "overweight",
-      text: `${formatNumber(weightKg)} kg is over the payload limit of ${formatNumber(limitKg)} kg`,
+      text: `${formatKg(weightKg)} is over the payload limit of ${formatKg(limitKg)}`,
     });
   }
   if (windowEnd !== undefined && endAt > windowEnd)

@@ -1,6 +1,6 @@
 import { ALERT_AT_DAYS_LEFT, expiryAlerts, odometerState } from "@tjd/core/compliance/expiry";
 import { documentName } from "@tjd/core/compliance/kinds";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKm } from "@tjd/core/fields/numbers";
 import { formatDate } from "@tjd/core/time/format";
 import type { Zone } from "@tjd/core/time/zones";
 import { raiseAlert, resolveAlerts } from "../alerts/raise";
@@ -88,7 +88,7 @@ export async function sweepRegister(scope: Scope): Promise<void> {
     });
   }
   for (const item of await itemsWithOdometerAlertDue(scope)) {
-    const dueAt = `${formatNumber(item.dueOdometerKm!)} km`;
+    const dueAt = formatKm(item.dueOdometerKm!);
     const state = odometerState(item.dueOdometerKm!, item.odometerKm!);
     await transact(scope, async (work) => {
       if (!(await noteAlerted(work.db, item, { odometerAlerted: state }))) return;

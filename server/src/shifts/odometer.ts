@@ -1,5 +1,5 @@
 import type { NewOdometerReview, Shift } from "@tjd/core/contracts/shifts";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKm } from "@tjd/core/fields/numbers";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { queriedReading, type OdometerFlag } from "@tjd/core/shifts/states";
 import { odometerDoubt } from "@tjd/core/vehicles/odometer";
@@ -59,7 +59,7 @@ export async function takeReading(
     await applyReading(write, reading);
     return shift;
   }
-  const message = `${shift.driverName} read ${formatNumber(km)} km on ${vehicle.rego}, whose last reading was ${formatNumber(vehicle.odometerKm)} km`;
+  const message = `${shift.driverName} read ${formatKm(km)} on ${vehicle.rego}, whose last reading was ${formatKm(vehicle.odometerKm)}`;
   await alertAbout(write, shift, {
     kind: "odometer_flag",
     occasion: which,
@@ -80,7 +80,7 @@ export async function reviewReading(
   const reading = await readingOf(write, shift, which);
   if (confirmed && !reading.isOvertaken) await applyReading(write, reading);
   const verdict = confirmed ? "confirmed" : "rejected";
-  const summary = `Odometer reading of ${formatNumber(reading.km)} km ${verdict}`;
+  const summary = `Odometer reading of ${formatKm(reading.km)} ${verdict}`;
   await recordEvent(write, shift, {
     kind: `odometer_${verdict}`,
     at: write.now,

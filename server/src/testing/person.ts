@@ -1,6 +1,6 @@
 import type { Session, User } from "@tjd/core/contracts/accounts";
 import type { RefusalAnswer } from "@tjd/core/contracts/common";
-import type { Headers, Method, Reply, Transport } from "./transport";
+import { httpTransport, type Headers, type Method, type Reply, type Transport } from "./transport";
 
 export const PASSWORD = "correct horse battery";
 
@@ -9,6 +9,12 @@ export interface Site {
   transport: Transport;
   now(): number;
 }
+
+/** A server that is listening at `origin`, on the real clock. */
+export const siteAt = (origin: string): Site => ({
+  transport: httpTransport(origin),
+  now: Date.now,
+});
 
 /** Calls the API with no token. `get`, `post` and the rest throw unless the call succeeds. */
 export class ApiClient {

@@ -1,5 +1,5 @@
 import type { LoadCheck } from "@tjd/core/contracts/loads";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKg, formatNumber } from "@tjd/core/fields/numbers";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
 import type { ReactNode } from "react";
@@ -8,7 +8,6 @@ import Notice from "@/components/Notice";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
-import { kgText } from "@/utils/load-text";
 import PayloadMeter from "./payload-meter";
 
 interface CheckFactsProps {
@@ -21,7 +20,7 @@ export default function CheckFacts({ check, bookedVehicleId }: CheckFactsProps):
   const loadText = useLoadText();
   const { dateTime } = useTimeText();
   const { lat, lng, goods, weightSource } = check;
-  const weight = kgText(check.weightKg);
+  const weight = formatKg(check.weightKg);
   const offBooking = check.state === "waiting" && check.vehicleId !== bookedVehicleId;
   const goodsFacts = goods
     ? [
@@ -68,7 +67,7 @@ export default function CheckFacts({ check, bookedVehicleId }: CheckFactsProps):
                 })
               : weight,
           },
-          { label: t("check.booked"), value: kgText(check.bookedKg) },
+          { label: t("check.booked"), value: formatKg(check.bookedKg) },
           ...goodsFacts,
           { label: t("check.combination"), value: check.regos.join(" + ") },
           { label: t("check.driver"), value: check.driverName },

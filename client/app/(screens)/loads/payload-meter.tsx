@@ -1,10 +1,10 @@
+import { formatKg } from "@tjd/core/fields/numbers";
 import type { ReactNode } from "react";
 import Meter from "@/components/Meter";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/loads";
-import { kgText } from "@/utils/load-text";
 
 interface PayloadMeterProps {
   onBoardKg: number;
@@ -16,7 +16,7 @@ export default function PayloadMeter({ onBoardKg, limitKg }: PayloadMeterProps):
   if (limitKg === null) {
     return (
       <Row justify="between" wrap>
-        <Text tone="neutral" numeric>{`${t("weight.onBoard")}: ${kgText(onBoardKg)}`}</Text>
+        <Text tone="neutral" numeric>{`${t("weight.onBoard")}: ${formatKg(onBoardKg)}`}</Text>
         <Pill tone="neutral" label={t("weight.noLimit")} />
       </Row>
     );
@@ -27,7 +27,7 @@ export default function PayloadMeter({ onBoardKg, limitKg }: PayloadMeterProps):
       value={onBoardKg}
       max={limitKg}
       tone={onBoardKg > limitKg ? "danger" : "brand"}
-      status={t("weight.ofLimit", { weight: kgText(onBoardKg), limit: kgText(limitKg) })}
+      status={t("weight.ofLimit", { weight: formatKg(onBoardKg), limit: formatKg(limitKg) })}
     />
   );
 }

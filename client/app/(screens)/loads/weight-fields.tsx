@@ -1,4 +1,4 @@
-import { parseWeightKg } from "@tjd/core/fields/numbers";
+import { formatKg, parseWeightKg } from "@tjd/core/fields/numbers";
 import type { LoadSetting } from "@tjd/core/loads/failures";
 import { WEIGHT_SOURCES } from "@tjd/core/loads/weight";
 import type { ReactNode } from "react";
@@ -8,7 +8,6 @@ import Segmented from "@/components/Form/Segmented";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/loads";
-import { kgText } from "@/utils/load-text";
 import type { CheckValues } from "./check-values";
 import PayloadMeter from "./payload-meter";
 
@@ -25,7 +24,7 @@ export default function WeightFields({ control, setting }: WeightFieldsProps): R
   return (
     <Section
       title={t("weight.title")}
-      hint={t("weight.booked", { weight: kgText(booked.weightKg) })}
+      hint={t("weight.booked", { weight: formatKg(booked.weightKg) })}
     >
       <Field
         control={control}
@@ -44,7 +43,7 @@ export default function WeightFields({ control, setting }: WeightFieldsProps): R
       <PayloadMeter onBoardKg={weightKg + otherFreightKg} limitKg={payloadLimitKg} />
       {otherFreightKg > 0 ? (
         <Text size="caption" tone="muted">
-          {t("weight.others", { weight: kgText(otherFreightKg) })}
+          {t("weight.others", { weight: formatKg(otherFreightKg) })}
         </Text>
       ) : null}
     </Section>

@@ -1,5 +1,5 @@
 import type { BoardJob } from "@tjd/core/contracts/scheduler";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKg } from "@tjd/core/fields/numbers";
 import { FLAG_LEVEL } from "@tjd/core/scheduler/flags";
 import { formatDayTime, formatTime } from "@tjd/core/time/format";
 import type { Zone } from "@tjd/core/time/zones";
@@ -42,8 +42,7 @@ function standingOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
   if (flag && FLAG_LEVEL[flag.kind] !== "grey")
     return { word: t(`flag.${flag.kind}`), tone: lookOf(flag).tone };
   const tone = STATUS_TONES[job.status];
-  if (job.status === "draft")
-    return { word: t("job.weight", { weight: formatNumber(job.weightKg) }), tone };
+  if (job.status === "draft") return { word: formatKg(job.weightKg), tone };
   if (!job.onDriverPhone) return { word: t("job.notOnPhone"), tone };
   return {
     word:

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Board, BoardJob, BoardRow } from "@tjd/core/contracts/scheduler";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKg } from "@tjd/core/fields/numbers";
 import { parseWorkMinutes } from "@tjd/core/jobs/fields";
 import { isOnBoard } from "@tjd/core/jobs/states";
 import { formatDuration } from "@tjd/core/time/format";
@@ -70,7 +70,7 @@ export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps
     >
       <Row wrap>
         <JobStatusPill status={job.status} />
-        <Pill label={t("job.weight", { weight: formatNumber(job.weightKg) })} />
+        <Pill label={formatKg(job.weightKg)} />
         {!job.onDriverPhone && <Pill label={jobText("flag.notOnPhone")} tone="warning" />}
       </Row>
       <IconText icon="schedule" tone="neutral">

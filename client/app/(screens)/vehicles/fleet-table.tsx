@@ -1,6 +1,6 @@
 import type { OpenDefect } from "@tjd/core/contracts/shifts";
 import type { Vehicle } from "@tjd/core/contracts/vehicles";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKg, formatKm } from "@tjd/core/fields/numbers";
 import type { ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import Pill from "@/components/Pill";
@@ -18,8 +18,8 @@ export default function FleetTable({ vehicles, onOpen }: FleetTableProps): React
   const t = useText();
   const defects = useFirm((firm) => firm.defects);
   const page = useFirstRows(vehicles);
-  const measure = (unit: "km" | "kg", value: number | null): string =>
-    value ? t(unit, { value: formatNumber(value) }) : t("notRecorded");
+  const measure = (format: (value: number) => string, value: number | null): string =>
+    value ? format(value) : t("notRecorded");
 
   return (
     <Table
@@ -32,8 +32,8 @@ export default function FleetTable({ vehicles, onOpen }: FleetTableProps): React
         { title: t("rego"), cell: (vehicle) => vehicle.rego },
         { title: t("type"), cell: (vehicle) => t(`types.${vehicle.type}`) },
         { title: t("description"), weight: 2, cell: (vehicle) => vehicle.description },
-        { title: t("odometer"), cell: (vehicle) => measure("km", vehicle.odometerKm) },
-        { title: t("payload"), cell: (vehicle) => measure("kg", vehicle.payloadKg) },
+        { title: t("odometer"), cell: (vehicle) => measure(formatKm, vehicle.odometerKm) },
+        { title: t("payload"), cell: (vehicle) => measure(formatKg, vehicle.payloadKg) },
         { title: t("licenceColumn"), cell: (vehicle) => vehicle.licenceClass ?? t("notRecorded") },
         {
           title: t("condition"),

@@ -1,12 +1,13 @@
 import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { EXCEPTION_PHRASES, FAILURE_PHRASES, type ProofState } from "@tjd/core/deliveries/outcomes";
+import { formatKg } from "@tjd/core/fields/numbers";
 import { isSubcontracted } from "@tjd/core/partners/offers";
 import { inWords } from "@tjd/core/reports/values";
 import type { Read } from "../../http/context";
 import type { Block, Fact } from "../pdf/content";
 import { numbered, photoBlock, type Labelled } from "./photos";
-import { clockDoubt, kg, lines, positionText, when } from "./wording";
+import { clockDoubt, lines, positionText, when } from "./wording";
 
 const STATE_WARNINGS: Record<ProofState, string | null> = {
   applied: null,
@@ -23,7 +24,7 @@ export function consignmentFacts(job: Job): Fact[] {
     ["Reference", job.reference],
     ["Pickup", job.pickup.address],
     ["Drop", job.drop.address],
-    ["Load", lines(job.loadDesc, kg(job.weightKg), job.dangerousGoods && "Dangerous goods")],
+    ["Load", lines(job.loadDesc, formatKg(job.weightKg), job.dangerousGoods && "Dangerous goods")],
     ["Booked by", isSubcontracted(job) ? job.ownerName : null],
     ["Carried by", job.assigneeName],
     ["Vehicle", [job.vehicleRego, ...job.trailerRegos].filter(Boolean).join(" + ")],

@@ -1,4 +1,5 @@
 import type { LoadCheck, LoadDecision } from "@tjd/core/contracts/loads";
+import { formatKg } from "@tjd/core/fields/numbers";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
 import type { LoadFailure } from "@tjd/core/loads/failures";
 import { BOOKED_WEIGHT_TOLERANCE_PERCENT } from "@tjd/core/loads/weight";
@@ -8,7 +9,7 @@ import { loadHistoryOf } from "../../loads/records";
 import type { Block } from "../pdf/content";
 import { answerPhotos, answersTable, versionText } from "./checklist";
 import { numbered, photoBlock, type Labelled } from "./photos";
-import { clockDoubt, kg, lines, positionText, when } from "./wording";
+import { clockDoubt, lines, positionText, when } from "./wording";
 
 const PLAIN_FAILURES = {
   over_payload: "Over the payload limit",
@@ -57,7 +58,8 @@ function photosOf(check: LoadCheck): Labelled[] {
 
 async function checkBlocks(read: Read, check: LoadCheck): Promise<Block[]> {
   const { weightSource, payloadLimitKg } = check;
-  const limit = payloadLimitKg === null ? "Limit not recorded" : `Limit ${kg(payloadLimitKg)}`;
+  const limit =
+    payloadLimitKg === null ? "Limit not recorded" : `Limit ${formatKg(payloadLimitKg)}`;
   return [
     { subheading: `Attempt ${check.attempt}: ${inWords(check.state)}` },
     {
@@ -70,9 +72,9 @@ async function checkBlocks(read: Read, check: LoadCheck): Promise<Block[]> {
         ["Vehicle", check.regos.join(" + ")],
         [
           "Weight",
-          `${kg(check.weightKg)}${weightSource ? ` (${weightSource})` : ""}. Booked ${kg(check.bookedKg)}`,
+          `${formatKg(check.weightKg)}${weightSource ? ` (${weightSource})` : ""}. Booked ${formatKg(check.bookedKg)}`,
         ],
-        ["On board", `${kg(check.onBoardKg)}. ${limit}`],
+        ["On board", `${formatKg(check.onBoardKg)}. ${limit}`],
         ["Dangerous goods", goodsText(check)],
         ["Failed items", lines(...check.failures.map(failureLine)) || "None"],
         ["Photo review", check.awaitsReview ? "Nobody has reviewed these photos yet" : null],

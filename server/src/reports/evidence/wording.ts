@@ -1,4 +1,3 @@
-import { formatWeight } from "@tjd/core/fields/numbers";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import type { ClockFlag } from "@tjd/core/time/device-clock";
 import { formatDateTime } from "@tjd/core/time/format";
@@ -13,8 +12,6 @@ interface Placed {
 type Part = string | false | null | undefined;
 
 export const lines = (...parts: Part[]): string => parts.filter(Boolean).join("\n");
-
-export const kg = (weight: number): string => `${formatWeight(weight)} kg`;
 
 export function when({ caller }: Read, time: string): string {
   return formatDateTime(caller.timezone, Date.parse(time));

@@ -21,7 +21,7 @@ export default function LoadFields({ control }: { control: Control<JobValues> })
           label={t("field.weightKg")}
           kind="decimal"
           parse={parseWeightKg}
-          suffix={t("form.kg")}
+          suffix="kg"
         />
         <Field
           control={control}

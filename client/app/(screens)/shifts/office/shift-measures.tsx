@@ -1,5 +1,5 @@
 import type { Shift } from "@tjd/core/contracts/shifts";
-import { formatNumber } from "@tjd/core/fields/numbers";
+import { formatKm } from "@tjd/core/fields/numbers";
 import { formatDuration } from "@tjd/core/time/format";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
@@ -7,7 +7,6 @@ import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import ShiftStatusPill from "@/components/ShiftStatusPill";
 import { useText as useShiftText } from "@/locales/en/shifts";
-import { t } from "@/locales/en/shifts-office";
 
 export function lengthText({ startAt, endAt }: Shift, now: number): string {
   const length = (endAt ? Date.parse(endAt) : now) - Date.parse(startAt);
@@ -15,7 +14,7 @@ export function lengthText({ startAt, endAt }: Shift, now: number): string {
 }
 
 export function kmText(km: number | null): string | null {
-  return km === null ? null : t("shift.km", { km: formatNumber(km) });
+  return km === null ? null : formatKm(km);
 }
 
 export function distanceText({ startOdometer, endOdometer }: Shift): string | null {
