@@ -65,7 +65,8 @@ const config = {
       },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
-    "expo-notifications",
+    // Android draws only an icon's outline, here and in the GPS notice: the app's own is a blank square.
+    ["expo-notifications", { icon: "./assets/icon-notification.png" }],
     ["expo-splash-screen", { image: "./assets/icon-foreground.png", imageWidth: 200 }],
     [
       "react-native-maps",

@@ -1,12 +1,10 @@
 import { addEventListener, getLinkingURL } from "expo-linking";
+import { AppState } from "react-native";
 
 // A phone has no address bar, so the address is the last link that opened the app.
 
-const pathOf = (link: string): string => link.replace(/^tjd:\/*/, "/");
-const isOurs = (link: string | null): link is string => link?.startsWith("tjd:") === true;
-
-const launchLink = getLinkingURL();
-let path = isOurs(launchLink) ? pathOf(launchLink) : "/";
+let path = "/";
+let lastLink: string | null = null;
 const listeners = new Set<() => void>();
 
 export function currentPath(): string {
@@ -29,6 +27,16 @@ export function onPathChange(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-addEventListener("url", ({ url }) => {
-  if (isOurs(url)) openPath(pathOf(url));
+function follow(link: string | null): void {
+  lastLink = link;
+  if (link?.startsWith("tjd:")) openPath(link.replace(/^tjd:\/*/, "/"));
+}
+
+follow(getLinkingURL());
+addEventListener("url", ({ url }) => follow(url));
+// GPS logging keeps this code alive on Android after its window is closed. A link then opens a
+// new window, and no event is sent.
+AppState.addEventListener("change", () => {
+  const link = getLinkingURL();
+  if (link !== lastLink) follow(link);
 });

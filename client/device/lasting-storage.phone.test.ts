@@ -1,13 +1,17 @@
 import { File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
+import { shareAsync } from "expo-sharing";
 import { fileStore } from "./file-store";
 import { keepFile, localFileUri } from "./files";
+import { saveText } from "./sharing";
 import { tokens } from "./tokens";
 
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock",
   setItemAsync: jest.fn(),
 }));
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const PDF = { type: "application/pdf", name: "Licence 50% #2 (Nguyễn).pdf" } as const;
 
@@ -47,6 +51,11 @@ test("a file that cannot be copied, or is over 10 MB, is reported at once and no
     "Over 10 MB",
   );
   expect(await fileStore.keys()).toEqual(before);
+});
+
+test("an export's address holds nothing that Android rejects, whatever it was named", async () => {
+  await saveText("a,b", "Jobs [March] | 50%.csv", "text/csv");
+  expect(decodeURI(jest.mocked(shareAsync).mock.calls[0][0])).toMatch(/\/Jobs March 50 \.csv$/);
 });
 
 test("the refresh token is stored so that a locked phone can read it", async () => {

@@ -47,9 +47,17 @@ async function handedOver(): Promise<string[]> {
   return (await records.read<string[]>(HANDED_OVER)) ?? [];
 }
 
+/** Android lets the driver turn off this one kind of notice, which the permission does not show. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(channelId);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function permission(): Promise<NoticePermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return "granted";
+  const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // From Android 13, `granted` stays true when notifications are off: only `status` says so.
+  if (granted) return status === "denied" || (await isChannelOff()) ? "denied" : "granted";
   return canAskAgain ? "unasked" : "denied";
 }
 

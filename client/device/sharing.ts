@@ -1,9 +1,12 @@
 import { api } from "@/config/api";
 import { handOver } from "./hand-over";
 
-/** File names are made from what users typed, such as a report's name. */
+/**
+ * File names are made from what users typed, such as a report's name. expo-file-system leaves
+ * square brackets unescaped, and Android then rejects the address.
+ */
 const safeName = (fileName: string): string =>
-  fileName.replace(/[\\/:*?"<>|#%\s]+/g, " ").replace(/^[. ]+/, "");
+  fileName.replace(/[\\/:*?"<>|#%[\]\s]+/g, " ").replace(/^[. ]+/, "");
 
 /** Fetches a file from the API and hands it to the user. */
 export async function saveDownload(

@@ -10,15 +10,17 @@ import { allowBreakWarnings, checkBreakWarnings, startBreakWarnings } from "./br
 
 type Request = Notifications.NotificationRequestInput & { trigger: { seconds?: number } };
 
-const mockSystem = { waiting: [] as Request[], shown: [] as Request[], granted: true };
+const ALLOWED = { granted: true, status: "granted", importance: 7 };
+const mockSystem = { waiting: [] as Request[], shown: [] as Request[], ...ALLOWED };
 
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { MAX: 7 },
+  AndroidImportance: { NONE: 2, MAX: 7 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: mockSystem.granted, canAskAgain: false }),
+  getPermissionsAsync: async () => ({ ...mockSystem, canAskAgain: false }),
+  getNotificationChannelAsync: async () => mockSystem,
   getAllScheduledNotificationsAsync: async () => mockSystem.waiting,
   cancelAllScheduledNotificationsAsync: async () => (mockSystem.waiting = []),
   scheduleNotificationAsync: async (request: Request) =>
@@ -41,7 +43,7 @@ async function workingFor(minutes: number) {
 }
 
 beforeAll(startBreakWarnings);
-beforeEach(() => Object.assign(mockSystem, { waiting: [], shown: [], granted: true }));
+beforeEach(() => Object.assign(mockSystem, { waiting: [], shown: [], ...ALLOWED }));
 afterEach(() => act(checkBreakWarnings));
 
 test("warnings are scheduled with sound and no signal, and cancelled when work stops", async () => {
@@ -70,12 +72,23 @@ test("of the warnings already due, only the most urgent sounds, and only once", 
   expect(screen.getByText(/10 min warning/)).toBeOnTheScreen();
 });
 
-test("with notifications refused, the gauge says so and opens the settings", async () => {
-  await workingFor(60);
-  mockSystem.granted = false;
-  await act(allowBreakWarnings);
-  jest.mocked(openSettings).mockClear();
-  expect(screen.getByText("Break warnings are off")).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole("button", { name: "Allow notifications" }));
-  await waitFor(() => expect(openSettings).toHaveBeenCalled());
-});
+const WAYS_OFF = {
+  refused: { granted: false, status: "denied" },
+  ...(Platform.OS === "android" && {
+    "turned off for the app": { status: "denied" },
+    "turned off for break warnings alone": { importance: 2 },
+  }),
+};
+
+test.each(Object.keys(WAYS_OFF))(
+  "with notifications %s, the gauge says so and opens the settings",
+  async (way) => {
+    await workingFor(60);
+    Object.assign(mockSystem, WAYS_OFF[way]);
+    await act(allowBreakWarnings);
+    jest.mocked(openSettings).mockClear();
+    expect(screen.getByText("Break warnings are off")).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole("button", { name: "Allow notifications" }));
+    await waitFor(() => expect(openSettings).toHaveBeenCalled());
+  },
+);

@@ -27,7 +27,7 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
-  getLinkingURL: () => null,
+  getLinkingURL: jest.fn(() => null),
   addEventListener: jest.fn(),
   openSettings: jest.fn(),
   openURL: jest.fn(),
@@ -37,6 +37,7 @@ jest.mock("expo-linking", () => ({
 jest.mock("expo-intent-launcher/build/ExpoIntentLauncher", () => ({}));
 jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
 jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
+  getNotificationChannelAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
 }));
 
