@@ -5,18 +5,24 @@ import {
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
+  SqliteQueryCompiler,
+  ValueNode,
   type DatabaseConnection,
   type DialectAdapter,
   type Driver,
+  type LimitNode,
+  type QueryCompiler,
   type SqliteDialectConfig,
+  type SqliteStatement,
   type TransactionSettings,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Db } from "./schema";
+import { withQuickRows } from "./sqlite-statement";
 
 const LONGEST_TURN_MS = 10;
-const CACHE_KIBIBYTES = 64 * 1024;
+const CACHE_KIBIBYTES = 32 * 1024;
 
 class LockingDriver extends SqliteDriver {
   private turnStartedAt: number | undefined;
@@ -49,6 +55,15 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** SQLite plans a statement afresh each time that its limit is bound. */
+class LiteralLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    const { limit } = node;
+    const isNumber = ValueNode.is(limit) && typeof limit.value === "number";
+    super.visitLimit(isNumber ? { ...node, limit: ValueNode.createImmediate(limit.value) } : node);
+  }
+}
+
 class Dialect extends SqliteDialect {
   constructor(private readonly config: SqliteDialectConfig) {
     super(config);
@@ -56,6 +71,10 @@ class Dialect extends SqliteDialect {
 
   override createDriver(): Driver {
     return new LockingDriver(this.config);
+  }
+
+  override createQueryCompiler(): QueryCompiler {
+    return new LiteralLimitCompiler();
   }
 
   override createAdapter(): DialectAdapter {
@@ -80,9 +99,9 @@ export function openSqlite(path: string): Db {
   // In WAL mode the library's default skips the flush, and a power cut loses acknowledged writes.
   sqlite.pragma("synchronous = FULL");
   sqlite.pragma(`cache_size = -${CACHE_KIBIBYTES}`);
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 1_000,
-    memoMethod: (text) => sqlite.prepare(text),
+    memoMethod: (text) => withQuickRows(sqlite.prepare(text)),
   });
   const database = {
     prepare: (text: string) => statements.memo(text),
