@@ -2,16 +2,32 @@ import type { Compilable, CompiledQuery, QueryResult } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Db } from "./schema";
 
-/** Stands for an argument while a query is built. */
+/** Stands for an argument, or for one item of a list, while a query is built. */
 class Slot {
-  constructor(readonly name: string) {}
+  constructor(
+    readonly name: string,
+    readonly place?: number,
+  ) {}
+
+  static for(name: string, value: unknown): Slot | Slot[] {
+    return Array.isArray(value) ? value.map((_, place) => new Slot(name, place)) : new Slot(name);
+  }
+
+  filledFrom(values: Record<string, unknown>): unknown {
+    const value = values[this.name];
+    return this.place === undefined ? value : (value as unknown[])[this.place];
+  }
 }
+
+/** Each length of a list makes another query, so one helper's are bounded by their size. */
+const MOST_CHARACTERS_KEPT = 50_000;
 
 /** A query whose result nobody reads. */
 export type UnreadQuery = CompiledQuery & { unread?: true };
 
 interface Prepared<Args, Found, Shape> {
   run(db: Db, args: Args, shape?: Shape): Promise<QueryResult<Found>>;
+  rows(db: Db, args: Args, shape?: Shape): Promise<Found[]>;
   /**
    * In a PostgreSQL transaction this does not wait for the reply, which saves a round trip. Order
    * is kept, and a failure is thrown by the next statement or the commit.
@@ -27,27 +43,32 @@ interface Prepared<Args, Found, Shape> {
 export function prepared<Args extends object, Found, Shape = undefined>(
   build: (db: Db, args: Args, shape: Shape) => Compilable<Found>,
 ): Prepared<Args, Found, Shape> {
-  const compiled = new LRUCache<string, CompiledQuery<Found>>({ max: 100 });
+  const compiled = new LRUCache<string, CompiledQuery<Found>>({
+    maxSize: MOST_CHARACTERS_KEPT,
+    sizeCalculation: ({ sql }) => sql.length,
+  });
 
   function bind(db: Db, args: Args, shape?: Shape): CompiledQuery<Found> {
     const values = args as Record<string, unknown>;
     const names = Object.keys(values).filter((name) => values[name] !== undefined);
     const dialect = db.getExecutor().adapter.constructor.name;
-    const key = `${dialect} ${names.join()} ${JSON.stringify(shape)}`;
+    const lengths = names.map((name) => (Array.isArray(values[name]) ? values[name].length : ""));
+    const key = `${dialect} ${names.join()} ${lengths.join()} ${JSON.stringify(shape)}`;
     let query = compiled.get(key);
     if (!query) {
-      const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
+      const slots = Object.fromEntries(names.map((name) => [name, Slot.for(name, values[name])]));
       query = build(db, slots as Args, shape as Shape).compile();
       compiled.set(key, query);
     }
     const parameters = query.parameters.map((each) =>
-      each instanceof Slot ? values[each.name] : each,
+      each instanceof Slot ? each.filledFrom(values) : each,
     );
     return { sql: query.sql, query: query.query, queryId: query.queryId, parameters };
   }
 
   return {
     run: (db, args, shape) => db.executeQuery(bind(db, args, shape)),
+    rows: async (db, args, shape) => (await db.executeQuery(bind(db, args, shape))).rows,
     send(db, args, shape) {
       const query: UnreadQuery = bind(db, args, shape);
       if (db.isTransaction) query.unread = true;

@@ -2,6 +2,8 @@ import { can } from "@tjd/core/access/roles";
 import type { Page } from "@tjd/core/contracts/common";
 import type { Shift, ShiftQuery } from "@tjd/core/contracts/shifts";
 import { JOB_STATUSES, hasReached } from "@tjd/core/jobs/states";
+import type { ShiftFlag } from "@tjd/core/shifts/states";
+import type { CalendarDate } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { Zone } from "@tjd/core/time/zones";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
@@ -78,8 +80,8 @@ const lastShifts = prepared((db, { driverId, at }: { driverId: string; at: numbe
 );
 
 /** The driver's last few shifts to have started by then, newest first. */
-export async function shiftsStartedBy(db: Db, driverId: string, at: number): Promise<ShiftRow[]> {
-  return (await lastShifts.run(db, { driverId, at })).rows;
+export function shiftsStartedBy(db: Db, driverId: string, at: number): Promise<ShiftRow[]> {
+  return lastShifts.rows(db, { driverId, at });
 }
 
 /** Only these can be contradicted by something that the driver did at that instant. */
@@ -104,17 +106,22 @@ export async function shiftAt(db: Db, driverId: string, at: number): Promise<Shi
   return shiftCovering(await shiftsStartedBy(db, driverId, at), at);
 }
 
+const endingAfter = prepared((db, { driverId, at }: { driverId: string; at: number }) =>
+  namedShifts(db).where((where) =>
+    where.or([
+      where.and([where("driverId", "=", driverId), where("endAt", "is", null)]),
+      where.and([where("driverId", "=", driverId), where("endAt", ">", at)]),
+    ]),
+  ),
+);
+
 /** The driver's shifts that are unfinished, or that ended after the instant. Oldest first. */
-export function shiftsEndingAfter(db: Db, driverId: string, at: number): Promise<NamedShiftRow[]> {
-  return namedShifts(db)
-    .where((where) =>
-      where.or([
-        where.and([where("driverId", "=", driverId), where("endAt", "is", null)]),
-        where.and([where("driverId", "=", driverId), where("endAt", ">", at)]),
-      ]),
-    )
-    .execute()
-    .then((rows) => rows.sort((a, b) => a.startAt - b.startAt));
+export async function shiftsEndingAfter(
+  db: Db,
+  driverId: string,
+  at: number,
+): Promise<NamedShiftRow[]> {
+  return (await endingAfter.rows(db, { driverId, at })).sort((a, b) => a.startAt - b.startAt);
 }
 
 /** The driver's last job step from this shift's start until their next one's. */
@@ -143,8 +150,11 @@ export async function lastJobStepAt(db: Db, shift: ShiftRow): Promise<number | n
 
 export type RunningShift = NamedShiftRow & { timezone: Zone };
 
-/** Every organisation's unfinished shifts. */
-export function runningShifts(db: Db): Promise<RunningShift[]> {
+/** Every organisation's unfinished shifts that lack a flag. */
+function runningWithout(
+  db: Db,
+  flag: ShiftFlag,
+): SelectQueryBuilder<Schema, "shifts", RunningShift> {
   return namedShifts(db)
     .select(({ selectFrom }) =>
       selectFrom("organisations")
@@ -155,6 +165,23 @@ export function runningShifts(db: Db): Promise<RunningShift[]> {
         .as("timezone"),
     )
     .where("endAt", "is", null)
+    .where("flags", "not like", `%"${flag}"%` as never);
+}
+
+export function unflaggedShiftsBegunBy(db: Db, at: number): Promise<RunningShift[]> {
+  return runningWithout(db, "stale").where("startAt", "<=", at).execute();
+}
+
+/** Those whose driver has a licence on file, and no current one that lasts until `date`. */
+export function unflaggedShiftsInDoubt(db: Db, date: CalendarDate): Promise<RunningShift[]> {
+  const licences = db
+    .selectFrom("complianceItems")
+    .select("subjectId")
+    .where("subjectId", "=", sql.ref<string>("shifts.driverId"))
+    .where("kind", "=", "licence");
+  const lasting = licences.where("status", "=", "current").where("expiresAt", ">=", date);
+  return runningWithout(db, "licence_expired")
+    .where(({ not, exists }) => not(exists(lasting)).and(exists(licences)))
     .execute();
 }
 
