@@ -1,9 +1,8 @@
 import { SECOND } from "@tjd/core/time/units";
 import { LRUCache } from "lru-cache";
 import type { Caller, Env, Server } from "../http/context";
-import { callerFor, setLastContact } from "./queries";
+import { callerFor } from "./queries";
 
-const CONTACT_PRECISION = 30 * SECOND;
 /** The longest that a change of role, password or access made by another process goes unseen. */
 export const CALLER_KEPT_FOR = 5 * SECOND;
 
@@ -40,11 +39,4 @@ export function forgetCallers(env: Env, which: Iterable<string> | "everyone"): v
   const kept = keptCallers(env);
   if (which === "everyone") kept.clear();
   else for (const id of which) kept.delete(id);
-}
-
-export async function noteContact({ db, env }: Server, caller: Caller): Promise<void> {
-  const now = env.clock();
-  if (now - (caller.lastContactAt ?? 0) < CONTACT_PRECISION) return;
-  await setLastContact(db, caller.id, now);
-  caller.lastContactAt = now;
 }

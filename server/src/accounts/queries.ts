@@ -85,12 +85,16 @@ export function updateOrganisation(
     .executeTakeFirstOrThrow();
 }
 
-export function userRowBy(
+const userWhere = prepared((db, { value }: { value: string }, field: "id" | "email") =>
+  db.selectFrom("users").selectAll().where(field, "=", value),
+);
+
+export async function userRowBy(
   db: Db,
   field: "id" | "email",
   value: string,
 ): Promise<Row<"users"> | undefined> {
-  return db.selectFrom("users").selectAll().where(field, "=", value).executeTakeFirst();
+  return (await userWhere.rows(db, { value }, field))[0];
 }
 
 /** One of the organisation's own people. */
@@ -186,14 +190,19 @@ const callerRow = prepared((db, holder: TokenHolder) =>
 );
 
 export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
-  const [row] = (await callerRow.run(db, holder)).rows;
+  const [row] = await callerRow.rows(db, holder);
   return row && withRemainingRoles(withRoles(row));
 }
 
-const updateContact = prepared((db, { id, lastContactAt }: { id: string; lastContactAt: number }) =>
+export interface Contact {
+  id: string;
+  lastContactAt: number;
+}
+
+const updateContact = prepared((db, { id, lastContactAt }: Contact) =>
   db.updateTable("users").set({ lastContactAt }).where("id", "=", id),
 );
 
-export async function setLastContact(db: Db, id: string, lastContactAt: number): Promise<void> {
-  await updateContact.run(db, { id, lastContactAt });
+export async function setLastContact(db: Db, contact: Contact): Promise<void> {
+  await updateContact.run(db, contact);
 }

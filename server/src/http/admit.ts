@@ -1,7 +1,8 @@
 import { can } from "@tjd/core/access/roles";
 import { refuse } from "@tjd/core/refusals";
 import type { FastifyRequest } from "fastify";
-import { findCaller, noteContact } from "../accounts/callers";
+import { findCaller } from "../accounts/callers";
+import { noteContact } from "../accounts/contact";
 import { mayStillUpload } from "../accounts/deactivation";
 import type { Caller, Server } from "./context";
 import { RefusalError } from "./refusal-error";
