@@ -8,14 +8,16 @@ import type { z } from "zod";
 import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Write } from "../http/context";
 
 type AlertRow = Row<"alerts"> & { acknowledgedByName: string | null };
 
-// A literal, so that the database can match the partial index of open alerts.
+// Literals, so that the database can match its partial indexes without planning each call afresh.
 const DRIVER_ONLY = sql.lit("driver" as const);
+const OFFICE_ONLY = sql.lit("office" as const);
 
 function presentAlert(row: AlertRow): Alert {
   return {
@@ -28,21 +30,24 @@ function presentAlert(row: AlertRow): Alert {
   };
 }
 
-function alertsFor(
-  { db, caller }: Read,
-  reader: "office" | "driver",
-): SelectQueryBuilder<Schema, "alerts", AlertRow> {
-  const alerts = db
+type Alerts = SelectQueryBuilder<Schema, "alerts", AlertRow>;
+
+const namedAlerts = (db: Db): Alerts =>
+  db
     .selectFrom("alerts")
     .selectAll()
     .select(nameOf<string | null>("acknowledgedBy").as("acknowledgedByName"));
-  return reader === "office"
-    ? alerts.where("orgId", "=", caller.orgId).where("audience", "<>", DRIVER_ONLY)
-    : alerts.where("driverId", "=", caller.id).where("audience", "<>", "office");
-}
+
+const officeAlerts = ({ db, caller }: Read): Alerts =>
+  namedAlerts(db).where("orgId", "=", caller.orgId).where("audience", "<>", DRIVER_ONLY);
+
+const driverAlerts = (db: Db, driverId: string): Alerts =>
+  namedAlerts(db).where("driverId", "=", driverId).where("audience", "<>", OFFICE_ONLY);
 
 export function listAlerts(read: Read, query: z.output<typeof AlertQuery>): Promise<Page<Alert>> {
-  let alerts = alertsFor(read, can(read.caller, "watch") ? "office" : "driver");
+  let alerts = can(read.caller, "watch")
+    ? officeAlerts(read)
+    : driverAlerts(read.db, read.caller.id);
   if (query.open)
     alerts = alerts.where("acknowledgedAt", "is", null).where("resolvedAt", "is", null);
   if (query.kind) alerts = alerts.where("kind", "in", query.kind);
@@ -52,18 +57,21 @@ export function listAlerts(read: Read, query: z.output<typeof AlertQuery>): Prom
   return readPage(alerts, { by: "alerts.createdAt", direction: "desc" }, query, presentAlert);
 }
 
-export async function recentDriverAlerts(read: Read): Promise<Alert[]> {
-  const rows = await alertsFor(read, "driver")
-    .where("createdAt", ">", read.now - 7 * DAY)
+const newestAlerts = prepared((db, { driverId, since }: { driverId: string; since: number }) =>
+  driverAlerts(db, driverId)
+    .where("createdAt", ">", since)
     .orderBy("createdAt", "desc")
     .orderBy("id", "desc")
-    .limit(100)
-    .execute();
+    .limit(100),
+);
+
+export async function recentDriverAlerts({ db, caller, now }: Read): Promise<Alert[]> {
+  const rows = await newestAlerts.rows(db, { driverId: caller.id, since: now - 7 * DAY });
   return rows.map(presentAlert);
 }
 
 export async function findOfficeAlert(read: Read, id: string): Promise<Alert | undefined> {
-  const row = await alertsFor(read, "office").where("id", "=", id).executeTakeFirst();
+  const row = await officeAlerts(read).where("id", "=", id).executeTakeFirst();
   return row && presentAlert(row);
 }
 

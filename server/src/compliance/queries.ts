@@ -114,32 +114,29 @@ const countingDocuments = (db: Db) =>
       ),
     );
 
-const documentsOfOne = prepared((db, { id }: { id: string }) =>
-  countingDocuments(db).where("subjectId", "=", id),
+const documentsOfSubjects = prepared((db, { subjectIds }: { subjectIds: readonly string[] }) =>
+  countingDocuments(db).where("subjectId", "in", subjectIds),
 );
 
 /** What governs these people and vehicles: current items, and deleted licences, which may still block. */
 export async function documentsOf(db: Db, subjectIds: readonly string[]): Promise<HeldDocument[]> {
-  const [id] = subjectIds;
-  if (id === undefined) return [];
-  const rows =
-    subjectIds.length === 1
-      ? (await documentsOfOne.run(db, { id })).rows
-      : await countingDocuments(db).where("subjectId", "in", subjectIds).execute();
-  return rows.map(presentDocument);
+  if (subjectIds.length === 0) return [];
+  return (await documentsOfSubjects.rows(db, { subjectIds })).map(presentDocument);
 }
+
+const documentsWithRenewals = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom("complianceItems")
+    .selectAll()
+    .where("subjectId", "=", id)
+    .where((where) => where("status", "=", "current").or("kind", "=", "licence"))
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc"),
+);
 
 /** The driver's own, newest first, renewals included. */
 export async function ownDocuments({ db, caller }: Read): Promise<HeldDocument[]> {
-  const rows = await db
-    .selectFrom("complianceItems")
-    .selectAll()
-    .where("subjectId", "=", caller.id)
-    .where((where) => where("status", "=", "current").or("kind", "=", "licence"))
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .execute();
-  return rows.map(presentDocument);
+  return (await documentsWithRenewals.rows(db, { id: caller.id })).map(presentDocument);
 }
 
 export async function insertItem(db: Db, item: NewRow<"complianceItems">): Promise<void> {

@@ -1,4 +1,5 @@
 import type { JobStatus } from "@tjd/core/jobs/states";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/schema";
 
 interface StatusCount {
@@ -6,12 +7,13 @@ interface StatusCount {
   count: number;
 }
 
-/** Each query reads an index of only the jobs that it counts, so history costs nothing. */
-export async function countJobs(
-  db: Db,
-  orgId: string,
-  finishedSince: number,
-): Promise<StatusCount[]> {
+interface Counted {
+  orgId: string;
+  finishedSince: number;
+}
+
+/** Each part reads an index of only the jobs that it counts, so history costs nothing. */
+const statusCounts = prepared((db, { orgId, finishedSince }: Counted) => {
   const counts = db
     .selectFrom("jobs")
     .select((rows) => ["status", rows.fn.countAll<number>().as("count")])
@@ -20,15 +22,18 @@ export async function countJobs(
   const subcontracted = counts
     .where("ownerOrgId", "=", orgId)
     .whereRef("ownerOrgId", "<>", "assigneeOrgId");
-  const found: StatusCount[] = [];
-  for (const jobs of [carried, subcontracted]) {
-    // Every job passes the second test. It leads SQLite to the index of unfinished jobs.
-    found.push(
-      ...(await jobs.where("finishedAt", "is", null).where("windowStart", ">=", 0).execute()),
-    );
-    found.push(...(await jobs.where("finishedAt", ">=", finishedSince).execute()));
-  }
-  return found;
+  return [carried, subcontracted]
+    .flatMap((jobs) => [
+      // Every job passes the second test. It leads SQLite to the index of unfinished jobs.
+      jobs.where("finishedAt", "is", null).where("windowStart", ">=", 0),
+      jobs.where("finishedAt", ">=", finishedSince),
+    ])
+    .reduce((all, part) => all.unionAll(part));
+});
+
+/** A status may come more than once. */
+export function countJobs(db: Db, orgId: string, finishedSince: number): Promise<StatusCount[]> {
+  return statusCounts.rows(db, { orgId, finishedSince });
 }
 
 export async function hasAny(

@@ -1,6 +1,7 @@
 import type { Zone } from "@tjd/core/time/zones";
 import { isActiveDriver } from "../accounts/queries";
 import type { RecentWork } from "../db/migrations/first-release/fatigue";
+import { prepared } from "../db/prepared";
 import type { Db, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 
@@ -23,7 +24,7 @@ export interface FatigueDriver {
 
 type Which = { id: string } | { orgId: string };
 
-export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDriver[]> {
+const usersWithSettings = prepared((db, which: Which) => {
   const users = db
     .selectFrom("users")
     .innerJoin("organisations", "organisations.id", "users.orgId")
@@ -31,11 +32,13 @@ export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDrive
     .select(["users.id", "users.orgId", "users.name", "role", "extraRoles", "deactivatedAt"])
     .select(["lastContactAt", "timezone", "baseZone", "writtenDiary", "entryCount"])
     .select(["knownSince", "recent", "checkFrom"]);
-  const found =
-    "id" in which
-      ? users.where("users.id", "=", which.id)
-      : users.where("users.orgId", "=", which.orgId).orderBy("users.name");
-  return (await found.execute()).map((row) => ({
+  return "id" in which
+    ? users.where("users.id", "=", which.id)
+    : users.where("users.orgId", "=", which.orgId).orderBy("users.name");
+});
+
+export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDriver[]> {
+  return (await usersWithSettings.rows(db, which)).map((row) => ({
     ...row,
     drives: isActiveDriver(row),
     zone: row.baseZone ?? row.timezone,

@@ -6,6 +6,7 @@ import type { z } from "zod";
 import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { presentReceipt } from "../http/device-receipt";
 
@@ -63,45 +64,61 @@ export interface Window {
   to?: number;
 }
 
-/** In order of arrival, with the switch that was in force as the window opened. */
-export async function entriesIn(
-  db: Db,
-  driverId: string,
-  { from, to }: Window,
-): Promise<WorkRestEntry[]> {
-  const own = entries(db).where("driverId", "=", driverId);
-  const inForce = await own
+export type DriverWindow = Window & { driverId: string };
+
+const entryInForce = prepared((db, { driverId, from }: DriverWindow) =>
+  entries(db)
+    .where("driverId", "=", driverId)
     .where("reachesTo", "<", from)
     .where("endAt", "is", null)
     .orderBy("reachesTo", "desc")
     .orderBy("position", "desc")
-    .limit(1)
-    .execute();
-  const within = await own
+    .limit(1),
+);
+
+const entriesWithin = prepared((db, { driverId, from, to }: DriverWindow) =>
+  entries(db)
+    .where("driverId", "=", driverId)
     .where("reachesTo", ">=", from)
     // The plus keeps the database off the index of starts, which would read all earlier entries.
-    .$if(to !== undefined, (found) => found.where(sql`+"startAt"`, "<=", to!))
-    .execute();
+    .$if(to !== undefined, (found) => found.where(sql`+"startAt"`, "<=", to!)),
+);
+
+/** In order of arrival, with the switch that was in force as the window opened. */
+export async function entriesIn(
+  db: Db,
+  driverId: string,
+  window: Window,
+): Promise<WorkRestEntry[]> {
+  const inForce = await entryInForce.rows(db, { driverId, ...window });
+  const within = await entriesWithin.rows(db, { driverId, ...window });
   return [...inForce, ...within].sort((a, b) => a.position - b.position).map(presentEntry);
 }
+
+const shiftsEnding = prepared(
+  (db, { driverId, from, to }: DriverWindow, when: "before" | "after" | "never") => {
+    const own = db
+      .selectFrom("shifts")
+      .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
+      .select(["shifts.id", "workStartAt", "endAt", "vehicles.type"])
+      .where("driverId", "=", driverId)
+      .$if(to !== undefined, (found) => found.where("workStartAt", "<=", to!));
+    if (when === "before") return own.where("endAt", "<", from).orderBy("endAt", "desc").limit(1);
+    if (when === "after") return own.where("endAt", ">=", from).orderBy("endAt");
+    return own.where("endAt", "is", null);
+  },
+);
 
 /** With the last shift to end before the window, as that end may be the switch in force. */
 export async function shiftsIn(
   db: Db,
   driverId: string,
-  { from, to }: Window,
+  window: Window,
 ): Promise<FatigueFacts["shifts"]> {
-  const own = db
-    .selectFrom("shifts")
-    .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
-    .select(["shifts.id", "workStartAt", "endAt", "vehicles.type"])
-    .where("driverId", "=", driverId)
-    .$if(to !== undefined, (found) => found.where("workStartAt", "<=", to!));
-  const rows = [
-    ...(await own.where("endAt", "<", from).orderBy("endAt", "desc").limit(1).execute()),
-    ...(await own.where("endAt", ">=", from).orderBy("endAt").execute()),
-    ...(await own.where("endAt", "is", null).execute()),
-  ];
+  const rows = [];
+  for (const when of ["before", "after", "never"] as const) {
+    rows.push(...(await shiftsEnding.rows(db, { driverId, ...window }, when)));
+  }
   return rows.map(({ id, workStartAt, endAt, type }) => ({
     id,
     workStartAt: iso(workStartAt),

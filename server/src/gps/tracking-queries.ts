@@ -2,6 +2,7 @@ import type { NoticeAnswer } from "@tjd/core/contracts/gps";
 import type { OwnWork } from "@tjd/core/contracts/workset";
 import type { TrackingChange } from "@tjd/core/gps/tracking";
 import { iso } from "@tjd/core/time/iso";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow } from "../db/schema";
 import type { OwnedShift } from "./point-queries";
 
@@ -24,17 +25,20 @@ export function changesOf(db: Db, shift: OwnedShift): Promise<TrackingChange[]> 
     .execute();
 }
 
-export async function lastChangeOf(
-  db: Db,
-  driverId: string,
-): Promise<OwnWork["tracking"]["lastChange"]> {
-  const change = await db
+const lastChange = prepared((db, { driverId }: { driverId: string }) =>
+  db
     .selectFrom("trackingChanges")
     .select(["shiftId", "deviceId", "at", "state"])
     .where("driverId", "=", driverId)
     .orderBy("at", "desc")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1),
+);
+
+export async function lastChangeOf(
+  db: Db,
+  driverId: string,
+): Promise<OwnWork["tracking"]["lastChange"]> {
+  const [change] = await lastChange.rows(db, { driverId });
   return change ? { ...change, at: iso(change.at) } : null;
 }
 
@@ -45,16 +49,19 @@ export async function insertNoticeAnswer(
   await db.insertInto("trackingNoticeAnswers").values(answer).execute();
 }
 
-/** The last to arrive, so that a phone with a wrong clock cannot make an answer final. */
-export async function latestNoticeAnswer(db: Db, userId: string): Promise<NoticeAnswer | null> {
-  const answer = await db
+const lastAnswer = prepared((db, { userId }: { userId: string }) =>
+  db
     .selectFrom("trackingNoticeAnswers")
     .selectAll()
     .where("userId", "=", userId)
     .orderBy("receivedAt", "desc")
     .orderBy("at", "desc")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1),
+);
+
+/** The last to arrive, so that a phone with a wrong clock cannot make an answer final. */
+export async function latestNoticeAnswer(db: Db, userId: string): Promise<NoticeAnswer | null> {
+  const [answer] = await lastAnswer.rows(db, { userId });
   return answer ? { ...answer, accepted: answer.accepted === 1, at: iso(answer.at) } : null;
 }
 
@@ -66,17 +73,20 @@ export async function insertMovedRest(db: Db, rest: NewRow<"movedRests">): Promi
     .execute();
 }
 
+const movedRestsFrom = prepared((db, { driverId, from }: { driverId: string; from: number }) =>
+  db
+    .selectFrom("movedRests")
+    .select(["startAt", "movedAt"])
+    .where("driverId", "=", driverId)
+    .where("startAt", ">=", from)
+    .orderBy("startAt"),
+);
+
 /** The driver's rests, begun at or after `from`, during which their vehicle was driven. */
 export function movedRests(
   db: Db,
   driverId: string,
   from: number,
 ): Promise<{ startAt: number; movedAt: number }[]> {
-  return db
-    .selectFrom("movedRests")
-    .select(["startAt", "movedAt"])
-    .where("driverId", "=", driverId)
-    .where("startAt", ">=", from)
-    .orderBy("startAt")
-    .execute();
+  return movedRestsFrom.rows(db, { driverId, from });
 }

@@ -9,7 +9,8 @@ import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage, type PageOrder } from "../db/paging";
-import type { Row, Schema } from "../db/schema";
+import { prepared } from "../db/prepared";
+import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
@@ -27,8 +28,8 @@ export function mayOpenUploads({ caller }: Read, record: { userId: string }): bo
   return record.userId === caller.id || can(caller, "comply");
 }
 
-function visibleRecords({ db, caller }: Read): Records {
-  const records = db
+function namedRecords(db: Db): Records {
+  return db
     .selectFrom("inductionRecords")
     .innerJoin("users", "users.id", "userId")
     .innerJoin("inductionVersions", (join) =>
@@ -38,9 +39,12 @@ function visibleRecords({ db, caller }: Read): Records {
     )
     .selectAll("inductionRecords")
     .select(["title", "slots", "users.name as userName"]);
+}
+
+function visibleRecords({ db, caller }: Read): Records {
   return can(caller, "watch")
-    ? records.where("inductionRecords.orgId", "=", caller.orgId)
-    : records.where("userId", "=", caller.id);
+    ? namedRecords(db).where("inductionRecords.orgId", "=", caller.orgId)
+    : namedRecords(db).where("userId", "=", caller.id);
 }
 
 async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecord[]> {
@@ -90,14 +94,16 @@ export async function findRecord(read: Read, id: string): Promise<InductionRecor
   return (await presentRecords(read, rows))[0];
 }
 
-export async function ownRecords(read: Read): Promise<InductionRecord[]> {
-  const rows = await visibleRecords(read)
-    .where("userId", "=", read.caller.id)
+const latestRecords = prepared((db, { userId }: { userId: string }) =>
+  namedRecords(db)
+    .where("userId", "=", userId)
     .where("overtaken", "=", 0)
     .orderBy("completedAt")
-    .orderBy("inductionRecords.id")
-    .execute();
-  return presentRecords(read, rows);
+    .orderBy("inductionRecords.id"),
+);
+
+export async function ownRecords(read: Read): Promise<InductionRecord[]> {
+  return presentRecords(read, await latestRecords.rows(read.db, { userId: read.caller.id }));
 }
 
 function heldRecords({ db, caller, now }: Read, records: Records, which: "all" | "due"): Records {

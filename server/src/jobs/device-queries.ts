@@ -54,8 +54,8 @@ const wholeJobs = prepared((db, window: DeviceWindow) =>
   jobsOnDevice(db, window).selectAll().orderBy("plannedStart").orderBy("id"),
 );
 
-export async function deviceJobs(read: Read): Promise<JobRow[]> {
-  return (await wholeJobs.run(read.db, windowOf(read))).rows;
+export function deviceJobs(read: Read): Promise<JobRow[]> {
+  return wholeJobs.rows(read.db, windowOf(read));
 }
 
 const eventTotal = prepared((db, window: DeviceWindow) =>
@@ -64,7 +64,7 @@ const eventTotal = prepared((db, window: DeviceWindow) =>
 
 /** Rises with each step, which spares a step from marking the driver's work as changed. */
 export async function deviceJobsStamp(read: Read): Promise<string> {
-  return String((await eventTotal.run(read.db, windowOf(read))).rows[0]!.events);
+  return String((await eventTotal.rows(read.db, windowOf(read)))[0]!.events);
 }
 
 /** A sighting of anything but the current version changes nothing. */

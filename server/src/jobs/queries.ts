@@ -93,14 +93,17 @@ export async function countJobsStarting(
   return count;
 }
 
-export function unfinishedJobsOf(db: Db, driverId: string): Promise<JobRow[]> {
-  return db
+const unfinishedJobs = prepared((db, { driverId }: { driverId: string }) =>
+  db
     .selectFrom("jobs")
     .selectAll()
     .where("driverId", "=", driverId)
     .where("finishedAt", "is", null)
-    .orderBy("id")
-    .execute();
+    .orderBy("id"),
+);
+
+export function unfinishedJobsOf(db: Db, driverId: string): Promise<JobRow[]> {
+  return unfinishedJobs.rows(db, { driverId });
 }
 
 export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<string[]> {
@@ -114,15 +117,18 @@ export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<
   return rows.map((row) => row.id);
 }
 
-/** The names of these people and organisations, and the regos of these vehicles. */
-export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
-  const rows = await db
+const namesAndRegos = prepared((db, { ids }: { ids: string[] }) =>
+  db
     .selectFrom("users")
     .select(["id", "name"])
     .where("id", "in", ids)
     .unionAll(db.selectFrom("organisations").select(["id", "name"]).where("id", "in", ids))
-    .unionAll(db.selectFrom("vehicles").select(["id", "rego as name"]).where("id", "in", ids))
-    .execute();
+    .unionAll(db.selectFrom("vehicles").select(["id", "rego as name"]).where("id", "in", ids)),
+);
+
+/** The names of these people and organisations, and the regos of these vehicles. */
+export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
+  const rows = await namesAndRegos.rows(db, { ids });
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
@@ -146,5 +152,5 @@ export async function advanceIfAsExpected(
   next: JobRow["status"],
   at: number,
 ): Promise<Pick<JobRow, "assigneeOrgId" | "eventCount"> | undefined> {
-  return (await advance.run(db, { ...expected, next, at })).rows[0];
+  return (await advance.rows(db, { ...expected, next, at }))[0];
 }

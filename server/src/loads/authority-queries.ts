@@ -1,7 +1,10 @@
 import type { LoadAuthority } from "@tjd/core/contracts/loads";
 import { iso } from "@tjd/core/time/iso";
+import { nameOf } from "../db/names";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row } from "../db/schema";
 import type { Scope } from "../http/context";
+import type { OfJobs } from "./queries";
 
 export type AuthorityRow = Row<"loadAuthorities"> & { byName: string };
 
@@ -9,17 +12,18 @@ export function presentAuthority(row: AuthorityRow): LoadAuthority {
   return { ...row, at: iso(row.at), withdrawnAt: iso(row.withdrawnAt) };
 }
 
-export async function authoritiesOf(db: Db, jobIds: readonly string[]): Promise<AuthorityRow[]> {
-  if (jobIds.length === 0) return [];
-  return db
+const authorityRows = prepared((db, { jobIds }: OfJobs) =>
+  db
     .selectFrom("loadAuthorities")
-    .innerJoin("users", "users.id", "byUserId")
-    .selectAll("loadAuthorities")
-    .select("users.name as byName")
+    .selectAll()
+    .select(nameOf("byUserId").as("byName"))
     .where("jobId", "in", jobIds)
     .orderBy("at")
-    .orderBy("loadAuthorities.id")
-    .execute();
+    .orderBy("id"),
+);
+
+export async function authoritiesOf(db: Db, jobIds: readonly string[]): Promise<AuthorityRow[]> {
+  return jobIds.length === 0 ? [] : authorityRows.rows(db, { jobIds });
 }
 
 export async function insertAuthority(db: Db, authority: NewRow<"loadAuthorities">): Promise<void> {

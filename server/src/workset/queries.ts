@@ -21,5 +21,5 @@ const versionById = prepared((db, { id }: { id: string }) =>
 );
 
 export async function pullVersionOf(db: Db, id: string): Promise<number> {
-  return (await versionById.run(db, { id })).rows[0]?.version ?? 0;
+  return (await versionById.rows(db, { id }))[0]?.version ?? 0;
 }
