@@ -30,6 +30,8 @@ export async function serveApi(api: FastifyInstance, server: Server): Promise<vo
     encodings: ["gzip"],
     globalDecompression: false,
     zlibOptions: { level: 4 },
+    // Under a millisecond's work, which would otherwise queue for a thread behind photos.
+    syncThreshold: 64 * 1024,
   });
   await api.register(cookie, { hook: false });
   await api.register(multipart, {
