@@ -17,8 +17,6 @@ const UNUSED_ON_WEB = [
   ["/react-i18next/dist/es/index.js", /Trans(WithoutContext)?\.js$/],
   // Requests go by XMLHttpRequest, for its upload progress.
   ["/axios/lib/adapters/adapters.js", /\/fetch\.js$/],
-  // `Screen` draws every header.
-  ["/@react-navigation/elements/", /\/HeaderSearchBar\.js$/],
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -46,12 +46,29 @@ test("someone who drives and works in the office switches between the two", asyn
   const both = await addPerson(firm.admin, "dispatcher", { extraRoles: ["driver"] });
   const page = await open(both, "/sign-in", { size: "tablet" });
   await goTo(page, "More");
-  await page.getByRole("radio", { name: "Drive" }).click();
+  const drive = page.getByRole("radio", { name: "Drive" });
+  async function expectOffice() {
+    await expect(page.getByRole("radio", { name: "Office" })).toBeChecked();
+    await expect(page).toHaveURL("/office/more");
+  }
+
+  // Back, just as the driver's screens finish downloading.
+  await page.evaluate(() => {
+    const goBack = ({ target }) => target.src?.includes("/driver-") && history.back();
+    document.addEventListener("load", goBack, { capture: true });
+  });
+  const wentBack = page.evaluate(() => new Promise((done) => (onpopstate = () => done())));
+  await drive.click();
+  await wentBack;
+  await expectOffice();
+
+  await drive.click();
   await expect(heading(page, "Home")).toBeVisible();
   await expect(page).toHaveURL("/home");
+  await page.reload();
+  await expect(heading(page, "Home")).toBeVisible();
   await page.goBack();
-  await expect(page).toHaveURL("/office/more");
-  await expect(page.getByRole("radio", { name: "Office" })).toBeChecked();
+  await expectOffice();
 
   await page.goto("/");
   await expect(page).toHaveURL("/home");

@@ -1,12 +1,12 @@
 import { useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { startTransition, Suspense, useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { LanguageContext, useLanguage } from "@/config/i18n";
 import { fontFiles } from "@/constants/fonts";
 import CrashGuard from "./navigation/crash-guard";
 import CurrentArea from "./navigation/current-area";
-import Opening from "./navigation/opening";
 import { startApp } from "./start";
 
 void preventAutoHideAsync();
@@ -18,8 +18,7 @@ export default function RootLayout(): ReactElement {
   const isReady = hasStarted && (hasFonts || fontFault !== null);
 
   useEffect(() => {
-    // Outside a transition, React holds a lazy area back for 300 ms behind the fallback.
-    void starting.finally(() => startTransition(() => setHasStarted(true)));
+    void starting.finally(() => setHasStarted(true));
   }, []);
 
   useEffect(() => {
@@ -29,9 +28,11 @@ export default function RootLayout(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <CrashGuard>
-        <Suspense fallback={<Opening />}>{isReady ? <CurrentArea /> : <Opening />}</Suspense>
-      </CrashGuard>
+      <LanguageContext value={useLanguage()}>
+        <CrashGuard>
+          <CurrentArea isReady={isReady} />
+        </CrashGuard>
+      </LanguageContext>
     </SafeAreaProvider>
   );
 }

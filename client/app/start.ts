@@ -1,4 +1,3 @@
-import { enableScreens } from "react-native-screens";
 import { fetchRestOfApp } from "@/device/app-files";
 import { restorePreferences } from "@/stores/preferences";
 import { restoreSession } from "@/stores/session";
@@ -7,8 +6,6 @@ import { startShiftServices } from "./shift-services";
 
 /** Starts what runs whichever screen is showing. Resolves once the first screen can be chosen. */
 export async function startApp(): Promise<void> {
-  // Off by default on the web, where it would leave hidden tabs reachable by keyboard.
-  enableScreens(true);
   startSync();
   startShiftServices();
   void fetchRestOfApp();

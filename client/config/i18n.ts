@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 
 const LANGUAGE = "en";
@@ -12,6 +13,13 @@ const i18n = createInstance({
   interpolation: { escapeValue: false },
 });
 void i18n.init();
+
+/** The root provides it. `useTranslation` in every component would be a twentieth of each tap. */
+export const LanguageContext = createContext(LANGUAGE);
+
+export function useLanguage(): string {
+  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language;
+}
 
 interface Strings {
   readonly [key: string]: string | Strings;
@@ -67,7 +75,7 @@ export function defineText<const S extends Strings>(namespace: string, strings: 
   }) as Translate<S>;
   return {
     useText() {
-      useTranslation(namespace, { i18n });
+      use(LanguageContext);
       return t;
     },
     t,

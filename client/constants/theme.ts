@@ -60,7 +60,6 @@ export type Tone = keyof typeof tones;
 export const gradient = {
   button: [brand[400], brand[800]],
   rail: [brand[400], "#23837B"],
-  leftToRight: { start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 } },
 } as const;
 
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;

@@ -16,6 +16,7 @@ export function openPath(next: string): void {
 export function onPathChange(listener: () => void): () => void {
   const listening = new AbortController();
   opened.addEventListener("open", listener, { signal: listening.signal });
-  window.addEventListener("popstate", listener, { signal: listening.signal });
+  // Captured, to be heard before the area being left, which would put its own address back.
+  window.addEventListener("popstate", listener, { signal: listening.signal, capture: true });
   return () => listening.abort();
 }

@@ -1,6 +1,9 @@
 import { useRef, useState } from "react";
 import { toast } from "@/components/Toast";
 
+/** A save on the device is over sooner than this, and a spinner would only hold up its result. */
+const BUSY_AFTER_MS = 150;
+
 /** Runs an action once at a time, is busy until its promise settles, and shows its failure. */
 export function useBusyAction(action: () => unknown): [busy: boolean, run: () => void] {
   const [busy, setBusy] = useState(false);
@@ -12,8 +15,9 @@ export function useBusyAction(action: () => unknown): [busy: boolean, run: () =>
     const result = action();
     if (!(result instanceof Promise)) return;
     running.current = true;
-    setBusy(true);
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     void result.catch(toast.error).finally(() => {
+      clearTimeout(timer);
       running.current = false;
       setBusy(false);
     });

@@ -1,11 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { withLock } from "@/device/locks";
 import { records } from "@/device/storage";
 import { reportFault } from "@/stores/engine";
 import { useUser } from "@/stores/session";
 import { coalesce } from "@/sync/coalesce";
+import { createLocalLocks } from "@/sync/local-locks";
 import { storageKeys } from "@/sync/storage-keys";
+
+// Within this tab only: the last tab to write wins anyway, and a Web Lock takes a frame to get.
+const withLock = createLocalLocks();
 
 interface Draft {
   /** The stored values, if there were any, are in the form. */

@@ -23,6 +23,75 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for the kit's web twins. `:where` lets any other style win. */
+      :where(.box, .text) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        border: 0 solid black;
+        padding: 0;
+        background-color: transparent;
+        text-decoration: none;
+      }
+      :where(.box) {
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        display: inline;
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line, .clamped) {
+        max-width: 100%;
+        overflow: clip;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+      }
+      :where(.touchable) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .icon {
+        display: block;
+        width: 1em;
+        height: 1em;
+        font-family: material;
+        line-height: 1;
+        user-select: none;
+      }
+      .scenes {
+        flex: 1;
+      }
+      .scene {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      /* Hidden this way, a covered screen keeps its layout for when it shows again. */
+      .scene[aria-hidden] {
+        z-index: -1;
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .scene[aria-hidden] {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,9 +1,8 @@
-import { useMemo } from "react";
-import { useShallow } from "zustand/react/shallow";
 import type { Operation } from "@/sync/operation";
 import type { OutboxCounts, OutboxItem } from "@/sync/outbox/item";
 import type { StoredFile } from "@/sync/stored-file";
 import { currentEngine, runSync, useSyncState, useUploads } from "./engine";
+import { useShownSync } from "./screen-sync";
 
 async function thenSend(change: Promise<void>): Promise<void> {
   await change;
@@ -48,10 +47,8 @@ type QueuedItem<Payload> = OutboxItem & { payload: Payload };
 
 /** The items of one operation that are still in the outbox, oldest first. */
 export function useQueued<Payload>({ name }: Operation<Payload>): QueuedItem<Payload>[] {
-  const items = useSyncState((state) => state.items);
-  return useMemo(
-    () => items.filter((item): item is QueuedItem<Payload> => item.op === name),
-    [items, name],
+  return useShownSync(({ items }) =>
+    items.filter((item): item is QueuedItem<Payload> => item.op === name),
   );
 }
 
@@ -66,7 +63,5 @@ export interface SyncStatus extends OutboxCounts {
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useSyncState(
-    useShallow(({ counts, online, pulledAt }) => ({ ...counts, online, pulledAt })),
-  );
+  return useShownSync(({ counts, online, pulledAt }) => ({ ...counts, online, pulledAt }));
 }

@@ -1,24 +1,26 @@
 import type { Firm } from "@tjd/core/contracts/workset";
-import { useState } from "react";
+import { use, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { useStoreWithEqualityFn } from "zustand/traditional";
 import type { SyncState } from "@/sync/engine";
 import type { Workset } from "@/sync/operation";
 import { useSyncState } from "./engine";
+import { ShownSyncContext } from "./screen-sync";
 
 /** Draws again only when the selection changes. Screens that outlive a sign-out keep the last. */
 function useRecords<Records, Selected>(
   pick: (state: SyncState) => Records | null,
   select: (records: Records) => Selected,
 ): Selected {
+  const shown = use(ShownSyncContext).store;
   const [store] = useState(() => {
     let known: Records | null = null;
     function getState(): Records {
-      known = pick(useSyncState.getState()) ?? known;
+      known = pick(shown.getState()) ?? known;
       if (known === null) throw new Error("This hook needs a user whose records have loaded");
       return known;
     }
-    const subscribe = useSyncState.subscribe as () => () => void;
+    const subscribe = shown.subscribe as () => () => void;
     return { getState, getInitialState: getState, subscribe };
   });
   return useStoreWithEqualityFn(store, select, shallow);

@@ -1,8 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen } from "@testing-library/react-native";
-import { Suspense } from "react";
 import CurrentArea from "@/app/navigation/current-area";
-import Opening from "@/app/navigation/opening";
 import { queryClient } from "@/config/query-client";
 import { replacePath } from "@/device/address";
 import { records } from "@/device/storage";
@@ -20,15 +18,9 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
-const App = () => (
-  <Suspense fallback={<Opening />}>
-    <CurrentArea />
-  </Suspense>
-);
-
 async function show(path: string): Promise<void> {
   replacePath(path);
-  render(<App />);
+  render(<CurrentArea isReady />);
   await screen.findAllByRole("heading", {}, { timeout: 20_000 });
   // The navigators and the icons draw once more just after they mount.
   await act(() => new Promise((resolve) => setTimeout(resolve, 100)));

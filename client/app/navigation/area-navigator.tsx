@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import WorksetGate from "@/components/WorksetGate";
 import { AreaContext } from "@/hooks/use-area";
@@ -7,13 +6,13 @@ import { useUser } from "@/stores/session";
 import Container from "./container";
 import { linkingFor, pathsOf } from "./links";
 import { MenuContext, menuFor, useMenu } from "./menu";
-import { NO_HEADER, screensOf, Stack, STACK_OPTIONS } from "./navigators";
+import { NO_HEADER, screensOf, STACK_OPTIONS } from "./navigators";
 import type { ScreenDefinition } from "./screen-definition";
 import SideMenuLayout from "./side-menu";
+import { Stack } from "./stack";
 import TabBar from "./tab-bar";
 import { TABS, withTabs } from "./tab-router";
-
-const Tab = createBottomTabNavigator();
+import { Tab } from "./tabs";
 
 function Tabs(): ReactElement {
   return (

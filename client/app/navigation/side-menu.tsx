@@ -1,7 +1,8 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import Box from "@/components/Box";
 import Divider from "@/components/Divider";
 import Logo from "@/components/Logo";
 import Stack from "@/components/Stack";
@@ -69,10 +70,10 @@ function SideMenu({
       edges={["top", "bottom", "left"]}
       style={styles.menu}
     >
-      <View style={[styles.head, isSidebar && styles.sidebarHead]}>
+      <Box style={[styles.head, isSidebar && styles.sidebarHead]}>
         <Logo size={40} />
         {isSidebar && <Identity />}
-      </View>
+      </Box>
       <ScrollView contentContainerStyle={styles.links}>
         {isSidebar && <AreaSwitch />}
         <Stack gap={isSidebar ? "none" : "xs"}>{tabs.map(link)}</Stack>
@@ -103,10 +104,10 @@ export default function SideMenuLayout({
 }): ReactElement {
   const { isWide, isDesktop } = useLayout();
   return (
-    <View style={styles.window}>
+    <Box style={styles.window}>
       {isWide && <SideMenu state={state} isSidebar={isDesktop} />}
-      <View style={styles.screens}>{children}</View>
-    </View>
+      <Box style={styles.screens}>{children}</Box>
+    </Box>
   );
 }
 

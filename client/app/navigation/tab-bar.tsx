@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Box from "@/components/Box";
 import { color, size, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import { useText } from "@/locales/en/shell";
@@ -13,11 +14,11 @@ export default function TabBar({ activeName }: { activeName?: string }): ReactNo
   const { bottom } = useSafeAreaInsets();
   if (useLayout().isWide) return null;
   return (
-    <View role="navigation" aria-label={t("menu")} style={[styles.bar, { marginBottom: bottom }]}>
+    <Box role="navigation" aria-label={t("menu")} style={[styles.bar, { marginBottom: bottom }]}>
       {tabs.map((item) => (
         <MenuLink key={item.name} item={item} shape="block" isActive={item.name === activeName} />
       ))}
-    </View>
+    </Box>
   );
 }
 

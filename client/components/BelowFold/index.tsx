@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { useIsPainted } from "@/hooks/use-is-painted";
 
 /**
  * The lower part of a long page. It mounts just after the top is painted, so the page opens sooner.
- * Keep form fields out of it: a field that has not mounted is not validated.
+ * A form needs `useWholeForm` instead, as a field that has not mounted is not validated.
  */
 export default function BelowFold({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useIsPainted() && children;
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import Notice from "@/components/Notice";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/fatigue-warnings";
-import { useSyncState } from "@/stores/engine";
 import { useFatigue } from "@/stores/fatigue";
+import { useShownSync } from "@/stores/screen-sync";
 import { useWorkset } from "@/stores/workset";
 
 function Strip({ stage, countdown }: Warning): ReactNode {
@@ -32,6 +32,6 @@ function Strip({ stage, countdown }: Warning): ReactNode {
 /** Keeps a break warning under the header of every screen until the driver rests. */
 export default function BreakWarningStrip(): ReactNode {
   const notice = useFatigue((state) => state.notice);
-  const isLoaded = useSyncState((state) => state.workset !== null);
+  const isLoaded = useShownSync((state) => state.workset !== null);
   return notice && isLoaded && <Strip {...notice} />;
 }

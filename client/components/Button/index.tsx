@@ -1,6 +1,6 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, type View } from "react-native";
+import Gradient from "@/components/Gradient";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
@@ -81,11 +81,7 @@ export default function Button({
       ]}
     >
       {variant === "primary" && !isOff && (
-        <LinearGradient
-          colors={gradient.button}
-          {...gradient.leftToRight}
-          style={styles.gradient}
-        />
+        <Gradient colors={gradient.button} towards="right" style={styles.gradient} />
       )}
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color.focus} />

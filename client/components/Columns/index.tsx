@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import Stack from "@/components/Stack";
 import { space, type Space } from "@/constants/theme";
 import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
@@ -28,7 +29,9 @@ export default function Columns({
   return (
     <View onLayout={onLayout} style={[{ gap: space[gap] }, fits && styles.sideBySide]}>
       {Children.map(columns, (column, index) => (
-        <View style={[{ gap: space[gap] }, fits && { flex: shares[index] }]}>{column}</View>
+        <Stack gap={gap} style={fits && { flex: shares[index] }}>
+          {column}
+        </Stack>
       ))}
     </View>
   );

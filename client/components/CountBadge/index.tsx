@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import Box from "@/components/Box";
 import Text from "@/components/Text";
 import { color, radius, space } from "@/constants/theme";
 
@@ -14,11 +15,11 @@ export default function CountBadge({
 }): ReactNode {
   if (!count) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <Box style={[styles.badge, style]}>
       <Text size="micro" tone="onDark" maxFontSizeMultiplier={1.3}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
-    </View>
+    </Box>
   );
 }
 

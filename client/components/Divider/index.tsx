@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
 import { color } from "@/constants/theme";
 
 export default function Divider({ label }: { label?: string }): ReactNode {
-  if (!label) return <View style={styles.rule} />;
+  if (!label) return <Box style={styles.rule} />;
   return (
     <Row gap="md">
-      <View style={[styles.rule, styles.half]} />
+      <Box style={[styles.rule, styles.half]} />
       <Text tone="muted">{label}</Text>
-      <View style={[styles.rule, styles.half]} />
+      <Box style={[styles.rule, styles.half]} />
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Cell, { isBlank } from "@/components/Cell";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -20,16 +21,16 @@ export default function Facts({ items }: { items: Fact[] }): ReactNode {
       {items
         .filter(({ value }) => !isBlank(value))
         .map(({ label, value }, index) => (
-          <View key={index} style={inLine && styles.fact}>
+          <Box key={index} style={inLine && styles.fact}>
             {label ? (
               <Text tone="muted" style={inLine && styles.label}>
                 {label}
               </Text>
             ) : null}
-            <View style={inLine && styles.value}>
+            <Box style={inLine && styles.value}>
               <Cell weight="medium">{value}</Cell>
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
     </Stack>
   );

@@ -61,7 +61,7 @@ export default function Thumb({ file, label, size, onPress }: ThumbProps): React
   return (
     <View style={[styles.cell, styles[size]]}>
       <Touchable
-        accessibilityLabel={warning ? `${label}. ${warning}` : label}
+        aria-label={warning ? `${label}. ${warning}` : label}
         onPress={onPress}
         style={[styles.tile, size === "large" && styles.landscape]}
       >

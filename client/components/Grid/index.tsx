@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import Box from "@/components/Box";
 import { space, type Space } from "@/constants/theme";
 import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
@@ -22,7 +23,7 @@ export default function Grid({ children, minWidth = 140, gap = "md", even }: Gri
   return (
     <View onLayout={onLayout} style={[styles.grid, { margin: -space[gap] / 2 }]}>
       {Children.map(cells, (child) => (
-        <View style={cell}>{child}</View>
+        <Box style={cell}>{child}</Box>
       ))}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon, { type IconName } from "@/components/Icon";
 import Row from "@/components/Row";
 import Text, { type TextProps } from "@/components/Text";
@@ -13,9 +14,9 @@ export default function IconText({ icon, ...text }: IconTextProps): ReactNode {
   const isCaption = text.size === "caption";
   return (
     <Row gap={isCaption ? "xs" : "sm"} align="start">
-      <View style={!isCaption && styles.onFirstLine}>
+      <Box style={!isCaption && styles.onFirstLine}>
         <Icon name={icon} size={size.tinyIcon} tone={text.tone} />
-      </View>
+      </Box>
       <Text {...text} />
     </Row>
   );

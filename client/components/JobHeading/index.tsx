@@ -1,7 +1,8 @@
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { hasReached, JOB_STEPS } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import JobFlags from "@/components/JobFlags";
 import JobStatusPill from "@/components/JobStatusPill";
 import Row from "@/components/Row";
@@ -27,11 +28,11 @@ export default function JobHeading({ job, forOffice }: JobHeadingProps): ReactEl
         </Text>
         <JobStatusPill status={job.status} />
       </Row>
-      <View style={styles.steps} aria-hidden>
+      <Box style={styles.steps} aria-hidden>
         {STEPS.map((step) => (
-          <View key={step} style={[styles.step, hasReached(job.status, step) && reached]} />
+          <Box key={step} style={[styles.step, hasReached(job.status, step) && reached]} />
         ))}
-      </View>
+      </Box>
       <JobFlags job={job} forOffice={forOffice} />
     </Stack>
   );

@@ -1,14 +1,15 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
+import Gradient from "@/components/Gradient";
 import Svg, { Circle, Path } from "@/components/Svg";
 import { color, gradient } from "@/constants/theme";
 
 /** A truck with a tick cut from its load. */
 export default function Logo({ size = 64 }: { size?: number }): ReactNode {
   return (
-    <LinearGradient
+    <Gradient
       aria-hidden
       colors={gradient.button}
+      towards="bottom"
       style={{ width: size, height: size, borderRadius: size / 4 }}
     >
       <Svg width={size} height={size} viewBox="0 0 64 64">
@@ -35,6 +36,6 @@ export default function Logo({ size = 64 }: { size?: number }): ReactNode {
           />
         ))}
       </Svg>
-    </LinearGradient>
+    </Gradient>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -37,7 +38,7 @@ export default function Meter({
           ) : null}
         </Row>
       )}
-      <View
+      <Box
         accessible
         role="progressbar"
         aria-label={label}
@@ -47,8 +48,8 @@ export default function Meter({
         aria-valuetext={status}
         style={styles.track}
       >
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].mark }]} />
-      </View>
+        <Box style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].mark }]} />
+      </Box>
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Button, { type Action } from "@/components/Button";
 import Icon, { type IconName } from "@/components/Icon";
 import Stack from "@/components/Stack";
@@ -30,7 +31,7 @@ export default function Notice({
 }: NoticeProps): ReactNode {
   if (strip) return <Strip tone={tone} icon={icon} parts={[title, message]} action={action} />;
   return (
-    <View
+    <Box
       role={tone === "danger" ? "alert" : "status"}
       style={[styles.notice, { backgroundColor: tones[tone].wash, borderColor: tones[tone].edge }]}
     >
@@ -49,7 +50,7 @@ export default function Notice({
         {children}
         {action && <Button {...action} variant="secondary" size="small" fit />}
       </Stack>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import type { Action } from "@/components/Button";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
@@ -28,7 +29,7 @@ export default function Strip({ tone, icon, parts, action }: StripProps): ReactN
     </>
   );
   return (
-    <View role="status" style={{ backgroundColor: tones[tone].fill }}>
+    <Box role="status" style={{ backgroundColor: tones[tone].fill }}>
       {action ? (
         <Touchable
           feedback="fade"
@@ -38,9 +39,9 @@ export default function Strip({ tone, icon, parts, action }: StripProps): ReactN
           {content}
         </Touchable>
       ) : (
-        <View style={styles.strip}>{content}</View>
+        <Box style={styles.strip}>{content}</Box>
       )}
-    </View>
+    </Box>
   );
 }
 

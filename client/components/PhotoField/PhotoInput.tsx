@@ -1,6 +1,7 @@
 import { LIMITS } from "@tjd/core/limits";
 import type { ReactElement, Ref } from "react";
-import { View } from "react-native";
+import type { View } from "react-native";
+import Box from "@/components/Box";
 import Button from "@/components/Button";
 import FileThumbs from "@/components/FileThumbs";
 import { isPdf } from "@/components/FileViewer/shown-file";
@@ -60,7 +61,7 @@ export default function PhotoInput(props: PhotoInputProps): ReactElement {
       : value.length > 0 && t("tapToPreview");
 
   return (
-    <View ref={focusRef} role="group" aria-label={label} tabIndex={-1}>
+    <Box ref={focusRef} role="group" aria-label={label} tabIndex={-1}>
       <Stack gap="sm">
         {hideLabel ? null : (
           <Text size="lead" weight="medium">
@@ -119,6 +120,6 @@ export default function PhotoInput(props: PhotoInputProps): ReactElement {
         {problems.length > 0 ? <Notice tone="warning" message={problems.join("\n")} /> : null}
         <Message error={error} />
       </Stack>
-    </View>
+    </Box>
   );
 }

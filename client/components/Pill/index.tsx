@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import { radius, space, tones, type Tone } from "@/constants/theme";
@@ -13,14 +14,14 @@ export interface PillProps {
 export default function Pill({ label, tone = "neutral", icon }: PillProps): ReactNode {
   return (
     // The outer row keeps the pill to its label's width, in a column as in a row.
-    <View style={styles.holder}>
-      <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+    <Box style={styles.holder}>
+      <Box style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text size="caption" weight="semibold" tone={tone}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

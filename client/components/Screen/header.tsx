@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import IconButton from "@/components/IconButton";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
@@ -32,7 +33,7 @@ export default function Header({ title, centred, left, right, onBack }: HeaderPr
 
   if (isWide && !centred) {
     return (
-      <View
+      <Box
         role="banner"
         style={[
           styles.header,
@@ -48,11 +49,11 @@ export default function Header({ title, centred, left, right, onBack }: HeaderPr
           {left}
           {right}
         </Row>
-      </View>
+      </Box>
     );
   }
   return (
-    <View role="banner" style={styles.header}>
+    <Box role="banner" style={styles.header}>
       <Row style={styles.side}>
         <Row gap="none" style={styles.slot}>
           {back}
@@ -67,7 +68,7 @@ export default function Header({ title, centred, left, right, onBack }: HeaderPr
           {right}
         </Row>
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Box from "@/components/Box";
 import BreakWarningStrip from "@/components/BreakWarningStrip";
 import Button, { type Action, type ButtonProps } from "@/components/Button";
 import IconButton from "@/components/IconButton";
@@ -70,7 +71,7 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.fill, safeArea]}>
+      <Box style={[styles.fill, safeArea]}>
         <Header
           centred={width === "narrow"}
           title={title}
@@ -84,7 +85,7 @@ export default function Screen({
           }
           onBack={onBack}
         />
-        <View role="main" style={styles.fill}>
+        <Box role="main" style={styles.fill}>
           <BreakWarningStrip />
           <SyncBanner />
           {scroll ? (
@@ -100,12 +101,12 @@ export default function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={[column, styles.fixed]}>{children}</View>
+            <Box style={[column, styles.fixed]}>{children}</Box>
           )}
           {footer || (button && !isWide) ? (
-            <View style={styles.footerRule}>
-              <View style={[column, styles.footer]}>
-                <View
+            <Box style={styles.footerRule}>
+              <Box style={[column, styles.footer]}>
+                <Box
                   style={[
                     styles.buttons,
                     isWide && (width === "page" || width === "full") && styles.buttonsAtRight,
@@ -113,12 +114,12 @@ export default function Screen({
                 >
                   {footer}
                   {!isWide && button}
-                </View>
-              </View>
-            </View>
+                </Box>
+              </Box>
+            </Box>
           ) : null}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Stack from "@/components/Stack";
 import { ToastOutlet } from "@/components/Toast/outlet";
+import Touchable from "@/components/Touchable";
 import { color, maxWidth, radius, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import Head from "./head";
@@ -20,8 +22,8 @@ export default function Sheet({
   if (!open) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View style={[styles.stage, isWide && styles.centred]}>
-        <View style={[styles.sheet, isWide && styles.dialog, isWide && wide && styles.wide]}>
+      <Box style={[styles.stage, isWide && styles.centred]}>
+        <Box style={[styles.sheet, isWide && styles.dialog, isWide && wide && styles.wide]}>
           <Head title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           {footer ? (
@@ -29,9 +31,15 @@ export default function Sheet({
               {footer}
             </Stack>
           ) : null}
-        </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      </View>
+        </Box>
+        <Touchable
+          aria-hidden
+          feedback="none"
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+      </Box>
       <ToastOutlet />
     </Modal>
   );

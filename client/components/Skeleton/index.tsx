@@ -1,12 +1,15 @@
-import { LinearGradient } from "expo-linear-gradient";
-import { useEffect, useState, type ReactNode } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
+import Gradient from "@/components/Gradient";
 import Stack from "@/components/Stack";
-import { color, gradient, motionMs, radius } from "@/constants/theme";
-import { NATIVE_DRIVER } from "@/hooks/use-eased";
-import { useOwnWidth } from "@/hooks/use-own-width";
+import { color, radius } from "@/constants/theme";
+import { useIsPainted } from "@/hooks/use-is-painted";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { useText } from "@/locales/en/kit";
+import Sweep from "./sweep";
+
+const SHEEN = [color.track, color.card, color.track] as const;
 
 export interface SkeletonProps {
   count?: number;
@@ -16,35 +19,18 @@ export interface SkeletonProps {
 export default function Skeleton({ count = 3, height = 88 }: SkeletonProps): ReactNode {
   const t = useText();
   const isStill = useReducedMotion();
-  const [width, onLayout] = useOwnWidth();
-  const [sweep] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isStill) return;
-    const loop = Animated.loop(
-      Animated.timing(sweep, {
-        toValue: 1,
-        duration: motionMs.shimmer,
-        useNativeDriver: NATIVE_DRIVER,
-      }),
-    );
-    loop.start();
-    return () => loop.stop();
-  }, [sweep, isStill]);
-
-  const translateX = sweep.interpolate({ inputRange: [0, 1], outputRange: [-0.4 * width, width] });
+  // Most waits are over within a frame.
+  const shimmers = useIsPainted() && !isStill;
   return (
-    <Stack onLayout={onLayout} accessible role="progressbar" aria-label={t("loading")}>
+    <Stack accessible role="progressbar" aria-label={t("loading")}>
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={[styles.block, { height }]}>
-          <Animated.View style={[styles.band, { transform: [{ translateX }] }]}>
-            <LinearGradient
-              colors={[color.track, color.card, color.track]}
-              {...gradient.leftToRight}
-              style={StyleSheet.absoluteFill}
-            />
-          </Animated.View>
-        </View>
+        <Box key={index} style={[styles.block, { height }]}>
+          {shimmers && (
+            <Sweep>
+              <Gradient colors={SHEEN} towards="right" style={styles.band} />
+            </Sweep>
+          )}
+        </Box>
       ))}
     </Stack>
   );

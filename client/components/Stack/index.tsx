@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
+import type { BoxProps } from "@/components/Box/props";
 import { space, type Space } from "@/constants/theme";
 import { styleTable } from "@/utils/style-table";
 
@@ -11,7 +13,7 @@ const ALIGN = {
   baseline: "baseline",
 } as const;
 
-export interface StackProps extends ViewProps {
+export interface StackProps extends BoxProps {
   gap?: Space;
   align?: keyof typeof ALIGN;
   grow?: boolean;
@@ -24,7 +26,7 @@ export default function Stack({
   style,
   ...rest
 }: StackProps): ReactNode {
-  return <View style={[gaps[gap], aligns[align], grow && styles.grow, style]} {...rest} />;
+  return <Box style={[gaps[gap], aligns[align], grow && styles.grow, style]} {...rest} />;
 }
 
 const gaps = styleTable(space, (gap) => ({ gap }));

@@ -1,8 +1,8 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { LinearGradient } from "expo-linear-gradient";
 import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipe from "rn-swipe-button";
+import Gradient from "@/components/Gradient";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import { color, gradient, radius, size, space } from "@/constants/theme";
@@ -42,11 +42,7 @@ export default function Rail({ label, disabled, onSwipe, onTap }: RailProps): Re
   return (
     <View style={styles.rail}>
       {!isOff && (
-        <LinearGradient
-          colors={gradient.rail}
-          {...gradient.leftToRight}
-          style={StyleSheet.absoluteFill}
-        />
+        <Gradient colors={gradient.rail} towards="right" style={StyleSheet.absoluteFill} />
       )}
       <Swipe
         {...tapRoute}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import Button from "@/components/Button";
 import Stack from "@/components/Stack";
 import { useTextScale } from "@/device/text-scale";
@@ -26,11 +27,13 @@ export default function Table<Row>({ empty, onMore, ...rows }: TableProps<Row>):
     width / useTextScale() >= Math.max(MIN_TABLE_WIDTH, rows.columns.length * MIN_COLUMN_WIDTH);
   const Rows = fits ? Lines : Cards;
   return (
-    <Stack onLayout={onLayout}>
-      {rows.rows.length === 0 ? empty : <Rows {...rows} />}
-      {onMore && (
-        <Button label={t("showMore")} variant="quiet" icon="expand-more" onPress={onMore} />
-      )}
-    </Stack>
+    <View onLayout={onLayout}>
+      <Stack>
+        {rows.rows.length === 0 ? empty : <Rows {...rows} />}
+        {onMore && (
+          <Button label={t("showMore")} variant="quiet" icon="expand-more" onPress={onMore} />
+        )}
+      </Stack>
+    </View>
   );
 }

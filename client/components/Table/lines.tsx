@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
+import Box from "@/components/Box";
 import Cell from "@/components/Cell";
 import Text from "@/components/Text";
 import { Surface, SurfaceTitle } from "@/components/Touchable/surface";
@@ -20,16 +21,16 @@ export default function Lines<Row>({
   onRowPress,
 }: RowsProps<Row>): ReactNode {
   return (
-    <View role="table" aria-label={label} style={styles.frame}>
-      <View role="row" style={[styles.row, styles.head]}>
+    <Box role="table" aria-label={label} style={styles.frame}>
+      <Box role="row" style={[styles.row, styles.head]}>
         {columns.map((column, index) => (
-          <View key={index} role={column.title ? "columnheader" : "cell"} style={cellStyle(column)}>
+          <Box key={index} role={column.title ? "columnheader" : "cell"} style={cellStyle(column)}>
             <Text size="caption" weight="semibold" tone="muted">
               {column.title}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {rows.map((row, place) => {
         const open = onRowPress && (() => onRowPress(row));
         return (
@@ -40,7 +41,7 @@ export default function Lines<Row>({
             style={[styles.row, styles.body]}
           >
             {columns.map((column, index) => (
-              <View key={index} role="cell" style={cellStyle(column)}>
+              <Box key={index} role="cell" style={cellStyle(column)}>
                 {index === 0 ? (
                   <SurfaceTitle onPress={open}>
                     <Cell weight="semibold">{column.cell(row)}</Cell>
@@ -48,12 +49,12 @@ export default function Lines<Row>({
                 ) : (
                   <Cell numeric={column.align === "right"}>{column.cell(row)}</Cell>
                 )}
-              </View>
+              </Box>
             ))}
           </Surface>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

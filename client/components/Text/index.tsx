@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { fontFamily, typeScale, type TextSize, type Weight } from "@/constants/typography";
 import { styleTable } from "@/utils/style-table";
+import BaseText from "./base";
 import { inkOf, INKS, type InkTone } from "./ink";
+import type { BaseTextProps } from "./props";
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BaseTextProps {
   size?: TextSize;
   weight?: Weight;
   tone?: InkTone;
@@ -30,7 +32,7 @@ export default function Text({
   ...rest
 }: TextProps): ReactNode {
   return (
-    <NativeText
+    <BaseText
       numberOfLines={lines}
       allowFontScaling={size !== "tab"}
       {...(heading && { role: "heading", "aria-level": heading === true ? 2 : heading })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon from "@/components/Icon";
 import IconButton from "@/components/IconButton";
 import Text from "@/components/Text";
@@ -22,13 +23,13 @@ export default function ToastBody({
   const t = useText();
   const { fill, ink, icon } = LOOKS[tone];
   return (
-    <View style={[styles.toast, { backgroundColor: fill }]}>
+    <Box style={[styles.toast, { backgroundColor: fill }]}>
       <Icon name={icon} size={size.smallIcon} tone={ink} />
       <Text weight="bold" tone={ink} grow style={styles.text}>
         {text}
       </Text>
       <IconButton icon="close" label={t("dismiss")} tone={ink} onPress={onClose} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Box from "@/components/Box";
 import { motionMs, size, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import ToastBody from "./body";
@@ -31,12 +32,12 @@ export function ToastOutlet(): ReactNode {
   }, [message]);
 
   return (
-    <View
+    <Box
       role="status"
       style={[styles.region, { top: top + space.sm + (isWide ? 0 : size.header) }]}
     >
       {message && <ToastBody {...message} onClose={hide} />}
-    </View>
+    </Box>
   );
 }
 

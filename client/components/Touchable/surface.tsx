@@ -1,12 +1,6 @@
 import type { ReactNode } from "react";
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type Role,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, type Role, type StyleProp, type ViewStyle } from "react-native";
+import Box from "@/components/Box";
 import { useTextScale } from "@/device/text-scale";
 import Touchable from ".";
 
@@ -25,7 +19,7 @@ interface SurfaceProps {
  * keyboards and screen readers use the `SurfaceTitle` inside it.
  */
 export function Surface({ onPress, role, ...rest }: SurfaceProps): ReactNode {
-  if (!onPress) return <View role={role} {...rest} />;
+  if (!onPress) return <Box role={role} {...rest} />;
   return (
     <Touchable
       role={role ?? "group"}
@@ -44,11 +38,11 @@ export function SurfaceTitle({
 }: Pick<SurfaceProps, "onPress" | "children"> & { besideOthers?: boolean }): ReactNode {
   const flexBasis = TITLE_MIN_WIDTH * useTextScale();
   const style = besideOthers && [styles.besideOthers, { flexBasis }];
-  if (!onPress) return <View style={style}>{children}</View>;
+  if (!onPress) return <Box style={style}>{children}</Box>;
   return (
-    <Pressable role="button" onPress={onPress} style={style}>
+    <Touchable feedback="none" onPress={onPress} style={style}>
       {children}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -18,6 +18,7 @@ import { useDraft } from "@/hooks/use-draft";
 import { useDriverJob } from "@/hooks/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
+import { useWhileLeaving } from "@/stores/screen-sync";
 import { useUser } from "@/stores/session";
 import { deliver } from "@/sync/operations/deliveries";
 import { offerToEndBreak } from "@/stores/work-rest";
@@ -32,6 +33,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   const job = useDriverJob(jobId);
   const form = useForm<ProofValues>({ defaultValues: BLANK_PROOF });
   const draft = useDraft(`proof:${jobId}`, form);
+  const whileLeaving = useWhileLeaving();
   const [signing, setSigning] = useState(false);
   const signatureSaved = useRef<Promise<void>>(null);
   // A job delivered elsewhere while this form is open must not take the driver's entry away.
@@ -72,7 +74,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   };
   const submit = async (): Promise<void> => {
     await signatureSaved.current;
-    await form.handleSubmit(save)();
+    await form.handleSubmit((values) => whileLeaving(() => save(values)))();
   };
 
   return (

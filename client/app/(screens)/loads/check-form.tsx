@@ -19,6 +19,7 @@ import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
+import { useWholeForm } from "@/hooks/use-whole-form";
 import { lastPosition } from "@/stores/position";
 import { useDraft } from "@/hooks/use-draft";
 import { useText } from "@/locales/en/loads";
@@ -66,6 +67,7 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
   const form = useForm<CheckValues>({ defaultValues: startingValues(job, questions, previous) });
   const draft = useDraft(`load:${job.id}:${previous?.id ?? "first"}`, form);
   const { control } = form;
+  const { isWhole, onceWhole } = useWholeForm();
   const setting = settingOf(workset, job, now());
   const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
 
@@ -93,7 +95,7 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
           label={t(isUnattended ? "form.submit" : "form.send")}
           size="large"
           disabled={!draft.ready}
-          onPress={submit}
+          onPress={onceWhole(submit)}
         />
       }
     >
@@ -117,11 +119,18 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
             <Accordion title={t("form.standardsTitle")} icon="info">
               <Text>{t("form.standards")}</Text>
             </Accordion>
-            <ChecklistItems control={control} questions={questions} />
+            <ChecklistItems
+              control={control}
+              questions={isWhole ? questions : questions.slice(0, 1)}
+            />
           </Section>
-          <WeightFields control={control} setting={setting} />
-          <GoodsFields control={control} declared={job.dangerousGoods} />
-          <FailuresSoFar control={control} questions={questions} setting={setting} />
+          {isWhole && (
+            <>
+              <WeightFields control={control} setting={setting} />
+              <GoodsFields control={control} declared={job.dangerousGoods} />
+              <FailuresSoFar control={control} questions={questions} setting={setting} />
+            </>
+          )}
         </>
       ) : (
         <Skeleton count={3} />

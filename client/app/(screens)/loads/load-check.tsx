@@ -20,7 +20,7 @@ export default function LoadCheck({ route }: ScreenProps<"LoadCheck">): ReactNod
   const job = useDriverJob(jobId);
   const latest = useWorkset((workset) => checksOf(workset, jobId).at(-1));
   const [redoneId, setRedoneId] = useState<string>();
-  useLeaveOnApproval(latest);
+  useLeaveOnApproval(jobId);
 
   const notDue = job && checkLoadIsDue(job.status);
   if (!job || notDue) {

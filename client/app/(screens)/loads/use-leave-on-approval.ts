@@ -1,22 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
 import type { OwnLoadCheck } from "@tjd/core/contracts/loads";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect } from "react";
 import { toast } from "@/components/Toast";
 import { t } from "@/locales/en/loads";
+import { getWorkset, onWorksetChange } from "@/stores/workset";
+import { checksOf } from "@/sync/operations/loads";
+
+function approvedCheck(jobId: string): OwnLoadCheck | undefined {
+  const workset = getWorkset();
+  const latest = workset ? checksOf(workset, jobId).at(-1) : undefined;
+  return latest?.state === "approved" ? latest : undefined;
+}
 
 /** Returns to the job when its load becomes approved, as the driver's next step is there. */
-export function useLeaveOnApproval(check: OwnLoadCheck | undefined): void {
+export function useLeaveOnApproval(jobId: string): void {
   const navigation = useNavigation();
-  const approvedId = check?.state === "approved" ? check.id : undefined;
-  const [approvedOnOpening] = useState(approvedId);
-
-  const leave = useEffectEvent(() => {
-    if (!navigation.isFocused()) return;
-    // A person's decision comes with an alert, which shows its own toast.
-    if (check?.decisions[0]?.route !== "person") toast.success(t("status.justApproved"));
-    navigation.goBack();
-  });
+  // Heard from the store, so that the outcome is not drawn only to be left.
   useEffect(() => {
-    if (approvedId && approvedId !== approvedOnOpening) leave();
-  }, [approvedId, approvedOnOpening]);
+    let knownId = approvedCheck(jobId)?.id;
+    return onWorksetChange(() => {
+      const check = approvedCheck(jobId);
+      if (!check || check.id === knownId) return;
+      knownId = check.id;
+      if (!navigation.isFocused()) return;
+      // A person's decision comes with an alert, which shows its own toast.
+      if (check.decisions[0]?.route !== "person") toast.success(t("status.justApproved"));
+      navigation.goBack();
+    });
+  }, [jobId, navigation]);
 }

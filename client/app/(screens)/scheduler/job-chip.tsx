@@ -10,7 +10,7 @@ import Icon from "@/components/Icon";
 import { STATUS_TONES } from "@/components/JobStatusPill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
-import Touchable from "@/components/Touchable";
+import Touchable from "@/components/Touchable/pressable";
 import { radius, space, tones } from "@/constants/theme";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/scheduler";

@@ -16,8 +16,10 @@ import { now, nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { useCurrentShift } from "@/hooks/use-current-shift";
 import { useRego } from "@/hooks/use-rego";
+import { useWholeForm } from "@/hooks/use-whole-form";
 import { useText } from "@/locales/en/shifts";
 import { enqueue } from "@/stores/outbox";
+import { useWhileLeaving } from "@/stores/screen-sync";
 import { useWorkset } from "@/stores/workset";
 import { planStart } from "@/sync/operations/shift-check";
 import { startShift } from "@/sync/operations/shifts";
@@ -42,6 +44,8 @@ export default function StartForm(): ReactElement {
   const [blank] = useState(() => blankStart(workset, now()));
   const form = useForm<StartValues>({ defaultValues: blank });
   const { control } = form;
+  const { isWhole, onceWhole } = useWholeForm();
+  const whileLeaving = useWhileLeaving();
   const draft = useCheckDraft("shift-checklist", form, blank);
   const vehicleId = useWatch({ control, name: "vehicleId" });
   const trailers = useController({ control, name: "trailerIds" }).field;
@@ -75,6 +79,8 @@ export default function StartForm(): ReactElement {
     await draft.clear();
   }
 
+  const submit = onceWhole(form.handleSubmit((values) => whileLeaving(() => start(values))));
+
   return (
     <Screen
       title={t("checklist.title")}
@@ -82,7 +88,7 @@ export default function StartForm(): ReactElement {
       footer={
         <>
           {plan && <CheckProgress control={control} plan={plan} />}
-          <Button size="large" label={t("checklist.submit")} onPress={form.handleSubmit(start)} />
+          <Button size="large" label={t("checklist.submit")} onPress={submit} />
         </>
       }
     >
@@ -125,7 +131,7 @@ export default function StartForm(): ReactElement {
         {!current && <WorkStart control={control} />}
       </Section>
       {plan ? (
-        <CheckQuestions control={control} plan={plan} />
+        <CheckQuestions control={control} plan={plan} onlyFirst={!isWhole} />
       ) : (
         <Text tone="muted" align="center">
           {t("checklist.chooseVehicle")}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
@@ -14,11 +15,11 @@ interface DutyToggleProps {
 export default function DutyToggle({ onShift, onPress }: DutyToggleProps): ReactElement {
   const t = useText();
   const half = (label: string, isChosen: boolean): ReactElement => (
-    <View style={[styles.half, isChosen && styles.chosen]}>
+    <Box style={[styles.half, isChosen && styles.chosen]}>
       <Text size="tab" style={isChosen && styles.chosenLabel}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
   return (
     <Touchable
@@ -28,10 +29,10 @@ export default function DutyToggle({ onShift, onPress }: DutyToggleProps): React
       onPress={onPress}
       style={styles.target}
     >
-      <View style={styles.track}>
+      <Box style={styles.track}>
         {half(t("home.offShift"), !onShift)}
         {half(t("home.onShift"), onShift)}
-      </View>
+      </Box>
     </Touchable>
   );
 }

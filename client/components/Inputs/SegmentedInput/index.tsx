@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Group from "@/components/Inputs/parts/group";
 import type { ChoiceProps, OptionValue } from "@/components/Inputs/parts/props";
 import Text from "@/components/Text";
@@ -21,7 +22,7 @@ export default function SegmentedInput<Value extends OptionValue>({
 }: SegmentedInputProps<Value>): ReactNode {
   return (
     <Group {...group} role="radiogroup" style={[styles.control, compact && styles.compactControl]}>
-      <View style={[styles.track, compact && styles.slim, Boolean(group.error) && styles.wrong]} />
+      <Box style={[styles.track, compact && styles.slim, Boolean(group.error) && styles.wrong]} />
       {options.map((option, index) => {
         const chosen = option.value === value;
         return (
@@ -36,7 +37,7 @@ export default function SegmentedInput<Value extends OptionValue>({
             style={[styles.segment, compact ? styles.compactSegment : styles.equal]}
           >
             {chosen && (
-              <View
+              <Box
                 style={[
                   styles.thumb,
                   compact && styles.slim,

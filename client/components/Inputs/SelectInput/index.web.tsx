@@ -1,5 +1,6 @@
 import { useId, useState, type CSSProperties, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon from "@/components/Icon";
 import Frame, { UNDER_LABEL } from "@/components/Inputs/parts/frame";
 import type { OptionValue } from "@/components/Inputs/parts/props";
@@ -29,9 +30,9 @@ export default function SelectInput<Value extends OptionValue>({
     else onClear?.();
   };
   const arrow = (
-    <View style={styles.arrow}>
+    <Box style={styles.arrow}>
       <Icon name="expand-more" />
-    </View>
+    </Box>
   );
   return (
     <Frame {...frame} focused={focused} messageId={messageId} right={arrow}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { color, radius, size, space } from "@/constants/theme";
@@ -46,7 +47,7 @@ export default function Frame({
   const t = useText();
   return (
     <Stack gap="xs">
-      <View
+      <Box
         style={[
           styles.frame,
           disabled && styles.disabled,
@@ -55,7 +56,7 @@ export default function Frame({
         ]}
       >
         {left}
-        <View style={styles.control}>
+        <Box style={styles.control}>
           {!hideLabel && (
             <Text
               aria-hidden
@@ -68,9 +69,9 @@ export default function Frame({
             </Text>
           )}
           {children}
-        </View>
+        </Box>
         {right}
-      </View>
+      </Box>
       {!hideMessage && <Message id={messageId} hint={hint} error={error} />}
     </Stack>
   );

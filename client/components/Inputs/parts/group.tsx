@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { type StyleProp, type ViewStyle } from "react-native";
+import Box from "@/components/Box";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/kit";
@@ -33,9 +34,9 @@ export default function Group({
           {optional ? t("field.optional", { label }) : label}
         </Text>
       )}
-      <View role={role} aria-label={accessibilityLabel ?? label} style={style}>
+      <Box role={role} aria-label={accessibilityLabel ?? label} style={style}>
         {children}
-      </View>
+      </Box>
       <Message hint={hint} error={error} />
     </Stack>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
@@ -28,7 +29,7 @@ export default function OptionRow({
   mark,
 }: OptionRowProps): ReactNode {
   return (
-    <View>
+    <Box>
       <Touchable
         ref={focusRef}
         role={role}
@@ -39,9 +40,9 @@ export default function OptionRow({
         onPress={onPress}
         style={[styles.row, role === "switch" && styles.markAtRight]}
       >
-        <View aria-hidden style={[styles.mark, disabled && styles.faded]}>
+        <Box aria-hidden style={[styles.mark, disabled && styles.faded]}>
           {mark}
-        </View>
+        </Box>
         <Stack gap="none" grow>
           <Text size="lead" tone={disabled ? "muted" : undefined}>
             {label}
@@ -50,7 +51,7 @@ export default function OptionRow({
         </Stack>
       </Touchable>
       <Message error={error} />
-    </View>
+    </Box>
   );
 }
 

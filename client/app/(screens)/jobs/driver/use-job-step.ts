@@ -11,6 +11,7 @@ import { useState } from "react";
 import { now } from "@/device/clock";
 import { t } from "@/locales/en/jobs";
 import { enqueue } from "@/stores/outbox";
+import { useWhileLeaving } from "@/stores/screen-sync";
 import { useWorkset } from "@/stores/workset";
 import { takeStep } from "@/sync/operations/jobs";
 import { offerToEndBreak } from "@/stores/work-rest";
@@ -28,6 +29,7 @@ export interface JobStep {
 export function useJobStep(job: DriverJob): JobStep {
   const navigation = useNavigation();
   const { user, shifts, documents, organisation } = useWorkset((workset) => workset);
+  const whileLeaving = useWhileLeaving();
   const [refused, setRefused] = useState<{ from: JobStatus; to: JobStatus }>();
   const [waiting, setWaiting] = useState<JobStatus>();
   const shift = currentShift(shifts);
@@ -43,8 +45,9 @@ export function useJobStep(job: DriverJob): JobStep {
     setWaiting(undefined);
     if (status !== "accepted") await offerToEndBreak();
     const label = t("step.queued", { number: job.number, status: t(`status.${status}`) });
-    await enqueue(takeStep, { ...newJobRecord(job.id), status }, label);
-    if (status === "at_drop") navigation.navigate("Delivery", { jobId: job.id });
+    const save = (): Promise<void> => enqueue(takeStep, { ...newJobRecord(job.id), status }, label);
+    if (status !== "at_drop") return save();
+    await whileLeaving(() => save().then(() => navigation.navigate("Delivery", { jobId: job.id })));
   };
 
   const attempt = async (to: JobStatus): Promise<void> => {

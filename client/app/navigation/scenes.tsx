@@ -1,0 +1,42 @@
+import type { NavigationState } from "@react-navigation/native";
+import { useState, type ReactElement, type ReactNode } from "react";
+
+interface SceneProps {
+  isInView: boolean;
+  /** A tab is drawn when it is first opened, but a screen is drawn even beneath a link's. */
+  isLazy: boolean;
+  children: ReactNode;
+}
+
+function Scene({ isInView, isLazy, children }: SceneProps): ReactNode {
+  const [isDrawn, setDrawn] = useState(isInView || !isLazy);
+  if (isInView && !isDrawn) setDrawn(true);
+  return (
+    isDrawn && (
+      <div className="box scene" aria-hidden={!isInView || undefined}>
+        {children}
+      </div>
+    )
+  );
+}
+
+interface ScenesProps {
+  state: NavigationState;
+  descriptors: Record<string, { render(): ReactNode }>;
+}
+
+/**
+ * A navigator's screens in a browser. The library's views add headers and animations that go
+ * unused, and throw a covered screen's layout away; `index.html` has the styles that keep it.
+ */
+export default function Scenes({ state, descriptors }: ScenesProps): ReactElement {
+  return (
+    <div className="box scenes">
+      {state.routes.map(({ key }, index) => (
+        <Scene key={key} isInView={index === state.index} isLazy={state.type === "tab"}>
+          {descriptors[key]!.render()}
+        </Scene>
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,9 @@
+import type MaterialIcons from "@expo/vector-icons/MaterialIcons";
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+export interface GlyphProps {
+  name: IconName;
+  size: number;
+  color: string;
+}
