@@ -21,5 +21,6 @@ export const LIMITS = {
   passwordMaxChars: 128,
   csvRows: 500_000,
   pdfRows: 5_000,
+  exportsAtOnce: 8,
   pageItems: 500,
 } as const;

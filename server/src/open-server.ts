@@ -14,7 +14,7 @@ import { diskStore } from "./media/disk-store";
 import type { Settings } from "./settings";
 
 /** Where records and files are kept. */
-export interface Storage extends Pick<Env, "dialect" | "files"> {
+export interface Storage extends Pick<Env, "dialect" | "connectApart" | "files"> {
   db: Db;
 }
 
@@ -23,14 +23,20 @@ export async function openStorage({ DATA_DIR, DATABASE_URL, S3_URL }: Settings):
   const files = S3_URL
     ? (await import("./media/s3-store")).s3Store(S3_URL)
     : await diskStore(join(DATA_DIR, "files"));
-  if (DATABASE_URL) return { db: openPostgres(DATABASE_URL), dialect: "postgres", files };
-  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  return { db: openSqlite(join(DATA_DIR, "records.sqlite")), dialect: "sqlite", files };
+  if (!DATABASE_URL) await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+  const connect = (): Db =>
+    DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, "records.sqlite"));
+  return {
+    db: connect(),
+    connectApart: connect,
+    dialect: DATABASE_URL ? "postgres" : "sqlite",
+    files,
+  };
 }
 
 /** Migrates the database and builds the rest of the server round it. */
 export async function assembleServer(
-  { db, dialect, files }: Storage,
+  { db, dialect, connectApart, files }: Storage,
   settings: Settings,
   clock: () => number,
 ): Promise<Server> {
@@ -45,6 +51,7 @@ export async function assembleServer(
     env: {
       settings,
       dialect,
+      connectApart,
       files,
       clock,
       secret,

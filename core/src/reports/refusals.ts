@@ -28,4 +28,8 @@ export const reportRefusals = {
     reason: (format: string, limit: number) =>
       `A ${format} export takes at most ${formatNumber(limit)} rows, and this report has more. Narrow its dates or filters`,
   },
+  too_many_exports: {
+    status: 429,
+    reason: "The server is busy with other exports. Try again in a minute",
+  },
 } satisfies RefusalEntries;

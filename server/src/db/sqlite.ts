@@ -92,9 +92,11 @@ function switchToWal(sqlite: Database.Database, triesLeft = 5): void {
   }
 }
 
-/** `path` may be ":memory:". */
 export function openSqlite(path: string): Db {
-  const sqlite = new Database(path);
+  return sqliteOver(new Database(path));
+}
+
+export function sqliteOver(sqlite: Database.Database): Db {
   switchToWal(sqlite);
   // In WAL mode the library's default skips the flush, and a power cut loses acknowledged writes.
   sqlite.pragma("synchronous = FULL");

@@ -13,6 +13,8 @@ import type { Feature } from "./feature";
 export interface Env {
   settings: Settings;
   dialect: DialectName;
+  /** Opens the same database again, for a read too long to hold one of the server's connections. */
+  connectApart: () => Db;
   files: FileStore;
   clock: () => number;
   /** Made on first start and shared by every process. Derive keys from it; never send it. */

@@ -8,9 +8,11 @@ import { isAboutFatigue, readReport, type Report } from "@tjd/core/reports/defin
 import { cellText, describeFilter, spreadsheetCell } from "@tjd/core/reports/values";
 import type { Zone } from "@tjd/core/time/zones";
 import type { FastifyReply } from "fastify";
+import pLimit from "p-limit";
 import { audit } from "../audit/audit";
 import type { Read } from "../http/context";
 import { sendCsv, type CsvRow } from "../http/csv";
+import { readConsistentlyApart } from "../http/transact";
 import { STANDARD_HOURS_CHECKED } from "./evidence/fatigue-limits";
 import type { PdfContent } from "./pdf/content";
 import { sendPdf } from "./pdf/send";
@@ -19,6 +21,8 @@ import { firstRows, type ReportRow, type Rows } from "./rows";
 import { rowsOf } from "./run";
 
 const MOST_ROWS = { csv: LIMITS.csvRows, pdf: LIMITS.pdfRows };
+/** Each holds a database connection until its last byte has gone. */
+const underWay = pLimit(LIMITS.exportsAtOnce);
 const PAPER_COLUMNS = [
   ["portrait", 5],
   ["landscape", 10],
@@ -91,18 +95,24 @@ export async function exportReport(
   if (!saved) return refuse("not_found", "Report");
   const report = readReport(saved, read.caller);
   if (isRefusal(report)) return report;
-  const rows = rowsOf(read, report);
-  const most = MOST_ROWS[format];
-  const rowCount = await rows.count(most + 1);
-  if (rowCount > most) return refuse("too_many_rows", format.toUpperCase(), most);
+  if (underWay.activeCount + underWay.pendingCount >= LIMITS.exportsAtOnce)
+    return refuse("too_many_exports");
 
-  const { name, entity, fields, filters } = saved;
-  const after = { name, format, rowCount, entity, fields, filters };
-  await audit(read, { action: "exported", subjectKind: "report", subjectId: id, after });
-  const zone = read.caller.timezone;
-  const fileName = `${entity}-report.${format}`;
-  if (format === "csv")
-    return sendCsv(reply, fileName, csvTitles(report, zone), csvRows(report, rows, zone));
-  const allRows = await firstRows(rows.batches(), Infinity);
-  return sendPdf(read, reply, fileName, pdfContent(saved, report, allRows, zone));
+  const send = async (rows: Rows): Promise<FastifyReply | Refusal> => {
+    const most = MOST_ROWS[format];
+    const rowCount = await rows.count(most + 1);
+    if (rowCount > most) return refuse("too_many_rows", format.toUpperCase(), most);
+
+    const { name, entity, fields, filters } = saved;
+    const after = { name, format, rowCount, entity, fields, filters };
+    await audit(read, { action: "exported", subjectKind: "report", subjectId: id, after });
+    const zone = read.caller.timezone;
+    const fileName = `${entity}-report.${format}`;
+    if (format === "csv")
+      return sendCsv(reply, fileName, csvTitles(report, zone), csvRows(report, rows, zone));
+    const allRows = await firstRows(rows.batches(), Infinity);
+    return sendPdf(read, reply, fileName, pdfContent(saved, report, allRows, zone));
+  };
+  // From one moment, or a job that is rescheduled meanwhile could be missed or repeated.
+  return underWay(() => readConsistentlyApart(read, (moment) => send(rowsOf(moment, report))));
 }

@@ -1,9 +1,10 @@
 import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
+import { LIMITS } from "@tjd/core/limits";
 import { ENTITY_NAMES, fieldsOf } from "@tjd/core/reports/catalogue";
 import { iso } from "@tjd/core/time/iso";
 import { DAY, HOUR } from "@tjd/core/time/units";
 import { parse } from "csv-parse/sync";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { addLicence } from "../compliance/testing";
 import { newId } from "../db/ids";
 import { deliverJob } from "../deliveries/testing";
@@ -260,4 +261,33 @@ describe("an export", () => {
     const rows = parse((await exportOf(admin, saved, "csv")).bytes, { from: 2 }).flat();
     expect([rows.length, new Set(rows).size]).toEqual([5_001, 5_001]);
   }, 30_000);
+
+  test("holds every job once, though they are all rescheduled while it runs", async () => {
+    const { admin } = await firmWithJobs(1_000);
+    const saved = await addReport(admin, { fields: ["number"] });
+    const exporting = exportOf(admin, saved, "csv");
+    const begun = server.db
+      .selectFrom("auditEntries")
+      .selectAll()
+      .where("subjectId", "=", saved.id);
+    await vi.waitUntil(() => begun.where("action", "=", "exported").executeTakeFirst(), {
+      interval: 10,
+    });
+    await server.db
+      .updateTable("jobs")
+      .set({ windowStart: NOW + 30 * DAY })
+      .where("ownerOrgId", "=", admin.user.orgId)
+      .execute();
+    const rows = parse((await exporting).bytes, { from: 2 }).flat();
+    expect([rows.length, new Set(rows).size]).toEqual([1_000, 1_000]);
+  });
+
+  test("is refused while too many others run, and taken again afterwards", async () => {
+    const { admin } = await firmWithJobs(1_000);
+    const saved = await addReport(admin, { fields: ["number"] });
+    const start = () => exportOf(admin, saved, "csv");
+    const replies = await Promise.all(Array.from({ length: LIMITS.exportsAtOnce + 1 }, start));
+    expect(replies.flatMap(({ body }) => body?.code ?? [])).toEqual(["too_many_exports"]);
+    expect((await start()).status).toBe(200);
+  });
 });

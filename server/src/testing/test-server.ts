@@ -1,7 +1,9 @@
+import Database from "better-sqlite3";
 import type { FastifyInstance } from "fastify";
 import { buildApp } from "../app";
 import { openPostgres } from "../db/postgres";
-import { openSqlite } from "../db/sqlite";
+import type { Db } from "../db/schema";
+import { sqliteOver } from "../db/sqlite";
 import type { Server } from "../http/context";
 import { assembleServer, type Storage } from "../open-server";
 import { readSettings } from "../settings";
@@ -34,14 +36,23 @@ export interface TestServer extends Server, Site {
   close(): Promise<void>;
 }
 
+function onPostgres(url: string): Omit<Storage, "files"> {
+  return { db: openPostgres(url), connectApart: () => openPostgres(url), dialect: "postgres" };
+}
+
+function inMemory(): Omit<Storage, "files"> {
+  const memory = new Database(":memory:");
+  // A database in memory takes no second connection, so a reader gets a copy.
+  const connectApart = (): Db => sqliteOver(new Database(memory.serialize()));
+  return { db: sqliteOver(memory), connectApart, dialect: "sqlite" };
+}
+
 /** The real server on an in-memory database and file store; on PostgreSQL when TEST_DATABASE_URL is set. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const clock = testClock(options.now ?? Date.now(), options.ticking ?? false);
   const clusterUrl = process.env.TEST_DATABASE_URL;
   const scratch = clusterUrl ? await scratchDatabase(clusterUrl) : undefined;
-  const storage: Storage = scratch
-    ? { db: openPostgres(scratch.url), dialect: "postgres", files: memoryStore() }
-    : { db: openSqlite(":memory:"), dialect: "sqlite", files: memoryStore() };
+  const storage = { ...(scratch ? onPostgres(scratch.url) : inMemory()), files: memoryStore() };
   // A test gets through days of requests in a real minute.
   const settings = readSettings({
     SIGN_UP: "open",
