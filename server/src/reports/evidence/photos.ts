@@ -1,4 +1,5 @@
 import { buffer } from "node:stream/consumers";
+import sharp from "sharp";
 import type { Row } from "../../db/schema";
 import type { Read } from "../../http/context";
 import { readableFiles } from "../../media/access";
@@ -15,8 +16,7 @@ const LONG_EDGE = 1_000;
 async function jpegOf({ env }: Read, file: Row<"media"> | undefined): Promise<Buffer | null> {
   const stream = file?.sha256 && (await env.files.open(storedName(file.sha256, "full")));
   if (!stream) return null;
-  const { default: sharp } = await import("sharp");
-  return sharp(await buffer(stream))
+  return sharp(await buffer(stream), { autoOrient: true })
     .resize(LONG_EDGE, LONG_EDGE, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality: 72 })

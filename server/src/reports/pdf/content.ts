@@ -11,7 +11,7 @@ export interface TableBlock {
 
 export interface Picture {
   caption: string;
-  /** A JPEG, or null when the file is missing. Called as it is drawn, so that few are held at once. */
+  /** A JPEG, or null when the file is missing. Put off until its block is drawn. */
   load(): Promise<Buffer | null>;
 }
 

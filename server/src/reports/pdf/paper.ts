@@ -99,7 +99,8 @@ export class Paper {
     };
     const spaceWidth = this.widthOf(" ", style);
     for (const word of text.split(" ")) {
-      const wordWidth = this.widthOf(word, style);
+      // With its space, as pdfkit shapes it when it draws the line, so it is shaped only once.
+      const wordWidth = this.widthOf(`${word} `, style) - spaceWidth;
       if (wordWidth <= width) add(word, wordWidth);
       else word.match(CLUSTER)?.forEach((cluster) => add(cluster, this.widthOf(cluster, style)));
       lines[lines.length - 1] += " ";

@@ -1,10 +1,15 @@
+import pLimit from "p-limit";
 import type { Picture } from "./content";
 import { INK, lineHeight, MARGIN, type Paper, type Style } from "./paper";
 
 const CAPTION: Style = { size: 7, color: INK.muted };
 const [ACROSS, GAP, HEIGHT] = [2, 12, 160];
 
+/** For all documents together, so that drivers' uploads still find a free thread. */
+const fewAtOnce = pLimit(2);
+
 export async function drawPictures(paper: Paper, pictures: Picture[]): Promise<void> {
+  const jpegs = await Promise.all(pictures.map(({ load }) => fewAtOnce(load)));
   const width = (paper.width - GAP * (ACROSS - 1)) / ACROSS;
   for (let first = 0; first < pictures.length; first += ACROSS) {
     const row = pictures.slice(first, first + ACROSS);
@@ -12,9 +17,8 @@ export async function drawPictures(paper: Paper, pictures: Picture[]): Promise<v
     const height =
       HEIGHT + GAP + Math.max(...captions.map(({ length }) => length)) * lineHeight(CAPTION);
     paper.makeRoom(height);
-    for (const [place, picture] of row.entries()) {
+    for (const [place, jpeg] of jpegs.slice(first, first + ACROSS).entries()) {
       const x = MARGIN + place * (width + GAP);
-      const jpeg = await picture.load();
       if (jpeg)
         paper.pdf.image(jpeg, x, paper.y, {
           fit: [width, HEIGHT],

@@ -63,6 +63,8 @@ export async function renderPdf(content: PdfContent, letterhead: Letterhead): Pr
   const pdf = new PDFDocument({
     ...PAPERS[content.paper ?? "portrait"],
     margin: 0,
+    // Left out, each document would read Helvetica's metrics, which nothing here uses.
+    font: "",
     bufferPages: true,
     lang: "en-AU",
     displayTitle: true,
