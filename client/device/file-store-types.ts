@@ -1,12 +1,13 @@
 import type { FileSource } from "@/sync/ports";
 import type { StoredFileType } from "@/sync/stored-file";
+import type { Viewable } from "./viewing";
 
 /** Lasting storage for files, by key: the documents folder on phones, IndexedDB on the web. */
 export interface FileStore extends FileSource {
   /** Copies from a `file:`, `blob:` or `data:` address, and gives the size in bytes. */
   copyIn(key: string, type: StoredFileType, uri: string): Promise<number>;
   write(key: string, type: StoredFileType, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  uri(key: string): Promise<string | null>;
+  view(key: string): Promise<Viewable | null>;
   keys(): Promise<string[]>;
   /** Null when the platform does not say. */
   freeBytes(): Promise<number | null>;

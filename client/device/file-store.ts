@@ -32,7 +32,10 @@ export const fileStore: FileStore = {
     return file.size;
   },
   write: async (key, type, bytes) => fileFor(key, type).write(bytes),
-  uri: async (key) => find(key)?.uri ?? null,
+  async view(key) {
+    const file = find(key);
+    return file ? { uri: file.uri, release: () => undefined } : null;
+  },
   async part({ key, type }) {
     const file = find(key);
     return file ? { uri: file.uri, name: file.name, type } : null;

@@ -1,5 +1,6 @@
 import { createStore, delMany, get, keys, set } from "idb-keyval";
 import type { FileStore } from "./file-store-types";
+import { makeViewable } from "./viewing";
 
 /** Bytes rather than a Blob, which Safari refuses to store in a private window. */
 interface Entry {
@@ -8,12 +9,6 @@ interface Entry {
 }
 
 const store = createStore("files", "files");
-const addresses = new Map<string, string>();
-
-async function blobFor(key: string): Promise<Blob | null> {
-  const entry = await get<Entry>(key, store);
-  return entry ? new Blob([entry.bytes], { type: entry.type }) : null;
-}
 
 /** `fetch` could read this too, but the page's content security policy forbids it. */
 function bytesOfDataUri(uri: string): ArrayBuffer {
@@ -32,22 +27,18 @@ export const fileStore: FileStore = {
 
   write: (key, type, bytes) => set(key, { type, bytes: bytes.slice().buffer }, store),
 
-  async uri(key) {
-    const blob = addresses.has(key) ? null : await blobFor(key);
-    if (blob && !addresses.has(key)) addresses.set(key, URL.createObjectURL(blob));
-    return addresses.get(key) ?? null;
+  // Each viewer has its own address, as the file may be sent and removed while it is being drawn.
+  async view(key) {
+    const entry = await get<Entry>(key, store);
+    return entry ? makeViewable(new Uint8Array(entry.bytes), entry.type) : null;
   },
 
-  part: ({ key }) => blobFor(key),
-
-  async remove(doomed) {
-    await delMany(doomed, store);
-    for (const key of doomed) {
-      const address = addresses.get(key);
-      if (address) URL.revokeObjectURL(address);
-      addresses.delete(key);
-    }
+  async part({ key }) {
+    const entry = await get<Entry>(key, store);
+    return entry ? new Blob([entry.bytes], { type: entry.type }) : null;
   },
+
+  remove: (doomed) => delMany(doomed, store),
 
   keys: () => keys<string>(store),
 

@@ -4,6 +4,7 @@ import type { StoredFile, StoredFileType } from "@/sync/stored-file";
 import { nowIso } from "./clock";
 import { fileStore } from "./file-store";
 import { newId } from "./ids";
+import type { Viewable } from "./viewing";
 
 interface FileToKeep
   extends
@@ -28,8 +29,12 @@ export async function keepFile(file: FileToKeep): Promise<StoredFile> {
 }
 
 /** An address that an image or a viewer can open, or null when the device has no copy. */
-export function localFileUri(key: string): Promise<string | null> {
-  return fileStore.uri(key);
+export function viewLocalFile(key: string): Promise<Viewable | null> {
+  return fileStore.view(key);
+}
+
+export async function hasLocalFile(key: string): Promise<boolean> {
+  return (await fileStore.keys()).includes(key);
 }
 
 /** Stores a server's file for use offline. It is kept while a pull, draft or item names its key. */

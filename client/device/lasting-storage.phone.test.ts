@@ -2,7 +2,7 @@ import { File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import { fileStore } from "./file-store";
-import { keepFile, localFileUri } from "./files";
+import { keepFile, viewLocalFile } from "./files";
 import { saveText } from "./sharing";
 import { tokens } from "./tokens";
 
@@ -26,7 +26,7 @@ test("a picked file is copied under our own name, and outlasts the cache", async
   const stored = await keepFile({ ...PDF, uri: original.uri });
   original.delete();
 
-  const uri = await localFileUri(stored.key);
+  const { uri } = await viewLocalFile(stored.key);
   expect(uri).toBe(new File(Paths.document, "files", `${stored.key}.pdf`).uri);
   expect(await new File(uri).text()).toBe("%PDF-1.7 licence");
   expect(stored).toMatchObject({ ...PDF, bytes: 16 });
@@ -39,7 +39,9 @@ test("a picked file is copied under our own name, and outlasts the cache", async
 test("a signature's data address is stored as its bytes", async () => {
   const uri = "data:image/png;base64,iVBORw==";
   const { key } = await keepFile({ uri, type: "image/png", name: "signature.png" });
-  expect([...(await new File(await localFileUri(key)).bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);
+  expect([...(await new File((await viewLocalFile(key)).uri).bytes())]).toEqual([
+    0x89, 0x50, 0x4e, 0x47,
+  ]);
   expect(await fileStore.keys()).toContain(key);
 });
 

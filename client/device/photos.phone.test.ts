@@ -3,7 +3,7 @@ import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { choosePdfs } from "./documents";
-import { localFileUri } from "./files";
+import { viewLocalFile } from "./files";
 import { choosePhotos, recoverPhoto, takePhoto } from "./photos";
 
 jest.mock("expo-image-picker");
@@ -43,7 +43,7 @@ beforeEach(() => {
   });
 });
 
-const contentOf = async ({ key }) => new File(await localFileUri(key)).text();
+const contentOf = async ({ key }) => new File((await viewLocalFile(key)).uri).text();
 
 test("a portrait HEIC is kept outside the cache as a 1200 x 1600 JPEG, with its source", async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue(heic());
@@ -54,7 +54,7 @@ test("a portrait HEIC is kept outside the cache as a 1200 x 1600 JPEG, with its 
     { type: "image/jpeg", name: "IMG_1.jpg", source: "camera" },
     { type: "image/jpeg", source: "library" },
   ]);
-  expect(await localFileUri(files[0].key)).toContain(Paths.document.uri);
+  expect((await viewLocalFile(files[0].key)).uri).toContain(Paths.document.uri);
   expect(JSON.parse(await contentOf(files[0]))).toEqual({
     width: 1200,
     height: 1600,

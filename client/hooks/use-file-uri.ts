@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { api } from "@/config/api";
-import { localFileUri } from "@/device/files";
+import { viewLocalFile } from "@/device/files";
 import { makeViewable, type Viewable } from "@/device/viewing";
 import { useOnline } from "./use-online";
 
@@ -13,8 +13,8 @@ interface FileUri {
 }
 
 async function openFile(key: string, size: Size): Promise<Viewable> {
-  const local = await localFileUri(key);
-  if (local) return { uri: local, release: () => undefined };
+  const local = await viewLocalFile(key);
+  if (local) return local;
   const { bytes, type } = await api.bytes(`/media/${key}${size === "full" ? "" : "/thumbnail"}`);
   return makeViewable(bytes, type);
 }
@@ -39,6 +39,7 @@ export function useFileUri(key: string, size: Size): FileUri {
     return () => {
       wanted = false;
       viewable?.release();
+      setLoaded(undefined);
     };
   }, [key, size, attempt]);
 

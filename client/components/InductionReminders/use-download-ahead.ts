@@ -1,7 +1,7 @@
 import type { DriverInduction } from "@tjd/core/contracts/inductions";
 import { useEffect } from "react";
 import { api } from "@/config/api";
-import { keepBytes, localFileUri } from "@/device/files";
+import { keepBytes, hasLocalFile } from "@/device/files";
 import { useSyncStatus } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
 import { coalesce } from "@/sync/coalesce";
@@ -10,7 +10,7 @@ let wanted: DriverInduction[] = [];
 
 const download = coalesce(async () => {
   for (const { key, type } of wanted.flatMap(({ pageFiles }) => pageFiles.flat())) {
-    if (await localFileUri(key)) continue;
+    if (await hasLocalFile(key)) continue;
     // A file that fails now is tried again after the next pull.
     await api
       .bytes(`/media/${key}`)
