@@ -3,7 +3,8 @@ import prettier from "eslint-config-prettier";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
-const TESTS = ["**/*.test.{ts,tsx}", "**/*.spec.ts", "**/testing/**", "**/testing.ts"];
+const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
+const TESTS = [...TEST_FILES, "**/testing/**", "**/testing.ts"];
 
 const banned = (message, ...group) => ({ group, message });
 const restrictImports = (...patterns) => ({
@@ -32,13 +33,24 @@ const VIEWS = banned(
   "!@/components/Confirm",
 );
 
+// The import plugin serialises a file's globals at each step of its search for cycles, and Expo
+// lists over a thousand. TypeScript knows its own.
+const expoWithFewGlobals = expo.flatMap(({ languageOptions, ...config }) => {
+  const { globals = {}, ...others } = languageOptions ?? {};
+  return [
+    { ...config, languageOptions: others },
+    { files: config.files ?? ["**/*.js"], languageOptions: { globals } },
+  ];
+});
+
 export default defineConfig([
   globalIgnores(["dist", "test-results", "client/{.expo,android,ios}"]),
-  expo,
+  expoWithFewGlobals,
   prettier,
   {
     linterOptions: { reportUnusedDisableDirectives: "error" },
     settings: {
+      "import/cache": { lifetime: Infinity },
       "import/ignore": ["node_modules"],
       "import/resolver": { typescript: { project: "client/tsconfig.json" } },
     },
@@ -52,6 +64,8 @@ export default defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  // Nothing imports a test, so none is in a cycle, and each would start the search afresh.
+  { files: TEST_FILES, rules: { "import/no-cycle": "off" } },
   {
     files: ["**/*.{ts,tsx}"],
     rules: {

@@ -169,6 +169,8 @@ test("a new firm does a whole day on a recorded drive and real photos, and a res
     );
     const [shift] = await owner.list("/shifts");
     expect((await owner.get(`/shifts/${shift.id}/trail`)).distanceKm).toBeGreaterThan(1.3);
+    // A page that polled a closing server would log its 503.
+    await later.close();
   } finally {
     await restarted.stop();
   }

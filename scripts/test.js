@@ -9,15 +9,17 @@ import { findPostgres, startPostgres } from "./lib/postgres.js";
 import { main, run, tool } from "./lib/run.js";
 import { runSteps } from "./lib/steps.js";
 
-const WORKERS = Math.max(2, Math.floor(availableParallelism() / 2));
+// A journey spends part of its time waiting, and the rest in two or three processes.
+const BROWSERS = Math.max(2, Math.floor(availableParallelism() * 0.75));
 const PROJECTS = ["core", "client", "tsconfig.node.json"];
 const NOT_DURABLE = { fsync: "off", synchronous_commit: "off", full_page_writes: "off" };
 
-let building;
-const built = (options) => (building ??= run([process.execPath, "scripts/build.js"], options));
+const building = {};
+const built = (part, options) =>
+  (building[part] ??= run([process.execPath, "scripts/build.js", part], options));
 
-const vitest = (options, ...args) =>
-  run(tool("vitest", "run", `--maxWorkers=${WORKERS}`, ...args), options);
+const vitest = (options, cores, ...args) =>
+  run(tool("vitest", "run", `--maxWorkers=${cores}`, ...args), options);
 
 // The longest come first, so that the others fill in round them.
 const STEPS = [
@@ -25,15 +27,24 @@ const STEPS = [
     name: "journeys",
     lacks: !findChromium() && "Chromium",
     async work(options) {
-      await built(options);
-      await run(tool("playwright", "test", `--workers=${WORKERS}`), options);
+      await Promise.all([built("web", options), built("server", options)]);
+      await run(tool("playwright", "test", `--workers=${BROWSERS}`), options);
     },
   },
   {
-    name: "types",
-    async work(options) {
-      for (const project of PROJECTS) await run(tool("tsc", "--noEmit", "-p", project), options);
+    name: "unit",
+    async work(options, cores) {
+      await built("server", options);
+      await vitest(options, cores);
     },
+  },
+  {
+    name: "phones",
+    work: (options, cores) =>
+      run(tool("jest", "--forceExit", `--maxWorkers=${cores}`), {
+        ...options,
+        cwd: fromRoot("client"),
+      }),
   },
   {
     name: "lint",
@@ -43,30 +54,21 @@ const STEPS = [
     },
   },
   {
-    name: "unit",
-    async work(options) {
-      await built(options);
-      await vitest(options);
-    },
-  },
-  {
-    name: "phones",
-    work: (options) =>
-      run(tool("jest", "--forceExit", `--maxWorkers=${WORKERS}`), {
-        ...options,
-        cwd: fromRoot("client"),
-      }),
-  },
-  {
     name: "postgres",
     lacks: !findPostgres() && "PostgreSQL",
-    async work(options) {
+    async work(options, cores) {
       const cluster = await startPostgres(NOT_DURABLE);
       const env = { TEST_DATABASE_URL: cluster.url };
-      await vitest({ ...options, env }, "--project=server").finally(cluster.stop);
+      await vitest({ ...options, env }, cores, "--project=server").finally(cluster.stop);
     },
   },
-  { name: "size", work: (options) => built(options).then(checkFirstLoad) },
+  {
+    name: "types",
+    async work(options) {
+      for (const project of PROJECTS) await run(tool("tsc", "--noEmit", "-p", project), options);
+    },
+  },
+  { name: "size", work: (options) => built("web", options).then(checkFirstLoad) },
 ];
 
 function chosenSteps(names) {

@@ -1,9 +1,9 @@
 import { availableParallelism } from "node:os";
 
-async function runStep({ name, work }) {
+async function runStep({ name, work }, cores) {
   const startedAt = performance.now();
   let output = "";
-  const outcome = await work({ onOutput: (text) => (output += text) }).then(
+  const outcome = await work({ onOutput: (text) => (output += text) }, cores).then(
     (note) => ({ passed: true, note }),
     (error) => ({ passed: false, note: `\n${output}\n${error.message}\n` }),
   );
@@ -14,10 +14,16 @@ async function runStep({ name, work }) {
   return outcome.passed ? [] : [name];
 }
 
-/** Runs steps in order, several at once, and gives the names of those that failed. */
+/**
+ * Runs steps in order, several at once, and gives the names of those that failed. Each is told its
+ * share of the cores.
+ */
 export async function runSteps(steps) {
   const { default: limitTo } = await import("p-limit");
-  // Most steps keep more than one core busy.
-  const limit = limitTo(Math.max(2, Math.floor(availableParallelism() / 2)));
-  return (await Promise.all(steps.map((step) => limit(runStep, step)))).flat();
+  const cores = availableParallelism();
+  // One is left spare, as the journeys and the web build take more than their share.
+  const atOnce = Math.min(steps.length, Math.max(2, cores - 1));
+  const limit = limitTo(Math.max(1, atOnce));
+  const share = Math.max(1, Math.floor(cores / atOnce));
+  return (await Promise.all(steps.map((step) => limit(runStep, step, share)))).flat();
 }
