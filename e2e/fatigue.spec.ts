@@ -6,12 +6,22 @@ import { endShift, startShift } from "@tjd/server/shifts/testing";
 import type { Person } from "@tjd/server/testing/person";
 import { addVehicle } from "@tjd/server/vehicles/testing";
 import { goTo } from "./support/browser";
-import { expect, test } from "./support/fixtures";
+import { expect, test as base } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { button, mainOf } from "./support/locators";
 import { inspect } from "./support/look";
 
 const SIX_AM = Date.parse("2027-06-07T06:00:00+10:00");
+
+const test = base.extend<{
+  workedFor(hours: number, minutes: number, seconds?: number): Promise<void>;
+}>({
+  // Moves on to a whole number of minutes after six, however long the test has taken so far.
+  workedFor: ({ server, passTime }, use) =>
+    use((hours, minutes, seconds = 5) =>
+      passTime(SIX_AM + hours * HOUR + minutes * MINUTE + seconds * 1000 - server.now()),
+    ),
+});
 test.use({ now: SIX_AM });
 
 const gaugeOn = (page: Page) => page.getByTestId("fatigue-gauge").filter({ visible: true });
@@ -24,12 +34,6 @@ async function onShift({ admin, driver }: Record<"admin" | "driver", Person>) {
   return located;
 }
 
-/** Moves on to a whole number of minutes after six, however long the test has taken so far. */
-const clockOf =
-  (server: { now(): number }, passTime: (ms: number) => Promise<void>) =>
-  (hours: number, minutes: number, seconds = 5) =>
-    passTime(SIX_AM + hours * HOUR + minutes * MINUTE + seconds * 1000 - server.now());
-
 async function fillTime(within: Locator, label: string, date: string, time: string) {
   await within.getByLabel(`${label} date`).fill(date);
   await within.getByLabel(`${label} time`).fill(time);
@@ -38,10 +42,8 @@ async function fillTime(within: Locator, label: string, date: string, time: stri
 test("acceptance 4: warnings fire at 4:45 and 5:05 of unbroken work, and the alert at 5:15", async ({
   firm,
   open,
-  server,
-  passTime,
+  workedFor,
 }) => {
-  const workedFor = clockOf(server, passTime);
   const page = await open(firm.driver, "/home", await onShift(firm));
   const main = mainOf(page);
 
@@ -77,10 +79,9 @@ test("acceptance 4: warnings fire at 4:45 and 5:05 of unbroken work, and the ale
 test("warnings fire with no signal, and a 14-minute break earns nothing", async ({
   firm,
   open,
-  server,
   passTime,
+  workedFor,
 }) => {
-  const workedFor = clockOf(server, passTime);
   const page = await open(firm.driver, "/rest-log", await onShift(firm));
   await page.context().setOffline(true);
 
@@ -115,10 +116,9 @@ test("warnings fire with no signal, and a 14-minute break earns nothing", async 
 test("a silent phone's breach reaches the dashboard unconfirmed, and clears when its break syncs", async ({
   firm,
   open,
-  server,
   passTime,
+  workedFor,
 }) => {
-  const workedFor = clockOf(server, passTime);
   const phone = await open(firm.driver, "/home", await onShift(firm));
   await phone.context().setOffline(true);
   await workedFor(3, 0);

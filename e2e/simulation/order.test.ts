@@ -12,6 +12,9 @@ import { lineOf, serverSays } from "./wire";
 const server = await startServer();
 afterAll(() => server.close());
 
+const advance = (rig) =>
+  rig.tap((moment) => act.advancing(moment, rig.job(0), () => [rig.phone.keep(PHOTO)]));
+
 test("two full loads in a row both stand, though the first delivery's photo is slow to upload", async () => {
   const rig = await Rig.start(server, 2);
   const { admin, jobs } = rig.depot;
@@ -42,14 +45,12 @@ test("two full loads in a row both stand, though the first delivery's photo is s
 
 test("a trailer swap waits for a delivery that was made before it", async () => {
   const rig = await Rig.start(server, 1);
-  const advance = () =>
-    rig.tap((moment) => act.advancing(moment, rig.job(0), () => [rig.phone.keep(PHOTO)]));
   await rig.tap(act.startingShift);
-  while (rig.job(0).status !== "loaded") await advance();
+  while (rig.job(0).status !== "loaded") await advance(rig);
   await rig.sync();
 
   rig.online = false;
-  while (rig.job(0).status !== "delivered") await advance();
+  while (rig.job(0).status !== "delivered") await advance(rig);
   await rig.tap((moment) => act.swappingTrailer(moment, () => [rig.phone.keep(PHOTO)]));
   let failures = 2;
   rig.meddle = (request) =>
@@ -72,14 +73,12 @@ test("a departure waits for the read-back code that opened its shift", async () 
   );
   const proof = await readBack(admin, driver, "shift", checkId);
   await rig.sync();
-  const advance = () =>
-    rig.tap((moment) => act.advancing(moment, rig.job(0), () => [rig.phone.keep(PHOTO)]));
-  while (rig.job(0).status !== "loaded") await advance();
+  while (rig.job(0).status !== "loaded") await advance(rig);
   await rig.sync();
 
   const override = { id: randomUUID(), shiftId, checkId, at: iso(server.now()), proof };
   await rig.phone.app.engine.enqueue(overrideShift, override, "Override");
-  await advance();
+  await advance(rig);
   let failures = 2;
   rig.meddle = (request) =>
     lineOf(request) === "POST /shift-overrides" && failures-- > 0

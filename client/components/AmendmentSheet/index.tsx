@@ -1,5 +1,6 @@
 import { checkAmendment } from "@tjd/core/fatigue/entry-checks";
 import { ENTRY_KINDS, type EntryKind } from "@tjd/core/fatigue/timeline";
+import { parseIso } from "@tjd/core/time/iso";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -53,7 +54,7 @@ export default function AmendmentSheet({
   async function save(values: AmendmentValues): Promise<void> {
     const span = {
       startAt: Date.parse(values.startAt),
-      endAt: values.endAt ? Date.parse(values.endAt) : null,
+      endAt: parseIso(values.endAt),
     };
     const refusal = checkAmendment(span, now(), anyPeriod);
     if (refusal) {

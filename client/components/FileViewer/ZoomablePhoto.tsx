@@ -2,9 +2,10 @@ import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { clamp } from "@/utils/clamp";
 import { TAP_ZOOM, type ZoomablePhotoProps } from "./zoom";
 
-const within = (value: number, reach: number): number => Math.min(reach, Math.max(-reach, value));
+const within = (value: number, reach: number): number => clamp(value, -reach, reach);
 
 export default function ZoomablePhoto({
   uri,

@@ -1,6 +1,7 @@
 import type { DriverStanding } from "@tjd/core/contracts/fatigue";
 import type { LivePosition } from "@tjd/core/contracts/gps";
 import { signalOf, type Signal } from "@tjd/core/gps/tracking";
+import { parseIso } from "@tjd/core/time/iso";
 import type { MapMarker } from "@/components/Map/types";
 import { t } from "@/locales/en/gps-office";
 import { dotted } from "@/utils/dotted";
@@ -12,8 +13,6 @@ export interface LiveDriver extends LivePosition {
   standing: DriverStanding | undefined;
 }
 
-const msOf = (at: string | null | undefined): number | null => (at ? Date.parse(at) : null);
-
 /** Judged on this device, so that a marker still turns grey when the office itself is offline. */
 export function describeDriver(
   driver: LivePosition,
@@ -21,8 +20,8 @@ export function describeDriver(
   now: number,
 ): LiveDriver {
   const facts = {
-    fixAt: msOf(driver.position?.at),
-    contactAt: msOf(driver.contactAt),
+    fixAt: parseIso(driver.position?.at),
+    contactAt: parseIso(driver.contactAt),
     state: driver.state,
   };
   return { ...driver, standing, signal: signalOf(facts, now) };

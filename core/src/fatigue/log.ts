@@ -1,10 +1,9 @@
 import type { FatigueBreach, FatigueFacts, WorkRestEntry, WorkRestLog } from "../contracts/fatigue";
+import { parseIso } from "../time/iso";
 import type { Breach } from "./breaches";
 import { STANDARD_VERSION, type FatigueRecord, type LimitsVersion, type ShiftSpan } from "./record";
 import { clipSpans } from "./spans";
 import { workFrom, type Entry } from "./timeline";
-
-const instant = (time: string | null): number | null => (time === null ? null : Date.parse(time));
 
 export interface ReadEntry extends Entry {
   stored: WorkRestEntry;
@@ -28,13 +27,13 @@ export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
     kind: stored.kind,
     source: stored.source,
     startAt: Date.parse(stored.startAt),
-    endAt: instant(stored.endAt),
+    endAt: parseIso(stored.endAt),
     madeAt: Date.parse(stored.madeAt),
     stored,
   }));
   const shifts: ShiftSpan[] = fatigue.shifts.map(({ workStartAt, endAt, lightVehicle }) => ({
     start: Date.parse(workStartAt),
-    end: instant(endAt) ?? Infinity,
+    end: parseIso(endAt) ?? Infinity,
     lightVehicle,
   }));
   return {
@@ -44,7 +43,7 @@ export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
       work: clipSpans(workFrom(entries, shifts), Date.parse(fatigue.from), Infinity),
       company: readLimits(fatigue.limits),
       writtenDiary: fatigue.writtenDiary,
-      knownSince: earliestKnown(instant(fatigue.knownSince), entries, shifts),
+      knownSince: earliestKnown(parseIso(fatigue.knownSince), entries, shifts),
       shifts,
     },
   };

@@ -30,3 +30,8 @@ export function iso(at: number | null): string | null {
   const seconds = TWO_DIGITS[Math.floor((ms % MINUTE) / SECOND)];
   return `${dateOfDay(day)}${hours}:${minutes}:${seconds}.${THREE_DIGITS[ms % SECOND]}Z`;
 }
+
+/** The instant that the API wrote, where it may have written none. */
+export function parseIso(time: string | null | undefined): number | null {
+  return time ? Date.parse(time) : null;
+}

@@ -1,5 +1,6 @@
 import type { AssignmentOutcome } from "@tjd/core/jobs/assignment";
 import { loadChanges, type LoadChange } from "@tjd/core/loads/voiding";
+import { isDeepStrictEqual } from "node:util";
 import type { Write } from "../http/context";
 import { loadFactsOf } from "../loads/records";
 import { voidLoadApproval } from "../loads/voiding";
@@ -38,7 +39,7 @@ export async function followEdit(
     await settleAlerts(write, job, ["job_declined", "job_driver_inactive"], "Assignment changed");
   }
   await voidLoadApproval(write, job.id, changes);
-  if (JSON.stringify(placesOf(before)) !== JSON.stringify(placesOf(job))) {
+  if (!isDeepStrictEqual(placesOf(before), placesOf(job))) {
     await rememberPlaces(write, placesOf(job));
   }
   await tellDrivers(write, before, job, "was changed by the office");

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import OptionRow from "@/components/Inputs/parts/option-row";
-import type { ToggleProps } from "@/components/Inputs/parts/props";
+import type { OnOffProps } from "@/components/Inputs/parts/props";
 import Tick from "./tick";
 
-export default function CheckboxInput({ value = false, onChange, ...row }: ToggleProps): ReactNode {
+export default function CheckboxInput({ value = false, onChange, ...row }: OnOffProps): ReactNode {
   return (
     <OptionRow
       {...row}

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import OptionRow from "@/components/Inputs/parts/option-row";
-import type { ToggleProps } from "@/components/Inputs/parts/props";
+import type { OnOffProps } from "@/components/Inputs/parts/props";
 import { color, radius, shadow } from "@/constants/theme";
 import { useEased } from "@/hooks/use-eased";
 
-export default function SwitchInput({ value = false, onChange, ...row }: ToggleProps): ReactNode {
+export default function SwitchInput({ value = false, onChange, ...row }: OnOffProps): ReactNode {
   const translateX = useEased(value).interpolate({ inputRange: [0, 1], outputRange: [0, 18] });
   const mark = (
     <View style={[styles.track, value && styles.on]}>

@@ -30,7 +30,7 @@ export interface ChoiceProps<Value extends OptionValue> extends InputProps {
   onChange: (value: Value) => void;
 }
 
-export interface ToggleProps extends InputProps {
+export interface OnOffProps extends InputProps {
   value: boolean | undefined;
   onChange: (value: boolean) => void;
 }
