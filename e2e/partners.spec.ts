@@ -5,7 +5,7 @@ import { sendPoints } from "@tjd/server/gps/testing";
 import { withTruck, type JobFirm } from "@tjd/server/jobs/test-firm";
 import { moveJob } from "@tjd/server/jobs/testing";
 import { loadJob } from "@tjd/server/loads/testing";
-import { linkFirms, offerJob, subcontractJob } from "@tjd/server/partners/testing";
+import { answerLink, linkFirms, offerJob, subcontractJob } from "@tjd/server/partners/testing";
 import { startShift } from "@tjd/server/shifts/testing";
 import type { Site } from "@tjd/server/testing/person";
 import { giveReason } from "./support/browser";
@@ -94,6 +94,29 @@ test("acceptance 7: both firms see each status of a subcontracted job", async ({
   }
   await expect(shown(owner, "$480 plus fuel levy")).toBeVisible();
   await expect(carrier.getByText("fuel levy")).toHaveCount(0);
+});
+
+test("a refused offer keeps the form open, and says that the job was saved", async ({
+  server,
+  open,
+}) => {
+  const [inland, coastal] = await twoFirms(server);
+  const link = await linkFirms(inland.admin, coastal.admin);
+  const job = await inland.jobAt("draft");
+  const page = await open(inland.dispatcher, `/office/job-form/${job.id}`);
+  await textbox(page, "Customer").fill("Range Mills");
+  await page
+    .getByRole("combobox", { name: /^Offer to a partner/ })
+    .selectOption({ label: "Coastal Freight" });
+  await answerLink(coastal.admin, link, "revoked");
+  await button(page, "Save job").click();
+  await expect(shown(page, /^Job 1 is saved as a draft, but was not offered: /)).toBeVisible();
+
+  await page.getByRole("combobox", { name: /^Driver/ }).selectOption(inland.driver.id);
+  await page.getByRole("combobox", { name: /^Vehicle/ }).selectOption(inland.truck.id);
+  await button(page, "Save job").click();
+  await expect(page.getByText("Job 1 saved")).toBeVisible();
+  expect(await inland.read(job)).toMatchObject({ customer: "Range Mills", status: "scheduled" });
 });
 
 test("admins link by code, and revoking says what becomes of the jobs", async ({

@@ -103,7 +103,7 @@ export const { useText, t } = defineText("partners", {
     title: "Partner",
     partner: "Offer to a partner",
     hint: "They pick the driver and vehicle, and never see your pricing notes",
-    notOffered: "The job is saved as a draft, but was not offered: {{problem}}",
+    notOffered: "Job {{number}} is saved as a draft, but was not offered: {{problem}}",
     onOffer: "This job is on offer. Withdraw the offer to give it to your own driver.",
   },
   position: {

@@ -13,6 +13,7 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { t } from "@/locales/en/jobs-office";
 import { t as partnerText } from "@/locales/en/partners";
 import { ApiError } from "@/sync/api-error";
+import { errorText } from "@/utils/error-text";
 import { useOwnCrew } from "./use-own-crew";
 import { differences, requestOf, valuesOf, type JobField, type JobValues } from "./values";
 
@@ -26,6 +27,9 @@ interface JobFormState extends Submission {
   discardDraft: (() => Promise<void>) | null;
 }
 
+const draftNameOf = (job: Job | undefined): string =>
+  job ? `job:${job.id}:${job.version}` : "job:new";
+
 export function useJobForm(opened: Job | undefined): JobFormState {
   const navigation = useNavigation();
   const { zone } = useTimeText();
@@ -34,7 +38,7 @@ export function useJobForm(opened: Job | undefined): JobFormState {
   const [discarded, setDiscarded] = useState(false);
   // Made once, so that saving again after a lost answer cannot create the job twice.
   const [id] = useState(newId);
-  const [draftName] = useState(opened ? `job:${opened.id}:${opened.version}` : "job:new");
+  const [draftName, setDraftName] = useState(draftNameOf(opened));
   const ownCrew = useOwnCrew();
   const baseValues = { ...valuesOf(base, zone), ...(!base && ownCrew) };
   const form = useForm<JobValues>({ defaultValues: baseValues });
@@ -46,14 +50,20 @@ export function useJobForm(opened: Job | undefined): JobFormState {
     return api.patch<Job>(`/jobs/${base.id}`, { ...changes, version: base.version });
   });
 
-  /** The job is saved by now, so a refusal is told and does not hold the form open. */
-  const offer = useServerWrite((body: NewJobOffer) =>
-    api
-      .post("/job-offers", body)
-      .catch((error: ApiError) =>
-        toast.warning(partnerText("form.notOffered", { problem: error.message })),
-      ),
-  );
+  const writeOffer = useServerWrite((body: NewJobOffer) => api.post("/job-offers", body));
+
+  /** The job is saved by now, so after a refusal the form stays open as an edit of it. */
+  const offer = async (job: Job, toOrgId: string, partnerNote: string | null): Promise<void> => {
+    try {
+      await writeOffer.mutateAsync({ jobId: job.id, toOrgId, note: partnerNote ?? "" });
+    } catch (cause) {
+      setBase(job);
+      setDraftName(draftNameOf(job));
+      form.reset({ ...valuesOf(job, zone), partnerNote });
+      const problem = errorText(cause);
+      throw new Error(partnerText("form.notOffered", { number: job.number, problem }), { cause });
+    }
+  };
 
   /** Takes in the newer values, and keeps on top of them whatever was typed here. */
   const rebase = (newer: Job, typed: JobValues): void => {
@@ -67,10 +77,9 @@ export function useJobForm(opened: Job | undefined): JobFormState {
     try {
       const job = await write.mutateAsync(values);
       await draft.clear();
-      const { partnerOrgId: toOrgId, partnerNote } = values;
-      if (toOrgId) await offer.mutateAsync({ jobId: job.id, toOrgId, note: partnerNote ?? "" });
+      if (values.partnerOrgId) await offer(job, values.partnerOrgId, values.partnerNote);
       toast.success(t("form.saved", { number: job.number }));
-      if (base) navigation.goBack();
+      if (opened) navigation.goBack();
       else navigation.dispatch(StackActions.replace("OfficeJob", { jobId: job.id }));
     } catch (error) {
       if (!(error instanceof ApiError) || error.code !== "stale_edit") throw error;
