@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { Induction } from "@tjd/core/contracts/inductions";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -39,6 +39,12 @@ function Preview({
 }): ReactNode {
   const t = useText();
   const form = useForm<AttemptValues>({ defaultValues: startingValues(material) });
+  const navigation = useNavigation();
+  // Android's Back and the iOS swipe end the preview, as the header's arrow does.
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === "GO_BACK" || action.type === "POP") onEnd();
+    else navigation.dispatch(action);
+  });
   return (
     <InductionSteps
       title={t("editor.previewTitle", { title })}
