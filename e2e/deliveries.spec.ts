@@ -106,6 +106,7 @@ test("three drops with no signal: one clean, one short, one not delivered", asyn
   await expect(page.getByText(/\d pending/)).toHaveCount(0);
 
   const office = await open(dispatcher, "/office/jobs");
+  await office.getByRole("tab", { name: "All" }).click();
   const row = (customer: string) => office.getByRole("row").filter({ hasText: customer });
   await expect(row("Clean Co")).toContainText(/Delivered$/);
   await expect(row("Short Co")).toContainText(/Delivered.*Short/);

@@ -74,7 +74,7 @@ test("by keyboard, a projected breach names its limit, wants a reason and offers
   await form.getByLabel("Driver").selectOption({ label: "Dana Driver" });
   await form.getByLabel("Vehicle").selectOption({ label: "XQ42KD" });
   await expect(form.getByText("Fatigue not checked")).toBeVisible();
-  await form.getByLabel("Work duration").fill("6 h");
+  await form.getByLabel("Work time").fill("6 h");
   await expect(form.getByText("would pass the limit of 12 h of work in 24 h")).toBeVisible();
   await form.getByRole("button", { name: "Schedule job" }).press("Enter");
   await expect(form.getByLabel("Reason to go ahead")).toHaveAttribute("aria-invalid", "true");

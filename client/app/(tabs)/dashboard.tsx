@@ -1,10 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Dashboard as Summary } from "@tjd/core/contracts/dashboard";
 import type { ReactNode } from "react";
 import FirstSteps from "@/app/(screens)/dashboard/first-steps";
 import JobCounts from "@/app/(screens)/dashboard/job-counts";
 import NeedsAttention from "@/app/(screens)/dashboard/needs-attention";
 import TimeLeft from "@/app/(screens)/dashboard/time-left";
+import WaitingReviews from "@/app/(screens)/dashboard/waiting-reviews";
+import { useNewJob } from "@/app/(screens)/jobs/office/use-new-job";
 import AreaSwitch from "@/app/navigation/area-switch";
 import AlertBell from "@/components/AlertBell";
 import BlockedShifts from "@/components/BlockedShifts";
@@ -25,21 +26,16 @@ import { useText } from "@/locales/en/dashboard";
 
 export default function Dashboard(): ReactNode {
   const t = useText();
-  const navigation = useNavigation();
   const { canOpen } = useArea();
   const { isDesktop } = useLayout();
   const summary = useServerData<Summary>("/dashboard", { pollMs: ALERT_POLL_MS });
-  const newJob = {
-    label: t("newJob"),
-    icon: "add",
-    onPress: () => navigation.navigate("JobForm"),
-  } as const;
+  const newJob = useNewJob();
   return (
     <Screen
       title={t("title")}
       width="full"
       left={<AlertBell />}
-      shortcut={canOpen("JobForm") ? newJob : undefined}
+      shortcut={newJob}
       onRefresh={refreshServerData}
     >
       {/* The sidebar has its own. */}
@@ -50,6 +46,7 @@ export default function Dashboard(): ReactNode {
           <WaitingLoads />
           {summary.data && <FirstSteps has={summary.data.has} />}
           <NeedsAttention />
+          {canOpen("InductionReviews") && <WaitingReviews />}
         </>
         <>
           <Section title={t("map")}>
@@ -58,13 +55,13 @@ export default function Dashboard(): ReactNode {
           <ServerData query={summary} skeleton={{ count: 1, height: 112 }}>
             {({ jobCounts }) => <JobCounts jobCounts={jobCounts} />}
           </ServerData>
+          <Columns minWidth={300}>
+            <TimeLeft />
+            <Card variant="outlined" title={t("expiring")}>
+              <ExpiringDocuments />
+            </Card>
+          </Columns>
         </>
-      </Columns>
-      <Columns minWidth={340}>
-        <TimeLeft />
-        <Card variant="outlined" title={t("expiring")}>
-          <ExpiringDocuments />
-        </Card>
       </Columns>
     </Screen>
   );

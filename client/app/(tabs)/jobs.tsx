@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { can } from "@tjd/core/access/roles";
 import type { JobSummary } from "@tjd/core/contracts/jobs";
 import { instantAt, plusDays } from "@tjd/core/time/calendar";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
 import JobFilters, { NO_FILTERS } from "@/app/(screens)/jobs/office/job-filters";
 import JobTable from "@/app/(screens)/jobs/office/job-table";
+import { useNewJob } from "@/app/(screens)/jobs/office/use-new-job";
 import WaitingOffers from "@/app/(screens)/partners/waiting-offers";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
@@ -14,17 +14,16 @@ import ServerData from "@/components/ServerData";
 import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/jobs-office";
-import { useUser } from "@/stores/session";
 
 export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { zone } = useTimeText();
-  const dispatches = can(useUser(), "dispatch");
+  const newJob = useNewJob();
   const [filters, setFilters] = useState(NO_FILTERS);
   // The status lives in the address, so that the dashboard's counts can link to it.
   const status = route.params?.status;
-  const { view, search, driverId, from, to } = filters;
+  const { search, driverId, from, to } = filters;
 
   const startOf = (date: string): string => new Date(instantAt(zone, date)).toISOString();
   const narrowing = {
@@ -34,34 +33,31 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
     from: from ? startOf(from) : undefined,
     to: to ? startOf(plusDays(to, 1)) : undefined,
   };
+  const isNarrowed = Object.values(narrowing).some(Boolean);
+  // Until a tab is chosen, the list leads with the work in hand and a search covers every job.
+  const view = filters.view ?? (isNarrowed ? "all" : "unfinished");
   const jobs = useServerList<JobSummary>("/jobs", {
     params: view === "all" ? narrowing : { ...narrowing, view, order: "earliest" },
     pollMs: 15 * SECOND,
   });
 
-  const add = dispatches
-    ? ({
-        label: t("list.add"),
-        icon: "add",
-        onPress: () => navigation.navigate("JobForm"),
-      } as const)
-    : undefined;
   const empty = (): ReactElement => {
-    if (view === "unfinished" || Object.values(narrowing).some(Boolean)) {
+    if (isNarrowed) {
       return <EmptyState icon="search" title={t("list.noMatch")} message={t("list.noMatchHint")} />;
     }
     if (view === "needs_action") {
       return <EmptyState art="done" title={t("list.calm")} message={t("list.calmHint")} />;
     }
-    const hint = t(dispatches ? "list.noneHint" : "list.noneToWatch");
-    return <EmptyState art="truck" title={t("list.none")} message={hint} />;
+    const hint = t(newJob ? "list.noneHint" : "list.noneToWatch");
+    const title = t(view === "all" ? "list.none" : "list.noneOpen");
+    return <EmptyState art="truck" title={title} message={hint} />;
   };
 
   return (
-    <Screen title={t("list.title")} width="full" action={add} onRefresh={jobs.refetch}>
+    <Screen title={t("list.title")} width="full" action={newJob} onRefresh={jobs.refetch}>
       <WaitingOffers />
       <JobFilters
-        filters={filters}
+        filters={{ ...filters, view }}
         onChange={(change) => setFilters((current) => ({ ...current, ...change }))}
         status={status}
         onStatus={(next) => navigation.setParams({ status: next })}

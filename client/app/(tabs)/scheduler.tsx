@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Board } from "@tjd/core/contracts/scheduler";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
+import { useNewJob } from "@/app/(screens)/jobs/office/use-new-job";
 import Planner from "@/app/(screens)/scheduler/planner";
 import Toolbar from "@/app/(screens)/scheduler/toolbar";
 import { useChoices } from "@/app/(screens)/scheduler/use-choices";
@@ -9,7 +9,6 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import AlertBell from "@/components/AlertBell";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { useArea } from "@/hooks/use-area";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/scheduler";
 
@@ -17,8 +16,7 @@ const POLL_MS = 15 * SECOND;
 
 export default function Scheduler({ route }: ScreenProps<"Scheduler">): ReactNode {
   const t = useText();
-  const navigation = useNavigation();
-  const canAdd = useArea().canOpen("JobForm");
+  const newJob = useNewJob();
   const choices = useChoices(route.params);
   const [search, setSearch] = useState("");
   const { from, days } = choices.period;
@@ -26,20 +24,9 @@ export default function Scheduler({ route }: ScreenProps<"Scheduler">): ReactNod
     params: { from, days: days.length },
     pollMs: POLL_MS,
   });
-  const newJob = {
-    label: t("newJob"),
-    icon: "add",
-    onPress: () => navigation.navigate("JobForm"),
-  } as const;
 
   return (
-    <Screen
-      title={t("title")}
-      width="full"
-      scroll={false}
-      left={<AlertBell />}
-      shortcut={canAdd ? newJob : undefined}
-    >
+    <Screen title={t("title")} width="full" scroll={false} left={<AlertBell />} shortcut={newJob}>
       <Toolbar choices={choices} onSearch={setSearch} />
       <ServerData query={board} skeleton={{ count: 5, height: 60 }}>
         {(fetched) => <Planner board={fetched} choices={choices} search={search} />}

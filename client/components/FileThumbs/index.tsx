@@ -57,7 +57,7 @@ export default function FileThumbs(props: FileThumbsProps): ReactElement | null 
   return (
     <>
       {large ? (
-        <Grid minWidth={LARGE_MIN_WIDTH} gap="sm">
+        <Grid minWidth={LARGE_MIN_WIDTH} gap="sm" even={thumbs.length <= 2}>
           {thumbs}
         </Grid>
       ) : (

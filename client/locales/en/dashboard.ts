@@ -2,7 +2,6 @@ import { defineText } from "@/config/i18n";
 
 export const { useText, t } = defineText("dashboard", {
   title: "Dashboard",
-  newJob: "New job",
   needsYou: "Needs attention",
   allClear: "No open alerts. Breaches, conflicts and delivery problems appear here.",
   moreAlerts: "More are waiting",
@@ -12,6 +11,11 @@ export const { useText, t } = defineText("dashboard", {
   cancelledToday: "{{count}} cancelled today",
   expiring: "Expiring documents",
   map: "On the road",
+  reviews: {
+    title: "Waiting for review",
+    renewal: "Licence renewal",
+    induction: "Induction: {{title}}",
+  },
   fatigue: {
     title: "Fatigue",
     all: "All drivers",

@@ -23,6 +23,7 @@ export const { useText, t } = defineText("jobs-office", {
     unassigned: "Unassigned",
     more: "Show more",
     none: "No jobs yet",
+    noneOpen: "No open jobs",
     noneHint: "Create a job, then give it a driver and a vehicle to schedule it.",
     noneToWatch: "Jobs appear here once a dispatcher creates them.",
     noMatch: "No jobs match",

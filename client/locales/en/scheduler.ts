@@ -2,7 +2,6 @@ import { defineText } from "@/config/i18n";
 
 export const { useText, t } = defineText("scheduler", {
   title: "Scheduler",
-  newJob: "New job",
   span: { label: "Period", day: "Day", week: "Week" },
   by: { label: "Rows", drivers: "Drivers", vehicles: "Vehicles" },
   previous: { day: "Previous day", week: "Previous week" },
@@ -59,7 +58,7 @@ export const { useText, t } = defineText("scheduler", {
     vehicle: "Vehicle",
     flagged: "{{name}} ({{flag}})",
     start: "Planned start",
-    work: "Work duration",
+    work: "Work time",
     workHint:
       "Driving and loading, without breaks, such as 4 h 30 min. Fatigue is checked from this.",
     save: "Schedule job",

@@ -2,7 +2,9 @@ import type { InductionFile, InductionRecord } from "@tjd/core/contracts/inducti
 import type { ReactNode } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import Card from "@/components/Card";
+import Columns from "@/components/Columns";
 import FileThumbs from "@/components/FileThumbs";
+import { isPdf } from "@/components/FileViewer/shown-file";
 import Field from "@/components/Form/Field";
 import Segmented from "@/components/Form/Segmented";
 import Pill from "@/components/Pill";
@@ -72,15 +74,19 @@ export default function ReviewFiles({
       {slot.instructions ? <Text tone="muted">{slot.instructions}</Text> : null}
       {files.map((file, place) => {
         const label = t("review.verdict", { slot: slot.name, number: place + 1 });
+        if (control && file.status === "pending") {
+          return (
+            <Columns key={file.key} weights={[3, 2]} minWidth={200} gap="md">
+              <FileThumbs label={label} files={[file]} large={!isPdf(file)} />
+              <Verdict control={control} file={file} label={label} />
+            </Columns>
+          );
+        }
         return (
           <Row key={file.key} align="start">
             <FileThumbs label={label} files={[file]} />
             <Stack gap="sm" grow>
-              {control && file.status === "pending" ? (
-                <Verdict control={control} file={file} label={label} />
-              ) : (
-                <Pill label={t(`review.file.${file.status}`)} tone={FILE_TONES[file.status]} />
-              )}
+              <Pill label={t(`review.file.${file.status}`)} tone={FILE_TONES[file.status]} />
               {file.reason ? <Text tone="neutral">{file.reason}</Text> : null}
             </Stack>
           </Row>

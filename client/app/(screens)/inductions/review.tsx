@@ -79,7 +79,7 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
       <ServerData query={query}>
         {(record) => (
           <>
-            <Columns>
+            <Columns weights={[2, 3]}>
               <ReviewFacts record={record} />
               <Stack>
                 <ReviewFiles record={record} control={mayDecide ? form.control : undefined} />

@@ -25,6 +25,8 @@ import StopFields from "./form/stop-fields";
 import TimeFields from "./form/time-fields";
 import { useJobForm } from "./form/use-job-form";
 
+const COLUMN_MIN_WIDTH = 400;
+
 function Form({ job }: { job?: Job }): ReactElement {
   const t = useText();
   const user = useUser();
@@ -44,7 +46,6 @@ function Form({ job }: { job?: Job }): ReactElement {
   return (
     <Screen
       title={base ? t("form.edit", { number: base.number }) : t("form.create")}
-      width="form"
       scrollRef={page}
       footer={
         <>
@@ -66,38 +67,46 @@ function Form({ job }: { job?: Job }): ReactElement {
       )}
       {books && (
         <>
-          <Columns gap="md" minWidth={200}>
+          <Columns minWidth={200}>
             <Field control={control} name="customer" label={t("field.customer")} />
             <Field control={control} name="reference" label={t("field.reference")} optional />
           </Columns>
-          <StopFields form={form} stop="pickup" />
-          <StopFields form={form} stop="drop" />
-          <TimeFields form={form} />
-          <LoadFields control={control} />
+          <Columns minWidth={COLUMN_MIN_WIDTH}>
+            <StopFields form={form} stop="pickup" />
+            <StopFields form={form} stop="drop" />
+          </Columns>
+          <Columns minWidth={COLUMN_MIN_WIDTH}>
+            <TimeFields form={form} />
+            <LoadFields control={control} />
+          </Columns>
         </>
       )}
-      {mayOffer && <PartnerFields control={control} />}
-      {base?.offered && <Notice tone="info" message={partnerText("form.onOffer")} />}
-      {carries && !goesToPartner && <CrewFields form={form} job={base} />}
-      {books && (
-        <Section title={t("form.notes")}>
-          <Field
-            control={control}
-            name="instructions"
-            label={t("field.instructions")}
-            kind="multiline"
-            optional
-          />
-          <Field
-            control={control}
-            name="pricingNotes"
-            label={t("field.pricingNotes")}
-            hint={t("form.pricingHint")}
-            kind="multiline"
-            optional
-          />
-        </Section>
-      )}
+      <Columns minWidth={COLUMN_MIN_WIDTH}>
+        <>
+          {mayOffer && <PartnerFields control={control} />}
+          {base?.offered && <Notice tone="info" message={partnerText("form.onOffer")} />}
+          {carries && !goesToPartner && <CrewFields form={form} job={base} />}
+        </>
+        {books && (
+          <Section title={t("form.notes")}>
+            <Field
+              control={control}
+              name="instructions"
+              label={t("field.instructions")}
+              kind="multiline"
+              optional
+            />
+            <Field
+              control={control}
+              name="pricingNotes"
+              label={t("field.pricingNotes")}
+              hint={t("form.pricingHint")}
+              kind="multiline"
+              optional
+            />
+          </Section>
+        )}
+      </Columns>
     </Screen>
   );
 }
@@ -111,7 +120,7 @@ export default function JobForm({ route }: ScreenProps<"JobForm">): ReactElement
   if (!jobId) return <Form />;
   if (query.data) return <Form key={jobId} job={query.data} />;
   return (
-    <Screen title={t("form.title")} width="form">
+    <Screen title={t("form.title")}>
       <ServerData query={query}>{() => null}</ServerData>
     </Screen>
   );

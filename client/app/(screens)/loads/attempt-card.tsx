@@ -3,11 +3,13 @@ import type { ReactNode } from "react";
 import Accordion from "@/components/Accordion";
 import Card from "@/components/Card";
 import ChecklistAnswers from "@/components/ChecklistAnswers";
+import Columns from "@/components/Columns";
 import FileThumbs from "@/components/FileThumbs";
 import IconText from "@/components/IconText";
 import LoadDecisions from "@/components/LoadDecisions";
 import LoadFailures from "@/components/LoadFailures";
 import LoadStatePill from "@/components/LoadStatePill";
+import Stack from "@/components/Stack";
 import WaitPill from "@/components/WaitingLoads/WaitPill";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
@@ -16,6 +18,7 @@ import CheckFacts from "./check-facts";
 
 /** More than these would push the facts out of sight. */
 const MOST_LARGE_PHOTOS = 4;
+const FACTS_MIN_WIDTH = 340;
 
 /** One attempt, failures first. */
 export default function AttemptCard({
@@ -46,16 +49,23 @@ export default function AttemptCard({
           {t("allPassed")}
         </IconText>
       ) : null}
-      <FileThumbs
-        label={title}
-        files={shownPhotos(history, check)}
-        large={check.photoKeys.length <= MOST_LARGE_PHOTOS}
-      />
-      <LoadDecisions decisions={check.decisions} />
-      <CheckFacts check={check} bookedVehicleId={history.job.vehicleId} />
-      <Accordion title={t("check.checklist", { version: check.templateVersion })} icon="checklist">
-        <ChecklistAnswers answers={check.answers} />
-      </Accordion>
+      <Columns weights={[3, 2]} minWidth={FACTS_MIN_WIDTH} gap="lg">
+        <FileThumbs
+          label={title}
+          files={shownPhotos(history, check)}
+          large={check.photoKeys.length <= MOST_LARGE_PHOTOS}
+        />
+        <Stack>
+          <LoadDecisions decisions={check.decisions} />
+          <CheckFacts check={check} bookedVehicleId={history.job.vehicleId} />
+          <Accordion
+            title={t("check.checklist", { version: check.templateVersion })}
+            icon="checklist"
+          >
+            <ChecklistAnswers answers={check.answers} />
+          </Accordion>
+        </Stack>
+      </Columns>
     </Card>
   );
 }

@@ -37,7 +37,9 @@ function Attempts({ history }: { history: LoadHistory }): ReactNode {
     .map((check) => <AttemptCard key={check.id} history={history} check={check} />);
   return (
     <>
-      {cards.length > 1 ? <Grid minWidth={ATTEMPT_MIN_WIDTH}>{cards}</Grid> : cards}
+      <Grid minWidth={ATTEMPT_MIN_WIDTH} even={cards.length === 1}>
+        {cards}
+      </Grid>
       {photoIndex === null ? null : (
         <FileViewer
           label={loadText("attempt", { number: latest.attempt })}
@@ -75,7 +77,6 @@ export default function LoadReview({ route }: ScreenProps<"LoadReview">): ReactN
           onPress={() => navigation.navigate("OfficeJob", { jobId })}
         />
       }
-      width={checks.length > 1 ? "page" : "form"}
       footer={
         job && check ? <Bar key={check.id} check={check} jobNumber={job.number} /> : undefined
       }

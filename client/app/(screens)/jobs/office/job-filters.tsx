@@ -15,10 +15,10 @@ import { useText as useJobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
 import { namedOption } from "@/utils/options";
 
-const VIEWS = ["all", "unfinished", "needs_action"] as const;
+const VIEWS = ["unfinished", "needs_action", "all"] as const;
 
 interface Filters {
-  view: (typeof VIEWS)[number];
+  view?: (typeof VIEWS)[number];
   search: string;
   driverId: string | null;
   from: CalendarDate | null;
@@ -26,7 +26,6 @@ interface Filters {
 }
 
 export const NO_FILTERS: Filters = {
-  view: "all",
   search: "",
   driverId: null,
   from: null,
@@ -34,7 +33,7 @@ export const NO_FILTERS: Filters = {
 };
 
 interface JobFiltersProps {
-  filters: Filters;
+  filters: Required<Filters>;
   onChange: (change: Partial<Filters>) => void;
   status: JobStatus | undefined;
   onStatus: (status: JobStatus | undefined) => void;

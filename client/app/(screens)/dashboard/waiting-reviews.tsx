@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ComplianceItem } from "@tjd/core/contracts/compliance";
+import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import type { ReactNode } from "react";
+import Card from "@/components/Card";
+import FeedRow from "@/components/FeedRow";
+import Stack from "@/components/Stack";
+import { useServerList } from "@/hooks/use-server-list";
+import { useText } from "@/locales/en/dashboard";
+
+const MOST_OF_EACH = 3;
+const PENDING = { params: { status: "pending", limit: MOST_OF_EACH } };
+
+/** Licence renewals and inductions that wait for compliance. Draws nothing when there are none. */
+export default function WaitingReviews(): ReactNode {
+  const t = useText();
+  const { navigate } = useNavigation();
+  const renewals = useServerList<ComplianceItem>("/compliance-items", PENDING).data ?? [];
+  const attempts = useServerList<InductionRecord>("/induction-records", PENDING).data ?? [];
+  if (renewals.length + attempts.length === 0) return null;
+  return (
+    <Card variant="outlined" title={t("reviews.title")}>
+      <Stack gap="none">
+        {renewals.map(({ id, subjectName }) => (
+          <FeedRow
+            key={id}
+            icon="badge"
+            title={subjectName}
+            body={t("reviews.renewal")}
+            onPress={() => navigate("Register", { tab: "pending" })}
+          />
+        ))}
+        {attempts.map(({ id, userName, title }) => (
+          <FeedRow
+            key={id}
+            icon="school"
+            title={userName}
+            body={t("reviews.induction", { title })}
+            onPress={() => navigate("InductionReview", { recordId: id })}
+          />
+        ))}
+      </Stack>
+    </Card>
+  );
+}
