@@ -1,5 +1,6 @@
 import { seedDemo } from "../demo/seed";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { inspect } from "./support/look";
 import { addressOf, screenPaths } from "./support/screen-list";
 
@@ -41,8 +42,21 @@ async function tabReaches(page, control) {
   return false;
 }
 
+/** The browser's own setting, which holds from the next load. */
+async function doubleTextSize(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+}
+
+async function check(page, name) {
+  await expect(page.locator("html")).toHaveCSS("font-size", "32px");
+  await inspect(page, name.replace(/\W+/g, "-"));
+  expect.soft(await page.evaluate(textPastTheEdge), `${name} fits`).toEqual([]);
+}
+
 async function visit(page, paths, demo) {
   expect(paths).not.toEqual([]);
+  await doubleTextSize(page);
   for (const path of paths) {
     await test.step(path, async () => {
       const address = await addressOf(path, demo);
@@ -50,16 +64,15 @@ async function visit(page, paths, demo) {
       await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
       await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
       expect(new URL(page.url()).pathname).toBe(address);
-      await inspect(page, `screen${path.replace(/\W+/g, "-")}`);
-      expect.soft(await page.evaluate(textPastTheEdge), `${path} fits`).toEqual([]);
+      await check(page, `screen${path}`);
       expect.soft(await tabReaches(page, await mainAction(page)), `${path} by keyboard`).toBe(true);
     });
   }
 }
 
-const RULE = "is accessible, fits a small phone and works by keyboard";
+const RULE = "is accessible, fits a small phone at 200% text and works by keyboard";
 const DAYS_OF_HISTORY = 1;
-const OFFICE_PARTS = 2;
+const OFFICE_PARTS = 3;
 
 test.describe.configure({ timeout: 300_000 });
 
@@ -78,3 +91,30 @@ for (let part = 0; part < OFFICE_PARTS; part++) {
     await visit(await open(demo.admin, "/office", { size: "phone" }), paths, demo);
   });
 }
+
+/** Sheets that no other journey checks: a screen, then the buttons that open one over another. */
+const SHEETS = [
+  ["/office/vehicles", "XB09WE", "Retire"],
+  ["/office/register", "Add item", "Open the calendar"],
+  ["/office/register", "Goods in transit", /^Open PDF/],
+  ["/office/register?tab=pending", "Driver licence", "Reject"],
+  ["/office/induction-status", /^Konstantinos.*Depot safety/],
+  ["/office/loads/:jobId", "Reject"],
+];
+
+test("sheets, alone and stacked, are accessible and fit a small phone at 200% text", async ({
+  open,
+  server,
+}) => {
+  const demo = await seedDemo(server, DAYS_OF_HISTORY);
+  const page = await open(demo.admin, "/office", { size: "phone" });
+  await doubleTextSize(page);
+  for (const [path, ...presses] of SHEETS) {
+    await page.goto(await addressOf(path, demo));
+    for (const name of presses) {
+      await button(page, name).last().click();
+      await expect(page.getByRole("dialog")).toBeVisible();
+      await check(page, `sheet ${name}`);
+    }
+  }
+});

@@ -92,6 +92,14 @@
           display: none;
         }
       }
+      /* react-native-web takes the role from a dialog under another, but leaves it modal. */
+      body > div:has(~ div [aria-modal]) [aria-modal] {
+        visibility: hidden;
+      }
+      /* It grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

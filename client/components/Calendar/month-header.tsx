@@ -41,6 +41,7 @@ export default function MonthHeader({ month, addMonth }: MonthHeaderProps): Reac
               tone="muted"
               align="center"
               lines={1}
+              maxFontSizeMultiplier={1.4}
               grow
             >
               {weekday}

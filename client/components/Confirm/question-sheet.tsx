@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
-import Row from "@/components/Row";
+import ButtonPair from "@/components/ButtonPair";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/kit";
@@ -21,22 +21,20 @@ export default function QuestionSheet({
 }: QuestionSheetProps): ReactNode {
   const t = useText();
   const footer = (
-    <Row gap="md" align="stretch">
+    <ButtonPair>
       <Button
         label={question.cancelLabel ?? t("goBack")}
         variant="secondary"
         size="large"
-        grow
         onPress={onCancel}
       />
       <Button
         label={question.confirmLabel}
         variant={question.danger ? "danger" : "primary"}
         size="large"
-        grow
         onPress={onConfirm}
       />
-    </Row>
+    </ButtonPair>
   );
   return (
     <Sheet open title={question.title} onClose={onCancel} footer={footer}>

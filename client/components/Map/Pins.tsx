@@ -57,7 +57,7 @@ export default function Pins({ pins, selectedId, onPress }: PinsProps) {
             ]}
           >
             {items.length > 1 ? (
-              <Text size="caption" weight="bold" tone="onDark">
+              <Text size="tab" weight="bold" tone="onDark">
                 {items.length}
               </Text>
             ) : (

@@ -3,6 +3,7 @@ import { lazy, Suspense, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Notice from "@/components/Notice";
 import { color, radius } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
 import { useText } from "@/locales/en/map";
 import Backdrop from "./Backdrop";
 import Controls, { controlBoxes } from "./Controls";
@@ -69,9 +70,17 @@ function Drawing({
       : resting;
 
   const move = (to: Camera): void => setMoved({ camera: to, selectedId });
+  const textScale = useTextScale();
   const drag = useDrag(camera, move);
   const view = { ...camera, ...size };
-  const { pins, taken } = placePins(markers, selectedId, view, lines, controlBoxes(size));
+  const { pins, taken } = placePins(
+    markers,
+    selectedId,
+    view,
+    lines,
+    controlBoxes(size),
+    textScale,
+  );
   const overStreets = streets.status === "shown";
 
   function press(pressed: MapMarker[]): void {

@@ -17,9 +17,12 @@ const WORST_FIRST: readonly Tone[] = ["danger", "warning", "neutral", "info", "b
 const MOST_LABELS = 14;
 
 /** An estimate: text cannot be measured before it is drawn, and what does not fit is cut short. */
-function labelSize(title: string, detail: string | undefined): Size {
+function labelSize(title: string, detail: string | undefined, textScale: number): Size {
   const widest = Math.max(title.length * 6.7, (detail?.length ?? 0) * 5.9);
-  return { width: Math.min(200, widest + 18), height: detail ? 42 : 26 };
+  return {
+    width: Math.min(182, widest) * textScale + 18,
+    height: (detail ? 32 : 16) * textScale + 10,
+  };
 }
 
 /** Lays out the markers in view, the selected one and those in trouble first, so that nothing covers anything else. */
@@ -29,6 +32,7 @@ export function placePins(
   view: Viewport,
   lines: readonly MapLine[],
   controls: readonly Box[],
+  textScale: number,
 ): { pins: Pin[]; taken: Box[] } {
   const project = projector(view);
   const prominence = ({ id, tone }: MapMarker): number =>
@@ -49,7 +53,7 @@ export function placePins(
     const detail = others.length === 0 || selected ? first.detail : undefined;
     const labelled = selected || clusters.length <= MOST_LABELS;
     const place = (avoided: readonly Box[]): Box | null =>
-      placeLabel(group, labelSize(title, detail), view, avoided);
+      placeLabel(group, labelSize(title, detail, textScale), view, avoided);
     const labelBox = labelled
       ? (place([...taken, ...route]) ?? place(selected ? controls : taken))
       : null;

@@ -11,7 +11,7 @@ export default function Head({ title, onClose }: Pick<SheetProps, "title" | "onC
   const t = useText();
   return (
     <Row gap="md" style={styles.head}>
-      <Text size="title" heading grow>
+      <Text size="title" heading grow maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       <IconButton icon="close" label={t("close")} outlined onPress={onClose} />

@@ -2,9 +2,9 @@ import type { OwnShift } from "@tjd/core/contracts/shifts";
 import { currentShift } from "@tjd/core/shifts/states";
 import { useState, type ReactNode } from "react";
 import Button from "@/components/Button";
+import ButtonPair from "@/components/ButtonPair";
 import EndShiftSheet from "@/components/EndShiftSheet";
 import Notice from "@/components/Notice";
-import Row from "@/components/Row";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/sync";
@@ -38,10 +38,10 @@ export default function SignOutSheet({ visible, onClose }: SignOutSheetProps): R
       title={t("signOut.title")}
       onClose={onClose}
       footer={
-        <Row gap="md">
-          <Button label={t("signOut.cancel")} variant="secondary" grow onPress={onClose} />
-          <Button label={t("signOut.confirm")} variant="danger" grow onPress={leave} />
-        </Row>
+        <ButtonPair>
+          <Button label={t("signOut.cancel")} variant="secondary" onPress={onClose} />
+          <Button label={t("signOut.confirm")} variant="danger" onPress={leave} />
+        </ButtonPair>
       }
     >
       {shift && (

@@ -14,7 +14,7 @@ function Deactivated(): ReactNode {
   const t = useText();
   const { pending } = useSyncStatus();
   const message = pending > 0 ? t("gate.stillSending", { count: pending }) : t("gate.allSent");
-  return <EmptyState art="documents" title={t("gate.deactivated")} message={message} />;
+  return <EmptyState icon="person-off" title={t("gate.deactivated")} message={message} />;
 }
 
 /** Holds back the signed-in screens until there are records to show, cached or freshly pulled. */

@@ -9,7 +9,7 @@ export const { useText, t } = defineText("compliance", {
     licenceClass: "Class",
     expiresAt: "Expiry date",
   },
-  attached: "Attached: {{label}}",
+  attached: "{{label}}, on file",
   detach: "Remove",
   selfApproved: "Self-approved",
   warning: {

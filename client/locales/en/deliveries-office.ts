@@ -2,7 +2,7 @@ import { defineText } from "@/config/i18n";
 
 export const { useText, t } = defineText("deliveries-office", {
   state: {
-    applied: "Delivered in full",
+    applied: "No exception noted",
     conflict: "Needs a decision",
     accepted: "Accepted as delivered",
     set_aside: "Kept, not applied",

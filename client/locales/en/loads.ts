@@ -108,7 +108,7 @@ export const { useText, t } = defineText("loads", {
     preauthorised: "Pre-authorised by {{name}}: a check with no failed item is approved at once.",
     open: "Open the load check",
     again: "Check the load again",
-    changed: "The load has changed",
+    changed: "Load changed? Check it again",
     redo: "Redo the check",
     backToJob: "Back to the job",
     noSignal: "No data signal?",

@@ -17,7 +17,6 @@ export const { useText, t } = defineText("shiftsOffice", {
   },
   shift: {
     title: "Shift",
-    titled: "Shift: {{name}}",
     trailers: "Trailers",
     workStarted: "Work started",
     ended: "Ended",

@@ -127,6 +127,7 @@ export const { useText, t } = defineText("shifts", {
     criticalItem: "This check is critical",
     criticalHint: "Blocks every new shift on this unit until the office clears it",
     photos: "Photos",
+    failed: "Failed: {{text}}",
     submit: "Report defect",
     saved: "Defect saved",
     savedCritical: "Defect saved. Do not drive it until the office says so.",

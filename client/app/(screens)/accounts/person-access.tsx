@@ -1,8 +1,8 @@
 import type { Invite, User } from "@tjd/core/contracts/accounts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
+import ButtonPair from "@/components/ButtonPair";
 import { confirm } from "@/components/Confirm";
-import Row from "@/components/Row";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { useServerWrite } from "@/hooks/use-server-write";
@@ -42,14 +42,13 @@ export default function PersonAccess({ person, onCode, onClose }: PersonAccessPr
     );
   }
   return (
-    <Row wrap>
+    <ButtonPair>
       <Button
         label={t(person.invited ? "person.newInvite" : "person.reset")}
         variant="secondary"
-        grow
         onPress={async () => onCode(person, await api.post<Invite>(`/users/${id}/invite`))}
       />
-      <Button label={t("person.deactivate")} variant="secondary" grow onPress={deactivate} />
-    </Row>
+      <Button label={t("person.deactivate")} variant="secondary" onPress={deactivate} />
+    </ButtonPair>
   );
 }

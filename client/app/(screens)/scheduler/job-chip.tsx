@@ -57,6 +57,8 @@ function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNo
   const startAt = Date.parse(job.plannedStart);
   const isPlaced = left !== undefined;
   const isNarrow = width !== undefined && width < NARROW;
+  // A week on a phone has no room for larger text.
+  const mostScale = isNarrow ? 1 : undefined;
   const number = t("job.number", { number: job.number });
   const start = (isPlaced ? formatTime : formatDayTime)(zone, startAt);
   const flags = job.flags.map((flag) => t(`flag.${flag.kind}`));
@@ -83,7 +85,7 @@ function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNo
         { left, top, width, height },
       ]}
     >
-      <Text size="caption" weight="semibold" lines={1} numeric>
+      <Text size="caption" weight="semibold" lines={1} maxFontSizeMultiplier={mostScale} numeric>
         {isNarrow ? start : `${start}  ${number}`}
       </Text>
 
@@ -91,6 +93,7 @@ function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNo
         size={isPlaced ? "caption" : "body"}
         weight={isPlaced ? undefined : "semibold"}
         lines={1}
+        maxFontSizeMultiplier={mostScale}
       >
         {isNarrow ? number : job.customer}
       </Text>

@@ -65,6 +65,7 @@ export function AxisHead({
                   weight="semibold"
                   align="center"
                   tone={holds(day, now) ? "brand" : undefined}
+                  maxFontSizeMultiplier={1.4}
                 >
                   {metrics.nameWidth > 0
                     ? formatDay(day.date)

@@ -10,9 +10,13 @@ import SearchInput from "@/components/Inputs/SearchInput";
 import SegmentedInput from "@/components/Inputs/SegmentedInput";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
+import { useTextScale } from "@/device/text-scale";
 import { useLayout } from "@/hooks/use-layout";
 import { useText } from "@/locales/en/scheduler";
 import type { Choices } from "./use-choices";
+
+const STRIP_WIDTH = 330;
+const SEARCH_WIDTH = 200;
 
 interface ToolbarProps {
   choices: Choices;
@@ -25,6 +29,7 @@ export default function Toolbar({
 }: ToolbarProps): ReactNode {
   const t = useText();
   const { isWide } = useLayout();
+  const textScale = Math.min(useTextScale(), 1.5);
   const [searching, setSearching] = useState(false);
   const { span, days, from } = period;
   const goTo = (day: string): void => choose({ date: day });
@@ -46,11 +51,18 @@ export default function Toolbar({
           onPress={() => goTo(plusDays(date, -days.length))}
         />
         {isWide && span === "day" ? (
-          <View style={styles.strip}>
+          <View style={{ width: STRIP_WIDTH * textScale }}>
             <WeekStrip value={date} onChange={goTo} />
           </View>
         ) : (
-          <Text size="lead" weight="semibold" align="center" grow={!isWide} heading>
+          <Text
+            size="lead"
+            weight="semibold"
+            align="center"
+            grow={!isWide}
+            heading
+            maxFontSizeMultiplier={1.4}
+          >
             {name}
           </Text>
         )}
@@ -93,7 +105,7 @@ export default function Toolbar({
           />
         )}
         {(isWide || searching) && (
-          <View style={isWide ? styles.search : styles.wholeLine}>
+          <View style={isWide ? { width: SEARCH_WIDTH * textScale } : styles.wholeLine}>
             <SearchInput label={t(`find.${kind}`)} onChange={onSearch} />
           </View>
         )}
@@ -102,8 +114,4 @@ export default function Toolbar({
   );
 }
 
-const styles = StyleSheet.create({
-  wholeLine: { width: "100%" },
-  strip: { width: 330 },
-  search: { width: 200 },
-});
+const styles = StyleSheet.create({ wholeLine: { width: "100%" } });

@@ -8,10 +8,13 @@ import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
 import { space } from "@/constants/theme";
+import { useTextScale } from "@/device/text-scale";
 import { useText } from "@/locales/en/scheduler";
 import JobChip from "./job-chip";
 
 const TRAY_WIDTH = 208;
+/** With large text the tray widens, but leaves the grid its room. */
+const MOST_GROWTH = 1.5;
 
 interface TrayProps {
   jobs: BoardJob[];
@@ -25,6 +28,7 @@ interface TrayProps {
 export default function Tray({ jobs, more, zone, beside, ref }: TrayProps): ReactNode {
   const t = useText();
   const navigation = useNavigation();
+  const width = TRAY_WIDTH * Math.min(useTextScale(), MOST_GROWTH);
   const allDrafts = (
     <Button
       label={t("tray.more")}
@@ -37,7 +41,7 @@ export default function Tray({ jobs, more, zone, beside, ref }: TrayProps): Reac
       ref={ref}
       role="region"
       aria-label={t("tray.title")}
-      style={[styles.tray, beside && styles.beside]}
+      style={[styles.tray, beside && [styles.beside, { width }]]}
     >
       <Row>
         <Text size={beside ? "lead" : "body"} weight="semibold" heading>
@@ -56,7 +60,7 @@ export default function Tray({ jobs, more, zone, beside, ref }: TrayProps): Reac
         horizontal={!beside}
         keyExtractor={(job) => job.id}
         renderItem={({ item }) => (
-          <JobChip job={item} zone={zone} width={beside ? undefined : TRAY_WIDTH} />
+          <JobChip job={item} zone={zone} width={beside ? undefined : width} />
         )}
         ListFooterComponent={more ? allDrafts : null}
         windowSize={3}
@@ -68,6 +72,6 @@ export default function Tray({ jobs, more, zone, beside, ref }: TrayProps): Reac
 
 const styles = StyleSheet.create({
   tray: { gap: space.xs },
-  beside: { width: TRAY_WIDTH, gap: space.sm },
+  beside: { gap: space.sm },
   jobs: { gap: space.sm },
 });

@@ -12,6 +12,8 @@ import { useRego } from "@/hooks/use-rego";
 import { useText as useChecklistText } from "@/locales/en/checklists";
 import { useText } from "@/locales/en/shifts";
 import type { CheckPlan } from "@/sync/operations/shift-check";
+import { defectText } from "@/utils/defect-text";
+import { dotted } from "@/utils/dotted";
 import { openQuestions } from "./check-answers";
 
 interface CheckQuestionsProps<Values extends FieldValues> {
@@ -53,9 +55,9 @@ export default function CheckQuestions<Values extends FieldValues>({
             title={t("checklist.knownDefects")}
             message={grounded ? t("checklist.willBlock") : undefined}
           >
-            {defects.map(({ id, text, note }) => (
-              <Text key={id} weight="semibold">
-                {note ? `${text}: ${note}` : text}
+            {defects.map((defect) => (
+              <Text key={defect.id} weight="semibold">
+                {dotted([defectText(defect), defect.note])}
               </Text>
             ))}
           </Notice>

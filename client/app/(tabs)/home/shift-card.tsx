@@ -41,7 +41,10 @@ export function OnShiftCard({
   return (
     <Card>
       <Row gap="md" wrap>
-        <Stack gap="xs" style={{ flexGrow: 1, flexBasis: WORDS_MIN_WIDTH * textScale }}>
+        <Stack
+          gap="xs"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: WORDS_MIN_WIDTH * textScale }}
+        >
           <Row gap="sm" wrap>
             <Text size="heading" weight="bold" heading>
               {regoOf(shift.vehicleId)}

@@ -11,10 +11,14 @@ import TextInput from "@/components/Inputs/TextInput";
 import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import { MINUTE } from "@tjd/core/time/units";
+import { useTextScale } from "@/device/text-scale";
 import { useNow } from "@/hooks/use-now";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/kit";
 import { formatDateAndTime, halves, joined, parseDateAndTime } from "./date-and-time";
+
+const DATE_WIDTH = 170;
+const TIME_WIDTH = 108;
 
 type DateTimeFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
   Values,
@@ -34,6 +38,7 @@ export default function DateTimeField<Values extends FieldValues, Name extends F
 }: DateTimeFieldProps<Values, Name>): ReactNode {
   const t = useText();
   const { zone } = useTimeText(chosenZone);
+  const textScale = useTextScale();
   const now = useNow(MINUTE);
   const at = Date.parse(useWatch({ control, name })) || now;
   const { value, onChange, onBlur, error, focusRef } = useParsedText(
@@ -49,7 +54,7 @@ export default function DateTimeField<Values extends FieldValues, Name extends F
   return (
     <Stack gap="xs">
       <Row align="start" wrap>
-        <View style={styles.date}>
+        <View style={[styles.date, { flexBasis: DATE_WIDTH * textScale }]}>
           <DateTextInput
             {...both}
             label={label}
@@ -60,7 +65,7 @@ export default function DateTimeField<Values extends FieldValues, Name extends F
             onChange={(text) => onChange(joined(text, time))}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, { flexBasis: TIME_WIDTH * textScale }]}>
           <TextInput
             {...both}
             kind="figures"
@@ -78,6 +83,6 @@ export default function DateTimeField<Values extends FieldValues, Name extends F
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 1, flexBasis: 108 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,6 +14,7 @@ import { useServerWrite } from "@/hooks/use-server-write";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 import { useUser } from "@/stores/session";
+import { defectText } from "@/utils/defect-text";
 
 const TONES = { cleared: "success", critical: "danger", minor: "warning" } as const;
 
@@ -27,7 +28,8 @@ export default function DefectCard({ defect, onViewShift }: DefectCardProps): Re
   const { dateTime } = useTimeText();
   const mayClear = can(useUser(), "comply");
   const clear = useServerWrite((body: DefectClearance) => api.patch(`/defects/${defect.id}`, body));
-  const { vehicleRego: rego, text, clearedAt, shiftId } = defect;
+  const { vehicleRego: rego, clearedAt, shiftId } = defect;
+  const text = defectText(defect);
   const state = clearedAt ? "cleared" : defect.critical ? "critical" : "minor";
 
   const askToClear = (): void =>

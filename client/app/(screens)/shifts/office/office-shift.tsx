@@ -35,10 +35,9 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
   const { shiftId } = route.params;
   const query = useServerData<ShiftDetail>(`/shifts/${shiftId}`, { pollMs: 15 * SECOND });
   const defects = useServerList<Defect>("/defects", { params: { shiftId } }).data ?? [];
-  const title = query.data ? t("shift.titled", { name: query.data.driverName }) : t("shift.title");
 
   return (
-    <Screen title={title} width="full" onRefresh={query.refetch}>
+    <Screen title={t("shift.title")} width="full" onRefresh={query.refetch}>
       <ServerData query={query}>
         {(shift) => (
           <>
@@ -86,7 +85,11 @@ function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
   const [isEnding, setEnding] = useState(false);
 
   return (
-    <Card variant="outlined" title={shift.vehicleRego} right={<ShiftPills shift={shift} />}>
+    <Card
+      variant="outlined"
+      title={t("blocked.who", { name: shift.driverName, rego: shift.vehicleRego })}
+      right={<ShiftPills shift={shift} />}
+    >
       <Facts
         items={[
           { label: t("shift.trailers"), value: shift.trailerIds.map(regoOf).join(", ") },
