@@ -37,6 +37,7 @@ test("acceptance 9", async ({ open, firm }) => {
   await inspect(page, "induction-overview");
   await button(page, "Start induction").click();
   await button(page, "Next").click();
+  await expect(page.getByRole("radiogroup")).toHaveCount(20);
   for (const [place, question] of (await page.getByRole("radiogroup").all()).entries()) {
     await question.getByRole("radio", { name: place < 17 ? "Yes" : "No" }).click();
   }

@@ -1,12 +1,18 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { fromRoot } from "../../scripts/lib/paths.js";
 import { SIZES } from "./browser";
+
+const AXE = readFileSync(fromRoot("node_modules/axe-core/axe.min.js"), "utf8");
 
 /** Fails on any serious or critical accessibility finding in what the page is showing. */
 async function expectAccessible(page: Page): Promise<void> {
+  // The builder would send the page over a megabyte of script, twice, for every check.
+  if (!(await page.evaluate("'axe' in window"))) await page.evaluate(AXE);
   // Legacy mode checks in place, without opening a second page.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource: "undefined" })
     .setLegacyMode()
     .options({ resultTypes: ["violations"], iframes: false })
     .analyze();

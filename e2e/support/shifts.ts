@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 interface ShiftCheck {
   /** Leave it out to keep the vehicle that the app offers. */
@@ -8,11 +8,12 @@ interface ShiftCheck {
   failing?: RegExp;
 }
 
+const itemsOn = (page: Page): Locator =>
+  page.getByRole("radiogroup").filter({ has: page.getByRole("radio", { name: "N/A" }) });
+
 /** Answers every item that the page is showing. */
 export async function answerItems(page: Page, failing?: RegExp): Promise<void> {
-  const items = page
-    .getByRole("radiogroup")
-    .filter({ has: page.getByRole("radio", { name: "N/A" }) });
+  const items = itemsOn(page);
   await items.first().waitFor();
   for (const item of await items.all()) {
     const fails = failing?.test((await item.getAttribute("aria-label")) ?? "");
@@ -25,6 +26,9 @@ export async function fillShiftChecklist(page: Page, check: ShiftCheck = {}): Pr
   const { rego, odometer = "120,050", failing } = check;
   if (rego) await page.getByRole("combobox", { name: "Vehicle" }).selectOption({ label: rego });
   await page.getByRole("textbox", { name: /^Odometer/ }).fill(odometer);
+  // All but the first item are drawn a moment later.
+  const progress = await page.getByText(/^\d+ of \d+ answered/).innerText();
+  await expect(itemsOn(page)).toHaveCount(Number(/of (\d+)/.exec(progress)![1]));
   await answerItems(page, failing);
 }
 
