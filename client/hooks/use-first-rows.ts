@@ -3,8 +3,11 @@ import { useState } from "react";
 const ROWS_AT_A_TIME = 50;
 
 /** Pages a list that is held whole, as props for `Table`: drawing hundreds of rows is slow. */
-export function useFirstRows<Row>(all: Row[]): { rows: Row[]; onMore?: () => void } {
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  const onMore = shown < all.length ? () => setShown(shown + ROWS_AT_A_TIME) : undefined;
+export function useFirstRows<Row>(
+  all: Row[],
+  atATime = ROWS_AT_A_TIME,
+): { rows: Row[]; onMore?: () => void } {
+  const [shown, setShown] = useState(atATime);
+  const onMore = shown < all.length ? () => setShown(shown + atATime) : undefined;
   return { rows: all.slice(0, shown), onMore };
 }

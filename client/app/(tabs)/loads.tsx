@@ -9,10 +9,14 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
 import QueuedLoadCard from "@/components/WaitingLoads/QueuedLoadCard";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useLoadCounts, useLoadQueue } from "@/hooks/use-load-queue";
+import { moreOf } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/loads-office";
 
 const CARD_MIN_WIDTH = 380;
+/** Each card fetches its photos. */
+const CARDS_AT_A_TIME = 12;
 const LISTS = ["waiting", "review"] as const;
 
 export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
@@ -20,6 +24,8 @@ export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
   const navigation = useNavigation();
   const list = route.params?.list === "review" ? "review" : "waiting";
   const queue = useLoadQueue(list);
+  const cards = useFirstRows(queue.data ?? [], CARDS_AT_A_TIME);
+  const onMore = cards.onMore ?? moreOf(queue);
   const counts = useLoadCounts();
 
   return (
@@ -52,16 +58,12 @@ export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
             <>
               {list === "review" ? <Text tone="muted">{t("reviewHint")}</Text> : null}
               <Grid minWidth={CARD_MIN_WIDTH}>
-                {loads.map((load) => (
+                {cards.rows.map((load) => (
                   <QueuedLoadCard key={load.id} load={load} />
                 ))}
               </Grid>
-              {queue.hasNextPage ? (
-                <Button
-                  label={t("more")}
-                  variant="secondary"
-                  onPress={() => queue.fetchNextPage()}
-                />
+              {onMore ? (
+                <Button label={t("more")} variant="secondary" onPress={() => onMore()} />
               ) : null}
             </>
           )

@@ -1,19 +1,24 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import AlertRow from "@/components/AlertRow";
+import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import { useOwnAlerts } from "@/hooks/use-alerts";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useText } from "@/locales/en/alerts";
 import { syncNow } from "@/stores/outbox";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { useUser } from "@/stores/session";
 
+const ALERTS_AT_A_TIME = 12;
+
 export default function DriverAlerts(): ReactElement {
   const t = useText();
   const { id: userId } = useUser();
   const { alerts } = useOwnAlerts();
+  const { rows, onMore } = useFirstRows(alerts, ALERTS_AT_A_TIME);
   const isFocused = useIsFocused();
   // Opening the list clears the bell, but what was new stays marked for this visit.
   const [seenBefore] = useState(usePreferences(userId).alertsSeenTo ?? "");
@@ -32,9 +37,12 @@ export default function DriverAlerts(): ReactElement {
         <EmptyState art="done" title={t("noneTitle")} message={t("noneForDriver")} />
       )}
       <Stack gap="none">
-        {alerts.map((alert) => (
+        {rows.map((alert) => (
           <AlertRow key={alert.id} alert={alert} unread={alert.createdAt > seenBefore} />
         ))}
+        {onMore && (
+          <Button label={t("older")} variant="quiet" icon="expand-more" onPress={onMore} />
+        )}
       </Stack>
     </Screen>
   );
