@@ -43,6 +43,27 @@ test("acceptance 3: a critical fail blocks the shift and alerts the office", asy
   await expect(office.getByRole("main").getByText(alert)).toBeVisible();
 });
 
+test("a checklist submitted before all of its items are drawn still needs them all", async ({
+  open,
+  firm,
+}) => {
+  await addVehicle(firm.admin);
+  const driver = await open(firm.driver, "/home", await allowTracking(firm.driver));
+  const drawFrames = await driver.evaluateHandle(() => {
+    const [real, held] = [requestAnimationFrame, []];
+    window.requestAnimationFrame = (draw) => -held.push(draw);
+    return () => held.forEach((draw) => (window.requestAnimationFrame = real)(draw));
+  });
+  await button(driver, "Start shift").click();
+  await driver.getByRole("textbox", { name: /^Odometer/ }).fill("120,050");
+  await expect(driver.getByRole("radio", { name: "Pass" })).toHaveCount(1);
+  await driver.getByRole("radio", { name: "Pass" }).click();
+  await button(driver, "Submit checklist").click();
+  await drawFrames.evaluate((draw) => draw());
+  await expect(driver.getByText("Choose Pass, Fail or N/A")).toHaveCount(7);
+  expect(await firm.dispatcher.list("/shifts")).toEqual([]);
+});
+
 test("a critical defect is overridden for one shift, and blocks the next driver until it is cleared", async ({
   open,
   firm,

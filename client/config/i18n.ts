@@ -65,13 +65,11 @@ interface FeatureText<S> {
 export function defineText<const S extends Strings>(namespace: string, strings: S): FeatureText<S> {
   i18n.addResourceBundle(LANGUAGE, namespace, strings);
   const translate = i18n.getFixedT(null, namespace);
-  // Most strings take no values, and looking them up was a twentieth of each tap's work.
-  const plain = new Map<string, string>();
-  i18n.on("languageChanged", () => plain.clear());
+  // i18next's whole lookup was a tenth of each tap's work, and only plurals and fallbacks need it.
   const t = ((key: string, values?: Record<string, string | number>) => {
-    if (values) return translate(key, values);
-    if (!plain.has(key)) plain.set(key, translate(key));
-    return plain.get(key);
+    const text: unknown = i18n.getResource(i18n.language, namespace, key);
+    if (typeof text !== "string") return translate(key, values);
+    return values ? i18n.services.interpolator.interpolate(text, values, i18n.language, {}) : text;
   }) as Translate<S>;
   return {
     useText() {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { records } from "@/device/storage";
 import { reportFault } from "@/stores/engine";
@@ -61,12 +61,14 @@ export function useDraft<Values extends FieldValues, Context, Output>(
     };
   }, [key, getValues, reset, subscribe]);
 
+  const clear = useCallback(async () => {
+    unsaved.current = null;
+    await withLock(key, () => records.remove([key])).catch(reportFault);
+  }, [key]);
+
   return {
     ready: loaded.key === key,
     restored: loaded.key === key && loaded.restored,
-    async clear() {
-      unsaved.current = null;
-      await withLock(key, () => records.remove([key])).catch(reportFault);
-    },
+    clear,
   };
 }

@@ -7,6 +7,8 @@ export interface ServerDataOptions {
   params?: QueryParams;
   /** A minute unless given; false for data that does not change. */
   pollMs?: number | false;
+  /** How long an answer serves a screen that opens, without being asked for again. */
+  freshMs?: number;
 }
 
 /** Sheets are drawn outside any screen, and count as in view. */
@@ -28,8 +30,8 @@ function useInView(): boolean {
 /** Query options that poll only while the screen is in view, and fetch again when it returns. */
 export function usePolling(
   path: string | null,
-  { pollMs = MINUTE }: ServerDataOptions,
-): { enabled: boolean; refetchInterval: number | false } {
+  { pollMs = MINUTE, freshMs = 0 }: ServerDataOptions,
+): { enabled: boolean; refetchInterval: number | false; staleTime: number } {
   const inView = useInView();
-  return { enabled: path !== null && inView, refetchInterval: pollMs };
+  return { enabled: path !== null && inView, refetchInterval: pollMs, staleTime: freshMs };
 }

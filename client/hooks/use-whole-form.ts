@@ -1,15 +1,15 @@
 import { useEffect, useState } from "react";
-import { useIsPainted } from "./use-is-painted";
+import { useAfterPaint } from "./use-after-paint";
 
 interface WholeForm {
   /** False in the first frame, when a long form draws only the fields at its top. */
   isWhole: boolean;
   /** Holds a submit back until every field has mounted: one that has not is not validated. */
-  onceWhole(submit: () => Promise<void>): () => Promise<void>;
+  onceWhole(submit: () => Promise<void>): Promise<void>;
 }
 
 export function useWholeForm(): WholeForm {
-  const isWhole = useIsPainted();
+  const isWhole = useAfterPaint(true, false);
   const [mounting] = useState(() => {
     let finish!: () => void;
     const finished = new Promise<void>((resolve) => (finish = resolve));
@@ -19,5 +19,5 @@ export function useWholeForm(): WholeForm {
   useEffect(() => {
     if (isWhole) mounting.finish();
   }, [isWhole, mounting]);
-  return { isWhole, onceWhole: (submit) => () => mounting.finished.then(submit) };
+  return { isWhole, onceWhole: (submit) => mounting.finished.then(submit) };
 }

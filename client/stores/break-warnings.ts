@@ -1,4 +1,5 @@
 import { describeNotice } from "@tjd/core/fatigue/explain";
+import type { ReadLog } from "@tjd/core/fatigue/log";
 import { countdownsSince, noticeKey, noticesOf, type Notice } from "@tjd/core/fatigue/warnings";
 import { MINUTE } from "@tjd/core/time/units";
 import { AppState } from "react-native";
@@ -86,7 +87,12 @@ export async function allowBreakWarnings(): Promise<void> {
 }
 
 export function startBreakWarnings(): void {
-  onWorksetChange(() => void checkBreakWarnings());
+  let checked: ReadLog | null | undefined;
+  onWorksetChange((workset) => {
+    const log = workset && fatigueLogOf(workset);
+    if (log !== checked) void checkBreakWarnings();
+    checked = log;
+  });
   AppState.addEventListener("change", (state) => {
     if (state === "active") readPermission().catch(reportFault);
   });

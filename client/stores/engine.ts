@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { can } from "@tjd/core/access/roles";
 import { create } from "zustand";
 import { apiFor } from "@/config/api";
@@ -88,6 +89,7 @@ export async function openEngine(userId: string): Promise<void> {
     newId,
     random: Math.random,
     wakeIn,
+    keepUnchanged: replaceEqualDeep,
     // An answer that arrives after a sign-out must not show on the next person's screens.
     onState: (state) => open?.engine === engine && useSyncState.setState(state),
     onProgress: showProgress,

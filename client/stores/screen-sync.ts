@@ -5,13 +5,13 @@ import { useStoreWithEqualityFn } from "zustand/traditional";
 import type { SyncState } from "@/sync/engine";
 import { useSyncState } from "./engine";
 
-/** Long enough for a save, its sending and the pull after it to be drawn as one. */
+/** A covered screen waits for this much quiet, so a save, its sending and the pull draw as one. */
 const COVERED_LAG_MS = 1_000;
 
 /** The engine's state as one screen shows it. */
 interface ShownSync {
   store: StoreApi<SyncState>;
-  /** Runs a save that ends by leaving the screen, without drawing the screen again on the way. */
+  /** Runs a save that may end by leaving the screen, without drawing the screen again on the way. */
   whileLeaving(save: () => Promise<void>): Promise<void>;
 }
 
@@ -29,13 +29,13 @@ export function createScreenSync(isInView: () => boolean): ScreenSync {
 
   function catchUp(): void {
     clearTimeout(timer);
-    timer = undefined;
     store.setState(useSyncState.getState(), true);
   }
 
   function onChange(): void {
-    if (isInView() && !isLeaving) catchUp();
-    else timer ??= setTimeout(catchUp, COVERED_LAG_MS);
+    if (isInView() && !isLeaving) return catchUp();
+    clearTimeout(timer);
+    timer = setTimeout(catchUp, COVERED_LAG_MS);
   }
 
   return {

@@ -20,7 +20,7 @@ import { createUploader } from "./outbox/uploader";
 import type { FileSource, WithLock } from "./ports";
 import type { Records } from "./records";
 import type { OperationRegistry } from "./registry";
-import { createReplay } from "./replay";
+import { createReplay, type KeepUnchanged } from "./replay";
 import { createSnapshot } from "./snapshot";
 import type { StoredFile } from "./stored-file";
 
@@ -54,6 +54,7 @@ interface EnginePorts {
   newId(): string;
   random(): number;
   wakeIn(delayMs: number): void;
+  keepUnchanged?: KeepUnchanged;
   onState(state: SyncState): void;
   onProgress(key: string, fraction: number | null): void;
   onFault(error: unknown): void;
@@ -74,7 +75,7 @@ export interface SyncEngine {
 /** One user's offline work. It keeps no timers and no state that a restart would lose. */
 export function createSyncEngine(ports: EnginePorts): SyncEngine {
   const { operations } = ports;
-  const replay = createReplay(operations, ports.onFault);
+  const replay = createReplay(operations, ports.onFault, ports.keepUnchanged);
   const snapshot = createSnapshot(ports);
   const queue = createQueue({ ...ports, onChange: publish, onReload: snapshot.load });
   const retries = createRetries({ ...ports, queue, onChange: publish });

@@ -3,6 +3,9 @@ import type { Workset } from "./operation";
 import type { OutboxItem } from "./outbox/item";
 import type { OperationRegistry } from "./registry";
 
+/** Gives the equal of `after` that reuses the parts of `before`, so they are not drawn again. */
+export type KeepUnchanged = (before: Workset | undefined, after: Workset) => Workset;
+
 /** `added` says that the items are those of the last call, and this one. */
 type Replay = (
   own: OwnWork,
@@ -18,6 +21,7 @@ type Replay = (
 export function createReplay(
   operations: OperationRegistry,
   onFault: (error: unknown) => void,
+  keepUnchanged: KeepUnchanged = (_, after) => after,
 ): Replay {
   let last: { own: OwnWork; firm: Firm; played: OutboxItem[]; workset: Workset } | undefined;
 
@@ -42,7 +46,8 @@ export function createReplay(
     const start = same?.played.every((item, index) => item.id === played[index]?.id)
       ? same
       : { played: [], workset: { ...own, ...firm } };
-    const workset = played.slice(start.played.length).reduce(play, start.workset);
+    const replayed = played.slice(start.played.length).reduce(play, start.workset);
+    const workset = keepUnchanged(last?.workset, replayed);
     last = { own, firm, played, workset };
     return workset;
   };

@@ -15,6 +15,7 @@ const itemsOn = (page: Page): Locator =>
 export async function answerItems(page: Page, failing?: RegExp): Promise<void> {
   const items = itemsOn(page);
   await items.first().waitFor();
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor({ state: "hidden" });
   for (const item of await items.all()) {
     const fails = failing?.test((await item.getAttribute("aria-label")) ?? "");
     await item.getByRole("radio", { name: fails ? "Fail" : "Pass" }).click();

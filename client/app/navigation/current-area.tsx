@@ -1,9 +1,9 @@
 import type { User } from "@tjd/core/contracts/accounts";
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from "react";
-import { create } from "zustand";
+import { useSyncExternalStore, type ComponentType, type ReactElement } from "react";
 import SignedOutArea from "@/app/areas/signed-out";
 import { currentPath, onPathChange, replacePath } from "@/device/address";
-import { usePreferences, type Area } from "@/stores/preferences";
+import { useChunk } from "@/hooks/use-chunk";
+import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { areaFor, isJoiningPath } from "./area-choice";
 import Opening from "./opening";
@@ -14,15 +14,6 @@ const IMPORTS = {
   office: () => import("@/app/areas/office"),
 };
 
-// Not `React.lazy`: React holds a suspended area back for 300 ms, and then shows it even if Back
-// has left it meanwhile.
-const useAreas = create<Partial<Record<Area, ReactElement>>>(() => ({}));
-
-async function load(area: Area): Promise<void> {
-  const { default: Screens } = await IMPORTS[area]();
-  useAreas.setState({ [area]: <Screens /> });
-}
-
 // The next person to sign in starts at their own home, not on the last person's screen.
 useSession.subscribe(({ status }, before) => {
   const signedOut = status === "signedOut" && before.status === "signedIn";
@@ -32,11 +23,9 @@ useSession.subscribe(({ status }, before) => {
 function SignedInArea({ user, isOpen }: { user: User; isOpen: boolean }): ReactElement {
   const last = usePreferences(user.id).area;
   const area = useSyncExternalStore(onPathChange, () => areaFor(user, currentPath(), last));
-  const screens = useAreas((loaded) => loaded[area]);
-  const [fault, setFault] = useState<unknown>();
-  useEffect(() => void load(area).catch(setFault), [area]);
-  if (!screens && fault && isOpen) throw fault;
-  return screens && isOpen ? screens : <Opening />;
+  const { chunk, fault } = useChunk<{ default: ComponentType }>(IMPORTS[area]);
+  if (fault && isOpen) throw fault;
+  return chunk && isOpen ? <chunk.default /> : <Opening />;
 }
 
 /** While a stored sign-in is being checked, its area downloads but does not show. */

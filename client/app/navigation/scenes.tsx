@@ -1,5 +1,6 @@
 import type { NavigationState } from "@react-navigation/native";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { afterPaint } from "@/utils/after-paint";
 
 interface SceneProps {
   isInView: boolean;
@@ -30,11 +31,15 @@ interface ScenesProps {
  * unused, and throw a covered screen's layout away; `index.html` has the styles that keep it.
  */
 export default function Scenes({ state, descriptors }: ScenesProps): ReactElement {
+  // A screen that has closed stays, covered, until the one beneath it has been painted.
+  const [painted, setPainted] = useState({ state, descriptors });
+  useEffect(() => afterPaint(() => setPainted({ state, descriptors })), [state, descriptors]);
+  const closing = painted.state.routes.slice(1).filter(({ key }) => !descriptors[key]);
   return (
     <div className="box scenes">
-      {state.routes.map(({ key }, index) => (
+      {[...state.routes, ...closing].map(({ key }, index) => (
         <Scene key={key} isInView={index === state.index} isLazy={state.type === "tab"}>
-          {descriptors[key]!.render()}
+          {(descriptors[key] ?? painted.descriptors[key])!.render()}
         </Scene>
       ))}
     </div>

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useIsPainted } from "@/hooks/use-is-painted";
+import { useAfterPaint } from "@/hooks/use-after-paint";
 
 /**
- * The lower part of a long page. It mounts just after the top is painted, so the page opens sooner.
+ * The lower part of a long page. It mounts and changes just after the top has been painted.
  * A form needs `useWholeForm` instead, as a field that has not mounted is not validated.
  */
 export default function BelowFold({ children }: { children: ReactNode }): ReactNode {
-  return useIsPainted() && children;
+  return useAfterPaint(children, null);
 }

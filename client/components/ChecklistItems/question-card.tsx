@@ -1,24 +1,15 @@
-import {
-  ANSWER_RESULTS,
-  answerFault,
-  type AnswerFault,
-  type Question,
-} from "@tjd/core/checklists/answers";
+import { answerFault, type AnswerFault, type Question } from "@tjd/core/checklists/answers";
 import { parseNote } from "@tjd/core/fields/text";
-import { memo, useState, type ReactElement } from "react";
+import { memo, useReducer, type ReactElement } from "react";
 import { get, useController, useWatch, type Control, type FieldValues } from "react-hook-form";
 import { shallow } from "zustand/shallow";
 import Card from "@/components/Card";
 import Field from "@/components/Form/Field";
-import IconButton from "@/components/IconButton";
-import SegmentedInput from "@/components/Inputs/SegmentedInput";
 import PhotoField from "@/components/PhotoField";
-import Row from "@/components/Row";
-import Stack from "@/components/Stack";
-import Text from "@/components/Text";
 import { useText } from "@/locales/en/checklists";
 import { keysOf } from "@/sync/stored-file";
 import type { AnswerDraft } from "./drafts";
+import Prompt from "./prompt";
 
 interface QuestionCardProps {
   control: Control<FieldValues>;
@@ -29,7 +20,7 @@ interface QuestionCardProps {
 /** A pass takes one tap. The note and photos open only when they are wanted. */
 function QuestionCard({ control, path, question }: QuestionCardProps): ReactElement {
   const t = useText();
-  const [askedForDetail, setAskedForDetail] = useState(false);
+  const [askedForDetail, toggleDetail] = useReducer((asked: boolean) => !asked, false);
   const draft: AnswerDraft = useWatch({ control, name: path }) ?? {};
 
   const message = (fault: AnswerFault) => (_value: unknown, values: FieldValues) => {
@@ -52,39 +43,14 @@ function QuestionCard({ control, path, question }: QuestionCardProps): ReactElem
 
   return (
     <Card tone={failed ? "danger" : undefined}>
-      <Stack gap="xs">
-        <Text size="lead" weight="semibold">
-          {question.text}
-        </Text>
-        {question.help ? <Text tone="muted">{question.help}</Text> : null}
-        {question.critical && (
-          <Text size="caption" weight="semibold" tone="muted">
-            {t("critical")}
-          </Text>
-        )}
-      </Stack>
-      <Row gap="sm" align="start">
-        <Stack grow>
-          <SegmentedInput
-            focusRef={field.ref}
-            label={question.text}
-            hideLabel
-            value={field.value ?? null}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            options={ANSWER_RESULTS.map((value) => ({
-              value,
-              label: t(`result.${value}`),
-              tone: value === "fail" ? "danger" : undefined,
-            }))}
-          />
-        </Stack>
-        <IconButton
-          icon="add-a-photo"
-          label={t("addDetail", { item: question.text })}
-          onPress={() => setAskedForDetail(!askedForDetail)}
-        />
-      </Row>
+      <Prompt
+        question={question}
+        value={field.value ?? null}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+        focusRef={field.ref}
+        onDetail={toggleDetail}
+      />
       {showsNote && (
         <Field
           control={control}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon, { type IconName } from "@/components/Icon";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -36,11 +37,11 @@ export default function FeedRow({
   return (
     <Surface onPress={onPress} style={[styles.row, unread && styles.unread]}>
       {icon && (
-        <View style={body || time || children ? styles.onFirstLine : undefined}>
+        <Box style={body || time || children ? styles.onFirstLine : undefined}>
           <Icon name={icon} tone={tone} />
-        </View>
+        </Box>
       )}
-      <View style={styles.content}>
+      <Box style={styles.content}>
         <Stack gap="xs" style={[styles.words, { flexBasis }]}>
           <SurfaceTitle onPress={onPress}>
             <Text size="lead" weight={unread ? "semibold" : "medium"}>
@@ -56,7 +57,7 @@ export default function FeedRow({
           {children}
         </Stack>
         {right}
-      </View>
+      </Box>
       {onPress && !right && <Icon name="chevron-right" tone="muted" />}
     </Surface>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import { isPdf, type ShownFile } from "@/components/FileViewer/shown-file";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
@@ -59,7 +60,7 @@ export default function Thumb({ file, label, size, onPress }: ThumbProps): React
   const note = sending ? t("sending", { percent: Math.round(progress * 100) }) : warning;
 
   return (
-    <View style={[styles.cell, styles[size]]}>
+    <Box style={[styles.cell, styles[size]]}>
       <Touchable
         aria-label={warning ? `${label}. ${warning}` : label}
         onPress={onPress}
@@ -76,7 +77,7 @@ export default function Thumb({ file, label, size, onPress }: ThumbProps): React
           {note}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -23,7 +23,7 @@ export default function JobHeading({ job, forOffice }: JobHeadingProps): ReactEl
   return (
     <Stack gap="md">
       <Row justify="between" wrap>
-        <Text size="display" heading>
+        <Text size="title" heading>
           {job.customer}
         </Text>
         <JobStatusPill status={job.status} />

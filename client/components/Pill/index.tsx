@@ -4,6 +4,7 @@ import Box from "@/components/Box";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import { radius, space, tones, type Tone } from "@/constants/theme";
+import { styleTable } from "@/utils/style-table";
 
 export interface PillProps {
   label: string;
@@ -15,7 +16,7 @@ export default function Pill({ label, tone = "neutral", icon }: PillProps): Reac
   return (
     // The outer row keeps the pill to its label's width, in a column as in a row.
     <Box style={styles.holder}>
-      <Box style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+      <Box style={[styles.pill, fills[tone]]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text size="caption" weight="semibold" tone={tone}>
           {label}
@@ -25,6 +26,7 @@ export default function Pill({ label, tone = "neutral", icon }: PillProps): Reac
   );
 }
 
+const fills = styleTable(tones, ({ fill }) => ({ backgroundColor: fill }));
 const styles = StyleSheet.create({
   holder: { flexDirection: "row", maxWidth: "100%" },
   pill: {

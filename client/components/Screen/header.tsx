@@ -60,7 +60,7 @@ export default function Header({ title, centred, left, right, onBack }: HeaderPr
           {left}
         </Row>
       </Row>
-      <Text size="bar" heading={1} align="center" lines={2}>
+      <Text size="bar" heading={1} align="center" lines={2} maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       <Row justify="end" style={styles.side}>

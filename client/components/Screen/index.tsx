@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Box from "@/components/Box";
 import BreakWarningStrip from "@/components/BreakWarningStrip";
@@ -10,6 +10,9 @@ import SyncBanner from "@/components/SyncBanner";
 import { color, maxWidth, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/use-layout";
 import Header from "./header";
+import Page from "./page";
+import Scroller from "./scroller";
+import type { PageScroll } from "./scroller-props";
 
 interface ScreenProps {
   title: string;
@@ -26,7 +29,7 @@ interface ScreenProps {
   scroll?: boolean;
   /** Holds the page still, as while a finger draws on it. */
   scrollEnabled?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<PageScroll>;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
@@ -49,12 +52,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const { isWide, gutter } = useLayout();
   const isAboveTabBar = useNavigation().getState()?.type === "tab" && !isWide;
-  const [refreshing, setRefreshing] = useState(false);
 
-  const refresh = (): void => {
-    setRefreshing(true);
-    void Promise.allSettled([onRefresh?.()]).then(() => setRefreshing(false));
-  };
   const button = action && <Button {...action} />;
   const column = [
     styles.column,
@@ -70,7 +68,7 @@ export default function Screen({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <Page style={styles.page}>
       <Box style={[styles.fill, safeArea]}>
         <Header
           centred={width === "narrow"}
@@ -89,17 +87,14 @@ export default function Screen({
           <BreakWarningStrip />
           <SyncBanner />
           {scroll ? (
-            <ScrollView
+            <Scroller
               ref={scrollRef}
-              scrollEnabled={scrollEnabled}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={
-                onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />
-              }
-              contentContainerStyle={[column, styles.content]}
+              enabled={scrollEnabled}
+              onRefresh={onRefresh}
+              contentStyle={[column, styles.content]}
             >
               {children}
-            </ScrollView>
+            </Scroller>
           ) : (
             <Box style={[column, styles.fixed]}>{children}</Box>
           )}
@@ -120,7 +115,7 @@ export default function Screen({
           ) : null}
         </Box>
       </Box>
-    </KeyboardAvoidingView>
+    </Page>
   );
 }
 

@@ -4,7 +4,7 @@ import Box from "@/components/Box";
 import Gradient from "@/components/Gradient";
 import Stack from "@/components/Stack";
 import { color, radius } from "@/constants/theme";
-import { useIsPainted } from "@/hooks/use-is-painted";
+import { useAfterPaint } from "@/hooks/use-after-paint";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { useText } from "@/locales/en/kit";
 import Sweep from "./sweep";
@@ -20,7 +20,7 @@ export default function Skeleton({ count = 3, height = 88 }: SkeletonProps): Rea
   const t = useText();
   const isStill = useReducedMotion();
   // Most waits are over within a frame.
-  const shimmers = useIsPainted() && !isStill;
+  const shimmers = useAfterPaint(true, false) && !isStill;
   return (
     <Stack accessible role="progressbar" aria-label={t("loading")}>
       {Array.from({ length: count }, (_, index) => (

@@ -60,7 +60,7 @@ const aligned = StyleSheet.create({
 });
 const styles = StyleSheet.create({
   ...typeScale,
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   ink: { color: inkOf(undefined) },
   numeric: { fontVariant: ["tabular-nums"] },
   grow: { flex: 1 },

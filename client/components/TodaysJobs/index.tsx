@@ -9,7 +9,7 @@ import { useOwnOffice } from "@/hooks/use-own-office";
 import { useRun } from "@/hooks/use-run";
 import { useText } from "@/locales/en/jobs";
 
-const FIRST_CARDS = 4;
+const FIRST_CARDS = 2;
 
 /** A step of one job, or a break, leaves the other cards as they are. */
 const RunCard = memo(function RunCard(props: Omit<JobCardProps, "onPress">): ReactElement {
@@ -46,15 +46,15 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
           />
         )}
       </Section>
-      {children}
-      {finishedToday.length > 0 && (
-        <Section title={t("run.finished")}>{finishedToday.map((job) => card(job))}</Section>
-      )}
-      {later.length > 0 && (
-        <Section title={t("run.later")}>
-          <BelowFold>{later.map((job) => card(job))}</BelowFold>
-        </Section>
-      )}
+      <BelowFold>
+        {children}
+        {finishedToday.length > 0 && (
+          <Section title={t("run.finished")}>{finishedToday.map((job) => card(job))}</Section>
+        )}
+        {later.length > 0 && (
+          <Section title={t("run.later")}>{later.map((job) => card(job))}</Section>
+        )}
+      </BelowFold>
     </>
   );
 }

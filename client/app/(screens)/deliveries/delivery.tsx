@@ -16,6 +16,7 @@ import Skeleton from "@/components/Skeleton";
 import { toast } from "@/components/Toast";
 import { useDraft } from "@/hooks/use-draft";
 import { useDriverJob } from "@/hooks/use-driver-job";
+import { useWholeForm } from "@/hooks/use-whole-form";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
@@ -33,6 +34,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   const job = useDriverJob(jobId);
   const form = useForm<ProofValues>({ defaultValues: BLANK_PROOF });
   const draft = useDraft(`proof:${jobId}`, form);
+  const { isWhole, onceWhole } = useWholeForm();
   const whileLeaving = useWhileLeaving();
   const [signing, setSigning] = useState(false);
   const signatureSaved = useRef<Promise<void>>(null);
@@ -87,7 +89,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
           label={t(isGated ? "proof.anyway" : "proof.submit")}
           size="large"
           disabled={!draft.ready}
-          onPress={submit}
+          onPress={() => onceWhole(submit)}
         />
       }
     >
@@ -95,7 +97,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       {isGated && <Notice tone="warning" title={gate.reason} message={t("proof.kept")} />}
       {draft.restored && <Notice tone="info" message={t("proof.restored")} />}
       {draft.ready ? (
-        <ProofFields control={form.control} expected={expected}>
+        <ProofFields control={form.control} expected={expected} onlyTop={!isWhole}>
           <Controller
             control={form.control}
             name="signature"
@@ -113,7 +115,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       ) : (
         <Skeleton count={2} />
       )}
-      {gate === null && (
+      {gate === null && isWhole && (
         <Button
           label={t("failure.title")}
           icon="report-problem"

@@ -5,6 +5,7 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import { saveDownload } from "@/device/sharing";
+import { useMapKey } from "@/hooks/use-map-key";
 import { useServerData } from "@/hooks/use-server-data";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/gps";
@@ -18,6 +19,8 @@ export default function Trail({ route }: ScreenProps<"Trail">): ReactNode {
   const page = useRef<ScrollView>(null);
   const path = `/shifts/${encodeURIComponent(route.params.shiftId)}/trail`;
   const query = useServerData<TrailData>(path, { pollMs: POLL_MS });
+  // Asked for beside the trail, so that the map is not drawn a second time when it answers.
+  useMapKey();
   const shift = query.data?.shift;
 
   const exportCsv = shift && {

@@ -24,6 +24,7 @@ import { lastPosition } from "@/stores/position";
 import { useDraft } from "@/hooks/use-draft";
 import { useText } from "@/locales/en/loads";
 import { enqueue } from "@/stores/outbox";
+import { useWhileLeaving } from "@/stores/screen-sync";
 import { useWorkset } from "@/stores/workset";
 import {
   authorityOf,
@@ -68,6 +69,7 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
   const draft = useDraft(`load:${job.id}:${previous?.id ?? "first"}`, form);
   const { control } = form;
   const { isWhole, onceWhole } = useWholeForm();
+  const whileLeaving = useWhileLeaving();
   const setting = settingOf(workset, job, now());
   const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
 
@@ -82,7 +84,8 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
     });
     const changes = changesReported(previous, payload.check);
     if (isRefusal(changes)) throw new Error(changes.reason);
-    await enqueue(submitLoadCheck, payload, t("form.outbox", { number: job.number }));
+    const label = t("form.outbox", { number: job.number });
+    await whileLeaving(() => enqueue(submitLoadCheck, payload, label));
     await draft.clear();
   });
 
@@ -95,7 +98,7 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
           label={t(isUnattended ? "form.submit" : "form.send")}
           size="large"
           disabled={!draft.ready}
-          onPress={onceWhole(submit)}
+          onPress={() => onceWhole(submit)}
         />
       }
     >

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isPowered } from "@tjd/core/vehicles/types";
-import { useState, type ReactElement } from "react";
-import { useController, useForm, useWatch } from "react-hook-form";
+import { memo, useState, type ReactElement } from "react";
+import { useController, useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import Button from "@/components/Button";
 import Select from "@/components/Form/Select";
 import Notice from "@/components/Notice";
@@ -10,6 +10,7 @@ import RestDeclaration from "@/components/RestDeclaration";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ShiftBlocks from "@/components/ShiftBlocks";
+import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
 import { toast } from "@/components/Toast";
 import { now, nowIso } from "@/device/clock";
@@ -33,7 +34,12 @@ import { useCheckDraft } from "./use-check-draft";
 import { useUnitOptions } from "./use-unit-options";
 import WorkStart from "./work-start";
 
-export default function StartForm(): ReactElement {
+interface FormProps {
+  form: UseFormReturn<StartValues>;
+  clearDraft: () => Promise<void>;
+}
+
+const Form = memo(function Form({ form, clearDraft }: FormProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const regoOf = useRego();
@@ -41,12 +47,9 @@ export default function StartForm(): ReactElement {
   const vehicles = useUnitOptions(isPowered);
   const current = useCurrentShift();
 
-  const [blank] = useState(() => blankStart(workset, now()));
-  const form = useForm<StartValues>({ defaultValues: blank });
   const { control } = form;
   const { isWhole, onceWhole } = useWholeForm();
   const whileLeaving = useWhileLeaving();
-  const draft = useCheckDraft("shift-checklist", form, blank);
   const vehicleId = useWatch({ control, name: "vehicleId" });
   const trailers = useController({ control, name: "trailerIds" }).field;
   const plan = vehicleId ? planStart(workset, vehicleId, trailers.value) : null;
@@ -76,10 +79,10 @@ export default function StartForm(): ReactElement {
     );
     if (check.blocks.length === 0) toast.success(t("checklist.started"));
     navigation.goBack();
-    await draft.clear();
+    await clearDraft();
   }
 
-  const submit = onceWhole(form.handleSubmit((values) => whileLeaving(() => start(values))));
+  const submit = form.handleSubmit((values) => whileLeaving(() => start(values)));
 
   return (
     <Screen
@@ -88,7 +91,7 @@ export default function StartForm(): ReactElement {
       footer={
         <>
           {plan && <CheckProgress control={control} plan={plan} />}
-          <Button size="large" label={t("checklist.submit")} onPress={submit} />
+          <Button size="large" label={t("checklist.submit")} onPress={() => onceWhole(submit)} />
         </>
       }
     >
@@ -137,6 +140,16 @@ export default function StartForm(): ReactElement {
           {t("checklist.chooseVehicle")}
         </Text>
       )}
+      {plan && !isWhole && <Skeleton count={1} />}
     </Screen>
   );
+});
+
+/** Apart from the fields, as the form and its draft each draw their owner again as they start. */
+export default function StartForm(): ReactElement {
+  const workset = useWorkset((whole) => whole);
+  const [blank] = useState(() => blankStart(workset, now()));
+  const form = useForm<StartValues>({ defaultValues: blank });
+  const draft = useCheckDraft("shift-checklist", form, blank);
+  return <Form form={form} clearDraft={draft.clear} />;
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { OwnShift } from "@tjd/core/contracts/shifts";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import AlertBell from "@/components/AlertBell";
 import BreakButton from "@/components/BreakButton";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
 import DocumentWarnings from "@/components/DocumentWarnings";
-import EndShiftSheet from "@/components/EndShiftSheet";
 import FatigueGauge from "@/components/FatigueGauge";
 import InductionReminders from "@/components/InductionReminders";
 import LocationStatus from "@/components/LocationStatus";
@@ -21,6 +20,7 @@ import { useText } from "@/locales/en/shifts";
 import { syncNow } from "@/stores/outbox";
 import BlockedNotice from "./blocked-notice";
 import DutyToggle from "./duty-toggle";
+import Ending, { type OpenEnding } from "./ending";
 import { OffShiftCard, OnShiftCard } from "./shift-card";
 import ShiftWarnings from "./shift-warnings";
 import Shortcuts from "./shortcuts";
@@ -29,15 +29,16 @@ export default function Home(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const shift = useCurrentShift();
-  const [ending, setEnding] = useState<{ shift: OwnShift; endedEarlier?: boolean } | null>(null);
+  const ending = useRef<OpenEnding>(null);
 
   // A new or blocked shift is announced at the top, wherever the page was left.
   const scroll = useRef<ScrollView>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0 }), [shift?.checkId, shift?.status]);
 
   const start = (): void => navigation.navigate("ShiftChecklist");
-  const endNow = (): void => setEnding(shift && { shift });
-  const enterEnd = (which: OwnShift): void => setEnding({ shift: which, endedEarlier: true });
+  const endNow = (): void => void (shift && ending.current?.({ shift }));
+  const enterEnd = (which: OwnShift): void =>
+    ending.current?.({ shift: which, endedEarlier: true });
 
   return (
     <Screen
@@ -64,9 +65,9 @@ export default function Home(): ReactElement {
             <OffShiftCard onCorrect={enterEnd} />
           )}
           {/* Documents matter most before a shift, and the time left during one. */}
-          {shift && <FatigueGauge />}
-          <DocumentWarnings />
-          {!shift && <FatigueGauge />}
+          {!shift && <DocumentWarnings />}
+          <FatigueGauge />
+          {shift && <DocumentWarnings />}
         </Stack>
         <Stack gap="xl">
           <TodaysJobs>
@@ -80,7 +81,7 @@ export default function Home(): ReactElement {
           </TodaysJobs>
         </Stack>
       </Columns>
-      {ending && <EndShiftSheet {...ending} onClose={() => setEnding(null)} />}
+      <Ending ref={ending} />
     </Screen>
   );
 }
