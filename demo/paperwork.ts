@@ -57,6 +57,8 @@ const uploadCard = async (driver: Person, band: string): Promise<string[]> => [
   await uploadFile(driver, await cardPhoto(band), { facts: { source: "camera" } }),
 ];
 
+const licenceNumber = (row: number): string => `0${41_207_730 + row * 913_457}`;
+
 async function fillRegister(
   { compliance, crews, spare, owner, partnerCrew }: Firms,
   now: number,
@@ -65,7 +67,7 @@ async function fillRegister(
   const daysLeft: Record<string, number> = { kosta: -1, wiremu: 19 };
   for (const [row, [name, { driver, truck }]] of Object.entries(crews).entries()) {
     await addLicence(compliance, driver.id, inDays(daysLeft[name] ?? 200 + row * 97), {
-      number: `0${41_207_730 + row * 913_457}`,
+      number: licenceNumber(row),
       licenceClass: truck.licenceClass,
     });
   }
@@ -138,6 +140,7 @@ export async function* paperwork(firms: Firms, now: number): Script {
   yield now - 2 * HOUR;
   const { driver } = crews.kosta;
   await addLicence(driver, driver.id, plusDays(dateIn(ZONE, now), 5 * 365), {
+    number: licenceNumber(Object.keys(crews).indexOf("kosta")),
     licenceClass: "HR",
     fileKeys: await uploadCard(driver, "#d9a520"),
   });

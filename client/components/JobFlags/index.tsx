@@ -9,6 +9,7 @@ import Row from "@/components/Row";
 import type { Tone } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/jobs";
+import { useUser } from "@/stores/session";
 
 const TONES = {
   conflict: "danger",
@@ -39,6 +40,7 @@ export default function JobFlags({
   forOffice,
 }: JobFlagsProps): ReactElement | null {
   const t = useText();
+  const user = useUser();
   const now = useNow(MINUTE);
   const candidates: (keyof typeof TONES | false | null | undefined)[] = [
     job.hasConflict && "conflict",
@@ -49,7 +51,7 @@ export default function JobFlags({
     carriedOver && "carriedOver",
     job.offered && "offered",
     forOffice && isSubcontracted(job) && "shared",
-    forOffice && !job.onDriverPhone && "notOnPhone",
+    forOffice && !job.onDriverPhone && job.driverId !== user.id && "notOnPhone",
   ];
   const flags = candidates.filter((flag) => typeof flag === "string");
   if (flags.length === 0) return null;

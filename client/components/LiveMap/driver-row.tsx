@@ -30,9 +30,7 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
 
   const speedKmh = signal.kind === "live" ? (position?.speedKmh ?? null) : null;
   const facts = [
-    position
-      ? t("live.position", { coordinates: formatCoordinates(position), age: ago(position.at) })
-      : t("live.noPosition"),
+    position ? t("live.position", { age: ago(position.at) }) : t("live.noPosition"),
     speedKmh !== null && t("live.speed", { kmh: Math.round(speedKmh) }),
     signal.kind === "no_gps" && gpsText(`cause.${signal.cause}`),
     signal.kind === "no_contact" && contactAt && t("live.lastHeard", { age: ago(contactAt) }),
@@ -58,6 +56,7 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
       </Row>
       <Text size="caption" tone="muted" numeric>
         {facts.filter(Boolean).join(" · ")}
+        {position && `\n${formatCoordinates(position)}`}
       </Text>
     </FeedRow>
   );

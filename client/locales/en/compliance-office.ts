@@ -51,8 +51,9 @@ export const { useText, t } = defineText("compliance-office", {
     mismatch: "The details do not match the photo",
   },
   expiring: {
-    none: "Nothing is due",
-    noneHint: "Items in the register show here from 30 days before they expire.",
+    none: "Nothing in the register is due",
+    noneHint:
+      "Add licences, insurance and services to the register. Each shows here 30 days ahead.",
     row: "{{name}}, {{subject}}",
     all: "Open the register",
   },

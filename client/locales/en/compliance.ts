@@ -31,6 +31,8 @@ export const { useText, t } = defineText("compliance", {
     rejectedTitle: "Your renewal was not accepted",
     renew: "Send a new licence",
     renewHint: "The date on file counts until the office accepts the new one.",
+    first: "Send your licence",
+    firstHint: "It counts once the office has accepted it.",
     photos: "Licence, front and back",
     send: "Send licence",
     outbox: "Licence renewal",

@@ -15,7 +15,7 @@ export const { useText, t } = defineText("gps-office", {
     no_gps: "No GPS",
     no_contact: "No contact",
     noPosition: "No position yet",
-    position: "{{coordinates}}, {{age}}",
+    position: "Seen {{age}}",
     speed: "{{kmh}} km/h",
     lastHeard: "Last heard {{age}}",
     trail: "Trail of {{name}}",

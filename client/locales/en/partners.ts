@@ -61,7 +61,8 @@ export const { useText, t } = defineText("partners", {
       sent: "Nothing offered yet",
     },
     noneHint: {
-      waiting: "Jobs that linked firms offer you wait here for an answer.",
+      waiting:
+        "A linked firm's offers wait here for an answer. An admin links firms under Partners.",
       received: "An admin can link with other firms under Partners.",
       sent: "Choose a partner on the job form to offer them a job.",
     },

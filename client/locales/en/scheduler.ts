@@ -28,7 +28,7 @@ export const { useText, t } = defineText("scheduler", {
   tray: {
     title: "Unscheduled",
     hint: "Drag a job onto the grid, or open it.",
-    none: "Nothing is waiting. New jobs with no driver appear here.",
+    none: "Add a new job, and it waits here until it has a driver.",
     more: "All drafts",
     drop: "Unschedule",
   },

@@ -9,9 +9,12 @@ import { useText } from "@/locales/en/compliance";
 export default function DocumentFacts({
   document,
   label,
+  large,
 }: {
   document: HeldDocument;
   label: string;
+  /** Shows whole photos, to check the facts against. */
+  large?: boolean;
 }): ReactNode {
   const t = useText();
   return (
@@ -28,7 +31,7 @@ export default function DocumentFacts({
         ]}
       />
       {document.selfApproved && <Pill tone="warning" label={t("selfApproved")} />}
-      <FileThumbs label={label} files={document.fileKeys} />
+      <FileThumbs label={label} files={document.fileKeys} large={large} />
     </>
   );
 }

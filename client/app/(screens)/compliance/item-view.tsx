@@ -2,10 +2,10 @@ import { documentName } from "@tjd/core/compliance/kinds";
 import type { ComplianceItem, RenewalDecision } from "@tjd/core/contracts/compliance";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
+import ButtonPair from "@/components/ButtonPair";
 import { askReason } from "@/components/Confirm";
 import { dueText } from "@/components/ExpiringDocuments/due-text";
 import Facts from "@/components/Facts";
-import Row from "@/components/Row";
 import Sheet from "@/components/Sheet";
 import { api } from "@/config/api";
 import { useServerWrite } from "@/hooks/use-server-write";
@@ -34,10 +34,10 @@ export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): R
       onSubmit: (reason) => decide.mutateAsync({ accepted: false, reason }),
     });
   const buttons = (
-    <Row>
-      <Button label={t("reject")} variant="secondary" grow onPress={reject} />
-      <Button label={t("accept")} grow onPress={() => decide.mutateAsync({ accepted: true })} />
-    </Row>
+    <ButtonPair>
+      <Button label={t("reject")} variant="secondary" onPress={reject} />
+      <Button label={t("accept")} onPress={() => decide.mutateAsync({ accepted: true })} />
+    </ButtonPair>
   );
   return (
     <Sheet
@@ -53,7 +53,7 @@ export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): R
           { label: t("field.reason"), value: item.reason },
         ]}
       />
-      <DocumentFacts document={item} label={t("field.files")} />
+      <DocumentFacts document={item} label={t("field.files")} large={mayDecide} />
     </Sheet>
   );
 }

@@ -105,7 +105,10 @@ export default function MyLicence(): ReactNode {
           message={t("mine.pending", { date: formatDate(latest.expiresAt!) })}
         />
       ) : (
-        <Section title={t("mine.renew")} hint={t("mine.renewHint")}>
+        <Section
+          title={t(onFile ? "mine.renew" : "mine.first")}
+          hint={t(onFile ? "mine.renewHint" : "mine.firstHint")}
+        >
           <PhotoField
             control={control}
             name="files"

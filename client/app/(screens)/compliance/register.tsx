@@ -24,11 +24,11 @@ import ItemView from "./item-view";
 const FILTERS = {
   all: {},
   due: { due: true },
+  pending: { status: "pending" },
   licence: { kind: "licence" },
   insurance: { kind: "insurance" },
   maintenance: { kind: "maintenance" },
   inductions: null,
-  pending: { status: "pending" },
   archived: { status: "archived" },
 } as const;
 type Tab = keyof typeof FILTERS;

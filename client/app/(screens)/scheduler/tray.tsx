@@ -49,7 +49,7 @@ export default function Tray({ jobs, more, zone, beside, ref }: TrayProps): Reac
         </Text>
         <Pill label={`${jobs.length}${more ? "+" : ""}`} />
       </Row>
-      {beside && (
+      {(beside || jobs.length === 0) && (
         <Text size="caption" tone="muted">
           {t(jobs.length > 0 ? "tray.hint" : "tray.none")}
         </Text>

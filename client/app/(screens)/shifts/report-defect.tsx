@@ -83,7 +83,13 @@ export default function ReportDefect(): ReactElement {
       footer={<Button size="large" label={t("defect.submit")} onPress={submit} />}
     >
       <Stack gap="md">
-        <Select control={control} name="vehicleId" label={t("defect.unit")} options={units} />
+        <Select
+          control={control}
+          name="vehicleId"
+          label={t("defect.unit")}
+          hint={units.length === 0 ? t("checklist.noVehiclesMessage") : undefined}
+          options={units}
+        />
         {items.length > 0 && (
           <Select
             control={control}
