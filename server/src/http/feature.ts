@@ -12,8 +12,10 @@ export interface Feature {
   ownWork?: (read: Read) => Promise<Partial<OwnWork>>;
   /** Changes whenever that slice does, for changes that do not call `changed.driver`. */
   ownWorkStamp?: (read: Read) => Promise<string>;
-  /** Its slice of the firm's cached records. Drivers receive these. */
+  /** Its slice of the firm's cached records. Everyone in the firm, drivers too, shares one copy. */
   firm?: (read: Read) => Promise<Partial<Firm>>;
+  /** A slice of those records that depends on who asks. */
+  firmForCaller?: (read: Read) => Promise<Partial<Firm>>;
   /** By kind of record that files attach to: may the caller read this one's files? */
   fileReaders?: Record<string, (read: Read, subjectId: string) => Promise<FileAccess>>;
   onUserDeactivated?: (write: Write, userId: string) => Promise<void>;

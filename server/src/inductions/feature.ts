@@ -9,7 +9,7 @@ import { INDUCTION_SUBJECT } from "./templates";
 export const inductions: Feature = {
   routes: inductionRoutes,
   sweep: sweepInductions,
-  firm: async (read) => ({ inductions: await requiredOfCaller(read) }),
+  firmForCaller: async (read) => ({ inductions: await requiredOfCaller(read) }),
   ownWork: async (read) => ({ inductionRecords: await ownRecords(read) }),
   fileReaders: {
     // Anyone in the firm, so that an attempt on a retired or reassigned induction can be finished.

@@ -1,19 +1,11 @@
 import { Firm, OwnWork } from "@tjd/core/contracts/workset";
 import { dateIn } from "@tjd/core/time/calendar";
-import { callerHolds } from "../http/answer";
+import { callerHolds, sendAnswer } from "../http/answer";
 import type { Read } from "../http/context";
 import type { Feature } from "../http/feature";
 import { route } from "../http/route";
-import { readConsistently } from "../http/transact";
+import { firmAnswer, gather } from "./gather";
 import { pullVersionOf } from "./queries";
-
-function gather<Whole>(outer: Read, part: "ownWork" | "firm"): Promise<Whole> {
-  return readConsistently(outer, async (read) => {
-    const whole = {};
-    for (const feature of read.env.features) Object.assign(whole, await feature[part]?.(read));
-    return whole as Whole;
-  });
-}
 
 /** The date is part of it, as the pull's windows move each day. It is read before the body. */
 async function versionOf(read: Read, id: string): Promise<string> {
@@ -44,8 +36,10 @@ export const workset: Feature = {
       access: "signedIn",
       answer: Firm,
       async handle(read, { reply }) {
-        const version = `${read.caller.id} ${await versionOf(read, read.caller.orgId)}`;
-        return callerHolds(reply, version) ? reply.code(304).send() : gather<Firm>(read, "firm");
+        const version = await versionOf(read, read.caller.orgId);
+        return callerHolds(reply, `${read.caller.id} ${version}`)
+          ? reply.code(304).send()
+          : sendAnswer(reply, await firmAnswer(read, version));
       },
     }),
   ],

@@ -1,6 +1,7 @@
 import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { expect, test } from "vitest";
+import { addPerson } from "../accounts/testing";
 import { addInduction } from "../inductions/testing";
 import { scheduleJob } from "../jobs/testing";
 import { firmWithTruck, startShift } from "../shifts/testing";
@@ -49,4 +50,14 @@ test("someone who becomes a driver gets the firm's inductions", async () => {
   await addInduction(admin);
   const promote = () => admin.patch(`/users/${dispatcher.id}`, { extraRoles: ["driver"] });
   expect(await pullAfter(dispatcher, "/me/firm", promote)).toBe(200);
+});
+
+test("drivers who pull together share the firm's changes, but not each other's inductions", async () => {
+  const { admin, driver, truck } = await firmWithTruck(server);
+  const other = await addPerson(admin, "driver");
+  await addInduction(admin, { driverIds: [driver.id] });
+  expect((await driver.get("/me/firm")).inductions).toHaveLength(1);
+  expect((await other.get("/me/firm")).inductions).toEqual([]);
+  await admin.patch(`/vehicles/${truck.id}`, { rego: "NEW123" });
+  expect((await other.get("/me/firm")).vehicles).toMatchObject([{ rego: "NEW123" }]);
 });
