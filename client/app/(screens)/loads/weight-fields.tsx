@@ -4,12 +4,17 @@ import { WEIGHT_SOURCES } from "@tjd/core/loads/weight";
 import type { ReactNode } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
+import RadioGroup from "@/components/Form/RadioGroup";
 import Segmented from "@/components/Form/Segmented";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
+import { useTextScale } from "@/device/text-scale";
 import { useText } from "@/locales/en/loads";
 import type { CheckValues } from "./check-values";
 import PayloadMeter from "./payload-meter";
+
+/** Above this text size the three sources do not fit across a phone. */
+const LARGEST_SIDE_BY_SIDE = 1.25;
 
 interface WeightFieldsProps {
   control: Control<CheckValues>;
@@ -18,6 +23,7 @@ interface WeightFieldsProps {
 
 export default function WeightFields({ control, setting }: WeightFieldsProps): ReactNode {
   const t = useText();
+  const SourceChoice = useTextScale() > LARGEST_SIDE_BY_SIDE ? RadioGroup : Segmented;
   // The form holds text that does not parse as it was typed.
   const weightKg = Number(useWatch({ control, name: "weightKg" })) || 0;
   const { otherFreightKg, payloadLimitKg, booked } = setting;
@@ -34,7 +40,7 @@ export default function WeightFields({ control, setting }: WeightFieldsProps): R
         parse={parseWeightKg}
         suffix="kg"
       />
-      <Segmented
+      <SourceChoice
         control={control}
         name="weightSource"
         label={t("weight.source")}
