@@ -3,7 +3,8 @@ import type { Feature } from "../http/feature";
 import { dropLapsedTries } from "../db/throttle";
 import { authRoutes } from "./auth-routes";
 import { deleteExpiredRefreshTokens } from "./credential-queries";
-import { findUser, organisationOf, someoneElseHolds } from "./queries";
+import { organisationOf } from "./organisation-queries";
+import { findUser, someoneElseHolds } from "./queries";
 import { accountRoutes } from "./routes";
 
 export const accounts: Feature = {

@@ -5,7 +5,7 @@ import { audit } from "../audit/audit";
 import { lockRow } from "../db/lock";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import { presentOrganisation, updateOrganisation } from "./queries";
+import { presentOrganisation, updateOrganisation } from "./organisation-queries";
 
 export async function changeOrganisation(
   write: Write,

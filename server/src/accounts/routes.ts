@@ -15,8 +15,9 @@ import { route, writeRoute, type Route } from "../http/route";
 import { transact } from "../http/transact";
 import { issueSignUpLink, reinvite } from "./invites";
 import { changeOrganisation } from "./organisation";
+import { organisationOf } from "./organisation-queries";
 import { addUser, changeUser } from "./people";
-import { findUser, listUsers, organisationOf } from "./queries";
+import { findUser, listUsers } from "./queries";
 
 // Routes that answer with a code take no receipt, as a receipt would store the code unhashed.
 export const accountRoutes: Route[] = [

@@ -11,7 +11,8 @@ import type { Scope, Work } from "../http/context";
 import { RefusalError } from "../http/refusal-error";
 import { transact } from "../http/transact";
 import { takeCode } from "./credential-queries";
-import { insertOrganisation, insertUser, presentOrganisation } from "./queries";
+import { insertOrganisation, presentOrganisation } from "./organisation-queries";
+import { insertUser } from "./queries";
 import { hashOfSecret, randomCode } from "./secrets";
 import { startSession, type SignIn } from "./sessions";
 

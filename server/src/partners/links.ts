@@ -3,7 +3,7 @@ import { LIMITS } from "@tjd/core/limits";
 import { checkLinkAnswer, refuseSecondLink, type LinkAnswer } from "@tjd/core/partners/links";
 import { atField, refuse, type Refusal } from "@tjd/core/refusals";
 import { HOUR } from "@tjd/core/time/units";
-import { organisationOf } from "../accounts/queries";
+import { organisationOf } from "../accounts/organisation-queries";
 import { raiseAlert, resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";

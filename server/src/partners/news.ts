@@ -1,5 +1,5 @@
 import type { AlertKind } from "@tjd/core/alerts/kinds";
-import { organisationOf } from "../accounts/queries";
+import { organisationOf } from "../accounts/organisation-queries";
 import { raiseAlert } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";

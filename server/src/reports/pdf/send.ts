@@ -1,7 +1,7 @@
 import { formatAbn } from "@tjd/core/fields/identifiers";
 import { formatDateTime } from "@tjd/core/time/format";
 import type { FastifyReply } from "fastify";
-import { organisationOf } from "../../accounts/queries";
+import { organisationOf } from "../../accounts/organisation-queries";
 import type { Read } from "../../http/context";
 import type { PdfContent } from "./content";
 import { renderPdf } from "./render";
