@@ -10,6 +10,9 @@ import { useFileUri } from "@/hooks/use-file-uri";
 import { useText } from "@/locales/en/media";
 import { useUploadProgress } from "@/stores/outbox";
 
+/** Any larger and a word would split across the lines of a tile. */
+const MOST_TEXT_SCALE = 1.2;
+
 /** "large" fills its cell with the whole photo; the others are square crops. */
 type ThumbSize = "small" | "regular" | "large";
 
@@ -25,7 +28,7 @@ function Placeholder({ icon, word }: { icon: IconName; word: string }): ReactEle
   return (
     <>
       <Icon name={icon} />
-      <Text size="caption" align="center" lines={2}>
+      <Text size="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE} align="center" lines={2}>
         {word}
       </Text>
     </>
@@ -73,7 +76,12 @@ export default function Thumb({ file, label, size, onPress }: ThumbProps): React
         )}
       </Touchable>
       {note ? (
-        <Text size="caption" weight="medium" tone={sending ? "muted" : "warning"}>
+        <Text
+          size="caption"
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          weight="medium"
+          tone={sending ? "muted" : "warning"}
+        >
           {note}
         </Text>
       ) : null}

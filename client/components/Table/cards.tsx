@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Cell from "@/components/Cell";
 import Facts from "@/components/Facts";
@@ -8,13 +8,7 @@ import { Surface, SurfaceTitle } from "@/components/Touchable/surface";
 import { color, radius, space } from "@/constants/theme";
 import type { RowsProps } from "./column";
 
-export default function Cards<Item>({
-  label,
-  rows,
-  rowKey,
-  columns,
-  onRowPress,
-}: RowsProps<Item>): ReactNode {
+function Cards<Item>({ label, rows, rowKey, columns, onRowPress }: RowsProps<Item>): ReactNode {
   const [first, ...others] = columns;
   const corners = others.filter((column) => column.corner);
   const facts = others.filter((column) => !column.corner);
@@ -43,6 +37,9 @@ export default function Cards<Item>({
     </Stack>
   );
 }
+
+// The table draws again once it has been measured.
+export default memo(Cards) as typeof Cards;
 
 const styles = StyleSheet.create({
   card: {

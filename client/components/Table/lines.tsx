@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, type ViewStyle } from "react-native";
 import Box from "@/components/Box";
 import Cell from "@/components/Cell";
@@ -13,13 +13,7 @@ const cellStyle = ({ weight = 1, align }: Pick<Column<never>, "weight" | "align"
   alignItems: align === "right" ? "flex-end" : "stretch",
 });
 
-export default function Lines<Row>({
-  label,
-  rows,
-  rowKey,
-  columns,
-  onRowPress,
-}: RowsProps<Row>): ReactNode {
+function Lines<Row>({ label, rows, rowKey, columns, onRowPress }: RowsProps<Row>): ReactNode {
   return (
     <Box role="table" aria-label={label} style={styles.frame}>
       <Box role="row" style={[styles.row, styles.head]}>
@@ -57,6 +51,9 @@ export default function Lines<Row>({
     </Box>
   );
 }
+
+// The table draws again once it has been measured.
+export default memo(Lines) as typeof Lines;
 
 const styles = StyleSheet.create({
   frame: {

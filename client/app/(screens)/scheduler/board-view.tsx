@@ -1,5 +1,5 @@
 import type { Board, BoardJob } from "@tjd/core/contracts/scheduler";
-import { useMemo, useRef, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type LayoutRectangle } from "react-native";
 import { color, radius, space } from "@/constants/theme";
 import { useTextScale } from "@/device/text-scale";
@@ -55,7 +55,12 @@ export default function BoardView({
   const { period, kind, choose } = choices;
   const { isDesktop } = useLayout();
   const textScale = useTextScale();
-  const [gridWidth, onGridLayout] = useOwnWidth();
+  const [gridWidth, measureGrid] = useOwnWidth();
+  const [isMeasured, setMeasured] = useState(false);
+  const onGridLayout: typeof measureGrid = (event) => {
+    measureGrid(event);
+    setMeasured(true);
+  };
   const metrics = useMemo(() => metricsFor(gridWidth, textScale), [gridWidth, textScale]);
   const rows = useMemo(
     () => placeRows(board, kind, search, period, metrics),
@@ -105,23 +110,26 @@ export default function BoardView({
         />
         <View ref={grid} onLayout={onGridLayout} style={styles.body}>
           {rows.length > 0 && <AxisLines period={period} metrics={metrics} />}
-          <FlatList
-            ref={list}
-            data={rows}
-            keyExtractor={({ row }) => row.id}
-            renderItem={({ item }) => <GridRow placed={item} period={period} metrics={metrics} />}
-            getItemLayout={(_, index) => ({
-              index,
-              offset: rows[index]!.top,
-              length: rows[index]!.height,
-            })}
-            onScroll={({ nativeEvent }) => (scrollTop.current = nativeEvent.contentOffset.y)}
-            scrollEventThrottle={16}
-            initialNumToRender={6}
-            windowSize={3}
-            tabIndex={0}
-            ListEmptyComponent={<NoRows kind={kind} isSearch={board[kind].length > 0} />}
-          />
+          {/* Rows drawn at a guessed width would all be drawn again. */}
+          {isMeasured && (
+            <FlatList
+              ref={list}
+              data={rows}
+              keyExtractor={({ row }) => row.id}
+              renderItem={({ item }) => <GridRow placed={item} period={period} metrics={metrics} />}
+              getItemLayout={(_, index) => ({
+                index,
+                offset: rows[index]!.top,
+                length: rows[index]!.height,
+              })}
+              onScroll={({ nativeEvent }) => (scrollTop.current = nativeEvent.contentOffset.y)}
+              scrollEventThrottle={16}
+              initialNumToRender={6}
+              windowSize={3}
+              tabIndex={0}
+              ListEmptyComponent={<NoRows kind={kind} isSearch={board[kind].length > 0} />}
+            />
+          )}
         </View>
       </View>
     </DragArea>

@@ -1,7 +1,8 @@
 import type { BoardJob } from "@tjd/core/contracts/scheduler";
 import { worstFirst } from "@tjd/core/scheduler/flags";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import { lookOf } from "@/components/FlagList/look";
 import Pill from "@/components/Pill";
 import Text from "@/components/Text";
@@ -30,7 +31,7 @@ function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProp
         (at) => fractionAt(period, Date.parse(at)) * metrics.width,
       ) as [number, number];
       return (
-        <View
+        <Box
           key={job.id + from}
           style={[
             styles.break,
@@ -41,12 +42,12 @@ function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProp
     });
 
   return (
-    <View
+    <Box
       role="group"
       aria-label={row.name}
       style={[styles.row, !nameIsAbove && styles.beside, { height }]}
     >
-      <View
+      <Box
         style={[
           nameIsAbove
             ? [styles.nameAbove, { height: metrics.nameHeight }]
@@ -58,8 +59,8 @@ function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProp
           {row.name}
         </Text>
         {flag && <Pill label={t(`flag.${flag.kind}`)} tone={look?.tone} />}
-      </View>
-      <View style={styles.lanes}>
+      </Box>
+      <Box style={styles.lanes}>
         {jobs.map(({ job, ...place }) => (
           <JobChip
             key={job.id}
@@ -70,8 +71,8 @@ function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProp
           />
         ))}
         {period.span === "day" && jobs.map(({ job, top }) => breaksOf(job, top))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
