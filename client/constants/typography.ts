@@ -34,7 +34,7 @@ export const typeScale = {
   // Only for labels under an icon in a bar of fixed width. A phone's own bars do not scale either.
   tab: { fontSize: 12, lineHeight: 16, fontFamily: fontFamily.semibold },
   // Only for count badges, which must stay smaller than the icon that they mark.
-  micro: { fontSize: 10, lineHeight: 13, fontFamily: fontFamily.bold },
+  micro: role(10, 13, "bold"),
 } as const;
 
 export type TextSize = keyof typeof typeScale;

@@ -43,7 +43,7 @@ export default function MenuLink({ item, isActive, shape }: MenuLinkProps): Reac
         size={isBlock ? "tab" : "body"}
         weight={item.tab || isActive ? "semibold" : "medium"}
         align={isBlock ? "center" : "left"}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={isBlock ? undefined : 1.4}
       >
         {item.title}
       </Text>

@@ -53,7 +53,7 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
     { title: t("list.window"), weight: 3, cell: (job) => span(job.windowStart, job.windowEnd) },
     {
       title: t("list.driver"),
-      weight: 2,
+      weight: 2.5,
       cell: ({ driverName, vehicleRego }) => (
         <Stack gap="none">
           <Text tone={driverName ? undefined : "muted"}>{driverName ?? t("list.unassigned")}</Text>
@@ -67,7 +67,7 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
     },
     {
       title: t("list.status"),
-      weight: 3,
+      weight: 2.5,
       cell: (job) => (
         <Row gap="xs" wrap>
           <JobStatusPill status={job.status} />
