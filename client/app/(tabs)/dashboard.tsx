@@ -9,7 +9,6 @@ import { useNewJob } from "@/app/(screens)/jobs/office/use-new-job";
 import AreaSwitch from "@/app/navigation/area-switch";
 import AlertBell from "@/components/AlertBell";
 import BlockedShifts from "@/components/BlockedShifts";
-import Card from "@/components/Card";
 import Columns from "@/components/Columns";
 import ExpiringDocuments from "@/components/ExpiringDocuments";
 import LiveMap from "@/components/LiveMap";
@@ -57,9 +56,7 @@ export default function Dashboard(): ReactNode {
           </ServerData>
           <Columns minWidth={300}>
             <TimeLeft />
-            <Card variant="outlined" title={t("expiring")}>
-              <ExpiringDocuments />
-            </Card>
+            <ExpiringDocuments />
           </Columns>
         </>
       </Columns>

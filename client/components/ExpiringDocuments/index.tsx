@@ -5,6 +5,7 @@ import type { ComplianceItem } from "@tjd/core/contracts/compliance";
 import type { InductionRecord } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
+import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
 import ExpiryPill from "@/components/ExpiryPill";
 import FeedRow from "@/components/FeedRow";
@@ -52,28 +53,33 @@ export default function ExpiringDocuments({ limit = 5 }: { limit?: number }): Re
     refetch: () => Promise.all([items.refetch(), inductions.refetch()]),
   };
 
+  const all = (
+    <Button label={t("title")} variant="quiet" size="small" onPress={() => navigate("Register")} />
+  );
+
   return (
-    <ServerData query={query} skeleton={{ count: 2, height: 56 }}>
-      {(due) => (
-        <Stack gap="none">
-          {due.length === 0 && (
-            <EmptyState
-              icon="event-available"
-              title={t("expiring.none")}
-              message={t("expiring.noneHint")}
-            />
-          )}
-          {due.slice(0, limit).map((item) => (
-            <FeedRow
-              key={item.id}
-              title={t("expiring.row", { name: item.name, subject: item.subjectName })}
-              time={dueText(item)}
-              right={<ExpiryPill state={item.state} />}
-            />
-          ))}
-          <Button label={t("expiring.all")} variant="quiet" onPress={() => navigate("Register")} />
-        </Stack>
-      )}
-    </ServerData>
+    <Card variant="outlined" title={t("expiring.title")} right={all}>
+      <ServerData query={query} skeleton={{ count: 2, height: 56 }}>
+        {(due) => (
+          <Stack gap="none">
+            {due.length === 0 && (
+              <EmptyState
+                icon="event-available"
+                title={t("expiring.none")}
+                message={t("expiring.noneHint")}
+              />
+            )}
+            {due.slice(0, limit).map((item) => (
+              <FeedRow
+                key={item.id}
+                title={t("expiring.row", { name: item.name, subject: item.subjectName })}
+                time={dueText(item)}
+                right={<ExpiryPill state={item.state} />}
+              />
+            ))}
+          </Stack>
+        )}
+      </ServerData>
+    </Card>
   );
 }

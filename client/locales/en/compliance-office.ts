@@ -51,10 +51,10 @@ export const { useText, t } = defineText("compliance-office", {
     mismatch: "The details do not match the photo",
   },
   expiring: {
+    title: "Expiring documents",
     none: "Nothing in the register is due",
     noneHint:
       "Add licences, insurance and services to the register. Each shows here 30 days ahead.",
     row: "{{name}}, {{subject}}",
-    all: "Open the register",
   },
 });

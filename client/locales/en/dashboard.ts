@@ -9,7 +9,6 @@ export const { useText, t } = defineText("dashboard", {
   jobs: "Jobs",
   deliveredToday: "Delivered today",
   cancelledToday: "{{count}} cancelled today",
-  expiring: "Expiring documents",
   map: "On the road",
   reviews: {
     title: "Waiting for review",
