@@ -52,9 +52,10 @@ test("someone who drives and works in the office switches between the two", asyn
     await expect(page).toHaveURL("/office/more");
   }
 
-  // Back, just as the driver's screens finish downloading.
+  // Back, just after the driver's screens have downloaded.
   await page.evaluate(() => {
-    const goBack = ({ target }) => target.src?.includes("/driver-") && history.back();
+    const goBack = ({ target }) =>
+      target.src?.includes("/driver-") && setTimeout(() => history.back(), 100);
     document.addEventListener("load", goBack, { capture: true });
   });
   const wentBack = page.evaluate(() => new Promise((done) => (onpopstate = () => done())));

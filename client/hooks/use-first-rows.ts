@@ -7,7 +7,8 @@ export function useFirstRows<Row>(
   all: Row[],
   atATime = ROWS_AT_A_TIME,
 ): { rows: Row[]; onMore?: () => void } {
-  const [shown, setShown] = useState(atATime);
-  const onMore = shown < all.length ? () => setShown(shown + atATime) : undefined;
+  const [pages, setPages] = useState(1);
+  const shown = pages * atATime;
+  const onMore = shown < all.length ? () => setPages(pages + 1) : undefined;
   return { rows: all.slice(0, shown), onMore };
 }

@@ -1,6 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
+import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState, type ReactElement } from "react";
 import AlertRow from "@/components/AlertRow";
+import BelowFold from "@/components/BelowFold";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
@@ -18,10 +20,13 @@ export default function DriverAlerts(): ReactElement {
   const t = useText();
   const { id: userId } = useUser();
   const { alerts } = useOwnAlerts();
-  const { rows, onMore } = useFirstRows(alerts, ALERTS_AT_A_TIME);
   const isFocused = useIsFocused();
   // Opening the list clears the bell, but what was new stays marked for this visit.
   const [seenBefore] = useState(usePreferences(userId).alertsSeenTo ?? "");
+  const isUnread = ({ createdAt }: Alert): boolean => createdAt > seenBefore;
+  // Every alert that this visit marks as seen is shown.
+  const unreadTo = alerts.findLastIndex(isUnread) + 1;
+  const { rows, onMore } = useFirstRows(alerts, Math.max(ALERTS_AT_A_TIME, unreadTo));
   const newest = alerts
     .map(({ createdAt }) => createdAt)
     .sort()
@@ -31,15 +36,17 @@ export default function DriverAlerts(): ReactElement {
     if (isFocused && newest) setPreferences(userId, { alertsSeenTo: newest });
   }, [isFocused, newest, userId]);
 
+  const list = rows.map((alert) => (
+    <AlertRow key={alert.id} alert={alert} unread={isUnread(alert)} />
+  ));
   return (
     <Screen title={t("title")} width="form" onRefresh={syncNow}>
       {alerts.length === 0 && (
         <EmptyState art="done" title={t("noneTitle")} message={t("noneForDriver")} />
       )}
       <Stack gap="none">
-        {rows.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} unread={alert.createdAt > seenBefore} />
-        ))}
+        {list.slice(0, ALERTS_AT_A_TIME)}
+        <BelowFold>{list.slice(ALERTS_AT_A_TIME)}</BelowFold>
         {onMore && (
           <Button label={t("older")} variant="quiet" icon="expand-more" onPress={onMore} />
         )}

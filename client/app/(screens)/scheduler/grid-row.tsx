@@ -55,7 +55,7 @@ function GridRow({ placed: { row, jobs, height }, period, metrics }: GridRowProp
           look?.tone === "danger" && styles.flagged,
         ]}
       >
-        <Text weight="semibold" lines={1}>
+        <Text weight="semibold" lines={1} maxFontSizeMultiplier={1.5}>
           {row.name}
         </Text>
         {flag && <Pill label={t(`flag.${flag.kind}`)} tone={look?.tone} />}

@@ -17,7 +17,7 @@ import { now, nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { useCurrentShift } from "@/hooks/use-current-shift";
 import { useRego } from "@/hooks/use-rego";
-import { useWholeForm } from "@/hooks/use-whole-form";
+import { useWholeForm, type WholeForm } from "@/hooks/use-whole-form";
 import { useText } from "@/locales/en/shifts";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
@@ -34,12 +34,12 @@ import { useCheckDraft } from "./use-check-draft";
 import { useUnitOptions } from "./use-unit-options";
 import WorkStart from "./work-start";
 
-interface FormProps {
+interface FormProps extends WholeForm {
   form: UseFormReturn<StartValues>;
   clearDraft: () => Promise<void>;
 }
 
-const Form = memo(function Form({ form, clearDraft }: FormProps): ReactElement {
+const Form = memo(function Form({ form, clearDraft, isWhole, onceWhole }: FormProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const regoOf = useRego();
@@ -48,7 +48,6 @@ const Form = memo(function Form({ form, clearDraft }: FormProps): ReactElement {
   const current = useCurrentShift();
 
   const { control } = form;
-  const { isWhole, onceWhole } = useWholeForm();
   const whileLeaving = useWhileLeaving();
   const vehicleId = useWatch({ control, name: "vehicleId" });
   const trailers = useController({ control, name: "trailerIds" }).field;
@@ -151,5 +150,6 @@ export default function StartForm(): ReactElement {
   const [blank] = useState(() => blankStart(workset, now()));
   const form = useForm<StartValues>({ defaultValues: blank });
   const draft = useCheckDraft("shift-checklist", form, blank);
-  return <Form form={form} clearDraft={draft.clear} />;
+  const whole = useWholeForm(draft.ready);
+  return <Form {...whole} form={form} clearDraft={draft.clear} />;
 }
