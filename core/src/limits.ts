@@ -21,6 +21,6 @@ export const LIMITS = {
   passwordMaxChars: 128,
   csvRows: 500_000,
   pdfRows: 5_000,
-  exportsAtOnce: 8,
+  exportsAtOnce: 4,
   pageItems: 500,
 } as const;

@@ -30,6 +30,7 @@ export const reportRefusals = {
   },
   too_many_exports: {
     status: 429,
-    reason: "The server is busy with other exports. Try again in a minute",
+    reason: (limit: number) =>
+      `Your organisation already has ${limit} exports under way. Try again when one has finished`,
   },
 } satisfies RefusalEntries;

@@ -32,12 +32,3 @@ export function readConsistently<Outer extends Scope, Result>(
     .setIsolationLevel("repeatable read")
     .execute((db) => run({ ...scope, db }));
 }
-
-/** The same for a read that may last minutes, on a connection of its own. */
-export function readConsistentlyApart<Outer extends Scope, Result>(
-  scope: Outer,
-  run: (read: Outer) => Promise<Result>,
-): Promise<Result> {
-  const db = scope.env.connectApart();
-  return readConsistently({ ...scope, db }, run).finally(() => db.destroy());
-}

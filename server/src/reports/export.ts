@@ -8,12 +8,11 @@ import { isAboutFatigue, readReport, type Report } from "@tjd/core/reports/defin
 import { cellText, describeFilter, spreadsheetCell } from "@tjd/core/reports/values";
 import type { Zone } from "@tjd/core/time/zones";
 import type { FastifyReply } from "fastify";
-import pLimit from "p-limit";
 import { audit } from "../audit/audit";
 import type { Read } from "../http/context";
 import { sendCsv, type CsvRow } from "../http/csv";
-import { readConsistentlyApart } from "../http/transact";
 import { STANDARD_HOURS_CHECKED } from "./evidence/fatigue-limits";
+import { fromOneMoment } from "./moment";
 import type { PdfContent } from "./pdf/content";
 import { sendPdf } from "./pdf/send";
 import { findReport } from "./queries/saved";
@@ -21,8 +20,6 @@ import { firstRows, type ReportRow, type Rows } from "./rows";
 import { rowsOf } from "./run";
 
 const MOST_ROWS = { csv: LIMITS.csvRows, pdf: LIMITS.pdfRows };
-/** Each holds a database connection until its last byte has gone. */
-const underWay = pLimit(LIMITS.exportsAtOnce);
 const PAPER_COLUMNS = [
   ["portrait", 5],
   ["landscape", 10],
@@ -90,13 +87,11 @@ export async function exportReport(
   id: string,
   format: ExportFormat,
   reply: FastifyReply,
-): Promise<FastifyReply | Refusal> {
+): Promise<Refusal | undefined> {
   const saved = await findReport(read, id);
   if (!saved) return refuse("not_found", "Report");
   const report = readReport(saved, read.caller);
   if (isRefusal(report)) return report;
-  if (underWay.activeCount + underWay.pendingCount >= LIMITS.exportsAtOnce)
-    return refuse("too_many_exports");
 
   const send = async (rows: Rows): Promise<FastifyReply | Refusal> => {
     const most = MOST_ROWS[format];
@@ -113,6 +108,5 @@ export async function exportReport(
     const allRows = await firstRows(rows.batches(), Infinity);
     return sendPdf(read, reply, fileName, pdfContent(saved, report, allRows, zone));
   };
-  // From one moment, or a job that is rescheduled meanwhile could be missed or repeated.
-  return underWay(() => readConsistentlyApart(read, (moment) => send(rowsOf(moment, report))));
+  return fromOneMoment(read, reply, (moment) => send(rowsOf(moment, report)));
 }

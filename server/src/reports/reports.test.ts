@@ -290,4 +290,17 @@ describe("an export", () => {
     expect(replies.flatMap(({ body }) => body?.code ?? [])).toEqual(["too_many_exports"]);
     expect((await start()).status).toBe(200);
   });
+
+  test("that is cancelled frees its place", async () => {
+    const { admin } = await firmWithJobs(2_000);
+    const saved = await addReport(admin, { fields: ["number"] });
+    const url = `${await server.listen()}/api/reports/${saved.id}/export?format=csv`;
+    const headers = { authorization: `Bearer ${admin.session.accessToken}` };
+    for (let count = 0; count < LIMITS.exportsAtOnce; count++) {
+      await (await fetch(url, { headers })).body.cancel();
+    }
+    await expect
+      .poll(async () => (await exportOf(admin, saved, "csv")).status, { timeout: 10_000 })
+      .toBe(200);
+  });
 });
