@@ -6,6 +6,10 @@ import { fromRoot } from "../../scripts/lib/paths.js";
 import { SIZES } from "./browser";
 
 const AXE = readFileSync(fromRoot("node_modules/axe-core/axe.min.js"), "utf8");
+// Screens are also checked with their text doubled, where axe would settle for 3 to 1.
+const FULL_CONTRAST = {
+  checks: { "color-contrast": { options: { largeTextPt: 999, boldTextPt: 999 } } },
+};
 
 /** Fails on any serious or critical accessibility finding in what the page is showing. */
 async function expectAccessible(page: Page): Promise<void> {
@@ -14,7 +18,7 @@ async function expectAccessible(page: Page): Promise<void> {
   // Legacy mode checks in place, without opening a second page.
   const { violations } = await new AxeBuilder({ page, axeSource: "undefined" })
     .setLegacyMode()
-    .options({ resultTypes: ["violations"], iframes: false })
+    .options({ resultTypes: ["violations"], iframes: false, ...FULL_CONTRAST })
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
