@@ -3,7 +3,7 @@ import { Animated, Platform } from "react-native";
 import { motionMs } from "@/constants/theme";
 import { useReducedMotion } from "./use-reduced-motion";
 
-export const NATIVE_DRIVER = Platform.OS !== "web";
+const NATIVE_DRIVER = Platform.OS !== "web";
 
 /** Runs from 0 to 1 as `on` turns true, and back. */
 export function useEased(on: boolean): Animated.Value {
