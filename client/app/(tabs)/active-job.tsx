@@ -3,6 +3,7 @@ import { activeJobOf } from "@tjd/core/jobs/run";
 import type { ReactElement } from "react";
 import JobScreen from "@/app/(screens)/jobs/driver/job-screen";
 import EmptyState from "@/components/EmptyState";
+import FirstFew from "@/components/FirstFew";
 import JobCard from "@/components/JobCard";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
@@ -36,13 +37,15 @@ export default function ActiveJob(): ReactElement {
     <JobScreen key={job.id} job={job} title={t("name", { number: job.number })}>
       {others.length > 0 && (
         <Section title={t("run.others")}>
-          {others.map((other) => (
-            <JobCard
-              key={other.id}
-              job={other}
-              onPress={() => navigation.navigate("JobDetail", { jobId: other.id })}
-            />
-          ))}
+          <FirstFew>
+            {others.map((other) => (
+              <JobCard
+                key={other.id}
+                job={other}
+                onPress={() => navigation.navigate("JobDetail", { jobId: other.id })}
+              />
+            ))}
+          </FirstFew>
         </Section>
       )}
     </JobScreen>

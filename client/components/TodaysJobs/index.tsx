@@ -3,6 +3,7 @@ import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { memo, type ReactElement, type ReactNode } from "react";
 import BelowFold from "@/components/BelowFold";
 import EmptyState from "@/components/EmptyState";
+import FirstFew from "@/components/FirstFew";
 import JobCard, { type JobCardProps } from "@/components/JobCard";
 import Section from "@/components/Section";
 import { useOwnOffice } from "@/hooks/use-own-office";
@@ -36,7 +37,9 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
     <>
       <Section title={t("run.today")}>
         {due.slice(0, FIRST_CARDS)}
-        <BelowFold>{due.slice(FIRST_CARDS)}</BelowFold>
+        <BelowFold>
+          <FirstFew>{due.slice(FIRST_CARDS)}</FirstFew>
+        </BelowFold>
         {current.length === 0 && (
           <EmptyState
             icon="local-shipping"
@@ -49,10 +52,14 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
       <BelowFold>
         {children}
         {finishedToday.length > 0 && (
-          <Section title={t("run.finished")}>{finishedToday.map((job) => card(job))}</Section>
+          <Section title={t("run.finished")}>
+            <FirstFew>{finishedToday.map((job) => card(job))}</FirstFew>
+          </Section>
         )}
         {later.length > 0 && (
-          <Section title={t("run.later")}>{later.map((job) => card(job))}</Section>
+          <Section title={t("run.later")}>
+            <FirstFew>{later.map((job) => card(job))}</FirstFew>
+          </Section>
         )}
       </BelowFold>
     </>

@@ -56,7 +56,9 @@ const Form = memo(function Form({ form, clearDraft, isWhole, onceWhole }: FormPr
 
   async function start(values: StartValues): Promise<void> {
     const { startOdometer, previousOdometer, trailerIds } = values;
-    if (!plan || startOdometer === null) return;
+    if (!values.vehicleId || startOdometer === null) return;
+    // From what was validated: a draft may have changed the truck since the tap.
+    const plan = planStart(workset, values.vehicleId, trailerIds);
     if (current && !(await standsByReading(current.vehicleId, previousOdometer))) return;
     if (!(await standsByReading(plan.vehicleId, startOdometer))) return;
 
