@@ -5,6 +5,8 @@ import { finished } from "node:stream/promises";
 import type { Read } from "../http/context";
 import { readConsistently } from "../http/transact";
 
+/** Of all firms together, so that exports cannot use up PostgreSQL's connections. */
+const MOST_IN_A_PROCESS = 16;
 const underWay = new Set<Read>();
 
 /**
@@ -19,6 +21,7 @@ export async function fromOneMoment(
   const firmsOwn = [...underWay].filter(({ caller }) => caller.orgId === read.caller.orgId);
   if (firmsOwn.length >= LIMITS.exportsAtOnce)
     return refuse("too_many_exports", LIMITS.exportsAtOnce);
+  if (underWay.size >= MOST_IN_A_PROCESS) return refuse("too_many_requests");
 
   // An awaited reply never settles when the caller hangs up.
   const hungUp = finished(reply.raw).catch(() => undefined);
