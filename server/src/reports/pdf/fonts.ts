@@ -1,4 +1,5 @@
-import type { Font } from "fontkit";
+import type { Font, GlyphRun } from "fontkit";
+import { LRUCache } from "lru-cache";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 
@@ -23,18 +24,37 @@ export interface Run {
 }
 
 const PLACEHOLDER = "\uFFFD";
+const MOST_LETTERS_KEPT = 20_000;
 const FALLBACKS: Face[] = ["regular", "gurmukhi", "devanagari", "chinese"];
 const PLAIN = /^[ -~]*$/;
 /** A letter with its marks and joiners, which one font must draw together. */
 export const CLUSTER = /.[\p{M}\u200C\u200D]*/gsu;
 const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
+/** Shaping is most of a PDF's time, and pdfkit remembers a word for only one document. */
+function rememberingWords(font: Font): Font {
+  const layOut = font.layout.bind(font);
+  const words = new LRUCache<string, GlyphRun>({
+    maxSize: MOST_LETTERS_KEPT,
+    sizeCalculation: (_run, word) => word.length + 1,
+    memoMethod: (word) => layOut(word),
+  });
+  font.layout = (text: string, features?: unknown) => {
+    if (Array.isArray(features)) return layOut(text, features);
+    const run = words.memo(text);
+    // pdfkit scales the positions in place.
+    const positions = run.positions.map((position) => ({ ...position }));
+    return Object.assign(Object.create(Object.getPrototypeOf(run)), run, { positions });
+  };
+  return font;
+}
+
 async function openFonts(): Promise<Fonts> {
   const fontkit = await import("fontkit");
   const { resolve } = createRequire(import.meta.url);
   const opening = Object.entries(FILES).map(async ([face, file]) => [
     face,
-    fontkit.create(await readFile(resolve(file))),
+    rememberingWords(fontkit.create(await readFile(resolve(file))) as Font),
   ]);
   return Object.fromEntries(await Promise.all(opening)) as Fonts;
 }
