@@ -31,21 +31,23 @@ export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
     madeAt: Date.parse(stored.madeAt),
     stored,
   }));
+  return { entries, record: recordFrom(entries, fatigue) };
+}
+
+/** `entries` are in order of arrival. */
+export function recordFrom(entries: readonly Entry[], fatigue: FatigueFacts): FatigueRecord {
   const shifts: ShiftSpan[] = fatigue.shifts.map(({ workStartAt, endAt, lightVehicle }) => ({
     start: Date.parse(workStartAt),
     end: parseIso(endAt) ?? Infinity,
     lightVehicle,
   }));
   return {
-    entries,
-    record: {
-      zone: fatigue.zone,
-      work: clipSpans(workFrom(entries, shifts), Date.parse(fatigue.from), Infinity),
-      company: readLimits(fatigue.limits),
-      writtenDiary: fatigue.writtenDiary,
-      knownSince: earliestKnown(parseIso(fatigue.knownSince), entries, shifts),
-      shifts,
-    },
+    zone: fatigue.zone,
+    work: clipSpans(workFrom(entries, shifts), Date.parse(fatigue.from), Infinity),
+    company: readLimits(fatigue.limits),
+    writtenDiary: fatigue.writtenDiary,
+    knownSince: earliestKnown(parseIso(fatigue.knownSince), entries, shifts),
+    shifts,
   };
 }
 

@@ -11,6 +11,7 @@ import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { presentReceipt } from "../http/device-receipt";
 
 type EntryRow = Row<"workRestEntries"> & { byName: string | null };
+type Entries<Found> = SelectQueryBuilder<Schema, "workRestEntries", Found>;
 
 export function presentEntry(row: EntryRow): WorkRestEntry {
   return {
@@ -24,7 +25,7 @@ export function presentEntry(row: EntryRow): WorkRestEntry {
   };
 }
 
-function entries(db: Db): SelectQueryBuilder<Schema, "workRestEntries", EntryRow> {
+function entries(db: Db): Entries<EntryRow> {
   return db
     .selectFrom("workRestEntries")
     .selectAll()
@@ -66,34 +67,39 @@ export interface Window {
 
 export type DriverWindow = Window & { driverId: string };
 
-const entryInForce = prepared((db, { driverId, from }: DriverWindow) =>
-  entries(db)
-    .where("driverId", "=", driverId)
-    .where("reachesTo", "<", from)
-    .where("endAt", "is", null)
-    .orderBy("reachesTo", "desc")
-    .orderBy("position", "desc")
-    .limit(1),
-);
-
-const entriesWithin = prepared((db, { driverId, from, to }: DriverWindow) =>
-  entries(db)
-    .where("driverId", "=", driverId)
-    .where("reachesTo", ">=", from)
+/** Reads in order of arrival, with the switch that was in force as the window opened. */
+function windowReader<Found extends { position: number }>(
+  select: (db: Db) => Entries<Found>,
+): (db: Db, driverId: string, window: Window) => Promise<Found[]> {
+  const inForce = prepared((db, { driverId, from }: DriverWindow) =>
+    select(db)
+      .where("driverId", "=", driverId)
+      .where("reachesTo", "<", from)
+      .where("endAt", "is", null)
+      .orderBy("reachesTo", "desc")
+      .orderBy("position", "desc")
+      .limit(1),
+  );
+  const within = prepared((db, { driverId, from, to }: DriverWindow) => {
+    const found = select(db).where("driverId", "=", driverId).where("reachesTo", ">=", from);
     // The plus keeps the database off the index of starts, which would read all earlier entries.
-    .$if(to !== undefined, (found) => found.where(sql`+"startAt"`, "<=", to!)),
-);
-
-/** In order of arrival, with the switch that was in force as the window opened. */
-export async function entriesIn(
-  db: Db,
-  driverId: string,
-  window: Window,
-): Promise<WorkRestEntry[]> {
-  const inForce = await entryInForce.rows(db, { driverId, ...window });
-  const within = await entriesWithin.rows(db, { driverId, ...window });
-  return [...inForce, ...within].sort((a, b) => a.position - b.position).map(presentEntry);
+    return to === undefined ? found : found.where(sql`+"startAt"`, "<=", to);
+  });
+  return async (db, driverId, window) => {
+    const args = { driverId, ...window };
+    const rows = [...(await inForce.rows(db, args)), ...(await within.rows(db, args))];
+    return rows.sort((a, b) => a.position - b.position);
+  };
 }
+
+export const entriesIn = windowReader(entries);
+
+/** Only what the rules count. */
+export const bareEntriesIn = windowReader((db) =>
+  db
+    .selectFrom("workRestEntries")
+    .select(["kind", "source", "startAt", "endAt", "madeAt", "position"]),
+);
 
 const shiftsEnding = prepared(
   (db, { driverId, from, to }: DriverWindow, when: "before" | "after" | "never") => {

@@ -1,5 +1,5 @@
-import type { WorkRestLog } from "@tjd/core/contracts/fatigue";
-import { readLimits, readLog } from "@tjd/core/fatigue/log";
+import type { FatigueFacts, WorkRestLog } from "@tjd/core/contracts/fatigue";
+import { readLimits, recordFrom } from "@tjd/core/fatigue/log";
 import { HISTORY_NEEDED, type FatigueRecord, type LimitsVersion } from "@tjd/core/fatigue/record";
 import { clipSpans, type Span } from "@tjd/core/fatigue/spans";
 import { iso } from "@tjd/core/time/iso";
@@ -8,35 +8,33 @@ import type { Db } from "../db/schema";
 import { movedRests } from "../gps/tracking-queries";
 import { breachesIn, presentBreach } from "./breach-queries";
 import { fatigueDriver, fatigueDrivers, type FatigueDriver } from "./driver-queries";
-import { entriesIn, shiftsIn, type Window } from "./entry-queries";
+import { bareEntriesIn, entriesIn, presentEntry, shiftsIn, type Window } from "./entry-queries";
 import { limitsChangesOf } from "./limit-queries";
 
-/** The log without what was found in it. */
-async function bareLogOf(db: Db, driver: FatigueDriver, window: Window): Promise<WorkRestLog> {
+/** Without what was found in the log. */
+async function factsOf(db: Db, driver: FatigueDriver, window: Window): Promise<FatigueFacts> {
   return {
-    workRest: await entriesIn(db, driver.id, window),
-    fatigue: {
-      from: iso(Math.max(0, window.from)),
-      zone: driver.zone,
-      writtenDiary: driver.writtenDiary,
-      knownSince: iso(driver.knownSince),
-      limits: await limitsChangesOf(db, driver.orgId),
-      shifts: await shiftsIn(db, driver.id, window),
-      breaches: [],
-      movedRests: [],
-    },
+    from: iso(Math.max(0, window.from)),
+    zone: driver.zone,
+    writtenDiary: driver.writtenDiary,
+    knownSince: iso(driver.knownSince),
+    limits: await limitsChangesOf(db, driver.orgId),
+    shifts: await shiftsIn(db, driver.id, window),
+    breaches: [],
+    movedRests: [],
   };
 }
 
 export async function logOf(db: Db, driver: FatigueDriver, window: Window): Promise<WorkRestLog> {
-  const log = await bareLogOf(db, driver, window);
   const moved = await movedRests(db, driver.id, window.from);
-  log.fatigue.breaches = (await breachesIn(db, driver.id, window)).map(presentBreach);
-  log.fatigue.movedRests = moved.map((rest) => ({
-    startAt: iso(rest.startAt),
-    movedAt: iso(rest.movedAt),
-  }));
-  return log;
+  return {
+    workRest: (await entriesIn(db, driver.id, window)).map(presentEntry),
+    fatigue: {
+      ...(await factsOf(db, driver, window)),
+      breaches: (await breachesIn(db, driver.id, window)).map(presentBreach),
+      movedRests: moved.map((rest) => ({ startAt: iso(rest.startAt), movedAt: iso(rest.movedAt) })),
+    },
+  };
 }
 
 /** Worked out from the entries and shifts themselves. */
@@ -45,7 +43,7 @@ export async function recordOf(
   driver: FatigueDriver,
   window: Window,
 ): Promise<FatigueRecord> {
-  return readLog(await bareLogOf(db, driver, window)).record;
+  return recordFrom(await bareEntriesIn(db, driver.id, window), await factsOf(db, driver, window));
 }
 
 /** A record whose work is right between two instants. */
