@@ -33,8 +33,8 @@ export function viewLocalFile(key: string): Promise<Viewable | null> {
   return fileStore.view(key);
 }
 
-export async function hasLocalFile(key: string): Promise<boolean> {
-  return (await fileStore.keys()).includes(key);
+export function localFileKeys(): Promise<string[]> {
+  return fileStore.keys();
 }
 
 /** Stores a server's file for use offline. It is kept while a pull, draft or item names its key. */

@@ -1,7 +1,7 @@
 import type { DriverInduction } from "@tjd/core/contracts/inductions";
 import { useEffect } from "react";
 import { api } from "@/config/api";
-import { keepBytes, hasLocalFile } from "@/device/files";
+import { keepBytes, localFileKeys } from "@/device/files";
 import { useSyncStatus } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
 import { coalesce } from "@/sync/coalesce";
@@ -9,12 +9,16 @@ import { coalesce } from "@/sync/coalesce";
 let wanted: DriverInduction[] = [];
 
 const download = coalesce(async () => {
-  for (const { key, type } of wanted.flatMap(({ pageFiles }) => pageFiles.flat())) {
-    if (await hasLocalFile(key)) continue;
+  const files = wanted.flatMap(({ pageFiles }) => pageFiles.flat());
+  if (files.length === 0) return;
+  const held = new Set(await localFileKeys());
+  for (const { key, type } of files) {
+    if (held.has(key)) continue;
     // A file that fails now is tried again after the next pull.
     await api
       .bytes(`/media/${key}`)
       .then(({ bytes }) => keepBytes(key, type, bytes))
+      .then(() => held.add(key))
       .catch(() => undefined);
   }
 });
