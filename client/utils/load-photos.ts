@@ -1,6 +1,7 @@
 import type { LoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
 import type { ShownFile } from "@/components/FileViewer/shown-file";
 import { t } from "@/locales/en/loads-office";
+import { dotted } from "./dotted";
 
 /** A check's photos, each labelled where it may not show this load as it is now. */
 export function shownPhotos({ checks, photos }: LoadHistory, check: LoadCheck): ShownFile[] {
@@ -18,6 +19,6 @@ export function shownPhotos({ checks, photos }: LoadHistory, check: LoadCheck): 
       facts?.source === "library" && t("check.library"),
     ];
     const about = check.answers.find(({ photoKeys }) => photoKeys.includes(key))?.text;
-    return { ...facts, key, about, warning: warnings.filter(Boolean).join(" · ") || undefined };
+    return { ...facts, key, about, warning: dotted(warnings) || undefined };
   });
 }

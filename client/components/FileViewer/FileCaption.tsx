@@ -5,6 +5,7 @@ import Row from "@/components/Row";
 import Text from "@/components/Text";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/media";
+import { dotted } from "@/utils/dotted";
 import { isPdf, type ShownFile } from "./shown-file";
 
 export default function FileCaption({ file }: { file: ShownFile }): ReactElement {
@@ -24,7 +25,7 @@ export default function FileCaption({ file }: { file: ShownFile }): ReactElement
       {file.passwordProtected ? <Pill tone="warning" icon="lock" label={t("locked")} /> : null}
       {file.warning ? <Pill tone="warning" icon="warning" label={file.warning} /> : null}
       <Text size="caption" tone="muted" align="center">
-        {facts.filter(Boolean).join(" · ")}
+        {dotted(facts)}
       </Text>
     </Row>
   );

@@ -10,6 +10,7 @@ import TimeLeftPill from "@/components/TimeLeftPill";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText as useGpsText } from "@/locales/en/gps";
 import { useText } from "@/locales/en/gps-office";
+import { dotted } from "@/utils/dotted";
 import type { LiveDriver } from "./describe";
 
 const SIGNAL_TONES = { live: "brand", no_gps: "warning", no_contact: "neutral" } as const;
@@ -55,7 +56,7 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
         {standing && <TimeLeftPill standing={standing} />}
       </Row>
       <Text size="caption" tone="muted" numeric>
-        {facts.filter(Boolean).join(" · ")}
+        {dotted(facts)}
         {position && `\n${formatCoordinates(position)}`}
       </Text>
     </FeedRow>

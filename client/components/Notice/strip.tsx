@@ -6,6 +6,7 @@ import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { size, space, tones, type Tone } from "@/constants/theme";
+import { dotted } from "@/utils/dotted";
 
 interface StripProps {
   tone: Tone;
@@ -19,7 +20,7 @@ export default function Strip({ tone, icon, parts, action }: StripProps): ReactN
     <>
       {icon && <Icon name={icon} size={size.tinyIcon} tone={tone} />}
       <Text size="caption" weight="semibold" tone={tone} align="center">
-        {parts.filter(Boolean).join(" · ")}
+        {dotted(parts)}
       </Text>
       {action && (
         <Text size="caption" weight="bold" tone={tone} style={styles.link}>

@@ -5,6 +5,7 @@ import Notice from "@/components/Notice";
 import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/sync";
 import { retryFailedItems, useSyncStatus, type SyncStatus } from "@/stores/outbox";
+import { dotted } from "@/utils/dotted";
 import { agoText } from "@/utils/time-text";
 
 /** With good signal an item is sent sooner than this, and the page should not jump for it. */
@@ -52,7 +53,7 @@ function Banner({ online, pulledAt, pending, failed, attention }: SyncStatus): R
       strip
       tone={failed + attention > 0 ? "danger" : "warning"}
       icon={online ? "cloud-upload" : "cloud-off"}
-      message={parts.filter(Boolean).join(" · ")}
+      message={dotted(parts)}
       action={failed > 0 ? { label: t("banner.retry"), onPress: retry } : view || undefined}
     />
   );
