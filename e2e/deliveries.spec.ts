@@ -161,6 +161,34 @@ test("a proof survives a restart as a draft, and a cancellation as a conflict", 
   expect(await read(job)).toMatchObject({ status: "delivered", hasConflict: false });
 });
 
+test("a proof whose save is cut short by a restart comes back whole, and is sent once", async ({
+  open,
+  firm,
+}) => {
+  const { driver, dispatcher, jobAt } = await withTruck(firm);
+  const job = await jobAt("at_drop");
+  const page = await open(driver, `/jobs/${job.id}/delivery`);
+  await textbox(page, "Receiver name").fill("Rita Receiver");
+  await sign(page);
+  await addDeliveryPhoto(page);
+
+  // Holding the outbox's lock keeps the save waiting until the page has gone.
+  await page.evaluate(
+    (name) => void navigator.locks.request(name, () => new Promise(() => {})),
+    `outbox/${driver.id}/`,
+  );
+  await button(page, "Complete delivery").click();
+  await expect(button(page, "Complete delivery")).toHaveAttribute("aria-busy", "true");
+  await page.reload();
+
+  await expect(textbox(page, "Receiver name")).toHaveValue("Rita Receiver");
+  expect(await proofsOf(dispatcher, job)).toEqual([]);
+  await button(page, "Complete delivery").click();
+  await expect
+    .poll(() => proofsOf(dispatcher, job))
+    .toMatchObject([{ signatureKey: expect.any(String), photoKeys: [expect.any(String)] }]);
+});
+
 test("a long vertical stroke leaves the page still, and survives turning the phone", async ({
   open,
   firm,

@@ -67,6 +67,8 @@ test("a whole shift with no signal and a reload mid-delivery arrives once, at it
     }
     deliveredAt.push(server.now());
     await button(page, "Complete delivery").click();
+    // The form closes only once the proof is stored.
+    await expect(textbox(page, "Receiver name")).toBeHidden();
     if (index === 1) await page.goto(`/jobs/${jobs[2].id}`);
     if (index === 0) await button(page, "Next job: Bill Co").click();
   }

@@ -5,6 +5,7 @@ import type { Person } from "@tjd/server/testing/person";
 import { startTestServer, type TestServer } from "@tjd/server/testing/test-server";
 import { fromRoot } from "../../scripts/lib/paths.js";
 import { contextOptions, signInAt, type OpenOptions } from "./browser";
+import { addLag } from "./lag";
 import { PageFaults } from "./page-faults";
 
 export { expect } from "@playwright/test";
@@ -72,6 +73,7 @@ export const test = base.extend<Options & Fixtures>({
       browsers.push(context);
       faults.watch(context);
       if (now !== undefined) await context.clock.install({ time: server.clock.now() });
+      await addLag(context);
       const page = await context.newPage();
       await page.goto(path);
       if (person) await signInAt(page, person, options);

@@ -1,0 +1,23 @@
+import type { BrowserContext } from "@playwright/test";
+
+function holdUp(longestMs: number): void {
+  // A new page starts blank, with no Web Locks.
+  if (!isSecureContext) return;
+  const pause = () => new Promise((done) => setTimeout(done, Math.random() * longestMs));
+
+  // Inside the lock, so that locks are still granted in the order that they were asked for.
+  const { request } = LockManager.prototype;
+  LockManager.prototype.request = function (name: string, task: () => unknown) {
+    return request.call(this, name, () => pause().then(task));
+  };
+
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (body) {
+    void pause().then(() => this.readyState === this.OPENED && send.call(this, body));
+  };
+}
+
+/** With LAG set to milliseconds, each save and each call waits up to that long, at random. */
+export async function addLag(context: BrowserContext): Promise<void> {
+  if (process.env.LAG) await context.addInitScript(holdUp, Number(process.env.LAG));
+}
