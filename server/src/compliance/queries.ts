@@ -6,7 +6,7 @@ import type {
   ComplianceItemQuery,
   HeldDocument,
 } from "@tjd/core/contracts/compliance";
-import { dateIn, plusDays } from "@tjd/core/time/calendar";
+import { dateIn, plusDays, type CalendarDate } from "@tjd/core/time/calendar";
 import type { Zone } from "@tjd/core/time/zones";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
@@ -25,6 +25,7 @@ export type NamedItemRow = ItemRow & {
 };
 
 const ODOMETER = sql<number | null>`(select "odometerKm" from "vehicles" where "id" = "subjectId")`;
+const KM_LEFT = sql<number | null>`"dueOdometerKm" - ${ODOMETER}`;
 const SUBJECT_NAME = sql<string>`coalesce(
   ${nameOf("subjectId")}, ${regoOf("subjectId")}, ${firmOf("subjectId")})`;
 const TIMEZONE = sql<Zone>`(select "timezone" from "organisations" where "id" = "orgId")`;
@@ -81,6 +82,13 @@ export async function findItem(read: Read, id: string): Promise<ComplianceItem |
   return row && presentItem(read, row);
 }
 
+/** An item's place in the register: its date, unless the odometer has made it due sooner. */
+const dueOrder = (today: CalendarDate) =>
+  sql<string>`case when "dueOdometerKm" is null then "sortDate"
+    when ${KM_LEFT} <= 0 then ''
+    when ${KM_LEFT} <= ${DUE_WITHIN_KM} and "sortDate" > ${today} then ${today}
+    else "sortDate" end`;
+
 export function listItems(
   read: Read,
   query: z.output<typeof ComplianceItemQuery>,
@@ -88,17 +96,18 @@ export function listItems(
   let items = visibleItems(read).where("status", "=", query.status);
   if (query.kind) items = items.where("kind", "=", query.kind);
   if (query.subjectId) items = items.where("subjectId", "=", query.subjectId);
+  const today = dateIn(read.caller.timezone, read.now);
   if (query.due) {
-    const dueBy = plusDays(dateIn(read.caller.timezone, read.now), DUE_WITHIN_DAYS);
+    const dueBy = plusDays(today, DUE_WITHIN_DAYS);
     items = items
-      .where(
-        sql<boolean>`("sortDate" <= ${dueBy} or "dueOdometerKm" - ${ODOMETER} <= ${DUE_WITHIN_KM})`,
-      )
+      .where(sql<boolean>`("sortDate" <= ${dueBy} or ${KM_LEFT} <= ${DUE_WITHIN_KM})`)
       .where(SUBJECT_IS_ACTIVE);
   }
+  // The archive only grows, so it keeps the index's order.
+  const order = query.status === "current" ? dueOrder(today) : sql.ref<string>("sortDate");
   return readPage(
-    items,
-    { by: "complianceItems.sortDate", direction: "asc", isText: true },
+    read.db.selectFrom(items.select(order.as("dueOrder")).as("items")).selectAll(),
+    { by: "items.dueOrder", direction: "asc", isText: true },
     query,
     (row) => presentItem(read, row),
   );
@@ -183,7 +192,7 @@ export function itemsWithOdometerAlertDue({ db }: Scope): Promise<NamedItemRow[]
     .where("status", "=", "current")
     .where("dueOdometerKm", "is not", null)
     .where(
-      sql<boolean>`"dueOdometerKm" - ${ODOMETER} <= case "odometerAlerted" when 'current' then ${sql.lit(DUE_WITHIN_KM)} when 'due' then 0 end`,
+      sql<boolean>`${KM_LEFT} <= case "odometerAlerted" when 'current' then ${sql.lit(DUE_WITHIN_KM)} when 'due' then 0 end`,
     )
     .where(SUBJECT_IS_ACTIVE)
     .limit(500)

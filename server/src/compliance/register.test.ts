@@ -64,6 +64,38 @@ test("maintenance falls due by odometer, amber from 1,000 km out", async () => {
   expect(await compliance.list("/compliance-items?due=true")).toHaveLength(1);
 });
 
+test("a service that the odometer has made due is listed among the due dates, across pages", async () => {
+  const { compliance, driver } = await sydneyFirm();
+  const truck = await compliance.post("/vehicles", {
+    rego: "ABC123",
+    type: "rigid",
+    odometerKm: 100_000,
+  });
+  const addService = (dueOdometerKm: number, expiresAt?: string) =>
+    compliance.post("/compliance-items", {
+      subjectType: "vehicle",
+      subjectId: truck.id,
+      kind: "maintenance",
+      title: "Service",
+      dueOdometerKm,
+      expiresAt,
+    });
+  const inOrder = [
+    await addService(99_000),
+    await addService(100_500, "2027-03-01"),
+    await addService(100_500, "2028-01-01"),
+    await addLicence(compliance, driver.id, "2027-03-30"),
+    await addService(150_000, "2027-09-01"),
+    await addService(150_000),
+  ];
+  const first = await compliance.get("/compliance-items?limit=1");
+  const rest = await compliance.list(`/compliance-items?cursor=${first.nextCursor}`);
+  const listed = [...first.items, ...rest];
+  expect(listed.map(({ id }) => id)).toEqual(inOrder.map(({ id }) => id));
+  expect(listed.map(({ state }) => state).join()).toBe("expired,expired,due,due,current,current");
+  expect(listed[0]).not.toHaveProperty("dueOrder");
+});
+
 test("deleting needs a reason, archives the item, and does not lift an expired licence's block", async () => {
   const { compliance, driver } = await sydneyFirm();
   const { id } = await addLicence(compliance, driver.id, "2027-03-09");
