@@ -43,11 +43,10 @@ export function keyset<Tables, From extends keyof Tables, Found>(
     const past = sql.raw(order.direction === "asc" ? ">" : "<");
     query = query.where(sql<boolean>`(${sortKey}, ${idKey}) ${past} (${value}, ${id})`);
   }
-  // PostgreSQL reuses a plan only when it knows the limit.
   return query
     .orderBy(sortKey, order.direction)
     .orderBy(idKey, order.direction)
-    .limit(sql.lit(page.limit + 1));
+    .limit(page.limit + 1);
 }
 
 export async function readPage<

@@ -1,6 +1,8 @@
 import type { DatabaseConnection, QueryResult } from "kysely";
 import pg from "pg";
-import type { UnreadQuery } from "./prepared";
+import type { HintedQuery } from "./prepared";
+
+type Statement = Pick<HintedQuery, "sql"> & Partial<HintedQuery>;
 
 // Every connection keeps a plan for each name. Long lists of values seldom repeat, so take none.
 const MOST_NAMES = 1_000;
@@ -21,7 +23,7 @@ export class PipelinedConnection implements DatabaseConnection {
 
   constructor(private readonly client: pg.PoolClient) {}
 
-  private transmit(text: string, values: readonly unknown[] = []): Promise<pg.QueryResult> {
+  private transmit({ sql, parameters = [], oneOff }: Statement): Promise<pg.QueryResult> {
     const { stream } = this.client.connection;
     // Statements that follow each other with no wait between them leave in one packet.
     if (!stream.writableCorked) {
@@ -30,16 +32,18 @@ export class PipelinedConnection implements DatabaseConnection {
     }
     // Given an options object instead, the library copies it slowly for every statement.
     return new Promise((resolve, reject) => {
-      const query = new pg.Query(text, values as unknown[], (fault, result) =>
+      const query = new pg.Query(sql, parameters as unknown[], (fault, result) =>
         fault ? reject(fault) : resolve(result),
       );
-      this.client.query(Object.assign(query, { name: nameOf(text, values) }));
+      this.client.query(
+        Object.assign(query, { name: oneOff ? undefined : nameOf(sql, parameters) }),
+      );
     });
   }
 
-  private async ask(text: string, values?: readonly unknown[]): Promise<pg.QueryResult> {
+  private async ask(statement: Statement): Promise<pg.QueryResult> {
     try {
-      const result = await this.transmit(text, values);
+      const result = await this.transmit(statement);
       if (!this.fault) return result;
     } catch (fault) {
       // Its own stack leads only to the socket.
@@ -49,16 +53,16 @@ export class PipelinedConnection implements DatabaseConnection {
     throw this.fault;
   }
 
-  send(text: string, values?: readonly unknown[]): void {
-    this.transmit(text, values).catch((fault: Error) => (this.fault ??= fault));
+  send(statement: Statement): void {
+    this.transmit(statement).catch((fault: Error) => (this.fault ??= fault));
   }
 
-  async executeQuery<Row>({ sql, parameters, unread }: UnreadQuery): Promise<QueryResult<Row>> {
-    if (unread) {
-      this.send(sql, parameters);
+  async executeQuery<Row>(query: HintedQuery): Promise<QueryResult<Row>> {
+    if (query.unread) {
+      this.send(query);
       return { rows: [] };
     }
-    const { rows, rowCount } = await this.ask(sql, parameters);
+    const { rows, rowCount } = await this.ask(query);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
   }
 
@@ -68,13 +72,13 @@ export class PipelinedConnection implements DatabaseConnection {
 
   async commit(): Promise<void> {
     // PostgreSQL answers the commit of an aborted transaction with "ROLLBACK", not an error.
-    const { command } = await this.ask("commit");
+    const { command } = await this.ask({ sql: "commit" });
     if (command !== "COMMIT") throw new Error("The transaction was aborted before its commit");
   }
 
   /** If this fails, closing the connection rolls back just as well. */
   async rollBack(): Promise<void> {
-    await this.transmit("rollback").catch(() => (this.isBroken = true));
+    await this.transmit({ sql: "rollback" }).catch(() => (this.isBroken = true));
     this.fault = undefined;
   }
 

@@ -1,5 +1,6 @@
-import { Kysely, PostgresDialect, type Driver } from "kysely";
+import { Kysely, PostgresDialect, PostgresQueryCompiler, type Driver } from "kysely";
 import pg from "pg";
+import { withLiteralLimits } from "./literal-limits";
 import { PipelinedConnection } from "./postgres-connection";
 import type { Db } from "./schema";
 
@@ -13,7 +14,7 @@ function pipelinedDriver(pool: pg.Pool): Driver {
     acquireConnection: async () => new PipelinedConnection(await pool.connect()),
     async beginTransaction(connection: PipelinedConnection, { isolationLevel, accessMode }) {
       const isolation = isolationLevel ? `isolation level ${isolationLevel}` : "";
-      connection.send(`begin ${isolation} ${accessMode ?? ""}`);
+      connection.send({ sql: `begin ${isolation} ${accessMode ?? ""}` });
     },
     commitTransaction: (connection: PipelinedConnection) => connection.commit(),
     rollbackTransaction: (connection: PipelinedConnection) => connection.rollBack(),
@@ -34,5 +35,6 @@ export function openPostgres(connectionString: string): Db {
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
   const dialect = new PostgresDialect({ pool });
   dialect.createDriver = () => pipelinedDriver(pool);
+  dialect.createQueryCompiler = withLiteralLimits(PostgresQueryCompiler);
   return new Kysely({ dialect });
 }

@@ -1,6 +1,7 @@
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { serverForFile } from "../testing/server-for-file";
-import { prepared } from "./prepared";
+import { oneOffRows, prepared } from "./prepared";
 import { readServerFact } from "./server-facts";
 
 const { db } = await serverForFile();
@@ -44,4 +45,20 @@ test.each(["commit", "next statement"])(
     await expect(writing).rejects.toThrow(/unique/i);
     expect(await readServerFact(db, name)).toBeUndefined();
   },
+);
+
+test("a limit is part of the SQL, and not a bound value", () => {
+  expect(db.selectFrom("serverFacts").select("value").limit(7).compile()).toMatchObject({
+    sql: expect.stringMatching(/limit 7$/),
+    parameters: [],
+  });
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)("PostgreSQL keeps no plan for a one-off query", () =>
+  db.connection().execute(async (one) => {
+    await sql`select ${"a"} as kept_plan`.execute(one);
+    expect(await oneOffRows(one, sql`select ${"a"} as lone_plan`)).toEqual([{ lone_plan: "a" }]);
+    const kept = sql`select statement from pg_prepared_statements where statement like '%_plan'`;
+    expect((await kept.execute(one)).rows).toEqual([{ statement: "select $1 as kept_plan" }]);
+  }),
 );

@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery, QueryResult } from "kysely";
+import type { Compilable, CompiledQuery, QueryResult, RawBuilder } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Db } from "./schema";
 
@@ -22,8 +22,12 @@ class Slot {
 /** Each length of a list makes another query, so one helper's are bounded by their size. */
 const MOST_CHARACTERS_KEPT = 50_000;
 
-/** A query whose result nobody reads. */
-export type UnreadQuery = CompiledQuery & { unread?: true };
+export interface HintedQuery<Found = unknown> extends CompiledQuery<Found> {
+  /** Nobody reads its result. */
+  unread?: true;
+  /** PostgreSQL keeps no plan for it. */
+  oneOff?: true;
+}
 
 interface Prepared<Args, Found, Shape> {
   run(db: Db, args: Args, shape?: Shape): Promise<QueryResult<Found>>;
@@ -70,9 +74,15 @@ export function prepared<Args extends object, Found, Shape = undefined>(
     run: (db, args, shape) => db.executeQuery(bind(db, args, shape)),
     rows: async (db, args, shape) => (await db.executeQuery(bind(db, args, shape))).rows,
     send(db, args, shape) {
-      const query: UnreadQuery = bind(db, args, shape);
+      const query: HintedQuery<Found> = bind(db, args, shape);
       if (db.isTransaction) query.unread = true;
       return db.executeQuery(query);
     },
   };
+}
+
+/** Runs SQL that a user's choices shape. Its endless forms would crowd out the hot paths' plans. */
+export async function oneOffRows<Found>(db: Db, query: RawBuilder<Found>): Promise<Found[]> {
+  const hinted: HintedQuery<Found> = { ...query.compile(db), oneOff: true };
+  return (await db.executeQuery(hinted)).rows;
 }

@@ -6,18 +6,16 @@ import {
   SqliteDialect,
   SqliteDriver,
   SqliteQueryCompiler,
-  ValueNode,
   type DatabaseConnection,
   type DialectAdapter,
   type Driver,
-  type LimitNode,
-  type QueryCompiler,
   type SqliteDialectConfig,
   type SqliteStatement,
   type TransactionSettings,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { withLiteralLimits } from "./literal-limits";
 import type { Db } from "./schema";
 import { withQuickRows } from "./sqlite-statement";
 
@@ -55,15 +53,6 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** SQLite plans a statement afresh each time that its limit is bound. */
-class LiteralLimitCompiler extends SqliteQueryCompiler {
-  protected override visitLimit(node: LimitNode): void {
-    const { limit } = node;
-    const isNumber = ValueNode.is(limit) && typeof limit.value === "number";
-    super.visitLimit(isNumber ? { ...node, limit: ValueNode.createImmediate(limit.value) } : node);
-  }
-}
-
 class Dialect extends SqliteDialect {
   constructor(private readonly config: SqliteDialectConfig) {
     super(config);
@@ -73,9 +62,7 @@ class Dialect extends SqliteDialect {
     return new LockingDriver(this.config);
   }
 
-  override createQueryCompiler(): QueryCompiler {
-    return new LiteralLimitCompiler();
-  }
+  override createQueryCompiler = withLiteralLimits(SqliteQueryCompiler);
 
   override createAdapter(): DialectAdapter {
     return new TransactionalAdapter();

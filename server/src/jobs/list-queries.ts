@@ -79,7 +79,7 @@ function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilab
   // No index serves these filters, so the second scan stops where the first one's page does.
   if (query.search || query.status === "delivered") {
     const starts = keyset(carried, order, query).clearSelect().select("windowStart");
-    const pageEnd = starts.limit(sql.lit(1)).offset(sql.lit(query.limit));
+    const pageEnd = starts.limit(1).offset(sql.lit(query.limit));
     subcontracted = subcontracted.where(
       order.direction === "desc"
         ? sql<boolean>`"windowStart" >= coalesce(${pageEnd}, 0)`

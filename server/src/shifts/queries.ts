@@ -76,7 +76,7 @@ const lastShifts = prepared((db, { driverId, at }: { driverId: string; at: numbe
     .where("startAt", "<=", at)
     .orderBy("startAt", "desc")
     .orderBy("id", "desc")
-    .limit(sql.lit(OVERLAPPING_AT_MOST)),
+    .limit(OVERLAPPING_AT_MOST),
 );
 
 /** The driver's last few shifts to have started by then, newest first. */

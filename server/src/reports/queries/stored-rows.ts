@@ -3,6 +3,7 @@ import type { Report } from "@tjd/core/reports/definition";
 import type { CellValue } from "@tjd/core/reports/values";
 import { sql } from "kysely";
 import { setTimeout as sleep } from "node:timers/promises";
+import { oneOffRows } from "../../db/prepared";
 import type { Read } from "../../http/context";
 import type { ReportRow, RowKey, Rows } from "../rows";
 import { allOf, conditionFor } from "./conditions";
@@ -74,7 +75,7 @@ async function readBatch({ db }: Read, plan: Plan, after?: RowKey): Promise<Cell
     return sql`select ${sql.join(selected)} from ${plan.from} where ${where} ${firstInOrder}`;
   });
   const query = sql<Record<string, CellValue>>`${unionOf(selects)} ${firstInOrder}`;
-  return (await query.execute(db)).rows.map((row) => Object.values(row));
+  return (await oneOffRows(db, query)).map((row) => Object.values(row));
 }
 
 export function storedRows(read: Read, entity: StoredEntity, report: Report): Rows {
@@ -105,7 +106,7 @@ export function storedRows(read: Read, entity: StoredEntity, report: Report): Ro
       );
       const query = sql<{ count: number }>`select count(*) as count
         from (${unionOf(selects)} limit ${most}) counted`;
-      return (await query.execute(read.db)).rows[0]!.count;
+      return (await oneOffRows(read.db, query))[0]!.count;
     },
   };
 }
