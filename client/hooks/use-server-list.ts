@@ -34,7 +34,7 @@ export function useServerList<Item>(
   );
 }
 
-/** What a table's "Show more" does, while there is more to show. */
+/** What "Show more" does, while there is more to show. */
 export function moreOf(
   list: Pick<UseInfiniteQueryResult, "hasNextPage" | "fetchNextPage">,
 ): (() => Promise<unknown>) | undefined {

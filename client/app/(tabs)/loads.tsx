@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
-import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
 import Grid from "@/components/Grid";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
+import ShowMore from "@/components/ShowMore";
 import Text from "@/components/Text";
 import QueuedLoadCard from "@/components/WaitingLoads/QueuedLoadCard";
 import { useFirstRows } from "@/hooks/use-first-rows";
@@ -25,7 +25,6 @@ export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
   const list = route.params?.list === "review" ? "review" : "waiting";
   const queue = useLoadQueue(list);
   const cards = useFirstRows(queue.data ?? [], CARDS_AT_A_TIME);
-  const onMore = cards.onMore ?? moreOf(queue);
   const counts = useLoadCounts();
 
   return (
@@ -62,9 +61,7 @@ export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
                   <QueuedLoadCard key={load.id} load={load} />
                 ))}
               </Grid>
-              {onMore ? (
-                <Button label={t("more")} variant="secondary" onPress={() => onMore()} />
-              ) : null}
+              <ShowMore onMore={cards.onMore ?? moreOf(queue)} />
             </>
           )
         }

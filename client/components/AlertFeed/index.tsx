@@ -6,11 +6,12 @@ import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import IconButton from "@/components/IconButton";
 import ServerData from "@/components/ServerData";
+import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
 import { api } from "@/config/api";
 import { ALERT_POLL_MS } from "@/hooks/use-alerts";
 import { useLayout } from "@/hooks/use-layout";
-import { useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/alerts";
 
@@ -74,14 +75,7 @@ export default function AlertFeed({ kinds, ...filter }: AlertFeedProps): ReactEl
           {alerts.map((alert) => (
             <OfficeAlertRow key={alert.id} alert={alert} />
           ))}
-          {feed.hasNextPage && (
-            <Button
-              label={t("older")}
-              variant="quiet"
-              icon="expand-more"
-              onPress={() => feed.fetchNextPage()}
-            />
-          )}
+          <ShowMore label={t("older")} onMore={moreOf(feed)} />
         </Stack>
       )}
     </ServerData>

@@ -2,7 +2,6 @@ import type { Page } from "@tjd/core/contracts/common";
 import type { DriverStanding } from "@tjd/core/contracts/fatigue";
 import type { LivePosition } from "@tjd/core/contracts/gps";
 import { useState, type ReactNode } from "react";
-import Button from "@/components/Button";
 import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
 import SearchInput from "@/components/Inputs/SearchInput";
@@ -10,7 +9,9 @@ import Map from "@/components/Map";
 import SideList from "@/components/Map/side-list";
 import { useStreets } from "@/components/Map/use-streets";
 import ServerData from "@/components/ServerData";
+import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
 import { useServerData } from "@/hooks/use-server-data";
@@ -52,14 +53,14 @@ function Fleet({ drivers }: { drivers: LiveDriver[] }): ReactNode {
   const streets = useStreets();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [search, setSearch] = useState("");
-  const [rows, setRows] = useState(ROWS_AT_A_TIME);
 
   const searchable = drivers.length >= SEARCH_FROM;
   const sought = searchable ? search.trim().toLowerCase() : "";
   const found = drivers.filter(({ driverName, vehicleRego }) =>
     `${driverName} ${vehicleRego}`.toLowerCase().includes(sought),
   );
-  const listed = found.filter(({ shiftId }, i) => i < rows || shiftId === selectedId);
+  const { rows, onMore } = useFirstRows(found, ROWS_AT_A_TIME);
+  const listed = found.filter(({ shiftId }, i) => i < rows.length || shiftId === selectedId);
   const markers = found.flatMap((driver) => markerOf(driver, ago) ?? []);
   const height = isWide ? 460 : 300;
 
@@ -94,13 +95,7 @@ function Fleet({ drivers }: { drivers: LiveDriver[] }): ReactNode {
               onSelect={() => setSelectedId(driver.shiftId)}
             />
           ))}
-          {found.length > listed.length && (
-            <Button
-              label={t("live.more")}
-              variant="quiet"
-              onPress={() => setRows(rows + ROWS_AT_A_TIME)}
-            />
-          )}
+          <ShowMore onMore={onMore} />
         </SideList>
       </Stack>
     </Columns>

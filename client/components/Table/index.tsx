@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Button from "@/components/Button";
+import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
 import { useTextScale } from "@/device/text-scale";
 import { useOwnWidth } from "@/hooks/use-own-width";
-import { useText } from "@/locales/en/kit";
 import Cards from "./cards";
 import type { RowsProps } from "./column";
 import Lines from "./lines";
@@ -21,7 +20,6 @@ interface TableProps<Row> extends RowsProps<Row> {
 }
 
 export default function Table<Row>({ empty, onMore, ...rows }: TableProps<Row>): ReactNode {
-  const t = useText();
   const [width, onLayout] = useOwnWidth();
   const fits =
     width / useTextScale() >= Math.max(MIN_TABLE_WIDTH, rows.columns.length * MIN_COLUMN_WIDTH);
@@ -30,9 +28,7 @@ export default function Table<Row>({ empty, onMore, ...rows }: TableProps<Row>):
     <View onLayout={onLayout}>
       <Stack>
         {rows.rows.length === 0 ? empty : <Rows {...rows} />}
-        {onMore && (
-          <Button label={t("showMore")} variant="quiet" icon="expand-more" onPress={onMore} />
-        )}
+        <ShowMore onMore={onMore} />
       </Stack>
     </View>
   );

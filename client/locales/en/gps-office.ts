@@ -19,7 +19,6 @@ export const { useText, t } = defineText("gps-office", {
     speed: "{{kmh}} km/h",
     lastHeard: "Last heard {{age}}",
     trail: "Trail of {{name}}",
-    more: "Show more",
   },
   advice: {
     title: "Before you track drivers",

@@ -106,7 +106,6 @@ export const { useText, t } = defineText("inductions-office", {
     notRequired: "Not required",
     cell: "{{driver}}, {{title}}: {{status}}",
     shown: "Showing {{shown}} of {{count}} drivers",
-    more: "Show more",
     noAttempts: "No attempts yet.",
     noDrivers: "No drivers match",
     noDriversHint: "Clear the search and the filter, or add drivers under People.",

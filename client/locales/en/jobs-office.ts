@@ -21,7 +21,6 @@ export const { useText, t } = defineText("jobs-office", {
     route: "Route",
     window: "Window",
     unassigned: "Unassigned",
-    more: "Show more",
     none: "No jobs yet",
     noneOpen: "No open jobs",
     noneHint: "Create a job, then give it a driver and a vehicle to schedule it.",

@@ -18,7 +18,6 @@ export const { useText, t } = defineText("loads-office", {
     voided: "Voided",
   },
   issueCode: "Issue a code",
-  more: "Show more",
   waited: "Waiting {{time}}",
   justIn: "Just in",
   allPassed: "No failed items",

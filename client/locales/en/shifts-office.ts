@@ -72,7 +72,6 @@ export const { useText, t } = defineText("shiftsOffice", {
     clearNote: "What was done?",
     clearedToast: "Defect cleared",
     viewShift: "View shift",
-    more: "Show more",
     empty: { open: "No open defects", cleared: "Nothing has been cleared yet" },
     emptyMessage:
       "A failed check or a driver's report opens a defect. It stays until it is cleared here.",

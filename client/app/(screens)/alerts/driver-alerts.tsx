@@ -3,9 +3,9 @@ import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState, type ReactElement } from "react";
 import AlertRow from "@/components/AlertRow";
 import BelowFold from "@/components/BelowFold";
-import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
+import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
 import { useOwnAlerts } from "@/hooks/use-alerts";
 import { useFirstRows } from "@/hooks/use-first-rows";
@@ -47,9 +47,7 @@ export default function DriverAlerts(): ReactElement {
       <Stack gap="none">
         {list.slice(0, ALERTS_AT_A_TIME)}
         <BelowFold>{list.slice(ALERTS_AT_A_TIME)}</BelowFold>
-        {onMore && (
-          <Button label={t("older")} variant="quiet" icon="expand-more" onPress={onMore} />
-        )}
+        <ShowMore label={t("older")} onMore={onMore} />
       </Stack>
     </Screen>
   );

@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { InductionGrid as Grid } from "@tjd/core/contracts/inductions";
 import { useState, type ReactNode } from "react";
-import Button from "@/components/Button";
 import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
 import SearchInput from "@/components/Inputs/SearchInput";
 import SwitchInput from "@/components/Inputs/SwitchInput";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
+import ShowMore from "@/components/ShowMore";
 import Text from "@/components/Text";
 import { useArea } from "@/hooks/use-area";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/inductions-office";
 import CellSheet from "./cell-sheet";
@@ -23,7 +24,6 @@ export default function InductionGrid(): ReactNode {
   const query = useServerData<Grid>("/induction-grid");
   const [search, setSearch] = useState("");
   const [gapsOnly, setGapsOnly] = useState(false);
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const [open, setOpen] = useState<GridCell | null>(null);
   const toTemplates = useArea().canOpen("InductionTemplates")
     ? {
@@ -35,11 +35,13 @@ export default function InductionGrid(): ReactNode {
   const matches = ({ name, cells }: Grid["drivers"][number]): boolean =>
     name.toLowerCase().includes(search.trim().toLowerCase()) &&
     (!gapsOnly || cells.some((cell) => cell && cell.validity !== "current"));
+  const found = query.data?.drivers.filter(matches) ?? [];
+  const { rows, onMore } = useFirstRows(found, ROWS_AT_A_TIME);
 
   return (
     <Screen title={t("grid.title")} width="full" action={toTemplates} onRefresh={query.refetch}>
       <ServerData query={query}>
-        {({ inductions, drivers }) => {
+        {({ inductions }) => {
           if (inductions.length === 0)
             return (
               <EmptyState
@@ -48,7 +50,6 @@ export default function InductionGrid(): ReactNode {
                 message={t("templates.empty")}
               />
             );
-          const found = drivers.filter(matches);
           return (
             <>
               <Columns>
@@ -62,25 +63,14 @@ export default function InductionGrid(): ReactNode {
                   message={t("grid.noDriversHint")}
                 />
               ) : (
-                <GridTable
-                  inductions={inductions}
-                  drivers={found.slice(0, shown)}
-                  onOpen={setOpen}
-                />
+                <GridTable inductions={inductions} drivers={rows} onOpen={setOpen} />
               )}
-              {found.length > shown && (
-                <>
-                  <Text tone="muted" align="center">
-                    {t("grid.shown", { shown, count: found.length })}
-                  </Text>
-                  <Button
-                    label={t("grid.more")}
-                    variant="quiet"
-                    icon="expand-more"
-                    onPress={() => setShown(shown + 2 * ROWS_AT_A_TIME)}
-                  />
-                </>
+              {onMore && (
+                <Text tone="muted" align="center">
+                  {t("grid.shown", { shown: rows.length, count: found.length })}
+                </Text>
               )}
+              <ShowMore onMore={onMore} />
             </>
           );
         }}

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
-import Button from "@/components/Button";
+import type { ReactNode } from "react";
 import Section from "@/components/Section";
+import ShowMore from "@/components/ShowMore";
+import { useFirstRows } from "@/hooks/use-first-rows";
 import { useText } from "@/locales/en/outbox";
 import type { OutboxItem } from "@/sync/outbox/item";
 import ItemCard from "./item-card";
@@ -19,20 +20,14 @@ interface ItemSectionProps {
 
 export default function ItemSection({ items, holders, ...heading }: ItemSectionProps): ReactNode {
   const t = useText();
-  const [shown, setShown] = useState(PAGE);
+  const { rows, onMore } = useFirstRows(items, PAGE);
   if (items.length === 0) return null;
   return (
     <Section {...heading}>
-      {items.slice(0, shown).map((item) => (
+      {rows.map((item) => (
         <ItemCard key={item.id} item={item} heldBy={holders?.get(item.id)} />
       ))}
-      {items.length > shown && (
-        <Button
-          label={t("more", { count: items.length - shown })}
-          variant="secondary"
-          onPress={() => setShown(shown + PAGE)}
-        />
-      )}
+      <ShowMore label={t("more", { count: items.length - rows.length })} onMore={onMore} />
     </Section>
   );
 }

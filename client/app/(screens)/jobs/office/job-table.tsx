@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobSummary } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
-import Button from "@/components/Button";
 import JobCard from "@/components/JobCard";
 import JobFlags from "@/components/JobFlags";
 import JobStatusPill from "@/components/JobStatusPill";
 import Row from "@/components/Row";
+import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
 import Table, { type Column } from "@/components/Table";
 import Text from "@/components/Text";
@@ -32,9 +32,7 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
         {jobs.map((job) => (
           <JobCard key={job.id} job={job} forOffice onPress={() => open(job)} />
         ))}
-        {onMore && (
-          <Button label={t("list.more")} variant="quiet" icon="expand-more" onPress={onMore} />
-        )}
+        <ShowMore onMore={onMore} />
       </Stack>
     );
   }

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Defect } from "@tjd/core/contracts/shifts";
 import { useState, type ReactElement } from "react";
-import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
 import Grid from "@/components/Grid";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { useServerList } from "@/hooks/use-server-list";
+import ShowMore from "@/components/ShowMore";
+import { moreOf, useServerList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/shifts-office";
 import DefectCard from "./defect-card";
 
@@ -48,9 +48,7 @@ export default function Defects(): ReactElement {
           )
         }
       </ServerData>
-      {defects.hasNextPage && (
-        <Button variant="quiet" label={t("defects.more")} onPress={() => defects.fetchNextPage()} />
-      )}
+      <ShowMore onMore={moreOf(defects)} />
     </Screen>
   );
 }
