@@ -6,10 +6,11 @@ function holdUp(longestMs: number): void {
   const pause = () => new Promise((done) => setTimeout(done, Math.random() * longestMs));
 
   // Inside the lock, so that locks are still granted in the order that they were asked for.
-  const { request } = LockManager.prototype;
-  LockManager.prototype.request = function (name: string, task: () => unknown) {
-    return request.call(this, name, () => pause().then(task));
-  };
+  const { locks } = navigator;
+  const request = locks.request.bind(locks);
+  Object.assign(locks, {
+    request: (name: string, task: () => unknown) => request(name, () => pause().then(task)),
+  });
 
   const { send } = XMLHttpRequest.prototype;
   XMLHttpRequest.prototype.send = function (body) {

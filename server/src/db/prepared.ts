@@ -84,5 +84,5 @@ export function prepared<Args extends object, Found, Shape = undefined>(
 /** Runs SQL that a user's choices shape. Its endless forms would crowd out the hot paths' plans. */
 export async function oneOffRows<Found>(db: Db, query: RawBuilder<Found>): Promise<Found[]> {
   const hinted: HintedQuery<Found> = { ...query.compile(db), oneOff: true };
-  return (await db.executeQuery(hinted)).rows;
+  return (await db.executeQuery<Found>(hinted)).rows;
 }
