@@ -64,6 +64,37 @@ test("a checklist submitted before all of its items are drawn still needs them a
   expect(await firm.dispatcher.list("/shifts")).toEqual([]);
 });
 
+test("a checklist submitted before its draft is read starts the shift on the draft's truck", async ({
+  open,
+  firm,
+}) => {
+  const { admin, dispatcher, driver } = firm;
+  await scheduleJob(dispatcher, driver, await addVehicle(admin, { rego: "OFFER1" }));
+  const drafted = await addVehicle(admin, { rego: "DRAFT1" });
+  const page = await open(driver, "/shift-checklist", await allowTracking(driver));
+  await fillShiftChecklist(page, { rego: "DRAFT1" });
+  await page.waitForFunction(() => JSON.stringify(localStorage).match(/pass\\"/g)?.length === 8);
+
+  // A phone's storage answers later than a browser's.
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    const released = new Promise((release) => (window.releaseDraft = release));
+    Storage.prototype.getItem = function (key) {
+      const value = getItem.call(this, key);
+      return key.startsWith("draft/") ? released.then(() => value) : value;
+    };
+  });
+  await page.reload();
+  await button(page, "Submit checklist").click();
+  await expect(button(page, "Submit checklist")).toHaveAttribute("aria-busy", "true");
+  // An item that was being drawn as the draft arrived would hide its answer.
+  await expect(page.getByRole("radio", { name: "Pass" })).toHaveCount(1);
+  await page.evaluate(() => window.releaseDraft());
+  await expect
+    .poll(() => dispatcher.list("/shifts"))
+    .toMatchObject([{ vehicleId: drafted.id, status: "open" }]);
+});
+
 test("a critical defect is overridden for one shift, and blocks the next driver until it is cleared", async ({
   open,
   firm,
