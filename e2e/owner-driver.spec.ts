@@ -1,4 +1,7 @@
+import { MINUTE } from "@tjd/core/time/units";
+import { signUpFirm } from "@tjd/server/accounts/testing";
 import { PASSWORD } from "@tjd/server/testing/person";
+import { addVehicle } from "@tjd/server/vehicles/testing";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { sign, takeStep } from "./support/jobs";
@@ -7,6 +10,24 @@ import { button, shown, textbox } from "./support/locators";
 import { startShiftInApp } from "./support/shifts";
 
 test.use({ now: "2026-12-09T06:00:00+10:00", settings: { SIGN_UP: "link" } });
+
+const chosen = (page, label) =>
+  page.getByRole("combobox", { name: new RegExp(`^${label}`) }).locator("option:checked");
+
+test("a truck that arrives after the job form has opened is still offered, and nothing typed is lost", async ({
+  open,
+  server,
+  passTime,
+}) => {
+  const owner = await signUpFirm(server, { drives: true, name: "Olive Owner" });
+  const page = await open(owner, "/office/job-form");
+  await textbox(page, "Customer").fill("Kestrel Constructions");
+  await addVehicle(owner, { rego: "XQ41KD" });
+  await passTime(MINUTE);
+  await expect(chosen(page, "Vehicle")).toHaveText("XQ41KD");
+  await expect(chosen(page, "Driver")).toHaveText("Olive Owner");
+  await expect(textbox(page, "Customer")).toHaveValue("Kestrel Constructions");
+});
 
 test("a new owner-driver gets from sign-up to a delivered job by following the screens", async ({
   open,
@@ -68,6 +89,7 @@ test("a new owner-driver gets from sign-up to a delivered job by following the s
     .getByRole("textbox", { name: /^Latest delivery/ })
     .last()
     .fill("15:00");
+  await expect(chosen(page, "Vehicle")).toHaveText("XQ41KD");
   await press("Save job");
   await expect(button(page, "Drive this job")).toBeVisible();
   await press("Drive this job");

@@ -14,7 +14,7 @@ import { t } from "@/locales/en/jobs-office";
 import { t as partnerText } from "@/locales/en/partners";
 import { ApiError } from "@/sync/api-error";
 import { errorText } from "@/utils/error-text";
-import { useOwnCrew } from "./use-own-crew";
+import { useLateCrew, useOwnCrew } from "./use-own-crew";
 import { differences, requestOf, valuesOf, type JobField, type JobValues } from "./values";
 
 interface JobFormState extends Submission {
@@ -40,9 +40,11 @@ export function useJobForm(opened: Job | undefined): JobFormState {
   const [id] = useState(newId);
   const [draftName, setDraftName] = useState(draftNameOf(opened));
   const ownCrew = useOwnCrew();
-  const baseValues = { ...valuesOf(base, zone), ...(!base && ownCrew) };
+  const offeredCrew = base ? {} : ownCrew;
+  const baseValues = { ...valuesOf(base, zone), ...offeredCrew };
   const form = useForm<JobValues>({ defaultValues: baseValues });
   const draft = useDraft(draftName, form);
+  useLateCrew(form, offeredCrew);
 
   const write = useServerWrite((values: JobValues) => {
     if (!base) return api.post<Job>("/jobs", { ...requestOf(values), id });

@@ -1,4 +1,6 @@
 import { isPowered } from "@tjd/core/vehicles/types";
+import { useEffect } from "react";
+import type { UseFormReturn } from "react-hook-form";
 import { useUnitOptions } from "@/app/(screens)/shifts/use-unit-options";
 import { useSyncState } from "@/stores/engine";
 import { useUser } from "@/stores/session";
@@ -10,4 +12,17 @@ export function useOwnCrew(): Partial<JobValues> {
   const isOwnOffice = useSyncState((state) => state.workset?.soleDecider);
   const [truck, another] = useUnitOptions(isPowered);
   return isOwnOffice && truck && !another ? { driverId: id, vehicleId: truck.value } : {};
+}
+
+/** On a poor signal, a truck that was just added reaches the device after the form has opened. */
+export function useLateCrew(
+  { getValues, setValue }: UseFormReturn<JobValues>,
+  { driverId, vehicleId }: Partial<JobValues>,
+): void {
+  useEffect(() => {
+    const isChosen = getValues(["driverId", "vehicleId", "partnerOrgId"]).some(Boolean);
+    if (!driverId || !vehicleId || isChosen) return;
+    setValue("driverId", driverId);
+    setValue("vehicleId", vehicleId);
+  }, [driverId, vehicleId, getValues, setValue]);
 }
