@@ -1,6 +1,8 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { Page } from "@tjd/core/contracts/common";
+import { LIMITS } from "@tjd/core/limits";
+import { useEffect } from "react";
 import { api } from "@/config/api";
 import { queryClient } from "@/config/query-client";
 import type { Tagged } from "@/sync/api/api";
@@ -32,6 +34,20 @@ export function useServerList<Item>(
     },
     queryClient,
   );
+}
+
+/** Every page of a list, for one that has no "Show more" and must not be cut short. */
+export function useWholeList<Item>(
+  path: string,
+  options: ServerDataOptions = {},
+): UseInfiniteQueryResult<Item[], ApiError> {
+  const params = { ...options.params, limit: LIMITS.pageItems };
+  const list = useServerList<Item>(path, { ...options, params });
+  const { hasNextPage, fetchNextPage, dataUpdatedAt } = list;
+  useEffect(() => {
+    if (hasNextPage) void fetchNextPage();
+  }, [hasNextPage, fetchNextPage, dataUpdatedAt]);
+  return list;
 }
 
 /** What "Show more" does, while there is more to show. */

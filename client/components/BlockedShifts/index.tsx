@@ -10,7 +10,7 @@ import Row from "@/components/Row";
 import Section from "@/components/Section";
 import ShiftBlocks from "@/components/ShiftBlocks";
 import Text from "@/components/Text";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 
@@ -19,7 +19,7 @@ export default function BlockedShifts(): ReactElement | null {
   const t = useText();
   const navigation = useNavigation();
   const { ago } = useTimeText();
-  const { data: shifts } = useServerList<Shift>("/shifts", {
+  const { data: shifts } = useWholeList<Shift>("/shifts", {
     params: { status: "blocked" },
     pollMs: 5 * SECOND,
   });

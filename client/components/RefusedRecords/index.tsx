@@ -6,7 +6,7 @@ import FeedRow from "@/components/FeedRow";
 import FileThumbs from "@/components/FileThumbs";
 import Section from "@/components/Section";
 import Stack from "@/components/Stack";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
@@ -34,7 +34,7 @@ function titleOf({ kind, request }: RefusedRecord): string {
 /** What drivers sent for a job or a shift that could not be applied. A refused proof has its own card. */
 export default function RefusedRecords({ of, zone }: RefusedRecordsProps): ReactElement | null {
   const { dateTime } = useTimeText(zone);
-  const { data = [] } = useServerList<RefusedRecord>("/refused-records", {
+  const { data = [] } = useWholeList<RefusedRecord>("/refused-records", {
     params: of,
   });
   const records = data.filter(({ kind }) => kind !== "proof_of_delivery");

@@ -1,6 +1,5 @@
 import type { User } from "@tjd/core/contracts/accounts";
 import type { AuditEntry } from "@tjd/core/contracts/audit";
-import { LIMITS } from "@tjd/core/limits";
 import { inWords } from "@tjd/core/reports/values";
 import { formatDateTime } from "@tjd/core/time/format";
 import { zoneCity } from "@tjd/core/time/zones";
@@ -48,7 +47,7 @@ export default function AuditLog(): ReactNode {
   const [filter, setFilter] = useState<Filter>({});
   const [open, setOpen] = useState<AuditEntry | null>(null);
   const entries = useServerList<AuditEntry>("/audit-entries", { params: filter });
-  const people = useServerList<User>("/users", { params: { limit: LIMITS.pageItems } });
+  const people = useServerList<User>("/users");
 
   const when = (iso: string): string => formatDateTime(zone, Date.parse(iso));
   const who = ({ userName }: AuditEntry): string => userName ?? t("server");

@@ -13,7 +13,7 @@ import Pill from "@/components/Pill";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
-import { moreOf, useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList, useWholeList } from "@/hooks/use-server-list";
 import { refreshServerData } from "@/hooks/use-server-write";
 import { t } from "@/locales/en/compliance-office";
 import { useUser } from "@/stores/session";
@@ -62,7 +62,7 @@ export default function Register({ route }: ScreenProps<"Register">): ReactNode 
   const items = useServerList<ComplianceItem>(filter && "/compliance-items", {
     params: filter ?? {},
   });
-  const renewals = useServerList<ComplianceItem>("/compliance-items", { params: FILTERS.pending });
+  const renewals = useWholeList<ComplianceItem>("/compliance-items", { params: FILTERS.pending });
   const [open, setOpen] = useState<{ item?: ComplianceItem } | null>(null);
   const close = (): void => setOpen(null);
   const isKind = tab === "licence" || tab === "insurance" || tab === "maintenance";

@@ -1,22 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import type { SavedReport } from "@tjd/core/contracts/reports";
-import { LIMITS } from "@tjd/core/limits";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { refreshServerData } from "@/hooks/use-server-write";
 import { t } from "@/locales/en/reports";
 import Builder from "./builder";
 
 export default function Reports({ route }: ScreenProps<"Reports">): ReactNode {
   const navigation = useNavigation();
-  const query = useServerList<SavedReport>("/reports", { params: { limit: LIMITS.pageItems } });
-  const { hasNextPage, fetchNextPage, dataUpdatedAt } = query;
-  useEffect(() => {
-    if (hasNextPage) void fetchNextPage();
-  }, [hasNextPage, fetchNextPage, dataUpdatedAt]);
+  const query = useWholeList<SavedReport>("/reports");
 
   // Opening a report starts a fresh form. Saving one only changes the address.
   const [openings, setOpenings] = useState(0);

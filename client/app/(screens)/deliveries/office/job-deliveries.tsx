@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import Card from "@/components/Card";
 import Pill from "@/components/Pill";
 import ServerData from "@/components/ServerData";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/deliveries";
 import { JOB_POLLING } from "../../jobs/office/polling";
 import CaptureFacts from "./capture-facts";
@@ -16,8 +16,8 @@ const NOTHING = { count: 0 };
 export default function JobDeliveries({ job }: { job: Job }): ReactElement {
   const t = useText();
   const options = { ...JOB_POLLING, params: { jobId: job.id } };
-  const proofs = useServerList<Proof>("/proofs-of-delivery", options);
-  const failures = useServerList<FailedDelivery>("/failed-deliveries", options);
+  const proofs = useWholeList<Proof>("/proofs-of-delivery", options);
+  const failures = useWholeList<FailedDelivery>("/failed-deliveries", options);
   return (
     <>
       <ServerData query={proofs} skeleton={NOTHING}>

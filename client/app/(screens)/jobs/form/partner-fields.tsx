@@ -1,11 +1,10 @@
 import type { PartnerLink } from "@tjd/core/contracts/partners";
-import { LIMITS } from "@tjd/core/limits";
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
 import Section from "@/components/Section";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/partners";
 import type { JobValues } from "./values";
 
@@ -17,8 +16,8 @@ export default function PartnerFields({
 }): ReactElement | null {
   const t = useText();
   const chosen = useWatch({ control, name: "partnerOrgId" });
-  const params = { status: "active", limit: LIMITS.partners };
-  const links = useServerList<PartnerLink>("/partner-links", { params, pollMs: false });
+  const params = { status: "active" };
+  const links = useWholeList<PartnerLink>("/partner-links", { params, pollMs: false });
   const options = (links.data ?? [])
     .map(({ partner }) => ({ value: partner.id, label: partner.name }))
     .sort((a, b) => a.label.localeCompare(b.label));

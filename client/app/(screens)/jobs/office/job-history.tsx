@@ -1,5 +1,4 @@
 import type { Job, JobHistoryEntry } from "@tjd/core/contracts/jobs";
-import { LIMITS } from "@tjd/core/limits";
 import type { JobEventKind } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
@@ -11,7 +10,7 @@ import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { t, useText } from "@/locales/en/jobs-office";
@@ -67,8 +66,8 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
 
 export default function JobHistory({ job }: { job: Job }): ReactElement {
   const title = useText()("job.history");
-  const params = { jobId: job.id, limit: LIMITS.pageItems };
-  const history = useServerList<JobHistoryEntry>("/job-events", { ...JOB_POLLING, params });
+  const params = { jobId: job.id };
+  const history = useWholeList<JobHistoryEntry>("/job-events", { ...JOB_POLLING, params });
   return (
     <Section title={title}>
       <ServerData query={history} skeleton={{ count: 3, height: 56 }}>

@@ -19,7 +19,7 @@ import Stack from "@/components/Stack";
 import { useNow } from "@/hooks/use-now";
 import { useRego } from "@/hooks/use-rego";
 import { useServerData } from "@/hooks/use-server-data";
-import { useServerList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/use-server-list";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 import { useUser } from "@/stores/session";
@@ -34,7 +34,7 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
   const { dateTime } = useTimeText();
   const { shiftId } = route.params;
   const query = useServerData<ShiftDetail>(`/shifts/${shiftId}`, { pollMs: 15 * SECOND });
-  const defects = useServerList<Defect>("/defects", { params: { shiftId } }).data ?? [];
+  const defects = useWholeList<Defect>("/defects", { params: { shiftId } }).data ?? [];
 
   return (
     <Screen title={t("shift.title")} width="full" onRefresh={query.refetch}>
