@@ -225,7 +225,13 @@ describe("an export", () => {
 
   test("as PDF draws names in any script, and a placeholder for what no font covers", async () => {
     const firm = await jobFirm(server);
-    for (const receiverName of ["Trần Thị Ánh", "Παπαδόπουλος", "王伟", "ਸਿੰਘ"]) {
+    for (const receiverName of [
+      "Trần Thị Ánh",
+      "Παπαδόπουλος",
+      "王伟",
+      "ਸਿੰਘ",
+      "김민준 สมชาย கமல",
+    ]) {
       const job = await firm.jobAt("at_drop");
       await deliverJob(firm.driver, job, { receiverName, note: "Left at dock\nThanks 🚚" });
     }
@@ -234,9 +240,10 @@ describe("an export", () => {
     const text = pdfText(bytes);
     for (const shown of ["Trần Thị Ánh", "Παπαδόπουλος", "王伟", "ਸ", "ਘ", "dock Thanks \uFFFD"])
       expect(text).toContain(shown);
-    expect(text).toMatch(/ABN .*Australia\/Brisbane.*Status: Delivered Rows 4/);
+    expect(text).toMatch(/김민준 +สมชาย +கமல/);
+    expect(text).toMatch(/ABN .*Australia\/Brisbane.*Status: Delivered Rows 5/);
     expect(text).not.toContain("\0");
-    expect(bytes.toString("latin1").match(/\/FontFile[23]/g)).toHaveLength(4);
+    expect(bytes.toString("latin1").match(/\/FontFile[23]/g)).toHaveLength(7);
   });
 
   test("as PDF repeats the header row, and carries a long note over the page", async () => {

@@ -9,6 +9,9 @@ const FILES = {
   gurmukhi: "@fontsource/noto-sans-gurmukhi/files/noto-sans-gurmukhi-gurmukhi-400-normal.woff",
   devanagari:
     "@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff",
+  tamil: "@fontsource/noto-sans-tamil/files/noto-sans-tamil-tamil-400-normal.woff",
+  thai: "@fontsource/noto-sans-thai/files/noto-sans-thai-thai-400-normal.woff",
+  korean: "@openfonts/noto-sans-kr_korean/files/noto-sans-kr-korean-400.woff",
   chinese:
     "@openfonts/noto-sans-sc_chinese-simplified/files/noto-sans-sc-chinese-simplified-400.woff",
 };
@@ -25,7 +28,7 @@ export interface Run {
 
 const PLACEHOLDER = "\uFFFD";
 const MOST_LETTERS_KEPT = 20_000;
-const FALLBACKS: Face[] = ["regular", "gurmukhi", "devanagari", "chinese"];
+const FALLBACKS = (Object.keys(FILES) as Face[]).filter((face) => face !== "bold");
 const PLAIN = /^[ -~]*$/;
 /** A letter with its marks and joiners, which one font must draw together. */
 export const CLUSTER = /.[\p{M}\u200C\u200D]*/gsu;
