@@ -43,7 +43,14 @@ function errorFor(response: AxiosResponse, fromOurServer: boolean): ApiError {
 
 /** An axios instance whose every failure is an `ApiError`. */
 export function createHttp({ baseURL, clock, adapter }: HttpSettings): AxiosInstance {
-  const http = create({ baseURL, adapter, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  const http = create({
+    baseURL,
+    adapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+    // The server sets no such cookie, and each call would wait for the browser to look for it.
+    withXSRFToken: false,
+  });
   http.interceptors.request.use((request) => {
     request.headers.set("Device-Time", iso(clock.now()));
     return request;
