@@ -24,20 +24,23 @@ interface CrewFieldsProps {
   job: Job | undefined;
 }
 
+type Options = ReturnType<typeof namedOption>[];
+
+/** What the job already has stays in its list, even if since retired or the list failed to load. */
+function including(options: Options, value?: string | null, label?: string | null): Options {
+  const isMissing = value && label && !options.some((option) => option.value === value);
+  return isMissing ? [{ value, label }, ...options] : options;
+}
+
 export default function CrewFields({ form, job }: CrewFieldsProps): ReactElement {
   const t = useText();
   const { control } = form;
   const zone = useWatch({ control, name: "timezone" });
   const people = useServerList<User>("/users", { params: { role: "driver" }, pollMs: false });
   const inService = useUnitOptions(isPowered);
-  // Whoever and whatever the job already has stays in its list, even if since retired.
-  const drivers = (people.data ?? [])
-    .filter(({ id, active }) => active || id === job?.driverId)
-    .map(namedOption);
-  const vehicles =
-    job?.vehicleId && job.vehicleRego && !inService.some(({ value }) => value === job.vehicleId)
-      ? [{ value: job.vehicleId, label: job.vehicleRego }, ...inService]
-      : inService;
+  const active = (people.data ?? []).filter((person) => person.active).map(namedOption);
+  const drivers = including(active, job?.driverId, job?.driverName);
+  const vehicles = including(inService, job?.vehicleId, job?.vehicleRego);
 
   return (
     <Section title={t("form.crew")} hint={t("form.crewHint")}>
