@@ -10,6 +10,7 @@ import { expect, test } from "./support/fixtures";
 import { DEPOT, moveTo } from "./support/gps";
 import { button, mainOf } from "./support/locators";
 import { inspect } from "./support/look";
+import { workDone } from "./support/page-work";
 
 test.use({ now: START });
 
@@ -111,8 +112,7 @@ test("a marker moves, greys when the phone falls silent, and its trail fills in 
     };
     await moveTo(phone.context(), place);
     await passTime(MINUTE);
-    // The browser answers in real time, however its clock is moved.
-    await phone.waitForTimeout(250);
+    await workDone(phone.context());
     return formatCoordinates(place);
   }
 

@@ -5,8 +5,8 @@ import type { Person } from "@tjd/server/testing/person";
 import { startTestServer, type TestServer } from "@tjd/server/testing/test-server";
 import { fromRoot } from "../../scripts/lib/paths.js";
 import { contextOptions, signInAt, type OpenOptions } from "./browser";
-import { addLag } from "./lag";
 import { PageFaults } from "./page-faults";
+import { watchWork, workDone } from "./page-work";
 
 export { expect } from "@playwright/test";
 
@@ -73,7 +73,7 @@ export const test = base.extend<Options & Fixtures>({
       browsers.push(context);
       faults.watch(context);
       if (now !== undefined) await context.clock.install({ time: server.clock.now() });
-      await addLag(context);
+      await watchWork(context);
       const page = await context.newPage();
       await page.goto(path);
       if (person) await signInAt(page, person, options);
@@ -85,6 +85,8 @@ export const test = base.extend<Options & Fixtures>({
   async passTime({ server, browsers, now }, use) {
     await use(async (ms) => {
       if (now === undefined) throw new Error("passTime needs test.use({ now })");
+      // Work that is under way would have ended long before, and would skip the turn that falls due.
+      await Promise.all(browsers.map(workDone));
       server.clock.advance(ms);
       await Promise.all(browsers.map((context) => context.clock.fastForward(ms)));
       await server.sweep();
