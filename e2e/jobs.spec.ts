@@ -72,6 +72,8 @@ test("a driver declines a job with no signal, and the office hears why", async (
   await goTo(page, "Active job");
   await page.context().setOffline(true);
   await button(page, "Decline").click();
+  await button(page, "Decline job").click();
+  await expect(page.getByRole("textbox", { name: "Reason" })).toBeFocused();
   await page.getByRole("radio", { name: "Vehicle not suitable" }).click();
   await button(page, "Decline job").click();
   await expect(shown(page, "No active job")).toBeVisible();

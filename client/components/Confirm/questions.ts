@@ -12,6 +12,8 @@ export interface ReasonQuestion extends Question {
   label?: string;
   /** Common reasons that fill the field with one tap. */
   choices?: readonly string[];
+  /** What the field starts with. */
+  initial?: string;
   optional?: boolean;
   onSubmit: (reason: string) => unknown;
 }

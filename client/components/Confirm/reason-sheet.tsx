@@ -1,6 +1,5 @@
 import { parseNote, parseReason } from "@tjd/core/fields/text";
-import { useState, type ReactNode } from "react";
-import FormError from "@/components/Form/FormError";
+import { useRef, useState, type ReactNode } from "react";
 import RadioInput from "@/components/Inputs/RadioInput";
 import TextInput from "@/components/Inputs/TextInput";
 import { useText } from "@/locales/en/kit";
@@ -16,10 +15,11 @@ interface ReasonSheetProps {
 
 export default function ReasonSheet({ question, answer }: ReasonSheetProps): ReactNode {
   const t = useText();
-  const { label = t("reason"), choices = [], optional } = question;
-  const [text, setText] = useState("");
+  const { label = t("reason"), choices = [], initial = "", optional } = question;
+  const [text, setText] = useState(initial);
   const [problem, setProblem] = useState<string>();
   const [failure, setFailure] = useState<unknown>();
+  const field = useRef<{ focus: () => void } | null>(null);
 
   const change = (next: string): void => {
     setText(next);
@@ -27,7 +27,12 @@ export default function ReasonSheet({ question, answer }: ReasonSheetProps): Rea
   };
   const submit = async (): Promise<void> => {
     const reason = (optional ? parseNote : parseReason)(text);
-    if (!reason.ok) return setProblem(reason.problem);
+    if (!reason.ok) {
+      setProblem(reason.problem);
+      // With large text the field can be out of sight. Waiting a frame brings its message too.
+      requestAnimationFrame(() => field.current?.focus());
+      return;
+    }
     try {
       await question.onSubmit(reason.value);
       answer(true);
@@ -36,10 +41,12 @@ export default function ReasonSheet({ question, answer }: ReasonSheetProps): Rea
     }
   };
   const cancel = (): void =>
-    void closeOrAsk(text !== "" && !choices.includes(text), () => answer(false));
+    void closeOrAsk(text !== "" && text !== initial && !choices.includes(text), () =>
+      answer(false),
+    );
 
   return (
-    <QuestionSheet question={question} onCancel={cancel} onConfirm={submit}>
+    <QuestionSheet question={question} onCancel={cancel} onConfirm={submit} failure={failure}>
       {choices.length > 0 && (
         <RadioInput
           label={t("quickChoices")}
@@ -55,9 +62,9 @@ export default function ReasonSheet({ question, answer }: ReasonSheetProps): Rea
         optional={optional}
         value={text}
         error={problem}
+        focusRef={(control) => void (field.current = control)}
         onChange={change}
       />
-      <FormError error={failure} />
     </QuestionSheet>
   );
 }
