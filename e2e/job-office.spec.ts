@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { withTruck } from "@tjd/server/jobs/test-firm";
+import { addJob } from "@tjd/server/jobs/testing";
 import { giveReason, goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { button, shown, textbox } from "./support/locators";
@@ -121,4 +122,14 @@ test("the office enters steps, undoes one and completes a job from paper", async
   await giveReason(page, "Signed on the paper docket", "Add a note");
   await expect(shown(page, "Signed on the paper docket")).toBeVisible();
   expect((await read(job)).finishedAt).toBe("2027-03-09T22:45:00.000Z");
+});
+
+test("Show more says when it fails, and works on the next press", async ({ open, firm }) => {
+  for (let count = 0; count < 51; count++) await addJob(firm.dispatcher);
+  const page = await open(firm.dispatcher, "/office/jobs");
+  await page.route(/api\/jobs\?.*cursor=/, (route) => route.abort(), { times: 1 });
+  await button(page, "Show more").click();
+  await expect(page.getByText("Can't reach server", { exact: true })).toBeInViewport();
+  await button(page, "Show more").click();
+  await expect(page.getByRole("row").filter({ hasText: "Harbour Hardware" })).toHaveCount(51);
 });

@@ -50,9 +50,9 @@ export function useWholeList<Item>(
   return list;
 }
 
-/** What "Show more" does, while there is more to show. */
+/** What "Show more" does, while there is more to show. It rejects, so that the button can say why. */
 export function moreOf(
   list: Pick<UseInfiniteQueryResult, "hasNextPage" | "fetchNextPage">,
 ): (() => Promise<unknown>) | undefined {
-  return list.hasNextPage ? list.fetchNextPage : undefined;
+  return list.hasNextPage ? () => list.fetchNextPage({ throwOnError: true }) : undefined;
 }
