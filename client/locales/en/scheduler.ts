@@ -8,6 +8,7 @@ export const { useText, t } = defineText("scheduler", {
   next: { day: "Next day", week: "Next week" },
   today: "Today",
   goTo: "Go to a date",
+  options: { show: "Show view options", hide: "Hide view options" },
   range: "{{from}} to {{to}}",
   find: {
     drivers: "Find a driver",
@@ -30,6 +31,8 @@ export const { useText, t } = defineText("scheduler", {
     hint: "Drag a job onto the grid, or open it.",
     none: "Add a new job, and it waits here until it has a driver.",
     more: "All drafts",
+    show: "Show unscheduled jobs",
+    hide: "Hide unscheduled jobs",
     drop: "Unschedule",
   },
   job: {

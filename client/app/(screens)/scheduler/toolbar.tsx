@@ -14,6 +14,7 @@ import { useTextScale } from "@/device/text-scale";
 import { useLayout } from "@/hooks/use-layout";
 import { useText } from "@/locales/en/scheduler";
 import type { Choices } from "./use-choices";
+import { useCramped } from "./use-cramped";
 
 const STRIP_WIDTH = 330;
 const SEARCH_WIDTH = 200;
@@ -31,6 +32,10 @@ export default function Toolbar({
   const { isWide } = useLayout();
   const textScale = Math.min(useTextScale(), 1.5);
   const [searching, setSearching] = useState(false);
+  const isCramped = useCramped();
+  const [unfolded, setUnfolded] = useState(false);
+  // A search stays in view, since it hides rows.
+  const showsOptions = !isCramped || unfolded || searching;
   const { span, days, from } = period;
   const goTo = (day: string): void => choose({ date: day });
   const toggleSearch = (): void => {
@@ -41,6 +46,9 @@ export default function Toolbar({
     span === "day"
       ? formatDay(date)
       : t("range", { from: formatDay(from).slice(4), to: formatDay(plusDays(from, 6)).slice(4) });
+  const toToday = (
+    <Button label={t("today")} variant="quiet" size="small" onPress={() => goTo(today)} />
+  );
 
   return (
     <Row gap={isWide ? "md" : "none"} justify="between" wrap>
@@ -72,44 +80,55 @@ export default function Toolbar({
           onPress={() => goTo(plusDays(date, days.length))}
         />
         <CalendarButton title={t("goTo")} value={date} onChange={goTo} />
-        <Button label={t("today")} variant="quiet" size="small" onPress={() => goTo(today)} />
-      </Row>
-      <Row justify="between" wrap style={!isWide && styles.wholeLine}>
-        <SegmentedInput
-          compact
-          hideLabel
-          label={t("span.label")}
-          value={span}
-          onChange={(value) => choose({ span: value })}
-          options={(["day", "week"] as const).map((value) => ({
-            value,
-            label: t(`span.${value}`),
-          }))}
-        />
-        <SegmentedInput
-          compact
-          hideLabel
-          label={t("by.label")}
-          value={kind}
-          onChange={(by) => choose({ by })}
-          options={(["drivers", "vehicles"] as const).map((value) => ({
-            value,
-            label: t(`by.${value}`),
-          }))}
-        />
-        {!isWide && (
+        {isCramped ? (
           <IconButton
-            icon={searching ? "search-off" : "search"}
-            label={t(searching ? "find.close" : "find.open")}
-            onPress={toggleSearch}
+            icon={unfolded ? "expand-less" : "tune"}
+            label={t(unfolded ? "options.hide" : "options.show")}
+            onPress={() => setUnfolded(!unfolded)}
           />
-        )}
-        {(isWide || searching) && (
-          <View style={isWide ? { width: SEARCH_WIDTH * textScale } : styles.wholeLine}>
-            <SearchInput label={t(`find.${kind}`)} onChange={onSearch} />
-          </View>
+        ) : (
+          toToday
         )}
       </Row>
+      {showsOptions && (
+        <Row justify="between" wrap style={!isWide && styles.wholeLine}>
+          <SegmentedInput
+            compact
+            hideLabel
+            label={t("span.label")}
+            value={span}
+            onChange={(value) => choose({ span: value })}
+            options={(["day", "week"] as const).map((value) => ({
+              value,
+              label: t(`span.${value}`),
+            }))}
+          />
+          {isCramped && toToday}
+          <SegmentedInput
+            compact
+            hideLabel
+            label={t("by.label")}
+            value={kind}
+            onChange={(by) => choose({ by })}
+            options={(["drivers", "vehicles"] as const).map((value) => ({
+              value,
+              label: t(`by.${value}`),
+            }))}
+          />
+          {!isWide && (
+            <IconButton
+              icon={searching ? "search-off" : "search"}
+              label={t(searching ? "find.close" : "find.open")}
+              onPress={toggleSearch}
+            />
+          )}
+          {(isWide || searching) && (
+            <View style={isWide ? { width: SEARCH_WIDTH * textScale } : styles.wholeLine}>
+              <SearchInput label={t(`find.${kind}`)} onChange={onSearch} />
+            </View>
+          )}
+        </Row>
+      )}
     </Row>
   );
 }
