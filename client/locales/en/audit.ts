@@ -13,6 +13,7 @@ export const { t } = defineText("audit", {
   server: "The server",
   entry: "{{subject}}: {{action}}",
   change: "{{before}} → {{after}}",
+  field: { abn: "ABN", byName: "By", loadDesc: "Load description", workMinutes: "Work time" },
   blank: "(none)",
   yes: "Yes",
   no: "No",
