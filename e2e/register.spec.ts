@@ -45,7 +45,7 @@ test("compliance adds, edits and deletes register items, which turn amber and re
 
   await button(page, "B service").click();
   await button(page, "Delete").click();
-  const question = page.getByRole("dialog", { name: "Delete this item?" });
+  const question = page.getByRole("dialog", { name: /^Delete “B service/ });
   await question.getByRole("textbox").fill("Done early");
   await button(question, "Delete").click();
   await expect(row(page, "B service")).toBeHidden();

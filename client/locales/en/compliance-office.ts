@@ -39,9 +39,10 @@ export const { useText, t } = defineText("compliance-office", {
   save: "Save item",
   saved: "Saved",
   delete: "Delete",
-  deleteTitle: "Delete this item?",
-  deleteMessage:
-    "It leaves the register and is kept under Archived. An expired licence goes on blocking until a current one is added.",
+  deleteTitle: "Delete “{{name}}”?",
+  deleteMessage: "It leaves the register and is kept under Archived.",
+  deleteLicence:
+    "It is kept under Archived. An expired licence goes on blocking until a current one is added.",
   accept: "Accept",
   reject: "Reject",
   rejectTitle: "Reject this licence?",

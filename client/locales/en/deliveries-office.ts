@@ -20,7 +20,7 @@ export const { useText, t } = defineText("deliveries-office", {
     by: "Recorded by",
     where: "Position",
     accuracy: "{{coordinates}}, within {{metres}} m",
-    refused: "Recorded, not applied",
+    refused: "Conflict",
   },
   note: {
     add: "Add a note",

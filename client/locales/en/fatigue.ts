@@ -49,12 +49,12 @@ export const { useText, t } = defineText("fatigue", {
   resume: {
     shortTitle: "This break is too short to count",
     short:
-      "You have stopped for {{rested}}. A break earns nothing until it reaches {{needed}}, in {{more}}.",
+      "You have stopped for {{rested}}. A break counts only from {{needed}}, so you need {{more}} more.",
     noTimeTitle: "You have no work time left",
     noTime: "Rest for another {{more}}. Work before then passes a limit, and the office is told.",
     keepResting: "Keep resting",
     stepTitle: "You are on a break",
-    step: "This step is work.",
+    step: "This step is work, and is saved whichever you choose.",
     stayOnBreak: "Stay on break",
   },
   declare: {

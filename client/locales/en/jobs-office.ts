@@ -109,6 +109,7 @@ export const { useText, t } = defineText("jobs-office", {
     cancelTitle: "Cancel job {{number}}?",
     cancelHint: "The job stays on record as cancelled.",
     cancelLoaded: "The freight is on board. Ring the driver and agree where it goes.",
+    cancelled: "Job {{number}} cancelled",
     keep: "Keep job",
     delete: "Delete draft",
     deleteTitle: "Delete job {{number}}?",

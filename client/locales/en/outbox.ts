@@ -41,7 +41,8 @@ export const { useText, t } = defineText("outbox", {
     title: "Dismiss this item?",
     kept: "It will be removed from this device. The office keeps its copy.",
     onlyCopy: "This is the only copy. It will be deleted with its files, and cannot be sent again.",
-    fileMissing: "The office has the record, and will go on seeing “File missing” for this file.",
+    fileMissing:
+      "The file that was not sent will be deleted from this device. The office has the rest of the record, and will go on seeing “File missing”.",
   },
   files: {
     label: "Files",

@@ -12,6 +12,7 @@ export const { useText, t } = defineText("vehicles", {
   retired: "Retired",
   retire: "Retire",
   restore: "Return to service",
+  retiredNow: "{{rego}} retired",
   retireTitle: "Retire {{rego}}?",
   retireMessage: "Drivers and dispatchers can no longer pick it. Its records are kept.",
   emptyTitle: "No vehicles yet",

@@ -108,10 +108,13 @@ export default function ItemForm({ item, kind: firstKind, onClose }: ItemFormPro
   const archive = useServerWrite((reason: string) =>
     api.delete(`/compliance-items/${item?.id}`, { reason }).then(onClose),
   );
+  const title = item
+    ? t("expiring.row", { name: documentName(item), subject: item.subjectName })
+    : t("add");
   const askToDelete = (): void =>
     void askReason({
-      title: t("deleteTitle"),
-      message: t("deleteMessage"),
+      title: t("deleteTitle", { name: title }),
+      message: t(item?.kind === "licence" ? "deleteLicence" : "deleteMessage"),
       confirmLabel: t("delete"),
       danger: true,
       onSubmit: archive.mutateAsync,
@@ -120,9 +123,7 @@ export default function ItemForm({ item, kind: firstKind, onClose }: ItemFormPro
   return (
     <Sheet
       open
-      title={
-        item ? t("expiring.row", { name: documentName(item), subject: item.subjectName }) : t("add")
-      }
+      title={title}
       onClose={() => closeOrAsk(isDirty, onClose)}
       footer={
         <>

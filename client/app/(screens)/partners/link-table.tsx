@@ -54,7 +54,7 @@ export default function LinkTable({ links, onMore }: LinkTableProps): ReactEleme
         title: t(`answer.${choice}.title`, firm),
         message: t(`answer.${choice}.message`, firm),
         confirmLabel: label,
-        danger: choice === "revoke",
+        danger: choice !== "accept",
       });
       if (agreed) await write.mutateAsync({ id, status: ANSWERS[choice] });
     }

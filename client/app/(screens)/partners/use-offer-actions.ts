@@ -39,6 +39,7 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
         title: label,
         message: t(`offer.${status}.message`, { name }),
         confirmLabel: label,
+        danger: true,
         optional: status !== "returned",
         onSubmit: (reason) => change({ status, reason }),
       });
@@ -54,6 +55,7 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
       title: t("offer.changeNote"),
       message: t("offer.noteHint", { name }),
       label: t("offer.note"),
+      initial: offer.note,
       confirmLabel: t("offer.changeNote"),
       onSubmit: (note) => change({ note }),
     });

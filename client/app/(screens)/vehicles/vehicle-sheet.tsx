@@ -58,9 +58,9 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
       ? api.patch<Vehicle>(`/vehicles/${vehicle.id}`, { ...body, version: vehicle.version })
       : api.post<Vehicle>("/vehicles", body),
   );
-  async function send(body: VehiclePatch): Promise<void> {
+  async function send(body: VehiclePatch, done: "saved" | "retiredNow" = "saved"): Promise<void> {
     const { rego } = await save.mutateAsync(body);
-    toast.success(t("saved", { rego }));
+    toast.success(t(done, { rego }));
     onClose();
   }
 
@@ -78,7 +78,7 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
     const question = { title: t("retireTitle", { rego }), message: t("retireMessage") };
     if (active && !(await confirm({ ...question, confirmLabel: t("retire"), danger: true })))
       return;
-    await send({ active: !active });
+    await send({ active: !active }, active ? "retiredNow" : "saved");
   }
 
   return (

@@ -31,14 +31,20 @@ export function useJobCommands({ id, number, status }: Job): JobCommands {
         confirmLabel: t("job.cancel"),
         cancelLabel: t("job.keep"),
         danger: true,
-        onSubmit: (reason) => move({ status: "cancelled", reason }),
+        async onSubmit(reason) {
+          await move({ status: "cancelled", reason });
+          toast.success(t("job.cancelled", { number }));
+        },
       }),
     undo: (to) =>
       askReason({
         title: t("job.undo"),
         message: t("job.undoHint", { number, status: jobText(`status.${to}`) }),
         confirmLabel: t("job.undo"),
-        onSubmit: (reason) => move({ status: to, undo: true, reason }),
+        async onSubmit(reason) {
+          await move({ status: to, undo: true, reason });
+          toast.success(t("event.undone", { status: jobText(`status.${to}`) }));
+        },
       }),
     async remove() {
       const agreed = await confirm({
