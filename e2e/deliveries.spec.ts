@@ -10,6 +10,7 @@ import { giveReason } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { addDeliveryPhoto, sign, takeStep } from "./support/jobs";
+import { generatedPhoto, pickFiles } from "./support/loads";
 import { button, shown, textbox } from "./support/locators";
 import { inspect, screenshot } from "./support/look";
 
@@ -187,6 +188,33 @@ test("a proof whose save is cut short by a restart comes back whole, and is sent
   await expect
     .poll(() => proofsOf(dispatcher, job))
     .toMatchObject([{ signatureKey: expect.any(String), photoKeys: [expect.any(String)] }]);
+});
+
+test("a proof waits for a photo that is still being prepared", async ({ open, firm }) => {
+  const { driver, dispatcher, jobAt } = await withTruck(firm);
+  const job = await jobAt("at_drop");
+  const page = await open(driver, `/jobs/${job.id}/delivery`);
+  await textbox(page, "Receiver name").fill("Rita Receiver");
+  const finishPhoto = await page.evaluateHandle(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    const { promise, resolve } = Promise.withResolvers();
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      void promise.then(() => toBlob.apply(this, args));
+    };
+    return resolve;
+  });
+  await pickFiles(button(page, "Take photo: Photos"), await generatedPhoto());
+  await button(page, "Complete delivery").click();
+  const wait = shown(page, "Still preparing. Try again when it shows");
+  await expect(wait).toBeInViewport();
+  await inspect(page, "proof-photo-wait");
+
+  await finishPhoto.evaluate((finish) => finish());
+  await expect(wait).toBeHidden();
+  await button(page, "Complete delivery").click();
+  await expect
+    .poll(() => proofsOf(dispatcher, job))
+    .toMatchObject([{ photoKeys: [expect.any(String)] }]);
 });
 
 test("a long vertical stroke leaves the page still, and survives turning the phone", async ({

@@ -13,6 +13,7 @@ interface PickingOptions {
   files: readonly StoredFile[];
   max: number;
   onChange(files: StoredFile[]): void;
+  onBusy?(busy: boolean): void;
 }
 
 interface Picks {
@@ -22,10 +23,11 @@ interface Picks {
   pick(picker: Picker, replacedKey?: string): void;
 }
 
-export function usePicking({ id, files, max, onChange }: PickingOptions): Picks {
+export function usePicking({ id, files, max, onChange, onBusy }: PickingOptions): Picks {
   const route = use(NavigationRouteContext);
   const field = JSON.stringify([route?.name, route?.params, id]);
-  const [running, setRunning] = useState(0);
+  const running = useRef(0);
+  const [busy, setBusy] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
 
   // The form can change while a picker is open.
@@ -49,6 +51,12 @@ export function usePicking({ id, files, max, onChange }: PickingOptions): Picks 
     void recoverPhoto(field).then(onRecovered);
   }, [field]);
 
+  function countRunning(change: 1 | -1): void {
+    running.current += change;
+    setBusy(running.current > 0);
+    onBusy?.(running.current > 0);
+  }
+
   async function pick(picker: Picker, replacedKey?: string): Promise<void> {
     const room = replacedKey ? 1 : max - files.length;
     const open = {
@@ -56,13 +64,14 @@ export function usePicking({ id, files, max, onChange }: PickingOptions): Picks 
       choose: () => choosePhotos(room),
       attach: () => choosePdfs(room),
     };
-    setRunning((count) => count + 1);
-    accept(await open[picker]().catch((error: Error) => failedPicking(error.message)), replacedKey);
-    setRunning((count) => count - 1);
+    countRunning(1);
+    const picking = await open[picker]().catch((error: Error) => failedPicking(error.message));
+    countRunning(-1);
+    accept(picking, replacedKey);
   }
 
   return {
-    busy: running > 0,
+    busy,
     problems,
     pick: (picker, replacedKey) => void pick(picker, replacedKey),
   };
