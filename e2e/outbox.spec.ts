@@ -154,6 +154,25 @@ test("on a shared phone, unsent work waits out of sight for its own driver", asy
   await expect.poll(async () => (await read(job)).status).toBe("accepted");
 });
 
+test("a slow sign-out does not end the next person's sign-in", async ({ open, firm }) => {
+  const nextDriver = await addPerson(firm.admin, "driver", { name: "Noor Next" });
+  const page = await open(firm.driver, "/more", await allowTracking(firm.driver));
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body === "{}") setTimeout(() => send.call(this, body), 1_500);
+      else send.call(this, body);
+    };
+  });
+  const signedOut = page.waitForResponse("**/auth/logout");
+  await button(page, "Sign out").click();
+  await signOut(page);
+  await signInAt(page, nextDriver);
+  await signedOut;
+  await page.goto("/more");
+  await expect(shown(page, "Noor Next")).toBeVisible();
+});
+
 test("a browser that is not kept signed in opens offline, and sends after the next sign-in", async ({
   open,
   firm,

@@ -39,6 +39,7 @@ export function renewSession(session: Session): Promise<void> {
 
 /** Signs in through any call that answers with a session, such as accepting an invite. */
 export async function openSession<Body extends object>(path: string, body: Body): Promise<User> {
+  await credentials.ended();
   const session = await anonymousApi.post<Session>(path, body);
   const { user } = session;
   await credentials.begin(session, "keepSignedIn" in body && body.keepSignedIn === true);

@@ -16,8 +16,10 @@ export interface Credentials {
   begin(session: Session, keepSignedIn: boolean): Promise<void>;
   /** Takes up a sign-in made before the app last stopped. */
   resume(userId: string): void;
-  /** Signs out here at once, and tells the server when it can be reached. */
+  /** Signs out here at once, and tries once to tell the server. */
   end(userId: string): Promise<void>;
+  /** A sign-in waits for this, or the last person's sign-out could end it through the cookie. */
+  ended(): Promise<unknown>;
   accessToken(userId: string): Promise<string>;
   /** Forgets a token that the server turned down, unless a newer one has already replaced it. */
   discard(accessToken: string): void;
@@ -33,6 +35,7 @@ interface SignIn {
 export function createCredentials(ports: CredentialPorts): Credentials {
   const { http, tokens, withLock } = ports;
   let current: SignIn | null = null;
+  let ending: Promise<unknown> = Promise.resolve();
 
   const lockedStore = (): never => {
     throw new ApiError("unreachable");
@@ -77,8 +80,10 @@ export function createCredentials(ports: CredentialPorts): Credentials {
       current = null;
       const refreshToken = (await tokens.read(userId)) ?? undefined;
       await tokens.clear(userId);
-      http.post("/auth/logout", { refreshToken }).catch(() => undefined);
+      ending = http.post("/auth/logout", { refreshToken }).catch(() => undefined);
     },
+
+    ended: () => ending,
 
     async accessToken(userId) {
       const signIn = current;
