@@ -16,13 +16,13 @@ export function useOwnCrew(): Partial<JobValues> {
 
 /** On a poor signal, a truck that was just added reaches the device after the form has opened. */
 export function useLateCrew(
-  { getValues, setValue }: UseFormReturn<JobValues>,
+  { getValues, reset }: UseFormReturn<JobValues>,
   { driverId, vehicleId }: Partial<JobValues>,
 ): void {
   useEffect(() => {
     const isChosen = getValues(["driverId", "vehicleId", "partnerOrgId"]).some(Boolean);
     if (!driverId || !vehicleId || isChosen) return;
-    setValue("driverId", driverId);
-    setValue("vehicleId", vehicleId);
-  }, [driverId, vehicleId, getValues, setValue]);
+    // A reset, so that it is not saved as a draft that nobody typed.
+    reset({ ...getValues(), driverId, vehicleId }, { keepDefaultValues: true, keepErrors: true });
+  }, [driverId, vehicleId, getValues, reset]);
 }
