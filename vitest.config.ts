@@ -15,6 +15,7 @@ export default defineConfig({
     exclude: ["**/node_modules/**", "**/*.phone.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000 } },
     projects: [
       project("core", ["core/src/**/*.test.ts"]),
       project("server", ["server/src/**/*.test.ts"]),

@@ -20,6 +20,15 @@ const pdf = async (name = "medical.pdf") => ({
 });
 const thumbs = (page) => page.getByRole("button", { name: /^Open (photo|PDF)/ });
 
+const filesOnDevice = (page) =>
+  page.evaluate(async () => {
+    if (!(await indexedDB.databases()).some(({ name }) => name === "files")) return [];
+    const resultOf = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const database = await resultOf(indexedDB.open("files"));
+    return resultOf(database.transaction("files").objectStore("files").getAllKeys());
+  });
+
 async function openWaitingAttempt(office) {
   await office.goto("/office/induction-reviews");
   await office.getByRole("button", { name: "Dana Driver" }).click();
@@ -80,7 +89,7 @@ test("an induction done with no signal survives a reload, and one rejected file 
     offlineCopy: true,
   });
   await button(page, "Open induction").click();
-  await page.waitForLoadState("networkidle");
+  await expect.poll(() => filesOnDevice(page)).toEqual(expect.arrayContaining(pageFileKeys[0]));
   await page.context().setOffline(true);
 
   await button(page, "Start induction").click();
@@ -174,6 +183,7 @@ test("compliance writes, previews and revises an induction, and records one done
   await page.getByLabel("Title").fill("Load restraint");
   await page.getByLabel("Page 1 text").fill("Check every strap before you leave.");
   await pickFiles(button(page, "Choose photo: Page 1 images and PDFs"), await generatedPhoto());
+  await expect(thumbs(page)).toHaveCount(1);
   await button(page, "Add question").click();
   await page
     .getByRole("textbox", { name: "Question 1", exact: true })

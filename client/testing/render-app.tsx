@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, configure, render, screen } from "@testing-library/react-native";
 import CurrentArea from "@/app/navigation/current-area";
 import { queryClient } from "@/config/query-client";
 import { replacePath } from "@/device/address";
@@ -11,6 +11,8 @@ import { storageKeys } from "@/sync/storage-keys";
 
 /** What the real server sent a driver at each point of a day, by name. */
 export const pulls = JSON.parse(process.env.DRIVER_PULLS!);
+
+configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(async () => {
   closeEngine();

@@ -1,5 +1,5 @@
 import { test as base, type BrowserContext, type Page } from "@playwright/test";
-import type { Role } from "@tjd/core/access/roles";
+import { can, type Role } from "@tjd/core/access/roles";
 import { staffedFirm } from "@tjd/server/accounts/testing";
 import type { Person } from "@tjd/server/testing/person";
 import { startTestServer, type TestServer } from "@tjd/server/testing/test-server";
@@ -75,8 +75,17 @@ export const test = base.extend<Options & Fixtures>({
       if (now !== undefined) await context.clock.install({ time: server.clock.now() });
       await watchWork(context);
       const page = await context.newPage();
+      // A journey may cut the signal next, and a driver's break warnings and GPS are fetched last.
+      const shiftServices =
+        person &&
+        can(person.user, "drive") &&
+        page.waitForEvent("requestfinished", {
+          predicate: (request) => request.url().includes("/start-"),
+          timeout: 0,
+        });
       await page.goto(path);
       if (person) await signInAt(page, person, options);
+      await shiftServices;
       if (options.offlineCopy) await page.waitForFunction(() => navigator.serviceWorker.controller);
       return page;
     });
