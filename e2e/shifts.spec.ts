@@ -95,6 +95,20 @@ test("a checklist submitted before its draft is read starts the shift on the dra
     .toMatchObject([{ vehicleId: drafted.id, status: "open" }]);
 });
 
+test("a shift's defects that fail to load are not shown as none", async ({ open, firm }) => {
+  const shift = await startShift(firm.driver, await addVehicle(firm.admin), {
+    failing: ["brakes"],
+  });
+  const office = await open(firm.compliance, "/office/vehicles");
+  await office.route(/api\/(defects|refused-records)/, (route) => route.abort());
+  await office.goto(`/office/shifts/${shift.id}`);
+  await expect(office.getByText(/: not loaded$/)).toHaveCount(2);
+  await inspect(office, "office-shift-not-loaded");
+  await office.unrouteAll();
+  await button(office, "Try again").first().click();
+  await expect(button(office, /^Clear defect/)).toBeVisible();
+});
+
 test("a critical defect is overridden for one shift, and blocks the next driver until it is cleared", async ({
   open,
   firm,

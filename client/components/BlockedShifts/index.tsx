@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
 import Grid from "@/components/Grid";
+import NotLoaded from "@/components/NotLoaded";
 import OverrideButton from "@/components/OverrideButton";
 import Row from "@/components/Row";
 import Section from "@/components/Section";
@@ -15,20 +16,20 @@ import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 
 /** Drivers waiting for an override. Draws nothing when there are none. */
-export default function BlockedShifts(): ReactElement | null {
+export default function BlockedShifts(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { ago } = useTimeText();
-  const { data: shifts } = useWholeList<Shift>("/shifts", {
+  const list = useWholeList<Shift>("/shifts", {
     params: { status: "blocked" },
     pollMs: 5 * SECOND,
   });
-  if (!shifts?.length) return null;
+  if (!list.data?.length) return <NotLoaded title={t("blocked.heading")} list={list} />;
 
   return (
     <Section title={t("blocked.heading")}>
       <Grid minWidth={320}>
-        {shifts.map((shift) => (
+        {list.data.map((shift) => (
           <Card
             key={shift.id}
             tone="danger"

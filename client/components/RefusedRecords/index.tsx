@@ -4,6 +4,7 @@ import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
 import FileThumbs from "@/components/FileThumbs";
+import NotLoaded from "@/components/NotLoaded";
 import Section from "@/components/Section";
 import Stack from "@/components/Stack";
 import { useWholeList } from "@/hooks/use-server-list";
@@ -32,15 +33,15 @@ function titleOf({ kind, request }: RefusedRecord): string {
 }
 
 /** What drivers sent for a job or a shift that could not be applied. A refused proof has its own card. */
-export default function RefusedRecords({ of, zone }: RefusedRecordsProps): ReactElement | null {
+export default function RefusedRecords({ of, zone }: RefusedRecordsProps): ReactElement {
   const { dateTime } = useTimeText(zone);
-  const { data = [] } = useWholeList<RefusedRecord>("/refused-records", {
-    params: of,
-  });
-  const records = data.filter(({ kind }) => kind !== "proof_of_delivery");
-  if (records.length === 0) return null;
+  const list = useWholeList<RefusedRecord>("/refused-records", { params: of });
+  const records = (list.data ?? []).filter(({ kind }) => kind !== "proof_of_delivery");
+  const notLoaded = <NotLoaded title={t("refused.title")} list={list} />;
+  if (records.length === 0) return notLoaded;
   return (
     <Section title={t("refused.title")}>
+      {notLoaded}
       <Stack gap="none">
         {records.map((record) => (
           <FeedRow

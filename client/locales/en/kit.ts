@@ -18,6 +18,7 @@ export const { useText, t } = defineText("kit", {
     cancel: "Keep editing",
   },
   data: {
+    notLoaded: "{{title}}: not loaded",
     retry: "Try again",
     unreachableHint: "Check your connection, then try again.",
     failed: "This could not be loaded",

@@ -2,6 +2,7 @@ import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
+import NotLoaded from "@/components/NotLoaded";
 import Pill from "@/components/Pill";
 import ServerData from "@/components/ServerData";
 import { useWholeList } from "@/hooks/use-server-list";
@@ -23,6 +24,7 @@ export default function JobDeliveries({ job }: { job: Job }): ReactElement {
       <ServerData query={proofs} skeleton={NOTHING}>
         {(items) => items.map((proof) => <ProofCard key={proof.id} proof={proof} job={job} />)}
       </ServerData>
+      <NotLoaded title={t("failure.title")} list={failures} />
       {failures.data?.map((failure) => (
         <Card
           key={failure.id}

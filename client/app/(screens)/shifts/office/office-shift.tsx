@@ -9,6 +9,7 @@ import Card from "@/components/Card";
 import ChecklistAnswers from "@/components/ChecklistAnswers";
 import Columns from "@/components/Columns";
 import Facts from "@/components/Facts";
+import NotLoaded from "@/components/NotLoaded";
 import RefusedRecords from "@/components/RefusedRecords";
 import Row from "@/components/Row";
 import Screen from "@/components/Screen";
@@ -34,7 +35,7 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
   const { dateTime } = useTimeText();
   const { shiftId } = route.params;
   const query = useServerData<ShiftDetail>(`/shifts/${shiftId}`, { pollMs: 15 * SECOND });
-  const defects = useWholeList<Defect>("/defects", { params: { shiftId } }).data ?? [];
+  const defects = useWholeList<Defect>("/defects", { params: { shiftId } });
 
   return (
     <Screen title={t("shift.title")} width="full" onRefresh={query.refetch}>
@@ -46,9 +47,10 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
               <Stack gap="xl">
                 <Summary shift={shift} />
                 <ShiftCoverage shiftId={shift.id} />
-                {defects.length > 0 && (
+                <NotLoaded title={t("defects.title")} list={defects} />
+                {!!defects.data?.length && (
                   <Section title={t("defects.title")}>
-                    {defects.map((defect) => (
+                    {defects.data.map((defect) => (
                       <DefectCard key={defect.id} defect={defect} />
                     ))}
                   </Section>
