@@ -28,7 +28,7 @@ const kind = {
   review_decided: "Review decided",
   load_decided: "Load decided",
   shift_changed: "Shift changed",
-  job_changed: "Job changed",
+  job_changed: "Job update",
   partner_changed: "Partner update",
   work_amended: "Work and rest amended",
 } as const satisfies Record<AlertKind, string>;
