@@ -60,7 +60,7 @@ test("a driver's bell counts their own new alerts until they have looked", async
   await expect(page.getByText("Job 1042 has a new drop address")).toBeVisible();
 
   await page.getByRole("button", { name: "Alerts, 1 new" }).click();
-  await expect(page.getByRole("main")).toContainText("Job changed");
+  await expect(page.getByRole("main")).toContainText("Job update");
   await expect(page.getByRole("main")).not.toContainText("Only the office");
   await inspect(page, "driver-alerts");
   await page.getByRole("button", { name: "Back" }).click();
