@@ -10,7 +10,7 @@ import { giveReason } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { addDeliveryPhoto, sign, takeStep } from "./support/jobs";
-import { generatedPhoto, pickFiles } from "./support/loads";
+import { fileWait, generatedPhoto } from "./support/loads";
 import { button, shown, textbox } from "./support/locators";
 import { inspect, screenshot } from "./support/look";
 
@@ -190,11 +190,20 @@ test("a proof whose save is cut short by a restart comes back whole, and is sent
     .toMatchObject([{ signatureKey: expect.any(String), photoKeys: [expect.any(String)] }]);
 });
 
-test("a proof waits for a photo that is still being prepared", async ({ open, firm }) => {
+test("a proof cannot be sent while its photo is being prepared", async ({ open, firm }) => {
   const { driver, dispatcher, jobAt } = await withTruck(firm);
   const job = await jobAt("at_drop");
   const page = await open(driver, `/jobs/${job.id}/delivery`);
   await textbox(page, "Receiver name").fill("Rita Receiver");
+  const takePhoto = async () => {
+    const chooser = page.waitForEvent("filechooser");
+    await button(page, "Take photo: Photos").click();
+    return chooser;
+  };
+  // Some pickers never say that they were closed.
+  await takePhoto();
+  await button(fileWait(page), "Leave it out").click();
+
   const finishPhoto = await page.evaluateHandle(() => {
     const { toBlob } = HTMLCanvasElement.prototype;
     const { promise, resolve } = Promise.withResolvers();
@@ -203,14 +212,11 @@ test("a proof waits for a photo that is still being prepared", async ({ open, fi
     };
     return resolve;
   });
-  await pickFiles(button(page, "Take photo: Photos"), await generatedPhoto());
-  await button(page, "Complete delivery").click();
-  const wait = shown(page, "Still preparing. Try again when it shows");
-  await expect(wait).toBeInViewport();
-  await inspect(page, "proof-photo-wait");
-
+  await (await takePhoto()).setFiles(await generatedPhoto());
+  await button(page, "Complete delivery").click({ force: true });
+  await expect(fileWait(page)).toBeVisible();
+  await inspect(page, "file-wait");
   await finishPhoto.evaluate((finish) => finish());
-  await expect(wait).toBeHidden();
   await button(page, "Complete delivery").click();
   await expect
     .poll(() => proofsOf(dispatcher, job))

@@ -7,11 +7,15 @@ export async function generatedPhoto(): Promise<PickedFile> {
   return { name: "photo.jpg", mimeType: "image/jpeg", buffer: await makePhoto(800, 600) };
 }
 
+export const fileWait = (page: Page): Locator =>
+  page.getByRole("dialog", { name: "Preparing the file…" });
+
 /** Presses a button that opens the camera or a picker, and answers it with these files. */
 export async function pickFiles(button: Locator, files: PickedFile | PickedFile[]): Promise<void> {
   const chooser = button.page().waitForEvent("filechooser");
   await button.click();
   await (await chooser).setFiles(files as string[]);
+  await expect(fileWait(button.page())).toBeHidden({ timeout: 60_000 });
 }
 
 /** From Job detail, to which an approval returns. */

@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 import Button from "@/components/Button";
 import FileThumbs from "@/components/FileThumbs";
-import type { Binding } from "@/components/Form/binding";
+import { useBinding, type Binding } from "@/components/Form/binding";
 import PhotoInput from "@/components/PhotoField/PhotoInput";
-import { useFileBinding } from "@/components/PhotoField/use-file-binding";
 import Stack from "@/components/Stack";
 import StorageWarning from "@/components/StorageWarning";
 import Text from "@/components/Text";
@@ -26,7 +25,7 @@ export default function AttachmentsField<
   Name extends FieldPath<Values>,
 >({ label, hint, max, ...binding }: AttachmentsFieldProps<Values, Name>): ReactNode {
   const t = useText();
-  const { value, onChange, ...bound } = useFileBinding(binding, () => undefined);
+  const { value, onChange, ...bound } = useBinding(binding, () => undefined);
   const { kept, added }: Attachments = value;
   return (
     <Stack gap="sm">

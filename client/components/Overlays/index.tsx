@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import ConfirmOutlet from "@/components/Confirm/outlet";
+import FileWaitOutlet from "@/components/FileWait/outlet";
 import { ToastOutlet } from "@/components/Toast/outlet";
 import Stage from "./stage";
 
@@ -10,6 +11,7 @@ export default function Overlays({ children }: { children: ReactNode }): ReactNo
         {children}
         <ConfirmOutlet />
       </Stage>
+      <FileWaitOutlet />
       <ToastOutlet />
     </>
   );

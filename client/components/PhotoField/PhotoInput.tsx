@@ -20,8 +20,6 @@ export interface PhotoInputProps {
   label: string;
   value: readonly StoredFile[];
   onChange(files: StoredFile[]): void;
-  /** Told as picking starts, and as it ends, just before any `onChange`. */
-  onBusy?(busy: boolean): void;
   /** Needed when two fields of a screen share a label. */
   name?: string;
   hint?: string;
@@ -44,7 +42,6 @@ export default function PhotoInput(props: PhotoInputProps): ReactElement {
     label,
     value,
     onChange,
-    onBusy,
     name,
     hint,
     error,
@@ -54,20 +51,10 @@ export default function PhotoInput(props: PhotoInputProps): ReactElement {
     focusRef,
   } = props;
   const t = useText();
-  const { busy, problems, pick } = usePicking({
-    id: name ?? label,
-    files: value,
-    max,
-    onChange,
-    onBusy,
-  });
+  const { problems, pick } = usePicking({ id: name ?? label, files: value, max, onChange });
   const pickers: Picker[] = pdfs ? ["take", "choose", "attach"] : ["take", "choose"];
   const isFull = value.length >= max;
-  const status = busy
-    ? !error && t("preparing")
-    : isFull
-      ? t("full", { max })
-      : value.length > 0 && t("tapToPreview");
+  const status = isFull ? t("full", { max }) : value.length > 0 && t("tapToPreview");
 
   return (
     <Box ref={focusRef} role="group" aria-label={label} tabIndex={-1}>

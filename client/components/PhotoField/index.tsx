@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
-import type { Binding, Unbound } from "@/components/Form/binding";
+import { useBinding, type Binding, type Unbound } from "@/components/Form/binding";
 import { useText } from "@/locales/en/media";
 import PhotoInput, { type PhotoInputProps } from "./PhotoInput";
-import { useFileBinding } from "./use-file-binding";
 
 type PhotoFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = Binding<
   Values,
@@ -20,7 +19,7 @@ export default function PhotoField<Values extends FieldValues, Name extends Fiel
   ...input
 }: PhotoFieldProps<Values, Name>): ReactElement {
   const t = useText();
-  const bound = useFileBinding({ control, name, validate }, (files) =>
+  const bound = useBinding({ control, name, validate }, (files) =>
     optional || files?.length ? undefined : t(input.pdfs ? "requiredOrPdf" : "required"),
   );
   return <PhotoInput {...input} {...bound} name={name} value={bound.value ?? []} />;

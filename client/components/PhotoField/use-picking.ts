@@ -1,5 +1,6 @@
 import { NavigationRouteContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useRef, useState } from "react";
+import { waitForFile } from "@/components/FileWait";
 import { choosePdfs } from "@/device/documents";
 import { choosePhotos, recoverPhoto, takePhoto } from "@/device/photos";
 import { failedPicking, type Picking } from "@/device/picking";
@@ -13,21 +14,17 @@ interface PickingOptions {
   files: readonly StoredFile[];
   max: number;
   onChange(files: StoredFile[]): void;
-  onBusy?(busy: boolean): void;
 }
 
 interface Picks {
-  busy: boolean;
   problems: string[];
   /** With `replacedKey`, the new file takes that one's place. */
   pick(picker: Picker, replacedKey?: string): void;
 }
 
-export function usePicking({ id, files, max, onChange, onBusy }: PickingOptions): Picks {
+export function usePicking({ id, files, max, onChange }: PickingOptions): Picks {
   const route = use(NavigationRouteContext);
   const field = JSON.stringify([route?.name, route?.params, id]);
-  const running = useRef(0);
-  const [busy, setBusy] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
 
   // The form can change while a picker is open.
@@ -51,12 +48,6 @@ export function usePicking({ id, files, max, onChange, onBusy }: PickingOptions)
     void recoverPhoto(field).then(onRecovered);
   }, [field]);
 
-  function countRunning(change: 1 | -1): void {
-    running.current += change;
-    setBusy(running.current > 0);
-    onBusy?.(running.current > 0);
-  }
-
   async function pick(picker: Picker, replacedKey?: string): Promise<void> {
     const room = replacedKey ? 1 : max - files.length;
     const open = {
@@ -64,14 +55,13 @@ export function usePicking({ id, files, max, onChange, onBusy }: PickingOptions)
       choose: () => choosePhotos(room),
       attach: () => choosePdfs(room),
     };
-    countRunning(1);
-    const picking = await open[picker]().catch((error: Error) => failedPicking(error.message));
-    countRunning(-1);
-    accept(picking, replacedKey);
+    const picking = await waitForFile(open[picker]()).catch((error: Error) =>
+      failedPicking(error.message),
+    );
+    if (picking) accept(picking, replacedKey);
   }
 
   return {
-    busy,
     problems,
     pick: (picker, replacedKey) => void pick(picker, replacedKey),
   };

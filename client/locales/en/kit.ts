@@ -17,6 +17,7 @@ export const { useText, t } = defineText("kit", {
     confirm: "Discard",
     cancel: "Keep editing",
   },
+  fileWait: { title: "Preparing the file…", giveUp: "Leave it out" },
   data: {
     notLoaded: "{{title}}: not loaded",
     retry: "Try again",

@@ -5,8 +5,6 @@ export const { useText, t } = defineText("media", {
   choose: "Choose photo",
   attach: "Attach PDF",
   forField: "{{action}}: {{label}}",
-  preparing: "Preparing…",
-  stillPreparing: "Still preparing. Try again when it shows",
   tapToPreview: "Tap a file to preview, retake or remove it.",
   full: "That is the most that this takes ({{max}}). Remove one to add another.",
   required: "Add at least one photo",
