@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { IssuedCode } from "@tjd/core/contracts/codes";
 import type { Shift } from "@tjd/core/contracts/shifts";
+import { MINUTE } from "@tjd/core/time/units";
 import { addPerson, signUpFirm } from "@tjd/server/accounts/testing";
 import { addLicence } from "@tjd/server/compliance/testing";
 import { arriveAtPickup, scheduleJob } from "@tjd/server/jobs/testing";
@@ -279,10 +280,52 @@ test.describe(() => {
 
     await passTime(20 * 3_600_000);
     await expect(page.getByText("0 of 8 answered")).toBeVisible();
+    await expect(page.getByText("opened over 3 hours ago")).toBeVisible();
     await page.reload();
     await expect(page.getByText("Work started at 01:00")).toBeVisible();
     await expect(page.getByRole("textbox", { name: /^Odometer/ })).toHaveValue("");
     await expect(passes).toHaveCount(0);
+  });
+
+  test("an old checklist is not cleared while it is being answered", async ({
+    open,
+    firm,
+    passTime,
+  }) => {
+    await addVehicle(firm.admin);
+    const page = await open(firm.driver, "/shift-checklist", await allowTracking(firm.driver));
+    await expect(page.getByText("0 of 8 answered")).toBeVisible();
+    await passTime(175 * MINUTE);
+    await fillShiftChecklist(page);
+    await passTime(10 * MINUTE);
+    await button(page, "Submit checklist").click();
+    await expect.poll(() => firm.admin.list("/shifts")).toMatchObject([{ status: "open" }]);
+  });
+
+  test("a defect's draft from another truck says so, and an empty one is dropped", async ({
+    open,
+    firm,
+  }) => {
+    await addVehicle(firm.admin, { rego: "OTHER1" });
+    await startShift(firm.driver, await addVehicle(firm.admin, { rego: "MINE22" }));
+    const page = await open(firm.driver, "/report-defect", await allowTracking(firm.driver));
+    const unit = page.getByRole("combobox", { name: "Vehicle or trailer" });
+    const problem = page.getByLabel("What is wrong?");
+    const reloadOnceDraftHas = async (has: boolean) => {
+      await expect
+        .poll(() => page.evaluate(() => JSON.stringify(localStorage).includes("Cracked mirror")))
+        .toBe(has);
+      await page.reload();
+    };
+    await unit.selectOption({ label: "OTHER1" });
+    await problem.fill("Cracked mirror");
+    await reloadOnceDraftHas(true);
+    await expect(problem).toHaveValue("Cracked mirror");
+    await expect(page.getByText("OTHER1, which is not on your shift")).toBeVisible();
+    await inspect(page, "defect-other-unit");
+    await problem.clear();
+    await reloadOnceDraftHas(false);
+    await expect(unit.locator("option:checked")).toHaveText("MINE22");
   });
 
   test("a driver whose licence expired yesterday cannot start a shift", async ({ open, firm }) => {

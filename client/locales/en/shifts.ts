@@ -64,6 +64,7 @@ export const { useText, t } = defineText("shifts", {
     queued: "Override of a blocked shift",
   },
   checklist: {
+    cleared: "This check was opened over 3 hours ago, so it starts again.",
     title: "Shift checklist",
     submit: "Submit checklist",
     vehicleSection: "Vehicle",
@@ -121,6 +122,7 @@ export const { useText, t } = defineText("shifts", {
   defect: {
     title: "Report defect",
     unit: "Vehicle or trailer",
+    otherUnit: "This report is about {{rego}}, which is not on your shift.",
     item: "Which check does it fail?",
     text: "What is wrong?",
     critical: "It is unsafe to drive",

@@ -1,12 +1,17 @@
 import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
+import { toast } from "@/components/Toast";
+import { now as clockNow } from "@/device/clock";
 import { useDraft } from "@/hooks/use-draft";
 import { useNow } from "@/hooks/use-now";
+import { t } from "@/locales/en/shifts";
 
 /** A check left for longer than this says nothing about the truck as it stands now. */
 const CHECK_GOES_STALE_AFTER = 3 * HOUR;
+/** It is never cleared under a driver who is still answering it. */
+const IN_USE_FOR = 30 * MINUTE;
 
 /** Autosaves a check, but starts afresh rather than keep yesterday's passes and start of work. */
 export function useCheckDraft<Values extends { openedAt: string }>(
@@ -16,9 +21,23 @@ export function useCheckDraft<Values extends { openedAt: string }>(
 ): ReturnType<typeof useDraft> {
   const draft = useDraft(key, form);
   const now = useNow(MINUTE);
+  const editedAt = useRef<number>(null);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ type }) {
+          if (type === "change") editedAt.current = clockNow();
+        },
+      }),
+    [form],
+  );
   useEffect(() => {
     const age = now - Date.parse(form.getValues().openedAt);
-    if (age > CHECK_GOES_STALE_AFTER) form.reset({ ...blank, openedAt: iso(now) });
+    const isInUse = editedAt.current !== null && now - editedAt.current < IN_USE_FOR;
+    if (age <= CHECK_GOES_STALE_AFTER || isInUse) return;
+    if (editedAt.current !== null || draft.restored) toast.info(t("checklist.cleared"));
+    form.reset({ ...blank, openedAt: iso(now) });
   }, [draft.restored, now, form, blank]);
   return draft;
 }
