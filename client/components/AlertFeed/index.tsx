@@ -51,7 +51,7 @@ export function OfficeAlertRow({
         onPress={onPress}
       />
     ) : (
-      <IconButton icon="done" label={name} outlined onPress={onPress} />
+      <IconButton icon="done" label={name} outlined single onPress={onPress} />
     ));
   return <AlertRow alert={alert} right={button} />;
 }

@@ -69,6 +69,7 @@ export default function Button({
       testID={testID}
       ref={takesFocus ? focus : undefined}
       onPress={run}
+      single
       feedback={isOff || variant === "primary" || variant === "danger" ? "fade" : "wash"}
       style={[
         styles.button,

@@ -5,11 +5,14 @@ import Icon, { type IconName } from "@/components/Icon";
 import type { InkTone } from "@/components/Text/ink";
 import Touchable from "@/components/Touchable";
 import { color, radius, size } from "@/constants/theme";
+import { useBusyAction } from "@/hooks/use-busy-action";
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => unknown;
+  /** For one that saves or removes something, unlike Back or a stepper. */
+  single?: boolean;
   badge?: number;
   outlined?: boolean;
   disabled?: boolean;
@@ -20,16 +23,19 @@ export default function IconButton({
   icon,
   label,
   onPress,
+  single,
   badge,
   outlined,
   disabled,
   tone,
 }: IconButtonProps): ReactNode {
+  const [, run] = useBusyAction(onPress);
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={run}
+      single={single}
       feedback={tone === "onDark" ? "fade" : "wash"}
       style={[styles.button, outlined && styles.outlined, disabled && styles.disabled]}
     >

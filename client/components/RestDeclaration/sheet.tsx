@@ -85,6 +85,7 @@ export default function DeclarationSheet({
           <IconButton
             icon="delete"
             label={t("declare.remove", { number })}
+            single
             onPress={() => remove(index)}
           />
         );

@@ -36,6 +36,7 @@ export default function Sheet({
           aria-hidden
           feedback="none"
           tabIndex={-1}
+          single
           onPress={onClose}
           style={styles.scrim}
         />

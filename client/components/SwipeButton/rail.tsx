@@ -5,6 +5,7 @@ import Swipe from "rn-swipe-button";
 import Gradient from "@/components/Gradient";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
+import { pressHandler } from "@/components/Touchable/second-press";
 import { color, gradient, radius, size, space } from "@/constants/theme";
 import { useBusyAction } from "@/hooks/use-busy-action";
 import { useStableCallback } from "@/hooks/use-stable-callback";
@@ -20,7 +21,7 @@ export default function Rail({ label, disabled, onSwipe, onTap }: RailProps): Re
     void notificationAsync(NotificationFeedbackType.Success);
     run();
   });
-  const tapped = useStableCallback(onTap);
+  const tapped = useStableCallback(pressHandler(onTap, true));
   const title = useCallback(
     () => (
       <Text

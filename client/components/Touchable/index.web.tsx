@@ -2,6 +2,7 @@ import type { KeyboardEvent, MouseEvent, ReactNode, SyntheticEvent } from "react
 import type { GestureResponderEvent } from "react-native";
 import { element } from "@/components/Box/element";
 import type { TouchableProps } from "./props";
+import { pressHandler } from "./second-press";
 
 function endsSelectingText({ currentTarget }: MouseEvent): boolean {
   const selection = getSelection();
@@ -13,6 +14,7 @@ export default function Touchable({
   feedback = "wash",
   role = "button",
   onPress,
+  single,
   disabled,
   accessibilityHint: _phoneOnly,
   ...rest
@@ -26,7 +28,7 @@ export default function Touchable({
   const press = (event: SyntheticEvent): void => {
     // A card that opens on a tap may hold buttons of its own.
     event.stopPropagation();
-    onPress?.(event as unknown as GestureResponderEvent);
+    pressHandler(onPress, single)(event as unknown as GestureResponderEvent);
   };
   const onClick = (event: MouseEvent): void => {
     if (rest.accessible !== false || !endsSelectingText(event)) press(event);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type PressableStateCallbackType } from "react-native";
 import { FEEDBACK } from "./feedback";
 import type { TouchableProps } from "./props";
+import { pressHandler } from "./second-press";
 
 type State = PressableStateCallbackType & { hovered?: boolean };
 
@@ -10,6 +11,8 @@ export default function ResponderTouchable({
   style,
   feedback = "wash",
   role = "button",
+  onPress,
+  single,
   ...rest
 }: TouchableProps & Pick<PressableProps, "onStartShouldSetResponderCapture">): ReactNode {
   const styleFor = ({ pressed, hovered }: State) =>
@@ -20,5 +23,7 @@ export default function ResponderTouchable({
           (hovered || (pressed && feedback === "wash")) && FEEDBACK[feedback],
           pressed && FEEDBACK.pressed,
         ];
-  return <Pressable role={role} style={styleFor} {...rest} />;
+  return (
+    <Pressable role={role} style={styleFor} onPress={pressHandler(onPress, single)} {...rest} />
+  );
 }

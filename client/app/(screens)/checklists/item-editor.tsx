@@ -68,6 +68,7 @@ export default function ItemEditor({ control, items, kind, index }: ItemEditorPr
           icon="delete"
           label={t("remove", { number })}
           disabled={items.fields.length === 1}
+          single
           onPress={() => items.remove(index)}
         />
       </Row>

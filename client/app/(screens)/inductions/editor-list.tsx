@@ -58,6 +58,7 @@ export default function EditorList<Name extends ListName>(props: EditorListProps
             <IconButton
               icon="delete"
               label={t("editor.remove", { name: title })}
+              single
               onPress={() => remove(index)}
             />
           </Row>

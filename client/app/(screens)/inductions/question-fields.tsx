@@ -54,6 +54,7 @@ export default function QuestionFields({
             <IconButton
               icon="close"
               label={t("editor.removeOption", { number, option: place + 1 })}
+              single
               onPress={() => removeOption(place)}
             />
           )}

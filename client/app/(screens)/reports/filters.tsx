@@ -64,6 +64,7 @@ export default function Filters({ control, entity }: ReportPartProps): ReactNode
               <IconButton
                 icon="close"
                 label={t("filter.remove", { field: field.label })}
+                single
                 onPress={() => remove(index)}
               />
             </Row>

@@ -32,6 +32,7 @@ export default function TrailerPicker({ value, onChange }: TrailerPickerProps): 
             <IconButton
               icon="close"
               label={t("checklist.removeTrailer", { rego: regoOf(trailerId) })}
+              single
               onPress={() => onChange(value.filter((id) => id !== trailerId))}
             />
           </Row>
