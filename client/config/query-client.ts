@@ -1,4 +1,11 @@
 import { QueryClient } from "@tanstack/react-query";
+import { MINUTE, SECOND } from "@tjd/core/time/units";
+import { t } from "@/locales/en/sync";
+import { ApiError } from "@/sync/api-error";
+
+const OLD_MS = 2 * MINUTE;
+/** With good signal a refetch ends sooner than this, and the page should not jump for it. */
+const QUIET_MS = 2 * SECOND;
 
 /** With no signal a call fails and says so. By default it would wait in silence. */
 export const queryClient = new QueryClient({
@@ -6,4 +13,18 @@ export const queryClient = new QueryClient({
     queries: { networkMode: "always", retry: false, refetchOnReconnect: true },
     mutations: { networkMode: "always" },
   },
+});
+
+// A hung call takes 30 s to fail, and old data would pass as current until then. Marking it as an
+// error reaches every reader, and spares them watching `isFetching`, which redraws on each poll.
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== "updated" || event.action.type !== "fetch") return;
+  const { query } = event;
+  const { data, dataUpdatedAt } = query.state;
+  if (data === undefined || Date.now() - dataUpdatedAt < OLD_MS) return;
+  setTimeout(() => {
+    if (query.state.error || query.state.dataUpdatedAt !== dataUpdatedAt) return;
+    const error = Object.assign(new ApiError("unreachable"), { message: t("error.slow") });
+    query.setState({ error });
+  }, QUIET_MS);
 });

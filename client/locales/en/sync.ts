@@ -4,6 +4,7 @@ export const { useText, t } = defineText("sync", {
   error: {
     refused: "The server refused this",
     unreachable: "Can't reach server",
+    slow: "Still waiting for the server",
     signedOut: "Sign in to continue",
     fault: "The server had a problem. Try again",
     proxy413: "Too large for the server to take",
