@@ -17,6 +17,7 @@ import Text from "@/components/Text";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { useDraft } from "@/hooks/use-draft";
+import { useIfFocused } from "@/hooks/use-if-focused";
 import { useServerList } from "@/hooks/use-server-list";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useText } from "@/locales/en/checklists-office";
@@ -45,6 +46,7 @@ interface EditorProps {
 function Editor({ kind, current }: EditorProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
+  const ifFocused = useIfFocused();
   const published: EditorValues = {
     basedOnVersion: current?.version ?? 0,
     items: (current ?? BUILT_IN_CHECKLISTS[kind]).items.map((item) => ({
@@ -70,7 +72,7 @@ function Editor({ kind, current }: EditorProps): ReactElement {
       onSuccess: async ({ version }) => {
         await draft.clear();
         toast.success(t("publishedToast", { version }));
-        navigation.goBack();
+        ifFocused(navigation.goBack);
       },
     });
   });

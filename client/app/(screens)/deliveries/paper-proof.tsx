@@ -15,6 +15,7 @@ import Text from "@/components/Text";
 import { api } from "@/config/api";
 import { nowIso } from "@/device/clock";
 import { useDraft } from "@/hooks/use-draft";
+import { useIfFocused } from "@/hooks/use-if-focused";
 import { useServerData } from "@/hooks/use-server-data";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { t as driverText } from "@/locales/en/deliveries";
@@ -26,6 +27,7 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
   const { jobId } = route.params;
   const t = useText();
   const navigation = useNavigation();
+  const ifFocused = useIfFocused();
   const query = useServerData<Job>(`/jobs/${encodeURIComponent(jobId)}`);
   const form = useForm<ProofValues>({ defaultValues: { ...BLANK_PROOF, at: nowIso() } });
   const { control } = form;
@@ -38,7 +40,7 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
     const proof: NewProof = { jobId, receiverName, itemCount, exception, note, at, photoKeys };
     await api.post("/proofs-of-delivery", proof);
     await draft.clear();
-    navigation.goBack();
+    ifFocused(navigation.goBack);
   });
 
   return (

@@ -14,6 +14,7 @@ import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
+import { useIfFocused } from "@/hooks/use-if-focused";
 import { useServerData } from "@/hooks/use-server-data";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit } from "@/hooks/use-submit";
@@ -26,6 +27,7 @@ import ReviewFiles, { type Verdicts } from "./review-files";
 function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
   const t = useText();
   const navigation = useNavigation();
+  const ifFocused = useIfFocused();
   const query = useServerData<InductionRecord>(`/induction-records/${recordId}`);
   const mayDecide = can(useUser(), "comply") && query.data?.stage === "pending";
   const form = useForm<Verdicts>({ defaultValues: { byKey: {} } });
@@ -47,7 +49,7 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
         ? t("review.approved")
         : t("review.sentBack", { name: userName }),
     );
-    navigation.goBack();
+    ifFocused(navigation.goBack);
   });
   const { submit, busy, error } = useSubmit(form, () => decide.mutateAsync({ status, files }));
   const rejectAll = (): void =>

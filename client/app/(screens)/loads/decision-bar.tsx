@@ -8,6 +8,7 @@ import { askReason, confirm } from "@/components/Confirm";
 import Row from "@/components/Row";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
+import { useIfFocused } from "@/hooks/use-if-focused";
 import type { LoadList } from "@/hooks/use-load-queue";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useShortcuts } from "@/hooks/use-shortcuts";
@@ -26,6 +27,7 @@ function useVerdict(
   list: LoadList,
 ): (path: string, body: object, done: string) => Promise<void> {
   const navigation = useNavigation();
+  const ifFocused = useIfFocused();
   const { jobId, id: checkId } = check;
   const write = useServerWrite(({ path, body }: { path: string; body: object }) =>
     api.post(path, { ...body, jobId, checkId }),
@@ -38,8 +40,10 @@ function useVerdict(
       .get<Page<QueuedLoad>>("/load-queue", { list, limit: 1 })
       .catch(() => null);
     const next = queue?.items[0];
-    if (next) navigation.navigate("LoadReview", { jobId: next.jobId });
-    else navigation.goBack();
+    ifFocused(() => {
+      if (next) navigation.navigate("LoadReview", { jobId: next.jobId });
+      else navigation.goBack();
+    });
   };
 }
 

@@ -7,6 +7,7 @@ import type { Action } from "@/components/Button";
 import { askReason } from "@/components/Confirm";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
+import { useIfFocused } from "@/hooks/use-if-focused";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { t } from "@/locales/en/partners";
 import { useUser } from "@/stores/session";
@@ -15,6 +16,7 @@ type OfferAction = Action & { variant?: "primary" };
 
 export function useOfferActions(offer: JobOffer): OfferAction[] {
   const navigation = useNavigation();
+  const ifFocused = useIfFocused();
   const user = useUser();
   const { id, job, jobId } = offer;
   const { name } = offer.partner;
@@ -29,7 +31,7 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
   async function accept(): Promise<void> {
     await change({ status: "accepted", jobVersion: job.version });
     toast.success(t("offer.accepted", { number: job.number }));
-    navigation.dispatch(StackActions.replace("OfficeJob", { jobId }));
+    ifFocused(() => navigation.dispatch(StackActions.replace("OfficeJob", { jobId })));
   }
 
   function ending(status: Exclude<OfferAnswer, "accepted">): Action {
@@ -45,7 +47,7 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
       });
       // The job is no longer this firm's to open.
       if (hasEnded && status === "returned")
-        navigation.dispatch(StackActions.replace("Offer", { offerId: id }));
+        ifFocused(() => navigation.dispatch(StackActions.replace("Offer", { offerId: id })));
     }
     return { label, onPress };
   }

@@ -4,6 +4,7 @@ import { isOnBoard, type JobStatus } from "@tjd/core/jobs/states";
 import { askReason, confirm } from "@/components/Confirm";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
+import { useIfFocused } from "@/hooks/use-if-focused";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
@@ -18,6 +19,7 @@ interface JobCommands {
 /** What a dispatcher can do to a job. Those that cannot be taken back ask first. */
 export function useJobCommands({ id, number, status }: Job): JobCommands {
   const navigation = useNavigation();
+  const ifFocused = useIfFocused();
   const { mutateAsync: move } = useServerWrite((event: Omit<NewJobEvent, "jobId">) =>
     api.post("/job-events", { ...event, jobId: id }),
   );
@@ -57,7 +59,7 @@ export function useJobCommands({ id, number, status }: Job): JobCommands {
       if (!agreed) return;
       await deletion.mutateAsync();
       toast.success(t("job.deleted", { number }));
-      navigation.goBack();
+      ifFocused(navigation.goBack);
     },
   };
 }
