@@ -13,8 +13,8 @@ export function useLoadQueue(list: LoadList): UseInfiniteQueryResult<QueuedLoad[
   return useServerList<QueuedLoad>("/load-queue", { params: { list }, pollMs: POLL_MS });
 }
 
-export function useLoadCounts(): LoadCounts | undefined {
-  return useServerData<LoadCounts>("/load-queue/counts", { pollMs: POLL_MS }).data;
+export function useLoadCounts(): UseQueryResult<LoadCounts, ApiError> {
+  return useServerData<LoadCounts>("/load-queue/counts", { pollMs: POLL_MS });
 }
 
 export function useLoadHistory(jobId: string): UseQueryResult<LoadHistory, ApiError> {

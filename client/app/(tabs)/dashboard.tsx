@@ -12,6 +12,7 @@ import BlockedShifts from "@/components/BlockedShifts";
 import Columns from "@/components/Columns";
 import ExpiringDocuments from "@/components/ExpiringDocuments";
 import LiveMap from "@/components/LiveMap";
+import NotLoadedGroup from "@/components/NotLoaded/group";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
@@ -40,13 +41,13 @@ export default function Dashboard(): ReactNode {
       {/* The sidebar has its own. */}
       {!isDesktop && <AreaSwitch />}
       <Columns weights={[2, 3]} minWidth={380}>
-        <>
+        <NotLoadedGroup>
           <BlockedShifts />
           <WaitingLoads />
           {summary.data && <FirstSteps has={summary.data.has} />}
           <NeedsAttention />
           {canOpen("InductionReviews") && <WaitingReviews />}
-        </>
+        </NotLoadedGroup>
         <>
           <Section title={t("map")}>
             <LiveMap />

@@ -25,7 +25,7 @@ export default function Loads({ route }: ScreenProps<"Loads">): ReactNode {
   const list = route.params?.list === "review" ? "review" : "waiting";
   const queue = useLoadQueue(list);
   const cards = useFirstRows(queue.data ?? [], CARDS_AT_A_TIME);
-  const counts = useLoadCounts();
+  const counts = useLoadCounts().data;
 
   return (
     <Screen

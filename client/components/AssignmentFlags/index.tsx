@@ -41,7 +41,10 @@ export default function AssignmentFlags<Values extends FieldValues>({
   const needsReason = outlook?.flags.some(isRed) || wasRefused;
   return (
     <Stack>
-      {outlook ? (
+      {error && <Notice message={t("outlook.failed", { problem: error.message })} />}
+      {!error && !outlook && <Notice message={t("outlook.checking")} />}
+      {/* Old flags are still worth showing, and an old all-clear is not. */}
+      {outlook && (!error || outlook.flags.length > 0) && (
         <FlagList outlook={outlook}>
           {earliest ? (
             <Button
@@ -55,10 +58,6 @@ export default function AssignmentFlags<Values extends FieldValues>({
             />
           ) : null}
         </FlagList>
-      ) : (
-        <Notice
-          message={error ? t("outlook.failed", { problem: error.message }) : t("outlook.checking")}
-        />
       )}
       {needsReason && (
         <Field

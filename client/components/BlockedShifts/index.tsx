@@ -24,10 +24,12 @@ export default function BlockedShifts(): ReactElement {
     params: { status: "blocked" },
     pollMs: 5 * SECOND,
   });
-  if (!list.data?.length) return <NotLoaded title={t("blocked.heading")} list={list} />;
+  const notLoaded = <NotLoaded title={t("blocked.heading")} queries={[list]} />;
+  if (!list.data?.length) return notLoaded;
 
   return (
     <Section title={t("blocked.heading")}>
+      {notLoaded}
       <Grid minWidth={320}>
         {list.data.map((shift) => (
           <Card

@@ -9,7 +9,7 @@ import { describeTimeLeft } from "@/utils/fatigue-standing";
 
 export interface LiveDriver extends LivePosition {
   signal: Signal;
-  /** Undefined until it has loaded. */
+  /** Undefined when it is not known. */
   standing: DriverStanding | undefined;
 }
 
@@ -27,14 +27,15 @@ export function describeDriver(
   return { ...driver, standing, signal: signalOf(facts, now) };
 }
 
-/** Grey unless live. A live marker takes the colour of the driver's fatigue state. */
+/** Grey unless live. A live marker takes the colour of the driver's fatigue state, or blue if unknown. */
 export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMarker | null {
   const { shiftId, driverName, position, signal, standing } = driver;
   if (!position) return null;
   const timeLeft = standing && describeTimeLeft(standing);
   const isLive = signal.kind === "live";
-  const needsRest = timeLeft?.tone === "warning" || timeLeft?.tone === "danger";
-  const fatigue = standing?.level === "unknown" ? t("live.historyIncomplete") : timeLeft?.label;
+  const isKnown = timeLeft && standing.level !== "unknown";
+  const fatigue = isKnown ? timeLeft.label : t("live.historyIncomplete");
+  const liveTone = timeLeft && timeLeft.tone !== "neutral" ? timeLeft.tone : "info";
   const state = isLive ? fatigue : t(`live.${signal.kind}`);
   return {
     id: shiftId,
@@ -43,6 +44,6 @@ export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMa
     label: driverName,
     detail: dotted([ago(position.at), state]),
     icon: standing?.state === "break" ? "local-cafe" : "local-shipping",
-    tone: !isLive ? "neutral" : needsRest ? timeLeft.tone : "brand",
+    tone: isLive ? liveTone : "neutral",
   };
 }

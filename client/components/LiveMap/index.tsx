@@ -31,9 +31,9 @@ export default function LiveMap(): ReactNode {
   const fatigue = useServerData<{ items: DriverStanding[] }>("/fatigue/drivers", {
     pollMs: FATIGUE_POLL_MS,
   });
-  const standings = Object.fromEntries(
-    fatigue.data?.items.map((each) => [each.driverId, each]) ?? [],
-  );
+  // An old warning is still worth showing, and an old all-clear is not.
+  const known = fatigue.data?.items.filter(({ level }) => !fatigue.error || level !== "ok") ?? [];
+  const standings = Object.fromEntries(known.map((each) => [each.driverId, each]));
   const now = useNow(POLL_MS);
   return (
     <ServerData query={query}>

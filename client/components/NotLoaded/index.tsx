@@ -1,25 +1,26 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
-import Notice from "@/components/Notice";
-import { useText } from "@/locales/en/kit";
+import { useContext, useEffect, type ReactNode } from "react";
+import { useOnline } from "@/hooks/use-online";
 import type { ApiError } from "@/sync/api-error";
+import { GroupContext } from "./group";
+import Warning from "./warning";
 
 interface NotLoadedProps {
   /** The list's heading. */
   title: string;
-  list: UseInfiniteQueryResult<unknown, ApiError>;
+  /** Every query that the list is drawn from. */
+  queries: { data: unknown; error: ApiError | null; hasNextPage?: boolean }[];
 }
 
 /** For a list that draws nothing when empty, so that a failed fetch never reads as "none". */
-export default function NotLoaded({ title, list }: NotLoadedProps): ReactNode {
-  const t = useText();
-  if (!list.error || (list.data && !list.hasNextPage)) return null;
-  return (
-    <Notice
-      tone="warning"
-      title={t("data.notLoaded", { title })}
-      message={list.error.message}
-      action={{ label: t("data.retry"), onPress: () => list.refetch() }}
-    />
-  );
+export default function NotLoaded({ title, queries }: NotLoadedProps): ReactNode {
+  const online = useOnline();
+  const tellGroup = useContext(GroupContext);
+  const failed = queries.filter(({ error }) => error);
+  const isMissing = failed.some(({ data, hasNextPage }) => !data || hasNextPage);
+  // With no connection, the banner already says that what is shown is old.
+  const problem = isMissing || online ? failed[0]?.error?.message : undefined;
+  useEffect(() => {
+    if (problem) return tellGroup?.({ title, problem, isMissing });
+  }, [tellGroup, title, problem, isMissing]);
+  return problem && !tellGroup ? <Warning lists={[{ title, problem, isMissing }]} /> : null;
 }

@@ -37,7 +37,7 @@ export default function RefusedRecords({ of, zone }: RefusedRecordsProps): React
   const { dateTime } = useTimeText(zone);
   const list = useWholeList<RefusedRecord>("/refused-records", { params: of });
   const records = (list.data ?? []).filter(({ kind }) => kind !== "proof_of_delivery");
-  const notLoaded = <NotLoaded title={t("refused.title")} list={list} />;
+  const notLoaded = <NotLoaded title={t("refused.title")} queries={[list]} />;
   if (records.length === 0) return notLoaded;
   return (
     <Section title={t("refused.title")}>

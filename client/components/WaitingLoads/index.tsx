@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
 import FeedRow from "@/components/FeedRow";
+import NotLoaded from "@/components/NotLoaded";
 import Stack from "@/components/Stack";
 import { useLoadCounts, useLoadQueue } from "@/hooks/use-load-queue";
 import { useText as useLoadText } from "@/locales/en/loads";
@@ -16,9 +17,12 @@ export default function WaitingLoads(): ReactNode {
   const t = useText();
   const loadText = useLoadText();
   const navigation = useNavigation();
-  const loads = useLoadQueue("waiting").data ?? [];
-  const { waiting = 0, review = 0 } = useLoadCounts() ?? {};
-  if (loads.length === 0 && review === 0) return null;
+  const queue = useLoadQueue("waiting");
+  const counts = useLoadCounts();
+  const loads = queue.data ?? [];
+  const { waiting = 0, review = 0 } = counts.data ?? {};
+  const notLoaded = <NotLoaded title={t("dashboard.title")} queries={[queue, counts]} />;
+  if (loads.length === 0 && review === 0) return notLoaded;
 
   return (
     <Card
@@ -34,6 +38,7 @@ export default function WaitingLoads(): ReactNode {
         />
       }
     >
+      {notLoaded}
       <Stack gap="none">
         {loads
           .slice(0, MOST_ROWS)

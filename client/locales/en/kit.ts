@@ -20,6 +20,7 @@ export const { useText, t } = defineText("kit", {
   fileWait: { title: "Preparing the file…", giveUp: "Leave it out" },
   data: {
     notLoaded: "{{title}}: not loaded",
+    notCurrent: "{{title}}: not up to date",
     retry: "Try again",
     unreachableHint: "Check your connection, then try again.",
     failed: "This could not be loaded",

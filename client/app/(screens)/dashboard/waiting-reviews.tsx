@@ -4,6 +4,7 @@ import type { InductionRecord } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import FeedRow from "@/components/FeedRow";
+import NotLoaded from "@/components/NotLoaded";
 import Stack from "@/components/Stack";
 import { useServerList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/dashboard";
@@ -15,13 +16,15 @@ const PENDING = { params: { status: "pending", limit: MOST_OF_EACH } };
 export default function WaitingReviews(): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const renewals = useServerList<ComplianceItem>("/compliance-items", PENDING).data ?? [];
-  const attempts = useServerList<InductionRecord>("/induction-records", PENDING).data ?? [];
-  if (renewals.length + attempts.length === 0) return null;
+  const renewals = useServerList<ComplianceItem>("/compliance-items", PENDING);
+  const attempts = useServerList<InductionRecord>("/induction-records", PENDING);
+  const notLoaded = <NotLoaded title={t("reviews.title")} queries={[renewals, attempts]} />;
+  if (!renewals.data?.length && !attempts.data?.length) return notLoaded;
   return (
     <Card variant="outlined" title={t("reviews.title")}>
+      {notLoaded}
       <Stack gap="none">
-        {renewals.map(({ id, subjectName }) => (
+        {renewals.data?.map(({ id, subjectName }) => (
           <FeedRow
             key={id}
             icon="badge"
@@ -30,7 +33,7 @@ export default function WaitingReviews(): ReactNode {
             onPress={() => navigate("Register", { tab: "pending" })}
           />
         ))}
-        {attempts.map(({ id, userName, title }) => (
+        {attempts.data?.map(({ id, userName, title }) => (
           <FeedRow
             key={id}
             icon="school"

@@ -24,7 +24,7 @@ export default function JobDeliveries({ job }: { job: Job }): ReactElement {
       <ServerData query={proofs} skeleton={NOTHING}>
         {(items) => items.map((proof) => <ProofCard key={proof.id} proof={proof} job={job} />)}
       </ServerData>
-      <NotLoaded title={t("failure.title")} list={failures} />
+      <NotLoaded title={t("failure.title")} queries={[failures]} />
       {failures.data?.map((failure) => (
         <Card
           key={failure.id}

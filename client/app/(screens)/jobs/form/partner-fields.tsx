@@ -3,17 +3,14 @@ import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
+import NotLoaded from "@/components/NotLoaded";
 import Section from "@/components/Section";
 import { useWholeList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/partners";
 import type { JobValues } from "./values";
 
 /** Left out for a firm with no partners. */
-export default function PartnerFields({
-  control,
-}: {
-  control: Control<JobValues>;
-}): ReactElement | null {
+export default function PartnerFields({ control }: { control: Control<JobValues> }): ReactElement {
   const t = useText();
   const chosen = useWatch({ control, name: "partnerOrgId" });
   const params = { status: "active" };
@@ -21,9 +18,11 @@ export default function PartnerFields({
   const options = (links.data ?? [])
     .map(({ partner }) => ({ value: partner.id, label: partner.name }))
     .sort((a, b) => a.label.localeCompare(b.label));
-  if (options.length === 0 && !chosen) return null;
+  const notLoaded = <NotLoaded title={t("form.partner")} queries={[links]} />;
+  if (options.length === 0 && !chosen) return notLoaded;
   return (
     <Section title={t("form.title")}>
+      {notLoaded}
       <Select
         control={control}
         name="partnerOrgId"

@@ -47,7 +47,7 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
               <Stack gap="xl">
                 <Summary shift={shift} />
                 <ShiftCoverage shiftId={shift.id} />
-                <NotLoaded title={t("defects.title")} list={defects} />
+                <NotLoaded title={t("defects.title")} queries={[defects]} />
                 {!!defects.data?.length && (
                   <Section title={t("defects.title")}>
                     {defects.data.map((defect) => (
