@@ -44,6 +44,10 @@ export function isFinalRefusal(error: unknown): error is ApiError & { kind: "ref
   return error instanceof ApiError && error.kind === "refused" && !isBusy(error);
 }
 
+export function isRefusedAs(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -27,6 +27,8 @@ export const { useText, t } = defineText("inductions-office", {
     page: "Page {{number}}",
     pageText: "Page {{number}} text",
     pageFiles: "Page {{number}} images and PDFs",
+    fileCount_one: "{{count}} file",
+    fileCount_other: "{{count}} files",
     addPage: "Add page",
     questions: "Questions",
     question: "Question {{number}}",

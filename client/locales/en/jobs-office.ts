@@ -64,8 +64,6 @@ export const { useText, t } = defineText("jobs-office", {
     edit: "Edit job {{number}}",
     save: "Save job",
     saved: "Job {{number}} saved",
-    restored: "Your unsaved changes were restored.",
-    discard: "Discard them",
     pickup: "Pickup",
     drop: "Drop",
     times: "Times",
@@ -85,10 +83,6 @@ export const { useText, t } = defineText("jobs-office", {
     voids:
       "Changing the vehicle, trailers, weight or dangerous goods means that the load must be checked again.",
     stale: "Someone else changed this job",
-    staleHint: "Your changes are still in the form. Check these newer values, then save again.",
-    blank: "None",
-    yes: "Yes",
-    no: "No",
   },
   job: {
     edit: "Edit",

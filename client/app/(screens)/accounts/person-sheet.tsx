@@ -3,17 +3,19 @@ import type { InvitedUser, NewUser, User } from "@tjd/core/contracts/accounts";
 import { formatPhone, parseEmail, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import { useState, type ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import Button from "@/components/Button";
 import { closeOrAsk } from "@/components/Confirm";
 import CheckboxGroup from "@/components/Form/CheckboxGroup";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { newId } from "@/device/ids";
+import { useEdit } from "@/hooks/use-edit";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit } from "@/hooks/use-submit";
 import { useText as useAccountText } from "@/locales/en/accounts";
@@ -23,17 +25,27 @@ import PersonAccess, { type PersonAccessProps } from "./person-access";
 
 type Values = Pick<User, "name" | "email" | "role" | "extraRoles"> & { phone: string | null };
 
-const NEW_DRIVER: Values = { name: "", email: "", phone: "", role: "driver", extraRoles: [] };
+const valuesOf = (person: User | undefined): Values => ({
+  name: person?.name ?? "",
+  email: person?.email ?? "",
+  phone: person?.phone || null,
+  role: person?.role ?? "driver",
+  extraRoles: person?.extraRoles ?? [],
+});
 
 type PersonSheetProps = Omit<PersonAccessProps, "person"> & { person?: User };
 
 /** Adds a person, or edits the one given. */
-export default function PersonSheet({ person, onCode, onClose }: PersonSheetProps): ReactElement {
+export default function PersonSheet({
+  person: opened,
+  onCode,
+  onClose,
+}: PersonSheetProps): ReactElement {
   const t = useText();
   const account = useAccountText();
   const me = useUser();
   const [id] = useState(newId);
-  const form = useForm<Values>({ defaultValues: person ?? NEW_DRIVER });
+  const { form, base: person, overtaken, guard } = useEdit(opened, valuesOf);
   const {
     control,
     formState: { isDirty },
@@ -46,10 +58,9 @@ export default function PersonSheet({ person, onCode, onClose }: PersonSheetProp
       const invited = await api.post<InvitedUser>("/users", { ...fields, id });
       return onCode(invited, invited);
     }
-    const saved = await api.patch<User>(`/users/${person.id}`, {
-      ...fields,
-      version: person.version,
-    });
+    const saved = await guard(() =>
+      api.patch<User>(`/users/${person.id}`, { ...fields, version: person.version }),
+    );
     if (saved.id === me.id) updateUser(saved);
     toast.success(t("person.saved", { name: saved.name }));
     onClose();
@@ -80,6 +91,21 @@ export default function PersonSheet({ person, onCode, onClose }: PersonSheetProp
         </>
       }
     >
+      {person && (
+        <NewerValues
+          overtaken={overtaken}
+          saved={{
+            name: [account("field.name"), person.name],
+            email: [account("field.email"), person.email],
+            phone: [account("field.phone"), person.phone && formatPhone(person.phone)],
+            role: [t("person.role"), option(person.role).label],
+            extraRoles: [
+              t("person.extraRoles"),
+              person.extraRoles.map((role) => option(role).label).join(", "),
+            ],
+          }}
+        />
+      )}
       <Field
         control={control}
         name="name"

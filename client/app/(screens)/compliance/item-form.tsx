@@ -5,10 +5,11 @@ import {
   type DocumentKind,
 } from "@tjd/core/compliance/kinds";
 import type { ComplianceItem, ComplianceItemPatch } from "@tjd/core/contracts/compliance";
-import { parseOdometerKm } from "@tjd/core/fields/numbers";
+import { formatNumber, parseOdometerKm } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
+import { formatDate } from "@tjd/core/time/format";
 import { useState, type ReactNode } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import AttachmentsField from "@/components/AttachmentsField";
 import { keysIn, type Attachments } from "@/components/AttachmentsField/attachments";
 import Button from "@/components/Button";
@@ -17,11 +18,13 @@ import DateField from "@/components/Form/DateField";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import NewerValues from "@/components/NewerValues";
 import Pill from "@/components/Pill";
 import Sheet from "@/components/Sheet";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { newId } from "@/device/ids";
+import { useEdit } from "@/hooks/use-edit";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit } from "@/hooks/use-submit";
 import { t as shared } from "@/locales/en/compliance";
@@ -39,15 +42,17 @@ interface Values
   fileKeys: Attachments;
 }
 
-const BLANK = {
-  subjectId: "",
-  title: "",
-  number: "",
-  expiresAt: null,
-  dueOdometerKm: null,
-  licenceState: null,
-  licenceClass: null,
-};
+const valuesOf = (item: ComplianceItem | undefined, kind: DocumentKind): Values => ({
+  kind: item?.kind ?? kind,
+  subjectId: item?.subjectId ?? "",
+  title: item?.title || null,
+  number: item?.number || null,
+  expiresAt: item?.expiresAt ?? null,
+  dueOdometerKm: item?.dueOdometerKm ?? null,
+  licenceState: item?.licenceState ?? null,
+  licenceClass: item?.licenceClass ?? null,
+  fileKeys: { kept: item?.fileKeys ?? [], added: [] },
+});
 
 /** Leaves out what was typed for another kind before the kind was changed. */
 function detailsOf(values: Values): ComplianceItemPatch {
@@ -70,17 +75,19 @@ interface ItemFormProps {
   onClose(): void;
 }
 
-export default function ItemForm({ item, kind: firstKind, onClose }: ItemFormProps): ReactNode {
+export default function ItemForm({
+  item: opened,
+  kind: firstKind,
+  onClose,
+}: ItemFormProps): ReactNode {
   const t = useText();
   const [id] = useState(newId);
-  const form = useForm<Values>({
-    defaultValues: {
-      ...BLANK,
-      kind: firstKind,
-      ...item,
-      fileKeys: { kept: item?.fileKeys ?? [], added: [] },
-    },
-  });
+  const {
+    form,
+    base: item,
+    overtaken,
+    guard,
+  } = useEdit(opened, (each) => valuesOf(each, firstKind));
   const {
     control,
     formState: { isDirty },
@@ -104,7 +111,9 @@ export default function ItemForm({ item, kind: firstKind, onClose }: ItemFormPro
     toast.success(t("saved"));
     onClose();
   });
-  const { submit, busy, error } = useSubmit(form, save.mutateAsync);
+  const { submit, busy, error } = useSubmit(form, (values) =>
+    guard(() => save.mutateAsync(values)),
+  );
   const archive = useServerWrite((reason: string) =>
     api.delete(`/compliance-items/${item?.id}`, { reason }).then(onClose),
   );
@@ -132,6 +141,23 @@ export default function ItemForm({ item, kind: firstKind, onClose }: ItemFormPro
         </>
       }
     >
+      {item && (
+        <NewerValues
+          overtaken={overtaken}
+          saved={{
+            title: [t("field.title"), item.title],
+            number: [shared("field.number"), item.number],
+            expiresAt: [t("column.due"), item.expiresAt && formatDate(item.expiresAt)],
+            dueOdometerKm: [
+              t("field.dueOdometerKm"),
+              item.dueOdometerKm === null ? null : formatNumber(item.dueOdometerKm),
+            ],
+            licenceState: [shared("field.licenceState"), item.licenceState],
+            licenceClass: [shared("field.licenceClass"), item.licenceClass],
+            fileKeys: [t("field.files"), formatNumber(item.fileKeys.length)],
+          }}
+        />
+      )}
       {item?.selfApproved && <Pill tone="warning" label={shared("selfApproved")} />}
       {!item && (
         <>

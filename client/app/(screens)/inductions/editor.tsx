@@ -11,6 +11,7 @@ import {
   type AttemptValues,
   type Material,
 } from "@/components/InductionSteps/attempt-values";
+import RestoredDraft from "@/components/RestoredDraft";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Sheet from "@/components/Sheet";
@@ -18,15 +19,18 @@ import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { newId } from "@/device/ids";
-import { useDraft } from "@/hooks/use-draft";
+import { useDraftedEdit } from "@/hooks/use-drafted-edit";
+import { useIfFocused } from "@/hooks/use-if-focused";
+import { useScrollToTop } from "@/hooks/use-scroll-to-top";
 import { useServerData } from "@/hooks/use-server-data";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit } from "@/hooks/use-submit";
 import { useText } from "@/locales/en/inductions-office";
+import { differs } from "@/utils/differences";
 import { uploadFiles } from "@/utils/uploads";
 import EditorFields from "./editor-fields";
-import { contentOf, editorValues, materialOf, type EditorValues } from "./editor-values";
+import { contentOf, editorValues, materialOf } from "./editor-values";
+import NewerInduction from "./newer-induction";
 
 function Preview({
   title,
@@ -59,38 +63,45 @@ function Preview({
 function Editor({ induction }: { induction?: Induction }): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const [id] = useState(newId);
-  const [opened] = useState(induction);
+  const ifFocused = useIfFocused();
   const [showing, setShowing] = useState<"form" | "preview" | "redoQuestion">("form");
-  const form = useForm<EditorValues>({ defaultValues: editorValues(opened) });
-  const draft = useDraft(
-    `induction-editor:${opened ? `${opened.id}:${opened.version}` : "new"}`,
-    form,
+  const edit = useDraftedEdit(
+    { name: "induction-editor", path: "/inductions" },
+    induction,
+    editorValues,
   );
+  const { form, base, overtaken, ready, discard } = edit;
+  const page = useScrollToTop(overtaken);
 
   const write = useServerWrite(async (mustRedo: boolean) => {
     const values = form.getValues();
     await uploadFiles(values.pages.flatMap(({ files }) => files.added));
+    if (base) {
+      // Who must do it and whether it is in use change with no new version for the server to check.
+      const current = await api.get<Induction>(`/inductions/${base.id}`);
+      const from = editorValues(base);
+      if (differs(from, editorValues(current))) return edit.rebase(current, form.getValues(), from);
+    }
     const body = {
       ...contentOf(values),
       driverIds: values.who === "named" ? values.driverIds : null,
     };
-    await (opened
-      ? api.patch(`/inductions/${opened.id}`, {
-          ...body,
-          active: values.active,
-          version: opened.version,
-          mustRedo,
-        })
-      : api.post("/inductions", { ...body, id }));
-    await draft.clear();
+    const saved = await edit.save((id) =>
+      base
+        ? api.patch(`/inductions/${id}`, {
+            ...body,
+            active: values.active,
+            version: base.version,
+            mustRedo,
+          })
+        : api.post("/inductions", { ...body, id }),
+    );
+    if (!saved) return;
     toast.success(t("editor.published"));
-    navigation.goBack();
+    ifFocused(navigation.goBack);
   });
   const { submit, busy, error } = useSubmit(form, async (values) => {
-    const isNewVersion =
-      opened &&
-      JSON.stringify(contentOf(values)) !== JSON.stringify(contentOf(editorValues(opened)));
+    const isNewVersion = base && differs(contentOf(editorValues(base)), contentOf(values));
     if (isNewVersion) setShowing("redoQuestion");
     else await write.mutateAsync(false);
   });
@@ -107,21 +118,19 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
     );
   return (
     <Screen
-      title={t(opened ? "editor.edit" : "templates.add")}
+      title={t(base ? "editor.edit" : "templates.add")}
       width="form"
+      scrollRef={page}
       footer={
         <>
           <FormError error={error} />
-          <Button
-            label={t("editor.publish")}
-            busy={busy}
-            disabled={!draft.ready}
-            onPress={submit}
-          />
+          <Button label={t("editor.publish")} busy={busy} disabled={!ready} onPress={submit} />
         </>
       }
     >
-      {draft.ready ? <EditorFields form={form} isPublished={!!opened} /> : <Skeleton count={3} />}
+      {base && <NewerInduction induction={base} overtaken={overtaken} />}
+      {discard && <RestoredDraft onDiscard={discard} />}
+      {ready ? <EditorFields form={form} isPublished={!!base} /> : <Skeleton count={3} />}
       <Button
         label={t("editor.preview")}
         icon="visibility"

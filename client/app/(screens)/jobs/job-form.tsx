@@ -1,25 +1,26 @@
 import type { Job } from "@tjd/core/contracts/jobs";
 import { standingOn } from "@tjd/core/jobs/standing";
 import { hasReached } from "@tjd/core/jobs/states";
-import { useEffect, useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import type { ScrollView } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Notice from "@/components/Notice";
+import RestoredDraft from "@/components/RestoredDraft";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
+import { useScrollToTop } from "@/hooks/use-scroll-to-top";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/jobs-office";
 import { t as partnerText } from "@/locales/en/partners";
 import { useUser } from "@/stores/session";
 import CrewFields from "./form/crew-fields";
 import LoadFields from "./form/load-fields";
-import NewerValues from "./form/newer-values";
+import NewerJob from "./form/newer-job";
 import PartnerFields from "./form/partner-fields";
 import StopFields from "./form/stop-fields";
 import TimeFields from "./form/time-fields";
@@ -30,7 +31,7 @@ const COLUMN_MIN_WIDTH = 400;
 function Form({ job }: { job?: Job }): ReactElement {
   const t = useText();
   const user = useUser();
-  const { form, base, overtaken, discardDraft, submit, busy, error } = useJobForm(job);
+  const { form, base, overtaken, discard, submit, busy, error } = useJobForm(job);
   const { control } = form;
   const standing = base && standingOn(base, user);
   const books = standing?.dispatchesForOwner ?? true;
@@ -38,10 +39,7 @@ function Form({ job }: { job?: Job }): ReactElement {
   const mayOffer =
     books && carries && !base?.offered && !(base && hasReached(base.status, "loaded"));
   const goesToPartner = useWatch({ control, name: "partnerOrgId" }) || base?.offered;
-  const page = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (overtaken) page.current?.scrollTo({ y: 0 });
-  }, [overtaken]);
+  const page = useScrollToTop(overtaken);
 
   return (
     <Screen
@@ -54,14 +52,8 @@ function Form({ job }: { job?: Job }): ReactElement {
         </>
       }
     >
-      {base && overtaken && <NewerValues job={base} fields={overtaken} />}
-      {discardDraft && (
-        <Notice
-          tone="info"
-          message={t("form.restored")}
-          action={{ label: t("form.discard"), onPress: discardDraft }}
-        />
-      )}
+      {base && overtaken && <NewerJob job={base} overtaken={overtaken} />}
+      {discard && <RestoredDraft onDiscard={discard} />}
       {(base?.loadApproval === "approved" || base?.loadApproval === "pending") && (
         <Notice tone="warning" message={t("form.voids")} />
       )}

@@ -5,7 +5,6 @@ import { parseWorkMinutes } from "@tjd/core/jobs/fields";
 import { isOnBoard } from "@tjd/core/jobs/states";
 import { formatDuration } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import AssignmentFlags from "@/components/AssignmentFlags";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
@@ -16,36 +15,57 @@ import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
 import IconText from "@/components/IconText";
 import JobStatusPill from "@/components/JobStatusPill";
+import NewerValues from "@/components/NewerValues";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Sheet from "@/components/Sheet";
+import { useEdit } from "@/hooks/use-edit";
 import { useSubmit } from "@/hooks/use-submit";
 import { useTimeText } from "@/hooks/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/scheduler";
-import type { Moves } from "./use-moves";
+import type { Moves, Plan } from "./use-moves";
 
 interface PlanSheetProps {
   job: BoardJob;
+  /** Where the job was dropped. */
+  proposed?: Plan;
   board: Board;
   moves: Pick<Moves, "save" | "unschedule">;
   onClose: () => void;
 }
 
+const planOf = ({ driverId, vehicleId, plannedStart, workMinutes }: BoardJob): Plan => ({
+  driverId,
+  vehicleId,
+  plannedStart,
+  workMinutes,
+  assignmentReason: "",
+});
+
+const nameIn = (rows: BoardRow[], id: string | null): string | undefined =>
+  rows.find((row) => row.id === id)?.name;
+
 /** The form route to everything that a drag does. */
-export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps): ReactNode {
+export default function PlanSheet({
+  job: opened,
+  proposed,
+  board,
+  moves,
+  onClose,
+}: PlanSheetProps): ReactNode {
   const t = useText();
   const navigation = useNavigation();
   const { dateTime } = useTimeText();
+  const { form, base: job, overtaken, guard } = useEdit(opened, planOf, proposed);
   const { id, number, customer, driverId, vehicleId, plannedStart, workMinutes } = job;
-  const form = useForm({
-    defaultValues: { driverId, vehicleId, plannedStart, workMinutes, assignmentReason: "" },
-  });
   const {
     control,
     formState: { isDirty },
   } = form;
-  const { submit, busy, error } = useSubmit(form, (plan) => moves.save(job, plan).then(onClose));
+  const { submit, busy, error } = useSubmit(form, (plan) =>
+    guard(() => moves.save(job, plan)).then(onClose),
+  );
 
   const optionsOf = (rows: BoardRow[], chosen: string | null) =>
     rows
@@ -66,8 +86,22 @@ export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps
       open
       title={t("job.name", { number, customer })}
       onClose={() => void closeOrAsk(isDirty, onClose)}
-      footer={<Button label={t("plan.save")} busy={busy} onPress={submit} />}
+      footer={
+        <>
+          <FormError error={error} />
+          <Button label={t("plan.save")} busy={busy} onPress={submit} />
+        </>
+      }
     >
+      <NewerValues
+        overtaken={overtaken}
+        saved={{
+          driverId: [t("plan.driver"), nameIn(board.drivers, driverId)],
+          vehicleId: [t("plan.vehicle"), nameIn(board.vehicles, vehicleId)],
+          plannedStart: [t("plan.start"), dateTime(plannedStart)],
+          workMinutes: [t("plan.work"), workMinutes ? formatDuration(workMinutes) : null],
+        }}
+      />
       <Row wrap>
         <JobStatusPill status={job.status} />
         <Pill label={formatKg(job.weightKg)} />
@@ -81,13 +115,13 @@ export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps
           control={control}
           name="driverId"
           label={t("plan.driver")}
-          options={optionsOf(board.drivers, driverId)}
+          options={optionsOf(board.drivers, proposed?.driverId ?? driverId)}
         />
         <Select
           control={control}
           name="vehicleId"
           label={t("plan.vehicle")}
-          options={optionsOf(board.vehicles, vehicleId)}
+          options={optionsOf(board.vehicles, proposed?.vehicleId ?? vehicleId)}
         />
       </Columns>
       <DateTimeField control={control} name="plannedStart" label={t("plan.start")} />
@@ -101,7 +135,6 @@ export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps
         optional
       />
       <AssignmentFlags form={form} job={job} />
-      <FormError error={error} />
       <Row justify="between" wrap>
         <Button
           label={t("plan.open")}
@@ -115,7 +148,7 @@ export default function PlanSheet({ job, board, moves, onClose }: PlanSheetProps
             label={t("plan.unschedule")}
             variant="quiet"
             size="small"
-            onPress={() => moves.unschedule(job).then((done) => done && onClose())}
+            onPress={() => guard(() => moves.unschedule(job)).then((done) => done && onClose())}
           />
         )}
       </Row>

@@ -8,7 +8,7 @@ import { useUser } from "@/stores/session";
 import BoardView from "./board-view";
 import PlanSheet from "./plan-sheet";
 import type { Choices } from "./use-choices";
-import { useMoves } from "./use-moves";
+import { useMoves, type Plan } from "./use-moves";
 
 interface PlannerProps {
   board: Board;
@@ -20,15 +20,15 @@ interface PlannerProps {
 export default function Planner({ board, choices, search }: PlannerProps): ReactNode {
   const navigation = useNavigation();
   const dispatches = can(useUser(), "dispatch");
-  const [planning, setPlanning] = useState<BoardJob>();
-  const moves = useMoves(board, choices.kind, setPlanning);
+  const [planning, setPlanning] = useState<{ job: BoardJob; proposed?: Plan }>();
+  const moves = useMoves(board, choices.kind, (job, proposed) => setPlanning({ job, proposed }));
   const canMove = useCallback(
     (job: BoardJob) => dispatches && !isFinished(job.status),
     [dispatches],
   );
   const open = useCallback(
     (job: BoardJob) =>
-      canMove(job) ? setPlanning(job) : navigation.navigate("OfficeJob", { jobId: job.id }),
+      canMove(job) ? setPlanning({ job }) : navigation.navigate("OfficeJob", { jobId: job.id }),
     [canMove, navigation],
   );
   return (
@@ -43,7 +43,7 @@ export default function Planner({ board, choices, search }: PlannerProps): React
       />
       {planning && (
         <PlanSheet
-          job={planning}
+          {...planning}
           board={board}
           moves={moves}
           onClose={() => setPlanning(undefined)}

@@ -14,7 +14,7 @@ import type { DropTarget } from "./drop-target";
 import type { RowKind } from "./lanes";
 import { crewAfterDrop } from "./pairing";
 
-type Plan = Pick<
+export type Plan = Pick<
   JobEdit,
   "driverId" | "vehicleId" | "plannedStart" | "workMinutes" | "assignmentReason"
 >;
@@ -34,7 +34,7 @@ const UNCHECKED: JobOutlook = { endAt: null, breaks: [], flags: [], earliestStar
 export function useMoves(
   fetched: Board,
   kind: RowKind,
-  askMore: (proposed: BoardJob) => void,
+  askMore: (job: BoardJob, proposed: Plan) => void,
 ): Moves {
   const t = useText();
   const { dateTime } = useTimeText();
@@ -81,7 +81,7 @@ export function useMoves(
       job.status !== "draft" &&
       Object.entries(plan).every(([field, value]) => job[field as keyof typeof plan] === value);
     if (isUnmoved) return;
-    if (!plan.driverId) return askMore(proposed);
+    if (!plan.driverId) return askMore(job, plan);
 
     show(job.id, {
       ...proposed,
@@ -98,7 +98,7 @@ export function useMoves(
       if (!refusal && plan.vehicleId && !outlook.flags.some(isRed))
         return await save(job, plan, outlook);
       if (refusal) toast.error(refusal);
-      else askMore(proposed);
+      else askMore(job, plan);
     } catch (error) {
       toast.error(error);
     }

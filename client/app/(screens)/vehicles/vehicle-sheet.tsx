@@ -1,19 +1,21 @@
 import type { Vehicle, VehiclePatch } from "@tjd/core/contracts/vehicles";
 import { parseRego } from "@tjd/core/fields/identifiers";
-import { formatNumber, parseOdometerKm, parseWeightKg } from "@tjd/core/fields/numbers";
+import { formatKg, formatNumber, parseOdometerKm, parseWeightKg } from "@tjd/core/fields/numbers";
 import { parseLine } from "@tjd/core/fields/text";
 import { LICENCE_CLASSES, type LicenceClass } from "@tjd/core/vehicles/licence-class";
 import { VEHICLE_TYPES, isPowered, type VehicleType } from "@tjd/core/vehicles/types";
 import type { ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import Button from "@/components/Button";
 import { closeOrAsk, confirm } from "@/components/Confirm";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
 import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
+import { useEdit } from "@/hooks/use-edit";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useSubmit } from "@/hooks/use-submit";
 import { useText } from "@/locales/en/vehicles";
@@ -34,18 +36,21 @@ interface VehicleSheetProps {
   onClose: () => void;
 }
 
-export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElement {
+const valuesOf = (vehicle: Vehicle | null): VehicleValues => ({
+  rego: vehicle?.rego ?? "",
+  type: vehicle?.type ?? "rigid",
+  description: vehicle?.description || null,
+  odometerKm: vehicle?.odometerKm || null,
+  payloadKg: vehicle?.payloadKg ?? null,
+  licenceClass: vehicle?.licenceClass ?? null,
+});
+
+export default function VehicleSheet({
+  vehicle: opened,
+  onClose,
+}: VehicleSheetProps): ReactElement {
   const t = useText();
-  const form = useForm<VehicleValues>({
-    defaultValues: {
-      rego: vehicle?.rego ?? "",
-      type: vehicle?.type ?? "rigid",
-      description: vehicle?.description ?? null,
-      odometerKm: vehicle?.odometerKm || null,
-      payloadKg: vehicle?.payloadKg ?? null,
-      licenceClass: vehicle?.licenceClass ?? null,
-    },
-  });
+  const { form, base: vehicle, overtaken, guard } = useEdit(opened, valuesOf);
   const { control, formState } = form;
   const { isDirty } = formState;
   const powered = isPowered({ type: useWatch({ control, name: "type" }) });
@@ -59,7 +64,7 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
       : api.post<Vehicle>("/vehicles", body),
   );
   async function send(body: VehiclePatch, done: "saved" | "retiredNow" = "saved"): Promise<void> {
-    const { rego } = await save.mutateAsync(body);
+    const { rego } = await guard(() => save.mutateAsync(body));
     toast.success(t(done, { rego }));
     onClose();
   }
@@ -93,6 +98,19 @@ export default function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): R
         </>
       }
     >
+      {vehicle && (
+        <NewerValues
+          overtaken={overtaken}
+          saved={{
+            rego: [t("rego"), vehicle.rego],
+            type: [t("type"), t(`types.${vehicle.type}`)],
+            description: [t("description"), vehicle.description],
+            odometerKm: [t("odometer"), formatNumber(vehicle.odometerKm)],
+            payloadKg: [t("payload"), vehicle.payloadKg ? formatKg(vehicle.payloadKg) : null],
+            licenceClass: [t("licenceClass"), vehicle.licenceClass],
+          }}
+        />
+      )}
       <Field control={control} name="rego" label={t("rego")} kind="code" parse={parseRego} />
       <Select
         control={control}

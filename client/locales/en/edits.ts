@@ -1,0 +1,16 @@
+import { defineText } from "@/config/i18n";
+
+export const { useText, t } = defineText("edits", {
+  restored: "Your unsaved changes were restored.",
+  discard: "Discard them",
+  stale: "Someone else changed this",
+  staleHint: "Your changes are still in the form. Check these newer values, then save again.",
+  noClash: "Your changes are still in the form, and nothing clashes with them. Save again.",
+  alreadySaved: "This was already saved",
+  alreadySavedHint:
+    "An earlier save went through, and now holds these values. Save again to replace them with what is in the form.",
+  saveAsNew: "Make this a separate one",
+  blank: "None",
+  yes: "Yes",
+  no: "No",
+});

@@ -1,0 +1,128 @@
+import type { Page } from "@playwright/test";
+import type { Job } from "@tjd/core/contracts/jobs";
+import { HOUR, MINUTE } from "@tjd/core/time/units";
+import { withTruck } from "@tjd/server/jobs/test-firm";
+import { goTo } from "./support/browser";
+import { expect, test } from "./support/fixtures";
+import { button, mainOf, shown, textbox } from "./support/locators";
+import { inspect } from "./support/look";
+
+test.use({ now: "2027-03-10T09:00:00+10:00" });
+
+const NEW_JOB = {
+  Customer: "Once Co",
+  "Pickup address": "1 Dock Rd",
+  "Drop address": "2 Mill St",
+  "Earliest pickup date": "11/3/27",
+  "Earliest pickup time": "8am",
+  "Latest delivery date": "11/3/27",
+  "Latest delivery time": "4pm",
+  "Load description": "Pallets",
+  Weight: "100",
+};
+
+async function fillNewJob(page: Page): Promise<void> {
+  await button(page, "New job").click();
+  for (const [label, text] of Object.entries(NEW_JOB)) await textbox(page, label).fill(text);
+}
+
+/** Calls hang until the returned function is called. */
+async function holdCalls(page: Page, url: string): Promise<() => void> {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return release;
+}
+
+test("old data shows its age while its refetch hangs", async ({ open, firm }) => {
+  const page = await open(firm.dispatcher, "/office");
+  await expect(shown(page, /^No open alerts/)).toBeVisible();
+  await goTo(page, "Jobs");
+  await expect(page).toHaveURL(/jobs/);
+  const release = await holdCalls(page, "**/api/alerts?*");
+  await page.clock.fastForward(4 * HOUR);
+
+  await goTo(page, "Dashboard");
+  const age = mainOf(page).getByText("Still waiting for the server. Last updated 4 h ago.");
+  await expect(age).toBeVisible();
+  await inspect(page, "dashboard-old");
+  release();
+  await expect(age).toBeHidden();
+});
+
+test("a new job whose answer is lost is made once, through a reload and a change", async ({
+  open,
+  firm,
+}) => {
+  const page = await open(firm.dispatcher, "/office/jobs");
+  await fillNewJob(page);
+  await page.route("**/api/jobs", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, "Save job").click();
+  await expect(page.getByRole("alert")).toContainText("Can't reach server");
+
+  await page.reload();
+  await expect(textbox(page, "Customer")).toHaveValue("Once Co");
+  await textbox(page, "Weight").fill("900");
+  await button(page, "Save job").click();
+  await expect(page.getByRole("alert")).toContainText(/already saved.*Weight\s*100/);
+  await inspect(page, "job-form-already-saved");
+  await button(page, "Save job").click();
+  await expect(shown(page, "900 kg")).toBeVisible();
+  expect(await firm.dispatcher.list<Job>("/jobs")).toMatchObject([{ weightKg: 900 }]);
+});
+
+test("a slow save does not take over the screen that was opened since", async ({ open, firm }) => {
+  const page = await open(firm.dispatcher, "/office/jobs");
+  await fillNewJob(page);
+  const release = await holdCalls(page, "**/api/jobs");
+  await Promise.all([page.waitForRequest("**/api/jobs"), button(page, "Save job").click()]);
+  await button(page, "Back").click();
+  await goTo(page, "Vehicles");
+  await expect(page).toHaveURL(/vehicles/);
+
+  release();
+  await expect(page.getByText("Job 1 saved")).toBeVisible();
+  await expect(shown(page, "No vehicles yet")).toBeVisible();
+  await expect(page).toHaveURL(/vehicles/);
+});
+
+test("the dashboard names, in one warning, the lists that it cannot fetch", async ({
+  open,
+  firm,
+  passTime,
+}) => {
+  const page = await open(firm.admin, "/office");
+  await expect(shown(page, /^No open alerts/)).toBeVisible();
+  await page.route(/api\/(load-queue|shifts\?|induction-records\?status)/, (route) =>
+    route.abort(),
+  );
+  await passTime(MINUTE);
+  const warning = mainOf(page).getByText(/: not (loaded|up to date)$/);
+  await expect(warning).toHaveText([/(.+, ){2}.+: not/]);
+  await inspect(page, "dashboard-not-loaded");
+
+  await page.unrouteAll();
+  await passTime(MINUTE);
+  await expect(warning).toBeHidden();
+});
+
+test("an assignment is no longer called clear once its check fails", async ({
+  open,
+  firm,
+  passTime,
+}) => {
+  const { dispatcher, jobAt } = await withTruck(firm);
+  const job = await jobAt("scheduled");
+  const outlook = { flags: [], breaks: [], endAt: null, earliestStart: null, refusal: null };
+  const page = await open(dispatcher, `/office/jobs/${job.id}`);
+  await page.route("**/api/schedule/check?*", async (route) =>
+    route.fulfill({ response: await route.fetch(), json: outlook }),
+  );
+  await button(page, "Edit").click();
+  await expect(shown(page, /^No flags/)).toBeVisible();
+
+  await page.route("**/api/schedule/check?*", (route) => route.abort());
+  await passTime(MINUTE);
+  await expect(shown(page, "Not checked: Can't reach server")).toBeVisible();
+  await expect(shown(page, /^No flags/)).toBeHidden();
+});
