@@ -1,6 +1,6 @@
 import { defineText } from "@/config/i18n";
 
-export const { useText, t } = defineText("edits", {
+export const { useText } = defineText("edits", {
   restored: "Your unsaved changes were restored.",
   discard: "Discard them",
   stale: "Someone else changed this",
