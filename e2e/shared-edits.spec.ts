@@ -1,8 +1,10 @@
 import { addLicence } from "@tjd/server/compliance/testing";
 import { addInduction } from "@tjd/server/inductions/testing";
 import { withTruck } from "@tjd/server/jobs/test-firm";
+import { uploadPhoto } from "@tjd/server/media/testing";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
+import { generatedPhoto, pickFiles } from "./support/loads";
 import { button, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 import { workDone } from "./support/page-work";
@@ -126,4 +128,26 @@ test("each sheet shows someone else's change, and saving again keeps both", asyn
   await sheet.getByLabel("Driver").selectOption(driver.id);
   await sheet.getByLabel("Vehicle").selectOption(truck.id);
   await saveOver(`/jobs/${job.id}`, { workMinutes: 45 }, /45/, { driverId: driver.id });
+});
+
+test("two people's scans for one licence are both kept, and a removed one stays removed", async ({
+  open,
+  firm,
+}) => {
+  const { admin, driver } = firm;
+  const [old, theirs] = [await uploadPhoto(admin), await uploadPhoto(admin)];
+  const licence = await addLicence(admin, driver.id, "2030-01-01", { fileKeys: [old] });
+  const page = await open(firm.compliance, "/office/register");
+  await shown(page, licence.subjectName).click();
+  await button(page, /^Open photo 1 of 1/).click();
+  await button(page, "Remove").click();
+  await pickFiles(button(page, /^Choose photo/), await generatedPhoto());
+  const path = `/compliance-items/${licence.id}`;
+  await admin.patch(path, { fileKeys: [old, theirs] });
+
+  await button(page, "Save item").click();
+  await expect(page.getByRole("alert").filter(overtaken)).toBeVisible();
+  await button(page, "Save item").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  expect((await admin.get(path)).fileKeys).toEqual([theirs, expect.not.stringContaining(old)]);
 });

@@ -23,11 +23,18 @@ export interface Edit<Item, Values extends FieldValues> {
   guard<Answer>(write: () => Promise<Answer>): Promise<Answer>;
 }
 
+interface EditOptions<Values> {
+  /** Changes that the form opens with. */
+  proposed?: Partial<Values>;
+  /** Combines both people's changes, in fields where the typed value must not simply win. */
+  merge?(typed: Values, from: Values, newer: Values): Partial<Values>;
+}
+
 /** A form over a record that someone else may change meanwhile. Show `overtaken` in `NewerValues`. */
 export function useEdit<Item, Values extends FieldValues>(
   opened: Item,
   valuesOf: (item: Item) => Values,
-  proposed?: Partial<Values>,
+  { proposed, merge }: EditOptions<Values> = {},
 ): Edit<Item, Values> {
   const [{ base, overtaken }, setState] = useState<{ base: Item; overtaken?: Overtaken<Values> }>({
     base: opened,
@@ -45,7 +52,11 @@ export function useEdit<Item, Values extends FieldValues>(
 
   const rebase: Edit<Item, Values>["rebase"] = (newer, typed, from, saveAsNew) => {
     const fields = Object.keys(differences(from ?? typed, valuesOf(newer)));
-    restart(newer, from ? differences(from, typed) : typed, { fields, saveAsNew });
+    const changes = from && {
+      ...differences(from, typed),
+      ...merge?.(typed, from, valuesOf(newer)),
+    };
+    restart(newer, changes ?? typed, { fields, saveAsNew });
   };
 
   const guard: Edit<Item, Values>["guard"] = (write) =>

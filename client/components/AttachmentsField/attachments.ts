@@ -14,3 +14,13 @@ export const keyOf = (file: string | ShownFile): string =>
 export function keysIn({ kept, added }: Attachments): string[] {
   return [...kept, ...added].map(keyOf);
 }
+
+/** What was added and removed here since `from`, on top of what someone else has saved. */
+export function mergeAttachments(
+  here: Attachments,
+  from: Attachments,
+  saved: Attachments,
+): Attachments {
+  const removed = keysIn(from).filter((key) => !keysIn(here).includes(key));
+  return { kept: saved.kept.filter((file) => !removed.includes(keyOf(file))), added: here.added };
+}

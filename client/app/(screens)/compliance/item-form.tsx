@@ -11,7 +11,11 @@ import { formatDate } from "@tjd/core/time/format";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import AttachmentsField from "@/components/AttachmentsField";
-import { keysIn, type Attachments } from "@/components/AttachmentsField/attachments";
+import {
+  keysIn,
+  mergeAttachments,
+  type Attachments,
+} from "@/components/AttachmentsField/attachments";
 import Button from "@/components/Button";
 import { askReason, closeOrAsk } from "@/components/Confirm";
 import DateField from "@/components/Form/DateField";
@@ -87,7 +91,11 @@ export default function ItemForm({
     base: item,
     overtaken,
     guard,
-  } = useEdit(opened, (each) => valuesOf(each, firstKind));
+  } = useEdit(opened, (each) => valuesOf(each, firstKind), {
+    merge: (typed, from, newer) => ({
+      fileKeys: mergeAttachments(typed.fileKeys, from.fileKeys, newer.fileKeys),
+    }),
+  });
   const {
     control,
     formState: { isDirty },

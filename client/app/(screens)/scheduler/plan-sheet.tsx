@@ -57,7 +57,7 @@ export default function PlanSheet({
   const t = useText();
   const navigation = useNavigation();
   const { dateTime } = useTimeText();
-  const { form, base: job, overtaken, guard } = useEdit(opened, planOf, proposed);
+  const { form, base: job, overtaken, guard } = useEdit(opened, planOf, { proposed });
   const { id, number, customer, driverId, vehicleId, plannedStart, workMinutes } = job;
   const {
     control,
