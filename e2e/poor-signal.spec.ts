@@ -6,6 +6,7 @@ import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { button, mainOf, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
+import { workDone } from "./support/page-work";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });
 
@@ -26,6 +27,15 @@ async function fillNewJob(page: Page): Promise<void> {
   for (const [label, text] of Object.entries(NEW_JOB)) await textbox(page, label).fill(text);
 }
 
+async function loseAnswerAndReload(page: Page): Promise<void> {
+  await fillNewJob(page);
+  await page.route("**/api/jobs", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, "Save job").click();
+  await expect(page.getByRole("alert")).toContainText("Can't reach server");
+  await page.reload();
+  await expect(textbox(page, "Customer")).toHaveValue("Once Co");
+}
+
 /** Calls hang until the returned function is called. */
 async function holdCalls(page: Page, url: string): Promise<() => void> {
   let release!: () => void;
@@ -39,6 +49,7 @@ test("old data shows its age while its refetch hangs", async ({ open, firm }) =>
   await expect(shown(page, /^No open alerts/)).toBeVisible();
   await goTo(page, "Jobs");
   await expect(page).toHaveURL(/jobs/);
+  await workDone(page.context());
   const release = await holdCalls(page, "**/api/alerts?*");
   await page.clock.fastForward(4 * HOUR);
 
@@ -55,13 +66,7 @@ test("a new job whose answer is lost is made once, through a reload and a change
   firm,
 }) => {
   const page = await open(firm.dispatcher, "/office/jobs");
-  await fillNewJob(page);
-  await page.route("**/api/jobs", (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(page, "Save job").click();
-  await expect(page.getByRole("alert")).toContainText("Can't reach server");
-
-  await page.reload();
-  await expect(textbox(page, "Customer")).toHaveValue("Once Co");
+  await loseAnswerAndReload(page);
   await textbox(page, "Weight").fill("900");
   await button(page, "Save job").click();
   await expect(page.getByRole("alert")).toContainText(/already saved.*Weight\s*100/);
@@ -69,6 +74,36 @@ test("a new job whose answer is lost is made once, through a reload and a change
   await button(page, "Save job").click();
   await expect(shown(page, "900 kg")).toBeVisible();
   expect(await firm.dispatcher.list<Job>("/jobs")).toMatchObject([{ weightKg: 900 }]);
+});
+
+for (const weight of ["100", "900"]) {
+  test(`a lost job that was deleted meanwhile is made afresh, at ${weight} kg`, async ({
+    open,
+    firm: { dispatcher },
+  }) => {
+    const page = await open(dispatcher, "/office/jobs");
+    await loseAnswerAndReload(page);
+    const [lost] = await dispatcher.list<Job>("/jobs");
+    await dispatcher.delete(`/jobs/${lost.id}`);
+    await textbox(page, "Weight").fill(weight);
+    await button(page, "Save job").click();
+    await expect(shown(page, `${weight} kg`)).toBeVisible();
+    expect(await dispatcher.list<Job>("/jobs")).toMatchObject([{ weightKg: Number(weight) }]);
+  });
+}
+
+test("discarding a lost job's draft gives a blank form, and not an edit of that job", async ({
+  open,
+  firm,
+}) => {
+  const page = await open(firm.dispatcher, "/office/jobs");
+  await loseAnswerAndReload(page);
+  await textbox(page, "Weight").fill("900");
+  await button(page, "Save job").click();
+  await expect(page.getByRole("alert")).toContainText("already saved");
+  await button(page, "Discard them").click();
+  await expect(textbox(page, "Customer")).toHaveValue("");
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("New job");
 });
 
 test("a slow save does not take over the screen that was opened since", async ({ open, firm }) => {

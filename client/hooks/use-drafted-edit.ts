@@ -64,24 +64,37 @@ export function useDraftedEdit<
     restart(undefined, form.getValues());
   }
 
-  async function save(write: (id: string) => Promise<Item>): Promise<Item | undefined> {
+  async function send(write: (id: string) => Promise<Item>): Promise<Item | undefined> {
+    const isRepeat = !base && sentId.current !== undefined;
     const id = base?.id ?? (sentId.current ??= newId());
+    const fetchSaved = (): Promise<Item> => api.get<Item>(`${path}/${id}`);
     if (!base) await draft.save();
     try {
-      const saved = await guard(() => write(id));
+      const answer = await guard(() => write(id));
+      // A repeat gets the first answer, even if the record has been deleted since.
+      const saved = isRepeat ? await fetchSaved() : answer;
       await draft.clear();
       return saved;
     } catch (error) {
-      if (!base && isRefusedAs(error, "key_reused"))
-        rebase(await api.get<Item>(`${path}/${id}`), form.getValues(), undefined, saveAsNew);
+      if (isRepeat && isRefusedAs(error, "key_reused"))
+        rebase(await fetchSaved(), form.getValues(), undefined, saveAsNew);
       else if (!isRefusedAs(error, "stale_edit")) throw error;
       return undefined;
     }
   }
 
+  function save(write: (id: string) => Promise<Item>): Promise<Item | undefined> {
+    return send(write).catch((error: unknown) => {
+      if (base || !isRefusedAs(error, "not_found")) throw error;
+      // The id is spent on a record that was deleted.
+      sentId.current = undefined;
+      return send(write);
+    });
+  }
+
   async function discard(): Promise<void> {
     sentId.current = undefined;
-    restart(base);
+    restart(named && base);
     setDiscarded(true);
     await draft.clear();
   }
