@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { currentChecklist } from "@tjd/core/checklists/built-in";
 import { parseName } from "@tjd/core/fields/text";
 import { isPowered } from "@tjd/core/vehicles/types";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "@/components/Button";
 import Checkbox from "@/components/Form/Checkbox";
@@ -55,11 +55,6 @@ export default function ReportDefect(): ReactElement {
   });
   const { control } = form;
   const draft = useDraft("report-defect", form);
-  // An abandoned draft with nothing in it must not choose the truck of an earlier shift.
-  useEffect(() => {
-    const { problem, photos } = form.getValues();
-    if (draft.restored && !problem?.trim() && photos.length === 0) form.reset();
-  }, [draft.restored, form]);
   const [chosenId, itemId] = useWatch({ control, name: ["vehicleId", "itemId"] });
   const unit = useFirm((firm) => firm.vehicles.find(({ id }) => id === chosenId));
   const checklist = useFirm((firm) => currentChecklist(firm.checklistTemplates, "shift"));
@@ -88,6 +83,7 @@ export default function ReportDefect(): ReactElement {
       footer={<Button size="large" label={t("defect.submit")} onPress={submit} />}
     >
       <Stack gap="md">
+        {/* A restored draft may be about the truck of an earlier shift. */}
         {shift && chosenId && !inUse.includes(chosenId) && (
           <Notice tone="warning" message={t("defect.otherUnit", { rego: regoOf(chosenId) })} />
         )}
