@@ -215,6 +215,7 @@ test("a proof cannot be sent while its photo is being prepared", async ({ open, 
   await (await takePhoto()).setFiles(await generatedPhoto());
   await button(page, "Complete delivery").click({ force: true });
   await expect(fileWait(page)).toBeVisible();
+  await expect(button(page, "Leave it out")).not.toBeFocused();
   await inspect(page, "file-wait");
   await finishPhoto.evaluate((finish) => finish());
   await button(page, "Complete delivery").click();

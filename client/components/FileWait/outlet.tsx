@@ -15,7 +15,8 @@ export default function FileWaitOutlet(): ReactNode {
   return (
     <Layer label={t("fileWait.title")}>
       <Box style={styles.scrim}>
-        <Box style={styles.card}>
+        {/* It takes the focus, so that a held Enter cannot press the button. */}
+        <Box tabIndex={-1} style={styles.card}>
           <ActivityIndicator aria-hidden size="large" color={color.focus} />
           <Text size="lead" weight="medium" align="center">
             {t("fileWait.title")}
