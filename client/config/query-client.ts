@@ -1,11 +1,10 @@
 import { QueryClient } from "@tanstack/react-query";
-import { MINUTE, SECOND } from "@tjd/core/time/units";
+import { MINUTE } from "@tjd/core/time/units";
+import { QUIET_MS } from "@/constants/waits";
 import { t } from "@/locales/en/sync";
 import { ApiError } from "@/sync/api-error";
 
 const OLD_MS = 2 * MINUTE;
-/** With good signal a refetch ends sooner than this, and the page should not jump for it. */
-const QUIET_MS = 2 * SECOND;
 
 /** With no signal a call fails and says so. By default it would wait in silence. */
 export const queryClient = new QueryClient({

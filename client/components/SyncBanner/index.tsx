@@ -1,15 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { MINUTE, SECOND } from "@tjd/core/time/units";
+import { MINUTE } from "@tjd/core/time/units";
 import { useEffect, useState, type ReactNode } from "react";
 import Notice from "@/components/Notice";
+import { QUIET_MS } from "@/constants/waits";
 import { useNow } from "@/hooks/use-now";
 import { useText } from "@/locales/en/sync";
 import { retryFailedItems, useSyncStatus, type SyncStatus } from "@/stores/outbox";
 import { dotted } from "@/utils/dotted";
 import { agoText } from "@/utils/time-text";
-
-/** With good signal an item is sent sooner than this, and the page should not jump for it. */
-const QUIET_MS = 2 * SECOND;
 
 function useLasting(condition: boolean, forMs: number): boolean {
   const [lasted, setLasted] = useState(false);

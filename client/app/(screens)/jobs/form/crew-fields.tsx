@@ -11,6 +11,7 @@ import DateTimeField from "@/components/Form/DateTimeField";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import type { Option } from "@/components/Inputs/parts/props";
 import Section from "@/components/Section";
 import { useServerList } from "@/hooks/use-server-list";
 import { useText } from "@/locales/en/jobs-office";
@@ -24,10 +25,8 @@ interface CrewFieldsProps {
   job: Job | undefined;
 }
 
-type Options = ReturnType<typeof namedOption>[];
-
 /** What the job already has stays in its list, even if since retired or the list failed to load. */
-function including(options: Options, value?: string | null, label?: string | null): Options {
+function including(options: Option[], value?: string | null, label?: string | null): Option[] {
   const isMissing = value && label && !options.some((option) => option.value === value);
   return isMissing ? [{ value, label }, ...options] : options;
 }
