@@ -14,6 +14,7 @@ import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { generatedPhoto, pickFiles } from "./support/loads";
 import { inspect } from "./support/look";
+import { draftHolds } from "./support/page-work";
 import { answerItems, endShiftInApp, fillShiftChecklist, startShiftInApp } from "./support/shifts";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
@@ -74,7 +75,7 @@ test("a checklist submitted before its draft is read starts the shift on the dra
   const drafted = await addVehicle(admin, { rego: "DRAFT1" });
   const page = await open(driver, "/shift-checklist", await allowTracking(driver));
   await fillShiftChecklist(page, { rego: "DRAFT1" });
-  await page.waitForFunction(() => JSON.stringify(localStorage).match(/pass\\"/g)?.length === 8);
+  await draftHolds(page, '"pass"', 8);
 
   // A phone's storage answers later than a browser's.
   await page.addInitScript(() => {
@@ -274,7 +275,7 @@ test.describe(() => {
     const page = await open(firm.driver, "/shift-checklist", await allowTracking(firm.driver));
     const passes = page.getByRole("radio", { name: "Pass", checked: true });
     await fillShiftChecklist(page);
-    await page.waitForFunction(() => JSON.stringify(localStorage).match(/pass\\"/g)?.length === 8);
+    await draftHolds(page, '"pass"', 8);
     await page.reload();
     await expect(passes).toHaveCount(8);
 
@@ -310,7 +311,7 @@ test.describe(() => {
     const problem = page.getByLabel("What is wrong?");
     await unit.selectOption({ label: "OTHER1" });
     await problem.fill("Cracked mirror");
-    await page.waitForFunction(() => JSON.stringify(localStorage).includes("Cracked mirror"));
+    await draftHolds(page, "Cracked mirror");
     await page.reload();
     await expect(problem).toHaveValue("Cracked mirror");
     await expect(page.getByText("OTHER1, which is not on your shift")).toBeVisible();

@@ -1,4 +1,4 @@
-import type { BrowserContext } from "@playwright/test";
+import type { BrowserContext, Page } from "@playwright/test";
 
 function countWork(lagMs: number): void {
   // A new page starts blank, with no Web Locks.
@@ -48,4 +48,12 @@ export async function watchWork(context: BrowserContext): Promise<void> {
 export async function workDone(context: BrowserContext): Promise<void> {
   const isDone = () => !(globalThis as { work?: { underWay: number } }).work?.underWay;
   await Promise.all(context.pages().map((page) => page.waitForFunction(isDone, 0, { polling: 5 })));
+}
+
+/** Waits until the page's storage holds this text exactly so many times. */
+export async function draftHolds(page: Page, text: string, times = 1): Promise<void> {
+  await page.waitForFunction(
+    ([text, times]) => Object.values(localStorage).join().split(text).length - 1 === times,
+    [text, times] as const,
+  );
 }
