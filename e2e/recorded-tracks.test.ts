@@ -37,7 +37,7 @@ async function replay(fixes) {
       return loseReply ? null : receipt;
     });
 
-  await tracker.settle(duty, "logging");
+  await tracker.reconcile(duty, "logging");
   let [uploads, uploadedAt] = [0, START];
   for (const fix of fixes) {
     server.clock.set(Math.max(server.now(), fix.at));

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { IssuedCode } from "@tjd/core/contracts/codes";
+import type { IssuedReadBackCode } from "@tjd/core/contracts/read-back";
 import type { Shift } from "@tjd/core/contracts/shifts";
 import { MINUTE } from "@tjd/core/time/units";
 import { addPerson, signUpFirm } from "@tjd/server/accounts/testing";
@@ -189,7 +189,7 @@ test("with no signal a driver is blocked, opened by a code, swaps trailers, repo
     .getByText(/^\d{3} \d{3} \d{3}$/)
     .innerText();
   const request = { driverId: driver.id, requestNumber, note: "Daylight run only" };
-  const { code } = await dispatcher.post<IssuedCode>("/codes", request);
+  const { code } = await dispatcher.post<IssuedReadBackCode>("/codes", request);
   await page.getByLabel("Code from the office").fill(code);
   await button(page, "Check code").click();
   await expect(blocked(page)).toBeHidden();

@@ -4,14 +4,14 @@ import { useQueued } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
 import { approveByCode, approveOwnLoad, checksOf, submitLoadCheck } from "@/sync/operations/loads";
 
-interface LoadCheckStanding {
+interface LatestLoadCheck {
   /** The job's latest check, with the one state that the driver sees. */
   latest?: { check: OwnLoadCheck; state: ShownState; unsent: boolean };
   /** Why the server refused the last check or approval that this device sent. */
   refusal?: string;
 }
 
-export function useLoadCheck(jobId: string): LoadCheckStanding {
+export function useLoadCheck(jobId: string): LatestLoadCheck {
   const check = useWorkset((workset) => checksOf(workset, jobId).at(-1));
   const submitted = useQueued(submitLoadCheck).findLast(
     ({ payload }) => payload.check.jobId === jobId,

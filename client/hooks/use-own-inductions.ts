@@ -1,11 +1,11 @@
 import type { DriverInduction, InductionRecord } from "@tjd/core/contracts/inductions";
-import { inductionStanding, type Standing } from "@tjd/core/inductions/standing";
+import { inductionProgress, type InductionProgress } from "@tjd/core/inductions/progress";
 import { useWorkset } from "@/stores/workset";
 import { useToday } from "./use-today";
 
 export interface OwnInduction {
   induction: DriverInduction;
-  standing: Standing;
+  progress: InductionProgress;
   latest: InductionRecord | undefined;
 }
 
@@ -17,7 +17,7 @@ export function useOwnInductions(): OwnInduction[] {
     const attempts = records.filter(({ inductionId }) => inductionId === induction.id);
     return {
       induction,
-      standing: inductionStanding(induction.redoBeforeVersion, attempts, today),
+      progress: inductionProgress(induction.redoBeforeVersion, attempts, today),
       latest: attempts.at(-1),
     };
   });

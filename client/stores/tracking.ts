@@ -11,7 +11,7 @@ import { withLock } from "@/device/locks";
 import { notifications } from "@/device/notifications";
 import { storage } from "@/device/storage";
 import { t } from "@/locales/en/tracking";
-import { dutyOf, noticeStanding } from "@/sync/gps/duty";
+import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
 import { checkBreakWarnings } from "./break-warnings";
 import { reportFault } from "./engine";
@@ -66,7 +66,7 @@ function noteFault(error: unknown): void {
   useTracking.setState({ faulty: true });
 }
 
-async function settle(takeOver: boolean): Promise<DeviceState | null> {
+async function reconcile(takeOver: boolean): Promise<DeviceState | null> {
   const permission = await refreshPermission();
   const workset = getWorkset();
   const duty = dutyOf(workset);
@@ -75,8 +75,8 @@ async function settle(takeOver: boolean): Promise<DeviceState | null> {
   if (AppState.currentState === "background") return useTracking.getState().state;
 
   let allowed: TrackingState = isAllowed(permission) ? "logging" : "permission_off";
-  if (noticeStanding(workset) !== "accepted") allowed = "notice_not_accepted";
-  return tracker.settle(duty, allowed, takeOver);
+  if (noticeAnswerOf(workset) !== "accepted") allowed = "notice_not_accepted";
+  return tracker.reconcile(duty, allowed, takeOver);
 }
 
 /** Starts or stops logging to suit the shift, the notice and the permission. It never rejects. */
@@ -84,7 +84,7 @@ export async function checkTracking({ takeOver = false } = {}): Promise<void> {
   try {
     await restoreSession();
     await withLock(LOCK, async () => {
-      const state = await settle(takeOver);
+      const state = await reconcile(takeOver);
       if (state !== useTracking.getState().state) void uploadPoints();
       useTracking.setState({ state });
       if (isLogging(state)) await setStream("on");
@@ -130,7 +130,7 @@ export async function flagSignOut(): Promise<void> {
   await waitAtMost(
     SIGN_OUT_WAIT_MS,
     withLock(LOCK, async () => {
-      await tracker.settle(duty, "signed_out");
+      await tracker.reconcile(duty, "signed_out");
       await uploadPoints();
     }).catch(reportFault),
   );

@@ -4,7 +4,7 @@ import type { Alert } from "@tjd/core/contracts/alerts";
 const LOOKS = {
   urgent: { icon: "error", tone: "danger" },
   attention: { icon: "warning", tone: "warning" },
-  news: { icon: "info", tone: "info" },
+  info: { icon: "info", tone: "info" },
   approved: { icon: "check-circle", tone: "success" },
   rejected: { icon: "undo", tone: "warning" },
 } as const;

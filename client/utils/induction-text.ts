@@ -1,5 +1,5 @@
 import type { DriverInduction } from "@tjd/core/contracts/inductions";
-import type { Standing } from "@tjd/core/inductions/standing";
+import type { InductionProgress } from "@tjd/core/inductions/progress";
 import { formatDate } from "@tjd/core/time/format";
 import { t } from "@/locales/en/inductions";
 
@@ -17,7 +17,7 @@ export function contentsText({ pages, questions, slots, validMonths }: DriverInd
     .join(" · ");
 }
 
-export function validityText({ validity, expiresAt }: Standing): string | null {
+export function validityText({ validity, expiresAt }: InductionProgress): string | null {
   return (
     expiresAt &&
     t(validity === "expired" ? "expiredOn" : "validUntil", { date: formatDate(expiresAt) })

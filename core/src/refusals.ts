@@ -1,6 +1,6 @@
 import { accountRefusals } from "./accounts/refusals";
 import { checklistRefusals } from "./checklists/refusals";
-import { codeRefusals } from "./codes/refusals";
+import { readBackRefusals } from "./read-back/refusals";
 import { complianceRefusals } from "./compliance/refusals";
 import { deliveryRefusals } from "./deliveries/refusals";
 import { fatigueRefusals } from "./fatigue/refusals";
@@ -36,7 +36,7 @@ const catalogue = {
   ...generalRefusals,
   ...accountRefusals,
   ...checklistRefusals,
-  ...codeRefusals,
+  ...readBackRefusals,
   ...complianceRefusals,
   ...deliveryRefusals,
   ...fatigueRefusals,

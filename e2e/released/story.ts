@@ -3,7 +3,7 @@ import { NOTICE_VERSION } from "@tjd/core/gps/tracking";
 import { iso } from "@tjd/core/time/iso";
 import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { signUpFirm, staffedFirm } from "@tjd/server/accounts/testing";
-import { readBack } from "@tjd/server/codes/testing";
+import { readBack } from "@tjd/server/read-back/testing";
 import { addLicence } from "@tjd/server/compliance/testing";
 import { sendPoints } from "@tjd/server/gps/testing";
 import { addInduction, attempt } from "@tjd/server/inductions/testing";

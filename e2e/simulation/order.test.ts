@@ -1,5 +1,5 @@
 import { iso } from "@tjd/core/time/iso";
-import { readBack } from "@tjd/server/codes/testing";
+import { readBack } from "@tjd/server/read-back/testing";
 import { startShift } from "@tjd/server/shifts/testing";
 import { randomUUID } from "node:crypto";
 import { afterAll, expect, test } from "vitest";

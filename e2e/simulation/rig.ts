@@ -7,7 +7,7 @@ import type { Action, Moment } from "./actions";
 import { openDepot, type Depot } from "./depot";
 import { Dice } from "./dice";
 import { Phone, type App } from "./phone";
-import { judge, labelOf, type Settled } from "./verdict";
+import { judge, labelOf, type Ending } from "./verdict";
 import { deliver, lineOf, noSignal, responseTo, type Request } from "./wire";
 
 export const TAP_EVERY_MS = 4 * MINUTE;
@@ -77,7 +77,7 @@ export class Rig {
   }
 
   /** Throws unless all is applied exactly once or parked in view. Counts the parked. */
-  judge(excuses: Pick<Settled, "changedJobs" | "badFiles"> = {}): Promise<number> {
+  judge(excuses: Pick<Ending, "changedJobs" | "badFiles"> = {}): Promise<number> {
     const { server, depot, phone, saved } = this;
     return judge({ db: server.db, driver: depot.driver, phone, saved, ...excuses });
   }

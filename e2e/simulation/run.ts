@@ -44,7 +44,7 @@ export class Run {
   async play(): Promise<void> {
     const { dice, network, phone, depot, saved, changedJobs } = this;
     await phone.signIn(depot.driver.session);
-    await this.settle();
+    await this.drain();
 
     network.faultRate = dice.pick([0.05, 0.15, 0.3]);
     network.up = dice.chance(0.4);
@@ -55,7 +55,7 @@ export class Run {
     network.faultRate = 0;
     network.writesToBreak = 0;
     network.up = true;
-    await this.settle();
+    await this.drain();
     this.checkScreen();
     // What counts is what survives a restart.
     const shown = phone.app.state.workset;
@@ -202,7 +202,7 @@ export class Run {
   }
 
   /** Runs with no faults until nothing is left, tapping "retry" where the app asks for it. */
-  private async settle(): Promise<void> {
+  private async drain(): Promise<void> {
     const { network, phone } = this;
     phone.stepsToLive = Infinity;
     for (let turn = 0, pulled = false; turn < MOST_TURNS; turn++) {
@@ -219,6 +219,6 @@ export class Run {
       void engine.sync({ pull: true });
     }
     const stuck = phone.app.state.items.filter((item) => !needsAttention(item));
-    throw new Error(`The outbox never settled: ${stuck.map(({ label }) => label).join(", ")}`);
+    throw new Error(`The outbox never drained: ${stuck.map(({ label }) => label).join(", ")}`);
   }
 }

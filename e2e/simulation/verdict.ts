@@ -11,7 +11,7 @@ import type { Phone } from "./phone";
 
 export const labelOf = ({ kind, at }: Action): string => `${kind} at ${at}`;
 
-export interface Settled {
+export interface Ending {
   db: Db;
   driver: Person;
   phone: Phone;
@@ -31,7 +31,7 @@ export async function judge({
   saved,
   changedJobs,
   badFiles,
-}: Settled): Promise<number> {
+}: Ending): Promise<number> {
   const { items, workset, unreadable } = phone.app.state;
   const ledger = new Ledger(db, driver.id);
   const attached = await ledger.attachedFiles();

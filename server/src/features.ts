@@ -3,7 +3,7 @@ import { alerts } from "./alerts/feature";
 import { audit } from "./audit/feature";
 import { backup } from "./backup/feature";
 import { checklists } from "./checklists/feature";
-import { codes } from "./codes/feature";
+import { readBack } from "./read-back/feature";
 import { compliance } from "./compliance/feature";
 import { dashboard } from "./dashboard/feature";
 import { deliveries } from "./deliveries/feature";
@@ -27,7 +27,7 @@ export const FEATURES: Feature[] = [
   audit,
   backup,
   checklists,
-  codes,
+  readBack,
   compliance,
   dashboard,
   deliveries,

@@ -6,7 +6,7 @@ import { argonPasswords } from "./accounts/passwords";
 import { migrate } from "./db/migrate";
 import { openPostgres } from "./db/postgres";
 import type { Db } from "./db/schema";
-import { settleServerFact } from "./db/server-facts";
+import { claimServerFact } from "./db/server-facts";
 import { openSqlite } from "./db/sqlite";
 import { FEATURES } from "./features";
 import type { Env, Server } from "./http/context";
@@ -42,7 +42,7 @@ export async function assembleServer(
 ): Promise<Server> {
   await migrate(db, dialect);
   const secret = Buffer.from(
-    await settleServerFact(db, "secret", randomBytes(32).toString("hex")),
+    await claimServerFact(db, "secret", randomBytes(32).toString("hex")),
     "hex",
   );
   const accessTokens = await signedAccessTokens(secret, clock);

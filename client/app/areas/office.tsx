@@ -3,7 +3,7 @@ import { screens as accounts } from "@/app/(screens)/accounts/office-screens";
 import { screens as alerts } from "@/app/(screens)/alerts/office-screens";
 import { screens as audit } from "@/app/(screens)/audit/office-screens";
 import { screens as checklists } from "@/app/(screens)/checklists/office-screens";
-import { screens as codes } from "@/app/(screens)/codes/office-screens";
+import { screens as readBack } from "@/app/(screens)/read-back/office-screens";
 import { screens as compliance } from "@/app/(screens)/compliance/office-screens";
 import { screens as dashboard } from "@/app/(screens)/dashboard/office-screens";
 import { screens as deliveries } from "@/app/(screens)/deliveries/office-screens";
@@ -31,7 +31,7 @@ export const screens = [
   loads,
   deliveries,
   fatigue,
-  codes,
+  readBack,
   vehicles,
   checklists,
   inductions,

@@ -2,7 +2,7 @@ import type { AccountsParams } from "@/app/(screens)/accounts/params";
 import type { AlertsParams } from "@/app/(screens)/alerts/params";
 import type { AuditParams } from "@/app/(screens)/audit/params";
 import type { ChecklistsParams } from "@/app/(screens)/checklists/params";
-import type { CodesParams } from "@/app/(screens)/codes/params";
+import type { ReadBackParams } from "@/app/(screens)/read-back/params";
 import type { ComplianceParams } from "@/app/(screens)/compliance/params";
 import type { DashboardParams } from "@/app/(screens)/dashboard/params";
 import type { DeliveriesParams } from "@/app/(screens)/deliveries/params";
@@ -23,7 +23,7 @@ export type ScreenParams = AccountsParams &
   AlertsParams &
   AuditParams &
   ChecklistsParams &
-  CodesParams &
+  ReadBackParams &
   ComplianceParams &
   DashboardParams &
   DeliveriesParams &

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { expiryState } from "@tjd/core/compliance/expiry";
 import { documentName, KIND_NAMES } from "@tjd/core/compliance/kinds";
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
 import { EXPIRY_TONES } from "@/components/ExpiryPill";
@@ -16,7 +16,7 @@ export default function DocumentWarnings(): ReactNode {
   const { navigate } = useNavigation();
   const documents = useWorkset((workset) => workset.documents);
   const today = useToday();
-  const { state, expiresAt } = licenceStanding(documents, today);
+  const { state, expiresAt } = licenceValidity(documents, today);
   const isWaiting = documents.some(({ status }) => status === "pending");
   const hints = [
     state === "expired" && t("warning.blocks"),

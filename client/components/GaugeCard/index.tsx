@@ -11,7 +11,7 @@ import Pill from "@/components/Pill";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/fatigue";
-import { describeTimeLeft } from "@/utils/fatigue-standing";
+import { describeTimeLeft } from "@/utils/time-left";
 import RestOptions from "./rest-options";
 import { useWhen } from "@/hooks/use-when";
 

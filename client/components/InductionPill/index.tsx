@@ -1,4 +1,4 @@
-import type { AttemptStage, Standing, Validity } from "@tjd/core/inductions/standing";
+import type { AttemptStage, InductionProgress, Validity } from "@tjd/core/inductions/progress";
 import type { ReactNode } from "react";
 import Pill, { type PillProps } from "@/components/Pill";
 import type { Tone } from "@/constants/theme";
@@ -26,11 +26,11 @@ export const stageLook = (stage: AttemptStage): PillProps => ({
 });
 
 /** While an approval holds it leads; otherwise the attempt under way says more. */
-export function standingLook({ validity, underWay }: Standing): PillProps {
+export function progressLook({ validity, underWay }: InductionProgress): PillProps {
   if (underWay && (validity === "missing" || validity === "redo")) return stageLook(underWay);
   return { label: t(`validity.${validity}`), tone: VALIDITY_TONES[validity] };
 }
 
-export default function InductionPill({ standing }: { standing: Standing }): ReactNode {
-  return <Pill {...standingLook(standing)} />;
+export default function InductionPill({ progress }: { progress: InductionProgress }): ReactNode {
+  return <Pill {...progressLook(progress)} />;
 }

@@ -13,7 +13,7 @@ export default function InductionReminders(): ReactNode {
   useDownloadAhead();
 
   return useOwnInductions().map(
-    ({ induction: { id, title }, standing: { validity, expiresAt, underWay } }) => {
+    ({ induction: { id, title }, progress: { validity, expiresAt, underWay } }) => {
       if (underWay === "pending" || underWay === "marking") return null;
       const need = underWay && validity !== "expired" ? "fix" : validity;
       if (need === "current") return null;

@@ -1,6 +1,6 @@
 import { areLooserThanStandard } from "@tjd/core/fatigue/company-limits";
 import { limitName } from "@tjd/core/fatigue/explain";
-import { companyCount, RULE_IDS, type CompanyLimits } from "@tjd/core/fatigue/rules";
+import { companyRulebook, RULE_IDS, type CompanyLimits } from "@tjd/core/fatigue/rules";
 import { formatDuration } from "@tjd/core/time/format";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactNode } from "react";
@@ -27,7 +27,7 @@ function List({ title, lines }: { title: string; lines: string[] }): ReactNode {
 export default function LimitsChecked({ company }: { company: CompanyLimits }): ReactNode {
   const t = useText();
   const companyLines = [
-    ...companyCount(company, 0).rules.map(({ id, amount }) => limitName(id, amount / MINUTE)),
+    ...companyRulebook(company, 0).rules.map(({ id, amount }) => limitName(id, amount / MINUTE)),
     t("limits.block", { time: formatDuration(company.restBlockMin) }),
     ...(company.rolling24h ? [t("limits.rolling")] : []),
   ];

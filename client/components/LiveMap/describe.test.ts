@@ -1,8 +1,12 @@
 import { expect, test } from "vitest";
 import { markerOf, type LiveDriver } from "./describe";
 
-const toneWith = (standing?: object) => {
-  const driver = { signal: { kind: "live" }, position: { lat: -27, lng: 153, at: "" }, standing };
+const toneWith = (fatigueStatus?: object) => {
+  const driver = {
+    signal: { kind: "live" },
+    position: { lat: -27, lng: 153, at: "" },
+    fatigueStatus,
+  };
   return markerOf(driver as LiveDriver, () => "")?.tone;
 };
 

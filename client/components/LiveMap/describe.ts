@@ -1,22 +1,22 @@
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import type { LivePosition } from "@tjd/core/contracts/gps";
 import { signalOf, type Signal } from "@tjd/core/gps/tracking";
 import { parseIso } from "@tjd/core/time/iso";
 import type { MapMarker } from "@/components/Map/types";
 import { t } from "@/locales/en/gps-office";
 import { dotted } from "@/utils/dotted";
-import { describeTimeLeft } from "@/utils/fatigue-standing";
+import { describeTimeLeft } from "@/utils/time-left";
 
 export interface LiveDriver extends LivePosition {
   signal: Signal;
   /** Undefined when it is not known. */
-  standing: DriverStanding | undefined;
+  fatigueStatus: FatigueStatus | undefined;
 }
 
 /** Judged on this device, so that a marker still turns grey when the office itself is offline. */
 export function describeDriver(
   driver: LivePosition,
-  standing: DriverStanding | undefined,
+  fatigueStatus: FatigueStatus | undefined,
   now: number,
 ): LiveDriver {
   const facts = {
@@ -24,16 +24,16 @@ export function describeDriver(
     contactAt: parseIso(driver.contactAt),
     state: driver.state,
   };
-  return { ...driver, standing, signal: signalOf(facts, now) };
+  return { ...driver, fatigueStatus, signal: signalOf(facts, now) };
 }
 
 /** Grey unless live. A live marker takes the colour of the driver's fatigue state, or blue if unknown. */
 export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMarker | null {
-  const { shiftId, driverName, position, signal, standing } = driver;
+  const { shiftId, driverName, position, signal, fatigueStatus } = driver;
   if (!position) return null;
-  const timeLeft = standing && describeTimeLeft(standing);
+  const timeLeft = fatigueStatus && describeTimeLeft(fatigueStatus);
   const isLive = signal.kind === "live";
-  const isKnown = timeLeft && standing.level !== "unknown";
+  const isKnown = timeLeft && fatigueStatus.level !== "unknown";
   const fatigue = isKnown ? timeLeft.label : t("live.historyIncomplete");
   const liveTone = timeLeft && timeLeft.tone !== "neutral" ? timeLeft.tone : "info";
   const state = isLive ? fatigue : t(`live.${signal.kind}`);
@@ -43,7 +43,7 @@ export function markerOf(driver: LiveDriver, ago: (at: string) => string): MapMa
     lng: position.lng,
     label: driverName,
     detail: dotted([ago(position.at), state]),
-    icon: standing?.state === "break" ? "local-cafe" : "local-shipping",
+    icon: fatigueStatus?.state === "break" ? "local-cafe" : "local-shipping",
     tone: isLive ? liveTone : "neutral",
   };
 }

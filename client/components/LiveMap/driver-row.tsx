@@ -27,7 +27,7 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
   const gpsText = useGpsText();
   const navigation = useNavigation();
   const { ago } = useTimeText();
-  const { shiftId, driverName, vehicleRego, position, contactAt, signal, standing } = driver;
+  const { shiftId, driverName, vehicleRego, position, contactAt, signal, fatigueStatus } = driver;
 
   const speedKmh = signal.kind === "live" ? (position?.speedKmh ?? null) : null;
   const facts = [
@@ -52,8 +52,8 @@ export default function DriverRow({ driver, selected, onSelect }: DriverRowProps
     >
       <Row gap="xs" wrap>
         <Pill label={t(`live.${signal.kind}`)} tone={SIGNAL_TONES[signal.kind]} />
-        {standing?.state === "break" && <Pill label={t("live.onBreak")} tone="info" />}
-        {standing && <TimeLeftPill standing={standing} />}
+        {fatigueStatus?.state === "break" && <Pill label={t("live.onBreak")} tone="info" />}
+        {fatigueStatus && <TimeLeftPill fatigueStatus={fatigueStatus} />}
       </Row>
       <Text size="caption" tone="muted" numeric>
         {dotted(facts)}

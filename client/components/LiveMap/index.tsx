@@ -1,5 +1,5 @@
 import type { Page } from "@tjd/core/contracts/common";
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import type { LivePosition } from "@tjd/core/contracts/gps";
 import { useState, type ReactNode } from "react";
 import Columns from "@/components/Columns";
@@ -28,18 +28,20 @@ const ROWS_AT_A_TIME = 20;
 /** Every open shift on a map, with the same facts as text beside it. */
 export default function LiveMap(): ReactNode {
   const query = useServerData<Page<LivePosition>>("/live-positions", { pollMs: POLL_MS });
-  const fatigue = useServerData<{ items: DriverStanding[] }>("/fatigue/drivers", {
+  const fatigue = useServerData<{ items: FatigueStatus[] }>("/fatigue/drivers", {
     pollMs: FATIGUE_POLL_MS,
   });
   // An old warning is still worth showing, and an old all-clear is not.
   const known = fatigue.data?.items.filter(({ level }) => !fatigue.error || level !== "ok") ?? [];
-  const standings = Object.fromEntries(known.map((each) => [each.driverId, each]));
+  const fatigueStatuses = Object.fromEntries(known.map((each) => [each.driverId, each]));
   const now = useNow(POLL_MS);
   return (
     <ServerData query={query}>
       {({ items }) => (
         <Fleet
-          drivers={items.map((driver) => describeDriver(driver, standings[driver.driverId], now))}
+          drivers={items.map((driver) =>
+            describeDriver(driver, fatigueStatuses[driver.driverId], now),
+          )}
         />
       )}
     </ServerData>

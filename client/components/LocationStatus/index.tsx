@@ -11,7 +11,7 @@ import { useText } from "@/locales/en/location";
 import { useText as useTrackingText } from "@/locales/en/tracking";
 import { useTracking } from "@/stores/tracking";
 import { useWorkset } from "@/stores/workset";
-import { noticeStanding } from "@/sync/gps/duty";
+import { noticeAnswerOf } from "@/sync/gps/duty";
 import LoggingTrouble from "./logging-trouble";
 import { useLocationPrompt } from "./use-location-prompt";
 
@@ -21,7 +21,7 @@ export default function LocationStatus(): ReactNode {
   const trackingText = useTrackingText();
   const navigation = useNavigation();
   const { permission, state, faulty } = useTracking();
-  const standing = useWorkset(noticeStanding);
+  const noticeAnswer = useWorkset(noticeAnswerOf);
   useLocationPrompt();
 
   const open = (): void => navigation.navigate("Location");
@@ -41,7 +41,7 @@ export default function LocationStatus(): ReactNode {
       />
     );
   }
-  if (standing === "unanswered") {
+  if (noticeAnswer === "unanswered") {
     return (
       <Notice
         tone="info"

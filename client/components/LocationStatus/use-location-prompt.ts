@@ -4,7 +4,7 @@ import { reportFault } from "@/stores/engine";
 import { isAllowed, useTracking } from "@/stores/tracking";
 import { refreshPermission } from "@/stores/tracking-state";
 import { useWorkset } from "@/stores/workset";
-import { dutyOf, noticeStanding } from "@/sync/gps/duty";
+import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
 
 // Once a launch and once a shift: the prompt must never trap a driver who says no.
 const prompted = new Set<string>();
@@ -16,7 +16,7 @@ export function useLocationPrompt(): void {
   const permission = useTracking((tracking) => tracking.permission);
   const userId = useWorkset((workset) => workset.user.id);
   const shiftId = useWorkset((workset) => dutyOf(workset)?.shiftId);
-  const unanswered = useWorkset(noticeStanding) === "unanswered";
+  const unanswered = useWorkset(noticeAnswerOf) === "unanswered";
   const [shiftAtFirst] = useState(shiftId);
 
   const justBegun = shiftId !== undefined && shiftId !== shiftAtFirst;

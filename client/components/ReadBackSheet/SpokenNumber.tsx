@@ -1,4 +1,4 @@
-import { inThrees } from "@tjd/core/codes/read-back";
+import { inThrees } from "@tjd/core/read-back/code";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import Text from "@/components/Text";

@@ -3,9 +3,9 @@ import {
   parseReadBackCode,
   requestNumberFor,
   roundAfter,
-  type CodePurpose,
-} from "@tjd/core/codes/read-back";
-import type { ReadBackProof } from "@tjd/core/contracts/codes";
+  type ReadBackPurpose,
+} from "@tjd/core/read-back/code";
+import type { ReadBackProof } from "@tjd/core/contracts/read-back";
 import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -13,7 +13,7 @@ import Button from "@/components/Button";
 import Field from "@/components/Form/Field";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
-import { useText } from "@/locales/en/codes";
+import { useText } from "@/locales/en/read-back";
 import { useWorkset } from "@/stores/workset";
 import { errorText } from "@/utils/error-text";
 import SpokenNumber from "./SpokenNumber";
@@ -21,7 +21,7 @@ import { useWrongTries } from "./use-wrong-tries";
 
 interface ReadBackSheetProps {
   open: boolean;
-  purpose: CodePurpose;
+  purpose: ReadBackPurpose;
   /** The load check or shift check that the code is for. */
   subjectId: string;
   onAccepted(proof: ReadBackProof): unknown;

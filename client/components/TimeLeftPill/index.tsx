@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Pill from "@/components/Pill";
-import { describeTimeLeft, type TimeLeft } from "@/utils/fatigue-standing";
+import { describeTimeLeft, type TimeLeft } from "@/utils/time-left";
 
-export default function TimeLeftPill({ standing }: { standing: TimeLeft }): ReactNode {
-  return <Pill {...describeTimeLeft(standing)} />;
+export default function TimeLeftPill({ fatigueStatus }: { fatigueStatus: TimeLeft }): ReactNode {
+  return <Pill {...describeTimeLeft(fatigueStatus)} />;
 }

@@ -11,7 +11,7 @@ import { saveText } from "@/device/sharing";
 import { useTimeText } from "@/hooks/use-time-text";
 import { useText } from "@/locales/en/location";
 import { useWorkset } from "@/stores/workset";
-import { noticeStanding } from "@/sync/gps/duty";
+import { noticeAnswerOf } from "@/sync/gps/duty";
 import { recordAnswer } from "./record-answer";
 
 const PARTS = ["what", "how", "when", "who", "choice"] as const;
@@ -20,7 +20,7 @@ const PARTS = ["what", "how", "when", "who", "choice"] as const;
 export default function TrackingNotice(): ReactNode {
   const t = useText();
   const times = useTimeText();
-  const standing = useWorkset(noticeStanding);
+  const noticeAnswer = useWorkset(noticeAnswerOf);
   const { organisation, user, tracking } = useWorkset((workset) => workset);
 
   const title = t("notice.title");
@@ -31,8 +31,8 @@ export default function TrackingNotice(): ReactNode {
   });
   const parts = PARTS.map((part) => [t(`notice.${part}.title`), t(`notice.${part}.body`)] as const);
   const answered =
-    standing !== "unanswered" && tracking.notice
-      ? t(`notice.${standing}`, {
+    noticeAnswer !== "unanswered" && tracking.notice
+      ? t(`notice.${noticeAnswer}`, {
           when: formatDateTime(times.zone, Date.parse(tracking.notice.at)),
         })
       : t("notice.unanswered");
@@ -57,8 +57,8 @@ export default function TrackingNotice(): ReactNode {
           <Text tone="neutral">{body}</Text>
         </Stack>
       ))}
-      {standing !== "unanswered" && (
-        <Text weight="semibold" tone={standing === "accepted" ? "success" : "warning"}>
+      {noticeAnswer !== "unanswered" && (
+        <Text weight="semibold" tone={noticeAnswer === "accepted" ? "success" : "warning"}>
           {answered}
         </Text>
       )}
@@ -66,7 +66,7 @@ export default function TrackingNotice(): ReactNode {
   );
   const save = <Button label={t("notice.save")} icon="print" variant="quiet" onPress={saveCopy} />;
 
-  if (standing === "accepted") {
+  if (noticeAnswer === "accepted") {
     return (
       <Accordion title={t("notice.acceptedLabel")} icon="verified-user">
         {wording}
@@ -78,7 +78,7 @@ export default function TrackingNotice(): ReactNode {
   return (
     <Card variant="outlined" title={title}>
       {wording}
-      {standing === "declined" && (
+      {noticeAnswer === "declined" && (
         <Button label={t("notice.accept")} size="large" onPress={() => recordAnswer(true)} />
       )}
       {save}

@@ -69,13 +69,13 @@ export default function BreachList({
     groupBreaches(breaches.filter((breach) => (breach.clearedBy ?? null) === clearedBy))
       .map((group, index) => <Group key={index} group={group} zone={zone} />)
       .reverse();
-  const standing = cardsOf(null);
+  const uncleared = cardsOf(null);
   // These were only ever the server's guesses, so they stay on file but out of the way.
   const superseded = cardsOf("late_entry");
   const none = text(historyConfirmed ? "breaches.none" : "breaches.noneUnknown");
   return (
-    <Section title={text("breaches.title")} hint={standing.length === 0 ? none : undefined}>
-      {standing}
+    <Section title={text("breaches.title")} hint={uncleared.length === 0 ? none : undefined}>
+      {uncleared}
       {cardsOf("amendment")}
       {superseded.length > 0 && (
         <Accordion icon="sync" title={text("breaches.superseded", { total: superseded.length })}>

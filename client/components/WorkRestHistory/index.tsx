@@ -52,7 +52,7 @@ export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode 
     end > days[0]!.start && start < lastDay.end;
 
   const breaches = props.breaches.filter(({ period }) => touchesWeek(period));
-  const standing = breaches.filter(({ clearedBy }) => !clearedBy);
+  const uncleared = breaches.filter(({ clearedBy }) => !clearedBy);
   // One made this week is shown whatever it covers, so that a driver sees what the office changed.
   const amendments = entries.filter(
     (entry) =>
@@ -60,8 +60,8 @@ export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode 
       (touchesWeek(spanOf(entry)) || touchesWeek({ start: entry.madeAt, end: entry.madeAt })),
   );
   const marks = {
-    breachPeriods: standing.map(({ period }) => period),
-    breachInstants: standing.map(({ at }) => at),
+    breachPeriods: uncleared.map(({ period }) => period),
+    breachInstants: uncleared.map(({ at }) => at),
     amended: amendments.map(spanOf),
   };
   const company = record.company.filter(({ from }) => from <= Math.min(now, lastDay.end)).pop()!;

@@ -9,7 +9,7 @@ export const { useText, t } = defineText("fatigue", {
     warning: "Near a limit",
     limit: "No work time left",
   },
-  standing: {
+  timeLeft: {
     left: "{{time}} left",
     unknown: "{{time}} left, history incomplete",
     silent: "{{time}} left, no contact",

@@ -21,7 +21,7 @@ export function dutyOf(workset: Workset | null): Duty | null {
 }
 
 /** An answer to an older wording no longer counts. */
-export function noticeStanding({
+export function noticeAnswerOf({
   tracking: { notice },
 }: Workset): "accepted" | "declined" | "unanswered" {
   if (!notice || notice.version < NOTICE_VERSION) return "unanswered";

@@ -50,12 +50,12 @@ function phone() {
 
 test("nothing is logged until the driver allows it, or after they stop allowing it", async () => {
   const { at, feed, sent } = phone();
-  await at(0).settle(duty, "notice_not_accepted");
+  await at(0).reconcile(duty, "notice_not_accepted");
   await feed([fixAt(10)]);
-  await at(20).settle(duty, "logging");
+  await at(20).reconcile(duty, "logging");
   await feed([fixAt(30)]);
-  await at(40).settle(duty, "permission_off");
-  await at(50).settle(duty, "permission_off");
+  await at(40).reconcile(duty, "permission_off");
+  await at(50).reconcile(duty, "permission_off");
   await feed([fixAt(200)]);
   expect(await sent()).toEqual({
     points: [30],
@@ -69,14 +69,14 @@ test("nothing is logged until the driver allows it, or after they stop allowing 
 
 test("a remembered fix from before the shift is not logged", async () => {
   const { at, sent } = phone();
-  await at(0).settle(duty, "logging");
+  await at(0).reconcile(duty, "logging");
   await at(1).record(duty, [fixAt(-1800, 9000), fixAt(1)]);
   expect((await sent()).points).toEqual([1]);
 });
 
 test("a launch in the background carries on from storage alone", async () => {
   const { at, feed, relaunch, sent } = phone();
-  await at(0).settle(duty, "logging");
+  await at(0).reconcile(duty, "logging");
   await feed([fixAt(0)]);
   relaunch();
   await feed([fixAt(30), fixAt(60)]);
@@ -85,10 +85,10 @@ test("a launch in the background carries on from storage alone", async () => {
 
 test("a killed app says when it stopped, and resumes by itself", async () => {
   const { at, feed, relaunch, sent } = phone();
-  await at(0).settle(duty, "logging");
+  await at(0).reconcile(duty, "logging");
   await feed(fixesEvery(60, 0, 120));
   relaunch();
-  expect(await at(1000).settle(duty, "logging")).toBe("logging");
+  expect(await at(1000).reconcile(duty, "logging")).toBe("logging");
   expect((await sent()).changes).toEqual([
     [0, "logging"],
     [120, "app_stopped"],
@@ -98,9 +98,9 @@ test("a killed app says when it stopped, and resumes by itself", async () => {
 
 test("a running app with no position says so, until it has one", async () => {
   const { at, feed, sent } = phone();
-  await at(0).settle(duty, "logging");
+  await at(0).reconcile(duty, "logging");
   await feed([fixAt(60)]);
-  for (const seconds of [200, 400, 600]) await at(seconds).settle(duty, "logging");
+  for (const seconds of [200, 400, 600]) await at(seconds).reconcile(duty, "logging");
   await feed([fixAt(700)]);
   expect((await sent()).changes).toEqual([
     [0, "logging"],
@@ -115,12 +115,12 @@ test("a second device logs only once it takes over, or the first is switched off
     lastChange: { deviceId: "other", at: START + seconds * SECOND, state },
   });
   const { at, feed, sent } = phone();
-  expect(await at(10).settle(other(0, "logging"), "logging")).toBe("elsewhere");
+  expect(await at(10).reconcile(other(0, "logging"), "logging")).toBe("elsewhere");
   await feed([fixAt(20)]);
-  expect(await at(30).settle(other(0, "logging"), "logging", true)).toBe("logging");
-  expect(await at(40).settle(other(0, "logging"), "logging")).toBe("logging");
-  expect(await at(60).settle(other(50, "logging"), "logging")).toBe("elsewhere");
-  expect(await at(80).settle(other(70, "signed_out"), "logging")).toBe("logging");
+  expect(await at(30).reconcile(other(0, "logging"), "logging", true)).toBe("logging");
+  expect(await at(40).reconcile(other(0, "logging"), "logging")).toBe("logging");
+  expect(await at(60).reconcile(other(50, "logging"), "logging")).toBe("elsewhere");
+  expect(await at(80).reconcile(other(70, "signed_out"), "logging")).toBe("logging");
   expect(await sent()).toEqual({
     points: [],
     changes: [
@@ -133,7 +133,7 @@ test("a second device logs only once it takes over, or the first is switched off
 test("3 minutes of driving during a break gives one reminder for that break", async () => {
   const { at, feed } = phone();
   const driving = (from, to) => fixesEvery(10, from, to, (seconds) => seconds * 21);
-  await at(0).settle(duty, "logging");
+  await at(0).reconcile(duty, "logging");
   expect(await feed(driving(0, 290))).toEqual([]);
   expect(await feed(driving(300, 900), { ...duty, breakSince: START + 300 * SECOND })).toEqual([
     480,

@@ -49,7 +49,7 @@ export const isLogging = (state: DeviceState | null): boolean =>
 
 /** Decides what this device logs. It trusts only storage, and its calls must not overlap. */
 export class Tracker {
-  private settledAt = -Infinity;
+  private reconciledAt = -Infinity;
 
   constructor(private readonly parts: TrackerParts) {}
 
@@ -57,10 +57,10 @@ export class Tracker {
    * Brings the device's state in line with what the driver allows, and queues any change for the
    * office. Call it often while the app is on screen: a long wait means that the app was stopped.
    */
-  async settle(duty: Duty, allowed: TrackingState, takeOver = false): Promise<DeviceState> {
+  async reconcile(duty: Duty, allowed: TrackingState, takeOver = false): Promise<DeviceState> {
     const now = this.parts.now();
-    const wasStopped = now - this.settledAt > SILENCE_MS;
-    this.settledAt = now;
+    const wasStopped = now - this.reconciledAt > SILENCE_MS;
+    this.reconciledAt = now;
     const progress = await this.load(duty);
 
     const { lastChange } = duty;

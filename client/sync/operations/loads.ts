@@ -1,7 +1,7 @@
-import type { ReadBackProof } from "@tjd/core/contracts/codes";
+import type { ReadBackProof } from "@tjd/core/contracts/read-back";
 import type { LoadDecision, NewLoadCheck, OwnLoadCheck } from "@tjd/core/contracts/loads";
 import { isFinished } from "@tjd/core/jobs/states";
-import { isStanding, standingAfter, type CheckState } from "@tjd/core/loads/states";
+import { canBeVoided, jobStateAfter, type CheckState } from "@tjd/core/loads/states";
 import { changesReported, checkLoadIsDue } from "@tjd/core/loads/submission";
 import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
 import { isRefusal } from "@tjd/core/refusals";
@@ -46,7 +46,7 @@ function withCheck(workset: Workset, check: OwnLoadCheck): Workset {
     ? workset.loadChecks.map((other) => (other.id === check.id ? check : other))
     : [...workset.loadChecks, check];
   return withJob({ ...workset, loadChecks }, check.jobId, ({ status }) =>
-    state === "replaced" ? null : standingAfter(status, state),
+    state === "replaced" ? null : jobStateAfter(status, state),
   );
 }
 
@@ -60,7 +60,7 @@ function voided(check: OwnLoadCheck, changes: LoadChange[], at: string): OwnLoad
 
 function checksOffCombination(workset: Workset, combination: Combination): OwnLoadCheck[] {
   return workset.loadChecks.filter(
-    (check) => isStanding(check.state) && combinationChanges(check, combination).length > 0,
+    (check) => canBeVoided(check.state) && combinationChanges(check, combination).length > 0,
   );
 }
 
@@ -101,7 +101,7 @@ export const submitLoadCheck = defineOperation<LoadCheckPayload>({
     const changes = changesReported(latest, check);
     if (!job || checkLoadIsDue(job.status) || isRefusal(changes)) return workset;
     if (earlier.some(({ id }) => id === check.id)) return workset;
-    if (!latest || !isStanding(latest.state)) return withCheck(workset, check);
+    if (!latest || !canBeVoided(latest.state)) return withCheck(workset, check);
     const outdated: OwnLoadCheck =
       latest.state === "approved"
         ? voided(latest, changes, check.submittedAt)

@@ -1,4 +1,4 @@
-import type { ReadBackProof } from "@tjd/core/contracts/codes";
+import type { ReadBackProof } from "@tjd/core/contracts/read-back";
 import type { OpenDefect, OwnShift } from "@tjd/core/contracts/shifts";
 import { closingOf, endingWhenReplaced } from "@tjd/core/shifts/states";
 import { odometerDoubt } from "@tjd/core/vehicles/odometer";

@@ -1,4 +1,4 @@
-export type AlertUrgency = "urgent" | "attention" | "news";
+export type AlertUrgency = "urgent" | "attention" | "info";
 
 /** Every kind of alert, with how soon it needs a person. */
 export const ALERT_URGENCY = {
@@ -24,13 +24,13 @@ export const ALERT_URGENCY = {
   delivery_failed: "attention",
   job_offer: "attention",
   partner_request: "attention",
-  review_waiting: "news",
-  review_decided: "news",
-  load_decided: "news",
-  shift_changed: "news",
-  job_changed: "news",
-  partner_changed: "news",
-  work_amended: "news",
+  review_waiting: "info",
+  review_decided: "info",
+  load_decided: "info",
+  shift_changed: "info",
+  job_changed: "info",
+  partner_changed: "info",
+  work_amended: "info",
 } as const satisfies Record<string, AlertUrgency>;
 
 export type AlertKind = keyof typeof ALERT_URGENCY;

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { licenceStanding } from "./licence";
+import { licenceValidity } from "./licence";
 
 const licence = (expiresAt, status = "current") => ({
   kind: "licence",
@@ -28,5 +28,5 @@ test.each([
     "missing",
   ],
 ])("a driver with %s", (_, documents, state) => {
-  expect(licenceStanding(documents, "2027-03-10").state).toBe(state);
+  expect(licenceValidity(documents, "2027-03-10").state).toBe(state);
 });

@@ -10,7 +10,7 @@ export interface HeldDocument {
   licenceClass: LicenceClass | null;
 }
 
-type LicenceStanding =
+type LicenceValidity =
   | { state: "missing"; expiresAt: null; licenceClass: null }
   | { state: ExpiryState; expiresAt: CalendarDate; licenceClass: LicenceClass | null };
 
@@ -18,17 +18,17 @@ type LicenceStanding =
  * A driver's licence on a date, from their documents. Only "expired" blocks. A renewal counts once
  * it is accepted, and a deleted licence whose date has passed blocks until a current one is on file.
  */
-export function licenceStanding(
+export function licenceValidity(
   documents: readonly HeldDocument[],
   today: CalendarDate,
-): LicenceStanding {
-  let standing: LicenceStanding = { state: "missing", expiresAt: null, licenceClass: null };
+): LicenceValidity {
+  let validity: LicenceValidity = { state: "missing", expiresAt: null, licenceClass: null };
   for (const { kind, status, expiresAt, licenceClass } of documents) {
     if (kind !== "licence" || expiresAt === null) continue;
     const counts = status === "current" || (status === "archived" && expiresAt < today);
-    if (counts && expiresAt > (standing.expiresAt ?? "")) {
-      standing = { state: expiryState(expiresAt, today), expiresAt, licenceClass };
+    if (counts && expiresAt > (validity.expiresAt ?? "")) {
+      validity = { state: expiryState(expiresAt, today), expiresAt, licenceClass };
     }
   }
-  return standing;
+  return validity;
 }

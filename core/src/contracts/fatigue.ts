@@ -169,7 +169,7 @@ export const fatigueOwnWork = { workRest: z.array(WorkRestEntry), fatigue: Fatig
 export const WorkRestLog = z.object(fatigueOwnWork);
 export type WorkRestLog = z.infer<typeof WorkRestLog>;
 
-export const DriverStanding = z.object({
+export const FatigueStatus = z.object({
   driverId: z.string(),
   driverName: z.string(),
   zone: BaseZone,
@@ -186,10 +186,10 @@ export const DriverStanding = z.object({
   /** On shift, with a phone that has been silent: a break may not have arrived yet. */
   silent: z.boolean(),
 });
-export type DriverStanding = z.infer<typeof DriverStanding>;
+export type FatigueStatus = z.infer<typeof FatigueStatus>;
 
 export const DriverLog = WorkRestLog.extend({
-  standing: DriverStanding,
+  standing: FatigueStatus,
   /** Null when the driver's base is the organisation's. */
   baseZone: BaseZone.nullable(),
 });

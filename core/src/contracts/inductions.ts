@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { FILE_STATUSES } from "../inductions/attempts";
 import { FILES_PER_PAGE, OPTIONS_PER_QUESTION, VALID_MONTHS } from "../inductions/content-rules";
-import { ATTEMPT_STAGES, RECORD_STATUSES, VALIDITIES } from "../inductions/standing";
+import { ATTEMPT_STAGES, RECORD_STATUSES, VALIDITIES } from "../inductions/progress";
 import { LIMITS } from "../limits";
 import {
   DateInput,

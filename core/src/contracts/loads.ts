@@ -14,7 +14,7 @@ import { LOAD_CHANGES } from "../loads/voiding";
 import { WEIGHT_SOURCES } from "../loads/weight";
 import { MAX_TRAILERS } from "../shifts/states";
 import { ChecklistInput, ChecklistResponse } from "./checklists";
-import { ReadBackProof } from "./codes";
+import { ReadBackProof } from "./read-back";
 import {
   Id,
   Instant,

@@ -11,7 +11,7 @@ import {
   SHIFT_STATUSES,
 } from "../shifts/states";
 import { ChecklistInput, ChecklistResponse } from "./checklists";
-import { ReadBackProof } from "./codes";
+import { ReadBackProof } from "./read-back";
 import { Id, Instant, IsoTime, Line, Name, Note, PageQuery, Reason, receiptFields } from "./common";
 import { OdometerKm } from "./vehicles";
 

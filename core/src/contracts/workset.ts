@@ -2,7 +2,7 @@ import { z } from "zod";
 import { accountsFirm, accountsOwnWork } from "./accounts";
 import { alertsOwnWork } from "./alerts";
 import { checklistsFirm } from "./checklists";
-import { codesOwnWork } from "./codes";
+import { readBackOwnWork } from "./read-back";
 import { complianceOwnWork } from "./compliance";
 import { fatigueOwnWork } from "./fatigue";
 import { gpsOwnWork } from "./gps";
@@ -16,7 +16,7 @@ import { vehiclesFirm } from "./vehicles";
 export const OwnWork = z.object({
   ...accountsOwnWork,
   ...alertsOwnWork,
-  ...codesOwnWork,
+  ...readBackOwnWork,
   ...complianceOwnWork,
   ...fatigueOwnWork,
   ...gpsOwnWork,

@@ -1,17 +1,17 @@
 import { checkMove, checkUnfinished, type MovingJob } from "../jobs/moves";
-import { checkCarrier, type Standing } from "../jobs/standing";
+import { checkCarrier, type JobRights } from "../jobs/rights";
 import { isUnderWay, type JobStatus } from "../jobs/states";
 import { refuse, type Refusal } from "../refusals";
 import type { DeliveryException, FailedDeliveryReason, ProofState } from "./outcomes";
 
 /** Whether a proof of delivery completes the job. One that does not is still kept. */
-export function checkProof(job: MovingJob, standing: Standing): Refusal | null {
-  return checkMove(job, { to: "delivered", withProof: true }, standing);
+export function checkProof(job: MovingJob, rights: JobRights): Refusal | null {
+  return checkMove(job, { to: "delivered", withProof: true }, rights);
 }
 
-export function checkFailedDelivery(status: JobStatus, standing: Standing): Refusal | null {
+export function checkFailedDelivery(status: JobStatus, rights: JobRights): Refusal | null {
   return (
-    checkCarrier(standing) ??
+    checkCarrier(rights) ??
     checkUnfinished(status) ??
     (isUnderWay(status) ? null : refuse("nothing_on_board"))
   );

@@ -5,12 +5,12 @@ import { nightRestsBetween, nightRestsIn } from "./night-rests";
 import { basisAt, isHistoryConfirmed, workUntil, type FatigueRecord } from "./record";
 import { riskOf, type Risk } from "./risk";
 import {
-  companyCount,
+  companyRulebook,
   isShortRule,
-  LEGAL_COUNT,
+  LEGAL_RULEBOOK,
   RULE_IDS,
   type Basis,
-  type Count,
+  type Rulebook,
   type Rule,
   type RuleId,
 } from "./rules";
@@ -36,9 +36,9 @@ export interface Breach extends Limit {
   provisional: boolean;
 }
 
-export function limitOf(record: FatigueRecord, { count, rule, period, at }: Failure): Limit {
+export function limitOf(record: FatigueRecord, { rulebook, rule, period, at }: Failure): Limit {
   const allowed = rule.test === "night-rests" ? rule.amount : rule.amount / MINUTE;
-  return { rule: rule.id, basis: basisAt(record, count, at), at, period, allowed };
+  return { rule: rule.id, basis: basisAt(record, rulebook, at), at, period, allowed };
 }
 
 function longestRestPossible({ spans }: Ledger["stretches"], period: Span): number {
@@ -69,13 +69,18 @@ function measure(ledger: Ledger, { rule, period }: Failure): { measured: number;
   return { measured: Math.ceil(counted / MINUTE), excess: worked - rule.amount };
 }
 
-function breachesUnder(record: FatigueRecord, work: Span[], count: Count, since: number): Breach[] {
-  const ledger = ledgerOf(work, count, record.zone);
+function breachesUnder(
+  record: FatigueRecord,
+  work: Span[],
+  rulebook: Rulebook,
+  since: number,
+): Breach[] {
+  const ledger = ledgerOf(work, rulebook, record.zone);
   const failuresOf = (rule: Rule): Failure[] =>
-    periodStarts(ledger, rule, since - count.restBlock - rule.period).flatMap(
-      (start) => breachOf(ledger, count, rule, start) ?? [],
+    periodStarts(ledger, rule, since - rulebook.restBlock - rule.period).flatMap(
+      (start) => breachOf(ledger, rulebook, rule, start) ?? [],
     );
-  return count.rules.flatMap(failuresOf).map((failure) => {
+  return rulebook.rules.flatMap(failuresOf).map((failure) => {
     const limit = limitOf(record, failure);
     const { measured, excess } = measure(ledger, failure);
     return {
@@ -95,12 +100,12 @@ export function findBreaches(record: FatigueRecord, now: number, since = -Infini
   const work = workUntil(record, now);
   const company = record.company.flatMap(({ from, limits }, index) => {
     const until = record.company[index + 1]?.from ?? Infinity;
-    const breaches = breachesUnder(record, work, companyCount(limits, from), since);
+    const breaches = breachesUnder(record, work, companyRulebook(limits, from), since);
     return breaches.filter((breach) => breach.at < until);
   });
 
   const found = new Map<string, Breach>();
-  for (const breach of [...breachesUnder(record, work, LEGAL_COUNT, since), ...company]) {
+  for (const breach of [...breachesUnder(record, work, LEGAL_RULEBOOK, since), ...company]) {
     const legal = found.get(breachKey({ ...breach, basis: "law" }));
     const same = found.get(breachKey(breach));
     if ([legal, same].every((other) => !other || breach.at < other.at)) {

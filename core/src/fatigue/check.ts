@@ -4,7 +4,13 @@ import type { Zone } from "../time/zones";
 import { breachOf } from "./failures";
 import { readGauge } from "./gauge";
 import { ledgerOf, periodStarts } from "./ledger";
-import { countsAt, rosterRecord, STANDARD_VERSION, workUntil, type FatigueRecord } from "./record";
+import {
+  rulebooksAt,
+  rosterRecord,
+  STANDARD_VERSION,
+  workUntil,
+  type FatigueRecord,
+} from "./record";
 import { RULE_IDS, type RuleId } from "./rules";
 import type { Span } from "./spans";
 
@@ -14,7 +20,7 @@ interface Roster {
   zone: Zone;
   work: Span[];
   now: number;
-  /** The legal count alone, or with the company count at its standard values. */
+  /** The legal rulebook alone, or with the company rulebook at its standard values. */
   counting: "law" | "spec";
 }
 
@@ -27,13 +33,13 @@ interface RosterResult {
 function firstBreaches(record: FatigueRecord, now: number): RosterResult["breaches"] {
   const work = workUntil(record, now);
   const firsts = new Map(RULE_IDS.map((id) => [id, Infinity]));
-  for (const count of countsAt(record, now)) {
-    const ledger = ledgerOf(work, count, record.zone);
-    for (const rule of count.rules) {
+  for (const rulebook of rulebooksAt(record, now)) {
+    const ledger = ledgerOf(work, rulebook, record.zone);
+    for (const rule of rulebook.rules) {
       for (const start of periodStarts(ledger, rule, -Infinity)) {
         const first = firsts.get(rule.id)!;
         if (start >= first) break;
-        firsts.set(rule.id, Math.min(first, breachOf(ledger, count, rule, start)?.at ?? first));
+        firsts.set(rule.id, Math.min(first, breachOf(ledger, rulebook, rule, start)?.at ?? first));
       }
     }
   }

@@ -19,7 +19,7 @@ export const LIMIT_RANGES: Record<LimitField, NumberRule> = {
 
 export const LIMIT_FIELDS = Object.keys(LIMIT_RANGES) as LimitField[];
 
-/** Looser values are allowed with a reason, and never loosen the legal count. */
+/** Looser values are allowed with a reason, and never loosen the legal rulebook. */
 export function areLooserThanStandard(limits: CompanyLimits): boolean {
   return LIMIT_FIELDS.some((field) =>
     field.startsWith("work")

@@ -5,7 +5,7 @@ import {
   isHistoryConfirmed,
   type FatigueRecord,
 } from "./record";
-import { LEGAL_COUNT } from "./rules";
+import { LEGAL_RULEBOOK } from "./rules";
 import type { Entry, EntryKind } from "./timeline";
 
 interface Unconfirmed {
@@ -35,7 +35,7 @@ export function unconfirmedRest(
     ...record.shifts.map(({ end }) => end),
     ...declarations.map(({ endAt }) => endAt ?? -Infinity),
   );
-  return now - accountedUntil >= LEGAL_COUNT.restBlock
+  return now - accountedUntil >= LEGAL_RULEBOOK.restBlock
     ? since("between_shifts", accountedUntil)
     : null;
 }

@@ -2,7 +2,7 @@ import { instantAt, plusDays, type CalendarDate } from "../time/calendar";
 import { MINUTE } from "../time/units";
 import type { Breach } from "./breaches";
 import { workUntil, type FatigueRecord } from "./record";
-import { LEGAL_COUNT } from "./rules";
+import { LEGAL_RULEBOOK } from "./rules";
 import { clipSpans, joinSpans, subtractSpans, totalOf, type Span } from "./spans";
 
 /** A pause is a stop too short to earn rest. Time before the record begins is unknown. */
@@ -26,7 +26,7 @@ export function diaryDays(
   now: number,
 ): DiaryDay[] {
   const work = workUntil(record, now);
-  const stretches = joinSpans(work, LEGAL_COUNT.restBlock);
+  const stretches = joinSpans(work, LEGAL_RULEBOOK.restBlock);
   const knownSince = record.knownSince ?? now;
   const spans: Record<PartKind, Span[]> = {
     work,

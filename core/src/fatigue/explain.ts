@@ -2,7 +2,7 @@ import { formatDayTime, formatDuration, formatTime } from "../time/format";
 import { MINUTE } from "../time/units";
 import type { Zone } from "../time/zones";
 import type { Breach, Limit } from "./breaches";
-import { isShortRule, LEGAL_COUNT, type RuleId } from "./rules";
+import { isShortRule, LEGAL_RULEBOOK, type RuleId } from "./rules";
 import { isWarningStage, type Notice } from "./warnings";
 
 export const NOT_A_WORK_DIARY =
@@ -25,7 +25,7 @@ const needsUnbrokenRest = (rule: RuleId): boolean => rule.endsWith("-rest");
 /** "12 h of work in 24 h", at the law's value unless the minutes are given. */
 export function limitName(rule: RuleId, allowedMin?: number): string {
   if (rule === "14d-night-rests") return "4 night rests in 14 days, 2 of them in a row";
-  const minutes = allowedMin ?? LEGAL_COUNT.rules.find(({ id }) => id === rule)!.amount / MINUTE;
+  const minutes = allowedMin ?? LEGAL_RULEBOOK.rules.find(({ id }) => id === rule)!.amount / MINUTE;
   const what = needsUnbrokenRest(rule) ? "unbroken rest" : "work";
   return `${formatDuration(minutes)} of ${what} in ${PERIOD_NAMES[rule]}`;
 }
@@ -80,9 +80,9 @@ export function describeNotice({ countdown, stage, at }: Notice, zone: Zone): No
   const legalLeftMin = Math.floor((legalAt - limitAt) / MINUTE);
   const legalLeft =
     legalLeftMin > 0 ? ` Standard hours allowed ${formatDuration(legalLeftMin)} more.` : "";
-  const standing = limit.basis === "company" ? " This is a company limit, not an HVNL breach." : "";
+  const caveat = limit.basis === "company" ? " This is a company limit, not an HVNL breach." : "";
   return {
     title: stage === "reached" ? "Work limit reached" : "Work limit exceeded",
-    body: `${rest} due at ${formatTime(zone, limitAt)}: ${limit.basis === "diary" ? name : limitName(limit.rule, limit.allowed)}.${standing}${legalLeft}`,
+    body: `${rest} due at ${formatTime(zone, limitAt)}: ${limit.basis === "diary" ? name : limitName(limit.rule, limit.allowed)}.${caveat}${legalLeft}`,
   };
 }

@@ -1,13 +1,13 @@
 import { MINUTE } from "../time/units";
 import type { Ledger } from "./ledger";
 import { nightRestsLostAt } from "./night-rests";
-import type { Count, Rule } from "./rules";
+import type { Rulebook, Rule } from "./rules";
 import { firstCovered, firstEndingAfter, type Span } from "./spans";
 import { instantPast, totalBetween, totalUntil } from "./tally";
 
 /** A period that cannot pass, and the first worked instant that made it so. */
 export interface Failure {
-  count: Count;
+  rulebook: Rulebook;
   rule: Rule;
   period: Span;
   at: number;
@@ -32,19 +32,29 @@ function failsFrom(ledger: Ledger, rule: Rule, period: Span): number {
   }
 }
 
-export function failureOf(ledger: Ledger, count: Count, rule: Rule, start: number): Failure | null {
+export function failureOf(
+  ledger: Ledger,
+  rulebook: Rulebook,
+  rule: Rule,
+  start: number,
+): Failure | null {
   const period = { start, end: start + rule.period };
-  const from = Math.max(failsFrom(ledger, rule, period), count.from);
+  const from = Math.max(failsFrom(ledger, rule, period), rulebook.from);
   if (from >= period.end) return null;
   // A pause can use up the last of a period; the breach then begins when work resumes.
   const tally = rule.test === "work-and-pauses" ? ledger.stretches : ledger.work;
   if (firstCovered(tally.spans, from) >= period.end) return null;
-  return { count, rule, period, at: firstCovered(ledger.work.spans, from) };
+  return { rulebook, rule, period, at: firstCovered(ledger.work.spans, from) };
 }
 
 /** As `failureOf`, but only once a whole minute has been worked past the limit. */
-export function breachOf(ledger: Ledger, count: Count, rule: Rule, start: number): Failure | null {
-  const failure = failureOf(ledger, count, rule, start);
+export function breachOf(
+  ledger: Ledger,
+  rulebook: Rulebook,
+  rule: Rule,
+  start: number,
+): Failure | null {
+  const failure = failureOf(ledger, rulebook, rule, start);
   if (!failure) return null;
   const { at, period } = failure;
   return totalBetween(ledger.work, at, Math.max(period.end, at + MINUTE)) >= MINUTE

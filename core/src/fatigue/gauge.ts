@@ -2,7 +2,7 @@ import { MINUTE } from "../time/units";
 import { limitOf, type Limit } from "./breaches";
 import { earliestRestart, limitsAhead, timeLeft, type Worked } from "./next-limit";
 import {
-  countsAt,
+  rulebooksAt,
   HISTORY_NEEDED,
   isHistoryConfirmed,
   workUntil,
@@ -23,14 +23,14 @@ interface Gauge {
   /** When the present work or rest began; null for a driver with no work on record. */
   since: number | null;
   level: GaugeLevel;
-  /** Under whichever count leaves least, as if work went on or resumed now. */
+  /** Under whichever rulebook leaves least, as if work went on or resumed now. */
   workLeftMin: number;
   legalLeftMin: number;
   /** The limit that comes next. */
   limit: Limit;
   /** Work done so far in that limit's period. */
   workedMin: number;
-  /** The shortest stop that earns rest under every count. */
+  /** The shortest stop that earns rest under every rulebook. */
   restBlockMin: number;
   historyConfirmed: boolean;
 }
@@ -41,7 +41,7 @@ export function workedBy(record: FatigueRecord, now: number): Worked {
   const work = workUntil(record, now);
   // No limit outlasts a rest this long, and leaving it out spares counting its nights.
   const isRested = now - (work[work.length - 1]?.end ?? now) > HISTORY_NEEDED;
-  return { zone: record.zone, work: isRested ? [] : work, counts: countsAt(record, now) };
+  return { zone: record.zone, work: isRested ? [] : work, rulebooks: rulebooksAt(record, now) };
 }
 
 export function dutyStateAt(record: FatigueRecord, now: number): DutyState {
@@ -59,14 +59,14 @@ export function readGauge(record: FatigueRecord, now: number): Gauge {
   const worked = workedBy(record, now);
   const limits = limitsAhead(worked, now);
   const next = limits[0]!;
-  const legal = limits.find(({ count }) => count.basis === "law")!;
+  const legal = limits.find(({ rulebook }) => rulebook.basis === "law")!;
   const state = dutyStateAt(record, now);
   const last = worked.work[worked.work.length - 1];
   const workingSince = last?.end === now ? last.start : now;
   const historyConfirmed = isHistoryConfirmed(record, now);
   const counted =
     next.rule.test === "work-and-pauses"
-      ? joinSpans(worked.work, next.count.restBlock)
+      ? joinSpans(worked.work, next.rulebook.restBlock)
       : worked.work;
   return {
     state,
@@ -76,7 +76,7 @@ export function readGauge(record: FatigueRecord, now: number): Gauge {
     legalLeftMin: wholeMinutes(timeLeft(legal, now)),
     limit: limitOf(record, next),
     workedMin: wholeMinutes(totalOf(clipSpans(counted, next.period.start, now))),
-    restBlockMin: Math.max(...worked.counts.map((count) => count.restBlock)) / MINUTE,
+    restBlockMin: Math.max(...worked.rulebooks.map((rulebook) => rulebook.restBlock)) / MINUTE,
     historyConfirmed,
   };
 }
@@ -110,7 +110,7 @@ export function restOptions(record: FatigueRecord, now: number): RestOutcome[] {
   const stoppedAt = worked.work[worked.work.length - 1]?.end;
   if (stoppedAt === undefined) return [];
   const ends = [
-    ...worked.counts.map((count) => stoppedAt + count.restBlock),
+    ...worked.rulebooks.map((rulebook) => stoppedAt + rulebook.restBlock),
     ...USUAL_RESTS_MIN.map((minutes) => stoppedAt + minutes * MINUTE),
     earliestRestart(worked, now).at,
   ];

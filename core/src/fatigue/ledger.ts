@@ -1,10 +1,10 @@
 import type { Zone } from "../time/zones";
 import { nightRestsIn, type NightRest } from "./night-rests";
-import type { Count, RestKind, Rule } from "./rules";
+import type { Rulebook, RestKind, Rule } from "./rules";
 import { firstEndingAfter, firstIndex, joinSpans, type Span } from "./spans";
 import { tallyOf, type Tally } from "./tally";
 
-/** A driver's work, indexed for one count. */
+/** A driver's work, indexed for one rulebook. */
 export interface Ledger {
   zone: Zone;
   work: Tally;
@@ -15,8 +15,8 @@ export interface Ledger {
   restsOf(kind: RestKind): Span[];
 }
 
-export function ledgerOf(work: readonly Span[], count: Count, zone: Zone): Ledger {
-  const stretches = joinSpans(work, count.restBlock);
+export function ledgerOf(work: readonly Span[], rulebook: Rulebook, zone: Zone): Ledger {
+  const stretches = joinSpans(work, rulebook.restBlock);
   const blocks = stretches.map((stretch, index) => ({
     start: stretches[index - 1]?.end ?? -Infinity,
     end: stretch.start,
@@ -24,7 +24,7 @@ export function ledgerOf(work: readonly Span[], count: Count, zone: Zone): Ledge
 
   const nightRests: NightRest[] = [];
   const rests = new Map<RestKind, Span[]>();
-  if (count.rules.some((rule) => rule.rest === "night")) {
+  if (rulebook.rules.some((rule) => rule.rest === "night")) {
     const holdsNightRest = (block: Span): boolean => {
       if (block.start === -Infinity) return true;
       const held = nightRestsIn(zone, block.start, block.end);

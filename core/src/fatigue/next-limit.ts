@@ -3,7 +3,7 @@ import type { Zone } from "../time/zones";
 import { failureOf, type Failure } from "./failures";
 import { ledgerOf, periodStarts, type Ledger } from "./ledger";
 import { nightRestsIn } from "./night-rests";
-import type { Count, Rule } from "./rules";
+import type { Rulebook, Rule } from "./rules";
 import { joinSpans, widenToQuarterHours, type Span } from "./spans";
 import { instantPast, totalUntil } from "./tally";
 
@@ -11,15 +11,15 @@ import { instantPast, totalUntil } from "./tally";
 export interface Worked {
   zone: Zone;
   work: readonly Span[];
-  counts: readonly Count[];
+  rulebooks: readonly Rulebook[];
 }
 
 // Longer than the law lets anyone work unbroken, so that some limit is always found.
 const LOOK_AHEAD = 6 * HOUR;
 const NIGHT_REST_HORIZON = 15 * 24 * HOUR;
 
-const asRecorded = (work: readonly Span[], count: Count): readonly Span[] =>
-  count.basis === "diary" ? widenToQuarterHours(work) : work;
+const asRecorded = (work: readonly Span[], rulebook: Rulebook): readonly Span[] =>
+  rulebook.basis === "diary" ? widenToQuarterHours(work) : work;
 
 /** The latest window that is already full at `at`: it may start in the middle of work. */
 function fullWindowStart({ stretches }: Ledger, rule: Rule, at: number): number | null {
@@ -27,7 +27,7 @@ function fullWindowStart({ stretches }: Ledger, rule: Rule, at: number): number 
   return spare < 0 ? null : instantPast(stretches, spare);
 }
 
-function limitsOfRule(ledger: Ledger, count: Count, rule: Rule, at: number): Failure[] {
+function limitsOfRule(ledger: Ledger, rulebook: Rulebook, rule: Rule, at: number): Failure[] {
   const rests = ledger.restsOf(rule.rest);
   const lastRested = rests[rests.length - 1]!.end;
   const failures: Failure[] = [];
@@ -35,11 +35,11 @@ function limitsOfRule(ledger: Ledger, count: Count, rule: Rule, at: number): Fai
     const isOver = start + rule.period <= at;
     // Of the periods that are over, one is enough to say that the rest is owed.
     if (isOver && failures.length > 0) continue;
-    const failure = failureOf(ledger, count, rule, start);
+    const failure = failureOf(ledger, rulebook, rule, start);
     if (failure && (!isOver || failure.at >= (rule.owed ? lastRested : at))) failures.push(failure);
   }
   const windowStart = rule.rolling ? fullWindowStart(ledger, rule, at) : null;
-  const window = windowStart === null ? null : failureOf(ledger, count, rule, windowStart);
+  const window = windowStart === null ? null : failureOf(ledger, rulebook, rule, windowStart);
   return window && window.period.end > at ? [...failures, window] : failures;
 }
 
@@ -47,12 +47,12 @@ function limitsOfRule(ledger: Ledger, count: Count, rule: Rule, at: number): Fai
  * Every limit that unbroken work from `at` would pass, soonest first. One dated before `at` has
  * been passed already, and either its period is still open or its rest is still owed.
  */
-export function limitsAhead({ zone, work, counts }: Worked, at: number): Failure[] {
+export function limitsAhead({ zone, work, rulebooks }: Worked, at: number): Failure[] {
   const imagined = joinSpans([...work, { start: at, end: at + LOOK_AHEAD }]);
-  return counts
-    .flatMap((count) => {
-      const ledger = ledgerOf(asRecorded(imagined, count), count, zone);
-      return count.rules.flatMap((rule) => limitsOfRule(ledger, count, rule, at));
+  return rulebooks
+    .flatMap((rulebook) => {
+      const ledger = ledgerOf(asRecorded(imagined, rulebook), rulebook, zone);
+      return rulebook.rules.flatMap((rule) => limitsOfRule(ledger, rulebook, rule, at));
     })
     .sort((a, b) => Math.max(a.at, at) - Math.max(b.at, at));
 }
@@ -62,14 +62,14 @@ export function timeLeft(limit: Failure, at: number): number {
 }
 
 /** When each rest that could lift this limit is complete, for a driver who stays stopped. */
-export function restMilestones({ zone, work }: Worked, { count, rule }: Failure): number[] {
-  const stoppedAt = asRecorded(work.slice(-1), count)[0]?.end;
+export function restMilestones({ zone, work }: Worked, { rulebook, rule }: Failure): number[] {
+  const stoppedAt = asRecorded(work.slice(-1), rulebook)[0]?.end;
   if (stoppedAt === undefined) return [];
   const longRests =
     rule.rest === "night"
       ? nightRestsIn(zone, stoppedAt, stoppedAt + NIGHT_REST_HORIZON).map((rest) => rest.at)
       : [stoppedAt + rule.rest];
-  return [stoppedAt + count.restBlock, ...longRests];
+  return [stoppedAt + rulebook.restBlock, ...longRests];
 }
 
 interface Restart {

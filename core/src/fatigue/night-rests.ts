@@ -21,7 +21,7 @@ const MOST_REMEMBERED_NIGHTS = 4_000;
 
 const knownNights = new Map<Zone, Map<number, Night>>();
 
-/** 22:00 to 08:00 base time, ending on `day`. Remembered, as every count asks for the same few. */
+/** 22:00 to 08:00 base time, ending on `day`. Remembered, as every rulebook asks for the same few. */
 function nightEnding(zone: Zone, day: number): Night {
   let nights = knownNights.get(zone);
   if (!nights || nights.size > MOST_REMEMBERED_NIGHTS) knownNights.set(zone, (nights = new Map()));

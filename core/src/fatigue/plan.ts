@@ -67,11 +67,11 @@ function run(before: Worked, startAt: number, duration: number, stopAtLimit: boo
 }
 
 function shortRulesOf(worked: Worked): Worked {
-  const counts = worked.counts.map((count) => ({
-    ...count,
-    rules: count.rules.filter((rule) => isShortRule(rule.id)),
+  const rulebooks = worked.rulebooks.map((rulebook) => ({
+    ...rulebook,
+    rules: rulebook.rules.filter((rule) => isShortRule(rule.id)),
   }));
-  return { ...worked, counts };
+  return { ...worked, rulebooks };
 }
 
 function earliestStart(before: Worked, planned: number, duration: number): number | null {

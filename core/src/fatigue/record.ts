@@ -1,13 +1,13 @@
 import { DAY, MINUTE } from "../time/units";
 import type { Zone } from "../time/zones";
 import {
-  companyCount,
-  DIARY_COUNT,
-  LEGAL_COUNT,
+  companyRulebook,
+  DIARY_RULEBOOK,
+  LEGAL_RULEBOOK,
   STANDARD_LIMITS,
   type Basis,
   type CompanyLimits,
-  type Count,
+  type Rulebook,
 } from "./rules";
 import { clipSpans, joinSpans, mergeSpans, type Span } from "./spans";
 
@@ -28,7 +28,7 @@ export interface FatigueRecord {
   zone: Zone;
   /** Merged. */
   work: readonly Span[];
-  /** The firm's limits, oldest first. With none, only the legal count runs. */
+  /** The firm's limits, oldest first. With none, only the legal rulebook runs. */
   company: readonly LimitsVersion[];
   writtenDiary: boolean;
   /** Since when all work is on record; null when none is. */
@@ -66,13 +66,13 @@ export function workUntil(record: FatigueRecord, now: number): Span[] {
   );
 }
 
-/** The counts in force at an instant, the law's first so that it wins a tie. */
-export function countsAt(record: FatigueRecord, at: number): Count[] {
+/** The rulebooks in force at an instant, the law's first so that it wins a tie. */
+export function rulebooksAt(record: FatigueRecord, at: number): Rulebook[] {
   const version = record.company.filter(({ from }) => from <= at).pop();
   return [
-    LEGAL_COUNT,
-    ...(version ? [companyCount(version.limits, version.from)] : []),
-    ...(record.writtenDiary ? [DIARY_COUNT] : []),
+    LEGAL_RULEBOOK,
+    ...(version ? [companyRulebook(version.limits, version.from)] : []),
+    ...(record.writtenDiary ? [DIARY_RULEBOOK] : []),
   ];
 }
 
@@ -87,8 +87,8 @@ const ZONES_OUTSIDE_THE_LAW: readonly Zone[] = [
 ];
 
 /** The national law binds neither a WA or NT base nor a light vehicle, so no finding is legal. */
-export function basisAt(record: FatigueRecord, count: Count, at: number): Basis {
-  if (count.basis !== "law") return count.basis;
+export function basisAt(record: FatigueRecord, rulebook: Rulebook, at: number): Basis {
+  if (rulebook.basis !== "law") return rulebook.basis;
   const shifts = record.shifts.filter(({ start, end }) => start <= at && at <= end);
   const isLight = shifts.length > 0 && shifts.every((shift) => shift.lightVehicle);
   return isLight || ZONES_OUTSIDE_THE_LAW.includes(record.zone) ? "company" : "law";

@@ -18,7 +18,7 @@ export type RuleId = (typeof RULE_IDS)[number];
 export const BASES = ["law", "company", "diary"] as const;
 export type Basis = (typeof BASES)[number];
 
-/** The values that a firm may set for its own count. */
+/** The values that a firm may set for its own rulebook. */
 export interface CompanyLimits {
   workIn5h30Min: number;
   workIn8hMin: number;
@@ -57,7 +57,7 @@ export interface Rule {
 }
 
 /** One way of counting the same work. */
-export interface Count {
+export interface Rulebook {
   basis: Basis;
   rules: Rule[];
   /** A stop shorter than this is a pause: it earns no rest. */
@@ -107,7 +107,7 @@ const restRule = (id: RuleId, period: number, rest: number): Rule => ({
 });
 
 /** Standard hours for a solo driver. Nothing that a firm sets can change these. */
-export const LEGAL_COUNT: Count = {
+export const LEGAL_RULEBOOK: Rulebook = {
   basis: "law",
   restBlock: 15 * MINUTE,
   from: -Infinity,
@@ -129,9 +129,9 @@ export const LEGAL_COUNT: Count = {
   ],
 };
 
-export const DIARY_COUNT: Count = { ...LEGAL_COUNT, basis: "diary" };
+export const DIARY_RULEBOOK: Rulebook = { ...LEGAL_RULEBOOK, basis: "diary" };
 
-export function companyCount(limits: CompanyLimits, from: number): Count {
+export function companyRulebook(limits: CompanyLimits, from: number): Rulebook {
   const restBlock = limits.restBlockMin * MINUTE;
   const longRest = limits.restIn24hMin * MINUTE;
   // A failing window can slide back to the end of a rest without losing any work, so a rolling

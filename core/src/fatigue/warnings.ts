@@ -1,7 +1,7 @@
 import { MINUTE } from "../time/units";
 import { limitOf, type Limit } from "./breaches";
 import { limitsAhead, timeLeft } from "./next-limit";
-import { countsAt, HISTORY_NEEDED, workUntil, type FatigueRecord } from "./record";
+import { rulebooksAt, HISTORY_NEEDED, workUntil, type FatigueRecord } from "./record";
 import { clipSpans, firstCovered, type Span } from "./spans";
 
 /** In order of urgency, with how long before the limit each begins. */
@@ -25,7 +25,7 @@ export interface Countdown {
   limit: Limit;
   /** When time left reaches nothing. */
   limitAt: number;
-  /** When the legal count would stop the same work. */
+  /** When the legal rulebook would stop the same work. */
   legalAt: number;
   work: Span;
   /** The law's limit, behind an earlier one: it gets an alert but no warnings of its own. */
@@ -49,11 +49,11 @@ function countdownsOfWork(record: FatigueRecord, done: Span[], piece: Span): Cou
     const work = { start, end: starts[index + 1] ?? piece.end };
     const before = clipSpans(done, start - HISTORY_NEEDED, start);
     const limits = limitsAhead(
-      { zone: record.zone, work: before, counts: countsAt(record, start) },
+      { zone: record.zone, work: before, rulebooks: rulebooksAt(record, start) },
       start,
     );
     const first = limits[0]!;
-    const legal = limits.find(({ count }) => count.basis === "law")!;
+    const legal = limits.find(({ rulebook }) => rulebook.basis === "law")!;
     const instantOf = (limit: typeof first): number => piece.start + timeLeft(limit, piece.start);
     return [...new Set([first, legal])].map((limit) => ({
       limit: limitOf(record, limit),

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import type { Role } from "../access/roles";
 import { assignmentOutcome } from "./assignment";
 import { checkMove, OPEN_GATE, type Move } from "./moves";
-import { standingOn } from "./standing";
+import { rightsOver } from "./rights";
 import { hasReached, JOB_STATUSES, type JobStatus, type LoadApproval } from "./states";
 
 const person = (id: string, orgId: string, role: Role) => ({ id, orgId, role, extraRoles: [] });
@@ -15,7 +15,7 @@ function attempt(
   { ownerOrgId = "carrier", loadApproval = "approved" as LoadApproval, gate = OPEN_GATE } = {},
 ) {
   const job = { ownerOrgId, assigneeOrgId: "carrier", driverId: "driver", status, loadApproval };
-  return checkMove(job, move, standingOn(job, who, who.id === "former"), gate);
+  return checkMove(job, move, rightsOver(job, who, who.id === "former"), gate);
 }
 
 function passing(who: ReturnType<typeof person>, how: Partial<Move>, ownerOrgId = "carrier") {

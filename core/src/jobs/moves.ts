@@ -1,5 +1,5 @@
 import { atField, refuse, type Refusal } from "../refusals";
-import { checkAssignee, checkCarrier, checkOwner, type Standing } from "./standing";
+import { checkAssignee, checkCarrier, checkOwner, type JobRights } from "./rights";
 import {
   hasReached,
   isOnBoard,
@@ -64,9 +64,9 @@ export function undoTarget(status: JobStatus): JobStatus | undefined {
   return hasReached(status, "accepted") && status !== "delivered" ? stepBefore(status) : undefined;
 }
 
-function checkReturnToDraft(from: JobStatus, move: Move, standing: Standing): Refusal | null {
+function checkReturnToDraft(from: JobStatus, move: Move, rights: JobRights): Refusal | null {
   if (from === "draft") return outOfOrder(from, "draft");
-  if (standing.dispatchesForAssignee) return isOnBoard(from) ? refuse("freight_on_board") : null;
+  if (rights.dispatchesForAssignee) return isOnBoard(from) ? refuse("freight_on_board") : null;
   return mayDecline(from) ? checkReason(move) : refuse("too_late_to_decline");
 }
 
@@ -76,15 +76,15 @@ function checkStep(from: JobStatus, move: Move): Refusal | null {
   return move.to === "delivered" && !move.withProof ? refuse("proof_required") : null;
 }
 
-function checkRoute(from: JobStatus, move: Move, standing: Standing): Refusal | null {
-  if (move.to === "cancelled") return checkOwner(standing) ?? checkReason(move);
+function checkRoute(from: JobStatus, move: Move, rights: JobRights): Refusal | null {
+  if (move.to === "cancelled") return checkOwner(rights) ?? checkReason(move);
   if (move.undo) {
     const isLastStep = move.to === undoTarget(from);
-    return checkAssignee(standing) ?? (isLastStep ? checkReason(move) : outOfOrder(from, move.to));
+    return checkAssignee(rights) ?? (isLastStep ? checkReason(move) : outOfOrder(from, move.to));
   }
   return (
-    checkCarrier(standing) ??
-    (move.to === "draft" ? checkReturnToDraft(from, move, standing) : checkStep(from, move))
+    checkCarrier(rights) ??
+    (move.to === "draft" ? checkReturnToDraft(from, move, rights) : checkStep(from, move))
   );
 }
 
@@ -98,21 +98,21 @@ function checkDeparture(to: JobStatus, gate: DepartureGate): Refusal | null {
 export function checkMove(
   job: MovingJob,
   move: Move,
-  standing: Standing,
+  rights: JobRights,
   gate: DepartureGate = OPEN_GATE,
 ): Refusal | null {
   return (
     checkLoad(job, move.to) ??
     // Someone who lost the job learns only that, and nothing of how it ended.
-    (standing.drove && !standing.watches ? refuse("job_reassigned") : null) ??
+    (rights.drove && !rights.watches ? refuse("job_reassigned") : null) ??
     checkUnfinished(job.status) ??
-    checkRoute(job.status, move, standing) ??
+    checkRoute(job.status, move, rights) ??
     checkDeparture(move.to, gate)
   );
 }
 
-export function kindOfMove(move: Move, standing: Standing): JobEventKind {
+export function kindOfMove(move: Move, rights: JobRights): JobEventKind {
   if (move.undo && move.to !== "cancelled") return "undone";
   if (move.to !== "draft") return "step";
-  return standing.drives && move.reason ? "declined" : "unassigned";
+  return rights.drives && move.reason ? "declined" : "unassigned";
 }

@@ -1,5 +1,5 @@
 import { checkApprover } from "../access/self-approval";
-import type { CodePurpose } from "../codes/read-back";
+import type { ReadBackPurpose } from "../read-back/code";
 import { atField, isRefusal, refuse, type Refusal } from "../refusals";
 import { DAY, MINUTE } from "../time/units";
 import type { LoadFailure } from "./failures";
@@ -14,7 +14,7 @@ type UnattendedApproval = { route: "auto" } | { route: "preauthorised"; authorit
 
 interface Authorities {
   autoApprove: boolean;
-  /** The job's standing pre-authorisation. */
+  /** The job's current pre-authorisation. */
   authorityId: string | null;
 }
 
@@ -43,8 +43,8 @@ export function approvalOnArrival(
   arrival: Arrival,
 ): (UnattendedApproval & { withdrawn: boolean }) | null {
   const { failures, claim, submittedAt } = arrival;
-  const standing = unattendedApproval(failures, arrival);
-  if (standing) return { ...standing, withdrawn: false };
+  const unattended = unattendedApproval(failures, arrival);
+  if (unattended) return { ...unattended, withdrawn: false };
   if (failures.length > 0 || !claim || claim.withdrawnAt === null) return null;
   return submittedAt <= claim.withdrawnAt + LONGEST_UNHEARD_MS
     ? { ...claim.approval, withdrawn: true }
@@ -91,6 +91,6 @@ export function checkDecision(
 }
 
 /** A request number says whether its check has a failed item, so the approver knows to ask. */
-export function codePurposeOf(check: Pick<DecidedCheck, "failures">): CodePurpose {
+export function codePurposeOf(check: Pick<DecidedCheck, "failures">): ReadBackPurpose {
   return check.failures.length > 0 ? "load_with_failures" : "load";
 }

@@ -11,16 +11,16 @@ export type ApprovalRoute = (typeof APPROVAL_ROUTES)[number];
 export const DECISION_OUTCOMES = ["approved", "rejected", "voided", "reviewed", "concern"] as const;
 export type DecisionOutcome = (typeof DECISION_OUTCOMES)[number];
 
-interface LoadStanding {
+interface JobLoadState {
   status: JobStatus;
   loadApproval: LoadApproval;
 }
 
 /** Where a job stands once its latest check is in this state. */
-export function standingAfter(
+export function jobStateAfter(
   status: JobStatus,
   state: Exclude<CheckState, "replaced">,
-): LoadStanding {
+): JobLoadState {
   switch (state) {
     case "waiting":
       return { status, loadApproval: "pending" };
@@ -34,6 +34,6 @@ export function standingAfter(
 }
 
 /** A check that a later change can still void. */
-export function isStanding(state: CheckState): boolean {
+export function canBeVoided(state: CheckState): boolean {
   return state === "waiting" || state === "approved";
 }

@@ -1,5 +1,5 @@
 import { checkUnfinished } from "../jobs/moves";
-import type { JobParties } from "../jobs/standing";
+import type { JobParties } from "../jobs/rights";
 import { hasReached, isFinished, isOnBoard, type JobStatus } from "../jobs/states";
 import { refuse, type Refusal } from "../refusals";
 

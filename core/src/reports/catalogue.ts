@@ -5,7 +5,7 @@ import { CHECKLIST_KINDS } from "../checklists/template";
 import { EXPIRY_STATES } from "../compliance/expiry";
 import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from "../compliance/kinds";
 import { DELIVERY_PROBLEMS } from "../deliveries/outcomes";
-import { RECORD_STATUSES } from "../inductions/standing";
+import { RECORD_STATUSES } from "../inductions/progress";
 import { JOB_STATUSES, LOAD_APPROVALS } from "../jobs/states";
 import { APPROVAL_ROUTES, CHECK_STATES } from "../loads/states";
 import { WEIGHT_SOURCES } from "../loads/weight";

@@ -1,6 +1,6 @@
 import { documentState } from "../compliance/expiry";
 import { documentName } from "../compliance/kinds";
-import { licenceStanding } from "../compliance/licence";
+import { licenceValidity } from "../compliance/licence";
 import { formatKm } from "../fields/numbers";
 import type { CalendarDate } from "../time/calendar";
 import { formatDate } from "../time/format";
@@ -38,7 +38,7 @@ function documentFlags(
 }
 
 function licenceFlags({ name, documents }: DriverFacts, { today, lastDay }: Days): Flag[] {
-  const { state, expiresAt } = licenceStanding(documents, today);
+  const { state, expiresAt } = licenceValidity(documents, today);
   if (state === "missing") return [{ kind: "no_licence", text: `${name} has no licence on file` }];
   if (expiresAt >= lastDay) return [];
   return state === "expired"
@@ -84,7 +84,7 @@ export function classFlags(
   units: readonly UnitFacts[],
   today: CalendarDate,
 ): Flag[] {
-  const { state, licenceClass: held } = licenceStanding(driver.documents, today);
+  const { state, licenceClass: held } = licenceValidity(driver.documents, today);
   if (state === "missing") return [];
   const rank = held === null ? -1 : LICENCE_CLASSES.indexOf(held);
   const holds = held ? `${driver.name} holds ${held}` : `${driver.name}'s class is not recorded`;

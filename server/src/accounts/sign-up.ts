@@ -5,7 +5,7 @@ import type { z } from "zod";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import type { Row } from "../db/schema";
-import { readServerFact, settleServerFact } from "../db/server-facts";
+import { readServerFact, claimServerFact } from "../db/server-facts";
 import { toJson } from "../db/table";
 import type { Scope, Work } from "../http/context";
 import { RefusalError } from "../http/refusal-error";
@@ -31,7 +31,7 @@ async function checkAdmission(
 ): Promise<Refusal | null> {
   const { SIGN_UP } = work.env.settings;
   if (SIGN_UP === "closed") return refuse("sign_up_closed");
-  const isFirst = (await settleServerFact(work.db, FIRST_ORGANISATION, orgId)) === orgId;
+  const isFirst = (await claimServerFact(work.db, FIRST_ORGANISATION, orgId)) === orgId;
   if (isFirst || SIGN_UP === "open") return null;
   if (!signUpCode) return refuse("sign_up_closed");
   const isValid = await takeCode(work, "sign_up", hashOfSecret(signUpCode));

@@ -1,4 +1,4 @@
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import { beforeEach, expect, test } from "vitest";
 import { addPerson, signUpFirm, staffedFirm } from "../accounts/testing";
 import { uploadPhoto } from "../media/testing";
@@ -9,8 +9,8 @@ const server = await serverForFile();
 beforeEach(() => server.clock.set("2027-03-10T09:00:00+11:00"));
 
 const sydneyFirm = () => staffedFirm(server, { organisation: { timezone: "Australia/Sydney" } });
-const standingOf = async (driver) =>
-  licenceStanding((await driver.get("/me/workset")).documents, "2027-03-10").state;
+const licenceOf = async (driver) =>
+  licenceValidity((await driver.get("/me/workset")).documents, "2027-03-10").state;
 const expiryAlerts = async (office) =>
   (await office.list("/alerts?kind=expiry")).map(({ message }) => message).reverse();
 
@@ -107,9 +107,9 @@ test("deleting needs a reason, archives the item, and does not lift an expired l
   expect(await compliance.list("/compliance-items?status=archived")).toMatchObject([
     { id, reason: "Tidying up" },
   ]);
-  expect(await standingOf(driver)).toBe("expired");
+  expect(await licenceOf(driver)).toBe("expired");
   await addLicence(compliance, driver.id, "2030-01-01");
-  expect(await standingOf(driver)).toBe("current");
+  expect(await licenceOf(driver)).toBe("current");
 });
 
 test("the old date governs until compliance accepts a driver's renewal", async () => {
@@ -120,10 +120,10 @@ test("the old date governs until compliance accepts a driver's renewal", async (
   );
   const fileKeys = [await uploadPhoto(driver)];
   const renewal = await addLicence(driver, driver.id, "2032-03-09", { fileKeys });
-  expect([renewal.status, await standingOf(driver)]).toEqual(["pending", "expired"]);
+  expect([renewal.status, await licenceOf(driver)]).toEqual(["pending", "expired"]);
   expect((await dispatcher.send("GET", `/media/${fileKeys[0]}`)).status).toBe(404);
   await compliance.post("/renewal-decisions", { itemId: renewal.id, accepted: true });
-  expect(await standingOf(driver)).toBe("current");
+  expect(await licenceOf(driver)).toBe("current");
   expect(await dispatcher.list("/compliance-items")).toMatchObject([
     { id: renewal.id, fileKeys: [] },
   ]);

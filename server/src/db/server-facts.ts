@@ -10,7 +10,7 @@ export async function readServerFact(db: Db, name: string): Promise<string | und
 }
 
 /** Stores the value unless one is there already, and gives the one that stands. */
-export async function settleServerFact(db: Db, name: string, value: string): Promise<string> {
+export async function claimServerFact(db: Db, name: string, value: string): Promise<string> {
   await db
     .insertInto("serverFacts")
     .values({ name, value })

@@ -1,5 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import { seesRecordsBy } from "@tjd/core/jobs/standing";
+import { seesRecordsBy } from "@tjd/core/jobs/rights";
 import type { Read } from "../http/context";
 import { findVisibleJob } from "../jobs/access";
 import { originOf } from "./queries";

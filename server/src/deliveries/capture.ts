@@ -1,7 +1,7 @@
 import { can } from "@tjd/core/access/roles";
 import { positionOf } from "@tjd/core/contracts/common";
 import type { NewFailedDelivery } from "@tjd/core/contracts/deliveries";
-import { checkAssignee } from "@tjd/core/jobs/standing";
+import { checkAssignee } from "@tjd/core/jobs/rights";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { newId } from "../db/ids";
@@ -24,8 +24,8 @@ export async function beginCapture(
   if (can(caller, "drive")) await shiftForActivity(write, caller.id, at);
   const held = await lockOwnJob(write, request.jobId);
   if (isRefusal(held)) return held;
-  const isDriver = held.standing.drives || held.standing.drove;
-  const refusal = isDriver ? null : checkAssignee(held.standing);
+  const isDriver = held.rights.drives || held.rights.drove;
+  const refusal = isDriver ? null : checkAssignee(held.rights);
   if (refusal) return refusal;
   const capture = {
     id: request.id ?? newId(),

@@ -2,7 +2,7 @@ import type { Proof } from "@tjd/core/contracts/deliveries";
 import { EXCEPTION_PHRASES } from "@tjd/core/deliveries/outcomes";
 import { resolveAlerts } from "../alerts/raise";
 import type { Write } from "../http/context";
-import { jobTitle, settleAlerts, tellBothFirms } from "../jobs/news";
+import { jobTitle, resolveJobAlerts, tellBothFirms } from "../jobs/alerts";
 import type { JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import { withdrawOfferOfFinished } from "../partners/endings";
@@ -24,7 +24,7 @@ export async function completeJob(
     { proofId: proof.id, deliveryProblem: exception },
   );
   await withdrawOfferOfFinished(write, job);
-  await settleAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
+  await resolveJobAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
   if (at <= job.windowEnd)
     await resolveAlerts(write, { kind: "job_late", refId: job.id }, "Was on time");
   if (exception) {

@@ -1,6 +1,6 @@
 import type { Proof, Settlement } from "@tjd/core/contracts/deliveries";
 import { checkSettlement } from "@tjd/core/deliveries/rules";
-import { checkAssignee, checkOwner, settlerOf } from "@tjd/core/jobs/standing";
+import { checkAssignee, checkOwner, settlerOf } from "@tjd/core/jobs/rights";
 import { STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { resolveAlerts } from "../alerts/raise";
@@ -8,7 +8,7 @@ import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm, tellOwner } from "../jobs/news";
+import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm, tellOwner } from "../jobs/alerts";
 import { updateJob, type JobRow } from "../jobs/queries";
 import { completeJob } from "./complete";
 import { lockProof } from "./notes";
@@ -62,10 +62,10 @@ export async function settleConflict(
 ): Promise<Proof | Refusal> {
   const held = await lockProof(write, proofId);
   if (isRefusal(held)) return held;
-  const { job, standing, proof } = held;
+  const { job, rights, proof } = held;
   const checkSettler = settlerOf(proof, job) === job.assigneeOrgId ? checkAssignee : checkOwner;
   const refusal =
-    checkSettler(standing) ?? checkSettlement(proof.state, job.status, settlement.accept);
+    checkSettler(rights) ?? checkSettlement(proof.state, job.status, settlement.accept);
   if (refusal) return refusal;
   await audit(write, {
     action: settlement.accept ? "delivery accepted" : "delivery set aside",

@@ -5,7 +5,7 @@ import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
-import { jobTitle, tellBothFirms } from "../jobs/news";
+import { jobTitle, tellBothFirms } from "../jobs/alerts";
 import { recordMove } from "../jobs/record-move";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
@@ -19,11 +19,11 @@ export async function recordFailure(
 ): Promise<FailedDelivery | Refusal> {
   const begun = await beginCapture(write, request);
   if (isRefusal(begun)) return begun;
-  const { job, standing, capture } = begun;
+  const { job, rights, capture } = begun;
   const { id, at, lat, lng, accuracyM, note } = capture;
   const { reason, photoKeys } = request;
   const refusal =
-    checkFailedDelivery(job.status, standing) ??
+    checkFailedDelivery(job.status, rights) ??
     (await attachFiles(write, photoKeys, { kind: "failed_delivery", id }));
   if (refusal) return refusal;
 

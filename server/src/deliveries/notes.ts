@@ -1,5 +1,5 @@
 import type { NewProofNote, Proof } from "@tjd/core/contracts/deliveries";
-import { seesRecordsBy } from "@tjd/core/jobs/standing";
+import { seesRecordsBy } from "@tjd/core/jobs/rights";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
@@ -17,7 +17,7 @@ export async function lockProof(
   if (
     !held ||
     isRefusal(held) ||
-    !held.standing.watches ||
+    !held.rights.watches ||
     !seesRecordsBy(origin.orgId, held.job, write.caller)
   )
     return refuse("not_found", "Proof of delivery");

@@ -47,8 +47,8 @@ async function resend(
 export async function recordProof(write: Write, request: Request): Promise<Proof | Refusal> {
   const begun = await beginCapture(write, request);
   if (isRefusal(begun)) return begun;
-  const { job, standing, capture } = begun;
-  const refusal = checkProof(job, standing);
+  const { job, rights, capture } = begun;
+  const refusal = checkProof(job, rights);
   const row = {
     ...capture,
     receiverName: request.receiverName,

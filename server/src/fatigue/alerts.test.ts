@@ -1,5 +1,5 @@
 import type { Alert } from "@tjd/core/contracts/alerts";
-import type { DriverStanding, FatigueBreach } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus, FatigueBreach } from "@tjd/core/contracts/fatigue";
 import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { describe, expect, it } from "vitest";
@@ -31,7 +31,7 @@ async function onShift(vehicle = {}) {
     alerts: async (kinds = "fatigue_warning,fatigue_breach") =>
       (await firm.dispatcher.list<Alert>(`/alerts?kind=${kinds}`)).reverse(),
     breaches: () => firm.dispatcher.list<FatigueBreach>("/fatigue/breaches"),
-    standing: async () => (await firm.dispatcher.list<DriverStanding>("/fatigue/drivers"))[0]!,
+    fatigueStatus: async () => (await firm.dispatcher.list<FatigueStatus>("/fatigue/drivers"))[0]!,
   };
 }
 
@@ -76,17 +76,17 @@ describe("unbroken work", () => {
   });
 
   it("raises nothing once a break or the end of the shift stops the clock", async () => {
-    const { reach, alerts, standing, driver, shift } = await onShift();
+    const { reach, alerts, fatigueStatus, driver, shift } = await onShift();
     await reach(240);
     await startRest(driver);
     await reach(255);
-    expect(await standing()).toMatchObject({ state: "break", workLeftMin: 210, level: "ok" });
+    expect(await fatigueStatus()).toMatchObject({ state: "break", workLeftMin: 210, level: "ok" });
     await startWork(driver);
     await reach(400);
     await endShift(driver, shift);
     await reach(900);
     expect(await alerts()).toEqual([]);
-    expect(await standing()).toMatchObject({ state: "off", workLeftMin: 315 });
+    expect(await fatigueStatus()).toMatchObject({ state: "off", workLeftMin: 315 });
   });
 
   it("in a light vehicle is a company matter", async () => {
@@ -103,12 +103,12 @@ describe("a silent phone's breach", () => {
   const fromApp = () => ({ "device-time": iso(server.now()) });
 
   it("reads unconfirmed, then is confirmed when the phone syncs with no break", async () => {
-    const { reach, alerts, standing } = await onShift();
+    const { reach, alerts, fatigueStatus } = await onShift();
     await reach(320, "silent");
     expect(await alerts()).toMatchObject([
       { message: expect.stringMatching(/Unconfirmed, no contact since \w+/) },
     ]);
-    expect(await standing()).toMatchObject({ level: "limit", silent: true });
+    expect(await fatigueStatus()).toMatchObject({ level: "limit", silent: true });
     await reach(321);
     expect(await alerts()).toMatchObject([{ detail: { unconfirmed: false }, resolvedAt: null }]);
   });

@@ -14,7 +14,7 @@ import { raiseAlert, resolveAlerts, reviseAlert, type NewAlert } from "../alerts
 import type { Work } from "../http/context";
 import { fatigueAlertsSince } from "./breach-queries";
 import type { Check } from "./breaches";
-import { isSilent } from "./standings";
+import { isSilent } from "./statuses";
 
 const CLEARED = {
   amendment: "Cleared by amendment",
@@ -65,7 +65,7 @@ function alertFor(
  * Brings the driver's alerts into line with the record: one for each warning or limit, however
  * often it is found. Gives the earliest limit that still waits for the phone to confirm it.
  */
-export async function settleAlerts(
+export async function reconcileAlerts(
   work: Work,
   check: Check,
   countdowns: Countdown[],

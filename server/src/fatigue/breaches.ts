@@ -20,13 +20,13 @@ export interface Check {
 const LONGEST_PAUSE = HOUR;
 
 /** Stores new breaches, updates those that have worsened, and marks those that no longer hold. */
-export async function settleBreaches(
+export async function reconcileBreaches(
   work: Work,
   { driver, record, since, cause }: Check,
 ): Promise<void> {
   const { db, now } = work;
   const stored = await breachesIn(db, driver.id, { from: since - LONGEST_PAUSE });
-  const standing = new Map(
+  const uncleared = new Map(
     stored
       .filter(({ clearedAt }) => clearedAt === null)
       .map((row) => [
@@ -38,8 +38,8 @@ export async function settleBreaches(
   for (const breach of findBreaches(record, now, since)) {
     const { rule, basis, at, period, allowed, measured, risk } = breach;
     const finding = { at, allowed, measured, risk, provisional: toFlag(breach.provisional) };
-    const known = standing.get(breachKey(breach));
-    standing.delete(breachKey(breach));
+    const known = uncleared.get(breachKey(breach));
+    uncleared.delete(breachKey(breach));
     if (!known) {
       const identity = { id: newId(), orgId: driver.orgId, driverId: driver.id, rule, basis };
       const bounds = { periodStart: period.start, periodEnd: period.end };
@@ -55,7 +55,7 @@ export async function settleBreaches(
     }
   }
 
-  for (const gone of standing.values()) {
+  for (const gone of uncleared.values()) {
     if (gone.at < since) continue;
     await updateBreach(db, gone.id, { clearedAt: now, clearedBy: cause });
     work.changed.driver(driver.id);

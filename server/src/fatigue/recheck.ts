@@ -7,8 +7,8 @@ import { lockRow } from "../db/lock";
 import { toJson } from "../db/table";
 import type { Scope, Work, Write } from "../http/context";
 import { transact } from "../http/transact";
-import { settleAlerts } from "./alerts";
-import { settleBreaches } from "./breaches";
+import { reconcileAlerts } from "./alerts";
+import { reconcileBreaches } from "./breaches";
 import { driversDue, fatigueDriver, saveFatigueDriver, type FatigueDriver } from "./driver-queries";
 import { recentWorkOf, recordOf } from "./records";
 
@@ -50,8 +50,8 @@ async function check(
 
   const look = { driver, record, since, cause: change.cause };
   const countdowns = countdownsSince(record, since, now);
-  await settleBreaches(work, look);
-  const unconfirmedFrom = await settleAlerts(work, look, countdowns);
+  await reconcileBreaches(work, look);
+  const unconfirmedFrom = await reconcileAlerts(work, look, countdowns);
   const dueAt = nextDue(record, countdowns, now);
   await saveFatigueDriver(db, driver, {
     ...stored,

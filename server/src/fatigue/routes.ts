@@ -5,7 +5,7 @@ import {
   DriverFatiguePatch,
   DriverLog,
   DriverLogQuery,
-  DriverStanding,
+  FatigueStatus,
   FatigueBreach,
   FatigueLimits,
   FatigueLimitsPatch,
@@ -27,7 +27,7 @@ import { amend, declareRest, logEntry } from "./entries";
 import { listEntries } from "./entry-queries";
 import { changeLimits, limitsOf } from "./limits";
 import { changeDriverSettings, driverLog } from "./settings";
-import { standingsOf } from "./standings";
+import { fatigueStatusesOf } from "./statuses";
 
 /** A driver lists only their own, whomever they ask for. */
 function scoped<Query extends { driverId?: string }>({ caller }: Read, query: Query): Query {
@@ -99,8 +99,8 @@ const countRoutes = [
     url: "/fatigue/drivers",
     summary: "Every driver's time left, in one page",
     access: ["watch"],
-    answer: pageOf(DriverStanding),
-    handle: async (read) => ({ items: await standingsOf(read), nextCursor: null }),
+    answer: pageOf(FatigueStatus),
+    handle: async (read) => ({ items: await fatigueStatusesOf(read), nextCursor: null }),
   }),
   route({
     method: "GET",

@@ -11,7 +11,7 @@ import type { Read, Write } from "../http/context";
 import { fatigueDriver, saveFatigueDriver, type FatigueDriver } from "./driver-queries";
 import { lockDriver, recheckFatigue } from "./recheck";
 import { logOf } from "./records";
-import { standingOf } from "./standings";
+import { fatigueStatusOf } from "./statuses";
 
 const SHOWN = 7 * DAY;
 
@@ -29,7 +29,7 @@ export async function driverLog(
   // In whole days, so that an unchanged log reads the same from one poll to the next.
   const from = Math.floor(((until ?? read.now) - SHOWN - HISTORY_NEEDED) / DAY) * DAY;
   const log = await logOf(read.db, driver, { from, to: until });
-  const standing = standingOf(driver, readLimits(log.fatigue.limits), read.now);
+  const standing = fatigueStatusOf(driver, readLimits(log.fatigue.limits), read.now);
   return { ...log, standing, baseZone: driver.baseZone };
 }
 

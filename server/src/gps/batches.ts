@@ -10,7 +10,7 @@ type Batch = z.output<typeof NewGpsBatch>;
 
 /**
  * One statement, with no transaction, receipt or look at the shift: repeats, order, marks and
- * whose shift it is are all settled on reading.
+ * whose shift it is are all worked out on reading.
  */
 export async function storeBatch(
   read: Read,

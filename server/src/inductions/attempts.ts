@@ -118,11 +118,11 @@ export async function replaceFiles(
     return refuse("induction_file_repeated");
 
   const replaced = record.files.filter((file) => isReplacedBy(file, uploads));
-  const standing = record.files.filter(
+  const kept = record.files.filter(
     (file) => file.status !== "replaced" && !replaced.includes(file),
   );
   const refusal =
-    checkUploads(record.slots, [...standing, ...uploads]) ??
+    checkUploads(record.slots, [...kept, ...uploads]) ??
     (await attachFiles(write, keysOf(uploads), { kind: RECORD_SUBJECT, id: recordId }));
   if (refusal) return refusal;
   await updateFiles(write.db, recordId, keysOf(replaced), { status: "replaced" });

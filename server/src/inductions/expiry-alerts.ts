@@ -1,5 +1,5 @@
 import { expiryAlerts } from "@tjd/core/compliance/expiry";
-import { isRequiredOf } from "@tjd/core/inductions/standing";
+import { isRequiredOf } from "@tjd/core/inductions/progress";
 import { alertOnDate } from "../compliance/expiry-alerts";
 import type { Scope } from "../http/context";
 import { transact } from "../http/transact";

@@ -1,5 +1,5 @@
 import type { Upload } from "@tjd/core/inductions/attempts";
-import type { Attempt } from "@tjd/core/inductions/standing";
+import type { Attempt } from "@tjd/core/inductions/progress";
 import type { Zone } from "@tjd/core/time/zones";
 import { newId } from "../db/ids";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
@@ -80,7 +80,7 @@ export async function overtakeEarlier(
 }
 
 /** Oldest first. */
-export function standingAttempts(
+export function attemptsThatCount(
   db: Db,
   orgId: string,
 ): Promise<(Attempt & Pick<Record, "userId" | "inductionId">)[]> {

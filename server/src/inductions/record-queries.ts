@@ -3,7 +3,7 @@ import { DUE_WITHIN_DAYS } from "@tjd/core/compliance/expiry";
 import type { Page } from "@tjd/core/contracts/common";
 import type { InductionRecord, InductionRecordQuery } from "@tjd/core/contracts/inductions";
 import { groupBy } from "@tjd/core/group-by";
-import { recordStatus } from "@tjd/core/inductions/standing";
+import { recordStatus } from "@tjd/core/inductions/progress";
 import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";

@@ -17,7 +17,7 @@ import { replaceFiles, submitAttempt } from "./attempts";
 import { enterFromPaper } from "./paper";
 import { findRecord, listRecords } from "./record-queries";
 import { reviewAttempt } from "./reviews";
-import { inductionGrid } from "./standings";
+import { inductionGrid } from "./grid";
 import { visibleInductions } from "./template-queries";
 import { addInduction, changeInduction } from "./templates";
 
@@ -61,7 +61,7 @@ export const inductionRoutes: Route[] = [
   route({
     method: "GET",
     url: "/induction-grid",
-    summary: "Every active driver's standing in every induction",
+    summary: "Every active driver's progress in every induction",
     access: ["watch"],
     answer: InductionGrid,
     handle: (read) => inductionGrid(read, dateIn(read.caller.timezone, read.now)),

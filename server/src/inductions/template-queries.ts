@@ -1,6 +1,6 @@
 import { can } from "@tjd/core/access/roles";
 import type { Induction } from "@tjd/core/contracts/inductions";
-import { isRequiredOf } from "@tjd/core/inductions/standing";
+import { isRequiredOf } from "@tjd/core/inductions/progress";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";

@@ -5,7 +5,7 @@ import type { Write } from "../http/context";
 import { loadFactsOf } from "../loads/records";
 import { voidLoadApproval } from "../loads/voiding";
 import { placesOf } from "./fields";
-import { settleAlerts, tellDrivers, tellOtherFirm } from "./news";
+import { resolveJobAlerts, tellDrivers, tellOtherFirm } from "./alerts";
 import { jobRowById, type JobRow } from "./queries";
 import { recordMove } from "./record-move";
 import { rememberPlaces } from "./search-queries";
@@ -13,17 +13,17 @@ import { rememberPlaces } from "./search-queries";
 /** A new window or drop is the dispatcher's answer to a failed delivery, and to a late job. */
 async function followReplan(write: Write, before: JobRow, job: JobRow): Promise<JobRow> {
   const differs = (column: keyof JobRow): boolean => job[column] !== before[column];
-  if (differs("windowEnd")) await settleAlerts(write, job, ["job_late"], "New window set");
+  if (differs("windowEnd")) await resolveJobAlerts(write, job, ["job_late"], "New window set");
   const isReplanned = (["windowStart", "windowEnd", "deliverFrom", "dropAddress"] as const).some(
     differs,
   );
   if (!isReplanned || job.deliveryProblem !== "not_delivered") return job;
-  await settleAlerts(write, job, ["delivery_failed"], "New window or drop set");
+  await resolveJobAlerts(write, job, ["delivery_failed"], "New window or drop set");
   const replan = { status: job.status, kind: "replanned" } as const;
   return (await recordMove(write, job, replan, { deliveryProblem: null })).job;
 }
 
-/** All that follows from a saved edit: moves, a voided load approval, and news of it. */
+/** All that follows from a saved edit: moves, a voided load approval, and alerts. */
 export async function followEdit(
   write: Write,
   before: JobRow,
@@ -36,7 +36,12 @@ export async function followEdit(
     const leaving = outcome.status === "draft" ? { ...job, driverId: before.driverId } : job;
     job = (await recordMove(write, leaving, outcome)).job;
     if (outcome.kind !== "handover") changes.push("unassigned");
-    await settleAlerts(write, job, ["job_declined", "job_driver_inactive"], "Assignment changed");
+    await resolveJobAlerts(
+      write,
+      job,
+      ["job_declined", "job_driver_inactive"],
+      "Assignment changed",
+    );
   }
   await voidLoadApproval(write, job.id, changes);
   if (!isDeepStrictEqual(placesOf(before), placesOf(job))) {

@@ -6,13 +6,13 @@ import type { Write } from "../http/context";
 import { checkRowsOf } from "../loads/queries";
 import { voidLoadApproval } from "../loads/voiding";
 import { withdrawOfferOfFinished } from "../partners/endings";
-import { jobTitle, settleAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./news";
+import { jobTitle, resolveJobAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./alerts";
 import type { JobRow } from "./queries";
 
 type Event = Row<"jobEvents">;
 
 async function followCancellation(write: Write, before: JobRow, job: JobRow): Promise<void> {
-  await settleAlerts(
+  await resolveJobAlerts(
     write,
     job,
     ["job_late", "job_declined", "job_driver_inactive", "delivery_failed"],
@@ -36,7 +36,8 @@ async function followStepBack(
   if (!hasReached(job.status, "loaded")) {
     await voidLoadApproval(write, job.id, [event.kind === "undone" ? "step_undone" : "unassigned"]);
   }
-  if (job.status === "draft") await settleAlerts(write, job, ["job_driver_inactive"], "Unassigned");
+  if (job.status === "draft")
+    await resolveJobAlerts(write, job, ["job_driver_inactive"], "Unassigned");
   await tellDrivers(
     write,
     before,

@@ -9,7 +9,7 @@ import type { Write } from "../http/context";
 import { RefusalError } from "../http/refusal-error";
 import { checkAssignment } from "../scheduler/assignment";
 import { checkWindow, placesOf, withFields } from "./fields";
-import { tellDrivers } from "./news";
+import { tellDrivers } from "./alerts";
 import { checkPlan, lockCrew } from "./plan";
 import { presentJob } from "./present";
 import { insertJob, takeJobNumber, type JobRow } from "./queries";

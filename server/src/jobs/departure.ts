@@ -1,4 +1,4 @@
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import { OPEN_GATE, type DepartureGate } from "@tjd/core/jobs/moves";
 import type { JobStatus } from "@tjd/core/jobs/states";
 import { dateIn } from "@tjd/core/time/calendar";
@@ -13,7 +13,7 @@ export async function gateFor(
   { status, at }: { status: JobStatus; at: number },
 ): Promise<DepartureGate> {
   if (status !== "in_transit" || !driverId) return OPEN_GATE;
-  const licence = licenceStanding(await documentsOf(db, [driverId]), dateIn(caller.timezone, at));
+  const licence = licenceValidity(await documentsOf(db, [driverId]), dateIn(caller.timezone, at));
   return {
     shiftBlocked: await wasBlockedAt(db, driverId, at),
     licenceExpired: licence.state === "expired",

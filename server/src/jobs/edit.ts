@@ -1,7 +1,7 @@
 import type { Job, JobEdit } from "@tjd/core/contracts/jobs";
 import { assignmentOutcome, checkDeletion } from "@tjd/core/jobs/assignment";
 import { checkUnfinished } from "@tjd/core/jobs/moves";
-import { checkAssignee, checkOwner, type Standing } from "@tjd/core/jobs/standing";
+import { checkAssignee, checkOwner, type JobRights } from "@tjd/core/jobs/rights";
 import { checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
@@ -12,7 +12,7 @@ import { findVisibleJob, lockOwnJob } from "./access";
 import { followEdit } from "./after-edit";
 import { checkWindow, withFields, type JobFields } from "./fields";
 import { moveJob } from "./move";
-import { settleAlerts } from "./news";
+import { resolveJobAlerts } from "./alerts";
 import { checkPlan, lockCrew } from "./plan";
 import { presentJob } from "./present";
 import { deleteJob, jobRowById, updateJob, type JobRow } from "./queries";
@@ -26,13 +26,13 @@ function changedColumns(before: JobRow, after: JobRow): Column[] {
   return (Object.keys(after) as Column[]).filter((column) => after[column] !== before[column]);
 }
 
-function checkRights(standing: Standing, fields: JobFields, changed: Column[]): Refusal | null {
+function checkRights(rights: JobRights, fields: JobFields, changed: Column[]): Refusal | null {
   // Named at all, not only changed: a refusal must not tell a partner whether a guess was right.
   const touchesBooking =
     "pricingNotes" in fields || changed.some((column) => !PLAN.includes(column));
   const touchesPlan = changed.some((column) => PLAN.includes(column) && column in fields);
   return (
-    (touchesBooking ? checkOwner(standing) : null) ?? (touchesPlan ? checkAssignee(standing) : null)
+    (touchesBooking ? checkOwner(rights) : null) ?? (touchesPlan ? checkAssignee(rights) : null)
   );
 }
 
@@ -48,7 +48,7 @@ async function changeFields(
   const held = await lockOwnJob(write, id);
   if (isRefusal(held)) return held;
 
-  const { job, standing } = held;
+  const { job, rights } = held;
   const before = await presentJob(write, job);
   const planned = withFields(job, fields);
   const changed = changedColumns(job, planned);
@@ -56,11 +56,11 @@ async function changeFields(
   const isPricingOnly = changed.every((column) => column === "pricingNotes");
   const refusal =
     checkVersion(version, before) ??
-    checkRights(standing, fields, changed) ??
+    checkRights(rights, fields, changed) ??
     (job.offeredToOrgId && (planned.driverId ?? planned.vehicleId)
       ? refuse("job_on_offer")
       : null) ??
-    // The price is often settled after the delivery, and is no part of its evidence.
+    // The price is often agreed after the delivery, and is no part of its evidence.
     (isPricingOnly ? null : checkUnfinished(job.status)) ??
     checkWindow(planned);
   if (refusal) return refusal;
@@ -71,7 +71,7 @@ async function changeFields(
   const planRefusal =
     (await checkPlan(write, planned, job)) ??
     // The flags are about the carrier's driver, so they never answer the owner of a shared job.
-    (isReplanned && standing.dispatchesForAssignee
+    (isReplanned && rights.dispatchesForAssignee
       ? await checkAssignment(
           write,
           { ...planned, status: outcome?.status ?? job.status },
@@ -111,10 +111,10 @@ export async function removeJob(write: Write, id: string): Promise<{ ok: true } 
   const held = await lockOwnJob(write, id);
   if (isRefusal(held)) return held;
   const before = await presentJob(write, held.job);
-  const refusal = checkOwner(held.standing) ?? checkDeletion(before);
+  const refusal = checkOwner(held.rights) ?? checkDeletion(before);
   if (refusal) return refusal;
   await deleteJob(write.db, id);
-  await settleAlerts(write, held.job, ["job_late"], "Job deleted");
+  await resolveJobAlerts(write, held.job, ["job_late"], "Job deleted");
   await audit(write, { action: "deleted", subjectKind: "job", subjectId: id, before });
   return { ok: true };
 }

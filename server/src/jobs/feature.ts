@@ -2,7 +2,7 @@ import type { Write } from "../http/context";
 import type { Feature } from "../http/feature";
 import { deviceJobs, deviceJobsStamp } from "./device-queries";
 import { sweepLateJobs } from "./late";
-import { jobTitle, tellCarrier } from "./news";
+import { jobTitle, tellCarrier } from "./alerts";
 import { presentJobs } from "./present";
 import { unfinishedJobsOf } from "./queries";
 import { jobRoutes } from "./routes";

@@ -4,7 +4,7 @@ import { zoneAbbreviation } from "@tjd/core/time/zones";
 import { userRowBy } from "../accounts/queries";
 import type { Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
-import { jobTitle, tellCarrier, tellOwner } from "./news";
+import { jobTitle, tellCarrier, tellOwner } from "./alerts";
 import { idsOfLateJobs, lockJob, updateJob } from "./queries";
 
 const LATE_JOBS_PER_SWEEP = 500;

@@ -1,7 +1,7 @@
 import { can } from "@tjd/core/access/roles";
 import type { JobEvent, NewJobEvent } from "@tjd/core/contracts/jobs";
 import { checkMove, kindOfMove, type Move } from "@tjd/core/jobs/moves";
-import { DRIVER_STANDING } from "@tjd/core/jobs/standing";
+import { DRIVER_RIGHTS } from "@tjd/core/jobs/rights";
 import { hasReached, stepBefore } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
@@ -31,7 +31,7 @@ async function tryUsualStep(write: Write, request: Request): Promise<JobEvent | 
   const approval = hasReached(status, "loaded") && ({ loadApproval: "approved" } as const);
   const expected = { id, driverId, status: from, ...approval };
   const gate = await gateFor(write, driverId, request);
-  if (checkMove({ loadApproval: "none", ...expected }, moveOf(request), DRIVER_STANDING, gate)) {
+  if (checkMove({ loadApproval: "none", ...expected }, moveOf(request), DRIVER_RIGHTS, gate)) {
     return undefined;
   }
   const moved = await advanceIfAsExpected(write.db, expected, status, request.at);
@@ -49,13 +49,13 @@ function columnsChangedBy(move: Move, job: JobRow): RowChange<"jobs"> {
 async function makeAnyMove(write: Write, request: Request): Promise<JobEvent | Refusal> {
   const held = await lockOwnJob(write, request.jobId);
   if (isRefusal(held)) return held;
-  const { job: before, standing } = held;
+  const { job: before, rights } = held;
   const move = moveOf(request);
-  const refusal = checkMove(before, move, standing, await gateFor(write, before.driverId, request));
+  const refusal = checkMove(before, move, rights, await gateFor(write, before.driverId, request));
   if (refusal) return refusal;
 
-  const kind = kindOfMove(move, standing);
-  const isForDriver = kind === "step" && move.to !== "cancelled" && !standing.drives;
+  const kind = kindOfMove(move, rights);
+  const isForDriver = kind === "step" && move.to !== "cancelled" && !rights.drives;
   const { job, event } = await recordMove(
     write,
     before,

@@ -41,9 +41,9 @@ export type SummaryRow = Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]> &
 export function isOnDriverPhone(
   row: Pick<JobRow, "driverId" | "status" | "version" | "driverSeenVersion">,
 ): boolean {
-  const hasNewsForDriver =
+  const isWithDriver =
     row.driverId !== null && row.status !== "draft" && row.status !== "delivered";
-  return !hasNewsForDriver || row.driverSeenVersion === row.version;
+  return !isWithDriver || row.driverSeenVersion === row.version;
 }
 
 export function presentSummary(row: SummaryRow, caller: Caller): JobSummary {

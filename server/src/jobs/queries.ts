@@ -12,7 +12,7 @@ export function jobRowById(db: Db, id: string): Promise<JobRow | undefined> {
   return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
-/** Any firm's job: check the caller's standing on it next. */
+/** Any firm's job: check the caller's rights over it next. */
 export function lockJob(work: Work, id: string): Promise<JobRow | undefined> {
   return lockRow(work, "jobs", id);
 }

@@ -1,5 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import { seesRecordsBy } from "@tjd/core/jobs/standing";
+import { seesRecordsBy } from "@tjd/core/jobs/rights";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { Read, Write } from "../http/context";
@@ -22,8 +22,8 @@ export async function lockJobToDecide(write: Write, jobId: string): Promise<JobR
 export async function lockJobToDrive(write: Write, jobId: string): Promise<JobRow | Refusal> {
   const held = await lockOwnJob(write, jobId);
   if (isRefusal(held)) return held;
-  const { job, standing } = held;
-  if (!standing.drives) return refuse(standing.drove ? "job_reassigned" : "not_allowed");
+  const { job, rights } = held;
+  if (!rights.drives) return refuse(rights.drove ? "job_reassigned" : "not_allowed");
   return checkLoadIsDue(job.status) ?? job;
 }
 

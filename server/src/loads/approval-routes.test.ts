@@ -1,9 +1,9 @@
-import { codeFor } from "@tjd/core/codes/read-back";
+import { codeFor } from "@tjd/core/read-back/code";
 import { MINUTE } from "@tjd/core/time/units";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { addPerson, signUpFirm } from "../accounts/testing";
-import { readBack, requestNumberOf } from "../codes/testing";
+import { readBack, requestNumberOf } from "../read-back/testing";
 import { addJob } from "../jobs/testing";
 import { serverForFile } from "../testing/server-for-file";
 import { addVehicle } from "../vehicles/testing";

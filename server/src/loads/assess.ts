@@ -14,7 +14,7 @@ import { usableAuthorities } from "./authorities";
 import { authoritiesOf, autoApprovalOf } from "./authority-queries";
 import { checkRowsOf, goodsLicencesOf, openJobsSharing } from "./queries";
 import { loadFactsOf } from "./records";
-import type { Decision } from "./settle";
+import type { Decision } from "./apply-decision";
 
 /** A request with everything that it left out filled in. */
 export type Submission = z.output<typeof NewLoadCheck> &

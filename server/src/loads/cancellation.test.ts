@@ -6,7 +6,7 @@ import { checkLoad, firmAtPickup } from "./testing";
 
 const server = await serverForFile();
 
-test("cancelling a job settles the alert about its waiting load", async () => {
+test("cancelling a job resolves the alert about its waiting load", async () => {
   const { driver, dispatcher, job } = await firmAtPickup(server);
   await checkLoad(driver, job);
   server.clock.advance(LOAD_WAIT_ALERT_MS);

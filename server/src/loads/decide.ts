@@ -11,13 +11,13 @@ import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
 import { someoneElseHolds } from "../accounts/queries";
 import { raiseAlert, type NewAlert } from "../alerts/raise";
-import { redeemCode } from "../codes/service";
+import { redeemCode } from "../read-back/service";
 import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
 import type { JobRow } from "../jobs/queries";
 import { lockJobToDecide, lockJobToDrive } from "./access";
 import { checkRowsOf, decisionsOf, updateCheck, type CheckRow } from "./queries";
-import { recordDecision, settleCheck } from "./settle";
+import { recordDecision, applyDecision } from "./apply-decision";
 
 /** The check that was named, or else the job's latest. */
 async function checkOf(
@@ -61,7 +61,7 @@ export async function decideLoad(
   const outcome = approved ? "approved" : "rejected";
   // Only a self-approval can have waited in an outbox.
   const at = route === "self" ? request.at : undefined;
-  const { decision } = await settleCheck(write, job, check, {
+  const { decision } = await applyDecision(write, job, check, {
     id,
     outcome,
     route,
@@ -122,7 +122,7 @@ export async function approveByCode(
   }
 
   const by = { id: code.issuedBy, name: code.issuedByName };
-  const { decision } = await settleCheck(write, job, check, {
+  const { decision } = await applyDecision(write, job, check, {
     id,
     outcome: "approved",
     route: "code",

@@ -1,11 +1,11 @@
-import { codeFor } from "@tjd/core/codes/read-back";
+import { codeFor } from "@tjd/core/read-back/code";
 import { hasReached, JOB_STATUSES, stepAfter, stepBefore } from "@tjd/core/jobs/states";
 import { iso } from "@tjd/core/time/iso";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addPerson, signUpFirm, staffedFirm } from "../accounts/testing";
 import { answerChecklist } from "../checklists/testing";
-import { requestNumberOf } from "../codes/testing";
+import { requestNumberOf } from "../read-back/testing";
 import { proofRequest } from "../deliveries/testing";
 import { jobFirm } from "../jobs/test-firm";
 import { arriveAtPickup, moveJob } from "../jobs/testing";

@@ -1,5 +1,5 @@
 import type { LoadCheck, LoadHistory, loadsOwnWork } from "@tjd/core/contracts/loads";
-import { seesRecordsBy } from "@tjd/core/jobs/standing";
+import { seesRecordsBy } from "@tjd/core/jobs/rights";
 import { asSharedWithOwner } from "@tjd/core/loads/sharing";
 import type { LoadFacts } from "@tjd/core/loads/voiding";
 import { iso } from "@tjd/core/time/iso";

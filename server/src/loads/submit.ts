@@ -18,7 +18,7 @@ import { loadPhotosOf, lockJobToDrive } from "./access";
 import { assessLoad, unattendedDecision, type Assessment, type Submission } from "./assess";
 import { checkRowsOf, insertCheck, type CheckRow } from "./queries";
 import { loadChecksOf, loadFactsOf } from "./records";
-import { endWait, settleCheck } from "./settle";
+import { endWait, applyDecision } from "./apply-decision";
 import { voidCheck } from "./voiding";
 
 interface Photos {
@@ -147,7 +147,7 @@ export async function submitCheck(
 
   const approval = await unattendedDecision(write, check, assessment.failures);
   if (approval)
-    await settleCheck(write, job, { id, jobId, queue: "waiting" }, approval, positionOf(check));
+    await applyDecision(write, job, { id, jobId, queue: "waiting" }, approval, positionOf(check));
   else await setLoadApproval(write, jobId, "pending");
   return (await loadChecksOf(db, [jobId])).at(-1)!;
 }

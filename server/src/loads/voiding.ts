@@ -1,5 +1,5 @@
 import { isFinished, isUnderWay } from "@tjd/core/jobs/states";
-import { isStanding } from "@tjd/core/loads/states";
+import { canBeVoided } from "@tjd/core/loads/states";
 import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
 import { raiseAlert } from "../alerts/raise";
 import type { Write } from "../http/context";
@@ -7,7 +7,7 @@ import { lockJob, setLoadApproval, unfinishedJobsOf, type JobRow } from "../jobs
 import { withdrawAuthorities } from "./authority-queries";
 import { checkRowsOf, updateCheck, type CheckRow } from "./queries";
 import { loadFactsOf } from "./records";
-import { settleCheck } from "./settle";
+import { applyDecision } from "./apply-decision";
 
 const CAUSES: Record<LoadChange, string> = {
   vehicle: "the vehicle changed",
@@ -29,7 +29,7 @@ export async function voidCheck(
   const { caller } = write;
   const cause = changes.map((change) => CAUSES[change]).join(" and ");
   const decision = { outcome: "voided", by: caller, changes, at } as const;
-  const voided = await settleCheck(write, job, check, decision, {
+  const voided = await applyDecision(write, job, check, decision, {
     kind: "load_voided",
     reason: `The load needs a new check: ${cause}`,
   });
@@ -52,7 +52,7 @@ export async function voidCheck(
   return voided.job;
 }
 
-async function voidStanding(
+async function voidLatestCheck(
   write: Write,
   jobId: string,
   changesTo: (check: CheckRow) => LoadChange[],
@@ -60,7 +60,7 @@ async function voidStanding(
 ): Promise<void> {
   const job = await lockJob(write, jobId);
   const check = (await checkRowsOf(write.db, [jobId])).at(-1);
-  if (!job || isFinished(job.status) || !check || !isStanding(check.state)) return;
+  if (!job || isFinished(job.status) || !check || !canBeVoided(check.state)) return;
   const changes = changesTo(check);
   if (changes.length > 0) await voidCheck(write, job, check, changes, at);
 }
@@ -71,7 +71,7 @@ export async function voidLoadApproval(
   jobId: string,
   changes: LoadChange[],
 ): Promise<void> {
-  if (changes.length > 0) await voidStanding(write, jobId, () => changes);
+  if (changes.length > 0) await voidLatestCheck(write, jobId, () => changes);
 }
 
 /** A job that leaves its carrier takes none of that firm's approvals, and leaves it no work. */
@@ -93,7 +93,7 @@ export async function voidLoadsOffCombination(
 ): Promise<void> {
   for (const job of await unfinishedJobsOf(write.db, driverId)) {
     if (job.loadApproval === "none") continue;
-    await voidStanding(
+    await voidLatestCheck(
       write,
       job.id,
       (check) =>

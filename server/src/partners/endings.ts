@@ -3,11 +3,11 @@ import { resolveAlerts } from "../alerts/raise";
 import type { RowChange } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
-import { settleAlerts, tellDrivers } from "../jobs/news";
+import { resolveJobAlerts, tellDrivers } from "../jobs/alerts";
 import { lockJob, updateJob, type JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import { releaseLoad } from "../loads/voiding";
-import { auditOffer, tellOfferer, tellPartner, type Deal } from "./news";
+import { auditOffer, tellOfferer, tellPartner, type Deal } from "./alerts";
 import { liveOfferOf, offeredJobOf, openJobIdsOver, updateOffer } from "./offer-queries";
 
 const LINK_REVOKED = "The link was revoked";
@@ -59,7 +59,12 @@ export async function returnJob(write: Write, deal: Deal, reason: string): Promi
   const { job } = await recordMove(write, before, move, withoutPlan(before));
   await releaseLoad(write, job.id);
   await tellDrivers(write, before, job, null);
-  await settleAlerts(write, job, ["job_declined", "job_driver_inactive"], "Returned to its owner");
+  await resolveJobAlerts(
+    write,
+    job,
+    ["job_declined", "job_driver_inactive"],
+    "Returned to its owner",
+  );
   await updateJob(write, job, { assigneeOrgId: job.ownerOrgId });
 
   await recordAnswer(write, { offer, job }, "returned", reason);

@@ -11,12 +11,12 @@ import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import type { Write } from "../http/context";
 import { findVisibleJob } from "../jobs/access";
-import { settleAlerts } from "../jobs/news";
+import { resolveJobAlerts } from "../jobs/alerts";
 import { checkDailyLimits } from "../jobs/plan";
 import { lockJob, updateJob } from "../jobs/queries";
 import { closeOffer, recordAnswer, returnJob, withoutPlan } from "./endings";
 import { liveLinkBetween } from "./link-queries";
-import { auditOffer, tellOfferer, tellPartner, type Deal } from "./news";
+import { auditOffer, tellOfferer, tellPartner, type Deal } from "./alerts";
 import { findOffer, insertOffer, offerRowById, updateOffer } from "./offer-queries";
 
 type Outcome = Promise<JobOffer | Refusal | undefined>;
@@ -42,7 +42,7 @@ export async function offerJob(
   };
   await insertOffer(db, offer);
   await updateJob(write, job, { ...withoutPlan(job), offeredToOrgId: toOrgId, wasDispatched: 1 });
-  await settleAlerts(write, job, ["job_declined"], "Offered to a partner");
+  await resolveJobAlerts(write, job, ["job_declined"], "Offered to a partner");
   await tellPartner(write, { offer, job }, "job_offer", "is offered to you by");
   const offered = (await findOffer(write, id))!;
   await auditOffer(write, { offer, job }, "offered", { partner: offered.partner.name, note });

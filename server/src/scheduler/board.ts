@@ -9,7 +9,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { z } from "zod";
 import { isActiveDriver } from "../accounts/queries";
 import type { Read } from "../http/context";
-import { inductionGaps } from "../inductions/standings";
+import { inductionGaps } from "../inductions/grid";
 import { factsAbout, planBegins, plannedJobOf } from "./facts";
 import { presentBoardJob } from "./present";
 import { deliveredJobs, earliestDrafts, peopleOf, plannedJobs, unitsOf } from "./queries";

@@ -6,7 +6,7 @@ import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { describe, expect, it } from "vitest";
 import { addPerson, signUpFirm } from "../accounts/testing";
 import { answerChecklist } from "../checklists/testing";
-import { readBack } from "../codes/testing";
+import { readBack } from "../read-back/testing";
 import type { Person } from "../testing/person";
 import { serverForFile } from "../testing/server-for-file";
 import { addTrailer, addVehicle } from "../vehicles/testing";

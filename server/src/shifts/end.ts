@@ -62,7 +62,7 @@ async function refuseSecondEnd(
   return refuse("shift_already_ended");
 }
 
-/** A typed end settles earlier disputes, is told to the driver, and is held against their later work. */
+/** A typed end closes earlier disputes, is told to the driver, and is held against their later work. */
 async function followEnteredEnd(
   write: Write,
   before: NamedShiftRow,

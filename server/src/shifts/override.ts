@@ -8,7 +8,7 @@ import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
 import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
-import { redeemCode } from "../codes/service";
+import { redeemCode } from "../read-back/service";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { voidLoadsOffCombination } from "../loads/voiding";

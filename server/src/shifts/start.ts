@@ -1,5 +1,5 @@
 import { shiftQuestions } from "@tjd/core/checklists/answers";
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import type { NewShift, Shift } from "@tjd/core/contracts/shifts";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { driverBlocks, withDriverHolds } from "@tjd/core/shifts/gate";
@@ -112,7 +112,7 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
   if (shift.status === "open") await voidLoadsOffCombination(write, caller.id, start, startAt);
 
   // The device may have started from an older copy of the register, so the shift is kept and flagged.
-  const licence = licenceStanding(
+  const licence = licenceValidity(
     await documentsOf(db, [caller.id]),
     dateIn(caller.timezone, startAt),
   );

@@ -1,4 +1,4 @@
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import { STALE_AFTER, type ShiftFlag } from "@tjd/core/shifts/states";
 import { dateIn } from "@tjd/core/time/calendar";
 import { formatDayTime } from "@tjd/core/time/format";
@@ -53,7 +53,7 @@ async function flagLapsedLicences(scope: Scope): Promise<void> {
   const latestDate = iso(scope.now + DAY).slice(0, 10);
   for (const found of await unflaggedShiftsInDoubt(scope.db, latestDate)) {
     const held = await documentsOf(scope.db, [found.driverId]);
-    if (licenceStanding(held, dateIn(found.timezone, scope.now)).state !== "expired") continue;
+    if (licenceValidity(held, dateIn(found.timezone, scope.now)).state !== "expired") continue;
     await flagOnce(scope, found, "licence_expired", (work, shift) =>
       flagUnlicensed(work, shift, scope.now),
     );

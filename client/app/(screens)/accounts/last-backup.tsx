@@ -12,7 +12,7 @@ import { useText } from "@/locales/en/accounts-office";
 
 const OVERDUE_MS = 2 * DAY;
 
-function Standing({ at }: { at: string | null }): ReactElement {
+function BackupAge({ at }: { at: string | null }): ReactElement {
   const t = useText();
   const now = useNow(MINUTE);
   const { dateTime, ago } = useTimeText();
@@ -26,7 +26,7 @@ export default function LastBackup(): ReactElement {
   const query = useServerData<BackupStatus>("/backup-status");
   return (
     <Section title={t("backup.title")}>
-      <ServerData query={query}>{({ lastBackupAt }) => <Standing at={lastBackupAt} />}</ServerData>
+      <ServerData query={query}>{({ lastBackupAt }) => <BackupAge at={lastBackupAt} />}</ServerData>
     </Section>
   );
 }

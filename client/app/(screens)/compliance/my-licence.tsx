@@ -1,6 +1,6 @@
 import { documentState } from "@tjd/core/compliance/expiry";
 import { documentName } from "@tjd/core/compliance/kinds";
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import { LIMITS } from "@tjd/core/limits";
 import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
@@ -35,7 +35,7 @@ export default function MyLicence(): ReactNode {
   const user = useUser();
   const today = useToday();
   const documents = useWorkset((workset) => workset.documents);
-  const { state, expiresAt } = licenceStanding(documents, today);
+  const { state, expiresAt } = licenceValidity(documents, today);
   const licences = documents.filter(({ kind }) => kind === "licence");
   const onFile = licences.find(
     (licence) => licence.expiresAt === expiresAt && licence.status === "current",

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import { SECOND } from "@tjd/core/time/units";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
@@ -18,7 +18,7 @@ const MOST_SHOWN = 5;
 export default function TimeLeft(): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const standings = useServerData<{ items: DriverStanding[] }>("/fatigue/drivers", {
+  const fatigueStatuses = useServerData<{ items: FatigueStatus[] }>("/fatigue/drivers", {
     pollMs: 15 * SECOND,
   });
   const all = (
@@ -31,7 +31,7 @@ export default function TimeLeft(): ReactNode {
   );
   return (
     <Card variant="outlined" title={t("fatigue.title")} right={all}>
-      <ServerData query={standings} skeleton={{ count: 2, height: 44 }}>
+      <ServerData query={fatigueStatuses} skeleton={{ count: 2, height: 44 }}>
         {({ items }) => {
           const onDuty = items
             .filter(({ state }) => state !== "off")
@@ -45,13 +45,13 @@ export default function TimeLeft(): ReactNode {
                   message={t("fatigue.noneHint")}
                 />
               )}
-              {onDuty.slice(0, MOST_SHOWN).map((standing) => (
+              {onDuty.slice(0, MOST_SHOWN).map((fatigueStatus) => (
                 <FeedRow
-                  key={standing.driverId}
-                  title={standing.driverName}
-                  right={<TimeLeftPill standing={standing} />}
+                  key={fatigueStatus.driverId}
+                  title={fatigueStatus.driverName}
+                  right={<TimeLeftPill fatigueStatus={fatigueStatus} />}
                   onPress={() =>
-                    navigation.navigate("DriverFatigue", { driverId: standing.driverId })
+                    navigation.navigate("DriverFatigue", { driverId: fatigueStatus.driverId })
                   }
                 />
               ))}

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { checkProof } from "@tjd/core/deliveries/rules";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import { refuse } from "@tjd/core/refusals";
 import { useRef, useState, type ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -55,7 +55,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   }
 
   const expected = job?.expectedItemCount ?? null;
-  const gate = job ? checkProof(job, standingOn(job, user)) : refuse("job_reassigned");
+  const gate = job ? checkProof(job, rightsOver(job, user)) : refuse("job_reassigned");
   const isGated =
     gate !== null && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful;
 

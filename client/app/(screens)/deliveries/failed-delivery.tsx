@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FAILED_DELIVERY_REASONS } from "@tjd/core/deliveries/outcomes";
 import { checkFailedDelivery, failureNoteProblem } from "@tjd/core/deliveries/rules";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import { refuse } from "@tjd/core/refusals";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -33,7 +33,7 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
   const draft = useDraft(`failed-delivery:${jobId}`, form);
   const noteWanted = failureNoteProblem(useWatch({ control: form.control, name: "reason" }), "");
   const refusal = job
-    ? checkFailedDelivery(job.status, standingOn(job, user))
+    ? checkFailedDelivery(job.status, rightsOver(job, user))
     : refuse("job_reassigned");
 
   const submit = form.handleSubmit(async (details) => {

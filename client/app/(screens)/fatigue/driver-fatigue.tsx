@@ -39,7 +39,7 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
     api.post("/work-rest-amendments", { ...values, driverId }),
   );
 
-  const standing = query.data?.standing;
+  const fatigueStatus = query.data?.standing;
   const action = {
     label: shared("actions.amend"),
     icon: "edit",
@@ -47,8 +47,8 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
   } as const;
   return (
     <Screen
-      title={standing?.driverName ?? t("driver.title")}
-      action={mayAmend && standing ? action : undefined}
+      title={fatigueStatus?.driverName ?? t("driver.title")}
+      action={mayAmend && fatigueStatus ? action : undefined}
       onRefresh={query.refetch}
     >
       <ServerData query={query}>
@@ -69,11 +69,11 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
           );
         }}
       </ServerData>
-      {amending && standing && (
+      {amending && fatigueStatus && (
         <AmendmentSheet
           anyPeriod
           driverId={driverId}
-          zone={standing.zone}
+          zone={fatigueStatus.zone}
           start={amending}
           onSave={amend.mutateAsync}
           onClose={() => setAmending(null)}

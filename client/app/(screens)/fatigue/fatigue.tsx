@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Page } from "@tjd/core/contracts/common";
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
@@ -14,9 +14,9 @@ import Text from "@/components/Text";
 import { useArea } from "@/hooks/use-area";
 import { useServerData } from "@/hooks/use-server-data";
 import { useText } from "@/locales/en/fatigue-office";
-import StandingsTable from "./standings-table";
+import StatusTable from "./status-table";
 
-function Standings({ all }: { all: DriverStanding[] }): ReactNode {
+function DriverList({ all }: { all: FatigueStatus[] }): ReactNode {
   const t = useText();
   const [tab, setTab] = useState<"all" | "onDuty">("all");
   const [search, setSearch] = useState("");
@@ -40,7 +40,7 @@ function Standings({ all }: { all: DriverStanding[] }): ReactNode {
         ]}
       />
       <SearchInput label={t("list.search")} onChange={setSearch} />
-      <StandingsTable rows={rows} empty={t(name ? "list.noMatch" : "list.noneOnDuty")} />
+      <StatusTable rows={rows} empty={t(name ? "list.noMatch" : "list.noneOnDuty")} />
       <Text size="caption" tone="muted">
         {NOT_A_WORK_DIARY}
       </Text>
@@ -51,7 +51,7 @@ function Standings({ all }: { all: DriverStanding[] }): ReactNode {
 export default function Fatigue(): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const standings = useServerData<Page<DriverStanding>>("/fatigue/drivers", {
+  const fatigueStatuses = useServerData<Page<FatigueStatus>>("/fatigue/drivers", {
     pollMs: 15 * SECOND,
   });
   const limitsButton = useArea().canOpen("FatigueLimits") && (
@@ -65,8 +65,13 @@ export default function Fatigue(): ReactNode {
     />
   );
   return (
-    <Screen title={t("list.title")} width="full" right={limitsButton} onRefresh={standings.refetch}>
-      <ServerData query={standings}>{({ items }) => <Standings all={items} />}</ServerData>
+    <Screen
+      title={t("list.title")}
+      width="full"
+      right={limitsButton}
+      onRefresh={fatigueStatuses.refetch}
+    >
+      <ServerData query={fatigueStatuses}>{({ items }) => <DriverList all={items} />}</ServerData>
     </Screen>
   );
 }

@@ -10,16 +10,16 @@ import { recordAnswer } from "@/components/TrackingNotice/record-answer";
 import { useText } from "@/locales/en/location";
 import { isAllowed, useTracking } from "@/stores/tracking";
 import { useWorkset } from "@/stores/workset";
-import { noticeStanding } from "@/sync/gps/duty";
+import { noticeAnswerOf } from "@/sync/gps/duty";
 import OwnTrails from "./own-trails";
 
 export default function Location(): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const standing = useWorkset(noticeStanding);
+  const noticeAnswer = useWorkset(noticeAnswerOf);
   const allowed = useTracking((tracking) => isAllowed(tracking.permission));
-  const variant = allowed && standing === "accepted" ? "primary" : "secondary";
-  const noticeFirst = standing === "unanswered";
+  const variant = allowed && noticeAnswer === "accepted" ? "primary" : "secondary";
+  const noticeFirst = noticeAnswer === "unanswered";
 
   const answers = (
     <Row gap="md">

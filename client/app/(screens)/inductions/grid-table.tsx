@@ -2,7 +2,7 @@ import type { InductionGrid } from "@tjd/core/contracts/inductions";
 import { formatDate } from "@tjd/core/time/format";
 import { memo, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { standingLook } from "@/components/InductionPill";
+import { progressLook } from "@/components/InductionPill";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, space, tones } from "@/constants/theme";
@@ -28,12 +28,12 @@ const Cells = memo(function Cells({ driver, inductions, height, onOpen }: CellsP
   return (
     <View style={[styles.row, { height }]}>
       {inductions.map((induction, place) => {
-        const standing = driver.cells[place];
-        const { label, tone = "neutral" } = standing
-          ? standingLook(standing)
+        const progress = driver.cells[place];
+        const { label, tone = "neutral" } = progress
+          ? progressLook(progress)
           : { label: t("grid.notRequired") };
         const renewing =
-          standing?.expiresAt && standing.underWay && driverText(`stage.${standing.underWay}`);
+          progress?.expiresAt && progress.underWay && driverText(`stage.${progress.underWay}`);
         return (
           <Touchable
             key={induction.id}
@@ -43,14 +43,14 @@ const Cells = memo(function Cells({ driver, inductions, height, onOpen }: CellsP
               status: label,
             })}
             onPress={() => onOpen({ driver, induction })}
-            style={[styles.cell, styles.status, standing && { backgroundColor: tones[tone].fill }]}
+            style={[styles.cell, styles.status, progress && { backgroundColor: tones[tone].fill }]}
           >
-            <Text size="caption" weight="semibold" tone={standing ? tone : "muted"}>
+            <Text size="caption" weight="semibold" tone={progress ? tone : "muted"}>
               {label}
             </Text>
-            {standing?.expiresAt ? (
+            {progress?.expiresAt ? (
               <Text size="caption" tone={tone} numeric>
-                {renewing || formatDate(standing.expiresAt)}
+                {renewing || formatDate(progress.expiresAt)}
               </Text>
             ) : null}
           </Touchable>

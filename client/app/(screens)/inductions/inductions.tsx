@@ -22,18 +22,18 @@ export default function Inductions(): ReactNode {
         <EmptyState art="done" title={t("noneTitle")} message={t("none")} />
       )}
       <Stack>
-        {inductions.map(({ induction, standing }) => (
+        {inductions.map(({ induction, progress }) => (
           <Card
             key={induction.id}
             title={induction.title}
-            right={<InductionPill standing={standing} />}
+            right={<InductionPill progress={progress} />}
             onPress={() => navigate("Induction", { inductionId: induction.id })}
           >
-            {standing.expiresAt ? (
+            {progress.expiresAt ? (
               <Text weight="semibold">
                 {dotted([
-                  validityText(standing),
-                  standing.underWay && t(`stage.${standing.underWay}`),
+                  validityText(progress),
+                  progress.underWay && t(`stage.${progress.underWay}`),
                 ])}
               </Text>
             ) : null}

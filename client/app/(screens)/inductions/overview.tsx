@@ -15,16 +15,16 @@ import ReplaceFiles from "./replace-files";
 
 export default function Overview({
   induction,
-  standing,
+  progress,
   latest,
   onStart,
 }: OwnInduction & { onStart(): void }): ReactNode {
   const t = useText();
-  const { validity, underWay } = standing;
+  const { validity, underWay } = progress;
   if (latest && underWay === "files_rejected") return <ReplaceFiles record={latest} />;
 
   const isWaiting = underWay === "pending" || underWay === "marking";
-  const action = underWay ? "retake" : standing.expiresAt ? "renew" : "start";
+  const action = underWay ? "retake" : progress.expiresAt ? "renew" : "start";
   const labels = [
     latest?.enteredByOffice && t("enteredByOffice"),
     latest?.reviews.at(-1)?.selfApproved && t("selfApproved"),
@@ -48,11 +48,11 @@ export default function Overview({
       <Card
         variant="outlined"
         title={induction.title}
-        right={<InductionPill standing={standing} />}
+        right={<InductionPill progress={progress} />}
       >
-        {standing.expiresAt ? (
+        {progress.expiresAt ? (
           <Text size="lead" weight="semibold">
-            {dotted([validityText(standing), ...labels])}
+            {dotted([validityText(progress), ...labels])}
           </Text>
         ) : null}
         {validity === "redo" && <Text>{t("redo")}</Text>}

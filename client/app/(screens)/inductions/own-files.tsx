@@ -19,7 +19,7 @@ export default function OwnFiles({ record, under }: OwnFilesProps): ReactNode {
   return (
     <Section title={t("files.title")}>
       {filesBySlot(record).map(({ slot, files }) => {
-        const standing = files.filter(({ status }) => status !== "replaced");
+        const kept = files.filter(({ status }) => status !== "replaced");
         const reasons = new Set(
           files.filter(({ status }) => status === "rejected").map(({ reason }) => reason),
         );
@@ -27,7 +27,7 @@ export default function OwnFiles({ record, under }: OwnFilesProps): ReactNode {
           <Card key={slot.id} title={slot.name} tone={reasons.size > 0 ? "danger" : undefined}>
             <FileThumbs
               label={slot.name}
-              files={standing.map((file) =>
+              files={kept.map((file) =>
                 file.status === "rejected" ? { ...file, warning: t("stage.rejected") } : file,
               )}
             />

@@ -1,5 +1,5 @@
 import type { Job } from "@tjd/core/contracts/jobs";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import { hasReached } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -33,9 +33,9 @@ function Form({ job }: { job?: Job }): ReactElement {
   const user = useUser();
   const { form, base, overtaken, discard, submit, busy, error } = useJobForm(job);
   const { control } = form;
-  const standing = base && standingOn(base, user);
-  const books = standing?.dispatchesForOwner ?? true;
-  const carries = standing?.dispatchesForAssignee ?? true;
+  const rights = base && rightsOver(base, user);
+  const books = rights?.dispatchesForOwner ?? true;
+  const carries = rights?.dispatchesForAssignee ?? true;
   const mayOffer =
     books && carries && !base?.offered && !(base && hasReached(base.status, "loaded"));
   const goesToPartner = useWatch({ control, name: "partnerOrgId" }) || base?.offered;

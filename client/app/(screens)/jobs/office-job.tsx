@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Job } from "@tjd/core/contracts/jobs";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import { isFinished } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -38,7 +38,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
   const query = useServerData<Job>(`/jobs/${encodeURIComponent(jobId)}`, JOB_POLLING);
 
   const editButton = (job: Job): ReactElement | false => {
-    const { dispatchesForOwner, dispatchesForAssignee } = standingOn(job, user);
+    const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);
     return (
       (dispatchesForOwner || dispatchesForAssignee) &&
       !isFinished(job.status) && (

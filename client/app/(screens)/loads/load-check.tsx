@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isStanding } from "@tjd/core/loads/states";
+import { canBeVoided } from "@tjd/core/loads/states";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -36,7 +36,7 @@ export default function LoadCheck({ route }: ScreenProps<"LoadCheck">): ReactNod
     );
   }
 
-  const stands = latest !== undefined && isStanding(latest.state);
+  const stands = latest !== undefined && canBeVoided(latest.state);
   if (stands && redoneId !== latest.id) {
     return <CheckOutcome job={job} check={latest} onRedo={() => setRedoneId(latest.id)} />;
   }

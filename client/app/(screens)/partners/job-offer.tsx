@@ -6,7 +6,7 @@ import { useServerList } from "@/hooks/use-server-list";
 import { JOB_POLLING } from "../jobs/office/polling";
 import OfferCard from "./offer-card";
 
-/** A job's standing offer or, while it is still a draft, the last one that came to nothing. */
+/** A job's open offer or, while it is still a draft, the last one that came to nothing. */
 export default function JobOffer({ job }: { job: Job }): ReactElement | null {
   const params = { jobId: job.id, limit: 1 };
   const offers = useServerList<Offer>(job.wasDispatched ? "/job-offers" : null, {

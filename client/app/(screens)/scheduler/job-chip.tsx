@@ -37,7 +37,7 @@ const NARROW = 64;
 const MARK = 14;
 
 /** The one thing most worth saying under a job, and the tone that goes with it. */
-function standingOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
+function stateLookOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
   const [flag] = job.flags;
   if (flag && FLAG_LEVEL[flag.kind] !== "grey")
     return { word: t(`flag.${flag.kind}`), tone: lookOf(flag).tone };
@@ -53,7 +53,7 @@ function standingOf(job: BoardJob): { word: string; tone: keyof typeof tones } {
 
 function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNode {
   const actions = use(ChipContext)!;
-  const { word, tone } = standingOf(job);
+  const { word, tone } = stateLookOf(job);
   const startAt = Date.parse(job.plannedStart);
   const isPlaced = left !== undefined;
   const isNarrow = width !== undefined && width < NARROW;

@@ -7,8 +7,8 @@ export type AnswersByVehicle = Record<string, AnswerDrafts>;
 
 /** The questions that no open defect has answered. */
 export function openQuestions({ questions, prefilled }: CheckPlan): Question[] {
-  const settled = new Set(pairAnswers(questions, prefilled).map(({ question }) => question));
-  return questions.filter((question) => !settled.has(question));
+  const answered = new Set(pairAnswers(questions, prefilled).map(({ question }) => question));
+  return questions.filter((question) => !answered.has(question));
 }
 
 export function checkFrom(plan: CheckPlan, answers: AnswersByVehicle, at: string): ShiftCheck {

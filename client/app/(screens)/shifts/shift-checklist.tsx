@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isPowered } from "@tjd/core/vehicles/types";
 import type { ReactElement } from "react";
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import { dateIn } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
 import EmptyState from "@/components/EmptyState";
@@ -22,7 +22,7 @@ export default function ShiftChecklist(): ReactElement {
   const hasVehicles = useUnitOptions(isPowered).length > 0;
   const documents = useWorkset((workset) => workset.documents);
   const zone = useFirmZone();
-  const isUnlicensed = licenceStanding(documents, dateIn(zone, now)).state === "expired";
+  const isUnlicensed = licenceValidity(documents, dateIn(zone, now)).state === "expired";
   const addVehicle = useOwnOffice("comply", t("checklist.addVehicle"), "/office/vehicles");
 
   if (hasVehicles && !isUnlicensed) return <StartForm />;

@@ -27,7 +27,7 @@ const TONES = {
   sent: "success",
 } as const satisfies Record<string, Tone>;
 
-function standingOf(item: OutboxItem, held: boolean, online: boolean): keyof typeof TONES {
+function shownStateOf(item: OutboxItem, held: boolean, online: boolean): keyof typeof TONES {
   if (item.state === "sent") return hasMissingFile(item) ? "fileMissing" : "sent";
   if (item.state !== "waiting") return item.state;
   if (!allOperations.has(item.op)) return "updateNeeded";
@@ -44,7 +44,7 @@ interface ItemCardProps {
 export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
   const t = useText();
   const times = useTimeText();
-  const standing = standingOf(item, heldBy !== undefined, useOnline());
+  const shownState = shownStateOf(item, heldBy !== undefined, useOnline());
   const retry = (): Promise<void> => retryItem(item.id);
 
   async function dismiss(): Promise<void> {
@@ -58,12 +58,12 @@ export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
     if (sure) await dismissItem(item.id);
   }
 
-  const label = t(`state.${standing}`, { attempt: item.attempts, most: MAX_RETRIES });
+  const label = t(`state.${shownState}`, { attempt: item.attempts, most: MAX_RETRIES });
   return (
     <Card title={item.label} testID="outbox-item">
       <Row justify="between" wrap>
         <Text tone="muted">{t("savedAt", { time: times.dateTime(item.createdAt) })}</Text>
-        <Pill label={label} tone={TONES[standing]} />
+        <Pill label={label} tone={TONES[shownState]} />
       </Row>
       {item.reason && (
         <Text weight="semibold" tone="danger">
@@ -71,10 +71,10 @@ export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
         </Text>
       )}
       {item.keptByServer && <Text>{t("keptByServer")}</Text>}
-      {standing === "queued" && heldBy && (
+      {shownState === "queued" && heldBy && (
         <Text tone="muted">{t("heldBy", { label: heldBy.label })}</Text>
       )}
-      {standing === "updateNeeded" && <Text>{t("updateNeeded")}</Text>}
+      {shownState === "updateNeeded" && <Text>{t("updateNeeded")}</Text>}
       <ItemFiles item={item} />
       {item.state === "failed" && (
         <Button label={t("tapToRetry")} icon="refresh" variant="secondary" onPress={retry} />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReadBackProof } from "@tjd/core/contracts/codes";
+import type { ReadBackProof } from "@tjd/core/contracts/read-back";
 import type { OwnShift } from "@tjd/core/contracts/shifts";
 import { formatPhone } from "@tjd/core/fields/identifiers";
 import { openURL } from "expo-linking";

@@ -1,6 +1,6 @@
 import { limitName } from "@tjd/core/fatigue/explain";
 import { STANDARD_VERSION, type LimitsVersion } from "@tjd/core/fatigue/record";
-import { companyCount, RULE_IDS } from "@tjd/core/fatigue/rules";
+import { companyRulebook, RULE_IDS } from "@tjd/core/fatigue/rules";
 import { formatDateTime } from "@tjd/core/time/format";
 import { MINUTE } from "@tjd/core/time/units";
 import type { Zone } from "@tjd/core/time/zones";
@@ -10,7 +10,7 @@ import type { WorkDiary } from "../work-diary";
 export const STANDARD_HOURS_CHECKED = RULE_IDS.map((rule) => limitName(rule)).join("; ");
 
 function companyFact({ from, limits }: LimitsVersion, zone: Zone): Fact {
-  const { rules } = companyCount(limits, from);
+  const { rules } = companyRulebook(limits, from);
   const since = from === STANDARD_VERSION.from ? "" : ` from ${formatDateTime(zone, from)}`;
   const names = rules.map(({ id, amount }) => limitName(id, amount / MINUTE));
   return [

@@ -1,5 +1,5 @@
 import type { Proof } from "@tjd/core/contracts/deliveries";
-import { readBack } from "../../codes/testing";
+import { readBack } from "../../read-back/testing";
 import { proofRequest } from "../../deliveries/testing";
 import { jobRequest } from "../../jobs/testing";
 import { checkLoad, loadCheckRequest } from "../../loads/testing";

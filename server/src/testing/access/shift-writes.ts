@@ -1,7 +1,7 @@
 import { NOTICE_VERSION } from "@tjd/core/gps/tracking";
 import { iso } from "@tjd/core/time/iso";
 import { answerChecklist } from "../../checklists/testing";
-import { requestNumberOf } from "../../codes/testing";
+import { requestNumberOf } from "../../read-back/testing";
 import { uploadPhoto } from "../../media/testing";
 import { shiftRequest, startShift, type ShiftDetails } from "../../shifts/testing";
 import { addTrailer, addVehicle } from "../../vehicles/testing";

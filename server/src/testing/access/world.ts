@@ -2,7 +2,7 @@ import type { Alert } from "@tjd/core/contracts/alerts";
 import { ENTITY_NAMES, fieldsOf } from "@tjd/core/reports/catalogue";
 import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
-import { requestNumberOf } from "../../codes/testing";
+import { requestNumberOf } from "../../read-back/testing";
 import { addReport } from "../../reports/testing";
 import type { TestServer } from "../test-server";
 import { assembleCast, at, DISPATCH, OFFICE, OWN_OFFICE, type Cast } from "./cast";

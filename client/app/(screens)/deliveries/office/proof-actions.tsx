@@ -1,7 +1,7 @@
 import type { NewProofNote, Proof, Settlement } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { checkSettlement } from "@tjd/core/deliveries/rules";
-import { settlerOf, standingOn } from "@tjd/core/jobs/standing";
+import { settlerOf, rightsOver } from "@tjd/core/jobs/rights";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import { askReason } from "@/components/Confirm";
@@ -15,7 +15,7 @@ import { useUser } from "@/stores/session";
 export default function ProofActions({ proof, job }: { proof: Proof; job: Job }): ReactElement {
   const t = useText();
   const user = useUser();
-  const { dispatchesForOwner, dispatchesForAssignee } = standingOn(job, user);
+  const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);
   const path = `/proofs-of-delivery/${proof.id}`;
   const settlement = useServerWrite((body: Settlement) => api.post(`${path}/settlement`, body));
   const note = useServerWrite((body: NewProofNote) => api.post(`${path}/notes`, body));

@@ -40,7 +40,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
     if (await askToDecline(job)) onDeclined?.();
   };
   // On the road, an approval is old news and the drop comes first.
-  const isLoadSettled = isUnderWay(job.status) && job.loadApproval === "approved" && !hasConcern;
+  const isLoadCleared = isUnderWay(job.status) && job.loadApproval === "approved" && !hasConcern;
   return (
     <Screen
       title={title}
@@ -50,7 +50,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
     >
       <JobHeading job={job} />
       <JobNotices job={job} />
-      {!isLoadSettled && <LoadStatus jobId={job.id} />}
+      {!isLoadCleared && <LoadStatus jobId={job.id} />}
       {job.instructions !== "" && (
         <Notice tone="info" title={t("facts.instructions")} message={job.instructions} />
       )}
@@ -66,7 +66,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
       <BelowFold>
         <JobMap job={job} showDriver />
         <JobFacts job={job} />
-        {isLoadSettled && <LoadStatus jobId={job.id} />}
+        {isLoadCleared && <LoadStatus jobId={job.id} />}
         {mayDecline(job.status) && (
           <Button label={t("decline.action")} variant="secondary" onPress={decline} />
         )}

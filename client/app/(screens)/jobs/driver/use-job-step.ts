@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { licenceStanding } from "@tjd/core/compliance/licence";
+import { licenceValidity } from "@tjd/core/compliance/licence";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { checkMove } from "@tjd/core/jobs/moves";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import type { JobStatus } from "@tjd/core/jobs/states";
 import type { Refusal } from "@tjd/core/refusals";
 import { currentShift } from "@tjd/core/shifts/states";
@@ -35,10 +35,10 @@ export function useJobStep(job: DriverJob): JobStep {
   const shift = currentShift(shifts);
 
   const check = (to: JobStatus): Refusal | null =>
-    checkMove(job, { to }, standingOn(job, user), {
+    checkMove(job, { to }, rightsOver(job, user), {
       shiftBlocked: shift?.status === "blocked",
       licenceExpired:
-        licenceStanding(documents, dateIn(organisation.timezone, now())).state === "expired",
+        licenceValidity(documents, dateIn(organisation.timezone, now())).state === "expired",
     });
 
   const take = async (status: JobStatus): Promise<void> => {

@@ -3,7 +3,7 @@ import type { Job } from "@tjd/core/contracts/jobs";
 import { checkProof } from "@tjd/core/deliveries/rules";
 import { checkDeletion } from "@tjd/core/jobs/assignment";
 import { checkMove, undoTarget } from "@tjd/core/jobs/moves";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import { isFinished, stepAfter } from "@tjd/core/jobs/states";
 import { useState, type ReactElement } from "react";
 import Button, { type Action } from "@/components/Button";
@@ -18,7 +18,7 @@ export default function JobActions({ job }: { job: Job }): ReactElement | null {
   const t = useText();
   const jobText = useJobText();
   const navigation = useNavigation();
-  const standing = standingOn(job, useUser());
+  const rights = rightsOver(job, useUser());
   const { cancel, undo, remove } = useJobCommands(job);
   // Held from the tap, so that a step that the driver takes meanwhile does not change the sheet.
   const [entering, setEntering] = useState<Job["status"]>();
@@ -27,18 +27,18 @@ export default function JobActions({ job }: { job: Job }): ReactElement | null {
   const next = stepAfter(job.status);
   const back = undoTarget(job.status);
   const actions: Action[] = [];
-  if (standing.dispatchesForAssignee) {
-    if (next && !checkMove(job, { to: next }, standing)) {
+  if (rights.dispatchesForAssignee) {
+    if (next && !checkMove(job, { to: next }, rights)) {
       const label = t("job.enter", { status: jobText(`status.${next}`) });
       actions.push({ label, icon: "arrow-forward", onPress: () => setEntering(next) });
     }
-    if (!checkProof(job, standing)) {
+    if (!checkProof(job, rights)) {
       const onPress = (): void => navigation.navigate("PaperProof", { jobId: job.id });
       actions.push({ label: t("job.paper"), icon: "description", onPress });
     }
     if (back) actions.push({ label: t("job.undo"), icon: "undo", onPress: () => undo(back) });
   }
-  if (standing.dispatchesForOwner) {
+  if (rights.dispatchesForOwner) {
     actions.push(
       checkDeletion(job)
         ? { label: t("job.cancel"), icon: "block", onPress: cancel }

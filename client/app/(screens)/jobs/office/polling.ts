@@ -1,4 +1,4 @@
 import { SECOND } from "@tjd/core/time/units";
 
-/** How often an open job's page asks for news. */
+/** How often an open job's page asks for changes. */
 export const JOB_POLLING = { pollMs: 5 * SECOND };

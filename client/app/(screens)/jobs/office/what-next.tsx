@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Job } from "@tjd/core/contracts/jobs";
-import { standingOn } from "@tjd/core/jobs/standing";
+import { rightsOver } from "@tjd/core/jobs/rights";
 import { isFinished } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
@@ -17,7 +17,7 @@ export default function WhatNext({ job }: { job: Job }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const user = useUser();
-  const { dispatchesForOwner } = standingOn(job, user);
+  const { dispatchesForOwner } = rightsOver(job, user);
   const isOwn = job.driverId === user.id;
   const { cancel } = useJobCommands(job);
   const hasFailed = job.deliveryProblem === "not_delivered";

@@ -1,6 +1,6 @@
 import type { DriverInduction } from "@tjd/core/contracts/inductions";
 import type { FileStatus } from "@tjd/core/inductions/attempts";
-import type { AttemptStage } from "@tjd/core/inductions/standing";
+import type { AttemptStage } from "@tjd/core/inductions/progress";
 import { flag, instant, integer, json, nullable, ref, table, text, withDefault } from "../../table";
 import { receiptColumns } from "./columns";
 
@@ -45,7 +45,7 @@ export const inductionsTables = {
       completedAt: instant(),
       expiresAt: text(),
       enteredByOffice: withDefault(flag(), 0),
-      /** A later approval outlasts it, so it no longer bears on the driver's standing. */
+      /** A later approval outlasts it, so it no longer bears on the driver's progress. */
       overtaken: withDefault(flag(), 0),
       alertDueAt: nullable(instant()),
       ...receiptColumns,

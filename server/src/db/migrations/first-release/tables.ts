@@ -2,7 +2,7 @@ import { accountsTables } from "./accounts";
 import { alertsTables } from "./alerts";
 import { auditTables } from "./audit";
 import { checklistsTables } from "./checklists";
-import { codesTables } from "./codes";
+import { readBackTables } from "./read-back";
 import { complianceTables } from "./compliance";
 import { deliveriesTables } from "./deliveries";
 import { fatigueTables } from "./fatigue";
@@ -22,7 +22,7 @@ export const firstReleaseTables = {
   ...alertsTables,
   ...auditTables,
   ...checklistsTables,
-  ...codesTables,
+  ...readBackTables,
   ...complianceTables,
   ...deliveriesTables,
   ...fatigueTables,

@@ -4,7 +4,7 @@ import { raiseAlert } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import type { Write } from "../http/context";
-import { jobTitle } from "../jobs/news";
+import { jobTitle } from "../jobs/alerts";
 import type { JobRow } from "../jobs/queries";
 import type { OfferRow } from "./offer-queries";
 

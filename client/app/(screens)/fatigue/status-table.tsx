@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import { describeLimit } from "@tjd/core/fatigue/explain";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactNode } from "react";
@@ -13,11 +13,11 @@ import { useWhen } from "@/hooks/use-when";
 import { t as shared } from "@/locales/en/fatigue";
 import { useText } from "@/locales/en/fatigue-office";
 
-export default function StandingsTable({
+export default function StatusTable({
   rows,
   empty,
 }: {
-  rows: DriverStanding[];
+  rows: FatigueStatus[];
   empty: string;
 }): ReactNode {
   const t = useText();
@@ -26,11 +26,11 @@ export default function StandingsTable({
   const { zone, ago } = useTimeText();
   const when = useWhen(zone, useNow(MINUTE));
 
-  function stateOf({ state, since }: DriverStanding): string {
+  function stateOf({ state, since }: FatigueStatus): string {
     const word = shared(`state.${state}`);
     return since ? t("list.stateSince", { state: word, time: when(Date.parse(since)) }) : word;
   }
-  function limitOf({ limit, nextStartAt }: DriverStanding): string {
+  function limitOf({ limit, nextStartAt }: FatigueStatus): string {
     const name = describeLimit(limit);
     return nextStartAt
       ? t("list.nextStart", { limit: name, time: when(Date.parse(nextStartAt)) })
@@ -48,7 +48,7 @@ export default function StandingsTable({
         { title: t("list.driver"), cell: (row) => row.driverName, weight: 3 },
         {
           title: t("list.timeLeft"),
-          cell: (row) => <TimeLeftPill standing={row} />,
+          cell: (row) => <TimeLeftPill fatigueStatus={row} />,
           weight: 3,
           corner: true,
         },

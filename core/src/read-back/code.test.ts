@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import {
-  CODE_PURPOSES,
+  READ_BACK_PURPOSES,
   codeFor,
   inThrees,
   parseReadBackCode,
@@ -9,7 +9,7 @@ import {
   purposeOfRequest,
   requestNumberFor,
   roundAfter,
-} from "./read-back";
+} from "./code";
 
 const KEY = "a1".repeat(32);
 const OTHER_KEY = "b2".repeat(32);
@@ -17,7 +17,7 @@ const request = { purpose: "load", subjectId: "check-1", round: 0 };
 
 test("a request number says what it is for, and survives being read aloud in threes", () => {
   const requests = fc.record({
-    purpose: fc.constantFrom(...CODE_PURPOSES),
+    purpose: fc.constantFrom(...READ_BACK_PURPOSES),
     subjectId: fc.uuid(),
     round: fc.nat(50),
   });

@@ -1,5 +1,5 @@
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
-import { t } from "@/locales/en/codes";
+import { t } from "@/locales/en/read-back";
 import IssueCode from "./issue-code";
 
 export const screens: ScreenDefinition[] = [

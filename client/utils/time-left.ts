@@ -1,4 +1,4 @@
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import type { GaugeLevel } from "@tjd/core/fatigue/gauge";
 import { formatDuration } from "@tjd/core/time/format";
 import type { Tone } from "@/constants/theme";
@@ -11,7 +11,7 @@ const LEVEL_TONE: Record<GaugeLevel, Tone> = {
   limit: "danger",
 };
 
-export type TimeLeft = Pick<DriverStanding, "level" | "workLeftMin" | "silent">;
+export type TimeLeft = Pick<FatigueStatus, "level" | "workLeftMin" | "silent">;
 
 /** A driver's time left in a few words. A silent phone is never shown as all clear. */
 export function describeTimeLeft({ level, workLeftMin, silent }: TimeLeft): {
@@ -21,7 +21,7 @@ export function describeTimeLeft({ level, workLeftMin, silent }: TimeLeft): {
   const time = formatDuration(workLeftMin);
   const tone = LEVEL_TONE[silent && level === "ok" ? "unknown" : level];
   if (level === "limit")
-    return { tone, label: silent ? t("standing.silentLimit") : t("level.limit") };
-  if (silent) return { tone, label: t("standing.silent", { time }) };
-  return { tone, label: t(level === "unknown" ? "standing.unknown" : "standing.left", { time }) };
+    return { tone, label: silent ? t("timeLeft.silentLimit") : t("level.limit") };
+  if (silent) return { tone, label: t("timeLeft.silent", { time }) };
+  return { tone, label: t(level === "unknown" ? "timeLeft.unknown" : "timeLeft.left", { time }) };
 }

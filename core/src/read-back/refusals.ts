@@ -1,6 +1,6 @@
 import type { RefusalEntries } from "../refusal-entry";
 
-export const codeRefusals = {
+export const readBackRefusals = {
   request_number_wrong: {
     status: 400,
     reason: "That is not this driver's request number. Ask them to read it again",

@@ -1,17 +1,22 @@
-import { CodeRequestFacts, CodeRequestQuery, IssuedCode, NewCode } from "@tjd/core/contracts/codes";
+import {
+  ReadBackRequestFacts,
+  ReadBackRequestQuery,
+  IssuedReadBackCode,
+  NewReadBackCode,
+} from "@tjd/core/contracts/read-back";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
 import { issueCode, readBackKeyOf, readRequest } from "./service";
 
-export const codes: Feature = {
+export const readBack: Feature = {
   routes: [
     route({
       method: "GET",
       url: "/code-requests",
       summary: "What a driver's request number asks for",
       access: ["decide"],
-      query: CodeRequestQuery,
-      answer: CodeRequestFacts,
+      query: ReadBackRequestQuery,
+      answer: ReadBackRequestFacts,
       handle: (read, { query }) => readRequest(read, query),
     }),
     writeRoute({
@@ -19,8 +24,8 @@ export const codes: Feature = {
       url: "/codes",
       summary: "Issue the read-back code for a driver's request number",
       access: ["decide"],
-      body: NewCode,
-      answer: IssuedCode,
+      body: NewReadBackCode,
+      answer: IssuedReadBackCode,
       handle: (write, { body }) => issueCode(write, body),
     }),
   ],

@@ -1,10 +1,10 @@
 import type { InductionGrid } from "@tjd/core/contracts/inductions";
 import { groupBy } from "@tjd/core/group-by";
-import { inductionStanding, isInducted, isRequiredOf } from "@tjd/core/inductions/standing";
+import { inductionProgress, isInducted, isRequiredOf } from "@tjd/core/inductions/progress";
 import type { CalendarDate } from "@tjd/core/time/calendar";
 import { holdersOf } from "../accounts/queries";
 import type { Read } from "../http/context";
-import { standingAttempts } from "./queries";
+import { attemptsThatCount } from "./queries";
 import { activeInductions } from "./template-queries";
 
 export async function inductionGrid(
@@ -13,7 +13,7 @@ export async function inductionGrid(
 ): Promise<InductionGrid> {
   const inductions = await activeInductions(db, caller.orgId);
   const attempts = groupBy(
-    await standingAttempts(db, caller.orgId),
+    await attemptsThatCount(db, caller.orgId),
     (attempt) => attempt.userId + attempt.inductionId,
   );
   const drivers = (await holdersOf(db, caller.orgId, "drive")).map(({ id, name }) => ({
@@ -21,7 +21,7 @@ export async function inductionGrid(
     name,
     cells: inductions.map((induction) =>
       isRequiredOf(induction, id)
-        ? inductionStanding(
+        ? inductionProgress(
             induction.redoBeforeVersion,
             attempts.get(id + induction.id) ?? [],
             date,

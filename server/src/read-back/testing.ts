@@ -1,12 +1,12 @@
-import { requestNumberFor, type CodePurpose } from "@tjd/core/codes/read-back";
-import type { IssuedCode, ReadBackProof } from "@tjd/core/contracts/codes";
+import { requestNumberFor, type ReadBackPurpose } from "@tjd/core/read-back/code";
+import type { IssuedReadBackCode, ReadBackProof } from "@tjd/core/contracts/read-back";
 import type { OwnWork } from "@tjd/core/contracts/workset";
 import type { Person } from "../testing/person";
 
 /** The number that the driver's device shows for a first request. */
 export async function requestNumberOf(
   driver: Person,
-  purpose: CodePurpose,
+  purpose: ReadBackPurpose,
   subjectId: string,
 ): Promise<string> {
   const { readBackKey } = await driver.get<OwnWork>("/me/workset");
@@ -17,11 +17,11 @@ export async function requestNumberOf(
 export async function readBack(
   approver: Person,
   driver: Person,
-  purpose: CodePurpose,
+  purpose: ReadBackPurpose,
   subjectId: string,
 ): Promise<ReadBackProof> {
   const requestNumber = await requestNumberOf(driver, purpose, subjectId);
-  const { code } = await approver.post<IssuedCode>("/codes", {
+  const { code } = await approver.post<IssuedReadBackCode>("/codes", {
     driverId: driver.id,
     requestNumber,
     note: "Described by phone",

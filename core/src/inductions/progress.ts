@@ -25,7 +25,7 @@ export interface Attempt {
   expiresAt: CalendarDate;
 }
 
-export interface Standing {
+export interface InductionProgress {
   validity: Validity;
   expiresAt: CalendarDate | null;
   /** The latest attempt, unless it is the approved one. */
@@ -38,12 +38,12 @@ export function recordStatus({ stage, expiresAt }: Attempt, today: CalendarDate)
   return stage === "pending" || stage === "marking" ? "pending" : "rejected";
 }
 
-/** One driver's standing in one induction, from their attempts, oldest first. A renewal never shortens an approval. */
-export function inductionStanding(
+/** One driver's progress in one induction, from their attempts, oldest first. A renewal never shortens an approval. */
+export function inductionProgress(
   redoBeforeVersion: number,
   attempts: readonly Attempt[],
   today: CalendarDate,
-): Standing {
+): InductionProgress {
   let expiresAt: CalendarDate | null = null;
   let wasApproved = false;
   for (const attempt of attempts) {
@@ -60,7 +60,7 @@ export function inductionStanding(
   };
 }
 
-export function isInducted({ validity }: Standing): boolean {
+export function isInducted({ validity }: InductionProgress): boolean {
   return validity === "current" || validity === "due";
 }
 

@@ -1,6 +1,6 @@
 import type { LoadDecision } from "@tjd/core/contracts/loads";
 import {
-  standingAfter,
+  jobStateAfter,
   type ApprovalRoute,
   type CheckState,
   type DecisionOutcome,
@@ -84,7 +84,7 @@ export async function endWait(
  * The only way that a job's load becomes approved, rejected or void. The job is locked, and
  * `check` is its latest. `move` adds to the job's event, when the job moves.
  */
-export async function settleCheck(
+export async function applyDecision(
   write: Write,
   job: JobRow,
   check: Check,
@@ -102,7 +102,7 @@ export async function settleCheck(
       "A fresh check was approved",
     );
 
-  const { status, loadApproval } = standingAfter(job.status, outcome);
+  const { status, loadApproval } = jobStateAfter(job.status, outcome);
   const staysPut = status === job.status && move.kind === undefined;
   if (staysPut)
     return { job: await setLoadApproval(write, job.id, loadApproval), decision: recorded };

@@ -1,4 +1,4 @@
-import type { DriverStanding } from "@tjd/core/contracts/fatigue";
+import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
 import { nextStart, readGauge } from "@tjd/core/fatigue/gauge";
 import type { LimitsVersion } from "@tjd/core/fatigue/record";
 import { iso } from "@tjd/core/time/iso";
@@ -14,11 +14,11 @@ export function isSilent({ lastContactAt }: FatigueDriver, now: number): boolean
   return now - (lastContactAt ?? 0) > SILENT_AFTER;
 }
 
-export function standingOf(
+export function fatigueStatusOf(
   driver: FatigueDriver,
   company: LimitsVersion[],
   now: number,
-): DriverStanding {
+): FatigueStatus {
   const record = recentRecordOf(driver, company);
   const gauge = readGauge(record, now);
   return {
@@ -34,12 +34,12 @@ export function standingOf(
 }
 
 /** Every driver's time left, in two queries: those on duty first, and least time first. */
-export async function standingsOf({ db, caller, now }: Read): Promise<DriverStanding[]> {
+export async function fatigueStatusesOf({ db, caller, now }: Read): Promise<FatigueStatus[]> {
   const company = await companyLimitsOf(db, caller.orgId);
   const users = await fatigueDrivers(db, { orgId: caller.orgId });
   return users
     .filter(({ drives }) => drives)
-    .map((driver) => standingOf(driver, company, now))
+    .map((driver) => fatigueStatusOf(driver, company, now))
     .sort(
       (a, b) =>
         Number(a.state === "off") - Number(b.state === "off") || a.workLeftMin - b.workLeftMin,

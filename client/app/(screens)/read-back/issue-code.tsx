@@ -1,6 +1,10 @@
-import { parseRequestNumber } from "@tjd/core/codes/read-back";
+import { parseRequestNumber } from "@tjd/core/read-back/code";
 import type { User } from "@tjd/core/contracts/accounts";
-import type { CodeRequestFacts, IssuedCode, NewCode } from "@tjd/core/contracts/codes";
+import type {
+  ReadBackRequestFacts,
+  IssuedReadBackCode,
+  NewReadBackCode,
+} from "@tjd/core/contracts/read-back";
 import type { Page } from "@tjd/core/contracts/common";
 import { parseReason } from "@tjd/core/fields/text";
 import type { ReactNode } from "react";
@@ -20,15 +24,15 @@ import { api } from "@/config/api";
 import { useServerData } from "@/hooks/use-server-data";
 import { useServerWrite } from "@/hooks/use-server-write";
 import { useTimeText } from "@/hooks/use-time-text";
-import { useText } from "@/locales/en/codes";
+import { useText } from "@/locales/en/read-back";
 import { namedOption } from "@/utils/options";
 
 /** Says what the request is for as soon as its last digit is typed, while the driver is on the line. */
-function RequestPurpose({ control }: { control: Control<NewCode> }): ReactNode {
+function RequestPurpose({ control }: { control: Control<NewReadBackCode> }): ReactNode {
   const t = useText();
   const [driverId, requestNumber] = useWatch({ control, name: ["driverId", "requestNumber"] });
   const isWhole = Boolean(driverId) && parseRequestNumber(requestNumber ?? "").ok;
-  const { data, error } = useServerData<CodeRequestFacts>(isWhole ? "/code-requests" : null, {
+  const { data, error } = useServerData<ReadBackRequestFacts>(isWhole ? "/code-requests" : null, {
     params: { driverId, requestNumber },
   });
   if (!isWhole) return null;
@@ -45,8 +49,10 @@ export default function IssueCode(): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
   const drivers = useServerData<Page<User>>("/users", { params: { role: "driver", active: true } });
-  const { control, handleSubmit, reset } = useForm<NewCode>();
-  const issue = useServerWrite((request: NewCode) => api.post<IssuedCode>("/codes", request));
+  const { control, handleSubmit, reset } = useForm<NewReadBackCode>();
+  const issue = useServerWrite((request: NewReadBackCode) =>
+    api.post<IssuedReadBackCode>("/codes", request),
+  );
 
   if (issue.data) {
     const { code, issuedByName, issuedAt } = issue.data;

@@ -2,14 +2,14 @@ import {
   codeFor,
   purposeOfRequest,
   requestNumberFor,
-  type CodePurpose,
-} from "@tjd/core/codes/read-back";
+  type ReadBackPurpose,
+} from "@tjd/core/read-back/code";
 import type {
-  CodeRequestFacts,
-  IssuedCode,
-  NewCode,
+  ReadBackRequestFacts,
+  IssuedReadBackCode,
+  NewReadBackCode,
   ReadBackProof,
-} from "@tjd/core/contracts/codes";
+} from "@tjd/core/contracts/read-back";
 import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { iso } from "@tjd/core/time/iso";
 import { createHmac } from "node:crypto";
@@ -24,7 +24,7 @@ interface Redemption {
   driverId: string;
   subjectId: string;
   /** The code must have been asked for as one of these. */
-  purposes: readonly CodePurpose[];
+  purposes: readonly ReadBackPurpose[];
   proof: ReadBackProof;
 }
 
@@ -32,7 +32,7 @@ interface RedeemedCode {
   issuedBy: string;
   issuedByName: string;
   note: string;
-  purpose: CodePurpose;
+  purpose: ReadBackPurpose;
 }
 
 export function readBackKeyOf({ secret }: Env, driverId: string): string {
@@ -41,15 +41,18 @@ export function readBackKeyOf({ secret }: Env, driverId: string): string {
 
 export async function readRequest(
   read: Read,
-  { driverId, requestNumber }: Omit<NewCode, "note">,
-): Promise<CodeRequestFacts | Refusal> {
+  { driverId, requestNumber }: Omit<NewReadBackCode, "note">,
+): Promise<ReadBackRequestFacts | Refusal> {
   if (!(await findUser(read.db, read.caller.orgId, driverId))) return refuse("not_found", "Driver");
   const purpose = purposeOfRequest(readBackKeyOf(read.env, driverId), requestNumber);
   return purpose ? { purpose } : atField("requestNumber", refuse("request_number_wrong"));
 }
 
 /** Asking again for an unused request gives the same code, in the first approver's name. */
-export async function issueCode(write: Write, request: NewCode): Promise<IssuedCode | Refusal> {
+export async function issueCode(
+  write: Write,
+  request: NewReadBackCode,
+): Promise<IssuedReadBackCode | Refusal> {
   const { db, env, caller, now } = write;
   const { driverId, requestNumber } = request;
   const facts = await readRequest(write, request);

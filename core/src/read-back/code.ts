@@ -11,8 +11,8 @@ import { clean, problem, type Parser } from "../fields/parsed";
  */
 
 /** The first digit of a request number, which tells the approver what they are agreeing to. */
-export const CODE_PURPOSES = ["load", "load_with_failures", "shift"] as const;
-export type CodePurpose = (typeof CODE_PURPOSES)[number];
+export const READ_BACK_PURPOSES = ["load", "load_with_failures", "shift"] as const;
+export type ReadBackPurpose = (typeof READ_BACK_PURPOSES)[number];
 
 const CODE_DIGITS = 6;
 const TRIES_PER_REQUEST = 5;
@@ -21,7 +21,7 @@ const CHECK_DIGITS = 2;
 const REQUEST_DIGITS = 1 + SUBJECT_DIGITS + CHECK_DIGITS;
 
 interface CodeRequest {
-  purpose: CodePurpose;
+  purpose: ReadBackPurpose;
   /** The load check or shift that the code is for. */
   subjectId: string;
   /** Counts from 0; each run of wrong tries starts a new request. */
@@ -39,15 +39,15 @@ const checkDigits = (key: string, body: string): string =>
 
 export function requestNumberFor(key: string, { purpose, subjectId, round }: CodeRequest): string {
   const subject = keyedDigits(key, `request:${subjectId}:${round}`, SUBJECT_DIGITS);
-  const body = `${CODE_PURPOSES.indexOf(purpose) + 1}${subject}`;
+  const body = `${READ_BACK_PURPOSES.indexOf(purpose) + 1}${subject}`;
   return body + checkDigits(key, body);
 }
 
 /** What a request number asks for, or null when it was misheard or is another driver's. */
-export function purposeOfRequest(key: string, requestNumber: string): CodePurpose | null {
+export function purposeOfRequest(key: string, requestNumber: string): ReadBackPurpose | null {
   const body = requestNumber.slice(0, -CHECK_DIGITS);
   if (requestNumber !== body + checkDigits(key, body)) return null;
-  return CODE_PURPOSES[Number(body[0]) - 1] ?? null;
+  return READ_BACK_PURPOSES[Number(body[0]) - 1] ?? null;
 }
 
 export function codeFor(key: string, requestNumber: string): string {

@@ -29,7 +29,7 @@ export async function tellBothFirms(work: Work, job: JobRow, alert: JobAlert): P
   await tellOwner(work, job, alert);
 }
 
-export async function settleAlerts(
+export async function resolveJobAlerts(
   work: Work,
   job: JobRow,
   kinds: AlertKind[],

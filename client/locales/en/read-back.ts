@@ -1,6 +1,6 @@
 import { defineText } from "@/config/i18n";
 
-export const { useText, t } = defineText("codes", {
+export const { useText, t } = defineText("readBack", {
   sheet: {
     title: "Read-back code",
     read: "Phone or radio the office. Give your name and this request number.",

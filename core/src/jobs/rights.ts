@@ -15,8 +15,8 @@ interface Person extends RoleHolder {
   orgId: string;
 }
 
-/** What one person is to one job. Every right over a job follows from this. */
-export interface Standing {
+/** What one person may do with one job. */
+export interface JobRights {
   drives: boolean;
   /** Held the job once, so their evidence is still kept. */
   drove: boolean;
@@ -29,7 +29,7 @@ export interface Standing {
 }
 
 /** The job's driver, who holds no office role. */
-export const DRIVER_STANDING: Standing = {
+export const DRIVER_RIGHTS: JobRights = {
   drives: true,
   drove: false,
   watches: false,
@@ -37,7 +37,7 @@ export const DRIVER_STANDING: Standing = {
   dispatchesForAssignee: false,
 };
 
-export function standingOn(job: JobParties, person: Person, everHeld = false): Standing {
+export function rightsOver(job: JobParties, person: Person, everHeld = false): JobRights {
   const isOwner = job.ownerOrgId === person.orgId;
   const isAssignee = job.assigneeOrgId === person.orgId;
   const drives = job.driverId === person.id && job.status !== "draft" && can(person, "drive");
@@ -50,8 +50,8 @@ export function standingOn(job: JobParties, person: Person, everHeld = false): S
   };
 }
 
-export function maySee(standing: Standing): boolean {
-  return standing.drives || standing.watches;
+export function maySee(rights: JobRights): boolean {
+  return rights.drives || rights.watches;
 }
 
 /**
@@ -71,18 +71,18 @@ export function settlerOf(proof: { orgId: string }, job: JobParties): string {
   return proof.orgId === job.assigneeOrgId ? job.assigneeOrgId : job.ownerOrgId;
 }
 
-export function checkOwner(standing: Standing): Refusal | null {
-  if (standing.dispatchesForOwner) return null;
-  return refuse(standing.dispatchesForAssignee ? "job_owner_only" : "not_allowed");
+export function checkOwner(rights: JobRights): Refusal | null {
+  if (rights.dispatchesForOwner) return null;
+  return refuse(rights.dispatchesForAssignee ? "job_owner_only" : "not_allowed");
 }
 
-export function checkAssignee(standing: Standing): Refusal | null {
-  if (standing.dispatchesForAssignee) return null;
-  return refuse(standing.dispatchesForOwner ? "job_assignee_only" : "not_allowed");
+export function checkAssignee(rights: JobRights): Refusal | null {
+  if (rights.dispatchesForAssignee) return null;
+  return refuse(rights.dispatchesForOwner ? "job_assignee_only" : "not_allowed");
 }
 
 /** The driver works a job, or the carrier's dispatcher enters the work for them. */
-export function checkCarrier(standing: Standing): Refusal | null {
-  if (standing.drives || standing.dispatchesForAssignee) return null;
-  return standing.drove ? refuse("job_reassigned") : checkAssignee(standing);
+export function checkCarrier(rights: JobRights): Refusal | null {
+  if (rights.drives || rights.dispatchesForAssignee) return null;
+  return rights.drove ? refuse("job_reassigned") : checkAssignee(rights);
 }

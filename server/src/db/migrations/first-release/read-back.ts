@@ -1,7 +1,7 @@
-import type { CodePurpose } from "@tjd/core/codes/read-back";
+import type { ReadBackPurpose } from "@tjd/core/read-back/code";
 import { instant, nullable, ref, table, text } from "../../table";
 
-export const codesTables = {
+export const readBackTables = {
   /** The code itself is not stored, as it follows from the driver's key and the request number. */
   issuedCodes: table(
     {
@@ -9,7 +9,7 @@ export const codesTables = {
       orgId: ref("organisations"),
       driverId: ref("users"),
       requestNumber: text(),
-      purpose: text<CodePurpose>(),
+      purpose: text<ReadBackPurpose>(),
       issuedBy: ref("users"),
       note: text(),
       issuedAt: instant(),

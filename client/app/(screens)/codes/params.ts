@@ -1,3 +1,0 @@
-export type CodesParams = {
-  IssueCode: undefined;
-};

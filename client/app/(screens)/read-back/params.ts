@@ -1,0 +1,3 @@
+export type ReadBackParams = {
+  IssueCode: undefined;
+};
