@@ -2,36 +2,10 @@ import expo from "eslint-config-expo/flat.js";
 import prettier from "eslint-config-prettier";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
-
-const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
-const TESTS = [...TEST_FILES, "**/testing/**", "**/testing.ts"];
-
-const banned = (message, ...group) => ({ group, message });
-const restrictImports = (...patterns) => ({
-  "no-restricted-imports": ["error", { patterns }],
-});
-
-const CLIENT_IMPORTS = [
-  banned("The app and the server share only core.", "@tjd/server/*"),
-  {
-    ...banned("Import only types: zod stays out of the app.", "zod", "@tjd/core/contracts/*"),
-    allowTypeImports: true,
-  },
-  {
-    regex: "^(date-fns|@expo/vector-icons|@expo-google-fonts/inter)$",
-    message: "Import by path: the barrel ships everything.",
-  },
-];
-const SCREENS = {
-  ...banned("Screens import their parts, never the reverse.", "@/app/*"),
-  allowTypeImports: true,
-};
-const VIEWS = banned(
-  "Stores and devices draw nothing.",
-  "@/components/*",
-  "!@/components/Toast",
-  "!@/components/Confirm",
-);
+import client from "./scripts/lint/client.js";
+import core from "./scripts/lint/core.js";
+import server from "./scripts/lint/server.js";
+import { TEST_FILES } from "./scripts/lint/tests.js";
 
 // The import plugin serialises a file's globals at each step of its search for cycles, and Expo
 // lists over a thousand. TypeScript knows its own.
@@ -100,70 +74,7 @@ export default defineConfig([
       "expo/no-env-var-destructuring": "off",
     },
   },
-  {
-    files: ["core/**"],
-    ignores: TESTS,
-    rules: {
-      ...restrictImports(
-        banned("Core is pure: no I/O and no React.", "node:*", "react*", "expo*", "@tjd/*", "@/*"),
-      ),
-      "no-restricted-globals": [
-        "error",
-        { name: "Intl", message: "Use core/time: a phone's Intl is unreliable." },
-      ],
-      "no-restricted-properties": [
-        "error",
-        { object: "Date", property: "now", message: "Take `now` as an argument." },
-      ],
-    },
-  },
-  {
-    files: ["server/**"],
-    rules: restrictImports(banned("The app and the server share only core.", "@/*", "**/client/*")),
-  },
-  {
-    files: ["server/**"],
-    ignores: [...TESTS, "**/*queries.ts", "**/queries/**", "server/src/db/**"],
-    rules: {
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector:
-            "MemberExpression[property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/]",
-          message: "Only a queries file holds SQL.",
-        },
-      ],
-    },
-  },
-  {
-    files: ["client/**"],
-    ignores: TESTS,
-    rules: { ...restrictImports(...CLIENT_IMPORTS), "no-console": "error" },
-  },
-  { files: ["client/stores/engine.ts"], rules: { "no-console": "off" } },
-  {
-    files: ["client/{components,hooks,utils}/**"],
-    ignores: TESTS,
-    rules: restrictImports(...CLIENT_IMPORTS, SCREENS),
-  },
-  {
-    files: ["client/{stores,device}/**"],
-    ignores: TESTS,
-    rules: restrictImports(...CLIENT_IMPORTS, SCREENS, VIEWS),
-  },
-  {
-    files: ["client/sync/**"],
-    ignores: TESTS,
-    rules: restrictImports(...CLIENT_IMPORTS, SCREENS, VIEWS, {
-      ...banned(
-        "The engine is given its storage, clock and transport.",
-        "react*",
-        "expo*",
-        "@/stores/*",
-        "@/device/*",
-        "@/hooks/*",
-      ),
-      allowTypeImports: true,
-    }),
-  },
+  core,
+  server,
+  client,
 ]);
