@@ -2,7 +2,19 @@ import { z } from "zod";
 import { ROLES } from "../access/roles";
 import { parseAbn, parseCode, parseEmail, parsePassword, parsePhone } from "../fields/identifiers";
 import { LIMITS } from "../limits";
-import { Id, IsoTime, Name, PageQuery, TimeZone, Version, parsedBy } from "./common";
+import {
+  Done,
+  Id,
+  IdParams,
+  IsoTime,
+  Name,
+  pageOf,
+  PageQuery,
+  parsedBy,
+  TimeZone,
+  Version,
+} from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Role = z.enum(ROLES);
 const Email = parsedBy(parseEmail);
@@ -142,3 +154,122 @@ export const accountsOwnWork = {
   soleDecider: z.boolean(),
 };
 export const accountsFirm = { organisation: Organisation };
+
+export const accountsApi = {
+  config: {
+    method: "GET",
+    path: "/config",
+    summary: "What the app needs before anyone signs in",
+    answer: PublicConfig,
+  },
+  register: {
+    method: "POST",
+    path: "/auth/register",
+    summary: "Create an organisation and its first admin",
+    body: RegisterRequest,
+    answer: Session,
+  },
+  login: {
+    method: "POST",
+    path: "/auth/login",
+    summary: "Sign in",
+    body: LoginRequest,
+    answer: Session,
+  },
+  acceptInvite: {
+    method: "POST",
+    path: "/auth/accept-invite",
+    summary: "Set a password with an invite or reset code, and sign in",
+    body: AcceptInviteRequest,
+    answer: Session,
+  },
+  refresh: {
+    method: "POST",
+    path: "/auth/refresh",
+    summary: "Get new tokens with a refresh token, or with the browser's cookie",
+    body: RefreshRequest,
+    answer: Session,
+  },
+  logout: {
+    method: "POST",
+    path: "/auth/logout",
+    summary: "End the sign-in that a refresh token or the cookie belongs to",
+    body: RefreshRequest,
+    answer: Done,
+  },
+  changePassword: {
+    method: "POST",
+    path: "/me/password",
+    summary: "Change one's password, which ends every other sign-in",
+    body: PasswordChange,
+    answer: Session,
+  },
+  getOrganisation: {
+    method: "GET",
+    path: "/organisation",
+    summary: "The caller's organisation",
+    answer: Organisation,
+  },
+  editOrganisation: {
+    method: "PATCH",
+    path: "/organisation",
+    summary: "Change the organisation's settings",
+    body: OrganisationPatch,
+    answer: Organisation,
+  },
+  createSignUpLink: {
+    method: "POST",
+    path: "/sign-up-links",
+    summary: "Make a single-use code with which another firm can sign up",
+    answer: SignUpLink,
+  },
+  getProfile: {
+    method: "GET",
+    path: "/me",
+    summary: "The caller",
+    answer: User,
+  },
+  editProfile: {
+    method: "PATCH",
+    path: "/me",
+    summary: "Change one's name or phone number",
+    body: ProfilePatch,
+    answer: User,
+  },
+  listUsers: {
+    method: "GET",
+    path: "/users",
+    summary: "The organisation's people, by name",
+    query: UserQuery,
+    answer: pageOf(User),
+  },
+  getUser: {
+    method: "GET",
+    path: "/users/:id",
+    summary: "One person",
+    params: IdParams,
+    answer: User,
+  },
+  inviteUser: {
+    method: "POST",
+    path: "/users",
+    summary: "Invite a person. A repeat with the same id gives a fresh code",
+    body: NewUser,
+    answer: InvitedUser,
+  },
+  editUser: {
+    method: "PATCH",
+    path: "/users/:id",
+    summary: "Change a person's details or roles, or deactivate them",
+    params: IdParams,
+    body: UserPatch,
+    answer: User,
+  },
+  reissueInvite: {
+    method: "POST",
+    path: "/users/:id/invite",
+    summary: "Make a new invite (7 days) or password reset (24 hours)",
+    params: IdParams,
+    answer: Invite,
+  },
+} as const satisfies Endpoints;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { ALERT_KINDS } from "../alerts/kinds";
-import { Id, IsoTime, PageQuery, Scalar } from "./common";
+import { Id, IdParams, IsoTime, pageOf, PageQuery, Scalar } from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Kind = z.enum(ALERT_KINDS);
 
@@ -46,3 +47,27 @@ export const AlertQuery = PageQuery.extend({
 });
 
 export const alertsOwnWork = { alerts: z.array(Alert) };
+
+export const alertsApi = {
+  list: {
+    method: "GET",
+    path: "/alerts",
+    summary: "The alert feed, newest first: the office's, or a driver's own",
+    query: AlertQuery,
+    answer: pageOf(Alert),
+  },
+  get: {
+    method: "GET",
+    path: "/alerts/:id",
+    summary: "One of the office's alerts",
+    params: IdParams,
+    answer: Alert,
+  },
+  acknowledge: {
+    method: "PATCH",
+    path: "/alerts/:id",
+    summary: "Acknowledge an alert, which does not clear its cause",
+    params: IdParams,
+    answer: Alert,
+  },
+} as const satisfies Endpoints;

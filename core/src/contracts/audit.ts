@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { Id, IsoTime, Line, PageQuery, receiptFields } from "./common";
+import { Id, IsoTime, Line, pageOf, PageQuery, receiptFields } from "./common";
+import type { Endpoints } from "./endpoint";
 
 export const AuditEntry = z.object({
   id: z.string(),
@@ -43,3 +44,20 @@ export const RefusedRecordQuery = PageQuery.extend({
   shiftId: Id.optional(),
   userId: Id.optional(),
 });
+
+export const auditApi = {
+  listEntries: {
+    method: "GET",
+    path: "/audit-entries",
+    summary: "The audit log, newest first",
+    query: AuditQuery,
+    answer: pageOf(AuditEntry),
+  },
+  listRefusedRecords: {
+    method: "GET",
+    path: "/refused-records",
+    summary: "Drivers' records that were refused: recorded, not applied",
+    query: RefusedRecordQuery,
+    answer: pageOf(RefusedRecord),
+  },
+} as const satisfies Endpoints;

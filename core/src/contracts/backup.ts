@@ -1,5 +1,15 @@
 import { z } from "zod";
 import { IsoTime } from "./common";
+import type { Endpoints } from "./endpoint";
 
 export const BackupStatus = z.object({ lastBackupAt: IsoTime.nullable() });
 export type BackupStatus = z.infer<typeof BackupStatus>;
+
+export const backupApi = {
+  status: {
+    method: "GET",
+    path: "/backup-status",
+    summary: "When the server was last backed up",
+    answer: BackupStatus,
+  },
+} as const satisfies Endpoints;

@@ -3,7 +3,8 @@ import { ANSWER_RESULTS, questionKey } from "../checklists/answers";
 import { CHECKLIST_KINDS, ITEM_SUBJECTS } from "../checklists/template";
 import { LIMITS } from "../limits";
 import { MAX_TRAILERS } from "../shifts/states";
-import { Id, Instant, IsoTime, Name, Note, PageQuery, Version } from "./common";
+import { Id, IdParams, Instant, IsoTime, Name, Note, pageOf, PageQuery, Version } from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Kind = z.enum(CHECKLIST_KINDS);
 const About = z.enum(ITEM_SUBJECTS);
@@ -122,3 +123,56 @@ export const ResponseQuery = PageQuery.extend({ jobId: Id.optional(), shiftId: I
 
 /** The newest version of each kind that the firm has published. Read with `currentChecklist`. */
 export const checklistsFirm = { checklistTemplates: z.array(Checklist) };
+
+export const checklistsApi = {
+  listTemplates: {
+    method: "GET",
+    path: "/checklist-templates",
+    summary: "Every published version, newest first. With none, the built-in checklist applies",
+    query: ChecklistTemplateQuery,
+    answer: pageOf(ChecklistTemplate),
+  },
+  currentTemplate: {
+    method: "GET",
+    path: "/checklist-templates/current",
+    summary: "The checklist of one kind that drivers answer now, which may be the built-in one",
+    query: CurrentChecklistQuery,
+    answer: Checklist,
+  },
+  getTemplate: {
+    method: "GET",
+    path: "/checklist-templates/:id",
+    summary: "A checklist's newest version",
+    params: IdParams,
+    answer: ChecklistTemplate,
+  },
+  publishTemplate: {
+    method: "POST",
+    path: "/checklist-templates",
+    summary: "Publish the shift or load checklist, as its next version",
+    body: NewChecklistTemplate,
+    answer: ChecklistTemplate,
+  },
+  editTemplate: {
+    method: "PATCH",
+    path: "/checklist-templates/:id",
+    summary: "Publish new items as this checklist's next version",
+    params: IdParams,
+    body: ChecklistTemplatePatch,
+    answer: ChecklistTemplate,
+  },
+  listResponses: {
+    method: "GET",
+    path: "/checklist-responses",
+    summary: "One job's or shift's responses in order, or the firm's or driver's, newest first",
+    query: ResponseQuery,
+    answer: pageOf(ChecklistResponse),
+  },
+  getResponse: {
+    method: "GET",
+    path: "/checklist-responses/:id",
+    summary: "One of the firm's responses, or of a driver's own",
+    params: IdParams,
+    answer: ChecklistResponse,
+  },
+} as const satisfies Endpoints;

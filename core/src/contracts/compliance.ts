@@ -7,7 +7,19 @@ import {
   SUBJECT_TYPES,
 } from "../compliance/kinds";
 import { LIMITS } from "../limits";
-import { DateInput, Id, Instant, IsoDate, Line, Note, PageQuery, Version } from "./common";
+import {
+  DateInput,
+  Id,
+  IdParams,
+  Instant,
+  IsoDate,
+  Line,
+  Note,
+  pageOf,
+  PageQuery,
+  Version,
+} from "./common";
+import type { Endpoints } from "./endpoint";
 import { LicenceClass, OdometerKm } from "./vehicles";
 
 const Kind = z.enum(DOCUMENT_KINDS);
@@ -91,3 +103,50 @@ export const ComplianceItemQuery = PageQuery.extend({
 
 /** The driver's own documents, with their renewals and any deleted licence that still blocks. */
 export const complianceOwnWork = { documents: z.array(HeldDocument) };
+
+export const complianceApi = {
+  list: {
+    method: "GET",
+    path: "/compliance-items",
+    summary: "The register, soonest expiry first; for a driver, their own items",
+    query: ComplianceItemQuery,
+    answer: pageOf(ComplianceItem),
+  },
+  get: {
+    method: "GET",
+    path: "/compliance-items/:id",
+    summary: "One register item",
+    params: IdParams,
+    answer: ComplianceItem,
+  },
+  create: {
+    method: "POST",
+    path: "/compliance-items",
+    summary: "Add a register item, or submit one's own licence for review",
+    body: NewComplianceItem,
+    answer: ComplianceItem,
+  },
+  edit: {
+    method: "PATCH",
+    path: "/compliance-items/:id",
+    summary: "Edit a register item; the audit log keeps its earlier values",
+    params: IdParams,
+    body: ComplianceItemPatch,
+    answer: ComplianceItem,
+  },
+  archive: {
+    method: "DELETE",
+    path: "/compliance-items/:id",
+    summary: "Take an item off the register, archiving it with a reason",
+    params: IdParams,
+    body: Archiving,
+    answer: ComplianceItem,
+  },
+  decideRenewal: {
+    method: "POST",
+    path: "/renewal-decisions",
+    summary: "Accept or reject a driver's licence renewal",
+    body: RenewalDecision,
+    answer: ComplianceItem,
+  },
+} as const satisfies Endpoints;

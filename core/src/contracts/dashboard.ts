@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { JOB_STATUSES } from "../jobs/states";
+import type { Endpoints } from "./endpoint";
 
 export const Dashboard = z.object({
   /** Every unfinished job, and those delivered or cancelled today. */
@@ -13,3 +14,12 @@ export const Dashboard = z.object({
   }),
 });
 export type Dashboard = z.infer<typeof Dashboard>;
+
+export const dashboardApi = {
+  summary: {
+    method: "GET",
+    path: "/dashboard",
+    summary: "Job counts by status, and what the organisation has set up so far",
+    answer: Dashboard,
+  },
+} as const satisfies Endpoints;

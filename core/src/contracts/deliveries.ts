@@ -5,16 +5,20 @@ import { ITEM_COUNT } from "../jobs/fields";
 import { LIMITS } from "../limits";
 import {
   Id,
+  IdParams,
   Instant,
   IsoTime,
   Name,
   Note,
   numberWithin,
+  pageOf,
   positionFields,
   Reason,
   receiptFields,
   recordedPosition,
 } from "./common";
+import type { Endpoints } from "./endpoint";
+import { JobRecordsQuery } from "./jobs";
 
 const captureFields = {
   id: Id.optional(),
@@ -99,3 +103,57 @@ export type NewProofNote = z.input<typeof NewProofNote>;
 
 export const Settlement = z.object({ accept: z.boolean(), reason: Reason });
 export type Settlement = z.input<typeof Settlement>;
+
+export const deliveriesApi = {
+  submitProof: {
+    method: "POST",
+    path: "/proofs-of-delivery",
+    summary: "Complete a job. A proof that is refused with a 409 is kept as a conflict",
+    body: NewProof,
+    answer: Proof,
+  },
+  listProofs: {
+    method: "GET",
+    path: "/proofs-of-delivery",
+    summary: "One job's proofs of delivery, or those that the firm recorded, newest first",
+    query: JobRecordsQuery,
+    answer: pageOf(Proof),
+  },
+  getProof: {
+    method: "GET",
+    path: "/proofs-of-delivery/:id",
+    summary: "One proof of delivery",
+    params: IdParams,
+    answer: Proof,
+  },
+  addNote: {
+    method: "POST",
+    path: "/proofs-of-delivery/:id/notes",
+    summary: "Correct a proof of delivery by adding a note",
+    params: IdParams,
+    body: NewProofNote,
+    answer: Proof,
+  },
+  settleConflict: {
+    method: "POST",
+    path: "/proofs-of-delivery/:id/settlement",
+    summary: "Settle a conflict: accept the job as delivered, or keep it as it is",
+    params: IdParams,
+    body: Settlement,
+    answer: Proof,
+  },
+  reportFailure: {
+    method: "POST",
+    path: "/failed-deliveries",
+    summary: "Record that a job could not be delivered",
+    body: NewFailedDelivery,
+    answer: FailedDelivery,
+  },
+  listFailures: {
+    method: "GET",
+    path: "/failed-deliveries",
+    summary: "One job's failed deliveries, or those that the firm recorded, newest first",
+    query: JobRecordsQuery,
+    answer: pageOf(FailedDelivery),
+  },
+} as const satisfies Endpoints;

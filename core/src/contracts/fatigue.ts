@@ -8,15 +8,18 @@ import { ENTRY_KINDS, ENTRY_SOURCES } from "../fatigue/timeline";
 import { ZONES } from "../time/zones";
 import {
   Id,
+  IdParams,
   Instant,
   IsoTime,
   Note,
   numberWithin,
+  pageOf,
   PageQuery,
   Reason,
   receiptFields,
   TimeZone,
 } from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Kind = z.enum(ENTRY_KINDS);
 const Rule = z.enum(RULE_IDS);
@@ -222,3 +225,83 @@ export const RosterResult = z.object({
   workLeftMin: z.number(),
 });
 export type RosterResult = z.infer<typeof RosterResult>;
+
+export const fatigueApi = {
+  recordEntry: {
+    method: "POST",
+    path: "/work-rest-entries",
+    summary: "Switch between work and rest or, with endAt, record a past span",
+    body: NewWorkRestEntry,
+    answer: WorkRestEntry,
+  },
+  declareRest: {
+    method: "POST",
+    path: "/rest-declarations",
+    summary: "Confirm that time outside shifts was rest, apart from the work listed",
+    body: NewDeclaration,
+    answer: WorkRestEntry,
+  },
+  amend: {
+    method: "POST",
+    path: "/work-rest-amendments",
+    summary: "Amend work and rest with a reason, keeping the original",
+    body: NewAmendment,
+    answer: WorkRestEntry,
+  },
+  listEntries: {
+    method: "GET",
+    path: "/work-rest-entries",
+    summary: "Work and rest entries, latest first: the firm's, or a driver's own",
+    query: WorkRestQuery,
+    answer: pageOf(WorkRestEntry),
+  },
+  checkRoster: {
+    method: "POST",
+    path: "/fatigue/check",
+    summary: "Count any roster, storing nothing",
+    body: RosterCheck,
+    answer: RosterResult,
+  },
+  listDrivers: {
+    method: "GET",
+    path: "/fatigue/drivers",
+    summary: "Every driver's time left, in one page",
+    answer: pageOf(FatigueStatus),
+  },
+  getDriver: {
+    method: "GET",
+    path: "/fatigue/drivers/:id",
+    summary: "A driver's work, rest and breaches over 35 days",
+    params: IdParams,
+    query: DriverLogQuery,
+    answer: DriverLog,
+  },
+  editDriver: {
+    method: "PATCH",
+    path: "/fatigue/drivers/:id",
+    summary: "Set a driver's base time zone or written diary",
+    params: IdParams,
+    body: DriverFatiguePatch,
+    answer: DriverLog,
+  },
+  listBreaches: {
+    method: "GET",
+    path: "/fatigue/breaches",
+    summary: "Apparent breaches, cleared ones included, latest first",
+    query: BreachQuery,
+    answer: pageOf(FatigueBreach),
+  },
+  getLimits: {
+    method: "GET",
+    path: "/fatigue/limits",
+    summary: "The firm's own limits, and their changes",
+    answer: FatigueLimits,
+  },
+  editLimits: {
+    method: "PATCH",
+    path: "/fatigue/limits",
+    summary: "Change the firm's own limits from now on",
+    body: FatigueLimitsPatch,
+    answer: FatigueLimits,
+  },
+} as const satisfies Endpoints;

@@ -3,7 +3,8 @@ import { MARKS } from "../gps/point";
 import { SILENCE_CAUSES, TRACKING_STATES } from "../gps/tracking";
 import { JOB_STATUSES } from "../jobs/states";
 import { LIMITS } from "../limits";
-import { Id, Instant, IsoTime, Version } from "./common";
+import { Id, IdParams, Instant, IsoTime, pageOf, Version } from "./common";
+import type { Endpoints } from "./endpoint";
 
 const State = z.enum(TRACKING_STATES);
 const Cause = z.enum(SILENCE_CAUSES);
@@ -127,3 +128,47 @@ export const gpsOwnWork = {
       .nullable(),
   }),
 };
+
+export const gpsApi = {
+  sendBatch: {
+    method: "POST",
+    path: "/gps-batches",
+    summary:
+      "Store a shift's points, in any order. Repeats are harmless, and bad points are marked",
+    body: NewGpsBatch,
+    answer: GpsBatchReceipt,
+  },
+  livePositions: {
+    method: "GET",
+    path: "/live-positions",
+    summary: "Every open shift's latest good position: the firm's, or a driver's own",
+    answer: pageOf(LivePosition),
+  },
+  trail: {
+    method: "GET",
+    path: "/shifts/:id/trail",
+    summary: "A shift's good points in time order, with its gaps, stops, breaks and job steps",
+    params: IdParams,
+    answer: Trail,
+  },
+  trailCsv: {
+    method: "GET",
+    path: "/shifts/:id/trail.csv",
+    summary: "A shift's points as CSV, marked ones included",
+    params: IdParams,
+  },
+  coverage: {
+    method: "GET",
+    path: "/shifts/:id/gps-coverage",
+    summary: "How much of a shift has positions, without the positions",
+    params: IdParams,
+    answer: TrailCoverage,
+  },
+  answerNotice: {
+    method: "POST",
+    path: "/tracking-notice-answers",
+    summary: "Accept or decline the location tracking notice",
+    body: NewNoticeAnswer,
+    answer: NoticeAnswer,
+  },
+} as const satisfies Endpoints;

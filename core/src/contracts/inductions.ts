@@ -6,17 +6,20 @@ import { LIMITS } from "../limits";
 import {
   DateInput,
   Id,
+  IdParams,
   Instant,
   IsoDate,
   IsoTime,
   Name,
   Note,
+  numberWithin,
+  pageOf,
   PageQuery,
   Reason,
-  Version,
-  numberWithin,
   receiptFields,
+  Version,
 } from "./common";
+import type { Endpoints } from "./endpoint";
 import { FileFacts, FileType } from "./media";
 
 const Stage = z.enum(ATTEMPT_STAGES);
@@ -231,3 +234,83 @@ export type InductionGrid = z.infer<typeof InductionGrid>;
 export const inductionsFirm = { inductions: z.array(DriverInduction) };
 /** Oldest first, without those that a later approval has overtaken. */
 export const inductionsOwnWork = { inductionRecords: z.array(InductionRecord) };
+
+export const inductionsApi = {
+  list: {
+    method: "GET",
+    path: "/inductions",
+    summary: "The firm's inductions; for a driver, those required of them, without answers",
+    answer: pageOf(Induction),
+  },
+  get: {
+    method: "GET",
+    path: "/inductions/:id",
+    summary: "One induction's current version",
+    params: IdParams,
+    answer: Induction,
+  },
+  create: {
+    method: "POST",
+    path: "/inductions",
+    summary: "Publish an induction",
+    body: NewInduction,
+    answer: Induction,
+  },
+  edit: {
+    method: "PATCH",
+    path: "/inductions/:id",
+    summary: "Publish a new version, change who must do it, or retire it",
+    params: IdParams,
+    body: InductionPatch,
+    answer: Induction,
+  },
+  grid: {
+    method: "GET",
+    path: "/induction-grid",
+    summary: "Every active driver's progress in every induction",
+    answer: InductionGrid,
+  },
+  listRecords: {
+    method: "GET",
+    path: "/induction-records",
+    summary: "Attempts at inductions; for a driver, their own",
+    query: InductionRecordQuery,
+    answer: pageOf(InductionRecord),
+  },
+  getRecord: {
+    method: "GET",
+    path: "/induction-records/:id",
+    summary: "One attempt, with its files and reviews",
+    params: IdParams,
+    answer: InductionRecord,
+  },
+  submitAttempt: {
+    method: "POST",
+    path: "/induction-records",
+    summary: "Submit an attempt, which the server marks",
+    body: NewAttempt,
+    answer: InductionRecord,
+  },
+  review: {
+    method: "PATCH",
+    path: "/induction-records/:id",
+    summary: "Review an attempt and its files",
+    params: IdParams,
+    body: InductionReview,
+    answer: InductionRecord,
+  },
+  replaceFiles: {
+    method: "POST",
+    path: "/induction-replacements",
+    summary: "Replace an attempt's rejected files",
+    body: Replacement,
+    answer: InductionRecord,
+  },
+  recordPaper: {
+    method: "POST",
+    path: "/paper-inductions",
+    summary: "Record an induction that was done on paper",
+    body: PaperInduction,
+    answer: InductionRecord,
+  },
+} as const satisfies Endpoints;

@@ -7,13 +7,16 @@ import { JOB_EVENT_KINDS, JOB_STATUSES, LOAD_APPROVALS } from "../jobs/states";
 import { LIMITS } from "../limits";
 import { MAX_TRAILERS } from "../shifts/states";
 import {
+  Done,
   Id,
+  IdParams,
   Instant,
   IsoTime,
   Line,
   Name,
   Note,
   numberWithin,
+  pageOf,
   PageQuery,
   parsedBy,
   positionFields,
@@ -23,6 +26,7 @@ import {
   TimeZone,
   Version,
 } from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Status = z.enum(JOB_STATUSES);
 
@@ -212,3 +216,70 @@ export const DriverJob = Job.omit({ pricingNotes: true });
 export type DriverJob = z.infer<typeof DriverJob>;
 
 export const jobsOwnWork = { jobs: z.array(DriverJob) };
+
+export const jobsApi = {
+  list: {
+    method: "GET",
+    path: "/jobs",
+    summary: "The jobs that a firm owns or carries, or a driver's own, by the window's start",
+    query: JobsQuery,
+    answer: pageOf(JobSummary),
+  },
+  get: {
+    method: "GET",
+    path: "/jobs/:id",
+    summary: "One job",
+    params: IdParams,
+    answer: Job,
+  },
+  create: {
+    method: "POST",
+    path: "/jobs",
+    summary: "Create a job. With a driver and a vehicle it is scheduled",
+    body: NewJob,
+    answer: Job,
+  },
+  edit: {
+    method: "PATCH",
+    path: "/jobs/:id",
+    summary: "Change a job's booking, or its driver, vehicle and plan",
+    params: IdParams,
+    body: JobEdit,
+    answer: Job,
+  },
+  remove: {
+    method: "DELETE",
+    path: "/jobs/:id",
+    summary: "Delete a draft that was never scheduled or offered",
+    params: IdParams,
+    answer: Done,
+  },
+  findPlaces: {
+    method: "GET",
+    path: "/job-places",
+    summary: "Addresses from the firm's earlier jobs, most recently used first",
+    query: PlacesQuery,
+    answer: pageOf(Place),
+  },
+  listEvents: {
+    method: "GET",
+    path: "/job-events",
+    summary: "One job's history in order, or the latest events of the jobs that the firm carries",
+    query: JobRecordsQuery,
+    answer: pageOf(JobHistoryEntry),
+  },
+  move: {
+    method: "POST",
+    path: "/job-events",
+    summary: "Move a job: take a step, decline it (to draft), undo a step, or cancel it",
+    body: NewJobEvent,
+    answer: JobEvent,
+  },
+  reportSightings: {
+    method: "POST",
+    path: "/job-sightings",
+    summary: "Say which versions of its jobs the driver's device has stored",
+    body: JobSightings,
+    answer: Done,
+  },
+} as const satisfies Endpoints;

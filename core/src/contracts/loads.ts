@@ -16,12 +16,15 @@ import { MAX_TRAILERS } from "../shifts/states";
 import { ChecklistInput, ChecklistResponse } from "./checklists";
 import { ReadBackProof } from "./read-back";
 import {
+  Done,
   Id,
+  IdParams,
   Instant,
   IsoDate,
   IsoTime,
   Note,
   numberWithin,
+  pageOf,
   PageQuery,
   parsedBy,
   positionFields,
@@ -29,6 +32,7 @@ import {
   receiptFields,
   recordedPosition,
 } from "./common";
+import type { Endpoints } from "./endpoint";
 import { JobSummary } from "./jobs";
 import { FileFacts } from "./media";
 
@@ -228,3 +232,75 @@ export const loadsOwnWork = {
   /** The dangerous goods licences of the driver and of the firm's vehicles. */
   goodsLicences: z.array(z.object({ subjectId: z.string(), expiresAt: IsoDate })),
 };
+
+export const loadsApi = {
+  submitCheck: {
+    method: "POST",
+    path: "/checklist-responses",
+    summary: "Submit a job's load check",
+    body: NewLoadCheck,
+    answer: LoadCheck,
+  },
+  decide: {
+    method: "POST",
+    path: "/load-decisions",
+    summary: "Approve or reject a waiting load check; the first decision wins",
+    body: NewLoadDecision,
+    answer: LoadDecision,
+  },
+  listDecisions: {
+    method: "GET",
+    path: "/load-decisions",
+    summary: "Every decision on a job's load, oldest first",
+    query: JobLoadQuery,
+    answer: pageOf(LoadDecision),
+  },
+  approveByCode: {
+    method: "POST",
+    path: "/load-code-approvals",
+    summary: "Approve a load check with the code that an approver read back",
+    body: NewCodeApproval,
+    answer: LoadDecision,
+  },
+  reviewPhotos: {
+    method: "POST",
+    path: "/load-photo-reviews",
+    summary: "Review the photos of a load that was approved unseen, or raise a concern",
+    body: NewPhotoReview,
+    answer: LoadDecision,
+  },
+  giveAuthority: {
+    method: "POST",
+    path: "/load-authorities",
+    summary: "Pre-authorise a job's load, for a pickup with no signal",
+    body: NewLoadAuthority,
+    answer: LoadAuthority,
+  },
+  withdrawAuthority: {
+    method: "DELETE",
+    path: "/jobs/:id/load-authority",
+    summary: "Withdraw a job's pre-authorisation",
+    params: IdParams,
+    answer: Done,
+  },
+  history: {
+    method: "GET",
+    path: "/jobs/:id/load-history",
+    summary: "A job's load checks, with their decisions, photos and pre-authorisations",
+    params: IdParams,
+    answer: LoadHistory,
+  },
+  queue: {
+    method: "GET",
+    path: "/load-queue",
+    summary: "Loads waiting for a decision, or for a review of their photos, oldest first",
+    query: LoadQueueQuery,
+    answer: pageOf(QueuedLoad),
+  },
+  queueCounts: {
+    method: "GET",
+    path: "/load-queue/counts",
+    summary: "How many loads each list holds",
+    answer: LoadCounts,
+  },
+} as const satisfies Endpoints;

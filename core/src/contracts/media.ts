@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { Id, Instant, IsoTime, Line, positionFields, recordedPosition } from "./common";
+import { Id, Instant, IsoTime, Line, pageOf, positionFields, recordedPosition } from "./common";
+import type { Endpoints } from "./endpoint";
 
 export const FileType = z.enum(["image/jpeg", "image/png", "application/pdf"]);
 export type FileType = z.infer<typeof FileType>;
@@ -48,3 +49,38 @@ export const FileFactsQuery = z.object({
     .transform((keys) => keys.split(","))
     .pipe(z.array(Id).max(100)),
 });
+
+export const mediaApi = {
+  upload: {
+    method: "POST",
+    path: "/media",
+    summary: "Upload a JPEG, PNG or PDF of up to 10 MB, in the multipart field `file`",
+    answer: UploadedFile,
+  },
+  markMissing: {
+    method: "POST",
+    path: "/missing-media",
+    summary: "Stand in for a file that could not be uploaded; one later upload may fill it",
+    body: MissingFileRequest,
+    answer: MissingFile,
+  },
+  listFacts: {
+    method: "GET",
+    path: "/media",
+    summary: "The facts of the named files that the caller may read",
+    query: FileFactsQuery,
+    answer: pageOf(FileFacts),
+  },
+  download: {
+    method: "GET",
+    path: "/media/:key",
+    summary: "A file, exactly as it was uploaded",
+    params: FileParams,
+  },
+  thumbnail: {
+    method: "GET",
+    path: "/media/:key/thumbnail",
+    summary: "A small square JPEG of an image",
+    params: FileParams,
+  },
+} as const satisfies Endpoints;

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { parseCode } from "../fields/identifiers";
 import { LINK_ANSWERS, LINK_STATUSES } from "../partners/links";
 import { OFFER_ANSWERS, OFFER_STATUSES } from "../partners/offers";
-import { Id, IsoTime, Note, PageQuery, parsedBy, Version } from "./common";
+import { Id, IdParams, IsoTime, Note, pageOf, PageQuery, parsedBy, Version } from "./common";
+import type { Endpoints } from "./endpoint";
 import { Job } from "./jobs";
 
 /** All that one firm learns of another from a link. */
@@ -95,3 +96,64 @@ export const JobPosition = z.object({
   position: z.object({ at: IsoTime, lat: z.number(), lng: z.number() }).nullable(),
 });
 export type JobPosition = z.infer<typeof JobPosition>;
+
+export const partnersApi = {
+  listLinks: {
+    method: "GET",
+    path: "/partner-links",
+    summary: "The firm's links and requests, newest first; for a dispatcher, the active links",
+    query: PartnerLinkQuery,
+    answer: pageOf(PartnerLink),
+  },
+  requestLink: {
+    method: "POST",
+    path: "/partner-links",
+    summary: "Ask the organisation with this code for a link",
+    body: NewPartnerLink,
+    answer: PartnerLink,
+  },
+  editLink: {
+    method: "PATCH",
+    path: "/partner-links/:id",
+    summary: "Accept or reject a request, or revoke a link, which returns its unloaded jobs",
+    params: IdParams,
+    body: PartnerLinkPatch,
+    answer: PartnerLink,
+  },
+  listOffers: {
+    method: "GET",
+    path: "/job-offers",
+    summary: "The offers that the firm has made and received, newest first",
+    query: JobOfferQuery,
+    answer: pageOf(JobOffer),
+  },
+  getOffer: {
+    method: "GET",
+    path: "/job-offers/:id",
+    summary: "One offer",
+    params: IdParams,
+    answer: JobOffer,
+  },
+  offer: {
+    method: "POST",
+    path: "/job-offers",
+    summary: "Offer a draft job to a linked firm",
+    body: NewJobOffer,
+    answer: JobOffer,
+  },
+  editOffer: {
+    method: "PATCH",
+    path: "/job-offers/:id",
+    summary: "Accept, decline or withdraw an offer, hand its job back, or change its note",
+    params: IdParams,
+    body: JobOfferPatch,
+    answer: JobOffer,
+  },
+  jobPosition: {
+    method: "GET",
+    path: "/jobs/:id/position",
+    summary: "Where a job's truck last was, from the pickup until the job ends",
+    params: IdParams,
+    answer: JobPosition,
+  },
+} as const satisfies Endpoints;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { READ_BACK_PURPOSES, parseReadBackCode, parseRequestNumber } from "../read-back/code";
-import { Id, IsoTime, Reason, parsedBy } from "./common";
+import { Id, IsoTime, parsedBy, Reason } from "./common";
+import type { Endpoints } from "./endpoint";
 
 /** What a device sends to show that a code was read back to it. */
 export const ReadBackProof = z.object({
@@ -31,3 +32,20 @@ export const readBackOwnWork = {
   /** Lets this driver's device verify a read-back code with no signal. */
   readBackKey: z.string(),
 };
+
+export const readBackApi = {
+  getRequest: {
+    method: "GET",
+    path: "/code-requests",
+    summary: "What a driver's request number asks for",
+    query: ReadBackRequestQuery,
+    answer: ReadBackRequestFacts,
+  },
+  issueCode: {
+    method: "POST",
+    path: "/codes",
+    summary: "Issue the read-back code for a driver's request number",
+    body: NewReadBackCode,
+    answer: IssuedReadBackCode,
+  },
+} as const satisfies Endpoints;

@@ -3,7 +3,20 @@ import { LIMITS } from "../limits";
 import { ENTITY_NAMES } from "../reports/catalogue";
 import { FIELD_TYPES } from "../reports/fields";
 import { workDaysProblem } from "../reports/filters";
-import { DateInput, Id, IsoTime, Name, PageQuery, Scalar, TimeZone, Version } from "./common";
+import {
+  DateInput,
+  Done,
+  Id,
+  IdParams,
+  IsoTime,
+  Name,
+  pageOf,
+  PageQuery,
+  Scalar,
+  TimeZone,
+  Version,
+} from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Key = z.string().max(LIMITS.nameChars);
 const MOST_FIELDS = 100;
@@ -79,3 +92,75 @@ export const WorkDaysQuery = z
     const message = workDaysProblem(days);
     if (message) context.addIssue({ code: "custom", path: ["to"], message });
   });
+
+export const reportsApi = {
+  run: {
+    method: "POST",
+    path: "/reports/run",
+    summary: "One page of a report's rows, saved or not",
+    body: ReportRun,
+    answer: ReportPage,
+  },
+  create: {
+    method: "POST",
+    path: "/reports",
+    summary: "Save a report, for everyone in the office",
+    body: NewReport,
+    answer: SavedReport,
+  },
+  list: {
+    method: "GET",
+    path: "/reports",
+    summary: "The saved reports, by name",
+    query: PageQuery,
+    answer: pageOf(SavedReport),
+  },
+  get: {
+    method: "GET",
+    path: "/reports/:id",
+    summary: "One saved report",
+    params: IdParams,
+    answer: SavedReport,
+  },
+  edit: {
+    method: "PATCH",
+    path: "/reports/:id",
+    summary: "Change a saved report",
+    params: IdParams,
+    body: ReportPatch,
+    answer: SavedReport,
+  },
+  remove: {
+    method: "DELETE",
+    path: "/reports/:id",
+    summary: "Take a saved report off the list",
+    params: IdParams,
+    answer: Done,
+  },
+  export: {
+    method: "GET",
+    path: "/reports/:id/export",
+    summary: "A saved report as CSV or PDF, run with the caller's rights",
+    params: IdParams,
+    query: ExportQuery,
+  },
+  jobEvidence: {
+    method: "GET",
+    path: "/jobs/:id/evidence",
+    summary: "All that the caller may see of one job, as a PDF",
+    params: IdParams,
+  },
+  proofPdf: {
+    method: "GET",
+    path: "/proofs-of-delivery/:id/pdf",
+    summary: "A proof of delivery as a PDF for the customer",
+    params: IdParams,
+  },
+  workAndRestPdf: {
+    method: "GET",
+    path: "/fatigue/drivers/:id/evidence",
+    summary: "A driver's work and rest, amendments and breaches over some days, as a PDF",
+    params: IdParams,
+    query: WorkDaysQuery,
+  },
+} as const satisfies Endpoints;

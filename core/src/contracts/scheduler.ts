@@ -5,6 +5,7 @@ import { JOB_STATUSES } from "../jobs/states";
 import { FLAG_KINDS } from "../scheduler/flags";
 import { MAX_TRAILERS } from "../shifts/states";
 import { DateInput, Id, Instant, IsoTime, numberWithin } from "./common";
+import type { Endpoints } from "./endpoint";
 
 /** Worst first. */
 const Flags = z.array(z.object({ kind: z.enum(FLAG_KINDS), text: z.string() }));
@@ -88,3 +89,20 @@ export const AssignmentOutlook = JobOutlook.extend({
   refusal: z.string().nullable(),
 });
 export type AssignmentOutlook = z.infer<typeof AssignmentOutlook>;
+
+export const schedulerApi = {
+  board: {
+    method: "GET",
+    path: "/schedule",
+    summary: "Up to a week of jobs with their drivers, vehicles and flags, and the drafts",
+    query: BoardQuery,
+    answer: Board,
+  },
+  checkAssignment: {
+    method: "GET",
+    path: "/schedule/check",
+    summary: "The flags that an assignment would raise. Nothing is stored",
+    query: AssignmentQuery,
+    answer: AssignmentOutlook,
+  },
+} as const satisfies Endpoints;

@@ -12,7 +12,20 @@ import {
 } from "../shifts/states";
 import { ChecklistInput, ChecklistResponse } from "./checklists";
 import { ReadBackProof } from "./read-back";
-import { Id, Instant, IsoTime, Line, Name, Note, PageQuery, Reason, receiptFields } from "./common";
+import {
+  Id,
+  IdParams,
+  Instant,
+  IsoTime,
+  Line,
+  Name,
+  Note,
+  pageOf,
+  PageQuery,
+  Reason,
+  receiptFields,
+} from "./common";
+import type { Endpoints } from "./endpoint";
 import { OdometerKm } from "./vehicles";
 
 const Status = z.enum(SHIFT_STATUSES);
@@ -189,3 +202,78 @@ export const DefectQuery = PageQuery.extend({
 export const shiftsFirm = { defects: z.array(OpenDefect) };
 /** Unfinished shifts, the latest one and the last 28 days'. Read with `currentShift`. */
 export const shiftsOwnWork = { shifts: z.array(OwnShift) };
+
+export const shiftsApi = {
+  listDefects: {
+    method: "GET",
+    path: "/defects",
+    summary: "Defects, newest first: the firm's, or those that a driver opened",
+    query: DefectQuery,
+    answer: pageOf(Defect),
+  },
+  reportDefect: {
+    method: "POST",
+    path: "/defects",
+    summary: "Report a defect on a vehicle or trailer",
+    body: NewDefect,
+    answer: Defect,
+  },
+  clearDefect: {
+    method: "PATCH",
+    path: "/defects/:id",
+    summary: "Clear a defect, with a note",
+    params: IdParams,
+    body: DefectClearance,
+    answer: Defect,
+  },
+  list: {
+    method: "GET",
+    path: "/shifts",
+    summary: "Shifts, newest first: the firm's, or a driver's own",
+    query: ShiftQuery,
+    answer: pageOf(Shift),
+  },
+  get: {
+    method: "GET",
+    path: "/shifts/:id",
+    summary: "A shift with its history and checklists",
+    params: IdParams,
+    answer: ShiftDetail,
+  },
+  start: {
+    method: "POST",
+    path: "/shifts",
+    summary: "Submit the checklist, which opens a shift or blocks it",
+    body: NewShift,
+    answer: Shift,
+  },
+  end: {
+    method: "PATCH",
+    path: "/shifts/:id",
+    summary: "End a shift. With a reason, enter or correct its end afterwards",
+    params: IdParams,
+    body: ShiftEnd,
+    answer: Shift,
+  },
+  override: {
+    method: "POST",
+    path: "/shift-overrides",
+    summary: "Open a blocked shift, with an approver's note or a code that one read back",
+    body: NewShiftOverride,
+    answer: Shift,
+  },
+  swapTrailers: {
+    method: "POST",
+    path: "/trailer-swaps",
+    summary: "Change a shift's trailers, checking those just coupled",
+    body: NewTrailerSwap,
+    answer: Shift,
+  },
+  reviewOdometer: {
+    method: "POST",
+    path: "/odometer-reviews",
+    summary: "Confirm a queried odometer reading, which updates the vehicle, or reject it",
+    body: NewOdometerReview,
+    answer: Shift,
+  },
+} as const satisfies Endpoints;

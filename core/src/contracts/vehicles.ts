@@ -4,7 +4,8 @@ import { ODOMETER_KM, WEIGHT_KG } from "../fields/numbers";
 import { LIMITS } from "../limits";
 import { LICENCE_CLASSES } from "../vehicles/licence-class";
 import { VEHICLE_TYPES } from "../vehicles/types";
-import { Id, Line, PageQuery, Version, numberWithin, parsedBy } from "./common";
+import { Id, IdParams, Line, numberWithin, pageOf, PageQuery, parsedBy, Version } from "./common";
+import type { Endpoints } from "./endpoint";
 
 const Type = z.enum(VEHICLE_TYPES);
 export const LicenceClass = z.enum(LICENCE_CLASSES);
@@ -51,3 +52,35 @@ export const VehicleQuery = PageQuery.extend({
 });
 
 export const vehiclesFirm = { vehicles: z.array(Vehicle) };
+
+export const vehiclesApi = {
+  list: {
+    method: "GET",
+    path: "/vehicles",
+    summary: "The firm's vehicles and trailers, by rego",
+    query: VehicleQuery,
+    answer: pageOf(Vehicle),
+  },
+  get: {
+    method: "GET",
+    path: "/vehicles/:id",
+    summary: "One vehicle or trailer",
+    params: IdParams,
+    answer: Vehicle,
+  },
+  create: {
+    method: "POST",
+    path: "/vehicles",
+    summary: "Add a vehicle or trailer",
+    body: NewVehicle,
+    answer: Vehicle,
+  },
+  edit: {
+    method: "PATCH",
+    path: "/vehicles/:id",
+    summary: "Change or retire a vehicle or trailer",
+    params: IdParams,
+    body: VehiclePatch,
+    answer: Vehicle,
+  },
+} as const satisfies Endpoints;

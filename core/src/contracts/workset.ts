@@ -2,6 +2,7 @@ import { z } from "zod";
 import { accountsFirm, accountsOwnWork } from "./accounts";
 import { alertsOwnWork } from "./alerts";
 import { checklistsFirm } from "./checklists";
+import type { Endpoints } from "./endpoint";
 import { readBackOwnWork } from "./read-back";
 import { complianceOwnWork } from "./compliance";
 import { fatigueOwnWork } from "./fatigue";
@@ -36,3 +37,18 @@ export const Firm = z.object({
   ...vehiclesFirm,
 });
 export type Firm = z.infer<typeof Firm>;
+
+export const worksetApi = {
+  ownWork: {
+    method: "GET",
+    path: "/me/workset",
+    summary: "The driver's own work, as the device caches it",
+    answer: OwnWork,
+  },
+  firm: {
+    method: "GET",
+    path: "/me/firm",
+    summary: "The firm's vehicles, templates and inductions, as a device caches them",
+    answer: Firm,
+  },
+} as const satisfies Endpoints;

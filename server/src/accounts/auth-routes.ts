@@ -1,13 +1,4 @@
-import {
-  AcceptInviteRequest,
-  LoginRequest,
-  PasswordChange,
-  PublicConfig,
-  RefreshRequest,
-  RegisterRequest,
-  Session,
-} from "@tjd/core/contracts/accounts";
-import { Done } from "@tjd/core/contracts/common";
+import { accountsApi, Session } from "@tjd/core/contracts/accounts";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { SECOND } from "@tjd/core/time/units";
 import type { FastifyReply, FastifyRequest } from "fastify";
@@ -41,43 +32,19 @@ function withCookie(reply: FastifyReply, outcome: SignIn | Refusal): Session | R
 }
 
 export const authRoutes: Route[] = [
-  publicRoute({
-    method: "GET",
-    url: "/config",
-    summary: "What the app needs before anyone signs in",
-    answer: PublicConfig,
+  publicRoute(accountsApi.config, {
     handle: publicConfig,
   }),
-  publicRoute({
-    method: "POST",
-    url: "/auth/register",
-    summary: "Create an organisation and its first admin",
-    body: RegisterRequest,
-    answer: Session,
+  publicRoute(accountsApi.register, {
     handle: async (scope, { body, reply }) => withCookie(reply, await register(scope, body)),
   }),
-  publicRoute({
-    method: "POST",
-    url: "/auth/login",
-    summary: "Sign in",
-    body: LoginRequest,
-    answer: Session,
+  publicRoute(accountsApi.login, {
     handle: async (scope, { body, reply }) => withCookie(reply, await signIn(scope, body)),
   }),
-  publicRoute({
-    method: "POST",
-    url: "/auth/accept-invite",
-    summary: "Set a password with an invite or reset code, and sign in",
-    body: AcceptInviteRequest,
-    answer: Session,
+  publicRoute(accountsApi.acceptInvite, {
     handle: async (scope, { body, reply }) => withCookie(reply, await acceptInvite(scope, body)),
   }),
-  publicRoute({
-    method: "POST",
-    url: "/auth/refresh",
-    summary: "Get new tokens with a refresh token, or with the browser's cookie",
-    body: RefreshRequest,
-    answer: Session,
+  publicRoute(accountsApi.refresh, {
     async handle(scope, { body, request, reply }) {
       if (body.refreshToken) return refreshSession(scope, body.refreshToken, false);
       const cookieToken = cookieTokenOf(request);
@@ -86,12 +53,7 @@ export const authRoutes: Route[] = [
         : refuse("not_signed_in");
     },
   }),
-  publicRoute({
-    method: "POST",
-    url: "/auth/logout",
-    summary: "End the sign-in that a refresh token or the cookie belongs to",
-    body: RefreshRequest,
-    answer: Done,
+  publicRoute(accountsApi.logout, {
     async handle({ db }, { body, request, reply }) {
       const tokens = [body.refreshToken, cookieTokenOf(request)].filter(
         (token) => token !== undefined,
@@ -101,13 +63,8 @@ export const authRoutes: Route[] = [
       return { ok: true as const };
     },
   }),
-  route({
-    method: "POST",
-    url: "/me/password",
-    summary: "Change one's password, which ends every other sign-in",
+  route(accountsApi.changePassword, {
     access: "signedIn",
-    body: PasswordChange,
-    answer: Session,
     handle: (read, { body }) => changePassword(read, body),
   }),
 ];

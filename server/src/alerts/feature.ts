@@ -1,5 +1,4 @@
-import { Alert, AlertQuery } from "@tjd/core/contracts/alerts";
-import { IdParams, pageOf } from "@tjd/core/contracts/common";
+import { alertsApi, Alert } from "@tjd/core/contracts/alerts";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
@@ -24,31 +23,16 @@ async function acknowledge(write: Write, id: string): Promise<Alert | Refusal> {
 
 export const alerts: Feature = {
   routes: [
-    route({
-      method: "GET",
-      url: "/alerts",
-      summary: "The alert feed, newest first: the office's, or a driver's own",
+    route(alertsApi.list, {
       access: "signedIn",
-      query: AlertQuery,
-      answer: pageOf(Alert),
       handle: (read, { query }) => listAlerts(read, query),
     }),
-    route({
-      method: "GET",
-      url: "/alerts/:id",
-      summary: "One of the office's alerts",
+    route(alertsApi.get, {
       access: ["watch"],
-      params: IdParams,
-      answer: Alert,
       handle: (read, { params }) => findOfficeAlert(read, params.id),
     }),
-    writeRoute({
-      method: "PATCH",
-      url: "/alerts/:id",
-      summary: "Acknowledge an alert, which does not clear its cause",
+    writeRoute(alertsApi.acknowledge, {
       access: ["decide"],
-      params: IdParams,
-      answer: Alert,
       handle: (write, { params }) => acknowledge(write, params.id),
     }),
   ],

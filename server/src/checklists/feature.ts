@@ -1,12 +1,4 @@
-import {
-  Checklist,
-  ChecklistTemplate,
-  ChecklistTemplatePatch,
-  ChecklistTemplateQuery,
-  CurrentChecklistQuery,
-  NewChecklistTemplate,
-} from "@tjd/core/contracts/checklists";
-import { IdParams, pageOf } from "@tjd/core/contracts/common";
+import { checklistsApi } from "@tjd/core/contracts/checklists";
 import { refuse } from "@tjd/core/refusals";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
@@ -17,50 +9,24 @@ import { answeredChecklist, currentTemplates, publishTemplate } from "./template
 export const checklists: Feature = {
   routes: [
     ...responseRoutes,
-    route({
-      method: "GET",
-      url: "/checklist-templates",
-      summary: "Every published version, newest first. With none, the built-in checklist applies",
+    route(checklistsApi.listTemplates, {
       access: "signedIn",
-      query: ChecklistTemplateQuery,
-      answer: pageOf(ChecklistTemplate),
       handle: ({ db, caller }, { query }) => listTemplates(db, caller.orgId, query),
     }),
-    route({
-      method: "GET",
-      url: "/checklist-templates/current",
-      summary: "The checklist of one kind that drivers answer now, which may be the built-in one",
+    route(checklistsApi.currentTemplate, {
       access: "signedIn",
-      query: CurrentChecklistQuery,
-      answer: Checklist,
       handle: (read, { query }) => answeredChecklist(read, query.kind, {}),
     }),
-    route({
-      method: "GET",
-      url: "/checklist-templates/:id",
-      summary: "A checklist's newest version",
+    route(checklistsApi.getTemplate, {
       access: "signedIn",
-      params: IdParams,
-      answer: ChecklistTemplate,
       handle: ({ db, caller }, { params }) => newestTemplate(db, caller.orgId, params),
     }),
-    writeRoute({
-      method: "POST",
-      url: "/checklist-templates",
-      summary: "Publish the shift or load checklist, as its next version",
+    writeRoute(checklistsApi.publishTemplate, {
       access: ["comply"],
-      body: NewChecklistTemplate,
-      answer: ChecklistTemplate,
       handle: (write, { body }) => publishTemplate(write, body),
     }),
-    writeRoute({
-      method: "PATCH",
-      url: "/checklist-templates/:id",
-      summary: "Publish new items as this checklist's next version",
+    writeRoute(checklistsApi.editTemplate, {
       access: ["comply"],
-      params: IdParams,
-      body: ChecklistTemplatePatch,
-      answer: ChecklistTemplate,
       async handle(write, { params, body: { items, version } }) {
         const edited = await newestTemplate(write.db, write.caller.orgId, params);
         if (!edited) return refuse("not_found", "Checklist");

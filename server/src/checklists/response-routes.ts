@@ -1,5 +1,5 @@
-import { ChecklistResponse, ResponseQuery } from "@tjd/core/contracts/checklists";
-import { IdParams, pageOf, type Page } from "@tjd/core/contracts/common";
+import { checklistsApi, ChecklistResponse, ResponseQuery } from "@tjd/core/contracts/checklists";
+import { type Page } from "@tjd/core/contracts/common";
 import type { z } from "zod";
 import type { Read } from "../http/context";
 import { route, type Route } from "../http/route";
@@ -20,22 +20,12 @@ async function listResponses(
 }
 
 export const responseRoutes: Route[] = [
-  route({
-    method: "GET",
-    url: "/checklist-responses",
-    summary: "One job's or shift's responses in order, or the firm's or driver's, newest first",
+  route(checklistsApi.listResponses, {
     access: "signedIn",
-    query: ResponseQuery,
-    answer: pageOf(ChecklistResponse),
     handle: (read, { query }) => listResponses(read, query),
   }),
-  route({
-    method: "GET",
-    url: "/checklist-responses/:id",
-    summary: "One of the firm's responses, or of a driver's own",
+  route(checklistsApi.getResponse, {
     access: "signedIn",
-    params: IdParams,
-    answer: ChecklistResponse,
     handle: (read, { params }) => findOwnResponse(read, params.id),
   }),
 ];

@@ -1,4 +1,4 @@
-import { Dashboard } from "@tjd/core/contracts/dashboard";
+import { dashboardApi, Dashboard } from "@tjd/core/contracts/dashboard";
 import { JOB_STATUSES, type JobStatus } from "@tjd/core/jobs/states";
 import { dateIn, instantAt } from "@tjd/core/time/calendar";
 import { listUsers } from "../accounts/queries";
@@ -38,12 +38,8 @@ async function readDashboard(read: Read): Promise<Dashboard> {
 
 export const dashboard: Feature = {
   routes: [
-    route({
-      method: "GET",
-      url: "/dashboard",
-      summary: "Job counts by status, and what the organisation has set up so far",
+    route(dashboardApi.summary, {
       access: ["watch"],
-      answer: Dashboard,
       handle: readDashboard,
     }),
   ],

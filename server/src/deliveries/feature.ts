@@ -1,13 +1,4 @@
-import { IdParams, pageOf } from "@tjd/core/contracts/common";
-import {
-  FailedDelivery,
-  NewFailedDelivery,
-  NewProof,
-  NewProofNote,
-  Proof,
-  Settlement,
-} from "@tjd/core/contracts/deliveries";
-import { JobRecordsQuery } from "@tjd/core/contracts/jobs";
+import { deliveriesApi } from "@tjd/core/contracts/deliveries";
 import { refuse } from "@tjd/core/refusals";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
@@ -21,13 +12,8 @@ import { listFailures, listProofs, proofsBy } from "./queries";
 
 export const deliveries: Feature = {
   routes: [
-    writeRoute({
-      method: "POST",
-      url: "/proofs-of-delivery",
-      summary: "Complete a job. A proof that is refused with a 409 is kept as a conflict",
+    writeRoute(deliveriesApi.submitProof, {
       access: ["drive", "dispatch"],
-      body: NewProof,
-      answer: Proof,
       evidence: (proof) => ({
         kind: "proof_of_delivery",
         at: proof.at,
@@ -36,55 +22,28 @@ export const deliveries: Feature = {
       }),
       handle: (write, { body }) => recordProof(write, body),
     }),
-    route({
-      method: "GET",
-      url: "/proofs-of-delivery",
-      summary: "One job's proofs of delivery, or those that the firm recorded, newest first",
+    route(deliveriesApi.listProofs, {
       access: "signedIn",
-      query: JobRecordsQuery,
-      answer: pageOf(Proof),
       handle: (read, { query }) =>
         listForJob(read, query.jobId, (job) => listProofs(read, job, query)),
     }),
-    route({
-      method: "GET",
-      url: "/proofs-of-delivery/:id",
-      summary: "One proof of delivery",
+    route(deliveriesApi.getProof, {
       access: "signedIn",
-      params: IdParams,
-      answer: Proof,
       handle: async (read, { params }) =>
         (await mayRead(read, "proofs", params.id))
           ? (await proofsBy(read.db, "id", params.id))[0]
           : refuse("not_found", "Proof of delivery"),
     }),
-    writeRoute({
-      method: "POST",
-      url: "/proofs-of-delivery/:id/notes",
-      summary: "Correct a proof of delivery by adding a note",
+    writeRoute(deliveriesApi.addNote, {
       access: ["dispatch"],
-      params: IdParams,
-      body: NewProofNote,
-      answer: Proof,
       handle: (write, { params, body }) => addProofNote(write, params.id, body),
     }),
-    writeRoute({
-      method: "POST",
-      url: "/proofs-of-delivery/:id/settlement",
-      summary: "Settle a conflict: accept the job as delivered, or keep it as it is",
+    writeRoute(deliveriesApi.settleConflict, {
       access: ["dispatch"],
-      params: IdParams,
-      body: Settlement,
-      answer: Proof,
       handle: (write, { params, body }) => settleConflict(write, params.id, body),
     }),
-    writeRoute({
-      method: "POST",
-      url: "/failed-deliveries",
-      summary: "Record that a job could not be delivered",
+    writeRoute(deliveriesApi.reportFailure, {
       access: ["drive", "dispatch"],
-      body: NewFailedDelivery,
-      answer: FailedDelivery,
       evidence: ({ at, jobId, photoKeys }) => ({
         kind: "failed_delivery",
         at,
@@ -93,13 +52,8 @@ export const deliveries: Feature = {
       }),
       handle: (write, { body }) => recordFailure(write, body),
     }),
-    route({
-      method: "GET",
-      url: "/failed-deliveries",
-      summary: "One job's failed deliveries, or those that the firm recorded, newest first",
+    route(deliveriesApi.listFailures, {
       access: "signedIn",
-      query: JobRecordsQuery,
-      answer: pageOf(FailedDelivery),
       handle: (read, { query }) =>
         listForJob(read, query.jobId, (job) => listFailures(read, job, query)),
     }),

@@ -1,22 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import { IdParams, pageOf } from "@tjd/core/contracts/common";
-import {
-  BreachQuery,
-  DriverFatiguePatch,
-  DriverLog,
-  DriverLogQuery,
-  FatigueStatus,
-  FatigueBreach,
-  FatigueLimits,
-  FatigueLimitsPatch,
-  NewAmendment,
-  NewDeclaration,
-  NewWorkRestEntry,
-  RosterCheck,
-  RosterResult,
-  WorkRestEntry,
-  WorkRestQuery,
-} from "@tjd/core/contracts/fatigue";
+import { fatigueApi } from "@tjd/core/contracts/fatigue";
 import { checkRoster } from "@tjd/core/fatigue/check";
 import { isRefusal } from "@tjd/core/refusals";
 import { iso } from "@tjd/core/time/iso";
@@ -35,55 +18,30 @@ function scoped<Query extends { driverId?: string }>({ caller }: Read, query: Qu
 }
 
 const entryRoutes = [
-  writeRoute({
-    method: "POST",
-    url: "/work-rest-entries",
-    summary: "Switch between work and rest or, with endAt, record a past span",
+  writeRoute(fatigueApi.recordEntry, {
     access: ["drive"],
-    body: NewWorkRestEntry,
-    answer: WorkRestEntry,
     evidence: ({ startAt, shiftId }) => ({ kind: "work_rest_entry", at: startAt, shiftId }),
     handle: (write, { body }) => logEntry(write, body),
   }),
-  writeRoute({
-    method: "POST",
-    url: "/rest-declarations",
-    summary: "Confirm that time outside shifts was rest, apart from the work listed",
+  writeRoute(fatigueApi.declareRest, {
     access: ["drive"],
-    body: NewDeclaration,
-    answer: WorkRestEntry,
     evidence: ({ endAt }) => ({ kind: "rest_declaration", at: endAt }),
     handle: (write, { body }) => declareRest(write, body),
   }),
-  writeRoute({
-    method: "POST",
-    url: "/work-rest-amendments",
-    summary: "Amend work and rest with a reason, keeping the original",
+  writeRoute(fatigueApi.amend, {
     access: ["drive", "comply"],
-    body: NewAmendment,
-    answer: WorkRestEntry,
     evidence: ({ madeAt, startAt }) => ({ kind: "work_rest_amendment", at: madeAt ?? startAt }),
     handle: (write, { body }) => amend(write, body),
   }),
-  route({
-    method: "GET",
-    url: "/work-rest-entries",
-    summary: "Work and rest entries, latest first: the firm's, or a driver's own",
+  route(fatigueApi.listEntries, {
     access: "signedIn",
-    query: WorkRestQuery,
-    answer: pageOf(WorkRestEntry),
     handle: (read, { query }) => listEntries(read.db, read.caller.orgId, scoped(read, query)),
   }),
 ];
 
 const countRoutes = [
-  route({
-    method: "POST",
-    url: "/fatigue/check",
-    summary: "Count any roster, storing nothing",
+  route(fatigueApi.checkRoster, {
     access: "signedIn",
-    body: RosterCheck,
-    answer: RosterResult,
     async handle(_, { body: { timezone, work, ...roster } }) {
       const spans = work.map(([start, end]) => ({ start, end }));
       const result = checkRoster({ ...roster, zone: timezone, work: spans });
@@ -94,58 +52,28 @@ const countRoutes = [
       };
     },
   }),
-  route({
-    method: "GET",
-    url: "/fatigue/drivers",
-    summary: "Every driver's time left, in one page",
+  route(fatigueApi.listDrivers, {
     access: ["watch"],
-    answer: pageOf(FatigueStatus),
     handle: async (read) => ({ items: await fatigueStatusesOf(read), nextCursor: null }),
   }),
-  route({
-    method: "GET",
-    url: "/fatigue/drivers/:id",
-    summary: "A driver's work, rest and breaches over 35 days",
+  route(fatigueApi.getDriver, {
     access: "signedIn",
-    params: IdParams,
-    query: DriverLogQuery,
-    answer: DriverLog,
     handle: (read, { params, query }) => driverLog(read, params.id, query.until),
   }),
-  writeRoute({
-    method: "PATCH",
-    url: "/fatigue/drivers/:id",
-    summary: "Set a driver's base time zone or written diary",
+  writeRoute(fatigueApi.editDriver, {
     access: ["drive", "comply"],
-    params: IdParams,
-    body: DriverFatiguePatch,
-    answer: DriverLog,
     handle: (write, { params, body }) => changeDriverSettings(write, params.id, body),
   }),
-  route({
-    method: "GET",
-    url: "/fatigue/breaches",
-    summary: "Apparent breaches, cleared ones included, latest first",
+  route(fatigueApi.listBreaches, {
     access: "signedIn",
-    query: BreachQuery,
-    answer: pageOf(FatigueBreach),
     handle: (read, { query }) => listBreaches(read.db, read.caller.orgId, scoped(read, query)),
   }),
-  route({
-    method: "GET",
-    url: "/fatigue/limits",
-    summary: "The firm's own limits, and their changes",
+  route(fatigueApi.getLimits, {
     access: "signedIn",
-    answer: FatigueLimits,
     handle: (read) => limitsOf(read),
   }),
-  writeRoute({
-    method: "PATCH",
-    url: "/fatigue/limits",
-    summary: "Change the firm's own limits from now on",
+  writeRoute(fatigueApi.editLimits, {
     access: ["comply"],
-    body: FatigueLimitsPatch,
-    answer: FatigueLimits,
     handle: (write, { body }) => changeLimits(write, body),
   }),
 ];

@@ -1,6 +1,10 @@
+import { CONTRACT_VERSION } from "@tjd/core/contract-version";
+import { ALL_ENDPOINTS } from "@tjd/core/contracts/testing/endpoints";
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { fileURLToPath } from "node:url";
+import { expect, onTestFinished, test } from "vitest";
 import { staffedFirm } from "../accounts/testing";
+import { buildApp } from "../app";
 import { serverForFile } from "../testing/server-for-file";
 import { mountRoute } from "./mount-route";
 
@@ -37,15 +41,39 @@ test("bad input is refused with its cause", async () => {
   expect((await admin.send("PATCH", "/organisation", { name: "x".repeat(3e6) })).status).toBe(413);
 });
 
-test("the OpenAPI description lists every route", async () => {
+test("the server mounts and describes each declared endpoint, and no other", async () => {
   const { paths } = await server.anonymous.get("/openapi.json");
-  for (const { method, url } of server.env.features.flatMap((feature) => feature.routes)) {
-    expect(paths[`/api${url.replace(/:(\w+)/g, "{$1}")}`]).toHaveProperty(method.toLowerCase());
+  const described = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+  );
+  const declared = ALL_ENDPOINTS.map(
+    ({ method, path }) => `${method} /api${path.replace(/:(\w+)/g, "{$1}")}`,
+  );
+  expect(described.sort()).toEqual(declared.sort());
+});
+
+test("every answer states the contract's version", async () => {
+  for (const path of ["/health", "/me"]) {
+    const { headers } = await server.anonymous.send("GET", path);
+    expect(headers["contract-version"]).toBe(String(CONTRACT_VERSION));
+  }
+});
+
+test("an unknown address is the web app's page, but a 404 under /api", async () => {
+  const webRoot = fileURLToPath(new URL("../../../client/public", import.meta.url));
+  const app = await buildApp(server, { webRoot, logger: false });
+  onTestFinished(() => app.close());
+  for (const url of ["/api", "/api/", "/api/nowhere", "/api/jobs/1/nowhere", "/api/gps-batches"]) {
+    const reply = await app.inject(url);
+    expect([url, reply.statusCode, reply.json().code]).toEqual([url, 404, "not_found"]);
+  }
+  for (const url of ["/office/jobs", "/apiary"]) {
+    expect((await app.inject(url)).headers["content-type"]).toContain("text/html");
   }
 });
 
 test("a route that does not say who may call it fails at start-up", () => {
-  const route = { kind: "plain", method: "GET", url: "/secret" };
+  const route = { kind: "plain", method: "GET", path: "/secret" };
   expect(() => mountRoute(server.app, server, route)).toThrow("does not say who may call it");
 });
 

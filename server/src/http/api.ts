@@ -1,8 +1,9 @@
+import { CONTRACT_VERSION } from "@tjd/core/contract-version";
+import { serverApi } from "@tjd/core/contracts/server";
 import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
-import { Done } from "@tjd/core/contracts/common";
 import { LIMITS } from "@tjd/core/limits";
 import { refuse } from "@tjd/core/refusals";
 import type { FastifyInstance } from "fastify";
@@ -40,7 +41,7 @@ export async function serveApi(api: FastifyInstance, server: Server): Promise<vo
   await api.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: "Transport Job Dispatch", version: "1" },
+      info: { title: "Transport Job Dispatch", version: String(CONTRACT_VERSION) },
       components: { securitySchemes: { accessToken: { type: "http", scheme: "bearer" } } },
     },
     transform: jsonSchemaTransform,
@@ -48,22 +49,19 @@ export async function serveApi(api: FastifyInstance, server: Server): Promise<vo
 
   const countRequest = await limitRequests(api, server.env.settings.REQUESTS_PER_MINUTE);
   const ownRoutes = [
-    publicRoute({
-      method: "GET",
-      url: "/health",
-      summary: "Whether the server can reach its database",
-      answer: Done,
+    publicRoute(serverApi.health, {
       handle: ({ db }) => readServerFact(db, "secret").then(() => ({ ok: true as const })),
     }),
-    publicRoute({
-      method: "GET",
-      url: "/openapi.json",
-      summary: "This description of the API",
+    publicRoute(serverApi.describe, {
       handle: async (_scope, { reply }) => reply.send(api.swagger()),
     }),
   ];
   for (const route of [...ownRoutes, ...server.env.features.flatMap((feature) => feature.routes)]) {
     mountRoute(api, server, route, countRequest);
+  }
+  // Unclaimed, these would fall to the web app's route for every address.
+  for (const url of ["/", "/*"]) {
+    api.get(url, { schema: { hide: true } }, (_request, reply) => reply.callNotFound());
   }
   api.setNotFoundHandler((_request, reply) =>
     sendAnswer(reply, answerFor(refuse("not_found", "Route"))),

@@ -1,3 +1,4 @@
+import { CONTRACT_VERSION, CONTRACT_VERSION_HEADER } from "@tjd/core/contract-version";
 import { RefusalAnswer } from "@tjd/core/contracts/common";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
 import { admit, admitBody } from "./admit";
@@ -69,15 +70,16 @@ export function mountRoute(
   countRequest: CountRequest,
 ): void {
   if (route.kind !== "public" && !route.access?.length) {
-    throw new Error(`${route.method} ${route.url} does not say who may call it`);
+    throw new Error(`${route.method} ${route.path} does not say who may call it`);
   }
   api.route({
     method: route.method,
-    url: route.url,
+    url: route.path,
     schema: schemaOf(route),
     helmet: false,
     onRequest: async (request, reply) => {
       reply.headers(API_HEADERS).header("server-time", server.env.clock());
+      reply.header(CONTRACT_VERSION_HEADER, CONTRACT_VERSION);
       if (route.kind === "public") return;
       request.caller = await admit(server, route, request);
       await countRequest(request, reply);

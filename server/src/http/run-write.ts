@@ -2,7 +2,6 @@ import { can } from "@tjd/core/access/roles";
 import { isRefusal, refuse } from "@tjd/core/refusals";
 import type { FastifyRequest } from "fastify";
 import { hash } from "node:crypto";
-import type { z } from "zod";
 import { keepRefusedRecord } from "../audit/refused-records";
 import { answerFor, type Answer } from "./answer";
 import type { Read, Write } from "./context";
@@ -10,8 +9,6 @@ import { transactOnce, type Receipt } from "./receipts";
 import { RefusalError } from "./refusal-error";
 import type { AnyWriteRoute, Input } from "./route";
 import { transact } from "./transact";
-
-type AnyInput = Input<z.ZodType, z.ZodType, z.ZodType>;
 
 function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | null {
   const header = headers["idempotency-key"]?.toString();
@@ -28,7 +25,7 @@ function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | n
   return { key, requestHash, keepsRefusals: header !== undefined };
 }
 
-async function apply(route: AnyWriteRoute, write: Write, input: AnyInput): Promise<Answer> {
+async function apply(route: AnyWriteRoute, write: Write, input: Input): Promise<Answer> {
   const outcome = await route.handle(write, input);
   // Undone with its receipt, so that the device can upload the file again and send the same write.
   if (isRefusal(outcome) && outcome.code === "unknown_file") throw new RefusalError(outcome);
@@ -50,7 +47,7 @@ async function apply(route: AnyWriteRoute, write: Write, input: AnyInput): Promi
   return answerFor(outcome, route.answer);
 }
 
-export function runWrite(route: AnyWriteRoute, read: Read, input: AnyInput): Promise<Answer> {
+export function runWrite(route: AnyWriteRoute, read: Read, input: Input): Promise<Answer> {
   const receipt = receiptFor(input.request);
   const run = (write: Write): Promise<Answer> => apply(route, write, input);
   return receipt ? transactOnce(read, receipt, run) : transact(read, run);

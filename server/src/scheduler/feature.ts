@@ -1,9 +1,4 @@
-import {
-  AssignmentOutlook,
-  AssignmentQuery,
-  Board,
-  BoardQuery,
-} from "@tjd/core/contracts/scheduler";
+import { schedulerApi } from "@tjd/core/contracts/scheduler";
 import type { Feature } from "../http/feature";
 import { route } from "../http/route";
 import { previewAssignment } from "./assignment";
@@ -11,22 +6,12 @@ import { readBoard } from "./board";
 
 export const scheduler: Feature = {
   routes: [
-    route({
-      method: "GET",
-      url: "/schedule",
-      summary: "Up to a week of jobs with their drivers, vehicles and flags, and the drafts",
+    route(schedulerApi.board, {
       access: ["watch"],
-      query: BoardQuery,
-      answer: Board,
       handle: (read, { query }) => readBoard(read, query),
     }),
-    route({
-      method: "GET",
-      url: "/schedule/check",
-      summary: "The flags that an assignment would raise. Nothing is stored",
+    route(schedulerApi.checkAssignment, {
       access: ["watch"],
-      query: AssignmentQuery,
-      answer: AssignmentOutlook,
       handle: (read, { query }) => previewAssignment(read, query),
     }),
   ],

@@ -1,26 +1,15 @@
-import { IdParams, pageOf } from "@tjd/core/contracts/common";
-import { Defect, DefectClearance, DefectQuery, NewDefect } from "@tjd/core/contracts/shifts";
+import { shiftsApi } from "@tjd/core/contracts/shifts";
 import { route, writeRoute, type Route } from "../http/route";
 import { listDefects } from "./defect-queries";
 import { clearDefect, reportDefect } from "./defects";
 
 export const defectRoutes: Route[] = [
-  route({
-    method: "GET",
-    url: "/defects",
-    summary: "Defects, newest first: the firm's, or those that a driver opened",
+  route(shiftsApi.listDefects, {
     access: "signedIn",
-    query: DefectQuery,
-    answer: pageOf(Defect),
     handle: (read, { query }) => listDefects(read, query),
   }),
-  writeRoute({
-    method: "POST",
-    url: "/defects",
-    summary: "Report a defect on a vehicle or trailer",
+  writeRoute(shiftsApi.reportDefect, {
     access: ["drive", "comply"],
-    body: NewDefect,
-    answer: Defect,
     evidence: ({ openedAt, photoKeys }) => ({
       kind: "defect",
       at: openedAt,
@@ -28,14 +17,8 @@ export const defectRoutes: Route[] = [
     }),
     handle: (write, { body }) => reportDefect(write, body),
   }),
-  writeRoute({
-    method: "PATCH",
-    url: "/defects/:id",
-    summary: "Clear a defect, with a note",
+  writeRoute(shiftsApi.clearDefect, {
     access: ["comply"],
-    params: IdParams,
-    body: DefectClearance,
-    answer: Defect,
     handle: (write, { params, body }) => clearDefect(write, params.id, body.clearedNote),
   }),
 ];

@@ -1,5 +1,4 @@
-import { IdParams, pageOf } from "@tjd/core/contracts/common";
-import { NewVehicle, Vehicle, VehiclePatch, VehicleQuery } from "@tjd/core/contracts/vehicles";
+import { vehiclesApi } from "@tjd/core/contracts/vehicles";
 import { LIMITS } from "@tjd/core/limits";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
@@ -8,41 +7,20 @@ import { addVehicle, changeVehicle } from "./service";
 
 export const vehicles: Feature = {
   routes: [
-    route({
-      method: "GET",
-      url: "/vehicles",
-      summary: "The firm's vehicles and trailers, by rego",
+    route(vehiclesApi.list, {
       access: "signedIn",
-      query: VehicleQuery,
-      answer: pageOf(Vehicle),
       handle: (read, { query }) => listVehicles(read, query),
     }),
-    route({
-      method: "GET",
-      url: "/vehicles/:id",
-      summary: "One vehicle or trailer",
+    route(vehiclesApi.get, {
       access: "signedIn",
-      params: IdParams,
-      answer: Vehicle,
       handle: ({ db, caller }, { params }) => findVehicle(db, caller.orgId, params.id),
     }),
-    writeRoute({
-      method: "POST",
-      url: "/vehicles",
-      summary: "Add a vehicle or trailer",
+    writeRoute(vehiclesApi.create, {
       access: ["comply"],
-      body: NewVehicle,
-      answer: Vehicle,
       handle: (write, { body }) => addVehicle(write, body),
     }),
-    writeRoute({
-      method: "PATCH",
-      url: "/vehicles/:id",
-      summary: "Change or retire a vehicle or trailer",
+    writeRoute(vehiclesApi.edit, {
       access: ["comply"],
-      params: IdParams,
-      body: VehiclePatch,
-      answer: Vehicle,
       handle: (write, { params, body }) => changeVehicle(write, params.id, body),
     }),
   ],

@@ -1,4 +1,4 @@
-import { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import { worksetApi, OwnWork } from "@tjd/core/contracts/workset";
 import { dateIn } from "@tjd/core/time/calendar";
 import { callerHolds, sendAnswer } from "../http/answer";
 import type { Read } from "../http/context";
@@ -14,12 +14,8 @@ async function versionOf(read: Read, id: string): Promise<string> {
 
 export const workset: Feature = {
   routes: [
-    route({
-      method: "GET",
-      url: "/me/workset",
-      summary: "The driver's own work, as the device caches it",
+    route(worksetApi.ownWork, {
       access: ["drive"],
-      answer: OwnWork,
       async handle(read, { reply }) {
         const versions = [await versionOf(read, read.caller.id)];
         for (const { ownWorkStamp } of read.env.features)
@@ -29,12 +25,8 @@ export const workset: Feature = {
           : gather<OwnWork>(read, "ownWork");
       },
     }),
-    route({
-      method: "GET",
-      url: "/me/firm",
-      summary: "The firm's vehicles, templates and inductions, as a device caches them",
+    route(worksetApi.firm, {
       access: "signedIn",
-      answer: Firm,
       async handle(read, { reply }) {
         const version = await versionOf(read, read.caller.orgId);
         return callerHolds(reply, `${read.caller.id} ${version}`)

@@ -37,7 +37,7 @@ const server = await serverForFile({ now: "2026-03-10T09:00:00+10:00" });
 const world = await buildWorld(server);
 const { own, partner, stranger } = world.firms;
 const bystander = await signUpFirm(server);
-const nameOf = ({ method, url }: Route) => `${method} ${url}`;
+const nameOf = ({ method, path }: Route) => `${method} ${path}`;
 const routes = server.env.features.flatMap((feature) => feature.routes);
 const routesIn = (described: object) =>
   Object.keys(described).flatMap((name) =>
@@ -59,7 +59,7 @@ const SMUGGLED = {
 
 /** Sends a request and fails on any marker in the reply that the sender may not see. */
 async function send(actor: Actor, route: Route, { id, query, body }: Omit<Reading, "readers">) {
-  const path = route.url.replace(/:\w+/, id ?? "") + (query ? `?${query}` : "");
+  const path = route.path.replace(/:\w+/, id ?? "") + (query ? `?${query}` : "");
   const reply = await actor.client.send(route.method, path, body);
   const leaked = world.secrets.leakedBy(reply, actor.name, path + JSON.stringify(body));
   expect.soft(leaked, `shown to ${actor.name} by ${path}`).toEqual([]);
