@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 import client from "./scripts/lint/client.js";
 import core from "./scripts/lint/core.js";
+import harness from "./scripts/lint/harness.js";
 import server from "./scripts/lint/server.js";
 import { TEST_FILES } from "./scripts/lint/tests.js";
 
@@ -77,4 +78,5 @@ export default defineConfig([
   core,
   server,
   client,
+  harness,
 ]);

@@ -5,11 +5,11 @@ import { siteAt } from "@tjd/server/testing/person";
 import { deepEqual, equal, match, rejects } from "node:assert/strict";
 import { cp, readdir, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
-import { inspectStorage, runProgram, scratchFolder, withCleanUp } from "../../bench/faults/rig";
-import { hireCrew } from "../../bench/faults/traffic";
-import { workShift } from "../../bench/faults/workday";
-import { startServerProcess } from "../../bench/support/server-process";
 import { fromRoot, root } from "../../scripts/lib/paths.js";
+import { inspectStorage, runProgram, scratchFolder, withCleanUp } from "../server-rig/rig";
+import { startServerProcess } from "../server-rig/server-process";
+import { hireCrew } from "../server-rig/traffic";
+import { workShift } from "../server-rig/workday";
 
 const BINARY = "node_modules/better-sqlite3/build/Release/better_sqlite3.node";
 const BUILD_TOOLS = /^(@?expo|react|metro|@?esbuild|typescript|tsx|vitest|@tjd)/;

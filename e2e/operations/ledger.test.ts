@@ -2,8 +2,8 @@ import { signUpFirm } from "@tjd/server/accounts/testing";
 import { reportDefect } from "@tjd/server/shifts/testing";
 import { serverForFile } from "@tjd/server/testing/server-for-file";
 import { expect, test } from "vitest";
-import { hireCrew } from "../../bench/faults/traffic";
-import { workShift } from "../../bench/faults/workday";
+import { hireCrew } from "../server-rig/traffic";
+import { workShift } from "../server-rig/workday";
 
 const server = await serverForFile({ ticking: true });
 const storage = { db: server.db, ...server.env };

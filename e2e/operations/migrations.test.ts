@@ -4,9 +4,9 @@ import { scratchDatabase } from "@tjd/server/testing/test-database";
 import { sql } from "kysely";
 import { join } from "node:path";
 import { afterAll, describe, expect, test } from "vitest";
-import { inspectStorage, scratchFolder, tjd, withCleanUp } from "../../bench/faults/rig";
-import { startServerProcess } from "../../bench/support/server-process";
 import { findPostgres, startPostgres } from "../../scripts/lib/postgres.js";
+import { inspectStorage, scratchFolder, tjd, withCleanUp } from "../server-rig/rig";
+import { startServerProcess } from "../server-rig/server-process";
 
 const cluster = findPostgres() && (await startPostgres({ fsync: "off" }));
 afterAll(() => cluster?.stop());

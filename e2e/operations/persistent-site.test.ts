@@ -2,7 +2,7 @@ import { Person } from "@tjd/server/testing/person";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { expect, test } from "vitest";
-import { persistentSite } from "../../bench/faults/persistent-site";
+import { persistentSite } from "../server-rig/persistent-site";
 
 test("a fault run's write keeps its key through a lost answer, a fault and a new token", async () => {
   const session = { user: { id: "driver" } };

@@ -8,10 +8,10 @@ import { readdir } from "node:fs/promises";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
-import { inspectStorage, tjd, waitUntil, withCleanUp } from "../../bench/faults/rig";
-import { hireCrew } from "../../bench/faults/traffic";
-import { DEPOT, workShift } from "../../bench/faults/workday";
-import { startServerProcess } from "../../bench/support/server-process";
+import { inspectStorage, tjd, waitUntil, withCleanUp } from "../server-rig/rig";
+import { startServerProcess } from "../server-rig/server-process";
+import { hireCrew } from "../server-rig/traffic";
+import { DEPOT, workShift } from "../server-rig/workday";
 
 test("the log is JSON, and holds no token, password, code, search or position", () =>
   withCleanUp(async (keep) => {

@@ -7,7 +7,7 @@ import { cp } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { allOperations } from "@/sync/registry";
-import { inspectStorage, scratchFolder, withCleanUp } from "../../bench/faults/rig";
+import { inspectStorage, scratchFolder, withCleanUp } from "../server-rig/rig";
 import { fromRoot } from "../../scripts/lib/paths.js";
 import { pointQueueOn, uploadPoints } from "../simulation/points";
 import { openDataFolder, phoneFor } from "./firm-on-disk";

@@ -5,8 +5,6 @@ import { storedName } from "@tjd/server/media/stored-names";
 import type { Storage } from "@tjd/server/open-server";
 import { hash } from "node:crypto";
 import { buffer } from "node:stream/consumers";
-import type { Figure } from "../support/bench";
-import { mustBeNone } from "./rig";
 
 type Cells = Record<string, unknown>;
 
@@ -90,17 +88,5 @@ export class Ledger {
       for (const at of times) judge(`point ${shift.id} ${at}`, stored.get(at));
     }
     return audit;
-  }
-
-  async figures(storage: Storage): Promise<Figure[]> {
-    const { lost, doubled } = await this.audit(storage);
-    for (const what of lost.slice(0, 10)) console.error(`Lost: ${what}`);
-    for (const what of doubled.slice(0, 10)) console.error(`Stored twice: ${what}`);
-    const note = `and ${this.points} points; ${this.files} of the records are files`;
-    return [
-      { name: "Records acknowledged", value: this.records, note },
-      mustBeNone("Lost or damaged", lost.length),
-      mustBeNone("Stored twice", doubled.length),
-    ];
   }
 }

@@ -6,8 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
-import type { Figure } from "../support/bench";
-import { TJD, type DatabaseKind, type Variables } from "../support/server-process";
+import { TJD, type Variables } from "./server-process";
 
 const PATIENCE_MS = 120_000;
 
@@ -61,26 +60,4 @@ export async function waitUntil(what: string, holds: () => unknown): Promise<voi
     if (Date.now() > deadline) throw new Error(`Gave up waiting until ${what}`);
     await sleep(10);
   }
-}
-
-/** A count that must be zero. Unlike a missed speed target, it fails the command. */
-export function mustBeNone(name: string, value: number): Figure {
-  if (value !== 0) process.exitCode = 1;
-  return { name, value, atMost: 0 };
-}
-
-/** Runs on the named database, or on each in turn. */
-export async function onDatabases(
-  chosen: string | undefined,
-  run: (database: DatabaseKind) => Promise<Figure[]>,
-): Promise<Figure[]> {
-  const kinds = (["sqlite", "postgres"] as const).filter((kind) => !chosen || kind === chosen);
-  if (kinds.length === 0) throw new Error(`There is no database "${chosen}": sqlite or postgres`);
-  const figures: Figure[] = [];
-  for (const kind of kinds) figures.push(...labelled(kind, await run(kind)));
-  return figures;
-}
-
-export function labelled(label: string, figures: Figure[]): Figure[] {
-  return figures.map((figure) => ({ ...figure, name: `${label}: ${figure.name}` }));
 }
