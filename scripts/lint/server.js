@@ -1,11 +1,49 @@
-import { banned, restrictImports, TEST_CODE } from "./imports.js";
+import { fromRoot } from "../lib/paths.js";
+import { inOrder } from "./folder-order.js";
+import { banned, restrictImports, restrictPaths, TEST_CODE } from "./imports.js";
 import { TESTS } from "./tests.js";
 
 const THE_APP = banned("The app and the server share only core.", "@/*", "**/client/*");
 
+const SOURCE = "server/src";
+
+/** Lowest first. To set off or ask a folder further down this list, declare a `hook`. */
+const ORDER = [
+  "settings.ts",
+  "http",
+  ["audit", "workset"],
+  ["accounts", "alerts", "checklists", "media"],
+  ["compliance", "dashboard", "fatigue", "read-back", "refused-records", "vehicles"],
+  ["inductions", "shifts"],
+  ["gps", "scheduler"],
+  "jobs",
+  ["deliveries", "loads"],
+  "partners",
+  "reports",
+  "features.ts",
+  ["app.ts", "open-server.ts", "sweep"],
+  "backup",
+  "cli",
+];
+
+/** `db` and `http` are one layer of plumbing, and use each other. */
+const DATABASE = {
+  target: fromRoot(`${SOURCE}/db`),
+  from: fromRoot(SOURCE),
+  except: ["db", "http"],
+  message: "Plumbing imports no feature.",
+};
+
 export default [
   { files: ["server/**"], rules: restrictImports(THE_APP) },
-  { files: ["server/**"], ignores: TESTS, rules: restrictImports(THE_APP, TEST_CODE) },
+  {
+    files: ["server/**"],
+    ignores: TESTS,
+    rules: {
+      ...restrictImports(THE_APP, TEST_CODE),
+      ...restrictPaths(DATABASE, inOrder(SOURCE, ORDER, { ignoring: ["db", "testing"] })),
+    },
+  },
   {
     files: ["server/**"],
     ignores: [...TESTS, "**/*queries.ts", "**/queries/**", "server/src/db/**"],

@@ -1,5 +1,6 @@
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
+import { ROUTES } from "./features";
 import { serveApi } from "./http/api";
 import type { Server } from "./http/context";
 import { answerError } from "./http/errors";
@@ -19,7 +20,7 @@ export async function buildApp(
   const app = Fastify({ logger, bodyLimit: 2 * 1024 * 1024, frameworkErrors: answerError });
   app.setErrorHandler(answerError);
   await app.register(helmet, securityHeaders(server.env.settings.GOOGLE_MAPS_KEY !== undefined));
-  await app.register((api) => serveApi(api, server), { prefix: "/api" });
+  await app.register((api) => serveApi(api, server, ROUTES), { prefix: "/api" });
   if (webRoot) await app.register((web) => serveWebApp(web, webRoot));
   await app.ready();
   return app;

@@ -1,7 +1,6 @@
 import { accounts } from "./accounts/feature";
 import { alerts } from "./alerts/feature";
 import { audit } from "./audit/feature";
-import { backup } from "./backup/feature";
 import { checklists } from "./checklists/feature";
 import { readBack } from "./read-back/feature";
 import { compliance } from "./compliance/feature";
@@ -14,6 +13,7 @@ import { jobs } from "./jobs/feature";
 import { loads } from "./loads/feature";
 import { media } from "./media/feature";
 import { partners } from "./partners/feature";
+import { refusedRecords } from "./refused-records/feature";
 import { reports } from "./reports/feature";
 import { scheduler } from "./scheduler/feature";
 import { shifts } from "./shifts/feature";
@@ -25,7 +25,6 @@ export const FEATURES: Feature[] = [
   accounts,
   alerts,
   audit,
-  backup,
   checklists,
   readBack,
   compliance,
@@ -38,9 +37,13 @@ export const FEATURES: Feature[] = [
   loads,
   media,
   partners,
+  refusedRecords,
   reports,
   scheduler,
   shifts,
   vehicles,
   workset,
 ];
+
+export const ROUTES = FEATURES.flatMap(({ routes }) => routes);
+export const HOOKS = FEATURES.flatMap(({ hooks = [] }) => hooks);

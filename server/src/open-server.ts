@@ -8,7 +8,7 @@ import { openPostgres } from "./db/postgres";
 import type { Db } from "./db/schema";
 import { claimServerFact } from "./db/server-facts";
 import { openSqlite } from "./db/sqlite";
-import { FEATURES } from "./features";
+import { HOOKS } from "./features";
 import type { Env, Server } from "./http/context";
 import { diskStore } from "./media/disk-store";
 import type { Settings } from "./settings";
@@ -57,7 +57,7 @@ export async function assembleServer(
       secret,
       accessTokens,
       passwords: argonPasswords,
-      features: FEATURES,
+      hooks: HOOKS,
     },
   };
 }

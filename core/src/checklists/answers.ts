@@ -1,4 +1,3 @@
-import type { RecordedAnswer } from "../contracts/checklists";
 import { refuse, type Refusal } from "../refusals";
 import type { ChecklistItem } from "./template";
 
@@ -87,7 +86,7 @@ export function checkAnswers(
 export function recordedAnswers(
   answered: Answered[],
   unitOf: (question: Question) => string | null = () => null,
-): RecordedAnswer[] {
+) {
   return answered.map(({ question, answer }) => ({
     itemId: question.id,
     text: question.text,

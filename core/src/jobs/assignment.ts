@@ -38,3 +38,14 @@ export function assignmentOutcome(
 export function checkDeletion(job: { wasDispatched: boolean; status: JobStatus }): Refusal | null {
   return job.status === "draft" && !job.wasDispatched ? null : refuse("job_not_deletable");
 }
+
+export function isOnDriverPhone(job: {
+  driverId: string | null;
+  status: JobStatus;
+  version: number;
+  driverSeenVersion: number;
+}): boolean {
+  const isWithDriver =
+    job.driverId !== null && job.status !== "draft" && job.status !== "delivered";
+  return !isWithDriver || job.driverSeenVersion === job.version;
+}

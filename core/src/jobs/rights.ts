@@ -28,15 +28,6 @@ export interface JobRights {
   dispatchesForAssignee: boolean;
 }
 
-/** The job's driver, who holds no office role. */
-export const DRIVER_RIGHTS: JobRights = {
-  drives: true,
-  drove: false,
-  watches: false,
-  dispatchesForOwner: false,
-  dispatchesForAssignee: false,
-};
-
 export function rightsOver(job: JobParties, person: Person, everHeld = false): JobRights {
   const isOwner = job.ownerOrgId === person.orgId;
   const isAssignee = job.assigneeOrgId === person.orgId;

@@ -3,6 +3,9 @@ import type { Right } from "../access/roles";
 export const FIELD_TYPES = ["text", "choice", "flag", "number", "time", "date"] as const;
 type FieldType = (typeof FIELD_TYPES)[number];
 
+/** A time is epoch milliseconds, and a date is `YYYY-MM-DD`. */
+export type CellValue = string | number | boolean | null;
+
 export interface ReportField {
   label: string;
   type: FieldType;

@@ -4,8 +4,7 @@ import { parseName } from "../fields/text";
 import { daysBetween, type CalendarDate } from "../time/calendar";
 import { formatDate } from "../time/format";
 import type { NamedField } from "./catalogue";
-import type { ReportField } from "./fields";
-import type { CellValue } from "./values";
+import type { CellValue, ReportField } from "./fields";
 
 /** Both ends are included, and either may be left out. */
 export interface Range<End> {

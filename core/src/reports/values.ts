@@ -1,11 +1,8 @@
 import { formatNumber } from "../fields/numbers";
 import { formatDate, formatDateTime } from "../time/format";
 import { zoneOffset, type Zone } from "../time/zones";
-import type { ReportField } from "./fields";
+import type { CellValue, ReportField } from "./fields";
 import { describeDays, describeRange, type Filter } from "./filters";
-
-/** A time is epoch milliseconds, and a date is `YYYY-MM-DD`. */
-export type CellValue = string | number | boolean | null;
 
 const OWN_WORDS = new Map([
   ["na", "N/A"],

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
 import { subtle } from "node:crypto";
+import type { AccessTokens } from "../http/services";
 
 const LIFETIME = 15 * MINUTE;
 
@@ -9,17 +10,6 @@ interface Claims {
   sub: string;
   exp: number;
   passwordNumber: number;
-}
-
-export interface TokenHolder {
-  id: string;
-  passwordNumber: number;
-}
-
-export interface AccessTokens {
-  issue(holder: TokenHolder): Promise<string>;
-  /** Null when the token is forged or out of date. */
-  read(token: string): Promise<TokenHolder | null>;
 }
 
 export async function signedAccessTokens(

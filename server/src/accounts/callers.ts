@@ -1,6 +1,6 @@
 import { SECOND } from "@tjd/core/time/units";
 import { LRUCache } from "lru-cache";
-import type { Caller, Env, Server } from "../http/context";
+import type { Caller, Env, Server, Work } from "../http/context";
 import { callerFor } from "./queries";
 
 /** The longest that a change of role, password or access made by another process goes unseen. */
@@ -34,9 +34,7 @@ export async function findCaller({ db, env }: Server, token: string): Promise<Ca
   return caller;
 }
 
-/** Call once a change has committed, so that it holds at once in this process. */
-export function forgetCallers(env: Env, which: Iterable<string> | "everyone"): void {
-  const kept = keptCallers(env);
-  if (which === "everyone") kept.clear();
-  else for (const id of which) kept.delete(id);
+/** Call with any change to a person or an organisation, so that it holds at once in this process. */
+export function forgetCallers({ env, afterCommit }: Work): void {
+  afterCommit(() => keptCallers(env).clear());
 }

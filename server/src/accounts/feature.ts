@@ -1,7 +1,11 @@
 import { can } from "@tjd/core/access/roles";
+import { heardFromField, whoHoldsToken } from "../http/admit";
 import type { Feature } from "../http/feature";
 import { dropLapsedTries } from "../db/throttle";
+import { firmSlice, ownWorkSlice } from "../workset/slices";
 import { authRoutes } from "./auth-routes";
+import { findCaller } from "./callers";
+import { noteContact } from "./contact";
 import { deleteExpiredRefreshTokens } from "./credential-queries";
 import { organisationOf } from "./organisation-queries";
 import { findUser, someoneElseHolds } from "./queries";
@@ -13,9 +17,15 @@ export const accounts: Feature = {
     await deleteExpiredRefreshTokens(scope);
     await dropLapsedTries(scope);
   },
-  ownWork: async (read) => ({
-    user: await findUser(read.db, read.caller.orgId, read.caller.id),
-    soleDecider: can(read.caller, "decide") && !(await someoneElseHolds(read, "decide")),
-  }),
-  firm: async ({ db, caller }) => ({ organisation: await organisationOf(db, caller.orgId) }),
+  hooks: [
+    whoHoldsToken.register(findCaller),
+    heardFromField.register(noteContact),
+    ownWorkSlice.register(async (read) => ({
+      user: await findUser(read.db, read.caller.orgId, read.caller.id),
+      soleDecider: can(read.caller, "decide") && !(await someoneElseHolds(read, "decide")),
+    })),
+    firmSlice.register(async ({ db, caller }) => ({
+      organisation: await organisationOf(db, caller.orgId),
+    })),
+  ],
 };

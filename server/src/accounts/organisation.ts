@@ -5,6 +5,7 @@ import { audit } from "../audit/audit";
 import { lockRow } from "../db/lock";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
+import { forgetCallers } from "./callers";
 import { presentOrganisation, updateOrganisation } from "./organisation-queries";
 
 export async function changeOrganisation(
@@ -29,5 +30,6 @@ export async function changeOrganisation(
     after,
   });
   write.changed.firm(orgId);
+  forgetCallers(write);
   return after;
 }

@@ -1,8 +1,4 @@
 import { hash, verify } from "@node-rs/argon2";
-
-export interface Passwords {
-  hash(password: string): Promise<string>;
-  verify(stored: string, password: string): Promise<boolean>;
-}
+import type { Passwords } from "../http/services";
 
 export const argonPasswords: Passwords = { hash, verify };

@@ -10,11 +10,15 @@ import { lockRow } from "../db/lock";
 import type { Row } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
+import { hook } from "../http/hook";
+import { forgetCallers } from "./callers";
 import { deleteCodesOf } from "./credential-queries";
 import { noteHoldersChanged } from "./holders";
 import { issuePasswordCode } from "./invites";
 import { isPartyIdTaken } from "./party-id-queries";
 import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
+
+export const userDeactivated = hook<[write: Write, userId: string]>();
 
 const EMAIL_TAKEN = atField("email", refuse("email_taken"));
 
@@ -95,12 +99,13 @@ export async function changeUser(
   );
   await audit(write, { action: "changed", subjectKind: "user", subjectId: id, before, after });
   write.changed.driver(id);
+  forgetCallers(write);
   await noteOfficeChanged(write);
   // The inductions in the firm's pull go only to drivers.
   if (can(before, "drive") !== can(after, "drive")) write.changed.firm(row.orgId);
   if (before.active && !active) {
     await deleteCodesOf(write.db, id);
-    for (const feature of write.env.features) await feature.onUserDeactivated?.(write, id);
+    await userDeactivated(write, id);
   }
   return after;
 }

@@ -1,3 +1,4 @@
+import { withRemainingRoles } from "@tjd/core/access/deactivation";
 import { can, type Right } from "@tjd/core/access/roles";
 import type { User, UserQuery } from "@tjd/core/contracts/accounts";
 import type { Page } from "@tjd/core/contracts/common";
@@ -7,8 +8,7 @@ import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Caller, Read } from "../http/context";
-import type { TokenHolder } from "./access-tokens";
-import { withRemainingRoles } from "./deactivation";
+import type { TokenHolder } from "../http/services";
 
 export function withRoles<Stored extends Pick<Row<"users">, "extraRoles">>(
   row: Stored,

@@ -1,4 +1,6 @@
 import { accountsApi } from "@tjd/core/contracts/accounts";
+import { backupApi } from "@tjd/core/contracts/backup";
+import { readServerFact } from "../db/server-facts";
 import { route, writeRoute, type Route } from "../http/route";
 import { transact } from "../http/transact";
 import { issueSignUpLink, reinvite } from "./invites";
@@ -48,5 +50,11 @@ export const accountRoutes: Route[] = [
   route(accountsApi.reissueInvite, {
     access: ["administer"],
     handle: (read, { params }) => reinvite(read, params.id),
+  }),
+  route(backupApi.status, {
+    access: ["administer"],
+    handle: async ({ db }) => ({
+      lastBackupAt: (await readServerFact(db, "lastBackupAt")) ?? null,
+    }),
   }),
 ];

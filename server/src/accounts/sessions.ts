@@ -1,3 +1,4 @@
+import { mayStillUpload } from "@tjd/core/access/deactivation";
 import type { Session } from "@tjd/core/contracts/accounts";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { DAY } from "@tjd/core/time/units";
@@ -7,7 +8,6 @@ import type { Row } from "../db/schema";
 import type { Scope } from "../http/context";
 import { transact } from "../http/transact";
 import { extendRefreshToken, insertRefreshToken, retireRefreshToken } from "./credential-queries";
-import { mayStillUpload } from "./deactivation";
 import { presentUser, userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 

@@ -1,3 +1,4 @@
+import { mayStillUpload } from "@tjd/core/access/deactivation";
 import type {
   AcceptInviteRequest,
   LoginRequest,
@@ -11,8 +12,8 @@ import type { Row } from "../db/schema";
 import type { Read, Scope, Work } from "../http/context";
 import { forgiveTries, spendTry } from "../db/throttle";
 import { transact } from "../http/transact";
+import { forgetCallers } from "./callers";
 import { deletePasswordCodes, deleteRefreshTokensOf, takeCode } from "./credential-queries";
-import { mayStillUpload } from "./deactivation";
 import { updateUser, userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 import { startSession, type SignIn } from "./sessions";
@@ -66,6 +67,7 @@ async function setPassword(
     { action: "set a password", subjectKind: "user", subjectId: user.id },
   );
   work.changed.driver(user.id);
+  forgetCallers(work);
   return updateUser(work.db, user.id, { passwordHash, passwordNumber: user.passwordNumber + 1 });
 }
 

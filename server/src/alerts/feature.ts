@@ -4,6 +4,7 @@ import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
+import { ownWorkSlice } from "../workset/slices";
 import { findOfficeAlert, listAlerts, markAcknowledged, recentDriverAlerts } from "./queries";
 
 async function acknowledge(write: Write, id: string): Promise<Alert | Refusal> {
@@ -36,5 +37,5 @@ export const alerts: Feature = {
       handle: (write, { params }) => acknowledge(write, params.id),
     }),
   ],
-  ownWork: async (read) => ({ alerts: await recentDriverAlerts(read) }),
+  hooks: [ownWorkSlice.register(async (read) => ({ alerts: await recentDriverAlerts(read) }))],
 };

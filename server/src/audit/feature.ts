@@ -1,8 +1,7 @@
 import { auditApi } from "@tjd/core/contracts/audit";
 import type { Feature } from "../http/feature";
 import { route } from "../http/route";
-import { listAuditEntries, listRefusedRecords } from "./queries";
-import { mayReadRefusedFiles } from "./refused-records";
+import { listAuditEntries } from "./queries";
 
 export const audit: Feature = {
   routes: [
@@ -10,10 +9,5 @@ export const audit: Feature = {
       access: ["comply"],
       handle: (read, { query }) => listAuditEntries(read, query),
     }),
-    route(auditApi.listRefusedRecords, {
-      access: "signedIn",
-      handle: (read, { query }) => listRefusedRecords(read, query),
-    }),
   ],
-  fileReaders: { refused_record: mayReadRefusedFiles },
 };

@@ -1,18 +1,12 @@
 import { can } from "@tjd/core/access/roles";
-import type {
-  AuditEntry,
-  AuditQuery,
-  RefusedRecord,
-  RefusedRecordQuery,
-} from "@tjd/core/contracts/audit";
+import type { AuditEntry, AuditQuery } from "@tjd/core/contracts/audit";
 import type { Page } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
-import type { Db, NewRow, Row } from "../db/schema";
+import type { Db, NewRow } from "../db/schema";
 import { fromJson, type Json } from "../db/table";
 import type { Caller, Read } from "../http/context";
-import { presentReceipt } from "../http/device-receipt";
 
 type Values = Record<string, unknown>;
 
@@ -44,46 +38,6 @@ export function listAuditEntries(
   }));
 }
 
-export function listRefusedRecords(
-  { db, caller }: Read,
-  query: z.output<typeof RefusedRecordQuery>,
-): Promise<Page<RefusedRecord>> {
-  const userId = can(caller, "watch") ? query.userId : caller.id;
-  const records = db
-    .selectFrom("refusedRecords")
-    .innerJoin("users", "users.id", "refusedRecords.userId")
-    .selectAll("refusedRecords")
-    .select("users.name as userName")
-    .where("refusedRecords.orgId", "=", caller.orgId)
-    .$if(!!query.jobId, (found) => found.where("jobId", "=", query.jobId!))
-    .$if(!!query.shiftId, (found) => found.where("shiftId", "=", query.shiftId!))
-    .$if(!!userId, (found) => found.where("userId", "=", userId!));
-  return readPage(records, { by: "refusedRecords.at", direction: "desc" }, query, (row) => ({
-    ...row,
-    ...presentReceipt(row),
-    at: iso(row.at),
-    request: fromJson(row.request),
-    fileKeys: fromJson(row.fileKeys),
-  }));
-}
-
 export async function insertAuditEntry(db: Db, entry: NewRow<"auditEntries">): Promise<void> {
   await db.insertInto("auditEntries").values(entry).execute();
-}
-
-export async function insertRefusedRecord(db: Db, record: NewRow<"refusedRecords">): Promise<void> {
-  await db.insertInto("refusedRecords").values(record).execute();
-}
-
-export function findRefusedRecord(
-  db: Db,
-  orgId: string,
-  id: string,
-): Promise<Row<"refusedRecords"> | undefined> {
-  return db
-    .selectFrom("refusedRecords")
-    .selectAll()
-    .where("id", "=", id)
-    .where("orgId", "=", orgId)
-    .executeTakeFirst();
 }

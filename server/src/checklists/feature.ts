@@ -2,13 +2,17 @@ import { checklistsApi } from "@tjd/core/contracts/checklists";
 import { refuse } from "@tjd/core/refusals";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
-import { responseRoutes } from "./response-routes";
+import { firmSlice } from "../workset/slices";
+import { findOwnResponse } from "./response-queries";
 import { listTemplates, newestTemplate } from "./template-queries";
 import { answeredChecklist, currentTemplates, publishTemplate } from "./templates";
 
 export const checklists: Feature = {
   routes: [
-    ...responseRoutes,
+    route(checklistsApi.getResponse, {
+      access: "signedIn",
+      handle: (read, { params }) => findOwnResponse(read, params.id),
+    }),
     route(checklistsApi.listTemplates, {
       access: "signedIn",
       handle: ({ db, caller }, { query }) => listTemplates(db, caller.orgId, query),
@@ -39,5 +43,7 @@ export const checklists: Feature = {
       },
     }),
   ],
-  firm: async (read) => ({ checklistTemplates: await currentTemplates(read) }),
+  hooks: [
+    firmSlice.register(async (read) => ({ checklistTemplates: await currentTemplates(read) })),
+  ],
 };

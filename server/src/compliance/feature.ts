@@ -1,4 +1,6 @@
 import type { Feature } from "../http/feature";
+import { fileReader } from "../media/access";
+import { ownWorkSlice } from "../workset/slices";
 import { sweepRegister } from "./expiry-alerts";
 import { findItem, mayOpenFiles, ownDocuments } from "./queries";
 import { complianceRoutes } from "./routes";
@@ -7,12 +9,12 @@ import { ITEM_SUBJECT } from "./service";
 export const compliance: Feature = {
   routes: complianceRoutes,
   sweep: sweepRegister,
-  ownWork: async (read) => ({ documents: await ownDocuments(read) }),
-  fileReaders: {
-    async [ITEM_SUBJECT](read, id) {
+  hooks: [
+    ownWorkSlice.register(async (read) => ({ documents: await ownDocuments(read) })),
+    fileReader(ITEM_SUBJECT, async (read, id) => {
       const item = await findItem(read, id);
       if (!item || !mayOpenFiles(read, item)) return false;
       return item.subjectType === "user" ? "personal" : true;
-    },
-  },
+    }),
+  ],
 };

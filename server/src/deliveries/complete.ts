@@ -1,11 +1,9 @@
 import type { Proof } from "@tjd/core/contracts/deliveries";
 import { EXCEPTION_PHRASES } from "@tjd/core/deliveries/outcomes";
-import { resolveAlerts } from "../alerts/raise";
 import type { Write } from "../http/context";
-import { jobTitle, resolveJobAlerts, tellBothFirms } from "../jobs/alerts";
+import { jobTitle, tellBothFirms } from "../jobs/alerts";
 import type { JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
-import { withdrawOfferOfFinished } from "../partners/endings";
 
 /** Marks a locked job delivered, at its proof's original time. */
 export async function completeJob(
@@ -23,10 +21,6 @@ export async function completeJob(
     { status: "delivered", at, lat, lng, accuracyM, reason, enteredByOffice },
     { proofId: proof.id, deliveryProblem: exception },
   );
-  await withdrawOfferOfFinished(write, job);
-  await resolveJobAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
-  if (at <= job.windowEnd)
-    await resolveAlerts(write, { kind: "job_late", refId: job.id }, "Was on time");
   if (exception) {
     await tellBothFirms(write, job, {
       kind: "delivery_exception",

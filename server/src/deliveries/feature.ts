@@ -3,6 +3,7 @@ import { refuse } from "@tjd/core/refusals";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
 import { listForJob } from "../jobs/access";
+import { fileReader } from "../media/access";
 import { mayRead } from "./access";
 import { settleConflict } from "./conflicts";
 import { recordFailure } from "./failures";
@@ -58,8 +59,8 @@ export const deliveries: Feature = {
         listForJob(read, query.jobId, (job) => listFailures(read, job, query)),
     }),
   ],
-  fileReaders: {
-    proof: (read, id) => mayRead(read, "proofs", id),
-    failed_delivery: (read, id) => mayRead(read, "failedDeliveries", id),
-  },
+  hooks: [
+    fileReader("proof", (read, id) => mayRead(read, "proofs", id)),
+    fileReader("failed_delivery", (read, id) => mayRead(read, "failedDeliveries", id)),
+  ],
 };

@@ -22,11 +22,14 @@ import { newId } from "../db/ids";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
+import { hook } from "../http/hook";
 import { RefusalError } from "../http/refusal-error";
-import { shiftForActivity } from "../shifts/activity";
 import { saveFatigueDriver, type FatigueDriver } from "./driver-queries";
 import { insertEntries, presentEntry } from "./entry-queries";
 import { lockDriver, recheckFatigue } from "./recheck";
+
+/** A driver, who is locked, is about to log work or rest as part of a shift. */
+export const loggingInShift = hook<[write: Write, driverId: string, at: number]>();
 
 interface NewEntry extends Entry {
   id?: string;
@@ -75,7 +78,7 @@ export async function logEntry(
   const backwards = checkRunsForwards({ startAt, endAt });
   if (backwards) return backwards;
   const driver = (await lockDriver(write, write.caller.id))!;
-  if (body.shiftId) await shiftForActivity(write, driver.id, startAt);
+  if (body.shiftId) await loggingInShift(write, driver.id, startAt);
   const madeAt = endAt === null ? startAt : write.now;
   return addEntries(write, driver, [{ ...body, endAt, source: "logged", madeAt }]);
 }

@@ -1,5 +1,6 @@
 import { HISTORY_NEEDED } from "@tjd/core/fatigue/record";
 import type { Feature } from "../http/feature";
+import { ownWorkSlice } from "../workset/slices";
 import { fatigueDriver } from "./driver-queries";
 import { sweepFatigue } from "./recheck";
 import { logOf } from "./records";
@@ -8,8 +9,9 @@ import { fatigueRoutes } from "./routes";
 export const fatigue: Feature = {
   routes: fatigueRoutes,
   sweep: sweepFatigue,
-  ownWork: async ({ db, caller, now }) =>
-    logOf(db, (await fatigueDriver(db, caller.id))!, { from: now - HISTORY_NEEDED }),
-  // A driver's base is the organisation's zone unless they have their own.
-  ownWorkStamp: async ({ caller }) => caller.timezone,
+  hooks: [
+    ownWorkSlice.register(async ({ db, caller, now }) =>
+      logOf(db, (await fatigueDriver(db, caller.id))!, { from: now - HISTORY_NEEDED }),
+    ),
+  ],
 };

@@ -5,11 +5,11 @@ import { clipSpans, type Span } from "@tjd/core/fatigue/spans";
 import { iso } from "@tjd/core/time/iso";
 import type { RecentWork, StoredSpan } from "../db/migrations/first-release/fatigue";
 import type { Db } from "../db/schema";
-import { movedRests } from "../gps/tracking-queries";
 import { breachesIn, presentBreach } from "./breach-queries";
 import { fatigueDriver, fatigueDrivers, type FatigueDriver } from "./driver-queries";
 import { bareEntriesIn, entriesIn, presentEntry, shiftsIn, type Window } from "./entry-queries";
 import { limitsChangesOf } from "./limit-queries";
+import { movedRests } from "./moved-rest-queries";
 
 /** Without what was found in the log. */
 async function factsOf(db: Db, driver: FatigueDriver, window: Window): Promise<FatigueFacts> {

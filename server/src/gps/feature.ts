@@ -1,4 +1,5 @@
 import type { Feature } from "../http/feature";
+import { ownWorkSlice } from "../workset/slices";
 import { gpsRoutes } from "./routes";
 import { sweepGps } from "./sweep";
 import { lastChangeOf, latestNoticeAnswer } from "./tracking-queries";
@@ -6,10 +7,12 @@ import { lastChangeOf, latestNoticeAnswer } from "./tracking-queries";
 export const gps: Feature = {
   routes: gpsRoutes,
   sweep: sweepGps,
-  ownWork: async ({ db, caller }) => ({
-    tracking: {
-      notice: await latestNoticeAnswer(db, caller.id),
-      lastChange: await lastChangeOf(db, caller.id),
-    },
-  }),
+  hooks: [
+    ownWorkSlice.register(async ({ db, caller }) => ({
+      tracking: {
+        notice: await latestNoticeAnswer(db, caller.id),
+        lastChange: await lastChangeOf(db, caller.id),
+      },
+    })),
+  ],
 };

@@ -4,13 +4,13 @@ import { distinctInOrder, type GpsPoint } from "@tjd/core/gps/point";
 import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
 import { raiseAlert } from "../alerts/raise";
+import { insertMovedRest } from "../fatigue/moved-rest-queries";
 import type { Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
 import { unmarkedRunningBreaks } from "./break-queries";
 import { breaksIn, type Rest } from "./breaks";
 import { insertTrack, recentPointsOf, shiftIdsWithBatches, takePointsOf } from "./point-queries";
 import { closedShiftsWithBatches, type TrackedShift } from "./shift-queries";
-import { insertMovedRest } from "./tracking-queries";
 
 type MovedRest = { startAt: number; movedAt: number };
 

@@ -64,29 +64,3 @@ export async function latestNoticeAnswer(db: Db, userId: string): Promise<Notice
   const [answer] = await lastAnswer.rows(db, { userId });
   return answer ? { ...answer, accepted: answer.accepted === 1, at: iso(answer.at) } : null;
 }
-
-export async function insertMovedRest(db: Db, rest: NewRow<"movedRests">): Promise<void> {
-  await db
-    .insertInto("movedRests")
-    .values(rest)
-    .onConflict((clash) => clash.doNothing())
-    .execute();
-}
-
-const movedRestsFrom = prepared((db, { driverId, from }: { driverId: string; from: number }) =>
-  db
-    .selectFrom("movedRests")
-    .select(["startAt", "movedAt"])
-    .where("driverId", "=", driverId)
-    .where("startAt", ">=", from)
-    .orderBy("startAt"),
-);
-
-/** The driver's rests, begun at or after `from`, during which their vehicle was driven. */
-export function movedRests(
-  db: Db,
-  driverId: string,
-  from: number,
-): Promise<{ startAt: number; movedAt: number }[]> {
-  return movedRestsFrom.rows(db, { driverId, from });
-}

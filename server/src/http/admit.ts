@@ -1,12 +1,14 @@
+import { mayStillUpload } from "@tjd/core/access/deactivation";
 import { can } from "@tjd/core/access/roles";
 import { refuse } from "@tjd/core/refusals";
 import type { FastifyRequest } from "fastify";
-import { findCaller } from "../accounts/callers";
-import { noteContact } from "../accounts/contact";
-import { mayStillUpload } from "../accounts/deactivation";
 import type { Caller, Server } from "./context";
+import { hook } from "./hook";
 import { RefusalError } from "./refusal-error";
 import type { Route } from "./route";
+
+export const whoHoldsToken = hook<[server: Server, token: string], Caller | undefined>();
+export const heardFromField = hook<[server: Server, caller: Caller]>();
 
 type GuardedRoute = Exclude<Route, { kind: "public" }>;
 
@@ -25,7 +27,7 @@ export async function admit(
   request: FastifyRequest,
 ): Promise<Caller> {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
-  const caller = token && (await findCaller(server, token));
+  const [caller] = token ? await whoHoldsToken(server, token) : [];
   if (!caller) throw new RefusalError(refuse("not_signed_in"));
   if (
     caller.deactivatedAt !== null &&
@@ -37,7 +39,7 @@ export async function admit(
     throw new RefusalError(refuse("not_allowed"));
   }
   const isFieldWork = !can(caller, "watch") || String(route.access) === "drive";
-  if (isFieldWork) await noteContact(server, caller);
+  if (isFieldWork) await heardFromField(server, caller);
   return caller;
 }
 

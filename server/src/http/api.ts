@@ -19,9 +19,13 @@ import { compiled } from "./compiled-schemas";
 import type { Server } from "./context";
 import { mountRoute } from "./mount-route";
 import { limitRequests } from "./rate-limit";
-import { publicRoute } from "./route";
+import { publicRoute, type Route } from "./route";
 
-export async function serveApi(api: FastifyInstance, server: Server): Promise<void> {
+export async function serveApi(
+  api: FastifyInstance,
+  server: Server,
+  routes: Route[],
+): Promise<void> {
   api.setValidatorCompiler<z.ZodType>(
     (part) => (input) => validatorCompiler({ ...part, schema: compiled(part.schema) })(input),
   );
@@ -56,7 +60,7 @@ export async function serveApi(api: FastifyInstance, server: Server): Promise<vo
       handle: async (_scope, { reply }) => reply.send(api.swagger()),
     }),
   ];
-  for (const route of [...ownRoutes, ...server.env.features.flatMap((feature) => feature.routes)]) {
+  for (const route of [...ownRoutes, ...routes]) {
     mountRoute(api, server, route, countRequest);
   }
   // Unclaimed, these would fall to the web app's route for every address.

@@ -1,13 +1,11 @@
 import type { RoleHolder } from "@tjd/core/access/roles";
 import type { DeviceClock } from "@tjd/core/time/device-clock";
 import type { Zone } from "@tjd/core/time/zones";
-import type { AccessTokens } from "../accounts/access-tokens";
-import type { Passwords } from "../accounts/passwords";
 import type { DialectName } from "../db/create-tables";
 import type { Db } from "../db/schema";
-import type { FileStore } from "../media/file-store";
 import type { Settings } from "../settings";
-import type { Feature } from "./feature";
+import type { Registration } from "./hook";
+import type { AccessTokens, FileStore, Passwords } from "./services";
 
 /** What the server is built from, apart from its database. */
 export interface Env {
@@ -21,7 +19,7 @@ export interface Env {
   secret: Uint8Array;
   accessTokens: AccessTokens;
   passwords: Passwords;
-  features: Feature[];
+  hooks: Registration[];
 }
 
 export interface Server {
@@ -53,6 +51,7 @@ export interface Read extends Scope {
 export interface Work extends Scope {
   /** Say whose cached records this changes, so that their next pull is not a 304. */
   changed: { driver(driverId: string | null): void; firm(orgId: string): void };
+  afterCommit(run: () => void): void;
 }
 
 /** A signed-in request's transaction. */

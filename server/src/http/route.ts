@@ -53,8 +53,6 @@ interface WriteHandling<Of extends Endpoint> {
   evidence?(body: Parsed<Of, "body">, params: Parsed<Of, "params">): Evidence;
   /** Refusals after which the handler has stored the evidence itself. */
   keepsOwnEvidence?: Refusal["code"][];
-  /** A driver's write marks their own work as changed, unless an `ownWorkStamp` covers it. */
-  stamped?: boolean;
   handle(write: Write, input: Input<Of>): Outcome<Of>;
 }
 

@@ -1,14 +1,18 @@
 import { can } from "@tjd/core/access/roles";
-import { isRefusal, refuse } from "@tjd/core/refusals";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { FastifyRequest } from "fastify";
 import { hash } from "node:crypto";
-import { keepRefusedRecord } from "../audit/refused-records";
 import { answerFor, type Answer } from "./answer";
 import type { Read, Write } from "./context";
+import { hook } from "./hook";
 import { transactOnce, type Receipt } from "./receipts";
 import { RefusalError } from "./refusal-error";
-import type { AnyWriteRoute, Input } from "./route";
+import type { AnyWriteRoute, Evidence, Input } from "./route";
 import { transact } from "./transact";
+
+/** A driver's write met a 409, and what they recorded is still to be kept. */
+export const evidenceRefused =
+  hook<[write: Write, evidence: Evidence, request: Record<string, unknown>, refusal: Refusal]>();
 
 function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | null {
   const header = headers["idempotency-key"]?.toString();
@@ -30,13 +34,13 @@ async function apply(route: AnyWriteRoute, write: Write, input: Input): Promise<
   // Undone with its receipt, so that the device can upload the file again and send the same write.
   if (isRefusal(outcome) && outcome.code === "unknown_file") throw new RefusalError(outcome);
   if (can(write.caller, "drive")) {
-    if (!route.stamped) write.changed.driver(write.caller.id);
+    write.changed.driver(write.caller.id);
     const isUnkept =
       isRefusal(outcome) &&
       outcome.status === 409 &&
       !route.keepsOwnEvidence?.includes(outcome.code);
     if (isUnkept && route.evidence) {
-      await keepRefusedRecord(
+      await evidenceRefused(
         write,
         route.evidence(input.body, input.params),
         input.body as Record<string, unknown>,

@@ -1,23 +1,25 @@
-import { forgetCallers } from "../accounts/callers";
-import { raisePullVersions } from "../workset/queries";
 import type { Scope, Work } from "./context";
+import { raisePullVersions } from "./pull-version-queries";
 
 export async function transact<Outer extends Scope, Result>(
   scope: Outer,
   run: (work: Outer & Work) => Promise<Result>,
 ): Promise<Result> {
-  const [people, firms] = [new Set<string>(), new Set<string>()];
-  const changed: Work["changed"] = {
-    driver: (id) => void (id && people.add(id)),
-    firm: (id) => void firms.add(id),
-  };
+  const changedIds = new Set<string>();
+  const note = (id: string | null): void => void (id && changedIds.add(id));
+  const onceCommitted: (() => void)[] = [];
   const result = await scope.db.transaction().execute(async (db) => {
-    const outcome = await run({ ...scope, db, changed });
+    const outcome = await run({
+      ...scope,
+      db,
+      changed: { driver: note, firm: note },
+      afterCommit: (step) => void onceCommitted.push(step),
+    });
     // Last of all, so that these shared rows are held only for the commit.
-    await raisePullVersions(db, [...people, ...firms]);
+    await raisePullVersions(db, [...changedIds]);
     return outcome;
   });
-  forgetCallers(scope.env, firms.size > 0 ? "everyone" : people);
+  for (const step of onceCommitted) step();
   return result;
 }
 

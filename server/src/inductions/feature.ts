@@ -1,4 +1,6 @@
 import type { Feature } from "../http/feature";
+import { fileReader } from "../media/access";
+import { callersFirmSlice, ownWorkSlice } from "../workset/slices";
 import { RECORD_SUBJECT } from "./attempts";
 import { sweepInductions } from "./expiry-alerts";
 import { findRecord, mayOpenUploads, ownRecords } from "./record-queries";
@@ -9,14 +11,14 @@ import { INDUCTION_SUBJECT } from "./templates";
 export const inductions: Feature = {
   routes: inductionRoutes,
   sweep: sweepInductions,
-  firmForCaller: async (read) => ({ inductions: await requiredOfCaller(read) }),
-  ownWork: async (read) => ({ inductionRecords: await ownRecords(read) }),
-  fileReaders: {
+  hooks: [
+    callersFirmSlice.register(async (read) => ({ inductions: await requiredOfCaller(read) })),
+    ownWorkSlice.register(async (read) => ({ inductionRecords: await ownRecords(read) })),
     // Anyone in the firm, so that an attempt on a retired or reassigned induction can be finished.
-    [INDUCTION_SUBJECT]: async (read, id) => !!(await findVersion(read, id)),
-    async [RECORD_SUBJECT](read, id) {
+    fileReader(INDUCTION_SUBJECT, async (read, id) => !!(await findVersion(read, id))),
+    fileReader(RECORD_SUBJECT, async (read, id) => {
       const record = await findRecord(read, id);
       return !!record && mayOpenUploads(read, record) && "personal";
-    },
-  },
+    }),
+  ],
 };

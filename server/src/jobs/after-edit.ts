@@ -1,14 +1,22 @@
 import type { AssignmentOutcome } from "@tjd/core/jobs/assignment";
-import { loadChanges, type LoadChange } from "@tjd/core/loads/voiding";
 import { isDeepStrictEqual } from "node:util";
 import type { Write } from "../http/context";
-import { loadFactsOf } from "../loads/records";
-import { voidLoadApproval } from "../loads/voiding";
+import { hook } from "../http/hook";
 import { placesOf } from "./fields";
 import { resolveJobAlerts, tellDrivers, tellOtherFirm } from "./alerts";
 import { jobRowById, type JobRow } from "./queries";
 import { recordMove } from "./record-move";
 import { rememberPlaces } from "./search-queries";
+
+export interface JobEdited {
+  before: JobRow;
+  job: JobRow;
+  /** How the new crew moved the job, if it did. */
+  outcome: AssignmentOutcome | null;
+}
+
+/** Fired once the edit and its moves are saved. A handler may move the job again. */
+export const jobEdited = hook<[write: Write, edited: JobEdited]>();
 
 /** A new window or drop is the dispatcher's answer to a failed delivery, and to a late job. */
 async function followReplan(write: Write, before: JobRow, job: JobRow): Promise<JobRow> {
@@ -31,11 +39,9 @@ export async function followEdit(
   outcome: AssignmentOutcome | null,
 ): Promise<JobRow> {
   let job = await followReplan(write, before, saved);
-  const changes: LoadChange[] = loadChanges(loadFactsOf(before), loadFactsOf(job));
   if (outcome) {
     const leaving = outcome.status === "draft" ? { ...job, driverId: before.driverId } : job;
     job = (await recordMove(write, leaving, outcome)).job;
-    if (outcome.kind !== "handover") changes.push("unassigned");
     await resolveJobAlerts(
       write,
       job,
@@ -43,7 +49,7 @@ export async function followEdit(
       "Assignment changed",
     );
   }
-  await voidLoadApproval(write, job.id, changes);
+  await jobEdited(write, { before, job, outcome });
   if (!isDeepStrictEqual(placesOf(before), placesOf(job))) {
     await rememberPlaces(write, placesOf(job));
   }

@@ -1,49 +1,47 @@
-import { hasReached, isOnBoard, STATUS_PHRASES } from "@tjd/core/jobs/states";
-import { resolveAlerts } from "../alerts/raise";
+import { isOnBoard, STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { audit } from "../audit/audit";
 import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
-import { checkRowsOf } from "../loads/queries";
-import { voidLoadApproval } from "../loads/voiding";
-import { withdrawOfferOfFinished } from "../partners/endings";
+import { hook } from "../http/hook";
 import { jobTitle, resolveJobAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./alerts";
 import type { JobRow } from "./queries";
 
-type Event = Row<"jobEvents">;
-
-async function followCancellation(write: Write, before: JobRow, job: JobRow): Promise<void> {
-  await resolveJobAlerts(
-    write,
-    job,
-    ["job_late", "job_declined", "job_driver_inactive", "delivery_failed"],
-    "Job cancelled",
-  );
-  for (const { id } of await checkRowsOf(write.db, [job.id])) {
-    await resolveAlerts(write, { kind: "load_waiting", refId: id }, "Job cancelled");
-  }
-  const freight = isOnBoard(before.status) ? ". Its freight is on board: ring the office" : "";
-  await tellDrivers(write, before, job, `was cancelled${freight}`);
-  await tellOtherFirm(write, job, "was cancelled");
-  await withdrawOfferOfFinished(write, job);
+export interface JobMoved {
+  before: JobRow;
+  job: JobRow;
+  event: Row<"jobEvents">;
+  isDirect: boolean;
 }
 
-async function followStepBack(
+async function resolveOvertakenAlerts(
   write: Write,
-  before: JobRow,
-  job: JobRow,
-  event: Event,
+  { job, event, isDirect }: JobMoved,
 ): Promise<void> {
-  if (!hasReached(job.status, "loaded")) {
-    await voidLoadApproval(write, job.id, [event.kind === "undone" ? "step_undone" : "unassigned"]);
-  }
-  if (job.status === "draft")
+  if (job.status === "cancelled") {
+    await resolveJobAlerts(
+      write,
+      job,
+      ["job_late", "job_declined", "job_driver_inactive", "delivery_failed"],
+      "Job cancelled",
+    );
+  } else if (job.status === "delivered") {
+    await resolveJobAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
+    if (event.at <= job.windowEnd) await resolveJobAlerts(write, job, ["job_late"], "Was on time");
+  } else if (job.status === "draft" && isDirect) {
     await resolveJobAlerts(write, job, ["job_driver_inactive"], "Unassigned");
-  await tellDrivers(
-    write,
-    before,
-    job,
-    `is ${STATUS_PHRASES[job.status]} again: a step was undone`,
-  );
+  }
+}
+
+async function tellOfMove(write: Write, { before, job, event, isDirect }: JobMoved): Promise<void> {
+  if (!isDirect) return;
+  if (job.status === "cancelled") {
+    const freight = isOnBoard(before.status) ? ". Its freight is on board: ring the office" : "";
+    await tellDrivers(write, before, job, `was cancelled${freight}`);
+    await tellOtherFirm(write, job, "was cancelled");
+  } else if (event.kind !== "step") {
+    const status = STATUS_PHRASES[job.status];
+    await tellDrivers(write, before, job, `is ${status} again: a step was undone`);
+  }
   if (event.kind !== "declined") return;
   await tellCarrier(write, before, {
     kind: "job_declined",
@@ -53,25 +51,28 @@ async function followStepBack(
   });
 }
 
-/** All that follows from a move that was not simply the driver's next step. */
-export async function followMove(
-  write: Write,
-  before: JobRow,
-  job: JobRow,
-  event: Event,
-): Promise<void> {
+async function auditMove(write: Write, { before, job, event, isDirect }: JobMoved): Promise<void> {
   const isCancellation = job.status === "cancelled";
-  if (isCancellation) await followCancellation(write, before, job);
-  else if (event.kind !== "step") await followStepBack(write, before, job, event);
+  const isByOffice = isCancellation || event.enteredByOffice || event.kind === "unassigned";
+  if (!isDirect || !isByOffice) return;
+  const stepAction = isCancellation ? "cancelled" : "step entered";
+  await audit(write, {
+    action: event.kind === "step" ? stepAction : event.kind,
+    subjectKind: "job",
+    subjectId: job.id,
+    before: { status: before.status },
+    after: { status: job.status, reason: event.reason },
+  });
+}
 
-  if (isCancellation || event.enteredByOffice || event.kind === "unassigned") {
-    const stepAction = isCancellation ? "cancelled" : "step entered";
-    await audit(write, {
-      action: event.kind === "step" ? stepAction : event.kind,
-      subjectKind: "job",
-      subjectId: job.id,
-      before: { status: before.status },
-      after: { status: job.status, reason: event.reason },
-    });
-  }
+/** The load's check and approval follow their job, which this may move again. */
+export const loadAfterMove = hook<[write: Write, moved: JobMoved]>();
+/** So does an offer of the job to a partner. */
+export const offerAfterMove = hook<[write: Write, moved: JobMoved]>();
+
+/** All that follows a job's move, in order. */
+const AFTER_A_MOVE = [resolveOvertakenAlerts, loadAfterMove, tellOfMove, offerAfterMove, auditMove];
+
+export async function followMove(write: Write, moved: JobMoved): Promise<void> {
+  for (const step of AFTER_A_MOVE) await step(write, moved);
 }

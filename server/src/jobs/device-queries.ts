@@ -1,8 +1,7 @@
 import type { JobSightings } from "@tjd/core/contracts/jobs";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql } from "kysely";
 import { prepared } from "../db/prepared";
-import type { Db, Schema } from "../db/schema";
 import type { Read, Write } from "../http/context";
 import type { JobRow } from "./queries";
 
@@ -28,9 +27,10 @@ function windowOf({ caller, now }: Read): DeviceWindow {
 }
 
 /** Unfinished jobs up to a week ahead, those finished since yesterday, and unheard cancellations. */
-function jobsOnDevice(db: Db, window: DeviceWindow): SelectQueryBuilder<Schema, "jobs", object> {
-  return db
+const jobsOnDevice = prepared((db, window: DeviceWindow) =>
+  db
     .selectFrom("jobs")
+    .selectAll()
     .where(({ and, or, eb, ref }) =>
       or([
         and([
@@ -47,24 +47,13 @@ function jobsOnDevice(db: Db, window: DeviceWindow): SelectQueryBuilder<Schema, 
           ),
         ]),
       ]),
-    );
-}
-
-const wholeJobs = prepared((db, window: DeviceWindow) =>
-  jobsOnDevice(db, window).selectAll().orderBy("plannedStart").orderBy("id"),
+    )
+    .orderBy("plannedStart")
+    .orderBy("id"),
 );
 
 export function deviceJobs(read: Read): Promise<JobRow[]> {
-  return wholeJobs.rows(read.db, windowOf(read));
-}
-
-const eventTotal = prepared((db, window: DeviceWindow) =>
-  jobsOnDevice(db, window).select((rows) => rows.fn.sum<number | null>("eventCount").as("events")),
-);
-
-/** Rises with each step, which spares a step from marking the driver's work as changed. */
-export async function deviceJobsStamp(read: Read): Promise<string> {
-  return String((await eventTotal.rows(read.db, windowOf(read)))[0]!.events);
+  return jobsOnDevice.rows(read.db, windowOf(read));
 }
 
 /** A sighting of anything but the current version changes nothing. */

@@ -1,6 +1,8 @@
+import { userDeactivated } from "../accounts/people";
 import type { Write } from "../http/context";
 import type { Feature } from "../http/feature";
-import { deviceJobs, deviceJobsStamp } from "./device-queries";
+import { ownWorkSlice } from "../workset/slices";
+import { deviceJobs } from "./device-queries";
 import { sweepLateJobs } from "./late";
 import { jobTitle, tellCarrier } from "./alerts";
 import { presentJobs } from "./present";
@@ -20,7 +22,10 @@ async function flagStrandedJobs(write: Write, driverId: string): Promise<void> {
 export const jobs: Feature = {
   routes: jobRoutes,
   sweep: sweepLateJobs,
-  ownWork: async (read) => ({ jobs: await presentJobs(read, await deviceJobs(read)) }),
-  ownWorkStamp: deviceJobsStamp,
-  onUserDeactivated: flagStrandedJobs,
+  hooks: [
+    ownWorkSlice.register(async (read) => ({
+      jobs: await presentJobs(read, await deviceJobs(read)),
+    })),
+    userDeactivated.register(flagStrandedJobs),
+  ],
 };

@@ -1,5 +1,6 @@
 import { can } from "@tjd/core/access/roles";
 import type { Job, JobEvent, JobSummary } from "@tjd/core/contracts/jobs";
+import { isOnDriverPhone } from "@tjd/core/jobs/assignment";
 import { iso } from "@tjd/core/time/iso";
 import type { Row } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -37,14 +38,6 @@ export const SUMMARY_COLUMNS = [
 
 export type SummaryRow = Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]> &
   Pick<JobSummary, "driverName" | "vehicleRego">;
-
-export function isOnDriverPhone(
-  row: Pick<JobRow, "driverId" | "status" | "version" | "driverSeenVersion">,
-): boolean {
-  const isWithDriver =
-    row.driverId !== null && row.status !== "draft" && row.status !== "delivered";
-  return !isWithDriver || row.driverSeenVersion === row.version;
-}
 
 export function presentSummary(row: SummaryRow, caller: Caller): JobSummary {
   const seesPricing = row.ownerOrgId === caller.orgId && can(caller, "dispatch");

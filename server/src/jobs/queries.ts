@@ -3,7 +3,6 @@ import { lockRow } from "../db/lock";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import type { Work } from "../http/context";
-import { endsTypedAfter } from "../shifts/queries";
 import { indexWords } from "./word-queries";
 
 export type JobRow = Row<"jobs">;
@@ -38,18 +37,17 @@ export async function insertJob(db: Db, values: NewRow<"jobs">): Promise<JobRow>
   return job;
 }
 
+const update = prepared((db, { id, ...change }: RowChange<"jobs"> & { id: string }) =>
+  db.updateTable("jobs").set(change).where("id", "=", id).returningAll(),
+);
+
 /** Changes a locked job, and tells the phones of its driver before and after. */
 export async function updateJob(
   work: Work,
   job: Pick<JobRow, "id" | "driverId">,
   change: RowChange<"jobs">,
 ): Promise<JobRow> {
-  const updated = await work.db
-    .updateTable("jobs")
-    .set(change)
-    .where("id", "=", job.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const updated = (await update.rows(work.db, { ...change, id: job.id }))[0]!;
   if (change.searchText || change.assigneeOrgId) await indexWords(work.db, updated);
   work.changed.driver(job.driverId);
   work.changed.driver(updated.driverId);
@@ -130,27 +128,4 @@ const namesAndRegos = prepared((db, { ids }: { ids: string[] }) =>
 export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
   const rows = await namesAndRegos.rows(db, { ids });
   return new Map(rows.map(({ id, name }) => [id, name]));
-}
-
-type Expected = Pick<JobRow, "id" | "status"> & { driverId: string; loadApproval?: LoadApproval };
-
-type Step = Expected & { next: JobRow["status"]; at: number };
-
-const advance = prepared((db, { next, at, ...expected }: Step) =>
-  db
-    .updateTable("jobs")
-    .set((row) => ({ status: next, eventCount: row("eventCount", "+", 1) }))
-    .where((where) => where.and(expected))
-    .where((where) => where.not(where.exists(endsTypedAfter(db, expected.driverId, at))))
-    .returning(["assigneeOrgId", "eventCount"]),
-);
-
-/** Takes a driver's step, and locks the job, only if it stands as expected and no end of shift could dispute it. */
-export async function advanceIfAsExpected(
-  db: Db,
-  expected: Expected,
-  next: JobRow["status"],
-  at: number,
-): Promise<Pick<JobRow, "assigneeOrgId" | "eventCount"> | undefined> {
-  return (await advance.rows(db, { ...expected, next, at }))[0];
 }

@@ -5,6 +5,7 @@ import type { Row, RowChange } from "../db/schema";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
+import { followMove } from "./after-move";
 import { insertEvent } from "./event-queries";
 import { updateJob, type JobRow } from "./queries";
 
@@ -20,12 +21,14 @@ export interface JobMove {
   accuracyM?: number | null;
   reason?: string | null;
   enteredByOffice?: boolean;
+  /** Asked for by itself. An edit, proof or decision that moves a job tells and audits in its own words. */
+  isDirect?: boolean;
 }
 
 /** `job` is as the move left it, but with the driver whom the event names. */
 export async function recordEvent(
   write: Write,
-  job: Pick<JobRow, "id" | "assigneeOrgId" | "driverId" | "eventCount">,
+  job: JobRow,
   move: JobMove,
 ): Promise<Row<"jobEvents">> {
   const at = move.at ?? write.now;
@@ -55,7 +58,7 @@ function columnsFor({ status, at }: JobMove, now: number): RowChange<"jobs"> {
   return { finishedAt: now, cancelledAt: now, lateAt: null, deliveryProblem: null };
 }
 
-/** Moves a locked job and writes its event, with any other `change`. Ask `checkMove` first. */
+/** The only way that a job moves, with any other `change`. Lock it and ask `checkMove` first. */
 export async function recordMove(
   write: Write,
   before: JobRow,
@@ -69,5 +72,7 @@ export async function recordMove(
     eventCount: before.eventCount + 1,
   });
   const { driverId } = move.status === "draft" ? before : job;
-  return { job, event: await recordEvent(write, { ...job, driverId }, move) };
+  const event = await recordEvent(write, { ...job, driverId }, move);
+  await followMove(write, { before, job, event, isDirect: move.isDirect ?? false });
+  return { job, event };
 }

@@ -50,7 +50,6 @@ export const jobRoutes: Route[] = [
   writeRoute(jobsApi.move, {
     access: ["drive", "dispatch"],
     evidence: ({ jobId, at }) => ({ kind: "job_event", jobId, at }),
-    stamped: true,
     handle: (write, { body }) => moveJob(write, body),
   }),
   writeRoute(jobsApi.reportSightings, {

@@ -1,17 +1,26 @@
+import { userDeactivated } from "../accounts/people";
 import type { Feature } from "../http/feature";
+import { jobEdited } from "../jobs/after-edit";
+import { loadAfterMove } from "../jobs/after-move";
+import { fileReader } from "../media/access";
+import { combinationTaken } from "../shifts/combination";
+import { ownWorkSlice } from "../workset/slices";
 import { LOAD_PHOTOS, mayReadLoadPhotos } from "./access";
 import { withdrawAuthoritiesBy } from "./authorities";
 import { ownLoads } from "./records";
 import { loadRoutes } from "./routes";
-
+import { followJobEdit, followJobMove, voidLoadsOffCombination } from "./voiding";
 import { alertOnLongWaits } from "./waiting-alerts";
 
 export const loads: Feature = {
   routes: loadRoutes,
   sweep: alertOnLongWaits,
-  ownWork: ownLoads,
-  fileReaders: {
-    [LOAD_PHOTOS]: mayReadLoadPhotos,
-  },
-  onUserDeactivated: withdrawAuthoritiesBy,
+  hooks: [
+    ownWorkSlice.register(ownLoads),
+    fileReader(LOAD_PHOTOS, mayReadLoadPhotos),
+    userDeactivated.register(withdrawAuthoritiesBy),
+    loadAfterMove.register(followJobMove),
+    jobEdited.register(followJobEdit),
+    combinationTaken.register(voidLoadsOffCombination),
+  ],
 };

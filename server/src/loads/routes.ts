@@ -1,3 +1,4 @@
+import { checklistsApi } from "@tjd/core/contracts/checklists";
 import { loadsApi } from "@tjd/core/contracts/loads";
 import { photosOf } from "@tjd/core/loads/submission";
 import { route, writeRoute, type Route } from "../http/route";
@@ -6,6 +7,7 @@ import { approveByCode, decideLoad, reviewPhotos } from "./decide";
 import { decisionsOf } from "./queries";
 import { countQueues, listQueue } from "./queue-queries";
 import { loadHistoryOf, visibleChecks } from "./records";
+import { listResponses } from "./responses";
 import { submitCheck } from "./submit";
 
 export const loadRoutes: Route[] = [
@@ -18,6 +20,10 @@ export const loadRoutes: Route[] = [
       fileKeys: photosOf(body),
     }),
     handle: (write, { body }) => submitCheck(write, body),
+  }),
+  route(checklistsApi.listResponses, {
+    access: "signedIn",
+    handle: (read, { query }) => listResponses(read, query),
   }),
   writeRoute(loadsApi.decide, {
     access: ["decide"],

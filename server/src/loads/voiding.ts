@@ -1,8 +1,15 @@
-import { isFinished, isUnderWay } from "@tjd/core/jobs/states";
+import { hasReached, isFinished, isUnderWay } from "@tjd/core/jobs/states";
 import { canBeVoided } from "@tjd/core/loads/states";
-import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
-import { raiseAlert } from "../alerts/raise";
+import {
+  combinationChanges,
+  loadChanges,
+  type Combination,
+  type LoadChange,
+} from "@tjd/core/loads/voiding";
+import { raiseAlert, resolveAlerts } from "../alerts/raise";
 import type { Write } from "../http/context";
+import type { JobEdited } from "../jobs/after-edit";
+import type { JobMoved } from "../jobs/after-move";
 import { lockJob, setLoadApproval, unfinishedJobsOf, type JobRow } from "../jobs/queries";
 import { withdrawAuthorities } from "./authority-queries";
 import { checkRowsOf, updateCheck, type CheckRow } from "./queries";
@@ -66,12 +73,27 @@ async function voidLatestCheck(
 }
 
 /** Voids a job's approval, or its waiting check. Call it after saving the change; it may move the job. */
-export async function voidLoadApproval(
-  write: Write,
-  jobId: string,
-  changes: LoadChange[],
-): Promise<void> {
+async function voidLoadApproval(write: Write, jobId: string, changes: LoadChange[]): Promise<void> {
   if (changes.length > 0) await voidLatestCheck(write, jobId, () => changes);
+}
+
+export async function followJobMove(
+  write: Write,
+  { job, event, isDirect }: JobMoved,
+): Promise<void> {
+  if (job.status === "cancelled") {
+    for (const { id } of await checkRowsOf(write.db, [job.id])) {
+      await resolveAlerts(write, { kind: "load_waiting", refId: id }, "Job cancelled");
+    }
+  } else if (isDirect && event.kind !== "step" && !hasReached(job.status, "loaded")) {
+    await voidLoadApproval(write, job.id, [event.kind === "undone" ? "step_undone" : "unassigned"]);
+  }
+}
+
+export function followJobEdit(write: Write, { before, job, outcome }: JobEdited): Promise<void> {
+  const changes: LoadChange[] = loadChanges(loadFactsOf(before), loadFactsOf(job));
+  if (outcome && outcome.kind !== "handover") changes.push("unassigned");
+  return voidLoadApproval(write, job.id, changes);
 }
 
 /** A job that leaves its carrier takes none of that firm's approvals, and leaves it no work. */

@@ -1,5 +1,6 @@
 import type { Row } from "../db/schema";
 import type { Read } from "../http/context";
+import { hook, type Registration } from "../http/hook";
 import type { FileSubject } from "./attachments";
 import { attachmentsOf, filesByKey } from "./queries";
 
@@ -12,11 +13,18 @@ interface ReadableFile {
   personalTo: FileSubject | null;
 }
 
-async function accessTo(read: Read, { kind, id }: FileSubject): Promise<FileAccess> {
-  const reader = read.env.features.find(({ fileReaders }) => fileReaders?.[kind])?.fileReaders?.[
-    kind
-  ];
-  return reader ? reader(read, id) : false;
+const mayReadFiles = hook<[read: Read, subject: FileSubject], FileAccess>();
+
+/** For a feature's hooks: may the caller read the files of this record, which is of that kind? */
+export function fileReader(
+  kind: string,
+  mayRead: (read: Read, subjectId: string) => Promise<FileAccess>,
+): Registration {
+  return mayReadFiles.register(async (read, of) => of.kind === kind && mayRead(read, of.id));
+}
+
+async function accessTo(read: Read, subject: FileSubject): Promise<FileAccess> {
+  return (await mayReadFiles(read, subject)).find(Boolean) ?? false;
 }
 
 /** A file is its uploader's alone until it is attached, and then follows its records. */

@@ -2,7 +2,7 @@ import { refuse, type Refusal } from "@tjd/core/refusals";
 import type { Write } from "../http/context";
 import { insertAttachments, keysHeldBy } from "./queries";
 
-/** The record that a file belongs to. A feature's `fileReaders` says who may read each kind. */
+/** The record that a file belongs to. A feature's `fileReader` says who may read each kind. */
 export interface FileSubject {
   kind: string;
   id: string;

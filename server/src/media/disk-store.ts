@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import type { FileStore } from "./file-store";
+import type { FileStore } from "../http/services";
 
 export async function flushFolder(path: string): Promise<void> {
   // Windows refuses to flush a folder.

@@ -1,7 +1,7 @@
 import { GetObjectCommand, NoSuchKey, PutObjectCommand, S3Client } from "@aws-sdk/client-s3";
 import { SECOND } from "@tjd/core/time/units";
 import type { Readable } from "node:stream";
-import type { FileStore } from "./file-store";
+import type { FileStore } from "../http/services";
 
 /** `address` is `https://ACCESS_KEY:SECRET_KEY@host/bucket/optional-folder?region=name`. */
 export function s3Store(address: string): FileStore {

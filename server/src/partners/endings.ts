@@ -1,8 +1,10 @@
+import { isFinished } from "@tjd/core/jobs/states";
 import { checkReturn, type OfferAnswer } from "@tjd/core/partners/offers";
 import { resolveAlerts } from "../alerts/raise";
 import type { RowChange } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
+import type { JobMoved } from "../jobs/after-move";
 import { resolveJobAlerts, tellDrivers } from "../jobs/alerts";
 import { lockJob, updateJob, type JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
@@ -86,8 +88,8 @@ export async function endOffersOver(write: Write, linkId: string): Promise<void>
   }
 }
 
-/** Call it with the job locked, once it is cancelled or delivered. */
-export async function withdrawOfferOfFinished(write: Write, job: JobRow): Promise<void> {
-  const offer = job.offeredToOrgId && (await liveOfferOf(write.db, job.id));
+export async function withdrawOfferOfFinished(write: Write, { job }: JobMoved): Promise<void> {
+  const offer =
+    isFinished(job.status) && job.offeredToOrgId && (await liveOfferOf(write.db, job.id));
   if (offer) await closeOffer(write, { offer, job }, "withdrawn", `The job was ${job.status}`);
 }

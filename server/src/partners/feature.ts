@@ -1,6 +1,8 @@
 import { partnersApi } from "@tjd/core/contracts/partners";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
+import { offerAfterMove } from "../jobs/after-move";
+import { withdrawOfferOfFinished } from "./endings";
 import { listLinks } from "./link-queries";
 import { answerLink, requestLink } from "./links";
 import { findOffer, listOffers } from "./offer-queries";
@@ -42,4 +44,5 @@ export const partners: Feature = {
       handle: (read, { params }) => positionOfJob(read, params.id),
     }),
   ],
+  hooks: [offerAfterMove.register(withdrawOfferOfFinished)],
 };

@@ -1,6 +1,7 @@
 import { readBackApi } from "@tjd/core/contracts/read-back";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
+import { ownWorkSlice } from "../workset/slices";
 import { issueCode, readBackKeyOf, readRequest } from "./service";
 
 export const readBack: Feature = {
@@ -14,5 +15,9 @@ export const readBack: Feature = {
       handle: (write, { body }) => issueCode(write, body),
     }),
   ],
-  ownWork: async ({ env, caller }) => ({ readBackKey: readBackKeyOf(env, caller.id) }),
+  hooks: [
+    ownWorkSlice.register(async ({ env, caller }) => ({
+      readBackKey: readBackKeyOf(env, caller.id),
+    })),
+  ],
 };

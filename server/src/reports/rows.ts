@@ -1,4 +1,4 @@
-import type { CellValue } from "@tjd/core/reports/values";
+import type { CellValue } from "@tjd/core/reports/fields";
 
 /** A row's place in its report's order. */
 export type RowKey = (string | number)[];

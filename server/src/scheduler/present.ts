@@ -1,8 +1,8 @@
 import type { BoardJob, JobOutlook } from "@tjd/core/contracts/scheduler";
+import { isOnDriverPhone } from "@tjd/core/jobs/assignment";
 import type { Outlook } from "@tjd/core/scheduler/outlook";
 import { iso } from "@tjd/core/time/iso";
 import { fromJson } from "../db/table";
-import { isOnDriverPhone } from "../jobs/present";
 import type { BoardJobRow } from "./queries";
 
 export function presentOutlook({ endAt, breaks, flags, earliestStart }: Outlook): JobOutlook {

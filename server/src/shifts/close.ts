@@ -1,10 +1,8 @@
 import type { ShiftEnding } from "@tjd/core/shifts/states";
 import { formatDateTime } from "@tjd/core/time/format";
-import { resolveAlerts } from "../alerts/raise";
 import type { Write } from "../http/context";
+import { followEnd } from "./after-end";
 import { recordEvent } from "./event-queries";
-import { setFlag } from "./flags";
-import { takeReading } from "./odometer";
 import { updateShift, type NamedShiftRow } from "./queries";
 
 interface Closing {
@@ -12,6 +10,7 @@ interface Closing {
   ending: ShiftEnding;
   endOdometer?: number | null | undefined;
   reason?: string | undefined;
+  isReplaced?: boolean;
 }
 
 const SUMMARIES: Record<ShiftEnding, string> = {
@@ -25,16 +24,15 @@ const SUMMARIES: Record<ShiftEnding, string> = {
 export async function closeShift(
   write: Write,
   before: NamedShiftRow,
-  { endAt, ending, endOdometer, reason }: Closing,
+  { endAt, ending, endOdometer, reason, isReplaced }: Closing,
 ): Promise<NamedShiftRow> {
   const { caller, now } = write;
-  const isNewReading = typeof endOdometer === "number" && before.endOdometer === null;
-  let shift = await updateShift(write.db, before, {
+  const shift = await updateShift(write.db, before, {
     status: "closed",
     endAt,
     ending,
     endEnteredAt: ending === "entered" ? now : null,
-    endOdometer: isNewReading ? endOdometer : before.endOdometer,
+    endOdometer: before.endOdometer ?? endOdometer ?? null,
   });
 
   const when = (at: number): string => formatDateTime(caller.timezone, at);
@@ -51,7 +49,5 @@ export async function closeShift(
           summary: `End moved from ${when(before.endAt)} to ${when(endAt)}`,
         },
   );
-  await resolveAlerts(write, { kind: "shift_stale", refId: shift.id }, `Ended by ${caller.name}`);
-  shift = await setFlag(write, shift, "stale", false);
-  return isNewReading ? takeReading(write, shift, "end_odometer") : shift;
+  return followEnd(write, { before, shift, endAt, reason, isReplaced });
 }

@@ -3,20 +3,14 @@ import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { checkEnd, officeMayEnterEnd } from "@tjd/core/shifts/ending";
 import { DRIVER_CORRECTS_WITHIN, closingOf } from "@tjd/core/shifts/states";
 import { formatDayTime } from "@tjd/core/time/format";
-import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
-import { resolveAlerts } from "../alerts/raise";
-import { audit } from "../audit/audit";
 import { logEntry } from "../fatigue/entries";
-import { lastResumedAt } from "../fatigue/entry-queries";
-import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
-import { contradictEnd } from "./activity";
 import { closeShift } from "./close";
-import { alertAbout, raiseConflict, setFlag } from "./flags";
+import { raiseConflict } from "./flags";
 import { lockShift } from "./locks";
-import { lastJobStepAt, presentShift, shiftAt, type NamedShiftRow } from "./queries";
+import { presentShift, shiftAt, type NamedShiftRow } from "./queries";
 
 type End = z.output<typeof ShiftEnd>;
 
@@ -62,44 +56,6 @@ async function refuseSecondEnd(
   return refuse("shift_already_ended");
 }
 
-/** A typed end closes earlier disputes, is told to the driver, and is held against their later work. */
-async function followEnteredEnd(
-  write: Write,
-  before: NamedShiftRow,
-  closed: NamedShiftRow,
-  { endAt, reason }: End,
-): Promise<NamedShiftRow> {
-  const { caller } = write;
-  let shift = closed;
-  await audit(write, {
-    action: "end time entered",
-    subjectKind: "shift",
-    subjectId: shift.id,
-    before: { endAt: iso(before.endAt) },
-    after: { endAt: iso(endAt), reason },
-  });
-  if (shift.driverId !== caller.id) {
-    await resolveAlerts(
-      write,
-      { kind: "shift_conflict", refId: shift.id },
-      `End time entered by ${caller.name}`,
-    );
-    shift = await setFlag(write, shift, "conflict", false);
-    const message = `${caller.name} ended your shift at ${formatDayTime(caller.timezone, endAt)}: ${reason}`;
-    await alertAbout(write, shift, {
-      kind: "shift_changed",
-      occasion: `end ${endAt}`,
-      audience: "driver",
-      message,
-    });
-  }
-  const workedAt = Math.max(
-    (await lastJobStepAt(write.db, shift)) ?? endAt,
-    (await lastResumedAt(write.db, shift.id)) ?? endAt,
-  );
-  return workedAt > endAt ? contradictEnd(write, shift, workedAt) : shift;
-}
-
 export async function endShift(write: Write, id: string, end: End): Promise<Shift | Refusal> {
   const { endAt, endOdometer, reason, previousEndAt } = end;
   const before = await lockShift(write, id);
@@ -111,14 +67,6 @@ export async function endShift(write: Write, id: string, end: End): Promise<Shif
   const isCorrection = reason && (previousEndAt === undefined || previousEndAt === before.endAt);
   if (before.endAt !== null && !isCorrection) return refuseSecondEnd(write, before, endAt);
 
-  let shift = await closeShift(write, before, {
-    endAt,
-    endOdometer,
-    reason,
-    ending: closingOf(before, reason),
-  });
-  if (reason) shift = await followEnteredEnd(write, before, shift, end);
-  const since = Math.min(endAt, before.endAt ?? endAt);
-  await recheckFatigue(write, shift.driverId, since, reason ? "amendment" : undefined);
-  return presentShift(shift);
+  const ending = closingOf(before, reason);
+  return presentShift(await closeShift(write, before, { endAt, endOdometer, reason, ending }));
 }

@@ -1,4 +1,8 @@
+import { loggingInShift } from "../fatigue/entries";
 import type { Feature } from "../http/feature";
+import { fileReader } from "../media/access";
+import { firmSlice, ownWorkSlice } from "../workset/slices";
+import { shiftForActivity } from "./activity";
 import { findDefect, openDefects } from "./defect-queries";
 import { defectRoutes } from "./defect-routes";
 import { findVisibleShift } from "./queries";
@@ -9,10 +13,13 @@ import { sweepShifts } from "./sweep";
 export const shifts: Feature = {
   routes: [...shiftRoutes, ...defectRoutes],
   sweep: sweepShifts,
-  ownWork: async (read) => ({ shifts: await ownShifts(read) }),
-  firm: async ({ db, caller }) => ({ defects: await openDefects(db, caller.orgId) }),
-  fileReaders: {
-    shift: async (read, id) => (await findVisibleShift(read, id)) !== undefined,
-    defect: async (read, id) => (await findDefect(read, id)) !== undefined,
-  },
+  hooks: [
+    ownWorkSlice.register(async (read) => ({ shifts: await ownShifts(read) })),
+    firmSlice.register(async ({ db, caller }) => ({
+      defects: await openDefects(db, caller.orgId),
+    })),
+    fileReader("shift", async (read, id) => (await findVisibleShift(read, id)) !== undefined),
+    fileReader("defect", async (read, id) => (await findDefect(read, id)) !== undefined),
+    loggingInShift.register(shiftForActivity),
+  ],
 };

@@ -11,7 +11,7 @@ import { audit } from "../audit/audit";
 import { redeemCode } from "../read-back/service";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
-import { voidLoadsOffCombination } from "../loads/voiding";
+import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
 import { alertAbout, raiseConflict } from "./flags";
 import { lockShift } from "./locks";
@@ -115,6 +115,6 @@ export async function overrideShift(write: Write, request: Request): Promise<Shi
       message,
     });
   }
-  if (shift.status === "open") await voidLoadsOffCombination(write, shift.driverId, seen, at);
+  if (shift.status === "open") await combinationTaken(write, shift.driverId, seen, at);
   return presentShift(shift);
 }

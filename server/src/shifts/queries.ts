@@ -6,7 +6,7 @@ import type { ShiftFlag } from "@tjd/core/shifts/states";
 import type { CalendarDate } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { Zone } from "@tjd/core/time/zones";
-import { sql, type Expression, type SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
@@ -82,15 +82,6 @@ const lastShifts = prepared((db, { driverId, at }: { driverId: string; at: numbe
 /** The driver's last few shifts to have started by then, newest first. */
 export function shiftsStartedBy(db: Db, driverId: string, at: number): Promise<ShiftRow[]> {
   return lastShifts.rows(db, { driverId, at });
-}
-
-/** Only these can be contradicted by something that the driver did at that instant. */
-export function endsTypedAfter(db: Db, driverId: string, at: number): Expression<{ id: string }> {
-  return db
-    .selectFrom("shifts")
-    .select("shifts.id")
-    .where("shifts.driverId", "=", driverId)
-    .where("endEnteredAt", ">", at);
 }
 
 /** At the instant that one shift hands over to the next, it is the one still running. */

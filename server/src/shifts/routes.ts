@@ -1,8 +1,8 @@
 import { shiftsApi } from "@tjd/core/contracts/shifts";
 import { photoKeysOf } from "../checklists/responses";
-import { withNoGps } from "../gps/no-gps-queries";
 import { route, writeRoute, type Route } from "../http/route";
 import { endShift } from "./end";
+import { withNoGps } from "./no-gps-queries";
 import { reviewReading } from "./odometer";
 import { overrideShift } from "./override";
 import { listShifts } from "./queries";

@@ -14,8 +14,8 @@ import { fromJson, toJson } from "../db/table";
 import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
-import { voidLoadsOffCombination } from "../loads/voiding";
 import { closeShift } from "./close";
+import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
 import { flagUnlicensed, raiseConflict } from "./flags";
 import { inspect, recordVerdict } from "./inspection";
@@ -76,6 +76,7 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
       endAt: startAt,
       ending: endingWhenReplaced(other),
       endOdometer,
+      isReplaced: true,
     });
   }
 
@@ -109,7 +110,7 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     shift = await raiseConflict(write, shift, { occasion: other.id, at: startAt, message });
   }
   await recheckFatigue(write, caller.id, shift.workStartAt);
-  if (shift.status === "open") await voidLoadsOffCombination(write, caller.id, start, startAt);
+  if (shift.status === "open") await combinationTaken(write, caller.id, start, startAt);
 
   // The device may have started from an older copy of the register, so the shift is kept and flagged.
   const licence = licenceValidity(

@@ -5,8 +5,8 @@ import type { z } from "zod";
 import { newId } from "../db/ids";
 import { fromJson, toJson } from "../db/table";
 import type { Write } from "../http/context";
-import { voidLoadsOffCombination } from "../loads/voiding";
 import { contradictEnd } from "./activity";
+import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
 import { inspect, recordVerdict } from "./inspection";
 import { lockCombination, lockShift, regosOf } from "./locks";
@@ -56,6 +56,6 @@ export async function swapTrailers(
   await recordVerdict(write, shift, units, verdict);
   if (isAfterEnd) shift = await contradictEnd(write, shift, at);
   if (shift.status === "open")
-    await voidLoadsOffCombination(write, shift.driverId, { vehicleId, trailerIds }, at);
+    await combinationTaken(write, shift.driverId, { vehicleId, trailerIds }, at);
   return presentShift(shift);
 }

@@ -1,5 +1,6 @@
 import { SECOND } from "@tjd/core/time/units";
 import { setTimeout as sleep } from "node:timers/promises";
+import { FEATURES } from "../features";
 import type { Server } from "../http/context";
 
 const SWEEP_EVERY = 10 * SECOND;
@@ -7,7 +8,7 @@ const SWEEP_EVERY = 10 * SECOND;
 /** One feature's fault does not stop the others; all faults are thrown together at the end. */
 export async function sweepOnce(server: Server): Promise<void> {
   const faults: unknown[] = [];
-  for (const { sweep } of server.env.features) {
+  for (const { sweep } of FEATURES) {
     await sweep?.({ ...server, now: server.env.clock() }).catch((fault) => faults.push(fault));
   }
   if (faults.length > 0) throw new AggregateError(faults, `The sweep failed: ${faults.join("; ")}`);

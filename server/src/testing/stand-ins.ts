@@ -1,7 +1,5 @@
 import { Readable } from "node:stream";
-import type { AccessTokens } from "../accounts/access-tokens";
-import type { Passwords } from "../accounts/passwords";
-import type { FileStore } from "../media/file-store";
+import type { AccessTokens, FileStore, Passwords } from "../http/services";
 
 // Nothing in the shipped server imports these, so no setting can turn them on.
 

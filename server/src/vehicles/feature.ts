@@ -2,6 +2,7 @@ import { vehiclesApi } from "@tjd/core/contracts/vehicles";
 import { LIMITS } from "@tjd/core/limits";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
+import { firmSlice } from "../workset/slices";
 import { findVehicle, listVehicles } from "./queries";
 import { addVehicle, changeVehicle } from "./service";
 
@@ -24,7 +25,9 @@ export const vehicles: Feature = {
       handle: (write, { params, body }) => changeVehicle(write, params.id, body),
     }),
   ],
-  firm: async (read) => ({
-    vehicles: (await listVehicles(read, { limit: LIMITS.vehicles })).items,
-  }),
+  hooks: [
+    firmSlice.register(async (read) => ({
+      vehicles: (await listVehicles(read, { limit: LIMITS.vehicles })).items,
+    })),
+  ],
 };

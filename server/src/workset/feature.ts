@@ -1,11 +1,12 @@
-import { worksetApi, OwnWork } from "@tjd/core/contracts/workset";
+import { worksetApi } from "@tjd/core/contracts/workset";
 import { dateIn } from "@tjd/core/time/calendar";
 import { callerHolds, sendAnswer } from "../http/answer";
 import type { Read } from "../http/context";
 import type { Feature } from "../http/feature";
+import { pullVersionOf } from "../http/pull-version-queries";
 import { route } from "../http/route";
 import { firmAnswer, gather } from "./gather";
-import { pullVersionOf } from "./queries";
+import { ownWorkSlice } from "./slices";
 
 /** The date is part of it, as the pull's windows move each day. It is read before the body. */
 async function versionOf(read: Read, id: string): Promise<string> {
@@ -17,12 +18,9 @@ export const workset: Feature = {
     route(worksetApi.ownWork, {
       access: ["drive"],
       async handle(read, { reply }) {
-        const versions = [await versionOf(read, read.caller.id)];
-        for (const { ownWorkStamp } of read.env.features)
-          if (ownWorkStamp) versions.push(await ownWorkStamp(read));
-        return callerHolds(reply, versions.join())
-          ? reply.code(304).send()
-          : gather<OwnWork>(read, "ownWork");
+        // A driver's base is the organisation's zone unless they have their own.
+        const version = `${await versionOf(read, read.caller.id)},${read.caller.timezone}`;
+        return callerHolds(reply, version) ? reply.code(304).send() : gather(read, ownWorkSlice);
       },
     }),
     route(worksetApi.firm, {

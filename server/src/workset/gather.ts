@@ -5,17 +5,14 @@ import { hash } from "node:crypto";
 import { answerFor, type Answer } from "../http/answer";
 import type { Read } from "../http/context";
 import { readConsistently } from "../http/transact";
+import { callersFirmSlice, firmSlice } from "./slices";
 
 /** One part of a pull, from every feature's slice of it. */
-export function gather<Whole>(
-  outer: Read,
-  part: "ownWork" | "firm" | "firmForCaller",
+export async function gather<Whole>(
+  read: Read,
+  slices: (read: Read) => Promise<Partial<Whole>[]>,
 ): Promise<Whole> {
-  return readConsistently(outer, async (read) => {
-    const whole = {};
-    for (const feature of read.env.features) Object.assign(whole, await feature[part]?.(read));
-    return whole as Whole;
-  });
+  return Object.assign({}, ...(await readConsistently(read, slices)));
 }
 
 /** After any change, such as an odometer reading, all of a firm's phones pull the same answer. */
@@ -27,11 +24,11 @@ const recentAnswers = new LRUCache<string, Answer>({
 
 /** `version` names the firm, and was read first, so the answer is never older than it. */
 export async function firmAnswer(read: Read, version: string): Promise<Answer> {
-  const own = await gather<Partial<Firm>>(read, "firmForCaller");
+  const own = await gather(read, callersFirmSlice);
   const key = hash("sha256", `${version} ${JSON.stringify(own)}`);
   let answer = recentAnswers.get(key);
   if (!answer) {
-    answer = answerFor({ ...(await gather<Partial<Firm>>(read, "firm")), ...own }, Firm);
+    answer = answerFor({ ...(await gather(read, firmSlice)), ...own }, Firm);
     recentAnswers.set(key, answer);
   }
   return answer;

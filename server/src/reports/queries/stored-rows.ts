@@ -1,6 +1,6 @@
 import type { EntityName } from "@tjd/core/reports/catalogue";
 import type { Report } from "@tjd/core/reports/definition";
-import type { CellValue } from "@tjd/core/reports/values";
+import type { CellValue } from "@tjd/core/reports/fields";
 import { sql } from "kysely";
 import { setTimeout as sleep } from "node:timers/promises";
 import { oneOffRows } from "../../db/prepared";

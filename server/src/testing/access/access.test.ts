@@ -5,6 +5,7 @@ import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
 import { describe, expect, test } from "vitest";
 import { signUpFirm } from "../../accounts/testing";
+import { ROUTES as routes } from "../../features";
 import { sendPoints, trailOf } from "../../gps/testing";
 import type { Route } from "../../http/route";
 import { workJob } from "../../jobs/test-firm";
@@ -38,7 +39,6 @@ const world = await buildWorld(server);
 const { own, partner, stranger } = world.firms;
 const bystander = await signUpFirm(server);
 const nameOf = ({ method, path }: Route) => `${method} ${path}`;
-const routes = server.env.features.flatMap((feature) => feature.routes);
 const routesIn = (described: object) =>
   Object.keys(described).flatMap((name) =>
     routes.filter((route) => nameOf(route) === name).map((route) => [name, route] as const),

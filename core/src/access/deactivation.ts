@@ -1,5 +1,5 @@
-import { can, type RoleHolder } from "@tjd/core/access/roles";
-import { DAY } from "@tjd/core/time/units";
+import { can, type RoleHolder } from "./roles";
+import { DAY } from "../time/units";
 
 const UPLOAD_GRACE = 30 * DAY;
 
