@@ -1,4 +1,4 @@
-import "@/device/first-fonts";
+import "./device/app-files/first-fonts";
 import { registerRootComponent } from "expo";
 import RootLayout from "@/app/_layout";
 

@@ -3,10 +3,10 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { LanguageContext, useLanguage } from "@/config/i18n";
 import { fontFiles } from "@/constants/fonts";
+import { LanguageContext, useLanguage } from "@/locales/i18n";
+import CurrentArea from "./areas/current-area";
 import CrashGuard from "./navigation/crash-guard";
-import CurrentArea from "./navigation/current-area";
 import { startApp } from "./start";
 
 void preventAutoHideAsync();

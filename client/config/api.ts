@@ -1,14 +1,14 @@
 import type { AxiosInstance } from "axios";
 import { clock } from "@/device/clock";
-import { fileStore } from "@/device/file-store";
-import { withLock } from "@/device/locks";
-import { tokens } from "@/device/tokens";
-import { useSession } from "@/stores/session-state";
+import { fileStore } from "@/device/files/file-store";
+import { withLock } from "@/device/storage/locks";
+import { tokens } from "@/device/storage/tokens";
 import { createApi, type Api } from "@/sync/api/api";
 import { createCredentials } from "@/sync/api/credentials";
 import { createHttp } from "@/sync/api/http";
 import { createSignedInHttp } from "@/sync/api/signed-in-http";
 import { apiUrl } from "./api-url";
+import { useSession } from "./session-state";
 
 const settings = { baseURL: apiUrl, clock };
 const anonymous = createHttp(settings);

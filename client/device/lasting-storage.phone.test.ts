@@ -1,10 +1,10 @@
 import { File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
-import { fileStore } from "./file-store";
 import { keepFile, viewLocalFile } from "./files";
-import { saveText } from "./sharing";
-import { tokens } from "./tokens";
+import { fileStore } from "./files/file-store";
+import { saveFile } from "./sharing";
+import { tokens } from "./storage/tokens";
 
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock",
@@ -56,7 +56,7 @@ test("a file that cannot be copied, or is over 10 MB, is reported at once and no
 });
 
 test("an export's address holds nothing that Android rejects, whatever it was named", async () => {
-  await saveText("a,b", "Jobs [March] | 50%.csv", "text/csv");
+  await saveFile("a,b", "Jobs [March] | 50%.csv", "text/csv");
   expect(decodeURI(jest.mocked(shareAsync).mock.calls[0][0])).toMatch(/\/Jobs March 50 \.csv$/);
 });
 

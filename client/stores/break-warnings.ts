@@ -3,15 +3,15 @@ import type { ReadLog } from "@tjd/core/fatigue/log";
 import { countdownsSince, noticeKey, noticesOf, type Notice } from "@tjd/core/fatigue/warnings";
 import { MINUTE } from "@tjd/core/time/units";
 import { AppState } from "react-native";
-import { toast } from "@/components/Toast";
 import { now } from "@/device/clock";
-import type { LocalNotice } from "@/device/notification-types";
 import { notifications } from "@/device/notifications";
+import type { LocalNotice } from "@/device/notifications/types";
 import { records } from "@/device/storage";
 import { coalesce } from "@/sync/coalesce";
-import { fatigueLogOf } from "@/utils/fatigue-log";
+import { fatigueLogOf } from "@/sync/fatigue-log";
 import { reportFault } from "./engine";
 import { useFatigue } from "./fatigue";
+import { toast } from "./toast";
 import { getWorkset, onWorksetChange } from "./workset";
 
 const LAST_GIVEN = "break-warning:last";

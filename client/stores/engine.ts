@@ -2,16 +2,16 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { can } from "@tjd/core/access/roles";
 import { create } from "zustand";
 import { apiFor } from "@/config/api";
+import { useSession } from "@/config/session-state";
 import { clock, now } from "@/device/clock";
-import { fileStore } from "@/device/file-store";
+import { fileStore } from "@/device/files/file-store";
 import { newId } from "@/device/ids";
-import { withLock } from "@/device/locks";
 import { records } from "@/device/storage";
+import { withLock } from "@/device/storage/locks";
 import { ApiError } from "@/sync/api-error";
 import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine";
 import { NO_ITEMS } from "@/sync/outbox/item";
 import { allOperations } from "@/sync/registry";
-import { useSession } from "./session-state";
 
 const NOBODY: SyncState = {
   items: [],

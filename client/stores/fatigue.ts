@@ -1,6 +1,6 @@
 import type { Notice } from "@tjd/core/fatigue/warnings";
 import { create } from "zustand";
-import type { NoticePermission } from "@/device/notification-types";
+import type { NoticePermission } from "@/device/notifications/types";
 
 interface FatigueState {
   /** The most urgent warning for the work now under way. */

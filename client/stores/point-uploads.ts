@@ -3,7 +3,7 @@ import { SECOND } from "@tjd/core/time/units";
 import { apiFor } from "@/config/api";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { pointStore } from "@/device/point-store";
+import { pointStore } from "@/device/location/point-store";
 import { PointQueue } from "@/sync/gps/point-queue";
 import { useSyncState } from "./engine";
 import { useSession } from "./session";

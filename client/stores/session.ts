@@ -1,16 +1,16 @@
 import { can } from "@tjd/core/access/roles";
 import type { LoginRequest, Session, User } from "@tjd/core/contracts/accounts";
 import { SECOND } from "@tjd/core/time/units";
+import { useState } from "react";
 import { anonymousApi, credentials } from "@/config/api";
 import { queryClient } from "@/config/query-client";
+import { useSession } from "@/config/session-state";
 import { clock } from "@/device/clock";
 import { records } from "@/device/storage";
-import { tokens } from "@/device/tokens";
-import { useLastKnown } from "@/hooks/use-last-known";
+import { tokens } from "@/device/storage/tokens";
 import type { ClockMemory } from "@/sync/steady-clock";
 import { OUTBOXES, storageKeys } from "@/sync/storage-keys";
 import { closeEngine, openEngine, reportFault } from "./engine";
-import { useSession } from "./session-state";
 import { waitAtMost } from "./wait-at-most";
 
 export { useSession };
@@ -20,7 +20,13 @@ const RESUME_WAIT_MS = 4 * SECOND;
 
 /** The signed-in user. For screens that exist only while someone is signed in. */
 export function useUser(): User {
-  return useLastKnown(useSession((session) => session.user));
+  const user = useSession((session) => session.user);
+  // Kept through a sign-out, for screens still animating away.
+  const [known, setKnown] = useState(user);
+  if (user !== null && user !== known) setKnown(user);
+  const held = user ?? known;
+  if (held === null) throw new Error("This hook needs a signed-in user whose records have loaded");
+  return held;
 }
 
 /** Kept on the device, and holding no secret, so that the app can open with no signal. */

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { shallow } from "zustand/vanilla/shallow";
 import { location } from "@/device/location";
-import type { LocationPermission } from "@/device/location-types";
+import type { LocationPermission } from "@/device/location/types";
 import type { DeviceState } from "@/sync/gps/tracker";
 
 // Apart from the tracker, which the Launch prompt would otherwise bring into the web's first load.

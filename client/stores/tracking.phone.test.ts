@@ -41,7 +41,7 @@ async function launch(appState, disk) {
   require("react-native").AppState.currentState = appState;
   const asyncStorage = require("@react-native-async-storage/async-storage");
   asyncStorage.__INTERNAL_MOCK_STORAGE__ = disk.values;
-  const { pointStore } = require("@/device/point-store");
+  const { pointStore } = require("@/device/location/point-store");
   for (const [name, text] of disk.files) await pointStore.write(name, text);
 
   const Location = require("expo-location");
@@ -124,7 +124,7 @@ test("a launch with no screen logs held-back fixes, and a locked keychain loses 
   expect(headless.Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
   expect(require("@/stores/session").useSession.getState().status).toBe("signedIn");
 
-  const { lastPosition } = require("@/stores/position");
+  const { lastPosition } = require("@/device/location/last-position");
   expect(lastPosition()).toEqual({ lat: -27.55, lng: 153, accuracyM: 5 });
   jest.advanceTimersByTime(120 * SECOND);
   expect(lastPosition()).toBeNull();

@@ -2,14 +2,14 @@ import type { GpsPoint } from "@tjd/core/gps/point";
 import type { TrackingState } from "@tjd/core/gps/tracking";
 import { SECOND } from "@tjd/core/time/units";
 import { AppState } from "react-native";
-import { toast } from "@/components/Toast";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { location } from "@/device/location";
-import type { LocationPermission } from "@/device/location-types";
-import { withLock } from "@/device/locks";
+import { forgetFixes, rememberFixes } from "@/device/location/last-position";
+import type { LocationPermission } from "@/device/location/types";
 import { notifications } from "@/device/notifications";
 import { storage } from "@/device/storage";
+import { withLock } from "@/device/storage/locks";
 import { t } from "@/locales/en/tracking";
 import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
@@ -21,8 +21,8 @@ import {
   uploadPointsEachMinute,
   uploadPointsOnReconnecting,
 } from "./point-uploads";
-import { forgetFixes, rememberFixes } from "./position";
 import { restoreSession, useSession } from "./session";
+import { toast } from "./toast";
 import { refreshPermission, useTracking } from "./tracking-state";
 import { waitAtMost } from "./wait-at-most";
 import { getWorkset, onWorksetChange } from "./workset";

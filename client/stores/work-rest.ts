@@ -4,13 +4,13 @@ import type { EntryKind } from "@tjd/core/fatigue/timeline";
 import { currentShift } from "@tjd/core/shifts/states";
 import { formatDuration } from "@tjd/core/time/format";
 import { MINUTE } from "@tjd/core/time/units";
-import { confirm } from "@/components/Confirm";
 import { now, nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { t } from "@/locales/en/fatigue";
+import { fatigueLogOf } from "@/sync/fatigue-log";
 import { switchWorkRest } from "@/sync/operations/fatigue";
-import { fatigueLogOf } from "@/utils/fatigue-log";
 import { enqueue } from "./outbox";
+import { confirm } from "./questions";
 import { getWorkset } from "./workset";
 
 const ownRecord = (): FatigueRecord => fatigueLogOf(getWorkset()!).record;

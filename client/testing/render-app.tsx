@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, configure, render, screen } from "@testing-library/react-native";
-import CurrentArea from "@/app/navigation/current-area";
+import CurrentArea from "@/app/areas/current-area";
 import { queryClient } from "@/config/query-client";
 import { replacePath } from "@/device/address";
 import { records } from "@/device/storage";

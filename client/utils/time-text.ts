@@ -9,7 +9,7 @@ import {
 } from "@tjd/core/time/format";
 import { DAY, MINUTE } from "@tjd/core/time/units";
 import { zoneAbbreviation, zoneOffset, type Zone } from "@tjd/core/time/zones";
-import { t } from "@/locales/en/sync";
+import { t } from "@/locales/en/kit";
 
 /** Epoch milliseconds or ISO 8601. */
 type Instant = number | string;

@@ -7,7 +7,7 @@ type Area = "signed-out" | "driver" | "office";
 
 /** An area's screen lists. They are read as text, since only the app can import them. */
 export function screensIn(area: Area): { name: string; path: string }[] {
-  const lists: string[] = filesUnder(fromRoot("client/app/(screens)"));
+  const lists: string[] = filesUnder(fromRoot("client/app"));
   return lists
     .filter((file) => file.endsWith(`${area}-screens.ts`) && !file.includes("gallery"))
     .flatMap((file) => [

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { activeJobOf } from "@tjd/core/jobs/run";
 import type { ReactElement } from "react";
 import JobScreen from "@/app/(screens)/jobs/driver/job-screen";
+import { useOwnOffice } from "@/components/Accounts/use-own-office";
 import EmptyState from "@/components/EmptyState";
 import FirstFew from "@/components/FirstFew";
-import JobCard from "@/components/JobCard";
+import JobCard from "@/components/Jobs/JobCard";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
-import { useOwnOffice } from "@/hooks/use-own-office";
-import { useRun } from "@/hooks/use-run";
+import { useRun } from "@/hooks/jobs/use-run";
 import { useText } from "@/locales/en/jobs";
 import { syncNow } from "@/stores/outbox";
 

@@ -4,14 +4,14 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
 import Grid from "@/components/Grid";
+import QueuedLoadCard from "@/components/Loads/WaitingLoads/QueuedLoadCard";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import ShowMore from "@/components/ShowMore";
 import Text from "@/components/Text";
-import QueuedLoadCard from "@/components/WaitingLoads/QueuedLoadCard";
-import { useFirstRows } from "@/hooks/use-first-rows";
-import { useLoadCounts, useLoadQueue } from "@/hooks/use-load-queue";
-import { moreOf } from "@/hooks/use-server-list";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
+import { useLoadCounts, useLoadQueue } from "@/hooks/loads/use-load-queue";
+import { moreOf } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/loads-office";
 
 const CARD_MIN_WIDTH = 380;

@@ -10,7 +10,7 @@ import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import Tile from "@/components/Tile";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
 import { useText } from "@/locales/en/accounts";
 import { useText as useShellText } from "@/locales/en/shell";
 import { useUser } from "@/stores/session";

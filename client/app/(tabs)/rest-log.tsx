@@ -3,21 +3,21 @@ import { readBreach } from "@tjd/core/fatigue/log";
 import { dateIn } from "@tjd/core/time/calendar";
 import { DAY } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
+import BelowFold from "@/components/BelowFold";
+import Button from "@/components/Button";
 import AmendmentSheet, {
   BLANK_AMENDMENT,
   type AmendmentStart,
   type AmendmentValues,
-} from "@/components/AmendmentSheet";
-import BelowFold from "@/components/BelowFold";
-import BreakButton from "@/components/BreakButton";
-import Button from "@/components/Button";
-import FatigueGauge from "@/components/FatigueGauge";
+} from "@/components/Fatigue/AmendmentSheet";
+import BreakButton from "@/components/Fatigue/BreakButton";
+import FatigueGauge from "@/components/Fatigue/FatigueGauge";
+import WorkRestHistory, { WEEK_DAYS } from "@/components/Fatigue/WorkRestHistory";
+import WrittenDiarySwitch from "@/components/Fatigue/WrittenDiarySwitch";
 import Screen from "@/components/Screen";
-import WorkRestHistory, { WEEK_DAYS } from "@/components/WorkRestHistory";
-import WrittenDiarySwitch from "@/components/WrittenDiarySwitch";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { useOwnLog } from "@/hooks/use-own-log";
+import { useOwnLog } from "@/hooks/fatigue/use-own-log";
 import { useText } from "@/locales/en/fatigue";
 import { enqueue, syncNow } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";

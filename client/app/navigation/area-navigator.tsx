@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
-import WorksetGate from "@/components/WorksetGate";
-import { AreaContext } from "@/hooks/use-area";
+import { AreaContext } from "@/hooks/navigation/use-area";
 import type { Area } from "@/stores/preferences";
 import { useUser } from "@/stores/session";
 import Container from "./container";
@@ -13,6 +12,7 @@ import { Stack } from "./stack";
 import TabBar from "./tab-bar";
 import { TABS, withTabs } from "./tab-router";
 import { Tab } from "./tabs";
+import WorksetGate from "./workset-gate";
 
 function Tabs(): ReactElement {
   return (

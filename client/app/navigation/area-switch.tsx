@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import SegmentedInput from "@/components/Inputs/SegmentedInput";
 import { openPath } from "@/device/address";
-import { useArea } from "@/hooks/use-area";
+import { useArea } from "@/hooks/navigation/use-area";
 import { useText } from "@/locales/en/shell";
 import { setPreferences, type Area } from "@/stores/preferences";
 import { useUser } from "@/stores/session";

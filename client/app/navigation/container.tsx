@@ -1,14 +1,24 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import Overlays from "@/components/Overlays";
+import { BannersContext } from "@/components/Screen";
 import { color } from "@/constants/theme";
 import { useText } from "@/locales/en/shell";
+import BreakWarningStrip from "./break-warning-strip";
 import type { Linking } from "./links";
+import SyncBanner from "./sync-banner";
 
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: color.page, primary: color.link, text: color.ink },
 };
+
+const banners = (): ReactElement => (
+  <>
+    <BreakWarningStrip />
+    <SyncBanner />
+  </>
+);
 
 interface ContainerProps {
   linking: Linking;
@@ -22,7 +32,9 @@ export default function Container({ linking, children }: ContainerProps): ReactE
     options?.title ? t("pageTitle", { title: options.title }) : t("appName");
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
-      <Overlays>{children}</Overlays>
+      <BannersContext value={banners}>
+        <Overlays>{children}</Overlays>
+      </BannersContext>
     </NavigationContainer>
   );
 }

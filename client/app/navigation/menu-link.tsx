@@ -6,7 +6,7 @@ import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
-import { hasMouse } from "@/device/pointer";
+import { hasMouse } from "@/device/display/pointer";
 import type { MenuItem } from "./menu";
 
 interface MenuLinkProps {

@@ -1,11 +1,10 @@
 import { can, type RoleHolder } from "@tjd/core/access/roles";
 import { createContext, use } from "react";
 import type { IconName } from "@/components/Icon";
-import type { CurrentArea } from "@/hooks/use-area";
+import type { ScreenName } from "@/hooks/navigation/screens";
+import type { CurrentArea } from "@/hooks/navigation/use-area";
 import type { Area } from "@/stores/preferences";
-import type { ScreenName } from "./params";
 import type { ScreenDefinition } from "./screen-definition";
-import { TAB_NAMES } from "./tab-router";
 
 export type MenuItem = ScreenDefinition & { icon: IconName };
 
@@ -47,7 +46,7 @@ export function menuFor(area: Area, screens: ScreenDefinition[], person: RoleHol
     area,
     canOpen: (name) => allowed.some((screen) => screen.name === name),
     isListed: (name) => allowed.some((screen) => screen.name === name && screen.tile),
-    tabs: withIcon("tab").sort((a, b) => TAB_NAMES.indexOf(a.name) - TAB_NAMES.indexOf(b.name)),
+    tabs: withIcon("tab"),
     groups: groupsOf(area, withIcon("tile")),
     pushed: allowed.filter(({ tab }) => !tab),
   };

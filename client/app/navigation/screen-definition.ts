@@ -2,7 +2,7 @@ import type { RouteProp } from "@react-navigation/native";
 import type { Right } from "@tjd/core/access/roles";
 import type { ComponentType } from "react";
 import type { IconName } from "@/components/Icon";
-import type { ScreenName, ScreenParams } from "./params";
+import type { ScreenName, ScreenParams } from "@/hooks/navigation/screens";
 
 export interface ScreenProps<Name extends ScreenName> {
   route: RouteProp<ScreenParams, Name>;

@@ -8,7 +8,7 @@ import Logo from "@/components/Logo";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { color, size, space } from "@/constants/theme";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
 import { useText } from "@/locales/en/shell";
 import { useUser } from "@/stores/session";
 import { useFirm } from "@/stores/workset";

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Box from "@/components/Box";
 import { color, size, space } from "@/constants/theme";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
 import { useText } from "@/locales/en/shell";
 import { useMenu } from "./menu";
 import MenuLink from "./menu-link";

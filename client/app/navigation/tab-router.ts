@@ -9,8 +9,7 @@ import {
 /** The stack's first screen, which holds the tabs. */
 export const TABS = "Tabs";
 
-/** In the order that they are drawn. */
-export const TAB_NAMES: readonly string[] = [
+const TAB_NAMES: readonly string[] = [
   ...["Home", "ActiveJob", "RestLog", "More"],
   ...["Dashboard", "Scheduler", "Jobs", "Loads", "OfficeMore"],
 ];

@@ -5,7 +5,7 @@ import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
-import { useEased } from "@/hooks/use-eased";
+import { useEased } from "@/hooks/layout/use-eased";
 
 interface AccordionProps {
   title: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useAfterPaint } from "@/hooks/use-after-paint";
+import { useAfterPaint } from "@/hooks/layout/use-after-paint";
 
 /**
  * The lower part of a long page. It mounts and changes just after the top has been painted.

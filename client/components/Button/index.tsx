@@ -5,8 +5,8 @@ import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, gradient, radius, size as sizes, space } from "@/constants/theme";
-import { useTextScale } from "@/device/text-scale";
-import { useBusyAction } from "@/hooks/use-busy-action";
+import { useTextScale } from "@/device/display/text-scale";
+import { useBusyAction } from "@/hooks/input/use-busy-action";
 
 const LARGEST_WITH_ICON = 1.4;
 

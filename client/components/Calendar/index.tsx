@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Skeleton from "@/components/Skeleton";
 import { size } from "@/constants/theme";
-import { useChunk } from "@/hooks/use-chunk";
+import { useChunk } from "@/hooks/navigation/use-chunk";
 import type { DayPickerProps } from "./calendars";
 
 // The calendar library is large, so it loads only when a calendar is first shown.

@@ -5,7 +5,7 @@ import FormError from "@/components/Form/FormError";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/kit";
-import type { Question } from "./questions";
+import type { Question } from "@/stores/questions";
 
 interface QuestionSheetProps {
   question: Question;

@@ -1,12 +1,12 @@
 import { parseNote, parseReason } from "@tjd/core/fields/text";
 import { useRef, useState, type ReactNode } from "react";
+import { plainOption } from "@/components/Inputs/options";
 import RadioInput from "@/components/Inputs/RadioInput";
 import TextInput from "@/components/Inputs/TextInput";
 import { useText } from "@/locales/en/kit";
-import { closeOrAsk } from ".";
-import { plainOption } from "@/utils/options";
+import { closeOrAsk } from "@/stores/questions";
+import type { ReasonQuestion } from "@/stores/questions";
 import QuestionSheet from "./question-sheet";
-import type { ReasonQuestion } from "./questions";
 
 interface ReasonSheetProps {
   question: ReasonQuestion;

@@ -5,7 +5,7 @@ import Cell, { isBlank } from "@/components/Cell";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { space } from "@/constants/theme";
-import { useTextScale } from "@/device/text-scale";
+import { useTextScale } from "@/device/display/text-scale";
 
 const LARGEST_SIDE_BY_SIDE = 1.4;
 

@@ -6,7 +6,7 @@ import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { Surface, SurfaceTitle } from "@/components/Touchable/surface";
 import { color, radius, size, space, type Tone } from "@/constants/theme";
-import { useTextScale } from "@/device/text-scale";
+import { useTextScale } from "@/device/display/text-scale";
 
 const WORDS_MIN_WIDTH = 150;
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, size, space } from "@/constants/theme";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
 
 interface FilterTabsProps<Value extends string> {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import ShowMore from "@/components/ShowMore";
-import { useFirstRows } from "@/hooks/use-first-rows";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
 
 const AT_A_TIME = 8;
 

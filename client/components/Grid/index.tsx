@@ -2,8 +2,8 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Box from "@/components/Box";
 import { space, type Space } from "@/constants/theme";
-import { useTextScale } from "@/device/text-scale";
-import { useOwnWidth } from "@/hooks/use-own-width";
+import { useTextScale } from "@/device/display/text-scale";
+import { useOwnWidth } from "@/hooks/layout/use-own-width";
 
 interface GridProps {
   children: ReactNode;

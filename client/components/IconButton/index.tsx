@@ -5,7 +5,7 @@ import Icon, { type IconName } from "@/components/Icon";
 import type { InkTone } from "@/components/Text/ink";
 import Touchable from "@/components/Touchable";
 import { color, radius, size } from "@/constants/theme";
-import { useBusyAction } from "@/hooks/use-busy-action";
+import { useBusyAction } from "@/hooks/input/use-busy-action";
 
 interface IconButtonProps {
   icon: IconName;

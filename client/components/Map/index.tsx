@@ -3,7 +3,7 @@ import { lazy, Suspense, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Notice from "@/components/Notice";
 import { color, radius } from "@/constants/theme";
-import { useTextScale } from "@/device/text-scale";
+import { useTextScale } from "@/device/display/text-scale";
 import { useText } from "@/locales/en/map";
 import Backdrop from "./Backdrop";
 import Controls, { controlBoxes } from "./Controls";

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
-import { useMapKey } from "@/hooks/use-map-key";
+import { useMapKey } from "./use-map-key";
 
 const PATIENCE_MS = 15_000;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Facts from "@/components/Facts";
 import Notice from "@/components/Notice";
-import type { Overtaken } from "@/hooks/use-edit";
+import type { Overtaken } from "@/hooks/forms/use-edit";
 import { useText } from "@/locales/en/edits";
 
 export type SavedValue = [label: string, value: string | boolean | null | undefined];

@@ -1,5 +1,5 @@
 import { useContext, useEffect, type ReactNode } from "react";
-import { useOnline } from "@/hooks/use-online";
+import { useOnline } from "@/hooks/server/use-online";
 import type { ApiError } from "@/sync/api-error";
 import { GroupContext } from "./group";
 import Warning from "./warning";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import ConfirmOutlet from "@/components/Confirm/outlet";
+import ConfirmOutlet from "@/components/Confirm";
 import FileWaitOutlet from "@/components/FileWait/outlet";
-import { ToastOutlet } from "@/components/Toast/outlet";
+import ToastOutlet from "@/components/Toast";
 import Stage from "./stage";
 
 export default function Overlays({ children }: { children: ReactNode }): ReactNode {

@@ -6,8 +6,8 @@ import IconButton from "@/components/IconButton";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
 import { color, size, space } from "@/constants/theme";
-import { useArea } from "@/hooks/use-area";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
+import { useArea } from "@/hooks/navigation/use-area";
 import { useText } from "@/locales/en/kit";
 
 interface HeaderProps {

@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode, Ref } from "react";
+import { createContext, use, type ReactNode, type Ref } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Box from "@/components/Box";
-import BreakWarningStrip from "@/components/BreakWarningStrip";
 import Button, { type Action, type ButtonProps } from "@/components/Button";
 import IconButton from "@/components/IconButton";
-import SyncBanner from "@/components/SyncBanner";
 import { color, maxWidth, space } from "@/constants/theme";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
 import Header from "./header";
 import Page from "./page";
 import Scroller from "./scroller";
 import type { PageScroll } from "./scroller-props";
+
+/** Draws what the app shows under every header. */
+export const BannersContext = createContext<() => ReactNode>(() => null);
 
 interface ScreenProps {
   title: string;
@@ -49,6 +50,7 @@ export default function Screen({
   onRefresh,
   children,
 }: ScreenProps): ReactNode {
+  const banners = use(BannersContext);
   const insets = useSafeAreaInsets();
   const { isWide, gutter } = useLayout();
   const isAboveTabBar = useNavigation().getState()?.type === "tab" && !isWide;
@@ -84,8 +86,7 @@ export default function Screen({
           onBack={onBack}
         />
         <Box role="main" style={styles.fill}>
-          <BreakWarningStrip />
-          <SyncBanner />
+          {banners()}
           {scroll ? (
             <Scroller
               ref={scrollRef}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
 import Notice from "@/components/Notice";
 import Skeleton, { type SkeletonProps } from "@/components/Skeleton";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/kit";
 import type { ApiError } from "@/sync/api-error";
 

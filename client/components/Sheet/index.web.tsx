@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet } from "react-native";
 import Box from "@/components/Box";
 import Stack from "@/components/Stack";
-import { ToastOutlet } from "@/components/Toast/outlet";
+import ToastOutlet from "@/components/Toast";
 import Touchable from "@/components/Touchable";
 import { color, maxWidth, radius, space } from "@/constants/theme";
-import { useLayout } from "@/hooks/use-layout";
+import { useLayout } from "@/hooks/layout/use-layout";
 import Head from "./head";
 import type { SheetProps } from "./props";
 

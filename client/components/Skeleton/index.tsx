@@ -4,8 +4,8 @@ import Box from "@/components/Box";
 import Gradient from "@/components/Gradient";
 import Stack from "@/components/Stack";
 import { color, radius } from "@/constants/theme";
-import { useAfterPaint } from "@/hooks/use-after-paint";
-import { useReducedMotion } from "@/hooks/use-reduced-motion";
+import { useAfterPaint } from "@/hooks/layout/use-after-paint";
+import { useReducedMotion } from "@/hooks/layout/use-reduced-motion";
 import { useText } from "@/locales/en/kit";
 import Sweep from "./sweep";
 

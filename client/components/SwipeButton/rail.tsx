@@ -7,8 +7,8 @@ import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import { pressHandler } from "@/components/Touchable/second-press";
 import { color, gradient, radius, size, space } from "@/constants/theme";
-import { useBusyAction } from "@/hooks/use-busy-action";
-import { useStableCallback } from "@/hooks/use-stable-callback";
+import { useBusyAction } from "@/hooks/input/use-busy-action";
+import { useStableCallback } from "@/hooks/input/use-stable-callback";
 import type { RailProps } from "./rail-props";
 
 const Arrow = () => <Icon name="arrow-forward" size={size.smallIcon} />;

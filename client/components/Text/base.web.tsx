@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { TextStyle } from "react-native";
 import { element } from "@/components/Box/element";
-import { useTextScale } from "@/device/text-scale";
+import { useTextScale } from "@/device/display/text-scale";
 import type { BaseTextProps } from "./props";
 
 export default function BaseText({

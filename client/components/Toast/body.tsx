@@ -6,7 +6,7 @@ import IconButton from "@/components/IconButton";
 import Text from "@/components/Text";
 import { color, maxWidth, radius, shadow, size, space, tones } from "@/constants/theme";
 import { useText } from "@/locales/en/kit";
-import type { ToastMessage } from "./message";
+import type { ToastMessage } from "@/stores/toast";
 
 const LOOKS = {
   success: { fill: tones.success.mark, ink: "onDark", icon: "check-circle" },

@@ -1,5 +1,5 @@
 import type { GestureResponderEvent } from "react-native";
-import { hasMouse } from "@/device/pointer";
+import { hasMouse } from "@/device/display/pointer";
 import type { TouchableProps } from "./props";
 
 const DOUBLE_TAP_MS = 350;

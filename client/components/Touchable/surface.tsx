@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type Role, type StyleProp, type ViewStyle } from "react-native";
 import Box from "@/components/Box";
-import { useTextScale } from "@/device/text-scale";
+import { useTextScale } from "@/device/display/text-scale";
 import Touchable from ".";
 
 const TITLE_MIN_WIDTH = 140;

@@ -1,5 +1,5 @@
 import type { AlertKind } from "@tjd/core/alerts/kinds";
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 const kind = {
   fatigue_breach: "Fatigue breach",

@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 export const { useText, t } = defineText("compliance", {
   state: { current: "Current", due: "Due soon", expired: "Expired" },
@@ -9,8 +9,6 @@ export const { useText, t } = defineText("compliance", {
     licenceClass: "Class",
     expiresAt: "Expiry date",
   },
-  attached: "{{label}}, on file",
-  detach: "Remove",
   selfApproved: "Self-approved",
   warning: {
     missing: "No driver licence on file",

@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 export const { useText, t } = defineText("jobs", {
   name: "Job {{number}}",
@@ -108,6 +108,16 @@ export const { useText, t } = defineText("jobs", {
     message: "Start a shift first. If you carry on, this step is recorded as outside a shift.",
     start: "Start shift",
     carryOn: "Carry on without a shift",
+  },
+  places: {
+    label: "Map of the pickup and drop",
+    pickup: "Pickup",
+    drop: "Drop",
+    you: "You",
+    truck: "Truck",
+    place: "{{role}}: {{address}}",
+    noCoordinates: "No coordinates",
+    apart: "{{km}} km apart in a straight line",
   },
   sightings: "Jobs received on this device",
 });

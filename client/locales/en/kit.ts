@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 export const { useText, t } = defineText("kit", {
   back: "Back",
@@ -17,6 +17,7 @@ export const { useText, t } = defineText("kit", {
     confirm: "Discard",
     cancel: "Keep editing",
   },
+  ago: { now: "just now", span: "{{span}} ago", days: "{{days}} days ago" },
   fileWait: { title: "Preparing the file…", giveUp: "Leave it out" },
   data: {
     notLoaded: "{{title}}: not loaded",

@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 export const { useText, t } = defineText("loads-office", {
   title: "Loads",

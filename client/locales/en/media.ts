@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 export const { useText, t } = defineText("media", {
   take: "Take photo",
@@ -9,6 +9,7 @@ export const { useText, t } = defineText("media", {
   full: "That is the most that this takes ({{max}}). Remove one to add another.",
   required: "Add at least one photo",
   requiredOrPdf: "Add a photo or a PDF",
+  attached: "{{label}}, on file",
   retake: "Retake",
   remove: "Remove",
   photo: "Photo",

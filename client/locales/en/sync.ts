@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 export const { useText, t } = defineText("sync", {
   error: {
@@ -18,7 +18,6 @@ export const { useText, t } = defineText("sync", {
     empty: "The file is empty",
     tooLarge: "Over 10 MB: photograph the pages instead",
   },
-  ago: { now: "just now", span: "{{span}} ago", days: "{{days}} days ago" },
   banner: {
     offline: "Offline",
     offlineSince: "Offline, last updated {{ago}}",

@@ -1,4 +1,4 @@
-import { defineText } from "@/config/i18n";
+import { defineText } from "@/locales/i18n";
 
 /** What logging says with no screen mounted. It loads with the app, so it is kept short. */
 export const { useText, t } = defineText("tracking", {

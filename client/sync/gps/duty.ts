@@ -1,6 +1,6 @@
 import { NOTICE_VERSION } from "@tjd/core/gps/tracking";
 import { currentShift } from "@tjd/core/shifts/states";
-import { fatigueLogOf } from "@/utils/fatigue-log";
+import { fatigueLogOf } from "../fatigue-log";
 import type { Workset } from "../operation";
 import type { Duty } from "./tracker";
 

@@ -7,8 +7,8 @@ import { Platform } from "react-native";
 import Checkbox from "@/components/Form/Checkbox";
 import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
+import { ZONE_OPTIONS } from "@/components/Inputs/options";
 import { useText } from "@/locales/en/accounts";
-import { ZONE_OPTIONS } from "@/utils/options";
 
 interface Bound<Values extends FieldValues> {
   control: Control<Values>;

@@ -5,9 +5,9 @@ import Notice from "@/components/Notice";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
-import { useNow } from "@/hooks/use-now";
-import { useServerData } from "@/hooks/use-server-data";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useServerData } from "@/hooks/server/use-server-data";
+import { useNow } from "@/hooks/time/use-now";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/accounts-office";
 
 const OVERDUE_MS = 2 * DAY;

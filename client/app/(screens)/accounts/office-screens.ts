@@ -1,4 +1,3 @@
-import More from "@/app/(tabs)/more";
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
 import { t } from "@/locales/en/accounts";
 import { t as office } from "@/locales/en/accounts-office";
@@ -8,13 +7,6 @@ import People from "./people";
 import Settings from "./settings";
 
 export const screens: ScreenDefinition[] = [
-  {
-    name: "OfficeMore",
-    path: "/office/more",
-    title: t("more.title"),
-    component: More,
-    tab: "grid-view",
-  },
   {
     name: "People",
     path: "/office/people",

@@ -8,12 +8,12 @@ import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Switch from "@/components/Form/Switch";
 import Section from "@/components/Section";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText as useAccountText } from "@/locales/en/accounts";
 import { useText } from "@/locales/en/accounts-office";
+import { toast } from "@/stores/toast";
 import { ZoneField } from "./fields";
 
 export default function OrganisationForm({

@@ -1,16 +1,16 @@
 import type { Organisation as Firm } from "@tjd/core/contracts/accounts";
 import type { ReactElement } from "react";
+import SignUpLinkSection from "@/components/Accounts/SignUpLinkSection";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
-import SurveillanceAdvice from "@/components/SurveillanceAdvice";
 import Text from "@/components/Text";
-import { useServerData } from "@/hooks/use-server-data";
+import { useSignUpMode } from "@/hooks/accounts/use-sign-up-mode";
+import { useServerData } from "@/hooks/server/use-server-data";
 import { useText } from "@/locales/en/accounts-office";
 import LastBackup from "./last-backup";
 import OrganisationForm from "./organisation-form";
-import SignUpLinkSection from "./sign-up-link-section";
-import { useSignUpMode } from "./use-sign-up-mode";
+import SurveillanceAdvice from "./surveillance-advice";
 
 export default function Organisation(): ReactElement {
   const t = useText();

@@ -2,8 +2,6 @@ export type AccountsParams = {
   SignIn: undefined;
   SignUp: { code?: string } | undefined;
   Invite: { code?: string } | undefined;
-  More: undefined;
-  OfficeMore: undefined;
   Settings: undefined;
   People: undefined;
   Organisation: undefined;

@@ -5,11 +5,11 @@ import Button from "@/components/Button";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Stack from "@/components/Stack";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSubmit } from "@/hooks/forms/use-submit";
 import { useText } from "@/locales/en/accounts";
 import { renewSession } from "@/stores/session";
+import { toast } from "@/stores/toast";
 import { NewPasswordField } from "./fields";
 
 export default function PasswordForm(): ReactElement {

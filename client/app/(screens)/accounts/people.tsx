@@ -1,17 +1,17 @@
 import type { Invite, User } from "@tjd/core/contracts/accounts";
 import { formatPhone } from "@tjd/core/fields/identifiers";
 import { useState, type ReactElement } from "react";
+import HandOverSheet, { type HandOver } from "@/components/Accounts/HandOverSheet";
 import EmptyState from "@/components/EmptyState";
 import SearchInput from "@/components/Inputs/SearchInput";
 import Pill from "@/components/Pill";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
-import { useFirstRows } from "@/hooks/use-first-rows";
-import { useServerList } from "@/hooks/use-server-list";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
+import { useServerList } from "@/hooks/server/use-server-list";
 import { t as account } from "@/locales/en/accounts";
 import { t, useText } from "@/locales/en/accounts-office";
-import HandOverSheet, { type HandOver } from "./hand-over-sheet";
 import PersonSheet from "./person-sheet";
 import { rolesText } from "./roles";
 

@@ -2,11 +2,11 @@ import type { Invite, User } from "@tjd/core/contracts/accounts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
-import { confirm } from "@/components/Confirm";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/accounts-office";
+import { confirm } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 
 export interface PersonAccessProps {
   person: User;

@@ -8,12 +8,12 @@ import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/accounts";
 import { updateUser, useUser } from "@/stores/session";
+import { toast } from "@/stores/toast";
 
 export default function ProfileForm(): ReactElement {
   const t = useText();

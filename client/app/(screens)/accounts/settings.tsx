@@ -1,14 +1,14 @@
 import { can } from "@tjd/core/access/roles";
 import type { ReactElement } from "react";
 import Accordion from "@/components/Accordion";
+import WarningStatus from "@/components/Fatigue/WarningStatus";
 import SegmentedInput from "@/components/Inputs/SegmentedInput";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import WarningStatus from "@/components/WarningStatus";
-import { useNoticeLevel } from "@/hooks/use-alert-notices";
-import { useOnline } from "@/hooks/use-online";
+import { useNoticeLevel } from "@/hooks/alerts/use-alert-notices";
+import { useOnline } from "@/hooks/server/use-online";
 import { useText } from "@/locales/en/accounts";
 import { setPreferences, type NoticeLevel } from "@/stores/preferences";
 import { useUser } from "@/stores/session";

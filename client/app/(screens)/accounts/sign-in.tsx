@@ -7,14 +7,14 @@ import Divider from "@/components/Divider";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Notice from "@/components/Notice";
-import OtherUsersWaiting from "@/components/OtherUsersWaiting";
 import Stack from "@/components/Stack";
+import OtherUsersWaiting from "@/components/Sync/OtherUsersWaiting";
 import Text from "@/components/Text";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSignUpMode } from "@/hooks/accounts/use-sign-up-mode";
+import { useSubmit } from "@/hooks/forms/use-submit";
 import { useText } from "@/locales/en/accounts";
 import { signIn, useSession } from "@/stores/session";
 import { KeepSignedInField } from "./fields";
-import { useSignUpMode } from "./use-sign-up-mode";
 import WayIn from "./way-in";
 
 export default function SignIn(): ReactElement {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import Button from "@/components/Button";
-import SignOutSheet from "@/components/SignOutSheet";
 import { useText } from "@/locales/en/accounts";
+import SignOutSheet from "./sign-out-sheet";
 
 export default function SignOutButton(): ReactElement {
   const t = useText();

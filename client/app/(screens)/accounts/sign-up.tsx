@@ -10,12 +10,12 @@ import FormError from "@/components/Form/FormError";
 import Notice from "@/components/Notice";
 import Section from "@/components/Section";
 import Stack from "@/components/Stack";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSignUpMode } from "@/hooks/accounts/use-sign-up-mode";
+import { useSubmit } from "@/hooks/forms/use-submit";
 import { useText } from "@/locales/en/accounts";
 import { KeepSignedInField, NewPasswordField, ZoneField } from "./fields";
 import { join } from "./join";
 import SignInInstead from "./sign-in-instead";
-import { useSignUpMode } from "./use-sign-up-mode";
 import WayIn from "./way-in";
 
 export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {

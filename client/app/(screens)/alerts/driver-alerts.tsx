@@ -1,14 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState, type ReactElement } from "react";
-import AlertRow from "@/components/AlertRow";
+import AlertRow from "@/components/Alerts/AlertRow";
 import BelowFold from "@/components/BelowFold";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
 import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
-import { useOwnAlerts } from "@/hooks/use-alerts";
-import { useFirstRows } from "@/hooks/use-first-rows";
+import { useOwnAlerts } from "@/hooks/alerts/use-alerts";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
 import { useText } from "@/locales/en/alerts";
 import { syncNow } from "@/stores/outbox";
 import { setPreferences, usePreferences } from "@/stores/preferences";

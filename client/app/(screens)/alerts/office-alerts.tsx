@@ -1,6 +1,6 @@
 import { ALERT_KINDS, ALERT_URGENCY } from "@tjd/core/alerts/kinds";
 import { useState, type ReactElement } from "react";
-import AlertFeed, { type AlertFeedProps } from "@/components/AlertFeed";
+import AlertFeed, { type AlertFeedProps } from "@/components/Alerts/AlertFeed";
 import FilterTabs from "@/components/FilterTabs";
 import Screen from "@/components/Screen";
 import { useText } from "@/locales/en/alerts";

@@ -8,6 +8,7 @@ import Button from "@/components/Button";
 import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
 import Facts from "@/components/Facts";
+import { namedOption } from "@/components/Inputs/options";
 import SelectInput from "@/components/Inputs/SelectInput";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
@@ -15,10 +16,9 @@ import ServerData from "@/components/ServerData";
 import Sheet from "@/components/Sheet";
 import Table, { type Column } from "@/components/Table";
 import Text from "@/components/Text";
-import { useFirmZone } from "@/hooks/use-firm-zone";
-import { moreOf, useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/server/use-server-list";
+import { useFirmZone } from "@/hooks/time/use-firm-zone";
 import { t } from "@/locales/en/audit";
-import { namedOption } from "@/utils/options";
 import { changesOf, titleOf } from "./entry-text";
 
 const SUBJECT_KINDS = [

@@ -14,13 +14,13 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useDraft } from "@/hooks/use-draft";
-import { useIfFocused } from "@/hooks/use-if-focused";
-import { useServerList } from "@/hooks/use-server-list";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useDraft } from "@/hooks/forms/use-draft";
+import { useIfFocused } from "@/hooks/navigation/use-if-focused";
+import { useServerList } from "@/hooks/server/use-server-list";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/checklists-office";
+import { toast } from "@/stores/toast";
 import ItemEditor, { blankItem, type EditorValues } from "./item-editor";
 import ItemList from "./item-list";
 

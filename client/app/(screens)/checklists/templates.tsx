@@ -11,9 +11,9 @@ import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
-import { useLayout } from "@/hooks/use-layout";
-import { useServerList } from "@/hooks/use-server-list";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useLayout } from "@/hooks/layout/use-layout";
+import { useServerList } from "@/hooks/server/use-server-list";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/checklists-office";
 import ItemList from "./item-list";
 

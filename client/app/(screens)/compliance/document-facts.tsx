@@ -2,7 +2,7 @@ import type { HeldDocument } from "@tjd/core/contracts/compliance";
 import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
 import Facts from "@/components/Facts";
-import FileThumbs from "@/components/FileThumbs";
+import FileThumbs from "@/components/Media/FileThumbs";
 import Pill from "@/components/Pill";
 import { useText } from "@/locales/en/compliance";
 

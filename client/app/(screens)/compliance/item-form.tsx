@@ -10,30 +10,30 @@ import { LIMITS } from "@tjd/core/limits";
 import { formatDate } from "@tjd/core/time/format";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import AttachmentsField from "@/components/AttachmentsField";
-import {
-  keysIn,
-  mergeAttachments,
-  type Attachments,
-} from "@/components/AttachmentsField/attachments";
 import Button from "@/components/Button";
-import { askReason, closeOrAsk } from "@/components/Confirm";
 import DateField from "@/components/Form/DateField";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import AttachmentsField from "@/components/Media/AttachmentsField";
+import {
+  keysIn,
+  mergeAttachments,
+  type Attachments,
+} from "@/components/Media/AttachmentsField/attachments";
 import NewerValues from "@/components/NewerValues";
 import Pill from "@/components/Pill";
 import Sheet from "@/components/Sheet";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
 import { newId } from "@/device/ids";
-import { useEdit } from "@/hooks/use-edit";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useEdit } from "@/hooks/forms/use-edit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { uploadFiles } from "@/hooks/media/transfers";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { t as shared } from "@/locales/en/compliance";
 import { useText } from "@/locales/en/compliance-office";
-import { uploadFiles } from "@/utils/uploads";
+import { askReason, closeOrAsk } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 import LicenceFields, { type LicenceValues } from "./licence-fields";
 import { useSubjects } from "./use-subjects";
 

@@ -3,13 +3,13 @@ import type { ComplianceItem, RenewalDecision } from "@tjd/core/contracts/compli
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
-import { askReason } from "@/components/Confirm";
-import { dueText } from "@/components/ExpiringDocuments/due-text";
+import { dueText } from "@/components/Compliance/ExpiringDocuments/due-text";
 import Facts from "@/components/Facts";
 import Sheet from "@/components/Sheet";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/compliance-office";
+import { askReason } from "@/stores/questions";
 import DocumentFacts from "./document-facts";
 
 interface ItemViewProps {

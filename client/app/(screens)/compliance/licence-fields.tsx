@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import type { Control, Path } from "react-hook-form";
 import Columns from "@/components/Columns";
 import Select from "@/components/Form/Select";
+import { plainOption } from "@/components/Inputs/options";
 import { useText } from "@/locales/en/compliance";
-import { plainOption } from "@/utils/options";
 
 export type LicenceValues = Pick<HeldDocument, "licenceState" | "licenceClass">;
 

@@ -1,8 +1,8 @@
 import { SUBJECTS_OF_KIND, type DocumentKind, type SubjectType } from "@tjd/core/compliance/kinds";
 import type { User } from "@tjd/core/contracts/accounts";
-import { useServerList } from "@/hooks/use-server-list";
+import { namedOption } from "@/components/Inputs/options";
+import { useServerList } from "@/hooks/server/use-server-list";
 import { useFirm } from "@/stores/workset";
-import { namedOption } from "@/utils/options";
 
 interface Subject {
   value: string;

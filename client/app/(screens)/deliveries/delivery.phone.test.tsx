@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
-import { fileStore } from "@/device/file-store";
+import { fileStore } from "@/device/files/file-store";
 import { getWorkset } from "@/stores/workset";
-import { deliver } from "@/sync/operations/deliveries";
 import { pulls, renderAsDriver } from "@/testing/render-app";
+import { deliver } from "@/sync/operations/deliveries";
 
 const [scheduled] = pulls.withJob.own.jobs;
 const PNG = "data:image/png;base64,iVBORw0KGgo=";

@@ -9,18 +9,18 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import Field from "@/components/Form/Field";
 import RadioGroup from "@/components/Form/RadioGroup";
+import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
-import PhotoField from "@/components/PhotoField";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
-import { useDraft } from "@/hooks/use-draft";
-import { useDriverJob } from "@/hooks/use-driver-job";
+import { useDraft } from "@/hooks/forms/use-draft";
+import { newJobRecord } from "@/hooks/jobs/job-record";
+import { useDriverJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
 import { useUser } from "@/stores/session";
+import { toast } from "@/stores/toast";
 import { failDelivery, type FailureDetails } from "@/sync/operations/deliveries";
-import { newJobRecord } from "../jobs/driver/job-record";
 import DropSummary from "./drop-summary";
 
 export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">): ReactElement {

@@ -8,22 +8,22 @@ import AmendmentSheet, {
   BLANK_AMENDMENT,
   type AmendmentStart,
   type AmendmentValues,
-} from "@/components/AmendmentSheet";
-import GaugeCard from "@/components/GaugeCard";
+} from "@/components/Fatigue/AmendmentSheet";
+import GaugeCard from "@/components/Fatigue/GaugeCard";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import WorkRestPdf from "@/components/WorkRestPdf";
 import { api } from "@/config/api";
-import { useNow } from "@/hooks/use-now";
-import { useServerData } from "@/hooks/use-server-data";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useServerData } from "@/hooks/server/use-server-data";
+import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useNow } from "@/hooks/time/use-now";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as shared } from "@/locales/en/fatigue";
 import { useText } from "@/locales/en/fatigue-office";
 import { useUser } from "@/stores/session";
 import DriverSettings from "./driver-settings";
 import DriverWeek from "./driver-week";
+import WorkRestPdf from "./work-rest-pdf";
 
 const POLL_MS = 15 * SECOND;
 

@@ -1,12 +1,12 @@
 import type { DriverLog } from "@tjd/core/contracts/fatigue";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
+import WrittenDiarySwitch from "@/components/Fatigue/WrittenDiarySwitch";
+import { ZONE_OPTIONS } from "@/components/Inputs/options";
 import SelectInput from "@/components/Inputs/SelectInput";
 import Section from "@/components/Section";
-import WrittenDiarySwitch from "@/components/WrittenDiarySwitch";
-import { useFatigueSettings } from "@/hooks/use-fatigue-settings";
+import { useFatigueSettings } from "@/hooks/fatigue/use-fatigue-settings";
 import { useText } from "@/locales/en/fatigue-office";
-import { ZONE_OPTIONS } from "@/utils/options";
 
 const FIRM = "firm";
 

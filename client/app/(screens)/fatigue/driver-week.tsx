@@ -4,14 +4,14 @@ import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { formatDate, formatDay } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
 import { useState, type ReactNode } from "react";
-import IconButton from "@/components/IconButton";
-import Row from "@/components/Row";
-import ServerData from "@/components/ServerData";
 import WorkRestHistory, {
   WEEK_DAYS,
   type WorkRestHistoryProps,
-} from "@/components/WorkRestHistory";
-import { useServerData } from "@/hooks/use-server-data";
+} from "@/components/Fatigue/WorkRestHistory";
+import IconButton from "@/components/IconButton";
+import Row from "@/components/Row";
+import ServerData from "@/components/ServerData";
+import { useServerData } from "@/hooks/server/use-server-data";
 import { useText } from "@/locales/en/fatigue-office";
 
 interface DriverWeekProps extends Pick<WorkRestHistoryProps, "now" | "onAmend" | "children"> {

@@ -11,8 +11,8 @@ import SearchInput from "@/components/Inputs/SearchInput";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
-import { useArea } from "@/hooks/use-area";
-import { useServerData } from "@/hooks/use-server-data";
+import { useArea } from "@/hooks/navigation/use-area";
+import { useServerData } from "@/hooks/server/use-server-data";
 import { useText } from "@/locales/en/fatigue-office";
 import StatusTable from "./status-table";
 

@@ -11,12 +11,12 @@ import Switch from "@/components/Form/Switch";
 import Grid from "@/components/Grid";
 import Notice from "@/components/Notice";
 import Stack from "@/components/Stack";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { t as shared } from "@/locales/en/fatigue";
 import { useText } from "@/locales/en/fatigue-office";
+import { toast } from "@/stores/toast";
 
 interface Values extends CompanyLimits {
   reason: string | null;

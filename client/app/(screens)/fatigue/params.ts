@@ -1,5 +1,4 @@
 export type FatigueParams = {
-  RestLog: undefined;
   Fatigue: undefined;
   DriverFatigue: { driverId: string };
   FatigueLimits: undefined;

@@ -4,12 +4,12 @@ import { describeLimit } from "@tjd/core/fatigue/explain";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
+import TimeLeftPill from "@/components/Fatigue/TimeLeftPill";
 import Table from "@/components/Table";
-import TimeLeftPill from "@/components/TimeLeftPill";
-import { useFirstRows } from "@/hooks/use-first-rows";
-import { useNow } from "@/hooks/use-now";
-import { useTimeText } from "@/hooks/use-time-text";
-import { useWhen } from "@/hooks/use-when";
+import { useWhen } from "@/hooks/fatigue/use-when";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
+import { useNow } from "@/hooks/time/use-now";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as shared } from "@/locales/en/fatigue";
 import { useText } from "@/locales/en/fatigue-office";
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
-import { askReason, confirm } from "@/components/Confirm";
 import Grid from "@/components/Grid";
 import IconButton from "@/components/IconButton";
 import Row from "@/components/Row";
@@ -10,7 +9,8 @@ import Sheet from "@/components/Sheet";
 import SwipeButton from "@/components/SwipeButton";
 import Text from "@/components/Text";
 import Tile from "@/components/Tile";
-import { toast } from "@/components/Toast";
+import { askReason, confirm } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 
 const done = (): void => toast.success("Saved");
 

@@ -14,9 +14,9 @@ import Section from "@/components/Section";
 import Stack from "@/components/Stack";
 import Table, { type Column } from "@/components/Table";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { tones, type Tone } from "@/constants/theme";
 import { typeScale, type TextSize } from "@/constants/typography";
+import { toast } from "@/stores/toast";
 
 const JOBS = [
   { customer: "Nguyễn Fresh Produce and Cold Storage Pty Ltd", driver: "Mei Tran", kg: "12,400" },

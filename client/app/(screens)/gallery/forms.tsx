@@ -14,11 +14,11 @@ import Segmented from "@/components/Form/Segmented";
 import Select from "@/components/Form/Select";
 import Stepper from "@/components/Form/Stepper";
 import Switch from "@/components/Form/Switch";
+import { plainOption } from "@/components/Inputs/options";
 import SearchInput from "@/components/Inputs/SearchInput";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
-import { plainOption } from "@/utils/options";
+import { toast } from "@/stores/toast";
 
 const optionsOf = (...labels: string[]) => labels.map(plainOption);
 

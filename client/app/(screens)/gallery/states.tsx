@@ -5,7 +5,7 @@ import Grid from "@/components/Grid";
 import Notice from "@/components/Notice";
 import Section from "@/components/Section";
 import Skeleton from "@/components/Skeleton";
-import { toast } from "@/components/Toast";
+import { toast } from "@/stores/toast";
 
 const ART = ["truck", "checklist", "route", "done", "offline", "documents"] as const;
 

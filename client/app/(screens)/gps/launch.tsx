@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
-import LocationPermission from "@/components/LocationPermission";
+import LocationPermission from "@/components/Gps/LocationPermission";
 import Logo from "@/components/Logo";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";

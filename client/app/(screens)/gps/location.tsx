@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
-import LocationPermission from "@/components/LocationPermission";
-import LoggingTrouble from "@/components/LocationStatus/logging-trouble";
+import LocationPermission from "@/components/Gps/LocationPermission";
+import LoggingTrouble from "@/components/Gps/LocationStatus/logging-trouble";
 import Row from "@/components/Row";
 import Screen from "@/components/Screen";
-import TrackingNotice from "@/components/TrackingNotice";
-import { recordAnswer } from "@/components/TrackingNotice/record-answer";
 import { useText } from "@/locales/en/location";
 import { isAllowed, useTracking } from "@/stores/tracking";
 import { useWorkset } from "@/stores/workset";
 import { noticeAnswerOf } from "@/sync/gps/duty";
 import OwnTrails from "./own-trails";
+import TrackingNotice from "./tracking-notice";
+import { recordAnswer } from "./tracking-notice/record-answer";
 
 export default function Location(): ReactNode {
   const t = useText();

@@ -4,7 +4,7 @@ import EmptyState from "@/components/EmptyState";
 import FeedRow from "@/components/FeedRow";
 import Section from "@/components/Section";
 import Stack from "@/components/Stack";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/location";
 import { useWorkset } from "@/stores/workset";
 

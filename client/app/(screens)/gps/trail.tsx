@@ -2,12 +2,12 @@ import type { Trail as TrailData } from "@tjd/core/contracts/gps";
 import { useRef, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
+import { useMapKey } from "@/components/Map/use-map-key";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { saveDownload } from "@/device/sharing";
-import { useMapKey } from "@/hooks/use-map-key";
-import { useServerData } from "@/hooks/use-server-data";
-import { useTimeText } from "@/hooks/use-time-text";
+import { saveDownload } from "@/hooks/media/transfers";
+import { useServerData } from "@/hooks/server/use-server-data";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/gps";
 import TrailView from "./trail-view";
 

@@ -1,6 +1,6 @@
 import type { Induction, InductionPatch } from "@tjd/core/contracts/inductions";
-import { keysIn, type Attachments } from "@/components/AttachmentsField/attachments";
-import type { Material } from "@/components/InductionSteps/attempt-values";
+import { keysIn, type Attachments } from "@/components/Media/AttachmentsField/attachments";
+import type { Material } from "./induction-steps/attempt-values";
 
 export interface EditorValues {
   title: string;

@@ -5,31 +5,31 @@ import { useForm } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import FormError from "@/components/Form/FormError";
-import InductionSteps from "@/components/InductionSteps";
-import {
-  startingValues,
-  type AttemptValues,
-  type Material,
-} from "@/components/InductionSteps/attempt-values";
 import RestoredDraft from "@/components/RestoredDraft";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Sheet from "@/components/Sheet";
 import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useDraftedEdit } from "@/hooks/use-drafted-edit";
-import { useIfFocused } from "@/hooks/use-if-focused";
-import { useScrollToTop } from "@/hooks/use-scroll-to-top";
-import { useServerData } from "@/hooks/use-server-data";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useDraftedEdit } from "@/hooks/forms/use-drafted-edit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { useScrollToTop } from "@/hooks/layout/use-scroll-to-top";
+import { uploadFiles } from "@/hooks/media/transfers";
+import { useIfFocused } from "@/hooks/navigation/use-if-focused";
+import { useServerData } from "@/hooks/server/use-server-data";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/inductions-office";
+import { toast } from "@/stores/toast";
 import { differs } from "@/utils/differences";
-import { uploadFiles } from "@/utils/uploads";
 import EditorFields from "./editor-fields";
 import { contentOf, editorValues, materialOf } from "./editor-values";
+import InductionSteps from "./induction-steps";
+import {
+  startingValues,
+  type AttemptValues,
+  type Material,
+} from "./induction-steps/attempt-values";
 import NewerInduction from "./newer-induction";
 
 function Preview({

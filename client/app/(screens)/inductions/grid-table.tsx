@@ -2,12 +2,12 @@ import type { InductionGrid } from "@tjd/core/contracts/inductions";
 import { formatDate } from "@tjd/core/time/format";
 import { memo, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { progressLook } from "@/components/InductionPill";
+import { progressLook } from "@/components/Inductions/InductionPill";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { color, radius, space, tones } from "@/constants/theme";
-import { useTextScale } from "@/device/text-scale";
-import { useLayout } from "@/hooks/use-layout";
+import { useTextScale } from "@/device/display/text-scale";
+import { useLayout } from "@/hooks/layout/use-layout";
 import { t as driverText } from "@/locales/en/inductions";
 import { t } from "@/locales/en/inductions-office";
 

@@ -3,20 +3,20 @@ import type { DriverInduction } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
-import { keysIn } from "@/components/AttachmentsField/attachments";
 import EmptyState from "@/components/EmptyState";
-import InductionSteps from "@/components/InductionSteps";
-import { startingValues, type AttemptValues } from "@/components/InductionSteps/attempt-values";
+import { keysIn } from "@/components/Media/AttachmentsField/attachments";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { useDraft } from "@/hooks/use-draft";
-import { useOwnInductions } from "@/hooks/use-own-inductions";
+import { useDraft } from "@/hooks/forms/use-draft";
+import { useOwnInductions } from "@/hooks/inductions/use-own-inductions";
 import { useText } from "@/locales/en/inductions";
 import { enqueue } from "@/stores/outbox";
 import { submitAttempt, type AttemptPayload } from "@/sync/operations/inductions";
+import InductionSteps from "./induction-steps";
+import { startingValues, type AttemptValues } from "./induction-steps/attempt-values";
 import Overview from "./overview";
 
 /** The draft holds the version that was started, so that an edit by the office changes nothing under way. */

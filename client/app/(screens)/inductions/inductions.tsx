@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
-import InductionPill from "@/components/InductionPill";
+import InductionPill from "@/components/Inductions/InductionPill";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { useOwnInductions } from "@/hooks/use-own-inductions";
+import { useOwnInductions } from "@/hooks/inductions/use-own-inductions";
 import { useText } from "@/locales/en/inductions";
 import { syncNow } from "@/stores/outbox";
 import { dotted } from "@/utils/dotted";
-import { contentsText, validityText } from "@/utils/induction-text";
+import { contentsText, validityText } from "./induction-text";
 
 export default function Inductions(): ReactNode {
   const t = useText();

@@ -1,7 +1,7 @@
 import type { Induction } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import NewerValues from "@/components/NewerValues";
-import type { Overtaken } from "@/hooks/use-edit";
+import type { Overtaken } from "@/hooks/forms/use-edit";
 import { useText } from "@/locales/en/inductions-office";
 import { dotted } from "@/utils/dotted";
 import type { EditorValues } from "./editor-values";

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
-import InductionPill from "@/components/InductionPill";
+import InductionPill from "@/components/Inductions/InductionPill";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
-import type { OwnInduction } from "@/hooks/use-own-inductions";
+import type { OwnInduction } from "@/hooks/inductions/use-own-inductions";
 import { useText } from "@/locales/en/inductions";
 import { syncNow } from "@/stores/outbox";
 import { dotted } from "@/utils/dotted";
-import { contentsText, validityText } from "@/utils/induction-text";
+import { contentsText, validityText } from "./induction-text";
 import Outcome from "./outcome";
 import OwnFiles from "./own-files";
 import ReplaceFiles from "./replace-files";

@@ -1,7 +1,7 @@
 import type { InductionRecord } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
-import FileThumbs from "@/components/FileThumbs";
+import FileThumbs from "@/components/Media/FileThumbs";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/inductions";

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import Facts from "@/components/Facts";
 import FeedRow from "@/components/FeedRow";
+import { AttemptPill, scoreText } from "@/components/Inductions/AttemptsTable";
 import Notice from "@/components/Notice";
 import Pill from "@/components/Pill";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as driverText } from "@/locales/en/inductions";
 import { useText } from "@/locales/en/inductions-office";
-import { AttemptPill, scoreText } from "./attempts-table";
 
 export default function ReviewFacts({ record }: { record: InductionRecord }): ReactNode {
   const t = useText();

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
+import AttemptsTable from "@/components/Inductions/AttemptsTable";
 import Screen from "@/components/Screen";
-import { refreshServerData } from "@/hooks/use-server-write";
+import { refreshServerData } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/inductions-office";
-import AttemptsTable from "./attempts-table";
 
 const TABS = ["waiting", "all"] as const;
 

@@ -8,9 +8,9 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { useServerList } from "@/hooks/use-server-list";
+import { useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/inductions-office";
-import { contentsText } from "@/utils/induction-text";
+import { contentsText } from "./induction-text";
 
 export default function InductionTemplates(): ReactNode {
   const t = useText();

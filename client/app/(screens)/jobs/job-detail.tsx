@@ -5,8 +5,8 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import { useDriverJob } from "@/hooks/use-driver-job";
-import { useRun } from "@/hooks/use-run";
+import { useDriverJob } from "@/hooks/jobs/use-driver-job";
+import { useRun } from "@/hooks/jobs/use-run";
 import { useText } from "@/locales/en/jobs";
 import JobScreen from "./driver/job-screen";
 

@@ -6,27 +6,27 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
-import JobEvidenceButton from "@/components/JobEvidenceButton";
-import JobFacts from "@/components/JobFacts";
-import JobHeading from "@/components/JobHeading";
+import JobFacts from "@/components/Jobs/JobFacts";
+import JobHeading from "./job-heading";
+import JobEvidenceButton from "./office/job-evidence-button";
 
-import JobStops from "@/components/JobStops";
-import LoadHistory from "@/components/LoadHistory";
-import RefusedRecords from "@/components/RefusedRecords";
+import JobStops from "@/components/Jobs/JobStops";
+import LoadHistory from "./office/load-history";
+import RefusedRecords from "@/components/Audit/RefusedRecords";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
-import { useServerData } from "@/hooks/use-server-data";
+import { useServerData } from "@/hooks/server/use-server-data";
 import { useText as useJobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
 import { useUser } from "@/stores/session";
-import JobDeliveries from "../deliveries/office/job-deliveries";
-import JobOffer from "../partners/job-offer";
-import TrackedJobMap from "../partners/tracked-job-map";
+import JobDeliveries from "./office/deliveries/job-deliveries";
+import JobOffer from "./office/job-offer";
+import TrackedJobMap from "./office/tracked-job-map";
 import JobActions from "./office/job-actions";
 import JobHistory from "./office/job-history";
 import JobPlan from "./office/job-plan";
-import { JOB_POLLING } from "./office/polling";
+import { JOB_POLLING } from "@/hooks/jobs/polling";
 import WhatNext from "./office/what-next";
 
 export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactElement {

@@ -1,4 +1,3 @@
-import Jobs from "@/app/(tabs)/jobs";
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
@@ -6,13 +5,6 @@ import JobForm from "./job-form";
 import OfficeJob from "./office-job";
 
 export const screens: ScreenDefinition[] = [
-  {
-    name: "Jobs",
-    path: "/office/jobs",
-    title: t("list.title"),
-    component: Jobs,
-    tab: "inventory-2",
-  },
   {
     name: "JobForm",
     path: "/office/job-form/:jobId?",

@@ -2,18 +2,18 @@ import type { LoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
 import type { ReactNode } from "react";
 import Accordion from "@/components/Accordion";
 import Card from "@/components/Card";
-import ChecklistAnswers from "@/components/ChecklistAnswers";
+import ChecklistAnswers from "@/components/Checklists/ChecklistAnswers";
 import Columns from "@/components/Columns";
-import FileThumbs from "@/components/FileThumbs";
 import IconText from "@/components/IconText";
-import LoadDecisions from "@/components/LoadDecisions";
-import LoadFailures from "@/components/LoadFailures";
-import LoadStatePill from "@/components/LoadStatePill";
+import { shownPhotos } from "@/components/Loads/load-photos";
+import LoadDecisions from "@/components/Loads/LoadDecisions";
+import LoadFailures from "@/components/Loads/LoadFailures";
+import LoadStatePill from "@/components/Loads/LoadStatePill";
+import WaitPill from "@/components/Loads/WaitingLoads/WaitPill";
+import FileThumbs from "@/components/Media/FileThumbs";
 import Stack from "@/components/Stack";
-import WaitPill from "@/components/WaitingLoads/WaitPill";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
-import { shownPhotos } from "@/utils/load-photos";
 import CheckFacts from "./check-facts";
 
 /** More than these would push the facts out of sight. */

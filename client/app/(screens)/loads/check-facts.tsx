@@ -5,7 +5,7 @@ import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
 import type { ReactNode } from "react";
 import Facts from "@/components/Facts";
 import Notice from "@/components/Notice";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
 import PayloadMeter from "./payload-meter";

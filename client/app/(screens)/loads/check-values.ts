@@ -10,7 +10,7 @@ import {
   draftsFrom,
   toAnswers,
   type AnswerDrafts,
-} from "@/components/ChecklistItems/drafts";
+} from "@/components/Checklists/ChecklistItems/drafts";
 import type { LoadCheckEntry } from "@/sync/operations/load-check-payload";
 import { keysOf, type StoredFile } from "@/sync/stored-file";
 

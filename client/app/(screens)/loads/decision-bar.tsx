@@ -4,15 +4,15 @@ import type { LoadCheck, QueuedLoad } from "@tjd/core/contracts/loads";
 import { needsReason } from "@tjd/core/loads/approval";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
-import { askReason, confirm } from "@/components/Confirm";
 import Row from "@/components/Row";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useIfFocused } from "@/hooks/use-if-focused";
-import type { LoadList } from "@/hooks/use-load-queue";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useShortcuts } from "@/hooks/use-shortcuts";
+import { useShortcuts } from "@/hooks/input/use-shortcuts";
+import type { LoadList } from "@/hooks/loads/use-load-queue";
+import { useIfFocused } from "@/hooks/navigation/use-if-focused";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/loads-office";
+import { askReason, confirm } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 
 interface BarProps {
   check: LoadCheck;

@@ -11,9 +11,9 @@ import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
 import Segmented from "@/components/Form/Segmented";
 import Select from "@/components/Form/Select";
+import { plainOption } from "@/components/Inputs/options";
 import Section from "@/components/Section";
 import { useText } from "@/locales/en/loads";
-import { plainOption } from "@/utils/options";
 import type { CheckValues } from "./check-values";
 
 interface YesOrNoProps {

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import { useDriverJob } from "@/hooks/use-driver-job";
+import { useDriverJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/loads";
 import { useWorkset } from "@/stores/workset";
 import { checksOf } from "@/sync/operations/loads";

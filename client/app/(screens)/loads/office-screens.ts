@@ -1,17 +1,8 @@
-import Loads from "@/app/(tabs)/loads";
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
 import { t } from "@/locales/en/loads-office";
 import LoadReview from "./load-review";
 
 export const screens: ScreenDefinition[] = [
-  {
-    name: "Loads",
-    path: "/office/loads",
-    title: t("title"),
-    component: Loads,
-    right: "decide",
-    tab: "fact-check",
-  },
   {
     name: "LoadReview",
     path: "/office/loads/:jobId",

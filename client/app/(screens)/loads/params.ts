@@ -1,5 +1,4 @@
 export type LoadsParams = {
   LoadCheck: { jobId: string };
-  Loads: { list?: "waiting" | "review" } | undefined;
   LoadReview: { jobId: string };
 };

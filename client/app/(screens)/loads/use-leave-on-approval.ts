@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { OwnLoadCheck } from "@tjd/core/contracts/loads";
 import { useEffect } from "react";
-import { toast } from "@/components/Toast";
 import { t } from "@/locales/en/loads";
+import { toast } from "@/stores/toast";
 import { getWorkset, onWorksetChange } from "@/stores/workset";
 import { checksOf } from "@/sync/operations/loads";
 

@@ -8,7 +8,7 @@ import RadioGroup from "@/components/Form/RadioGroup";
 import Segmented from "@/components/Form/Segmented";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
-import { useTextScale } from "@/device/text-scale";
+import { useTextScale } from "@/device/display/text-scale";
 import { useText } from "@/locales/en/loads";
 import type { CheckValues } from "./check-values";
 import PayloadMeter from "./payload-meter";

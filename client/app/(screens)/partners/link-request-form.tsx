@@ -7,11 +7,11 @@ import Card from "@/components/Card";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/partners";
+import { toast } from "@/stores/toast";
 
 export default function LinkRequestForm(): ReactElement {
   const t = useText();

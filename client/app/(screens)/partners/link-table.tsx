@@ -3,14 +3,14 @@ import { formatAbn } from "@tjd/core/fields/identifiers";
 import type { LinkAnswer } from "@tjd/core/partners/links";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
-import { confirm } from "@/components/Confirm";
 import EmptyState from "@/components/EmptyState";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Table, { type Column } from "@/components/Table";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/partners";
+import { confirm } from "@/stores/questions";
 
 const ANSWERS = {
   accept: "active",

@@ -5,21 +5,21 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import Columns from "@/components/Columns";
-import JobFacts from "@/components/JobFacts";
-import JobMap from "@/components/JobMap";
-import JobStops from "@/components/JobStops";
+import JobFacts from "@/components/Jobs/JobFacts";
+import JobMap from "@/components/Jobs/JobMap";
+import JobStops from "@/components/Jobs/JobStops";
 import Notice from "@/components/Notice";
+import OfferCard from "@/components/Partners/OfferCard";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { useServerData } from "@/hooks/use-server-data";
+import { JOB_POLLING } from "@/hooks/jobs/polling";
+import { useServerData } from "@/hooks/server/use-server-data";
 import { t as jobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/partners";
-import { JOB_POLLING } from "../jobs/office/polling";
-import OfferCard from "./offer-card";
 
 function Details({ offer }: { offer: JobOffer }): ReactElement {
   const t = useText();

@@ -3,18 +3,18 @@ import type { JobOffer } from "@tjd/core/contracts/partners";
 import { useState, type ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
+import JobRoute from "@/components/Jobs/JobRoute";
+import OfferPill from "@/components/Partners/OfferPill";
 import Row from "@/components/Row";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
-import { ALERT_POLL_MS } from "@/hooks/use-alerts";
-import { moreOf, useServerList } from "@/hooks/use-server-list";
-import { useSpanText } from "@/hooks/use-span-text";
+import { ALERT_POLL_MS } from "@/hooks/alerts/use-alerts";
+import { useSpanText } from "@/hooks/jobs/use-span-text";
+import { OFFER_VIEWS, type OfferView } from "@/hooks/partners/offer-views";
+import { moreOf, useServerList } from "@/hooks/server/use-server-list";
 import { t as jobText } from "@/locales/en/jobs-office";
 import { useText } from "@/locales/en/partners";
-import JobRoute from "../jobs/office/job-route";
-import OfferPill from "./offer-pill";
-import { OFFER_VIEWS, type OfferView } from "./offer-views";
 
 const VIEWS = Object.keys(OFFER_VIEWS) as OfferView[];
 

@@ -1,18 +1,18 @@
 import type { Organisation } from "@tjd/core/contracts/accounts";
 import type { PartnerLink } from "@tjd/core/contracts/partners";
 import type { ReactElement } from "react";
+import SignUpLinkSection from "@/components/Accounts/SignUpLinkSection";
 import Card from "@/components/Card";
 import Columns from "@/components/Columns";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
-import { ALERT_POLL_MS } from "@/hooks/use-alerts";
-import { useServerData } from "@/hooks/use-server-data";
-import { moreOf, useServerList } from "@/hooks/use-server-list";
+import { useSignUpMode } from "@/hooks/accounts/use-sign-up-mode";
+import { ALERT_POLL_MS } from "@/hooks/alerts/use-alerts";
+import { useServerData } from "@/hooks/server/use-server-data";
+import { moreOf, useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/partners";
-import SignUpLinkSection from "../accounts/sign-up-link-section";
-import { useSignUpMode } from "../accounts/use-sign-up-mode";
 import LinkRequestForm from "./link-request-form";
 import LinkTable from "./link-table";
 

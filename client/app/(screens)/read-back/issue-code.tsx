@@ -14,18 +14,18 @@ import EmptyState from "@/components/EmptyState";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import { namedOption } from "@/components/Inputs/options";
 import Notice from "@/components/Notice";
-import SpokenNumber from "@/components/ReadBackSheet/SpokenNumber";
+import SpokenNumber from "@/components/ReadBack/ReadBackSheet/SpokenNumber";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
 import { api } from "@/config/api";
-import { useServerData } from "@/hooks/use-server-data";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useServerData } from "@/hooks/server/use-server-data";
+import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/read-back";
-import { namedOption } from "@/utils/options";
 
 /** Says what the request is for as soon as its last digit is typed, while the driver is on the line. */
 function RequestPurpose({ control }: { control: Control<NewReadBackCode> }): ReactNode {

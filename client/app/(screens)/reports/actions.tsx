@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
-import { confirm } from "@/components/Confirm";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { t } from "@/locales/en/reports";
+import { confirm } from "@/stores/questions";
 import type { ReportState } from "./use-report";
 
 const MEGABYTE = 1_000_000;

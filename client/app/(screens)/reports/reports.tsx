@@ -4,8 +4,8 @@ import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { useWholeList } from "@/hooks/use-server-list";
-import { refreshServerData } from "@/hooks/use-server-write";
+import { useWholeList } from "@/hooks/server/use-server-list";
+import { refreshServerData } from "@/hooks/server/use-server-write";
 import { t } from "@/locales/en/reports";
 import Builder from "./builder";
 

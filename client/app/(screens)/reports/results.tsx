@@ -13,7 +13,7 @@ import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
 import { api } from "@/config/api";
 import { queryClient } from "@/config/query-client";
-import { moreOf } from "@/hooks/use-server-list";
+import { moreOf } from "@/hooks/server/use-server-list";
 import { t } from "@/locales/en/reports";
 import type { ApiError } from "@/sync/api-error";
 

@@ -2,13 +2,13 @@ import type { ExportFormat, SavedReport } from "@tjd/core/contracts/reports";
 import { entityOf } from "@tjd/core/reports/catalogue";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { confirm } from "@/components/Confirm";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { saveDownload } from "@/device/sharing";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { saveDownload } from "@/hooks/media/transfers";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { t } from "@/locales/en/reports";
+import { confirm } from "@/stores/questions";
 import { useUser } from "@/stores/session";
+import { toast } from "@/stores/toast";
 import type { Run } from "./results";
 import { blankReport, definitionFrom, valuesOf, withheldFrom, type ReportValues } from "./values";
 

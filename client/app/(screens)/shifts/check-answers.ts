@@ -1,5 +1,9 @@
 import { pairAnswers, type Question } from "@tjd/core/checklists/answers";
-import { draftFiles, toAnswers, type AnswerDrafts } from "@/components/ChecklistItems/drafts";
+import {
+  draftFiles,
+  toAnswers,
+  type AnswerDrafts,
+} from "@/components/Checklists/ChecklistItems/drafts";
 import { finishCheck, type CheckPlan, type ShiftCheck } from "@/sync/operations/shift-check";
 
 /** Answers by vehicle, so that picking another truck never inherits the last one's passes. */

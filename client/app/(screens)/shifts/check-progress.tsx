@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
-import { toAnswers } from "@/components/ChecklistItems/drafts";
+import { toAnswers } from "@/components/Checklists/ChecklistItems/drafts";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/shifts";
 import type { CheckPlan } from "@/sync/operations/shift-check";

@@ -3,18 +3,18 @@ import { unitAskedAbout } from "@tjd/core/shifts/gate";
 import type { ReactElement } from "react";
 import type { Control, FieldValues } from "react-hook-form";
 import Card from "@/components/Card";
-import ChecklistItems from "@/components/ChecklistItems";
+import ChecklistItems from "@/components/Checklists/ChecklistItems";
 import Notice from "@/components/Notice";
 import Pill from "@/components/Pill";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
-import { useRego } from "@/hooks/use-rego";
+import { useRego } from "@/hooks/vehicles/use-rego";
 import { useText as useChecklistText } from "@/locales/en/checklists";
 import { useText } from "@/locales/en/shifts";
-import type { CheckPlan } from "@/sync/operations/shift-check";
-import { defectText } from "@/utils/defect-text";
 import { dotted } from "@/utils/dotted";
+import type { CheckPlan } from "@/sync/operations/shift-check";
 import { openQuestions } from "./check-answers";
+import { defectText } from "./defect-text";
 
 interface CheckQuestionsProps<Values extends FieldValues> {
   control: Control<Values>;

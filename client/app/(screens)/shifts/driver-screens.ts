@@ -1,4 +1,3 @@
-import Home from "@/app/(tabs)/home";
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
 import { t } from "@/locales/en/shifts";
 import ReportDefect from "./report-defect";
@@ -6,7 +5,6 @@ import ShiftChecklist from "./shift-checklist";
 import TrailerSwap from "./trailer-swap";
 
 export const screens: ScreenDefinition[] = [
-  { name: "Home", path: "/home", title: t("home.title"), component: Home, tab: "home" },
   {
     name: "ShiftChecklist",
     path: "/shift-checklist",

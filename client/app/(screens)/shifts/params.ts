@@ -1,5 +1,4 @@
 export type ShiftsParams = {
-  Home: undefined;
   ShiftChecklist: undefined;
   TrailerSwap: undefined;
   ReportDefect: undefined;

@@ -8,22 +8,22 @@ import Button from "@/components/Button";
 import Checkbox from "@/components/Form/Checkbox";
 import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
+import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
-import PhotoField from "@/components/PhotoField";
 import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
-import { toast } from "@/components/Toast";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { useCurrentShift } from "@/hooks/use-current-shift";
-import { useDraft } from "@/hooks/use-draft";
-import { useRego } from "@/hooks/use-rego";
+import { useDraft } from "@/hooks/forms/use-draft";
+import { useCurrentShift } from "@/hooks/shifts/use-current-shift";
+import { useRego } from "@/hooks/vehicles/use-rego";
+import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
 import { useText } from "@/locales/en/shifts";
 import { enqueue } from "@/stores/outbox";
+import { toast } from "@/stores/toast";
 import { useFirm } from "@/stores/workset";
 import { reportDefect } from "@/sync/operations/shifts";
 import type { StoredFile } from "@/sync/stored-file";
-import { useUnitOptions } from "./use-unit-options";
 
 interface DefectValues {
   vehicleId: string | null;

@@ -4,16 +4,16 @@ import type { ReactElement } from "react";
 import { licenceValidity } from "@tjd/core/compliance/licence";
 import { dateIn } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
+import { useOwnOffice } from "@/components/Accounts/use-own-office";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import { useFirmZone } from "@/hooks/use-firm-zone";
-import { useNow } from "@/hooks/use-now";
-import { useOwnOffice } from "@/hooks/use-own-office";
+import { useFirmZone } from "@/hooks/time/use-firm-zone";
+import { useNow } from "@/hooks/time/use-now";
+import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
 import { useText } from "@/locales/en/shifts";
 import { syncNow } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
 import StartForm from "./start-form";
-import { useUnitOptions } from "./use-unit-options";
 
 export default function ShiftChecklist(): ReactElement {
   const t = useText();

@@ -8,18 +8,18 @@ import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
+import TrailerPicker from "@/components/Vehicles/TrailerPicker";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { useCurrentShift } from "@/hooks/use-current-shift";
+import { useCurrentShift } from "@/hooks/shifts/use-current-shift";
 import { useText } from "@/locales/en/shifts";
 import { enqueue } from "@/stores/outbox";
+import { toast } from "@/stores/toast";
 import { useWorkset } from "@/stores/workset";
 import { planSwap } from "@/sync/operations/shift-check";
 import { swapTrailers } from "@/sync/operations/shifts";
 import { checkFrom, type AnswersByVehicle } from "./check-answers";
 import CheckQuestions from "./check-questions";
-import TrailerPicker from "./trailer-picker";
 import { useCheckDraft } from "./use-check-draft";
 
 interface SwapValues {

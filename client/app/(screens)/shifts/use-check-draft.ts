@@ -2,11 +2,11 @@ import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { useEffect, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import { toast } from "@/components/Toast";
 import { now as clockNow } from "@/device/clock";
-import { useDraft } from "@/hooks/use-draft";
-import { useNow } from "@/hooks/use-now";
+import { useDraft } from "@/hooks/forms/use-draft";
+import { useNow } from "@/hooks/time/use-now";
 import { t } from "@/locales/en/shifts";
+import { toast } from "@/stores/toast";
 
 /** A check left for longer than this says nothing about the truck as it stands now. */
 const CHECK_GOES_STALE_AFTER = 3 * HOUR;

@@ -5,7 +5,7 @@ import Button from "@/components/Button";
 import DateTimeField from "@/components/Form/DateTimeField";
 import IconText from "@/components/IconText";
 import Row from "@/components/Row";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts";
 import type { StartValues } from "./start-values";
 

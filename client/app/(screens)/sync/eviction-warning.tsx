@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import Notice from "@/components/Notice";
-import { fileStore } from "@/device/file-store";
+import { fileStore } from "@/device/files/file-store";
 import { useText } from "@/locales/en/outbox";
 import { reportFault } from "@/stores/engine";
 

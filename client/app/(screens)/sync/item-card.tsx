@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
-import { confirm } from "@/components/Confirm";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
 import type { Tone } from "@/constants/theme";
-import { useOnline } from "@/hooks/use-online";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useOnline } from "@/hooks/server/use-online";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/outbox";
 import { dismissItem, retryItem } from "@/stores/outbox";
+import { confirm } from "@/stores/questions";
 import { hasMissingFile, needsAttention, type OutboxItem } from "@/sync/outbox/item";
 import { MAX_RETRIES } from "@/sync/outbox/retries";
 import { allOperations } from "@/sync/registry";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import FileThumbs from "@/components/FileThumbs";
+import FileThumbs from "@/components/Media/FileThumbs";
+import PhotoInput from "@/components/Media/PhotoField/PhotoInput";
 import Meter from "@/components/Meter";
-import PhotoInput from "@/components/PhotoField/PhotoInput";
-import { toast } from "@/components/Toast";
 import { useText } from "@/locales/en/outbox";
 import { useUploads } from "@/stores/engine";
 import { replaceItemFile } from "@/stores/outbox";
+import { toast } from "@/stores/toast";
 import { filesOf, needsAttention, outstandingFiles, type OutboxItem } from "@/sync/outbox/item";
 import { allOperations } from "@/sync/registry";
 import type { StoredFile } from "@/sync/stored-file";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Section from "@/components/Section";
 import ShowMore from "@/components/ShowMore";
-import { useFirstRows } from "@/hooks/use-first-rows";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
 import { useText } from "@/locales/en/outbox";
 import type { OutboxItem } from "@/sync/outbox/item";
 import ItemCard from "./item-card";

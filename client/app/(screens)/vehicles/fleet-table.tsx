@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import Pill from "@/components/Pill";
 import Table from "@/components/Table";
-import { useFirstRows } from "@/hooks/use-first-rows";
+import { useFirstRows } from "@/hooks/layout/use-first-rows";
 import { useText } from "@/locales/en/vehicles";
 import { useFirm } from "@/stores/workset";
 

@@ -7,19 +7,19 @@ import { VEHICLE_TYPES, isPowered, type VehicleType } from "@tjd/core/vehicles/t
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import Button from "@/components/Button";
-import { closeOrAsk, confirm } from "@/components/Confirm";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import { plainOption } from "@/components/Inputs/options";
 import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useEdit } from "@/hooks/use-edit";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useSubmit } from "@/hooks/use-submit";
+import { useEdit } from "@/hooks/forms/use-edit";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText } from "@/locales/en/vehicles";
-import { plainOption } from "@/utils/options";
+import { closeOrAsk, confirm } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 
 interface VehicleValues {
   rego: string;

@@ -6,7 +6,7 @@ import FilterTabs from "@/components/FilterTabs";
 import SearchInput from "@/components/Inputs/SearchInput";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { useServerList } from "@/hooks/use-server-list";
+import { useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/vehicles";
 import { useUser } from "@/stores/session";
 import FleetTable from "./fleet-table";

@@ -1,6 +1,6 @@
 import type { OwnShift } from "@tjd/core/contracts/shifts";
 import { useImperativeHandle, useState, type ReactNode, type Ref } from "react";
-import EndShiftSheet from "@/components/EndShiftSheet";
+import EndShiftSheet from "@/components/Shifts/EndShiftSheet";
 
 export type OpenEnding = (ending: { shift: OwnShift; endedEarlier?: boolean }) => void;
 

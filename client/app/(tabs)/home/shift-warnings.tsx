@@ -4,8 +4,8 @@ import { formatDuration } from "@tjd/core/time/format";
 import { MINUTE } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
-import { useNow } from "@/hooks/use-now";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useNow } from "@/hooks/time/use-now";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts";
 import { useWorkset } from "@/stores/workset";
 

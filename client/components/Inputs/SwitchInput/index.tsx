@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from "react-native";
 import OptionRow from "@/components/Inputs/parts/option-row";
 import type { OnOffProps } from "@/components/Inputs/parts/props";
 import { color, radius, shadow } from "@/constants/theme";
-import { useEased } from "@/hooks/use-eased";
+import { useEased } from "@/hooks/layout/use-eased";
 
 export default function SwitchInput({ value = false, onChange, ...row }: OnOffProps): ReactNode {
   const translateX = useEased(value).interpolate({ inputRange: [0, 1], outputRange: [0, 18] });

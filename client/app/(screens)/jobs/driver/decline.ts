@@ -1,9 +1,9 @@
 import type { DriverJob } from "@tjd/core/contracts/jobs";
-import { askReason } from "@/components/Confirm";
+import { newJobRecord } from "@/hooks/jobs/job-record";
 import { t } from "@/locales/en/jobs";
 import { enqueue } from "@/stores/outbox";
+import { askReason } from "@/stores/questions";
 import { declineJob } from "@/sync/operations/jobs";
-import { newJobRecord } from "./job-record";
 
 /** Resolves true once the job has been declined. */
 export function askToDecline({ id, number }: DriverJob): Promise<boolean> {

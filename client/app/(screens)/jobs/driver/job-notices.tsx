@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/jobs";
 
 /** How the job ended, or why it has stopped. */

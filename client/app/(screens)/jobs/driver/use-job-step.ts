@@ -9,13 +9,13 @@ import { currentShift } from "@tjd/core/shifts/states";
 import { dateIn } from "@tjd/core/time/calendar";
 import { useState } from "react";
 import { now } from "@/device/clock";
+import { newJobRecord } from "@/hooks/jobs/job-record";
 import { t } from "@/locales/en/jobs";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
+import { offerToEndBreak } from "@/stores/work-rest";
 import { useWorkset } from "@/stores/workset";
 import { takeStep } from "@/sync/operations/jobs";
-import { offerToEndBreak } from "@/stores/work-rest";
-import { newJobRecord } from "./job-record";
 
 export interface JobStep {
   /** Checks the step, and takes it unless it is refused or a shift should be offered first. */

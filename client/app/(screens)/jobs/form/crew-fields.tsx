@@ -5,19 +5,19 @@ import { formatDuration } from "@tjd/core/time/format";
 import { isPowered } from "@tjd/core/vehicles/types";
 import type { ReactElement } from "react";
 import { Controller, useWatch, type UseFormReturn } from "react-hook-form";
-import AssignmentFlags from "@/components/AssignmentFlags";
 import Columns from "@/components/Columns";
 import DateTimeField from "@/components/Form/DateTimeField";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
+import { namedOption } from "@/components/Inputs/options";
 import type { Option } from "@/components/Inputs/parts/props";
+import AssignmentFlags from "@/components/Scheduler/AssignmentFlags";
 import Section from "@/components/Section";
-import { useServerList } from "@/hooks/use-server-list";
+import TrailerPicker from "@/components/Vehicles/TrailerPicker";
+import { useServerList } from "@/hooks/server/use-server-list";
+import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
 import { useText } from "@/locales/en/jobs-office";
-import { namedOption } from "@/utils/options";
-import TrailerPicker from "../../shifts/trailer-picker";
-import { useUnitOptions } from "../../shifts/use-unit-options";
 import type { JobValues } from "./values";
 
 interface CrewFieldsProps {

@@ -3,8 +3,8 @@ import { formatNumber } from "@tjd/core/fields/numbers";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import type { ReactElement } from "react";
 import NewerValues, { type SavedValue } from "@/components/NewerValues";
-import type { Overtaken } from "@/hooks/use-edit";
-import { useTimeText } from "@/hooks/use-time-text";
+import type { Overtaken } from "@/hooks/forms/use-edit";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/jobs-office";
 import { TIME_FIELDS, valuesOf, type JobField, type JobValues } from "./values";
 

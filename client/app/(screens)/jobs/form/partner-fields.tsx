@@ -5,7 +5,7 @@ import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
 import NotLoaded from "@/components/NotLoaded";
 import Section from "@/components/Section";
-import { useWholeList } from "@/hooks/use-server-list";
+import { useWholeList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/partners";
 import type { JobValues } from "./values";
 

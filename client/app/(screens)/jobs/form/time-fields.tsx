@@ -5,10 +5,10 @@ import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import DateTimeField from "@/components/Form/DateTimeField";
+import { ZONE_OPTIONS } from "@/components/Inputs/options";
 import SelectInput from "@/components/Inputs/SelectInput";
 import Section from "@/components/Section";
 import { useText } from "@/locales/en/jobs-office";
-import { ZONE_OPTIONS } from "@/utils/options";
 import { TIME_FIELDS, type JobValues } from "./values";
 
 /** A time that is blank or half typed is NaN, which no comparison finds fault with. */

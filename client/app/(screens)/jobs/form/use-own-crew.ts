@@ -1,7 +1,7 @@
 import { isPowered } from "@tjd/core/vehicles/types";
 import { useEffect } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import { useUnitOptions } from "@/app/(screens)/shifts/use-unit-options";
+import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
 import { useSyncState } from "@/stores/engine";
 import { useUser } from "@/stores/session";
 import type { JobValues } from "./values";

@@ -7,7 +7,7 @@ import type { UseFormReturn } from "react-hook-form";
 import FeedRow from "@/components/FeedRow";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { useServerList } from "@/hooks/use-server-list";
+import { useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/jobs-office";
 import type { JobValues } from "./values";
 

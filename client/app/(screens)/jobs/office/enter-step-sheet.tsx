@@ -5,12 +5,12 @@ import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
 import DateTimeField from "@/components/Form/DateTimeField";
 import FormError from "@/components/Form/FormError";
+import { mustBePast } from "@/components/Jobs/past-time";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { nowIso } from "@/device/clock";
 import { useText as useJobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
-import { mustBePast } from "./past-time";
 import { useJobCommands } from "./use-job-commands";
 
 interface EnterStepSheetProps {

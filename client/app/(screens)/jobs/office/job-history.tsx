@@ -3,19 +3,19 @@ import type { JobEventKind } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
 import type { IconName } from "@/components/Icon";
-import { STATUS_TONES } from "@/components/JobStatusPill";
+import { STATUS_TONES } from "@/components/Jobs/JobStatusPill";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { useWholeList } from "@/hooks/use-server-list";
-import { useTimeText } from "@/hooks/use-time-text";
+import { JOB_POLLING } from "@/hooks/jobs/polling";
+import { useWholeList } from "@/hooks/server/use-server-list";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { t, useText } from "@/locales/en/jobs-office";
 import { dotted } from "@/utils/dotted";
-import { JOB_POLLING } from "./polling";
 
 const ICONS: Record<JobEventKind, IconName> = {
   step: "check-circle",

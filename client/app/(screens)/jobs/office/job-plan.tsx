@@ -4,7 +4,7 @@ import { formatDuration } from "@tjd/core/time/format";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
 import Facts from "@/components/Facts";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/jobs-office";
 
 /** Who does the job and when, with the office's notes. */

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Job, NewJobEvent } from "@tjd/core/contracts/jobs";
 import { isOnBoard, type JobStatus } from "@tjd/core/jobs/states";
-import { askReason, confirm } from "@/components/Confirm";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useIfFocused } from "@/hooks/use-if-focused";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useIfFocused } from "@/hooks/navigation/use-if-focused";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
+import { askReason, confirm } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 
 interface JobCommands {
   move: (event: Omit<NewJobEvent, "jobId">) => Promise<unknown>;

@@ -3,18 +3,18 @@ import type { Defect, DefectClearance } from "@tjd/core/contracts/shifts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
-import { askReason } from "@/components/Confirm";
-import FileThumbs from "@/components/FileThumbs";
+import FileThumbs from "@/components/Media/FileThumbs";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
+import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
-import { defectText } from "@/utils/defect-text";
+import { toast } from "@/stores/toast";
+import { defectText } from "../defect-text";
 
 const TONES = { cleared: "success", critical: "danger", minor: "warning" } as const;
 

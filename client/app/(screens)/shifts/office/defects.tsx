@@ -7,7 +7,7 @@ import Grid from "@/components/Grid";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import ShowMore from "@/components/ShowMore";
-import { moreOf, useServerList } from "@/hooks/use-server-list";
+import { moreOf, useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/shifts-office";
 import DefectCard from "./defect-card";
 

@@ -2,16 +2,16 @@ import type { ShiftDetail, ShiftEnd } from "@tjd/core/contracts/shifts";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
-import { closeOrAsk } from "@/components/Confirm";
-import EnteredEndFields, { type EndValues } from "@/components/EnteredEndFields";
 import FormError from "@/components/Form/FormError";
 import Sheet from "@/components/Sheet";
+import EnteredEndFields, { type EndValues } from "@/components/Shifts/EnteredEndFields";
 import Text from "@/components/Text";
-import { toast } from "@/components/Toast";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
+import { closeOrAsk } from "@/stores/questions";
+import { toast } from "@/stores/toast";
 
 interface OfficeEndSheetProps {
   shift: ShiftDetail;

@@ -7,7 +7,7 @@ import type { IconName } from "@/components/Icon";
 import Section from "@/components/Section";
 import Stack from "@/components/Stack";
 import type { Tone } from "@/constants/theme";
-import { useTimeText } from "@/hooks/use-time-text";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 import { dotted } from "@/utils/dotted";
 

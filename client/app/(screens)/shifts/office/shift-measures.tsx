@@ -5,7 +5,7 @@ import { MINUTE } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
-import ShiftStatusPill from "@/components/ShiftStatusPill";
+import ShiftStatusPill from "@/components/Shifts/ShiftStatusPill";
 import { useText as useShiftText } from "@/locales/en/shifts";
 
 export function lengthText({ startAt, endAt }: Shift, now: number): string {

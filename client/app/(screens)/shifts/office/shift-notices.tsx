@@ -5,11 +5,11 @@ import { ODOMETER_FLAGS, queriedReading } from "@tjd/core/shifts/states";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Notice from "@/components/Notice";
-import OverrideButton from "@/components/OverrideButton";
 import Row from "@/components/Row";
-import ShiftBlocks from "@/components/ShiftBlocks";
+import OverrideButton from "@/components/Shifts/OverrideButton";
+import ShiftBlocks from "@/components/Shifts/ShiftBlocks";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/use-server-write";
+import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useText as useShiftText } from "@/locales/en/shifts";
 import { useText } from "@/locales/en/shifts-office";
 

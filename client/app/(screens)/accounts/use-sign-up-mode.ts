@@ -1,7 +1,0 @@
-import type { PublicConfig } from "@tjd/core/contracts/accounts";
-import { useServerData } from "@/hooks/use-server-data";
-
-/** How this server takes new organisations; undefined until it has said. */
-export function useSignUpMode(): PublicConfig["signUp"] | undefined {
-  return useServerData<PublicConfig>("/config").data?.signUp;
-}

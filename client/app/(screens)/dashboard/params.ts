@@ -1,3 +1,0 @@
-export type DashboardParams = {
-  Dashboard: undefined;
-};

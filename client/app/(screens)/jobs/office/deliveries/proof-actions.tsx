@@ -1,0 +1,64 @@
+import type { NewProofNote, Proof, Settlement } from "@tjd/core/contracts/deliveries";
+import type { Job } from "@tjd/core/contracts/jobs";
+import { checkSettlement } from "@tjd/core/deliveries/rules";
+import { settlerOf, rightsOver } from "@tjd/core/jobs/rights";
+import type { ReactElement } from "react";
+import Button from "@/components/Button";
+import Row from "@/components/Row";
+import { api } from "@/config/api";
+import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useText } from "@/locales/en/deliveries-office";
+import { askReason } from "@/stores/questions";
+import { useUser } from "@/stores/session";
+import ProofPdfButton from "./proof-pdf-button";
+
+export default function ProofActions({ proof, job }: { proof: Proof; job: Job }): ReactElement {
+  const t = useText();
+  const user = useUser();
+  const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);
+  const path = `/proofs-of-delivery/${proof.id}`;
+  const settlement = useServerWrite((body: Settlement) => api.post(`${path}/settlement`, body));
+  const note = useServerWrite((body: NewProofNote) => api.post(`${path}/notes`, body));
+
+  const settleButton = (accept: boolean): ReactElement | null => {
+    if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof.state, job.status, accept))
+      return null;
+    const label = t(accept ? "settle.accept" : "settle.keep");
+    const ifAccepted = job.loadApproval === "approved" ? "settle.acceptHint" : "settle.unapproved";
+    const ask = (): Promise<boolean> =>
+      askReason({
+        title: label,
+        message: t(accept ? ifAccepted : "settle.keepHint"),
+        confirmLabel: label,
+        onSubmit: (reason) => settlement.mutateAsync({ accept, reason }),
+      });
+    return (
+      <Button label={label} variant={accept ? "primary" : "secondary"} size="small" onPress={ask} />
+    );
+  };
+  const addNote = (): Promise<boolean> =>
+    askReason({
+      title: t("note.add"),
+      message: t("note.hint"),
+      label: t("note.label"),
+      confirmLabel: t("note.add"),
+      onSubmit: (text) => note.mutateAsync({ text }),
+    });
+
+  return (
+    <Row wrap>
+      {settleButton(true)}
+      {settleButton(false)}
+      <ProofPdfButton proof={proof} job={job} />
+      {(dispatchesForOwner || dispatchesForAssignee) && (
+        <Button
+          label={t("note.add")}
+          icon="add-comment"
+          variant="quiet"
+          size="small"
+          onPress={addNote}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Job } from "@tjd/core/contracts/jobs";
+import type { ReactNode } from "react";
+import Button from "@/components/Button";
+import { saveDownload } from "@/hooks/media/transfers";
+import { t } from "@/locales/en/reports";
+
+export default function JobEvidenceButton({ job }: { job: Job }): ReactNode {
+  const fileName = `${t("file.evidenceName", { number: job.number })}.pdf`;
+  return (
+    <Button
+      label={t("file.evidence")}
+      icon="download"
+      variant="secondary"
+      onPress={() => saveDownload(`/jobs/${job.id}/evidence`, fileName)}
+    />
+  );
+}

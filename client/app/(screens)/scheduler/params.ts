@@ -1,3 +1,0 @@
-export type SchedulerParams = {
-  Scheduler: { date?: string; span?: string; by?: string } | undefined;
-};

@@ -1,7 +1,0 @@
-import type { ReactNode } from "react";
-import Pill from "@/components/Pill";
-import { describeTimeLeft, type TimeLeft } from "@/utils/time-left";
-
-export default function TimeLeftPill({ fatigueStatus }: { fatigueStatus: TimeLeft }): ReactNode {
-  return <Pill {...describeTimeLeft(fatigueStatus)} />;
-}

@@ -1,7 +1,0 @@
-import type { PublicConfig } from "@tjd/core/contracts/accounts";
-import { MINUTE } from "@tjd/core/time/units";
-import { useServerData } from "./use-server-data";
-
-export function useMapKey(): string | null {
-  return useServerData<PublicConfig>("/config", { freshMs: MINUTE }).data?.googleMapsKey ?? null;
-}
