@@ -3,7 +3,6 @@ import { readBreach } from "@tjd/core/fatigue/log";
 import { dateIn } from "@tjd/core/time/calendar";
 import { DAY } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
-import BelowFold from "@/components/BelowFold";
 import Button from "@/components/Button";
 import AmendmentSheet, {
   BLANK_AMENDMENT,
@@ -40,33 +39,31 @@ export default function RestLog(): ReactNode {
   return (
     <Screen title={t("restLog")} footer={<BreakButton offersOtherWork />} onRefresh={syncNow}>
       <FatigueGauge detailed />
-      <BelowFold>
-        <WorkRestHistory
-          log={log}
-          breaches={breaches}
-          movedRests={fatigue.movedRests}
-          title={t("diary.title")}
-          controls={
-            <Button
-              variant="quiet"
-              size="small"
-              icon="edit"
-              fit
-              label={t("actions.amend")}
-              onPress={() => setAmending(BLANK_AMENDMENT)}
-            />
-          }
-          lastDate={dateIn(fatigue.zone, now)}
-          now={now}
-          onAmend={setAmending}
-        >
-          <WrittenDiarySwitch
-            driverId={user.id}
-            label={t("limits.diary")}
-            value={fatigue.writtenDiary}
+      <WorkRestHistory
+        log={log}
+        breaches={breaches}
+        movedRests={fatigue.movedRests}
+        title={t("diary.title")}
+        controls={
+          <Button
+            variant="quiet"
+            size="small"
+            icon="edit"
+            fit
+            label={t("actions.amend")}
+            onPress={() => setAmending(BLANK_AMENDMENT)}
           />
-        </WorkRestHistory>
-      </BelowFold>
+        }
+        lastDate={dateIn(fatigue.zone, now)}
+        now={now}
+        onAmend={setAmending}
+      >
+        <WrittenDiarySwitch
+          driverId={user.id}
+          label={t("limits.diary")}
+          value={fatigue.writtenDiary}
+        />
+      </WorkRestHistory>
       {amending && (
         <AmendmentSheet
           driverId={user.id}

@@ -4,7 +4,6 @@ import Box from "@/components/Box";
 import Gradient from "@/components/Gradient";
 import Stack from "@/components/Stack";
 import { color, radius } from "@/constants/theme";
-import { useAfterPaint } from "@/hooks/layout/use-after-paint";
 import { useReducedMotion } from "@/hooks/layout/use-reduced-motion";
 import { useText } from "@/locales/en/kit";
 import Sweep from "./sweep";
@@ -19,13 +18,11 @@ export interface SkeletonProps {
 export default function Skeleton({ count = 3, height = 88 }: SkeletonProps): ReactNode {
   const t = useText();
   const isStill = useReducedMotion();
-  // Most waits are over within a frame.
-  const shimmers = useAfterPaint(true, false) && !isStill;
   return (
     <Stack accessible role="progressbar" aria-label={t("loading")}>
       {Array.from({ length: count }, (_, index) => (
         <Box key={index} style={[styles.block, { height }]}>
-          {shimmers && (
+          {!isStill && (
             <Sweep>
               <Gradient colors={SHEEN} towards="right" style={styles.band} />
             </Sweep>

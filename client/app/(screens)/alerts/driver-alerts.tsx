@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState, type ReactElement } from "react";
 import AlertRow from "@/components/Alerts/AlertRow";
-import BelowFold from "@/components/BelowFold";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
 import ShowMore from "@/components/ShowMore";
@@ -36,17 +35,15 @@ export default function DriverAlerts(): ReactElement {
     if (isFocused && newest) setPreferences(userId, { alertsSeenTo: newest });
   }, [isFocused, newest, userId]);
 
-  const list = rows.map((alert) => (
-    <AlertRow key={alert.id} alert={alert} unread={isUnread(alert)} />
-  ));
   return (
     <Screen title={t("title")} width="form" onRefresh={syncNow}>
       {alerts.length === 0 && (
         <EmptyState art="done" title={t("noneTitle")} message={t("noneForDriver")} />
       )}
       <Stack gap="none">
-        {list.slice(0, ALERTS_AT_A_TIME)}
-        <BelowFold>{list.slice(ALERTS_AT_A_TIME)}</BelowFold>
+        {rows.map((alert) => (
+          <AlertRow key={alert.id} alert={alert} unread={isUnread(alert)} />
+        ))}
         <ShowMore label={t("older")} onMore={onMore} />
       </Stack>
     </Screen>

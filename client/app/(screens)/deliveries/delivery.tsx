@@ -12,7 +12,6 @@ import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
 import { useDraft } from "@/hooks/forms/use-draft";
-import { useWholeForm } from "@/hooks/forms/use-whole-form";
 import { newJobRecord } from "@/hooks/jobs/job-record";
 import { useDriverJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
@@ -34,7 +33,6 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   const job = useDriverJob(jobId);
   const form = useForm<ProofValues>({ defaultValues: BLANK_PROOF });
   const draft = useDraft(`proof:${jobId}`, form);
-  const { isWhole, onceWhole } = useWholeForm();
   const whileLeaving = useWhileLeaving();
   const [signing, setSigning] = useState(false);
   const signatureSaved = useRef<Promise<void>>(null);
@@ -89,7 +87,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
           label={t(isGated ? "proof.anyway" : "proof.submit")}
           size="large"
           disabled={!draft.ready}
-          onPress={() => onceWhole(submit)}
+          onPress={submit}
         />
       }
     >
@@ -97,7 +95,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       {isGated && <Notice tone="warning" title={gate.reason} message={t("proof.kept")} />}
       {draft.restored && <Notice tone="info" message={t("proof.restored")} />}
       {draft.ready ? (
-        <ProofFields control={form.control} expected={expected} onlyTop={!isWhole}>
+        <ProofFields control={form.control} expected={expected}>
           <Controller
             control={form.control}
             name="signature"
@@ -115,7 +113,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       ) : (
         <Skeleton count={2} />
       )}
-      {gate === null && isWhole && (
+      {gate === null && draft.ready && (
         <Button
           label={t("failure.title")}
           icon="report-problem"

@@ -46,8 +46,6 @@ interface ProofFieldsProps {
   control: Control<ProofValues>;
   /** The item count on the booking. */
   expected: number | null;
-  /** For a form's first frame. */
-  onlyTop?: boolean;
   /** The signature and photos, or the scan of a paper proof. */
   children: ReactNode;
 }
@@ -56,15 +54,22 @@ interface ProofFieldsProps {
 export default function ProofFields({
   control,
   expected,
-  onlyTop,
   children,
 }: ProofFieldsProps): ReactElement {
   const t = useText();
   const [condition, itemCount] = useWatch({ control, name: ["condition", "itemCount"] });
   const exception = exceptionIn({ condition, itemCount }, expected);
   const noteWanted = exceptionNoteProblem(exception, "");
-  const details = !onlyTop && (
+  return (
     <>
+      <Field
+        control={control}
+        name="receiverName"
+        label={t("proof.receiver")}
+        kind="name"
+        parse={parseName}
+      />
+      {children}
       <Stepper
         control={control}
         name="itemCount"
@@ -93,19 +98,6 @@ export default function ProofFields({
         kind="multiline"
         optional={!noteWanted}
       />
-    </>
-  );
-  return (
-    <>
-      <Field
-        control={control}
-        name="receiverName"
-        label={t("proof.receiver")}
-        kind="name"
-        parse={parseName}
-      />
-      {children}
-      {details}
     </>
   );
 }

@@ -21,7 +21,6 @@ import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { lastPosition } from "@/device/location/last-position";
 import { useDraft } from "@/hooks/forms/use-draft";
-import { useWholeForm } from "@/hooks/forms/use-whole-form";
 import { useText } from "@/locales/en/loads";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
@@ -68,7 +67,6 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
   const form = useForm<CheckValues>({ defaultValues: startingValues(job, questions, previous) });
   const draft = useDraft(`load:${job.id}:${previous?.id ?? "first"}`, form);
   const { control } = form;
-  const { isWhole, onceWhole } = useWholeForm();
   const whileLeaving = useWhileLeaving();
   const setting = settingOf(workset, job, now());
   const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
@@ -98,7 +96,7 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
           label={t(isUnattended ? "form.submit" : "form.send")}
           size="large"
           disabled={!draft.ready}
-          onPress={() => onceWhole(submit)}
+          onPress={submit}
         />
       }
     >
@@ -122,18 +120,11 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
             <Accordion title={t("form.standardsTitle")} icon="info">
               <Text>{t("form.standards")}</Text>
             </Accordion>
-            <ChecklistItems
-              control={control}
-              questions={isWhole ? questions : questions.slice(0, 1)}
-            />
+            <ChecklistItems control={control} questions={questions} />
           </Section>
-          {isWhole && (
-            <>
-              <WeightFields control={control} setting={setting} />
-              <GoodsFields control={control} declared={job.dangerousGoods} />
-              <FailuresSoFar control={control} questions={questions} setting={setting} />
-            </>
-          )}
+          <WeightFields control={control} setting={setting} />
+          <GoodsFields control={control} declared={job.dangerousGoods} />
+          <FailuresSoFar control={control} questions={questions} setting={setting} />
         </>
       ) : (
         <Skeleton count={3} />

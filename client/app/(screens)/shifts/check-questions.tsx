@@ -19,20 +19,17 @@ import { defectText } from "./defect-text";
 interface CheckQuestionsProps<Values extends FieldValues> {
   control: Control<Values>;
   plan: CheckPlan;
-  /** For a form's first frame. */
-  onlyFirst?: boolean;
 }
 
 /** The driver's questions, then each unit's with the defects already known on it. */
 export default function CheckQuestions<Values extends FieldValues>({
   control,
   plan,
-  onlyFirst,
 }: CheckQuestionsProps<Values>): ReactElement {
   const t = useText();
   const checklistText = useChecklistText();
   const regoOf = useRego();
-  const open = openQuestions(plan).slice(0, onlyFirst ? 1 : undefined);
+  const open = openQuestions(plan);
   const failed = pairAnswers(plan.questions, plan.prefilled).map(({ question }) => question);
 
   const groups = [null, ...plan.unitIds].map((unitId) => {

@@ -16,7 +16,6 @@ import Text from "@/components/Text";
 import TrailerPicker from "@/components/Vehicles/TrailerPicker";
 import { now, nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { useWholeForm, type WholeForm } from "@/hooks/forms/use-whole-form";
 import { useCurrentShift } from "@/hooks/shifts/use-current-shift";
 import { useRego } from "@/hooks/vehicles/use-rego";
 import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
@@ -34,12 +33,12 @@ import { blankStart, type StartValues } from "./start-values";
 import { useCheckDraft } from "./use-check-draft";
 import WorkStart from "./work-start";
 
-interface FormProps extends WholeForm {
+interface FormProps {
   form: UseFormReturn<StartValues>;
   clearDraft: () => Promise<void>;
 }
 
-const Form = memo(function Form({ form, clearDraft, isWhole, onceWhole }: FormProps): ReactElement {
+const Form = memo(function Form({ form, clearDraft }: FormProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const regoOf = useRego();
@@ -92,7 +91,7 @@ const Form = memo(function Form({ form, clearDraft, isWhole, onceWhole }: FormPr
       footer={
         <>
           {plan && <CheckProgress control={control} plan={plan} />}
-          <Button size="large" label={t("checklist.submit")} onPress={() => onceWhole(submit)} />
+          <Button size="large" label={t("checklist.submit")} onPress={submit} />
         </>
       }
     >
@@ -135,23 +134,27 @@ const Form = memo(function Form({ form, clearDraft, isWhole, onceWhole }: FormPr
         {!current && <WorkStart control={control} />}
       </Section>
       {plan ? (
-        <CheckQuestions control={control} plan={plan} onlyFirst={!isWhole} />
+        <CheckQuestions control={control} plan={plan} />
       ) : (
         <Text tone="muted" align="center">
           {t("checklist.chooseVehicle")}
         </Text>
       )}
-      {plan && !isWhole && <Skeleton count={1} />}
     </Screen>
   );
 });
 
 /** Apart from the fields, as the form and its draft each draw their owner again as they start. */
 export default function StartForm(): ReactElement {
+  const t = useText();
   const workset = useWorkset((whole) => whole);
   const [blank] = useState(() => blankStart(workset, now()));
   const form = useForm<StartValues>({ defaultValues: blank });
   const draft = useCheckDraft("shift-checklist", form, blank);
-  const whole = useWholeForm(draft.ready);
-  return <Form {...whole} form={form} clearDraft={draft.clear} />;
+  if (draft.ready) return <Form form={form} clearDraft={draft.clear} />;
+  return (
+    <Screen title={t("checklist.title")} width="form">
+      <Skeleton />
+    </Screen>
+  );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useOwnOffice } from "@/components/Accounts/use-own-office";
-import BelowFold from "@/components/BelowFold";
 import EmptyState from "@/components/EmptyState";
 import FirstFew from "@/components/FirstFew";
 import JobCard, { type JobCardProps } from "@/components/Jobs/JobCard";
@@ -10,7 +9,7 @@ import Section from "@/components/Section";
 import { useRun } from "@/hooks/jobs/use-run";
 import { useText } from "@/locales/en/jobs";
 
-const FIRST_CARDS = 2;
+const DUE_AT_A_TIME = 10;
 
 /** A step of one job, or a break, leaves the other cards as they are. */
 const RunCard = memo(function RunCard(props: Omit<JobCardProps, "onPress">): ReactElement {
@@ -36,10 +35,7 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
   return (
     <>
       <Section title={t("run.today")}>
-        {due.slice(0, FIRST_CARDS)}
-        <BelowFold>
-          <FirstFew>{due.slice(FIRST_CARDS)}</FirstFew>
-        </BelowFold>
+        <FirstFew atATime={DUE_AT_A_TIME}>{due}</FirstFew>
         {current.length === 0 && (
           <EmptyState
             icon="local-shipping"
@@ -49,19 +45,17 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
           />
         )}
       </Section>
-      <BelowFold>
-        {children}
-        {finishedToday.length > 0 && (
-          <Section title={t("run.finished")}>
-            <FirstFew>{finishedToday.map((job) => card(job))}</FirstFew>
-          </Section>
-        )}
-        {later.length > 0 && (
-          <Section title={t("run.later")}>
-            <FirstFew>{later.map((job) => card(job))}</FirstFew>
-          </Section>
-        )}
-      </BelowFold>
+      {children}
+      {finishedToday.length > 0 && (
+        <Section title={t("run.finished")}>
+          <FirstFew>{finishedToday.map((job) => card(job))}</FirstFew>
+        </Section>
+      )}
+      {later.length > 0 && (
+        <Section title={t("run.later")}>
+          <FirstFew>{later.map((job) => card(job))}</FirstFew>
+        </Section>
+      )}
     </>
   );
 }

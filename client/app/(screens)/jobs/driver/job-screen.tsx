@@ -3,7 +3,6 @@ import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { mayDecline } from "@tjd/core/jobs/moves";
 import { isFinished, isUnderWay } from "@tjd/core/jobs/states";
 import type { ReactElement, ReactNode } from "react";
-import BelowFold from "@/components/BelowFold";
 import Button from "@/components/Button";
 import JobFacts from "@/components/Jobs/JobFacts";
 import JobMap from "@/components/Jobs/JobMap";
@@ -63,15 +62,13 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
           onPress={() => navigation.navigate("FailedDelivery", { jobId: job.id })}
         />
       )}
-      <BelowFold>
-        <JobMap job={job} showDriver />
-        <JobFacts job={job} />
-        {isLoadCleared && <LoadStatus jobId={job.id} />}
-        {mayDecline(job.status) && (
-          <Button label={t("decline.action")} variant="secondary" onPress={decline} />
-        )}
-        {children}
-      </BelowFold>
+      <JobMap job={job} showDriver />
+      <JobFacts job={job} />
+      {isLoadCleared && <LoadStatus jobId={job.id} />}
+      {mayDecline(job.status) && (
+        <Button label={t("decline.action")} variant="secondary" onPress={decline} />
+      )}
+      {children}
     </Screen>
   );
 }
