@@ -1,5 +1,6 @@
 module.exports = {
   presets: ["babel-preset-expo"],
+  plugins: ["./babel-endpoints.js"],
   // Jest cannot run import().
   env: { test: { plugins: ["dynamic-import-node"] } },
 };

@@ -8,6 +8,7 @@ import { addTrailer, addVehicle } from "@tjd/server/vehicles/testing";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
+import { pathOf } from "@/sync/api/call";
 import type { Operation, Workset } from "@/sync/operation";
 import { finishCheck, planStart, planSwap, type CheckPlan } from "@/sync/operations/shift-check";
 import {
@@ -131,8 +132,10 @@ it("shows a driver with no signal what the server later decides, even if its rep
     }
 
     for (const [place, [operation, payload]] of outbox.entries()) {
-      const { method, path, body } = operation.request(payload);
-      expect((await owner.send(method, path, body)).status).toBeLessThan(300);
+      const call = operation.request(payload);
+      expect((await owner.send(call.endpoint.method, pathOf(call), call.body)).status).toBeLessThan(
+        300,
+      );
       const unretired = outbox.slice(place);
       const replayed = unretired.reduce(
         (workset, [one, made]) => one.apply(workset, made),

@@ -16,6 +16,7 @@ import { allOperations } from "@/sync/registry";
 const NOBODY: SyncState = {
   items: [],
   counts: NO_ITEMS,
+  awaitingUpgrade: [],
   unreadable: 0,
   firm: null,
   workset: null,

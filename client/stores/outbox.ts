@@ -60,8 +60,14 @@ export function useUploadProgress(key: string): number | undefined {
 export interface SyncStatus extends OutboxCounts {
   online: boolean;
   pulledAt: number | null;
+  serverBehind: boolean;
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useShownSync(({ counts, online, pulledAt }) => ({ ...counts, online, pulledAt }));
+  return useShownSync(({ counts, online, pulledAt, awaitingUpgrade }) => ({
+    ...counts,
+    online,
+    pulledAt,
+    serverBehind: awaitingUpgrade.length > 0,
+  }));
 }

@@ -1,4 +1,4 @@
-import type { GpsBatchReceipt } from "@tjd/core/contracts/gps";
+import { gpsApi } from "@tjd/core/contracts/gps";
 import { SECOND } from "@tjd/core/time/units";
 import { apiFor } from "@/config/api";
 import { now } from "@/device/clock";
@@ -23,7 +23,7 @@ async function upload(): Promise<void> {
   await pointQueue
     .upload(user.id, (batch) => {
       lastTriedAt = now();
-      return apiFor(user.id).post<GpsBatchReceipt>("/gps-batches", batch);
+      return apiFor(user.id).call(gpsApi.sendBatch, { body: batch });
     })
     // Whatever the cause, the points are still queued and go with the next minute's.
     .catch(() => undefined);

@@ -1,5 +1,10 @@
 import { can } from "@tjd/core/access/roles";
-import type { LoginRequest, Session, User } from "@tjd/core/contracts/accounts";
+import {
+  accountsApi,
+  type LoginRequest,
+  type Session,
+  type User,
+} from "@tjd/core/contracts/accounts";
 import { SECOND } from "@tjd/core/time/units";
 import { useState } from "react";
 import { anonymousApi, credentials } from "@/config/api";
@@ -8,6 +13,7 @@ import { useSession } from "@/config/session-state";
 import { clock } from "@/device/clock";
 import { records } from "@/device/storage";
 import { tokens } from "@/device/storage/tokens";
+import { callTo, type Call } from "@/sync/api/call";
 import type { ClockMemory } from "@/sync/steady-clock";
 import { OUTBOXES, storageKeys } from "@/sync/storage-keys";
 import { closeEngine, openEngine, reportFault } from "./engine";
@@ -43,12 +49,14 @@ export function renewSession(session: Session): Promise<void> {
   return credentials.begin(session, false);
 }
 
+export type SigningIn = Call<(typeof accountsApi)["login" | "register" | "acceptInvite"]>;
+
 /** Signs in through any call that answers with a session, such as accepting an invite. */
-export async function openSession<Body extends object>(path: string, body: Body): Promise<User> {
+export async function openSession(call: SigningIn, keepSignedIn = false): Promise<User> {
   await credentials.ended();
-  const session = await anonymousApi.post<Session>(path, body);
+  const session = await anonymousApi.send(call);
   const { user } = session;
-  await credentials.begin(session, "keepSignedIn" in body && body.keepSignedIn === true);
+  await credentials.begin(session, keepSignedIn);
   await records.write(storageKeys.lastUser, user.id).catch(reportFault);
   queryClient.clear();
   await openEngine(user.id);
@@ -59,7 +67,8 @@ export async function openSession<Body extends object>(path: string, body: Body)
 export async function signIn(request: LoginRequest): Promise<User> {
   // Someone who has been deactivated may still sign in, to send what they left on this device.
   const waiting = await records.keys(OUTBOXES).catch(reportFault);
-  return openSession("/auth/login", { ...request, onlyToUpload: Boolean(waiting?.length) });
+  const body = { ...request, onlyToUpload: Boolean(waiting?.length) };
+  return openSession(callTo(accountsApi.login, { body }), body.keepSignedIn);
 }
 
 /** Ends the sign-in. The user's outbox, drafts and cache stay on the device for their return. */

@@ -7,8 +7,9 @@ import { t } from "@/locales/en/sync";
  * - `unreachable`: no answer came, or one that is not our server's.
  * - `signedOut`: the request needs a new sign-in.
  * - `fault`: the server broke while answering.
+ * - `serverBehind`: the server is too old to store all of the request.
  */
-type ApiErrorKind = "refused" | "unreachable" | "signedOut" | "fault";
+type ApiErrorKind = "refused" | "unreachable" | "signedOut" | "fault" | "serverBehind";
 
 /** Why a call failed. Its message is fit to show. */
 export class ApiError extends Error {
@@ -42,6 +43,10 @@ export function isBusy(error: unknown): boolean {
 /** A "no" that the same request would get again. */
 export function isFinalRefusal(error: unknown): error is ApiError & { kind: "refused" } {
   return error instanceof ApiError && error.kind === "refused" && !isBusy(error);
+}
+
+export function failedAs(error: unknown, kind: ApiErrorKind): boolean {
+  return error instanceof ApiError && error.kind === kind;
 }
 
 export function isRefusedAs(error: unknown, code: string): error is ApiError {

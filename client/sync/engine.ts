@@ -5,13 +5,15 @@ import { ApiError, messageOf } from "./api-error";
 import { coalesce } from "./coalesce";
 import type { Operation, Workset } from "./operation";
 import {
+  awaitsUpgrade,
   countItems,
   needsAttention,
   NO_ITEMS,
   withFileOutcome,
   withFreshRound,
+  type OutboxCounts,
+  type OutboxItem,
 } from "./outbox/item";
-import type { OutboxCounts, OutboxItem } from "./outbox/item";
 import { createQueue } from "./outbox/queue";
 import { awaitsPull, removeItems, saveAndRetire } from "./outbox/retire";
 import { createRetries } from "./outbox/retries";
@@ -27,6 +29,8 @@ import type { StoredFile } from "./stored-file";
 export interface SyncState {
   items: readonly OutboxItem[];
   counts: OutboxCounts;
+  /** The ids of the items that the server is too old to store. */
+  awaitingUpgrade: readonly string[];
   /** Stored items that could not be read. They are left in place. */
   unreadable: number;
   firm: Firm | null;
@@ -85,15 +89,20 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
   let problem: string | null = null;
   let shutOut = false;
   let counts = NO_ITEMS;
+  let awaitingUpgrade: string[] = [];
 
   function publish(added?: OutboxItem): void {
     const { own, firm, pulledAt = null } = snapshot.current();
     const items = queue.items();
     counts = added ? countItems([added], operations, counts) : countItems(items, operations);
+    // A save must not cost more behind a long queue; the round that follows it looks again.
+    if (!added)
+      awaitingUpgrade = items.filter((item) => awaitsUpgrade(item, ports)).map(({ id }) => id);
     const view = own && firm && replay(own.body, firm.body, items, added);
     ports.onState({
       items,
       counts,
+      awaitingUpgrade,
       unreadable: queue.unreadable(),
       firm: firm?.body ?? null,
       workset: view && !shutOut ? view : null,
@@ -121,9 +130,11 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
     const pullDue = !uploader.busy() && queue.items().some(awaitsPull);
     if (!pullWanted && !pullDue && retries.online()) return;
     pullWanted = false;
+    const heldBack = queue.items().filter((item) => awaitsUpgrade(item, ports));
     await pull();
     problem = null;
-    if (await retries.reached()) void sendAndPull();
+    const isUpgraded = heldBack.some((item) => !awaitsUpgrade(item, ports));
+    if ((await retries.reached()) || isUpgraded) void sendAndPull();
   }
 
   const sendAndPull = coalesce(async () => {

@@ -1,15 +1,9 @@
 import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import type { Call } from "./api/call";
 import type { StoredFile } from "./stored-file";
 
 /** Everything a driver's device holds: both parts of the pull, side by side. */
 export type Workset = OwnWork & Firm;
-
-export interface WriteRequest {
-  method: "POST" | "PATCH";
-  /** Under the API's base URL. */
-  path: string;
-  body: unknown;
-}
 
 /**
  * One kind of thing that a driver does. The payload is stored as JSON and may be sent weeks later,
@@ -18,7 +12,7 @@ export interface WriteRequest {
 export interface Operation<Payload = unknown> {
   /** Stored with each item for good: a payload of a new shape needs a new name. */
   name: `${string}.v${number}`;
-  request(payload: Payload): WriteRequest;
+  request(payload: Payload): Call;
   /** Items with one subject, such as `job:<id>`, reach the server in the order they were made. */
   subject(payload: Payload): string;
   /** Other subjects whose earlier items must arrive first. This item does not hold those back. */

@@ -1,5 +1,6 @@
-import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import { worksetApi, type Firm, type OwnWork } from "@tjd/core/contracts/workset";
 import type { Api, Tagged } from "./api/api";
+import { callTo } from "./api/call";
 import type { Records } from "./records";
 import { storageKeys } from "./storage-keys";
 
@@ -65,8 +66,8 @@ export function createSnapshot({ userId, records, api, now }: SnapshotPorts): Sn
 
     async pull(drives) {
       const [own, firm] = await Promise.all([
-        drives ? api.revalidate("/me/workset", pulled.own) : undefined,
-        api.revalidate("/me/firm", pulled.firm),
+        drives ? api.revalidate(callTo(worksetApi.ownWork), pulled.own) : undefined,
+        api.revalidate(callTo(worksetApi.firm), pulled.firm),
       ]);
       pulled = { own, firm, pulledAt: now() };
     },

@@ -1,3 +1,4 @@
+import { gpsApi } from "@tjd/core/contracts/gps";
 import type { GpsPoint } from "@tjd/core/gps/point";
 import { SECOND } from "@tjd/core/time/units";
 import { randomUUID } from "node:crypto";
@@ -34,5 +35,5 @@ export async function logDrive(
 }
 
 export function uploadPoints(queue: PointQueue, userId: string, api: Api): Promise<void> {
-  return queue.upload(userId, (batch) => api.post("/gps-batches", batch));
+  return queue.upload(userId, (body) => api.call(gpsApi.sendBatch, { body }));
 }

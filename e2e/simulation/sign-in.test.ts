@@ -1,3 +1,4 @@
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { MINUTE } from "@tjd/core/time/units";
 import { addPerson } from "@tjd/server/accounts/testing";
 import { afterAll, expect, test } from "vitest";
@@ -16,7 +17,7 @@ test("five requests that get 401 together share one refresh, and each is replaye
   const rig = await Rig.start(server);
   expireToken();
   const answers = await Promise.all(
-    Array.from({ length: 5 }, () => rig.phone.app.api.get("/organisation")),
+    Array.from({ length: 5 }, () => rig.phone.app.api.call(accountsApi.getOrganisation)),
   );
   expect(answers.map(({ name }) => name)).toEqual(Array(5).fill("Test Freight"));
   expect(rig.countSent(REFRESH)).toBe(1);
@@ -57,7 +58,9 @@ test("a request that is turned away even with a new token is not tried a third t
     lineOf(request) === REFRESH
       ? undefined
       : serverSays(request, server.now(), 401, { code: "not_signed_in", reason: "No" });
-  await expect(rig.phone.app.api.get("/organisation")).rejects.toMatchObject({ kind: "signedOut" });
+  await expect(rig.phone.app.api.call(accountsApi.getOrganisation)).rejects.toMatchObject({
+    kind: "signedOut",
+  });
   expect(rig.sent.map(lineOf)).toEqual(["GET /organisation", REFRESH, "GET /organisation"]);
   expect(rig.phone.app.expired).toBe(true);
 });

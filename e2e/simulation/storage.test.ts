@@ -1,3 +1,4 @@
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { HOUR } from "@tjd/core/time/units";
 import { afterAll, expect, test } from "vitest";
 import { storageKeys } from "@/sync/storage-keys";
@@ -64,7 +65,7 @@ test("two tabs keep each other's items in order, and send each once", async () =
   expect(tabs[1].state.items.map(({ sequence }) => sequence)).toEqual([1, 2, 3, 4, 5, 6]);
 
   // Fresh tokens first, so that no request is replayed after a 401.
-  await Promise.all(tabs.map(({ api }) => api.get("/organisation")));
+  await Promise.all(tabs.map(({ api }) => api.call(accountsApi.getOrganisation)));
   await Promise.all(tabs.map(({ engine }) => engine.sync()));
   await Promise.all(tabs.map(({ engine }) => engine.load()));
   expect([rig.countSent("POST /media"), rig.countSent("POST /defects")]).toEqual([6, 6]);

@@ -1,4 +1,4 @@
-import { statSync } from "node:fs";
+import { readFileSync, statSync } from "node:fs";
 import { fromRoot } from "../lib/paths.js";
 import { readChunks, SCRIPTS } from "../web/chunks.js";
 
@@ -19,5 +19,9 @@ export function checkFirstLoad() {
   if (kb > FIRST_LOAD_MAX_KB) {
     throw new Error(`First-load JavaScript is ${kb} KB in brotli, over ${FIRST_LOAD_MAX_KB} KB`);
   }
+  const withZod = [...driver, ...officeOnly].find((name) =>
+    readFileSync(fromRoot("dist/web", SCRIPTS, name), "utf8").includes("ZodError"),
+  );
+  if (withZod) throw new Error(`${withZod} holds zod, which the app never runs`);
   return `brotli: first load ${kb} KB, all of a driver's ${brotliKb(driver)} KB, office only ${brotliKb(officeOnly)} KB`;
 }

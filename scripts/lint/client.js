@@ -59,8 +59,13 @@ const CLIENT_IMPORTS = [
   TEST_CODE,
   banned("The app and the server share only core.", "@tjd/server/*"),
   {
-    ...banned("Import only types: zod stays out of the app.", "zod", "@tjd/core/contracts/*"),
+    ...banned(
+      "Import only types and endpoints: the app has no zod.",
+      "zod",
+      "@tjd/core/contracts/*",
+    ),
     allowTypeImports: true,
+    allowImportNamePattern: "Api$",
   },
   {
     regex: "^(date-fns|@expo/vector-icons|@expo-google-fonts/inter)$",

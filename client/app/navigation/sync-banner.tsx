@@ -26,7 +26,14 @@ function useOutboxLink(): (() => void) | undefined {
   return reachable ? () => navigation.navigate("Outbox") : undefined;
 }
 
-function Banner({ online, pulledAt, pending, failed, attention }: SyncStatus): ReactNode {
+function Banner({
+  online,
+  pulledAt,
+  pending,
+  failed,
+  attention,
+  serverBehind,
+}: SyncStatus): ReactNode {
   const t = useText();
   const now = useNow(MINUTE);
   const openOutbox = useOutboxLink();
@@ -37,6 +44,7 @@ function Banner({ online, pulledAt, pending, failed, attention }: SyncStatus): R
   const parts = [
     !online && offline,
     pending > 0 && t("banner.pending", { count: pending }),
+    serverBehind && t("banner.serverBehind"),
     failed > 0 && t("banner.failed", { count: failed }),
     attention > 0 && t("banner.attention", { count: attention }),
   ];

@@ -1,5 +1,4 @@
-import type { Alert } from "@tjd/core/contracts/alerts";
-import type { Page } from "@tjd/core/contracts/common";
+import { alertsApi, type Alert } from "@tjd/core/contracts/alerts";
 import { useServerData } from "@/hooks/server/use-server-data";
 import { usePreferences } from "@/stores/preferences";
 import { useUser } from "@/stores/session";
@@ -12,7 +11,7 @@ const OPEN = { open: true, limit: 100 };
 
 /** The office's newest open alerts; undefined until the server has answered. */
 export function useOpenAlerts(): Alert[] | undefined {
-  return useServerData<Page<Alert>>("/alerts", { params: OPEN, pollMs: ALERT_POLL_MS }).data?.items;
+  return useServerData(alertsApi.list, { query: OPEN, pollMs: ALERT_POLL_MS }).data?.items;
 }
 
 /** The driver's own alerts, newest first, from the device's cache. */

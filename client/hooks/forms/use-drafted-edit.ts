@@ -1,6 +1,5 @@
 import { useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
-import { api } from "@/config/api";
 import { newId } from "@/device/ids";
 import { differs } from "@/utils/differences";
 import { isRefusedAs } from "@/sync/api-error";
@@ -33,7 +32,7 @@ export function useDraftedEdit<
   Item extends { id: string; version: number },
   Values extends FieldValues,
 >(
-  { name, path }: { name: string; path: string },
+  { name, fetchSaved }: { name: string; fetchSaved(id: string): Promise<Item> },
   opened: Item | undefined,
   valuesOf: (item: Item | undefined) => Values,
 ): DraftedEdit<Item, Values> {
@@ -67,17 +66,16 @@ export function useDraftedEdit<
   async function send(write: (id: string) => Promise<Item>): Promise<Item | undefined> {
     const isRepeat = !base && sentId.current !== undefined;
     const id = base?.id ?? (sentId.current ??= newId());
-    const fetchSaved = (): Promise<Item> => api.get<Item>(`${path}/${id}`);
     if (!base) await draft.save();
     try {
       const answer = await guard(() => write(id));
       // A repeat gets the first answer, even if the record has been deleted since.
-      const saved = isRepeat ? await fetchSaved() : answer;
+      const saved = isRepeat ? await fetchSaved(id) : answer;
       await draft.clear();
       return saved;
     } catch (error) {
       if (isRepeat && isRefusedAs(error, "key_reused"))
-        rebase(await fetchSaved(), form.getValues(), undefined, saveAsNew);
+        rebase(await fetchSaved(id), form.getValues(), undefined, saveAsNew);
       else if (!isRefusedAs(error, "stale_edit")) throw error;
       return undefined;
     }

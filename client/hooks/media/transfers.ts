@@ -1,5 +1,6 @@
 import { api } from "@/config/api";
 import { saveFile } from "@/device/sharing";
+import type { Call } from "@/sync/api/call";
 import { keysOf, type StoredFile } from "@/sync/stored-file";
 
 /** Sends an office form's files ahead of its record. Sending one again stores nothing new. */
@@ -10,10 +11,10 @@ export async function uploadFiles(files: readonly StoredFile[]): Promise<string[
 
 /** Fetches a file from the API and hands it to the user. */
 export async function saveDownload(
-  path: string,
+  call: Call,
   fileName: string,
   onProgress?: (receivedBytes: number) => void,
 ): Promise<void> {
-  const { bytes, type } = await api.bytes(path, onProgress);
+  const { bytes, type } = await api.bytes(call, onProgress);
   await saveFile(bytes, fileName, type.replace(/;.*/, ""));
 }

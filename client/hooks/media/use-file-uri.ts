@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
+import { mediaApi } from "@tjd/core/contracts/media";
 import { api } from "@/config/api";
 import { viewLocalFile } from "@/device/files";
 import type { Viewable } from "@/device/files/types";
 import { makeViewable } from "@/device/files/viewing";
 import { useOnline } from "@/hooks/server/use-online";
+import { callTo } from "@/sync/api/call";
 
 type Size = "thumbnail" | "full";
 
@@ -16,7 +18,8 @@ interface FileUri {
 async function openFile(key: string, size: Size): Promise<Viewable> {
   const local = await viewLocalFile(key);
   if (local) return local;
-  const { bytes, type } = await api.bytes(`/media/${key}${size === "full" ? "" : "/thumbnail"}`);
+  const endpoint = size === "full" ? mediaApi.download : mediaApi.thumbnail;
+  const { bytes, type } = await api.bytes(callTo(endpoint, { params: { key } }));
   return makeViewable(bytes, type);
 }
 

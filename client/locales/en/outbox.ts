@@ -24,6 +24,7 @@ export const { useText, t } = defineText("outbox", {
     sending: "Sending",
     retrying: "Retry {{attempt}} of {{most}}",
     updateNeeded: "Update needed",
+    serverBehind: "Waiting for server upgrade",
     failed: "Failed",
     refused: "Refused",
     fileMissing: "File missing",
@@ -34,6 +35,8 @@ export const { useText, t } = defineText("outbox", {
   stillOffline: "Still no connection. Everything stays saved on this device.",
   heldBy: "Goes after: {{label}}",
   updateNeeded: "A newer version of the app saved this. Update the app to send it.",
+  serverBehind:
+    "The office's server is older than this app, and would lose part of this. It stays saved here, and goes by itself once the server is upgraded. Tell the office.",
   tapToRetry: "Failed, tap to retry",
   sendAgain: "Send again",
   dismiss: {

@@ -7,6 +7,8 @@ export const { useText, t } = defineText("sync", {
     slow: "Still waiting for the server",
     signedOut: "Sign in to continue",
     fault: "The server had a problem. Try again",
+    serverBehind:
+      "The server is older than this app and cannot store this yet. Ask your admin to upgrade it",
     proxy413: "Too large for the server to take",
     proxy415: "The server does not take this type of file",
     notSaved:
@@ -22,6 +24,7 @@ export const { useText, t } = defineText("sync", {
     offline: "Offline",
     offlineSince: "Offline, last updated {{ago}}",
     pending: "{{count}} pending",
+    serverBehind: "server needs an upgrade",
     failed: "{{count}} failed, tap to retry",
     attention_one: "{{count}} needs attention",
     attention_other: "{{count}} need attention",

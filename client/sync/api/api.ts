@@ -1,16 +1,29 @@
+import {
+  CONTRACT_VERSION_HEADER,
+  FIRST_CONTRACT_VERSION,
+  versionNeededBy,
+} from "@tjd/core/contract-version";
+import type { Endpoint } from "@tjd/core/contracts/endpoint";
+import { mediaApi, type CaptureFactsInput } from "@tjd/core/contracts/media";
+import { serverApi } from "@tjd/core/contracts/server";
 import { SECOND } from "@tjd/core/time/units";
-import type { AxiosInstance, AxiosRequestConfig } from "axios";
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
 import { t } from "@/locales/en/sync";
 import { ApiError } from "../api-error";
-import type { WriteRequest } from "../operation";
 import type { FilePart, FileSource } from "../ports";
 import type { StoredFile } from "../stored-file";
+import {
+  axiosRequestFor,
+  callTo,
+  type AnswerOf,
+  type Call,
+  type Exactly,
+  type RequestOf,
+} from "./call";
 
 /** A transfer may take as long as it needs, so long as it keeps moving. */
 const STALL_TIMEOUT_MS = 90 * SECOND;
 const NOT_MODIFIED = 304;
-
-export type QueryParams = Record<string, string | number | boolean | null | undefined>;
 
 export interface Tagged<Body> {
   etag: string | undefined;
@@ -25,19 +38,26 @@ interface UploadOptions {
 
 /** Each call gives the answer's body, or rejects with an `ApiError`. */
 export interface Api {
-  get<Body>(path: string, params?: QueryParams): Promise<Body>;
-  post<Body>(path: string, body?: unknown): Promise<Body>;
-  patch<Body>(path: string, body: unknown): Promise<Body>;
-  put<Body>(path: string, body: unknown): Promise<Body>;
-  delete<Body>(path: string, body?: unknown): Promise<Body>;
+  call<Of extends Endpoint, const Given extends RequestOf<Of>>(
+    endpoint: Of,
+    ...request: Exactly<Given, RequestOf<Of>>
+  ): Promise<AnswerOf<Of>>;
+  send<Of extends Endpoint>(
+    call: Call<Of>,
+    headers?: Record<string, string>,
+  ): Promise<AnswerOf<Of>>;
   /** Gives back `held` itself when the server's copy is the same. */
-  revalidate<Body>(path: string, held?: Tagged<Body>, params?: QueryParams): Promise<Tagged<Body>>;
-  write(request: WriteRequest, headers: Record<string, string>): Promise<void>;
+  revalidate<Of extends Endpoint>(
+    call: Call<Of>,
+    held?: Tagged<AnswerOf<Of>>,
+  ): Promise<Tagged<AnswerOf<Of>>>;
   bytes(
-    path: string,
+    call: Call,
     onProgress?: (receivedBytes: number) => void,
   ): Promise<{ bytes: Uint8Array<ArrayBuffer>; type: string }>;
   upload(file: StoredFile, options?: UploadOptions): Promise<void>;
+  /** Whether the server, when it last answered, was too old to store all of this call. */
+  isAheadOfServer(call: Call): boolean;
 }
 
 async function unlessStalled<Result>(
@@ -59,40 +79,55 @@ async function unlessStalled<Result>(
 
 function uploadForm({ name, takenAt, position, source }: StoredFile, part: FilePart): FormData {
   const form = new FormData();
-  form.append("facts", JSON.stringify({ name, takenAt, position, source }));
+  form.append(
+    "facts",
+    JSON.stringify({ name, takenAt, position, source } satisfies CaptureFactsInput),
+  );
   form.append("file", part as Blob);
   return form;
 }
 
 /** `http` is asked for on each call, so that one `Api` can follow whoever is signed in. */
 export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "part">): Api {
-  async function call<Body>(request: AxiosRequestConfig): Promise<Body> {
-    return (await http().request<Body>(request)).data;
+  let serverVersion: number | undefined;
+
+  const isAheadOfServer = (call: Call): boolean =>
+    versionNeededBy(call.endpoint, call) > (serverVersion ?? Infinity);
+
+  // A server drops the fields that it does not know, and still answers 200.
+  async function exchange<Of extends Endpoint, Data = AnswerOf<Of>>(
+    call: Call<Of>,
+    config?: AxiosRequestConfig,
+  ): Promise<AxiosResponse<Data>> {
+    if (versionNeededBy(call.endpoint, call) > (serverVersion ?? FIRST_CONTRACT_VERSION)) {
+      await exchange(callTo(serverApi.health));
+      if (isAheadOfServer(call)) throw new ApiError("serverBehind");
+    }
+    const response = await http().request<Data>({ ...axiosRequestFor(call), ...config });
+    serverVersion = Number(response.headers[CONTRACT_VERSION_HEADER] ?? FIRST_CONTRACT_VERSION);
+    // Part-way through an upgrade, an older process can answer after a newer one.
+    if (isAheadOfServer(call)) throw new ApiError("serverBehind");
+    return response;
   }
 
-  return {
-    get: (url, params) => call({ url, params }),
-    post: (url, data = {}) => call({ method: "POST", url, data }),
-    patch: (url, data) => call({ method: "PATCH", url, data }),
-    put: (url, data) => call({ method: "PUT", url, data }),
-    delete: (url, data) => call({ method: "DELETE", url, data }),
+  const send: Api["send"] = async (call, headers) => (await exchange(call, { headers })).data;
 
-    async revalidate(path, held, params) {
-      const headers = { "If-None-Match": held?.etag };
-      const answer = await http().get(path, { params, headers });
+  return {
+    send,
+    isAheadOfServer,
+    call: (endpoint, ...request) => send(callTo(endpoint, ...request)),
+
+    async revalidate(call, held) {
+      const answer = await exchange(call, { headers: { "If-None-Match": held?.etag } });
       if (held && answer.status === NOT_MODIFIED) return held;
       // A body cut short by the network is not JSON, and axios then hands over the raw text.
       if (typeof answer.data !== "object" || !answer.data) throw new ApiError("unreachable");
       return { etag: answer.headers.etag, body: answer.data };
     },
 
-    async write({ method, path, body }, headers) {
-      await call({ method, url: path, data: body, headers });
-    },
-
-    bytes: (path, onProgress) =>
+    bytes: (call, onProgress) =>
       unlessStalled(async (config, moved) => {
-        const { data, headers } = await http().get<ArrayBuffer>(path, {
+        const { data, headers } = await exchange<Endpoint, ArrayBuffer>(call, {
           ...config,
           responseType: "arraybuffer",
           onDownloadProgress({ loaded }) {
@@ -108,11 +143,9 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
       if (!part) {
         throw new ApiError("refused", undefined, { code: "file_gone", reason: t("file.gone") });
       }
-      const answer = await unlessStalled((config, moved) =>
-        call<{ key?: string } | null>({
+      const { data } = await unlessStalled((config, moved) =>
+        exchange(callTo(mediaApi.upload), {
           ...config,
-          method: "POST",
-          url: "/media",
           data: uploadForm(file, part),
           headers: { "Idempotency-Key": asKey },
           onUploadProgress: ({ progress = 0 }) => {
@@ -122,7 +155,7 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
         }),
       );
       // Finishing is not succeeding: only our own key coming back shows that the file is stored.
-      if (answer?.key !== asKey) throw new ApiError("unreachable");
+      if (data?.key !== asKey) throw new ApiError("unreachable");
     },
   };
 }

@@ -1,7 +1,9 @@
-import type { Session, User } from "@tjd/core/contracts/accounts";
+import { accountsApi, type Session, type User } from "@tjd/core/contracts/accounts";
+import type { Endpoint } from "@tjd/core/contracts/endpoint";
 import type { AxiosInstance } from "axios";
 import { ApiError, isFinalRefusal } from "../api-error";
 import type { TokenStore, WithLock } from "../ports";
+import { axiosRequestFor, callTo, type AnswerOf, type Call } from "./call";
 
 interface CredentialPorts {
   /** Sends no token. */
@@ -37,6 +39,9 @@ export function createCredentials(ports: CredentialPorts): Credentials {
   let current: SignIn | null = null;
   let ending: Promise<unknown> = Promise.resolve();
 
+  const send = async <Of extends Endpoint>(call: Call<Of>): Promise<AnswerOf<Of>> =>
+    (await http.request(axiosRequestFor(call))).data;
+
   const lockedStore = (): never => {
     throw new ApiError("unreachable");
   };
@@ -53,9 +58,9 @@ export function createCredentials(ports: CredentialPorts): Credentials {
   // so a lost reply, a failed write or a restart at any point leaves a token that still works.
   async function refresh(signIn: SignIn): Promise<string> {
     const refreshToken = (await tokens.read(signIn.userId).catch(lockedStore)) ?? undefined;
-    const { data } = await http
-      .post<Session>("/auth/refresh", { refreshToken })
-      .catch((error: unknown) => Promise.reject(isFinalRefusal(error) ? expire(signIn) : error));
+    const data = await send(callTo(accountsApi.refresh, { body: { refreshToken } })).catch(
+      (error: unknown) => Promise.reject(isFinalRefusal(error) ? expire(signIn) : error),
+    );
     // A browser's cookie may belong to someone who has since signed in from another tab.
     if (current !== signIn || data.user.id !== signIn.userId) throw expire(signIn);
     if (refreshToken) await tokens.write(signIn.userId, data.refreshToken).catch(lockedStore);
@@ -80,7 +85,7 @@ export function createCredentials(ports: CredentialPorts): Credentials {
       current = null;
       const refreshToken = (await tokens.read(userId)) ?? undefined;
       await tokens.clear(userId);
-      ending = http.post("/auth/logout", { refreshToken }).catch(() => undefined);
+      ending = send(callTo(accountsApi.logout, { body: { refreshToken } })).catch(() => undefined);
     },
 
     ended: () => ending,

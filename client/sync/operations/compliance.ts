@@ -1,4 +1,5 @@
-import type { HeldDocument } from "@tjd/core/contracts/compliance";
+import { complianceApi, type HeldDocument } from "@tjd/core/contracts/compliance";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
 
@@ -16,7 +17,7 @@ function itemOf({ files, ...renewal }: Renewal) {
 
 export const submitRenewal = defineOperation<Renewal>({
   name: "licence.renew.v1",
-  request: (renewal) => ({ method: "POST", path: "/compliance-items", body: itemOf(renewal) }),
+  request: (renewal) => callTo(complianceApi.create, { body: itemOf(renewal) }),
   subject: () => "licence",
   files: ({ files }) => files,
   apply(workset, renewal) {

@@ -1,9 +1,11 @@
+import { deliveriesApi } from "@tjd/core/contracts/deliveries";
 import {
   exceptionOf,
   type DeliveryException,
   type FailedDeliveryReason,
 } from "@tjd/core/deliveries/outcomes";
 import { isUnderWay } from "@tjd/core/jobs/states";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
 import { jobSubject, withJob, type JobRecord } from "./jobs";
@@ -25,11 +27,10 @@ export interface FailureDetails {
 
 export const deliver = defineOperation<JobRecord & ProofDetails>({
   name: "delivery.proof.v1",
-  request: ({ signature, photos, ...proof }) => ({
-    method: "POST",
-    path: "/proofs-of-delivery",
-    body: { ...proof, signatureKey: signature?.key ?? null, photoKeys: keysOf(photos) },
-  }),
+  request: ({ signature, photos, ...proof }) =>
+    callTo(deliveriesApi.submitProof, {
+      body: { ...proof, signatureKey: signature?.key ?? null, photoKeys: keysOf(photos) },
+    }),
   subject: jobSubject,
   files: ({ signature, photos }) => (signature ? [signature, ...photos] : photos),
   apply: (workset, proof) =>
@@ -43,11 +44,8 @@ export const deliver = defineOperation<JobRecord & ProofDetails>({
 
 export const failDelivery = defineOperation<JobRecord & FailureDetails>({
   name: "delivery.failure.v1",
-  request: ({ photos, ...failure }) => ({
-    method: "POST",
-    path: "/failed-deliveries",
-    body: { ...failure, photoKeys: keysOf(photos) },
-  }),
+  request: ({ photos, ...failure }) =>
+    callTo(deliveriesApi.reportFailure, { body: { ...failure, photoKeys: keysOf(photos) } }),
   subject: jobSubject,
   files: ({ photos }) => photos,
   apply: (workset, { jobId }) =>

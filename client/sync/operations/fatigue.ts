@@ -1,6 +1,7 @@
-import type { WorkRestEntry } from "@tjd/core/contracts/fatigue";
+import { fatigueApi, type WorkRestEntry } from "@tjd/core/contracts/fatigue";
 import { declaredEntries } from "@tjd/core/fatigue/declarations";
 import type { EntryKind } from "@tjd/core/fatigue/timeline";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 
 type Essentials = "id" | "kind" | "startAt" | "source" | "madeAt";
@@ -35,7 +36,7 @@ interface WorkRestSwitch {
 
 export const switchWorkRest = defineOperation<WorkRestSwitch>({
   name: "fatigue.switch.v1",
-  request: (entry) => ({ method: "POST", path: "/work-rest-entries", body: entry }),
+  request: (entry) => callTo(fatigueApi.recordEntry, { body: entry }),
   subject,
   apply: (workset, entry) =>
     withEntries(workset, [{ ...entry, source: "logged", madeAt: entry.startAt }]),
@@ -52,7 +53,7 @@ interface Amendment {
 
 export const amendWorkRest = defineOperation<Amendment>({
   name: "fatigue.amend.v1",
-  request: (amendment) => ({ method: "POST", path: "/work-rest-amendments", body: amendment }),
+  request: (amendment) => callTo(fatigueApi.amend, { body: amendment }),
   subject,
   apply: (workset, amendment) =>
     withEntries(workset, [{ ...amendment, source: "amended", byName: workset.user.name }]),
@@ -66,7 +67,7 @@ interface DeclaredSpan {
 
 export const declareRest = defineOperation<DeclaredSpan & { work: DeclaredSpan[] }>({
   name: "fatigue.declare.v1",
-  request: (declaration) => ({ method: "POST", path: "/rest-declarations", body: declaration }),
+  request: (declaration) => callTo(fatigueApi.declareRest, { body: declaration }),
   subject,
   apply: (workset, { work, ...rest }) => withEntries(workset, declaredEntries(rest, work)),
 });

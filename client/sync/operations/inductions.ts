@@ -1,5 +1,10 @@
-import type { InductionFile, InductionRecord } from "@tjd/core/contracts/inductions";
+import {
+  inductionsApi,
+  type InductionFile,
+  type InductionRecord,
+} from "@tjd/core/contracts/inductions";
 import { isReplacedBy, reopenedSlots, type Upload } from "@tjd/core/inductions/attempts";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation } from "../operation";
 import type { StoredFile } from "../stored-file";
 
@@ -47,7 +52,7 @@ function filesAwaitingReview({ uploads, files }: Files, earlier: InductionFile[]
 
 export const submitAttempt = defineOperation<AttemptPayload>({
   name: "induction.attempt.v1",
-  request: ({ files: _files, ...body }) => ({ method: "POST", path: "/induction-records", body }),
+  request: ({ files: _files, ...body }) => callTo(inductionsApi.submitAttempt, { body }),
   subject: inductionSubject,
   files: ({ files }) => files,
   apply(workset, attempt) {
@@ -109,11 +114,8 @@ function withReplacement(
 
 export const replaceFiles = defineOperation<ReplacementPayload>({
   name: "induction.replace.v1",
-  request: ({ id, recordId, uploads, at }) => ({
-    method: "POST",
-    path: "/induction-replacements",
-    body: { id, recordId, uploads, at },
-  }),
+  request: ({ id, recordId, uploads, at }) =>
+    callTo(inductionsApi.replaceFiles, { body: { id, recordId, uploads, at } }),
   subject: inductionSubject,
   files: ({ files }) => files,
   apply: (workset, replacement) => ({

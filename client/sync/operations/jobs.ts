@@ -1,7 +1,8 @@
-import type { DriverJob, JobSightings } from "@tjd/core/contracts/jobs";
+import { jobsApi, type DriverJob, type JobSightings } from "@tjd/core/contracts/jobs";
 import type { Position } from "@tjd/core/fields/position";
 import { mayDecline } from "@tjd/core/jobs/moves";
 import { stepAfter, type JobStatus } from "@tjd/core/jobs/states";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 
 /** What every record that a driver makes about a job carries. */
@@ -27,7 +28,7 @@ export function withJob(
 
 export const takeStep = defineOperation<JobRecord & { status: JobStatus }>({
   name: "job.step.v1",
-  request: (step) => ({ method: "POST", path: "/job-events", body: step }),
+  request: (step) => callTo(jobsApi.move, { body: step }),
   subject: jobSubject,
   // A departure that overtook its shift's override would be refused.
   after: ({ status }) => (status === "in_transit" ? ["shift"] : []),
@@ -37,11 +38,7 @@ export const takeStep = defineOperation<JobRecord & { status: JobStatus }>({
 
 export const declineJob = defineOperation<JobRecord & { reason: string }>({
   name: "job.decline.v1",
-  request: (decline) => ({
-    method: "POST",
-    path: "/job-events",
-    body: { ...decline, status: "draft" },
-  }),
+  request: (decline) => callTo(jobsApi.move, { body: { ...decline, status: "draft" } }),
   subject: jobSubject,
   apply: (workset, { jobId }) => ({
     ...workset,
@@ -53,7 +50,7 @@ export const declineJob = defineOperation<JobRecord & { reason: string }>({
 export const reportSightings = defineOperation<JobSightings>({
   name: "job.sightings.v1",
   automatic: true,
-  request: (sightings) => ({ method: "POST", path: "/job-sightings", body: sightings }),
+  request: (sightings) => callTo(jobsApi.reportSightings, { body: sightings }),
   subject: () => "job-sightings",
   apply: (workset, sightings) => {
     const seen = new Map(sightings.jobs.map(({ id, version }) => [id, version]));

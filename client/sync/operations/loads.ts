@@ -1,10 +1,16 @@
 import type { ReadBackProof } from "@tjd/core/contracts/read-back";
-import type { LoadDecision, NewLoadCheck, OwnLoadCheck } from "@tjd/core/contracts/loads";
+import {
+  loadsApi,
+  type LoadDecision,
+  type NewLoadCheck,
+  type OwnLoadCheck,
+} from "@tjd/core/contracts/loads";
 import { isFinished } from "@tjd/core/jobs/states";
 import { canBeVoided, jobStateAfter, type CheckState } from "@tjd/core/loads/states";
 import { changesReported, checkLoadIsDue } from "@tjd/core/loads/submission";
 import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
 import { isRefusal } from "@tjd/core/refusals";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 import type { StoredFile } from "../stored-file";
 import { jobSubject, withJob } from "./jobs";
@@ -89,7 +95,7 @@ export function voidOffCombination(
 
 export const submitLoadCheck = defineOperation<LoadCheckPayload>({
   name: "load.check.v1",
-  request: ({ body }) => ({ method: "POST", path: "/checklist-responses", body }),
+  request: ({ body }) => callTo(loadsApi.submitCheck, { body }),
   subject: ({ check }) => jobSubject(check),
   // A trailer swap that arrived after this check would void it.
   after: ({ weighedAfter }) => ["shift", ...weighedAfter],
@@ -119,18 +125,14 @@ function approve(workset: Workset, approval: DeviceApproval, how: Partial<LoadDe
 
 export const approveByCode = defineOperation<DeviceApproval & { proof: ReadBackProof }>({
   name: "load.code.v1",
-  request: (body) => ({ method: "POST", path: "/load-code-approvals", body }),
+  request: (body) => callTo(loadsApi.approveByCode, { body }),
   subject: jobSubject,
   apply: (workset, approval) => approve(workset, approval, { route: "code" }),
 });
 
 export const approveOwnLoad = defineOperation<DeviceApproval & { reason: string }>({
   name: "load.self.v1",
-  request: (approval) => ({
-    method: "POST",
-    path: "/load-decisions",
-    body: { ...approval, approved: true },
-  }),
+  request: (approval) => callTo(loadsApi.decide, { body: { ...approval, approved: true } }),
   subject: jobSubject,
   apply: (workset, approval) =>
     approve(workset, approval, {

@@ -1,7 +1,8 @@
 import type { ReadBackProof } from "@tjd/core/contracts/read-back";
-import type { OpenDefect, OwnShift } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type OpenDefect, type OwnShift } from "@tjd/core/contracts/shifts";
 import { closingOf, endingWhenReplaced } from "@tjd/core/shifts/states";
 import { odometerDoubt } from "@tjd/core/vehicles/odometer";
+import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
 import { voidOffCombination } from "./loads";
@@ -69,11 +70,8 @@ export const startShift = defineOperation<ShiftStart>({
   subject,
   after: ({ check }) => check.voids,
   files: ({ check }) => check.photos,
-  request: ({ check, ...start }) => ({
-    method: "POST",
-    path: "/shifts",
-    body: { ...start, checklist: check.checklist },
-  }),
+  request: ({ check, ...start }) =>
+    callTo(shiftsApi.start, { body: { ...start, checklist: check.checklist } }),
   apply(before, { check, replaces, ...start }) {
     if (before.shifts.some(({ id }) => id === start.id)) return before;
     let workset = before;
@@ -114,7 +112,7 @@ interface ShiftFinish {
 export const endShift = defineOperation<ShiftFinish>({
   name: "shift.end.v1",
   subject,
-  request: ({ shiftId, ...body }) => ({ method: "PATCH", path: `/shifts/${shiftId}`, body }),
+  request: ({ shiftId, ...body }) => callTo(shiftsApi.end, { params: { id: shiftId }, body }),
   apply(workset, { shiftId, endAt, previousEndAt, endOdometer, reason }) {
     const shift = workset.shifts.find(({ id }) => id === shiftId);
     if (shift?.endAt !== previousEndAt) return workset;
@@ -129,7 +127,7 @@ type ShiftOverride = { id: string; shiftId: string; checkId: string; at: string 
 export const overrideShift = defineOperation<ShiftOverride>({
   name: "shift.override.v1",
   subject,
-  request: (body) => ({ method: "POST", path: "/shift-overrides", body }),
+  request: (body) => callTo(shiftsApi.override, { body }),
   apply(workset, override) {
     const { shiftId, checkId, at } = override;
     const shift = workset.shifts.find(({ id }) => id === shiftId);
@@ -159,11 +157,8 @@ export const swapTrailers = defineOperation<TrailerSwap>({
   subject,
   after: ({ check }) => check.voids,
   files: ({ check }) => check.photos,
-  request: ({ check, ...swap }) => ({
-    method: "POST",
-    path: "/trailer-swaps",
-    body: { ...swap, checklist: check.checklist },
-  }),
+  request: ({ check, ...swap }) =>
+    callTo(shiftsApi.swapTrailers, { body: { ...swap, checklist: check.checklist } }),
   apply(workset, { id: checkId, shiftId, at, trailerIds, check }) {
     const shift = workset.shifts.find(({ id }) => id === shiftId);
     if (!shift || shift.status === "closed" || shift.checkId === checkId) return workset;
@@ -180,11 +175,8 @@ export const reportDefect = defineOperation<OpenDefect & { photos: StoredFile[] 
   name: "defect.report.v1",
   subject: ({ id }) => `defect:${id}`,
   files: ({ photos }) => photos,
-  request: ({ photos, ...defect }) => ({
-    method: "POST",
-    path: "/defects",
-    body: { ...defect, photoKeys: keysOf(photos) },
-  }),
+  request: ({ photos, ...defect }) =>
+    callTo(shiftsApi.reportDefect, { body: { ...defect, photoKeys: keysOf(photos) } }),
   apply: (workset, { photos: _photos, ...defect }) => withDefects(workset, [defect]),
 });
 

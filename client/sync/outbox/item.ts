@@ -1,3 +1,4 @@
+import type { Api } from "../api/api";
 import type { OperationRegistry } from "../registry";
 import type { StoredFile } from "../stored-file";
 
@@ -37,6 +38,15 @@ export interface OutboxItem {
 
 export function isAnswered(item: OutboxItem): boolean {
   return item.state === "sent" || item.state === "refused";
+}
+
+/** It holds something that this server would drop, so it waits for the server's upgrade. */
+export function awaitsUpgrade(
+  item: OutboxItem,
+  { operations, api }: { operations: OperationRegistry; api: Api },
+): boolean {
+  const operation = item.state === "waiting" && operations.get(item.op);
+  return operation ? api.isAheadOfServer(operation.request(item.payload)) : false;
 }
 
 export function filesOf(item: OutboxItem, operations: OperationRegistry): StoredFile[] {

@@ -1,6 +1,7 @@
+import { serverApi } from "@tjd/core/contracts/server";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
 import type { Api } from "../api/api";
-import { ApiError, isBusy, messageOf } from "../api-error";
+import { ApiError, failedAs, isBusy, messageOf } from "../api-error";
 import { withFreshRound, type OutboxItem } from "./item";
 import type { Queue } from "./queue";
 
@@ -31,9 +32,6 @@ export interface Retries {
   forget(id: string): void;
 }
 
-const isKind = (error: unknown, kind: ApiError["kind"]): boolean =>
-  error instanceof ApiError && error.kind === kind;
-
 export function createRetries(ports: RetryPorts): Retries {
   const { api, queue, now, wakeIn } = ports;
   const dueAt = new Map<string, number>();
@@ -47,8 +45,8 @@ export function createRetries(ports: RetryPorts): Retries {
   }
 
   function pause(error: unknown): void {
-    if (isKind(error, "signedOut")) return;
-    if (isKind(error, "unreachable")) connection = "down";
+    if (failedAs(error, "signedOut")) return;
+    if (failedAs(error, "unreachable")) connection = "down";
     wakeIn(backoff(pauses++));
     ports.onChange();
   }
@@ -58,7 +56,7 @@ export function createRetries(ports: RetryPorts): Retries {
     if (!(error instanceof ApiError)) return true;
     if (error.kind === "signedOut" || error.duringRefresh || isBusy(error)) return false;
     if (error.kind !== "unreachable") return true;
-    return api.get("/health").then(
+    return api.call(serverApi.health).then(
       () => true,
       () => false,
     );

@@ -1,7 +1,7 @@
 import type { Api } from "../api/api";
-import { isFinalRefusal, type ApiError } from "../api-error";
+import { failedAs, isFinalRefusal, type ApiError } from "../api-error";
 import type { OperationRegistry } from "../registry";
-import { filesOf, outstandingFiles, type OutboxItem } from "./item";
+import { awaitsUpgrade, filesOf, outstandingFiles, type OutboxItem } from "./item";
 import { inSendingOrder } from "./order";
 import type { Queue } from "./queue";
 import { MAX_RETRIES, type Retries } from "./retries";
@@ -16,11 +16,11 @@ interface SenderPorts {
   onFilesWanted(): void;
 }
 
-function nextReady({ queue, operations, retries }: SenderPorts): OutboxItem | undefined {
+function nextReady(ports: SenderPorts): OutboxItem | undefined {
+  const { queue, operations, retries } = ports;
   for (const { item, heldBy } of inSendingOrder(queue.items(), operations)) {
-    if (!heldBy && outstandingFiles(item, operations).length === 0 && retries.isDue(item)) {
-      return item;
-    }
+    if (heldBy || outstandingFiles(item, operations).length > 0) continue;
+    if (!awaitsUpgrade(item, ports) && retries.isDue(item)) return item;
   }
   return undefined;
 }
@@ -48,9 +48,10 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
   const { api, queue, retries, operations } = ports;
   let change: (latest: OutboxItem) => OutboxItem;
   try {
-    await api.write(operations.get(item.op)!.request(item.payload), headersFor(item));
+    await api.send(operations.get(item.op)!.request(item.payload), headersFor(item));
     change = (latest) => ({ ...latest, state: "sent", reason: undefined });
   } catch (error) {
+    if (failedAs(error, "serverBehind")) return true;
     if (!isFinalRefusal(error)) return retries.failed(item, error);
     const canSendFilesAgain =
       error.code === "unknown_file" &&

@@ -1,3 +1,4 @@
+import { mediaApi } from "@tjd/core/contracts/media";
 import type { Api } from "../api/api";
 import { isFinalRefusal } from "../api-error";
 import type { WithLock } from "../ports";
@@ -52,10 +53,7 @@ export function createUploader(ports: UploaderPorts): Uploader {
       return upload(file, outcome?.status === "replaced" ? outcome.replacement : undefined);
     }
     const { reason } = outcome;
-    const answer = await api.post<{ missing?: boolean }>("/missing-media", {
-      key: file.key,
-      reason,
-    });
+    const answer = await api.call(mediaApi.markMissing, { body: { key: file.key, reason } });
     // A file that has left the device may have gone up with an earlier record.
     return answer.missing === false ? { status: "uploaded" } : { status: "missing", reason };
   }

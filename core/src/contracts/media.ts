@@ -19,6 +19,7 @@ export const CaptureFacts = z.object({
   source: FileSource.default("unknown"),
 });
 export type CaptureFacts = z.output<typeof CaptureFacts>;
+export type CaptureFactsInput = z.input<typeof CaptureFacts>;
 
 export const UploadedFile = z.object({ key: z.string() });
 export type UploadedFile = z.infer<typeof UploadedFile>;

@@ -1,3 +1,4 @@
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { parseCode } from "@tjd/core/fields/identifiers";
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
@@ -12,6 +13,7 @@ import Stack from "@/components/Stack";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { useLayout } from "@/hooks/layout/use-layout";
 import { useText } from "@/locales/en/accounts";
+import { callTo } from "@/sync/api/call";
 import { KeepSignedInField, NewPasswordField } from "./fields";
 import { join } from "./join";
 import SignInInstead from "./sign-in-instead";
@@ -23,7 +25,9 @@ export default function Invite({ route }: ScreenProps<"Invite">): ReactElement {
   const code = route.params?.code ?? "";
   const form = useForm({ values: { code, password: "", keepSignedIn: false } });
   const { control } = form;
-  const { submit, busy, error } = useSubmit(form, (values) => join("/auth/accept-invite", values));
+  const { submit, busy, error } = useSubmit(form, (body) =>
+    join(callTo(accountsApi.acceptInvite, { body }), body.keepSignedIn),
+  );
   const isPhoneBrowser = !useLayout().isWide && Platform.OS === "web";
   const openApp = () => openURL(phoneLink(`/invite/${encodeURIComponent(code)}`));
 

@@ -1,16 +1,13 @@
 import { currentPath, replacePath } from "@/device/address";
-import { openSession } from "@/stores/session";
+import { openSession, type SigningIn } from "@/stores/session";
 
 /** Opens a session from an invite or a sign-up, and leaves its spent link behind. */
-export async function join(
-  call: "/auth/register" | "/auth/accept-invite",
-  body: object,
-): Promise<void> {
+export async function join(call: SigningIn, keepSignedIn?: boolean): Promise<void> {
   const link = currentPath();
   // The signed-in area reads the address as soon as the session opens.
   replacePath("/");
   try {
-    await openSession(call, body);
+    await openSession(call, keepSignedIn);
   } catch (failure) {
     replacePath(link);
     throw failure;

@@ -1,4 +1,4 @@
-import type { BackupStatus } from "@tjd/core/contracts/backup";
+import { backupApi } from "@tjd/core/contracts/backup";
 import { DAY, MINUTE } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
@@ -23,7 +23,7 @@ function BackupAge({ at }: { at: string | null }): ReactElement {
 
 export default function LastBackup(): ReactElement {
   const t = useText();
-  const query = useServerData<BackupStatus>("/backup-status");
+  const query = useServerData(backupApi.status);
   return (
     <Section title={t("backup.title")}>
       <ServerData query={query}>{({ lastBackupAt }) => <BackupAge at={lastBackupAt} />}</ServerData>

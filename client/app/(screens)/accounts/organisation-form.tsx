@@ -1,4 +1,8 @@
-import type { Organisation, OrganisationPatch } from "@tjd/core/contracts/accounts";
+import {
+  accountsApi,
+  type Organisation,
+  type OrganisationPatch,
+} from "@tjd/core/contracts/accounts";
 import { formatAbn, formatPhone, parseAbn, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import type { ReactElement } from "react";
@@ -27,7 +31,7 @@ export default function OrganisationForm({
   const form = useForm({ values: organisation, resetOptions: { keepDirtyValues: true } });
   const { control } = form;
   const write = useServerWrite((patch: OrganisationPatch) =>
-    api.patch<Organisation>("/organisation", patch),
+    api.call(accountsApi.editOrganisation, { body: patch }),
   );
   const { submit, busy, error } = useSubmit(form, async ({ id, code, phone, ...fields }) => {
     form.reset(await write.mutateAsync({ ...fields, phone: phone ?? "" }), {

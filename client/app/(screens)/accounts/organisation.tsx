@@ -1,4 +1,4 @@
-import type { Organisation as Firm } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import type { ReactElement } from "react";
 import SignUpLinkSection from "@/components/Accounts/SignUpLinkSection";
 import Screen from "@/components/Screen";
@@ -14,7 +14,7 @@ import SurveillanceAdvice from "./surveillance-advice";
 
 export default function Organisation(): ReactElement {
   const t = useText();
-  const query = useServerData<Firm>("/organisation");
+  const query = useServerData(accountsApi.getOrganisation);
   const needsLinks = useSignUpMode() === "link";
   return (
     <Screen title={t("organisation.title")} width="form">

@@ -1,4 +1,4 @@
-import type { Session } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
@@ -18,7 +18,7 @@ export default function PasswordForm(): ReactElement {
   const { control } = form;
   const { submit, busy, error } = useSubmit(form, async (values) => {
     // The change ends every sign-in, this one included, and answers with a new one.
-    await renewSession(await api.post<Session>("/me/password", values));
+    await renewSession(await api.call(accountsApi.changePassword, { body: values }));
     form.reset();
     toast.success(t("settings.passwordChanged"));
   });

@@ -1,4 +1,4 @@
-import type { Invite, User } from "@tjd/core/contracts/accounts";
+import { accountsApi, type Invite, type User } from "@tjd/core/contracts/accounts";
 import { formatPhone } from "@tjd/core/fields/identifiers";
 import { useState, type ReactElement } from "react";
 import HandOverSheet, { type HandOver } from "@/components/Accounts/HandOverSheet";
@@ -48,7 +48,7 @@ type OpenSheet = { person?: User } | { handOver: HandOver };
 
 export default function People(): ReactElement {
   const t = useText();
-  const people = useServerList<User>("/users");
+  const people = useServerList(accountsApi.listUsers);
   const [search, setSearch] = useState("");
   const page = useFirstRows(matching(people.data ?? [], search));
   const [sheet, setSheet] = useState<OpenSheet | null>(null);

@@ -1,4 +1,4 @@
-import type { Invite, User } from "@tjd/core/contracts/accounts";
+import { accountsApi, type Invite, type User } from "@tjd/core/contracts/accounts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
@@ -18,7 +18,9 @@ export interface PersonAccessProps {
 export default function PersonAccess({ person, onCode, onClose }: PersonAccessProps): ReactElement {
   const t = useText();
   const { id, name } = person;
-  const write = useServerWrite((active: boolean) => api.patch<User>(`/users/${id}`, { active }));
+  const write = useServerWrite((active: boolean) =>
+    api.call(accountsApi.editUser, { params: { id }, body: { active } }),
+  );
 
   async function setActive(active: boolean): Promise<void> {
     await write.mutateAsync(active);
@@ -46,7 +48,9 @@ export default function PersonAccess({ person, onCode, onClose }: PersonAccessPr
       <Button
         label={t(person.invited ? "person.newInvite" : "person.reset")}
         variant="secondary"
-        onPress={async () => onCode(person, await api.post<Invite>(`/users/${id}/invite`))}
+        onPress={async () =>
+          onCode(person, await api.call(accountsApi.reissueInvite, { params: { id } }))
+        }
       />
       <Button label={t("person.deactivate")} variant="secondary" onPress={deactivate} />
     </ButtonPair>

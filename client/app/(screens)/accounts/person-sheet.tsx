@@ -1,5 +1,5 @@
 import { ROLES, type Role } from "@tjd/core/access/roles";
-import type { InvitedUser, NewUser, User } from "@tjd/core/contracts/accounts";
+import { accountsApi, type NewUser, type User } from "@tjd/core/contracts/accounts";
 import { formatPhone, parseEmail, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import { useState, type ReactElement } from "react";
@@ -53,13 +53,16 @@ export default function PersonSheet({
   const mainRole = useWatch({ control, name: "role" });
   const option = (role: Role) => ({ value: role, label: account(`role.${role}`) });
 
-  const write = useServerWrite(async (fields: NewUser) => {
+  const write = useServerWrite(async (fields: Omit<NewUser, "id">) => {
     if (!person) {
-      const invited = await api.post<InvitedUser>("/users", { ...fields, id });
+      const invited = await api.call(accountsApi.inviteUser, { body: { ...fields, id } });
       return onCode(invited, invited);
     }
     const saved = await guard(() =>
-      api.patch<User>(`/users/${person.id}`, { ...fields, version: person.version }),
+      api.call(accountsApi.editUser, {
+        params: { id: person.id },
+        body: { ...fields, version: person.version },
+      }),
     );
     if (saved.id === me.id) updateUser(saved);
     toast.success(t("person.saved", { name: saved.name }));

@@ -1,4 +1,4 @@
-import type { ProfilePatch, User } from "@tjd/core/contracts/accounts";
+import { accountsApi, type ProfilePatch } from "@tjd/core/contracts/accounts";
 import { formatPhone, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import type { ReactElement } from "react";
@@ -20,7 +20,9 @@ export default function ProfileForm(): ReactElement {
   const user = useUser();
   const form = useForm({ defaultValues: { name: user.name, phone: user.phone } });
   const { control } = form;
-  const write = useServerWrite((patch: ProfilePatch) => api.patch<User>("/me", patch));
+  const write = useServerWrite((patch: ProfilePatch) =>
+    api.call(accountsApi.editProfile, { body: patch }),
+  );
   const { submit, busy, error } = useSubmit(form, async ({ name, phone }) => {
     updateUser(await write.mutateAsync({ name, phone: phone ?? "" }));
     toast.success(t("settings.profileSaved"));

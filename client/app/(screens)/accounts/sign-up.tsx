@@ -1,3 +1,4 @@
+import { accountsApi, type RegisterRequest } from "@tjd/core/contracts/accounts";
 import { parseAbn, parseCode, parseEmail } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import type { ReactElement } from "react";
@@ -13,6 +14,7 @@ import Stack from "@/components/Stack";
 import { useSignUpMode } from "@/hooks/accounts/use-sign-up-mode";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { useText } from "@/locales/en/accounts";
+import { callTo } from "@/sync/api/call";
 import { KeepSignedInField, NewPasswordField, ZoneField } from "./fields";
 import { join } from "./join";
 import SignInInstead from "./sign-in-instead";
@@ -21,9 +23,9 @@ import WayIn from "./way-in";
 export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {
   const t = useText();
   const mode = useSignUpMode();
-  const form = useForm({
+  const form = useForm<RegisterRequest>({
     defaultValues: {
-      organisation: { name: "", abn: "", timezone: null },
+      organisation: { name: "", abn: "" },
       name: "",
       email: "",
       password: "",
@@ -34,7 +36,12 @@ export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {
   });
   const { control } = form;
   const { submit, busy, error } = useSubmit(form, (values) =>
-    join("/auth/register", { ...values, signUpCode: values.signUpCode || undefined }),
+    join(
+      callTo(accountsApi.register, {
+        body: { ...values, signUpCode: values.signUpCode || undefined },
+      }),
+      values.keepSignedIn,
+    ),
   );
 
   return (

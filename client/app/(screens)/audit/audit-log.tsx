@@ -1,5 +1,5 @@
-import type { User } from "@tjd/core/contracts/accounts";
-import type { AuditEntry } from "@tjd/core/contracts/audit";
+import { accountsApi } from "@tjd/core/contracts/accounts";
+import { auditApi, type AuditEntry } from "@tjd/core/contracts/audit";
 import { inWords } from "@tjd/core/reports/values";
 import { formatDateTime } from "@tjd/core/time/format";
 import { zoneCity } from "@tjd/core/time/zones";
@@ -46,8 +46,8 @@ export default function AuditLog(): ReactNode {
   const zone = useFirmZone();
   const [filter, setFilter] = useState<Filter>({});
   const [open, setOpen] = useState<AuditEntry | null>(null);
-  const entries = useServerList<AuditEntry>("/audit-entries", { params: filter });
-  const people = useServerList<User>("/users");
+  const entries = useServerList(auditApi.listEntries, { query: filter });
+  const people = useServerList(accountsApi.listUsers);
 
   const when = (iso: string): string => formatDateTime(zone, Date.parse(iso));
   const who = ({ userName }: AuditEntry): string => userName ?? t("server");

@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
 import type { ChecklistKind } from "@tjd/core/checklists/template";
-import type { ChecklistTemplate, NewChecklistTemplate } from "@tjd/core/contracts/checklists";
+import {
+  checklistsApi,
+  type ChecklistTemplate,
+  type NewChecklistTemplate,
+} from "@tjd/core/contracts/checklists";
 import { LIMITS } from "@tjd/core/limits";
 import type { ReactElement } from "react";
 import { useFieldArray, useForm, useWatch } from "react-hook-form";
@@ -27,9 +31,7 @@ import ItemList from "./item-list";
 export default function ChecklistEditor({ route }: ScreenProps<"ChecklistEditor">): ReactElement {
   const t = useText();
   const kind = route.params.kind === "load" ? "load" : "shift";
-  const newest = useServerList<ChecklistTemplate>("/checklist-templates", {
-    params: { kind, limit: 1 },
-  });
+  const newest = useServerList(checklistsApi.listTemplates, { query: { kind, limit: 1 } });
   if (newest.data) return <Editor key={kind} kind={kind} current={newest.data[0]} />;
   return (
     <Screen title={t(`editing.${kind}`)} width="page">
@@ -62,7 +64,7 @@ function Editor({ kind, current }: EditorProps): ReactElement {
   const isFull = items.fields.length >= LIMITS.checklistItems;
 
   const publish = useServerWrite((body: NewChecklistTemplate) =>
-    api.post<ChecklistTemplate>("/checklist-templates", body),
+    api.call(checklistsApi.publishTemplate, { body }),
   );
   const submit = form.handleSubmit((values) => {
     const edited = values.items.map((item) => ({ ...item, help: item.help ?? undefined }));

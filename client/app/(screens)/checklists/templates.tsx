@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
 import { CHECKLIST_KINDS, type ChecklistKind } from "@tjd/core/checklists/template";
-import type { ChecklistTemplate } from "@tjd/core/contracts/checklists";
+import { checklistsApi, type ChecklistTemplate } from "@tjd/core/contracts/checklists";
 import { useState, type ReactElement } from "react";
 import Accordion from "@/components/Accordion";
 import Button from "@/components/Button";
@@ -23,9 +23,7 @@ export default function Templates(): ReactElement {
   const { dateTime } = useTimeText();
   const { isWide } = useLayout();
   const [kind, setKind] = useState<ChecklistKind>("shift");
-  const versions = useServerList<ChecklistTemplate>("/checklist-templates", {
-    params: { kind, limit: 10 },
-  });
+  const versions = useServerList(checklistsApi.listTemplates, { query: { kind, limit: 10 } });
   const published = (template: ChecklistTemplate): string =>
     t("published", { when: dateTime(template.publishedAt), name: template.publishedByName });
   const inductionsLink = (

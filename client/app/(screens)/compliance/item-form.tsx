@@ -4,7 +4,11 @@ import {
   documentName,
   type DocumentKind,
 } from "@tjd/core/compliance/kinds";
-import type { ComplianceItem, ComplianceItemPatch } from "@tjd/core/contracts/compliance";
+import {
+  complianceApi,
+  type ComplianceItem,
+  type ComplianceItemPatch,
+} from "@tjd/core/contracts/compliance";
 import { formatNumber, parseOdometerKm } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
 import { formatDate } from "@tjd/core/time/format";
@@ -59,7 +63,7 @@ const valuesOf = (item: ComplianceItem | undefined, kind: DocumentKind): Values 
 });
 
 /** Leaves out what was typed for another kind before the kind was changed. */
-function detailsOf(values: Values): ComplianceItemPatch {
+function detailsOf(values: Values): Omit<ComplianceItemPatch, "version"> {
   const isLicence = values.kind === "licence";
   return {
     title: isLicence ? "" : (values.title ?? ""),
@@ -108,13 +112,18 @@ export default function ItemForm({
     await uploadFiles(values.fileKeys.added);
     const { subjectId } = values;
     await (item
-      ? api.patch(`/compliance-items/${item.id}`, { ...detailsOf(values), version: item.version })
-      : api.post("/compliance-items", {
-          ...detailsOf(values),
-          id,
-          kind,
-          subjectId,
-          subjectType: typeOf(subjectId),
+      ? api.call(complianceApi.edit, {
+          params: { id: item.id },
+          body: { ...detailsOf(values), version: item.version },
+        })
+      : api.call(complianceApi.create, {
+          body: {
+            ...detailsOf(values),
+            id,
+            kind,
+            subjectId,
+            subjectType: typeOf(subjectId)!,
+          },
         }));
     toast.success(t("saved"));
     onClose();
@@ -123,7 +132,7 @@ export default function ItemForm({
     guard(() => save.mutateAsync(values)),
   );
   const archive = useServerWrite((reason: string) =>
-    api.delete(`/compliance-items/${item?.id}`, { reason }).then(onClose),
+    api.call(complianceApi.archive, { params: { id: item!.id }, body: { reason } }).then(onClose),
   );
   const title = item
     ? t("expiring.row", { name: documentName(item), subject: item.subjectName })

@@ -1,5 +1,9 @@
 import { documentName } from "@tjd/core/compliance/kinds";
-import type { ComplianceItem, RenewalDecision } from "@tjd/core/contracts/compliance";
+import {
+  complianceApi,
+  type ComplianceItem,
+  type RenewalDecision,
+} from "@tjd/core/contracts/compliance";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
@@ -22,7 +26,7 @@ interface ItemViewProps {
 export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): ReactNode {
   const t = useText();
   const decide = useServerWrite((decision: Omit<RenewalDecision, "itemId">) =>
-    api.post("/renewal-decisions", { ...decision, itemId: item.id }).then(onClose),
+    api.call(complianceApi.decideRenewal, { body: { ...decision, itemId: item.id } }).then(onClose),
   );
   const reject = (): void =>
     void askReason({

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { can } from "@tjd/core/access/roles";
 import { documentName } from "@tjd/core/compliance/kinds";
-import type { ComplianceItem } from "@tjd/core/contracts/compliance";
+import { complianceApi, type ComplianceItem } from "@tjd/core/contracts/compliance";
 import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import { dueText } from "@/components/Compliance/ExpiringDocuments/due-text";
@@ -59,10 +59,8 @@ export default function Register({ route }: ScreenProps<"Register">): ReactNode 
   const mayEdit = can(useUser(), "comply");
   const tab = TABS.find((name) => name === route.params?.tab) ?? "all";
   const filter = FILTERS[tab];
-  const items = useServerList<ComplianceItem>(filter && "/compliance-items", {
-    params: filter ?? {},
-  });
-  const renewals = useWholeList<ComplianceItem>("/compliance-items", { params: FILTERS.pending });
+  const items = useServerList(complianceApi.list, filter && { query: filter });
+  const renewals = useWholeList(complianceApi.list, { query: FILTERS.pending });
   const [open, setOpen] = useState<{ item?: ComplianceItem } | null>(null);
   const close = (): void => setOpen(null);
   const isKind = tab === "licence" || tab === "insurance" || tab === "maintenance";

@@ -1,5 +1,5 @@
 import { SUBJECTS_OF_KIND, type DocumentKind, type SubjectType } from "@tjd/core/compliance/kinds";
-import type { User } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { namedOption } from "@/components/Inputs/options";
 import { useServerList } from "@/hooks/server/use-server-list";
 import { useFirm } from "@/stores/workset";
@@ -12,7 +12,7 @@ interface Subject {
 
 /** Whom or what an item of this kind can belong to, as a picker's options. */
 export function useSubjects(kind: DocumentKind): Subject[] {
-  const people = useServerList<User>("/users", { params: { active: true } }).data ?? [];
+  const people = useServerList(accountsApi.listUsers, { query: { active: true } }).data ?? [];
   const { organisation, vehicles } = useFirm((firm) => firm);
   const byType = {
     org: [{ value: organisation.id, label: organisation.name }],

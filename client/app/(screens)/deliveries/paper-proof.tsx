@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { NewProof } from "@tjd/core/contracts/deliveries";
-import type { Job } from "@tjd/core/contracts/jobs";
+import { deliveriesApi, type NewProof } from "@tjd/core/contracts/deliveries";
+import { jobsApi } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -28,7 +28,7 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
   const t = useText();
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
-  const query = useServerData<Job>(`/jobs/${encodeURIComponent(jobId)}`);
+  const query = useServerData(jobsApi.get, { params: { id: jobId } });
   const form = useForm<ProofValues>({ defaultValues: { ...BLANK_PROOF, at: nowIso() } });
   const { control } = form;
   const draft = useDraft(`paper-proof:${jobId}`, form);
@@ -38,7 +38,7 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
     const exception = exceptionIn(values, query.data?.expectedItemCount ?? null);
     const photoKeys = await uploadFiles(values.photos);
     const proof: NewProof = { jobId, receiverName, itemCount, exception, note, at, photoKeys };
-    await api.post("/proofs-of-delivery", proof);
+    await api.call(deliveriesApi.submitProof, { body: proof });
     await draft.clear();
     ifFocused(navigation.goBack);
   });

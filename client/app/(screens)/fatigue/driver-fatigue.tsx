@@ -1,5 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import type { DriverLog } from "@tjd/core/contracts/fatigue";
+import { fatigueApi } from "@tjd/core/contracts/fatigue";
 import { readLog } from "@tjd/core/fatigue/log";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
@@ -33,10 +33,10 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
   const now = useNow(POLL_MS);
   const { dateTime } = useTimeText();
   const mayAmend = can(useUser(), "comply");
-  const query = useServerData<DriverLog>(`/fatigue/drivers/${driverId}`, { pollMs: POLL_MS });
+  const query = useServerData(fatigueApi.getDriver, { params: { id: driverId }, pollMs: POLL_MS });
   const [amending, setAmending] = useState<AmendmentStart | null>(null);
   const amend = useServerWrite((values: AmendmentValues) =>
-    api.post("/work-rest-amendments", { ...values, driverId }),
+    api.call(fatigueApi.amend, { body: { ...values, driverId } }),
   );
 
   const fatigueStatus = query.data?.standing;

@@ -1,4 +1,4 @@
-import type { DriverLog } from "@tjd/core/contracts/fatigue";
+import { fatigueApi, type DriverLog } from "@tjd/core/contracts/fatigue";
 import { readBreach, readLog } from "@tjd/core/fatigue/log";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { formatDate, formatDay } from "@tjd/core/time/format";
@@ -24,9 +24,12 @@ export default function DriverWeek({ current, ...history }: DriverWeekProps): Re
   const [weeksBack, setWeeksBack] = useState(0);
   const { driverId, zone, silent, lastContactAt } = current.standing;
   const lastDate = plusDays(dateIn(zone, history.now), -weeksBack * WEEK_DAYS);
-  const earlier = useServerData<DriverLog>(weeksBack > 0 ? `/fatigue/drivers/${driverId}` : null, {
-    params: { until: iso(instantAt(zone, plusDays(lastDate, 1))) },
-  });
+  const earlier = useServerData(
+    fatigueApi.getDriver,
+    weeksBack > 0
+      ? { params: { id: driverId }, query: { until: iso(instantAt(zone, plusDays(lastDate, 1))) } }
+      : null,
+  );
 
   const week = (log: DriverLog): ReactNode => (
     <WorkRestHistory

@@ -1,4 +1,4 @@
-import type { FatigueLimits as Limits, LimitsChange } from "@tjd/core/contracts/fatigue";
+import { fatigueApi, type LimitsChange } from "@tjd/core/contracts/fatigue";
 import { areLooserThanStandard, LIMIT_FIELDS } from "@tjd/core/fatigue/company-limits";
 import { STANDARD_LIMITS } from "@tjd/core/fatigue/rules";
 import { formatDuration } from "@tjd/core/time/format";
@@ -44,7 +44,7 @@ function Change({ from, byName, reason, limits }: LimitsChange): ReactNode {
 
 export default function FatigueLimits(): ReactNode {
   const t = useText();
-  const query = useServerData<Limits>("/fatigue/limits");
+  const query = useServerData(fatigueApi.getLimits);
   return (
     <Screen title={t("limits.title")} width="form">
       <Text tone="neutral">{t("limits.intro")}</Text>

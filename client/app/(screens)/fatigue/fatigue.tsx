@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Page } from "@tjd/core/contracts/common";
-import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
+import { fatigueApi, type FatigueStatus } from "@tjd/core/contracts/fatigue";
 import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
@@ -51,9 +50,7 @@ function DriverList({ all }: { all: FatigueStatus[] }): ReactNode {
 export default function Fatigue(): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const fatigueStatuses = useServerData<Page<FatigueStatus>>("/fatigue/drivers", {
-    pollMs: 15 * SECOND,
-  });
+  const fatigueStatuses = useServerData(fatigueApi.listDrivers, { pollMs: 15 * SECOND });
   const limitsButton = useArea().canOpen("FatigueLimits") && (
     <Button
       variant="quiet"

@@ -1,4 +1,4 @@
-import type { FatigueLimits } from "@tjd/core/contracts/fatigue";
+import { fatigueApi, type FatigueLimits } from "@tjd/core/contracts/fatigue";
 import { areLooserThanStandard, LIMIT_FIELDS, limitParser } from "@tjd/core/fatigue/company-limits";
 import { STANDARD_LIMITS, type CompanyLimits } from "@tjd/core/fatigue/rules";
 import { formatDuration } from "@tjd/core/time/format";
@@ -38,7 +38,7 @@ export default function LimitsForm({ limits }: { limits: FatigueLimits }): React
   });
   const { control } = form;
   const patch = useServerWrite((values: Values) =>
-    api.patch<FatigueLimits>("/fatigue/limits", { ...values, reason: values.reason ?? "" }),
+    api.call(fatigueApi.editLimits, { body: { ...values, reason: values.reason ?? "" } }),
   );
   const { submit, busy, error } = useSubmit(form, async (values) => {
     form.reset(valuesOf(await patch.mutateAsync(values)), { keepDirtyValues: false });

@@ -1,3 +1,4 @@
+import { reportsApi } from "@tjd/core/contracts/reports";
 import { workDaysProblem } from "@tjd/core/reports/filters";
 import { plusDays, type CalendarDate } from "@tjd/core/time/calendar";
 import type { ReactNode } from "react";
@@ -11,6 +12,7 @@ import { useSubmit } from "@/hooks/forms/use-submit";
 import { saveDownload } from "@/hooks/media/transfers";
 import { useToday } from "@/hooks/time/use-today";
 import { t } from "@/locales/en/reports";
+import { callTo } from "@/sync/api/call";
 
 const USUAL_DAYS = 28;
 
@@ -27,7 +29,7 @@ export default function WorkRestPdf({
   });
   const { submit, busy, error } = useSubmit(form, ({ from, to }) =>
     saveDownload(
-      `/fatigue/drivers/${driverId}/evidence?from=${from}&to=${to}`,
+      callTo(reportsApi.workAndRestPdf, { params: { id: driverId }, query: { from, to } }),
       `${t("file.hoursName", { name, from, to })}.pdf`,
     ),
   );

@@ -1,4 +1,4 @@
-import type { Trail as TrailData } from "@tjd/core/contracts/gps";
+import { gpsApi } from "@tjd/core/contracts/gps";
 import { useRef, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -9,6 +9,7 @@ import { saveDownload } from "@/hooks/media/transfers";
 import { useServerData } from "@/hooks/server/use-server-data";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/gps";
+import { callTo } from "@/sync/api/call";
 import TrailView from "./trail-view";
 
 const POLL_MS = 15_000;
@@ -17,8 +18,8 @@ export default function Trail({ route }: ScreenProps<"Trail">): ReactNode {
   const t = useText();
   const { date } = useTimeText();
   const page = useRef<ScrollView>(null);
-  const path = `/shifts/${encodeURIComponent(route.params.shiftId)}/trail`;
-  const query = useServerData<TrailData>(path, { pollMs: POLL_MS });
+  const params = { id: route.params.shiftId };
+  const query = useServerData(gpsApi.trail, { params, pollMs: POLL_MS });
   // Asked for beside the trail, so that the map is not drawn a second time when it answers.
   useMapKey();
   const shift = query.data?.shift;
@@ -28,7 +29,7 @@ export default function Trail({ route }: ScreenProps<"Trail">): ReactNode {
     icon: "download" as const,
     onPress: () =>
       saveDownload(
-        `${path}.csv`,
+        callTo(gpsApi.trailCsv, { params }),
         `${t("trail.title")} ${shift.driverName} ${date(shift.startAt)}.csv`,
       ),
   };

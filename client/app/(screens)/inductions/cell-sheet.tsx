@@ -1,4 +1,5 @@
 import { can } from "@tjd/core/access/roles";
+import { inductionsApi } from "@tjd/core/contracts/inductions";
 import { LIMITS } from "@tjd/core/limits";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -36,11 +37,13 @@ export default function CellSheet({
   const form = useForm<Paper>({ defaultValues: { completedOn: "", scan: [] } });
   const { isDirty } = form.formState;
   const write = useServerWrite(async ({ completedOn, scan }: Paper) => {
-    await api.post("/paper-inductions", {
-      id,
-      ...pair,
-      completedOn,
-      uploadKeys: await uploadFiles(scan),
+    await api.call(inductionsApi.recordPaper, {
+      body: {
+        id,
+        ...pair,
+        completedOn,
+        uploadKeys: await uploadFiles(scan),
+      },
     });
     toast.success(t("paper.saved"));
     onClose();

@@ -1,4 +1,4 @@
-import type { User } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { numberParser } from "@tjd/core/fields/numbers";
 import { FILES_PER_PAGE, VALID_MONTHS } from "@tjd/core/inductions/content-rules";
 import { LIMITS } from "@tjd/core/limits";
@@ -23,7 +23,7 @@ const parseMonths = numberParser(VALID_MONTHS);
 
 function NamedDrivers({ control }: { control: Control<EditorValues> }): ReactNode {
   const t = useText();
-  const drivers = useServerList<User>("/users", { params: { role: "driver", active: true } });
+  const drivers = useServerList(accountsApi.listUsers, { query: { role: "driver", active: true } });
   return (
     <ServerData query={drivers} skeleton={{ count: 1, height: 52 }}>
       {(all) => (

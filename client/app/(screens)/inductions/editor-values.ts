@@ -1,4 +1,4 @@
-import type { Induction, InductionPatch } from "@tjd/core/contracts/inductions";
+import type { Induction, NewInduction } from "@tjd/core/contracts/inductions";
 import { keysIn, type Attachments } from "@/components/Media/AttachmentsField/attachments";
 import type { Material } from "./induction-steps/attempt-values";
 
@@ -69,7 +69,7 @@ export function materialOf(values: EditorValues): Material {
 }
 
 /** What a driver reads, answers and uploads: a change to any of it makes a new version. */
-export function contentOf(values: EditorValues): InductionPatch {
+export function contentOf(values: EditorValues): Omit<NewInduction, "id"> {
   const { pages, slots } = materialOf(values);
   return {
     title: values.title,

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import type { Induction } from "@tjd/core/contracts/inductions";
+import { inductionsApi, type Induction } from "@tjd/core/contracts/inductions";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -60,16 +60,15 @@ function Preview({
   );
 }
 
+const fetchSaved = (id: string): Promise<Induction> =>
+  api.call(inductionsApi.get, { params: { id } });
+
 function Editor({ induction }: { induction?: Induction }): ReactNode {
   const t = useText();
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
   const [showing, setShowing] = useState<"form" | "preview" | "redoQuestion">("form");
-  const edit = useDraftedEdit(
-    { name: "induction-editor", path: "/inductions" },
-    induction,
-    editorValues,
-  );
+  const edit = useDraftedEdit({ name: "induction-editor", fetchSaved }, induction, editorValues);
   const { form, base, overtaken, ready, discard } = edit;
   const page = useScrollToTop(overtaken);
 
@@ -78,7 +77,7 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
     await uploadFiles(values.pages.flatMap(({ files }) => files.added));
     if (base) {
       // Who must do it and whether it is in use change with no new version for the server to check.
-      const current = await api.get<Induction>(`/inductions/${base.id}`);
+      const current = await fetchSaved(base.id);
       const from = editorValues(base);
       if (differs(from, editorValues(current))) return edit.rebase(current, form.getValues(), from);
     }
@@ -88,13 +87,16 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
     };
     const saved = await edit.save((id) =>
       base
-        ? api.patch(`/inductions/${id}`, {
-            ...body,
-            active: values.active,
-            version: base.version,
-            mustRedo,
+        ? api.call(inductionsApi.edit, {
+            params: { id },
+            body: {
+              ...body,
+              active: values.active,
+              version: base.version,
+              mustRedo,
+            },
           })
-        : api.post("/inductions", { ...body, id }),
+        : api.call(inductionsApi.create, { body: { ...body, id } }),
     );
     if (!saved) return;
     toast.success(t("editor.published"));
@@ -153,9 +155,10 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
 export default function InductionEditor({ route }: ScreenProps<"InductionEditor">): ReactNode {
   const t = useText();
   const inductionId = route.params?.inductionId;
-  const query = useServerData<Induction>(inductionId ? `/inductions/${inductionId}` : null, {
-    pollMs: false,
-  });
+  const query = useServerData(
+    inductionsApi.get,
+    inductionId ? { params: { id: inductionId }, pollMs: false } : null,
+  );
   // A cached copy may be of an older version, and the form starts from it only once.
   if (!inductionId || (query.data && query.isFetchedAfterMount))
     return <Editor key={inductionId} induction={query.data} />;

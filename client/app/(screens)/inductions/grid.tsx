@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { InductionGrid as Grid } from "@tjd/core/contracts/inductions";
+import { inductionsApi, type InductionGrid as Grid } from "@tjd/core/contracts/inductions";
 import { useState, type ReactNode } from "react";
 import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
@@ -21,7 +21,7 @@ const ROWS_AT_A_TIME = 20;
 export default function InductionGrid(): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const query = useServerData<Grid>("/induction-grid");
+  const query = useServerData(inductionsApi.grid);
   const [search, setSearch] = useState("");
   const [gapsOnly, setGapsOnly] = useState(false);
   const [open, setOpen] = useState<GridCell | null>(null);

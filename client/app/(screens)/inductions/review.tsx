@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { can } from "@tjd/core/access/roles";
-import type { InductionRecord, InductionReview as Review } from "@tjd/core/contracts/inductions";
+import { inductionsApi, type InductionReview as Review } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -28,7 +28,7 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
   const t = useText();
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
-  const query = useServerData<InductionRecord>(`/induction-records/${recordId}`);
+  const query = useServerData(inductionsApi.getRecord, { params: { id: recordId } });
   const mayDecide = can(useUser(), "comply") && query.data?.stage === "pending";
   const form = useForm<Verdicts>({ defaultValues: { byKey: {} } });
   const files = Object.entries(useWatch({ control: form.control, name: "byKey" })).flatMap(
@@ -40,9 +40,12 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
   const status = files.every(({ accepted }) => accepted) ? "approved" : "rejected";
 
   const decide = useServerWrite(async (review: Review) => {
-    const { userName } = await api.patch<InductionRecord>(`/induction-records/${recordId}`, {
-      ...review,
-      version: query.data?.version,
+    const { userName } = await api.call(inductionsApi.review, {
+      params: { id: recordId },
+      body: {
+        ...review,
+        version: query.data?.version,
+      },
     });
     toast.success(
       review.status === "approved"

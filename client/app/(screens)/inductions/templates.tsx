@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Induction } from "@tjd/core/contracts/inductions";
+import { inductionsApi } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
@@ -15,7 +15,7 @@ import { contentsText } from "./induction-text";
 export default function InductionTemplates(): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const inductions = useServerList<Induction>("/inductions");
+  const inductions = useServerList(inductionsApi.list);
   return (
     <Screen
       title={t("templates.title")}

@@ -1,4 +1,4 @@
-import type { Job } from "@tjd/core/contracts/jobs";
+import { jobsApi, type Job } from "@tjd/core/contracts/jobs";
 import { rightsOver } from "@tjd/core/jobs/rights";
 import { hasReached } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
@@ -106,9 +106,7 @@ function Form({ job }: { job?: Job }): ReactElement {
 export default function JobForm({ route }: ScreenProps<"JobForm">): ReactElement {
   const t = useText();
   const jobId = route.params?.jobId;
-  const query = useServerData<Job>(jobId ? `/jobs/${encodeURIComponent(jobId)}` : null, {
-    pollMs: false,
-  });
+  const query = useServerData(jobsApi.get, jobId ? { params: { id: jobId }, pollMs: false } : null);
   if (!jobId) return <Form />;
   if (query.data) return <Form key={jobId} job={query.data} />;
   return (

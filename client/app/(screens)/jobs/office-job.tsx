@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Job } from "@tjd/core/contracts/jobs";
+import { jobsApi, type Job } from "@tjd/core/contracts/jobs";
 import { rightsOver } from "@tjd/core/jobs/rights";
 import { isFinished } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
@@ -35,7 +35,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
   const jobText = useJobText();
   const navigation = useNavigation();
   const user = useUser();
-  const query = useServerData<Job>(`/jobs/${encodeURIComponent(jobId)}`, JOB_POLLING);
+  const query = useServerData(jobsApi.get, { ...JOB_POLLING, params: { id: jobId } });
 
   const editButton = (job: Job): ReactElement | false => {
     const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { Page } from "@tjd/core/contracts/common";
-import type { LoadCheck, QueuedLoad } from "@tjd/core/contracts/loads";
+import { loadsApi, type LoadCheck } from "@tjd/core/contracts/loads";
 import { needsReason } from "@tjd/core/loads/approval";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
@@ -22,23 +21,15 @@ interface BarProps {
 const REJECTION_REASONS = ["restraint", "photos", "weight"] as const;
 
 /** Saves a verdict on a check, then opens the list's next load, so a queue is worked in one run. */
-function useVerdict(
-  check: LoadCheck,
-  list: LoadList,
-): (path: string, body: object, done: string) => Promise<void> {
+function useVerdict(list: LoadList): (send: () => Promise<unknown>, done: string) => Promise<void> {
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
-  const { jobId, id: checkId } = check;
-  const write = useServerWrite(({ path, body }: { path: string; body: object }) =>
-    api.post(path, { ...body, jobId, checkId }),
-  );
+  const write = useServerWrite((send: () => Promise<unknown>) => send());
 
-  return async (path, body, done) => {
-    await write.mutateAsync({ path, body });
+  return async (send, done) => {
+    await write.mutateAsync(send);
     toast.success(done);
-    const queue = await api
-      .get<Page<QueuedLoad>>("/load-queue", { list, limit: 1 })
-      .catch(() => null);
+    const queue = await api.call(loadsApi.queue, { query: { list, limit: 1 } }).catch(() => null);
     const next = queue?.items[0];
     ifFocused(() => {
       if (next) navigation.navigate("LoadReview", { jobId: next.jobId });
@@ -49,11 +40,11 @@ function useVerdict(
 
 export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
   const t = useText();
-  const save = useVerdict(check, "waiting");
+  const save = useVerdict("waiting");
+  const { jobId, id: checkId } = check;
   const decide = (approved: boolean, reason = ""): Promise<void> =>
     save(
-      "/load-decisions",
-      { approved, reason },
+      () => api.call(loadsApi.decide, { body: { jobId, checkId, approved, reason } }),
       t(approved ? "review.approved" : "review.rejected", { number }),
     );
 
@@ -102,9 +93,13 @@ export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
 
 export function PhotoReviewBar({ check, jobNumber: number }: BarProps): ReactNode {
   const t = useText();
-  const save = useVerdict(check, "review");
+  const save = useVerdict("review");
+  const { jobId, id: checkId } = check;
   const review = (concern?: string): Promise<void> =>
-    save("/load-photo-reviews", { concern }, t("review.reviewed", { number }));
+    save(
+      () => api.call(loadsApi.reviewPhotos, { body: { jobId, checkId, concern } }),
+      t("review.reviewed", { number }),
+    );
 
   const raiseConcern = (): void =>
     void askReason({

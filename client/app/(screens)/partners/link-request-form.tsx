@@ -1,4 +1,4 @@
-import type { NewPartnerLink, PartnerLink } from "@tjd/core/contracts/partners";
+import { partnersApi, type NewPartnerLink } from "@tjd/core/contracts/partners";
 import { parseCode } from "@tjd/core/fields/identifiers";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -17,7 +17,7 @@ export default function LinkRequestForm(): ReactElement {
   const t = useText();
   const form = useForm<NewPartnerLink>({ defaultValues: { code: "" } });
   const request = useServerWrite((body: NewPartnerLink) =>
-    api.post<PartnerLink>("/partner-links", body),
+    api.call(partnersApi.requestLink, { body }),
   );
   const { submit, busy, error } = useSubmit(form, async (values) => {
     const { partner } = await request.mutateAsync(values);

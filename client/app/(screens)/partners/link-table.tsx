@@ -1,4 +1,4 @@
-import type { PartnerLink } from "@tjd/core/contracts/partners";
+import { partnersApi, type PartnerLink } from "@tjd/core/contracts/partners";
 import { formatAbn } from "@tjd/core/fields/identifiers";
 import type { LinkAnswer } from "@tjd/core/partners/links";
 import type { ReactElement } from "react";
@@ -40,7 +40,7 @@ interface LinkTableProps {
 export default function LinkTable({ links, onMore }: LinkTableProps): ReactElement {
   const t = useText();
   const write = useServerWrite(({ id, status }: { id: string; status: LinkAnswer }) =>
-    api.patch(`/partner-links/${id}`, { status }),
+    api.call(partnersApi.editLink, { params: { id }, body: { status } }),
   );
 
   const answerButton = (

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { JobOffer } from "@tjd/core/contracts/partners";
+import { partnersApi, type JobOffer } from "@tjd/core/contracts/partners";
 import { isLive } from "@tjd/core/partners/offers";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -58,10 +58,10 @@ function Details({ offer }: { offer: JobOffer }): ReactElement {
 
 export default function Offer({ route }: ScreenProps<"Offer">): ReactElement {
   const t = useText();
-  const query = useServerData<JobOffer>(
-    `/job-offers/${encodeURIComponent(route.params.offerId)}`,
-    JOB_POLLING,
-  );
+  const query = useServerData(partnersApi.getOffer, {
+    ...JOB_POLLING,
+    params: { id: route.params.offerId },
+  });
   return (
     <Screen title={t("offer.title")} onRefresh={query.refetch}>
       <ServerData query={query}>{(offer) => <Details offer={offer} />}</ServerData>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { JobOffer } from "@tjd/core/contracts/partners";
+import { partnersApi, type JobOffer } from "@tjd/core/contracts/partners";
 import { useState, type ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
@@ -23,8 +23,8 @@ export default function Offers(): ReactElement {
   const navigation = useNavigation();
   const span = useSpanText();
   const [view, setView] = useState<OfferView>("waiting");
-  const offers = useServerList<JobOffer>("/job-offers", {
-    params: OFFER_VIEWS[view],
+  const offers = useServerList(partnersApi.listOffers, {
+    query: OFFER_VIEWS[view],
     pollMs: ALERT_POLL_MS,
   });
 

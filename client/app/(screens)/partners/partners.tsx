@@ -1,5 +1,5 @@
-import type { Organisation } from "@tjd/core/contracts/accounts";
-import type { PartnerLink } from "@tjd/core/contracts/partners";
+import { accountsApi } from "@tjd/core/contracts/accounts";
+import { partnersApi } from "@tjd/core/contracts/partners";
 import type { ReactElement } from "react";
 import SignUpLinkSection from "@/components/Accounts/SignUpLinkSection";
 import Card from "@/components/Card";
@@ -18,8 +18,8 @@ import LinkTable from "./link-table";
 
 export default function Partners(): ReactElement {
   const t = useText();
-  const links = useServerList<PartnerLink>("/partner-links", { pollMs: ALERT_POLL_MS });
-  const organisation = useServerData<Organisation>("/organisation", { pollMs: false });
+  const links = useServerList(partnersApi.listLinks, { pollMs: ALERT_POLL_MS });
+  const organisation = useServerData(accountsApi.getOrganisation, { pollMs: false });
   const needsLinks = useSignUpMode() === "link";
   return (
     <Screen title={t("links.title")} onRefresh={links.refetch}>

@@ -1,11 +1,6 @@
+import { accountsApi } from "@tjd/core/contracts/accounts";
+import { readBackApi, type NewReadBackCode } from "@tjd/core/contracts/read-back";
 import { parseRequestNumber } from "@tjd/core/read-back/code";
-import type { User } from "@tjd/core/contracts/accounts";
-import type {
-  ReadBackRequestFacts,
-  IssuedReadBackCode,
-  NewReadBackCode,
-} from "@tjd/core/contracts/read-back";
-import type { Page } from "@tjd/core/contracts/common";
 import { parseReason } from "@tjd/core/fields/text";
 import type { ReactNode } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
@@ -32,9 +27,10 @@ function RequestPurpose({ control }: { control: Control<NewReadBackCode> }): Rea
   const t = useText();
   const [driverId, requestNumber] = useWatch({ control, name: ["driverId", "requestNumber"] });
   const isWhole = Boolean(driverId) && parseRequestNumber(requestNumber ?? "").ok;
-  const { data, error } = useServerData<ReadBackRequestFacts>(isWhole ? "/code-requests" : null, {
-    params: { driverId, requestNumber },
-  });
+  const { data, error } = useServerData(
+    readBackApi.getRequest,
+    isWhole ? { query: { driverId, requestNumber } } : null,
+  );
   if (!isWhole) return null;
   if (error) return <Notice tone="danger" message={error.message} />;
   return data ? (
@@ -48,10 +44,10 @@ function RequestPurpose({ control }: { control: Control<NewReadBackCode> }): Rea
 export default function IssueCode(): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
-  const drivers = useServerData<Page<User>>("/users", { params: { role: "driver", active: true } });
+  const drivers = useServerData(accountsApi.listUsers, { query: { role: "driver", active: true } });
   const { control, handleSubmit, reset } = useForm<NewReadBackCode>();
   const issue = useServerWrite((request: NewReadBackCode) =>
-    api.post<IssuedReadBackCode>("/codes", request),
+    api.call(readBackApi.issueCode, { body: request }),
   );
 
   if (issue.data) {

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { reportsApi } from "@tjd/core/contracts/reports";
 import Button from "@/components/Button";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
@@ -24,7 +25,7 @@ export default function Actions({
   onDeleted: () => void;
 }): ReactNode {
   const { saved, receivedBytes } = report;
-  const removal = useServerWrite((id: string) => api.delete(`/reports/${id}`));
+  const removal = useServerWrite((id: string) => api.call(reportsApi.remove, { params: { id } }));
   // One at a time, or two quick presses would save a new report twice.
   const shared = { fit: true, disabled: report.form.formState.isSubmitting };
 

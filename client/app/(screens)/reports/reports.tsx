@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { SavedReport } from "@tjd/core/contracts/reports";
+import { reportsApi } from "@tjd/core/contracts/reports";
 import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Screen from "@/components/Screen";
@@ -11,7 +11,7 @@ import Builder from "./builder";
 
 export default function Reports({ route }: ScreenProps<"Reports">): ReactNode {
   const navigation = useNavigation();
-  const query = useWholeList<SavedReport>("/reports");
+  const query = useWholeList(reportsApi.list);
 
   // Opening a report starts a fresh form. Saving one only changes the address.
   const [openings, setOpenings] = useState(0);

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
-import type { ReportPage } from "@tjd/core/contracts/reports";
+import { reportsApi, type ReportPage } from "@tjd/core/contracts/reports";
 import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
@@ -54,7 +54,8 @@ export default function Results({ run }: { run: Run | undefined }): ReactNode {
   >(
     {
       queryKey: ["report", run],
-      queryFn: ({ pageParam: cursor }) => api.post("/reports/run", { ...run?.definition, cursor }),
+      queryFn: ({ pageParam: cursor }) =>
+        api.call(reportsApi.run, { body: { ...run!.definition, cursor } }),
       initialPageParam: undefined,
       getNextPageParam: ({ nextCursor }) => nextCursor,
       enabled: run !== undefined,

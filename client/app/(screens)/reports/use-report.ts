@@ -1,5 +1,6 @@
-import type { ExportFormat, SavedReport } from "@tjd/core/contracts/reports";
+import { reportsApi, type ExportFormat, type SavedReport } from "@tjd/core/contracts/reports";
 import { entityOf } from "@tjd/core/reports/catalogue";
+import type { Definition } from "@tjd/core/reports/definition";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { api } from "@/config/api";
@@ -9,6 +10,7 @@ import { t } from "@/locales/en/reports";
 import { confirm } from "@/stores/questions";
 import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
+import { callTo } from "@/sync/api/call";
 import type { Run } from "./results";
 import { blankReport, definitionFrom, valuesOf, withheldFrom, type ReportValues } from "./values";
 
@@ -39,10 +41,14 @@ export function useReport(
   const [shown, setShown] = useState(opened && { definition: definitionFrom(start), turn: 0 });
   const [receivedBytes, setReceivedBytes] = useState<number | null>(null);
   const { isDirty } = form.formState;
-  const write = useServerWrite(({ body, over }: { body: object; over?: SavedReport }) =>
-    over
-      ? api.patch<SavedReport>(`/reports/${over.id}`, { ...body, version: over.version })
-      : api.post<SavedReport>("/reports", body),
+  const write = useServerWrite(
+    ({ body, over }: { body: Definition & { name: string }; over?: SavedReport }) =>
+      over
+        ? api.call(reportsApi.edit, {
+            params: { id: over.id },
+            body: { ...body, version: over.version },
+          })
+        : api.call(reportsApi.create, { body }),
   );
 
   async function store(values: ReportValues, over?: SavedReport): Promise<SavedReport> {
@@ -69,9 +75,9 @@ export function useReport(
   async function download(values: ReportValues, format: ExportFormat): Promise<void> {
     const report = await savedForExport(values);
     if (!report) return;
-    const path = `/reports/${report.id}/export?format=${format}`;
+    const call = callTo(reportsApi.export, { params: { id: report.id }, query: { format } });
     setReceivedBytes(0);
-    await saveDownload(path, `${report.name}.${format}`, setReceivedBytes).finally(() =>
+    await saveDownload(call, `${report.name}.${format}`, setReceivedBytes).finally(() =>
       setReceivedBytes(null),
     );
   }

@@ -8,6 +8,7 @@ import type { Tone } from "@/constants/theme";
 import { useOnline } from "@/hooks/server/use-online";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/outbox";
+import { useSyncState } from "@/stores/engine";
 import { dismissItem, retryItem } from "@/stores/outbox";
 import { confirm } from "@/stores/questions";
 import { hasMissingFile, needsAttention, type OutboxItem } from "@/sync/outbox/item";
@@ -21,16 +22,20 @@ const TONES = {
   sending: "info",
   retrying: "warning",
   updateNeeded: "danger",
+  serverBehind: "warning",
   failed: "danger",
   refused: "danger",
   fileMissing: "danger",
   sent: "success",
 } as const satisfies Record<string, Tone>;
 
-function shownStateOf(item: OutboxItem, held: boolean, online: boolean): keyof typeof TONES {
+function useShownState(item: OutboxItem, held: boolean): keyof typeof TONES {
+  const online = useOnline();
+  const awaitsUpgrade = useSyncState((state) => state.awaitingUpgrade.includes(item.id));
   if (item.state === "sent") return hasMissingFile(item) ? "fileMissing" : "sent";
   if (item.state !== "waiting") return item.state;
   if (!allOperations.has(item.op)) return "updateNeeded";
+  if (awaitsUpgrade) return "serverBehind";
   if (!online) return "noSignal";
   if (item.attempts > 0) return "retrying";
   return held ? "queued" : "sending";
@@ -44,7 +49,7 @@ interface ItemCardProps {
 export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
   const t = useText();
   const times = useTimeText();
-  const shownState = shownStateOf(item, heldBy !== undefined, useOnline());
+  const shownState = useShownState(item, heldBy !== undefined);
   const retry = (): Promise<void> => retryItem(item.id);
 
   async function dismiss(): Promise<void> {
@@ -74,7 +79,9 @@ export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
       {shownState === "queued" && heldBy && (
         <Text tone="muted">{t("heldBy", { label: heldBy.label })}</Text>
       )}
-      {shownState === "updateNeeded" && <Text>{t("updateNeeded")}</Text>}
+      {(shownState === "updateNeeded" || shownState === "serverBehind") && (
+        <Text>{t(shownState)}</Text>
+      )}
       <ItemFiles item={item} />
       {item.state === "failed" && (
         <Button label={t("tapToRetry")} icon="refresh" variant="secondary" onPress={retry} />

@@ -1,4 +1,4 @@
-import type { Vehicle, VehiclePatch } from "@tjd/core/contracts/vehicles";
+import { vehiclesApi, type Vehicle, type VehiclePatch } from "@tjd/core/contracts/vehicles";
 import { parseRego } from "@tjd/core/fields/identifiers";
 import { formatKg, formatNumber, parseOdometerKm, parseWeightKg } from "@tjd/core/fields/numbers";
 import { parseLine } from "@tjd/core/fields/text";
@@ -58,32 +58,35 @@ export default function VehicleSheet({
     (type) => !vehicle || isPowered({ type }) === isPowered(vehicle),
   );
 
-  const save = useServerWrite((body: VehiclePatch) =>
-    vehicle
-      ? api.patch<Vehicle>(`/vehicles/${vehicle.id}`, { ...body, version: vehicle.version })
-      : api.post<Vehicle>("/vehicles", body),
-  );
-  async function send(body: VehiclePatch, done: "saved" | "retiredNow" = "saved"): Promise<void> {
-    const { rego } = await guard(() => save.mutateAsync(body));
+  const save = useServerWrite((write: () => Promise<Vehicle>) => write());
+  const edit = ({ id, version }: Vehicle, changes: VehiclePatch): Promise<Vehicle> =>
+    api.call(vehiclesApi.edit, { params: { id }, body: { ...changes, version } });
+  async function send(
+    write: () => Promise<Vehicle>,
+    done: "saved" | "retiredNow" = "saved",
+  ): Promise<void> {
+    const { rego } = await guard(() => save.mutateAsync(write));
     toast.success(t(done, { rego }));
     onClose();
   }
 
   const { submit, busy, error } = useSubmit(form, ({ description, odometerKm, ...values }) => {
     const reading = odometerKm ?? 0;
-    return send({
+    const body = {
       ...values,
       description: description ?? "",
       // Drivers move the odometer all day, so an untouched one must not be written back.
       odometerKm: reading === vehicle?.odometerKm ? undefined : reading,
-    });
+    };
+    return send(() => (vehicle ? edit(vehicle, body) : api.call(vehiclesApi.create, { body })));
   });
 
-  async function toggleService({ rego, active }: Vehicle): Promise<void> {
+  async function toggleService(unit: Vehicle): Promise<void> {
+    const { rego, active } = unit;
     const question = { title: t("retireTitle", { rego }), message: t("retireMessage") };
     if (active && !(await confirm({ ...question, confirmLabel: t("retire"), danger: true })))
       return;
-    await send({ active: !active }, active ? "retiredNow" : "saved");
+    await send(() => edit(unit, { active: !active }), active ? "retiredNow" : "saved");
   }
 
   return (

@@ -1,5 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import type { Vehicle } from "@tjd/core/contracts/vehicles";
+import { vehiclesApi, type Vehicle } from "@tjd/core/contracts/vehicles";
 import { useState, type ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
@@ -17,7 +17,7 @@ const squashed = (text: string): string => text.toLowerCase().replace(/[\s-]/g, 
 export default function Vehicles(): ReactElement {
   const t = useText();
   const mayEdit = can(useUser(), "comply");
-  const fleet = useServerList<Vehicle>("/vehicles");
+  const fleet = useServerList(vehiclesApi.list);
   const [tab, setTab] = useState<"inService" | "retired">("inService");
   const [search, setSearch] = useState("");
   const [editing, setEditing] = useState<Vehicle | "new" | null>(null);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Shift } from "@tjd/core/contracts/shifts";
+import { shiftsApi } from "@tjd/core/contracts/shifts";
 import { SECOND } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
@@ -20,10 +20,7 @@ export default function BlockedShifts(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { ago } = useTimeText();
-  const list = useWholeList<Shift>("/shifts", {
-    params: { status: "blocked" },
-    pollMs: 5 * SECOND,
-  });
+  const list = useWholeList(shiftsApi.list, { query: { status: "blocked" }, pollMs: 5 * SECOND });
   const notLoaded = <NotLoaded title={t("blocked.heading")} queries={[list]} />;
   if (!list.data?.length) return notLoaded;
 

@@ -1,4 +1,4 @@
-import type { Dashboard as Summary } from "@tjd/core/contracts/dashboard";
+import { dashboardApi } from "@tjd/core/contracts/dashboard";
 import type { ReactNode } from "react";
 import AreaSwitch from "@/app/navigation/area-switch";
 import AlertBell from "@/components/Alerts/AlertBell";
@@ -28,7 +28,7 @@ export default function Dashboard(): ReactNode {
   const t = useText();
   const { canOpen } = useArea();
   const { isDesktop } = useLayout();
-  const summary = useServerData<Summary>("/dashboard", { pollMs: ALERT_POLL_MS });
+  const summary = useServerData(dashboardApi.summary, { pollMs: ALERT_POLL_MS });
   const newJob = useNewJob();
   return (
     <Screen

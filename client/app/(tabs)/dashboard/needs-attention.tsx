@@ -5,7 +5,7 @@ import {
   type AlertKind,
   type AlertUrgency,
 } from "@tjd/core/alerts/kinds";
-import type { Alert } from "@tjd/core/contracts/alerts";
+import { alertsApi, type Alert } from "@tjd/core/contracts/alerts";
 import type { ReactNode } from "react";
 import { OfficeAlertRow } from "@/components/Alerts/AlertFeed";
 import Button from "@/components/Button";
@@ -14,7 +14,7 @@ import IconText from "@/components/IconText";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import { ALERT_POLL_MS } from "@/hooks/alerts/use-alerts";
-import { useServerList } from "@/hooks/server/use-server-list";
+import { useServerList, type List } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/dashboard";
 
 const MOST_SHOWN = { urgent: 10, attention: 5 };
@@ -23,9 +23,9 @@ const MOST_SHOWN = { urgent: 10, attention: 5 };
 const kindsOf = (urgency: AlertUrgency): AlertKind[] =>
   ALERT_KINDS.filter((kind) => ALERT_URGENCY[kind] === urgency && kind !== "expiry");
 
-function useOpenAlerts(urgency: keyof typeof MOST_SHOWN): ReturnType<typeof useServerList<Alert>> {
-  const params = { open: true, kind: kindsOf(urgency).join(","), limit: MOST_SHOWN[urgency] };
-  return useServerList<Alert>("/alerts", { params, pollMs: ALERT_POLL_MS });
+function useOpenAlerts(urgency: keyof typeof MOST_SHOWN): List<Alert> {
+  const query = { open: true, kind: kindsOf(urgency).join(","), limit: MOST_SHOWN[urgency] };
+  return useServerList(alertsApi.list, { query, pollMs: ALERT_POLL_MS });
 }
 
 /** Urgent alerts are fetched apart, so that newer and lesser ones never push them out of sight. */

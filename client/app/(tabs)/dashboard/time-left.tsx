@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
+import { fatigueApi } from "@tjd/core/contracts/fatigue";
 import { SECOND } from "@tjd/core/time/units";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
@@ -18,9 +18,7 @@ const MOST_SHOWN = 5;
 export default function TimeLeft(): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const fatigueStatuses = useServerData<{ items: FatigueStatus[] }>("/fatigue/drivers", {
-    pollMs: 15 * SECOND,
-  });
+  const fatigueStatuses = useServerData(fatigueApi.listDrivers, { pollMs: 15 * SECOND });
   const all = (
     <Button
       label={t("fatigue.all")}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ComplianceItem } from "@tjd/core/contracts/compliance";
-import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import { complianceApi } from "@tjd/core/contracts/compliance";
+import { inductionsApi } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import FeedRow from "@/components/FeedRow";
@@ -10,14 +10,14 @@ import { useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/dashboard";
 
 const MOST_OF_EACH = 3;
-const PENDING = { params: { status: "pending", limit: MOST_OF_EACH } };
+const PENDING = { query: { status: "pending", limit: MOST_OF_EACH } } as const;
 
 /** Licence renewals and inductions that wait for compliance. Draws nothing when there are none. */
 export default function WaitingReviews(): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const renewals = useServerList<ComplianceItem>("/compliance-items", PENDING);
-  const attempts = useServerList<InductionRecord>("/induction-records", PENDING);
+  const renewals = useServerList(complianceApi.list, PENDING);
+  const attempts = useServerList(inductionsApi.listRecords, PENDING);
   const notLoaded = <NotLoaded title={t("reviews.title")} queries={[renewals, attempts]} />;
   if (!renewals.data?.length && !attempts.data?.length) return notLoaded;
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { JobSummary } from "@tjd/core/contracts/jobs";
+import { jobsApi } from "@tjd/core/contracts/jobs";
 import { instantAt, plusDays } from "@tjd/core/time/calendar";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
@@ -36,8 +36,8 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
   const isNarrowed = Object.values(narrowing).some(Boolean);
   // Until a tab is chosen, the list leads with the work in hand and a search covers every job.
   const view = filters.view ?? (isNarrowed ? "all" : "unfinished");
-  const jobs = useServerList<JobSummary>("/jobs", {
-    params: view === "all" ? narrowing : { ...narrowing, view, order: "earliest" },
+  const jobs = useServerList(jobsApi.list, {
+    query: view === "all" ? narrowing : { ...narrowing, view, order: "earliest" },
     pollMs: 15 * SECOND,
   });
 

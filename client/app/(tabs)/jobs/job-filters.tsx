@@ -1,4 +1,4 @@
-import type { User } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { JOB_STATUSES, type JobStatus } from "@tjd/core/jobs/states";
 import type { CalendarDate } from "@tjd/core/time/calendar";
 import type { ReactElement } from "react";
@@ -44,7 +44,10 @@ export default function JobFilters(props: JobFiltersProps): ReactElement {
   const t = useText();
   const jobText = useJobText();
   const { isWide } = useLayout();
-  const drivers = useServerList<User>("/users", { params: { role: "driver" }, pollMs: false });
+  const drivers = useServerList(accountsApi.listUsers, {
+    query: { role: "driver" },
+    pollMs: false,
+  });
 
   const search = (
     <SearchInput

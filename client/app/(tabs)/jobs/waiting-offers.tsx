@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { JobOffer } from "@tjd/core/contracts/partners";
+import { partnersApi } from "@tjd/core/contracts/partners";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
 import NotLoaded from "@/components/NotLoaded";
@@ -12,8 +12,8 @@ import { useText } from "@/locales/en/partners";
 export default function WaitingOffers(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const params = { ...OFFER_VIEWS.waiting, limit: 2 };
-  const offers = useServerList<JobOffer>("/job-offers", { params, pollMs: ALERT_POLL_MS });
+  const query = { ...OFFER_VIEWS.waiting, limit: 2 };
+  const offers = useServerList(partnersApi.listOffers, { query, pollMs: ALERT_POLL_MS });
   const count = offers.data?.length;
   if (!count) return <NotLoaded title={t("queue.title")} queries={[offers]} />;
   return (

@@ -1,4 +1,4 @@
-import type { Board } from "@tjd/core/contracts/scheduler";
+import { schedulerApi } from "@tjd/core/contracts/scheduler";
 import { SECOND } from "@tjd/core/time/units";
 import { useState, type ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -20,8 +20,8 @@ export default function Scheduler({ route }: ScreenProps<"Scheduler">): ReactNod
   const choices = useChoices(route.params);
   const [search, setSearch] = useState("");
   const { from, days } = choices.period;
-  const board = useServerData<Board>("/schedule", {
-    params: { from, days: days.length },
+  const board = useServerData(schedulerApi.board, {
+    query: { from, days: days.length },
     pollMs: POLL_MS,
   });
 

@@ -1,9 +1,14 @@
-import type { Job, JobEdit } from "@tjd/core/contracts/jobs";
-import type { AssignmentOutlook, Board, BoardJob, JobOutlook } from "@tjd/core/contracts/scheduler";
+import { jobsApi, type JobEdit } from "@tjd/core/contracts/jobs";
+import {
+  schedulerApi,
+  type Board,
+  type BoardJob,
+  type JobOutlook,
+} from "@tjd/core/contracts/scheduler";
 import { isRed } from "@tjd/core/scheduler/flags";
 import { iso } from "@tjd/core/time/iso";
 import { useMemo, useState } from "react";
-import { CHECK_PATH, checkParams } from "@/components/Scheduler/AssignmentFlags/query";
+import { checkRequest } from "@/components/Scheduler/AssignmentFlags/query";
 import { api } from "@/config/api";
 import { useServerWrite } from "@/hooks/server/use-server-write";
 import { useTimeText } from "@/hooks/time/use-time-text";
@@ -42,7 +47,7 @@ export function useMoves(
   const show = (id: string, job?: BoardJob): void =>
     setMoved((others) => ({ ...others, [id]: job }));
   const edit = useServerWrite(({ job, plan }: { job: BoardJob; plan: Plan }) =>
-    api.patch<Job>(`/jobs/${job.id}`, { ...plan, version: job.version }),
+    api.call(jobsApi.edit, { params: { id: job.id }, body: { ...plan, version: job.version } }),
   );
 
   const board = useMemo(() => {
@@ -91,9 +96,9 @@ export function useMoves(
       version: job.version + 1,
     });
     try {
-      const { refusal, ...outlook } = await api.get<AssignmentOutlook>(
-        CHECK_PATH,
-        checkParams(proposed),
+      const { refusal, ...outlook } = await api.call(
+        schedulerApi.checkAssignment,
+        checkRequest(proposed)!,
       );
       if (!refusal && plan.vehicleId && !outlook.flags.some(isRed))
         return await save(job, plan, outlook);

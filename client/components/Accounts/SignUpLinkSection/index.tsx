@@ -1,4 +1,4 @@
-import type { SignUpLink } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { useState, type ReactElement } from "react";
 import HandOverSheet, { type HandOver } from "@/components/Accounts/HandOverSheet";
 import Button from "@/components/Button";
@@ -11,7 +11,7 @@ export default function SignUpLinkSection(): ReactElement {
   const [handOver, setHandOver] = useState<HandOver | null>(null);
 
   async function makeLink(): Promise<void> {
-    const { signUpCode: code, expiresAt } = await api.post<SignUpLink>("/sign-up-links");
+    const { signUpCode: code, expiresAt } = await api.call(accountsApi.createSignUpLink);
     setHandOver({
       title: t("handOver.signUpTitle"),
       code,

@@ -1,5 +1,5 @@
 import type { AlertKind } from "@tjd/core/alerts/kinds";
-import type { Alert } from "@tjd/core/contracts/alerts";
+import { alertsApi, type Alert } from "@tjd/core/contracts/alerts";
 import type { ReactElement } from "react";
 import AlertRow from "@/components/Alerts/AlertRow";
 import Button from "@/components/Button";
@@ -35,7 +35,9 @@ export function OfficeAlertRow({
   compact?: boolean;
 }): ReactElement {
   const t = useText();
-  const acknowledge = useServerWrite(() => api.patch<Alert>(`/alerts/${alert.id}`, {}));
+  const acknowledge = useServerWrite(() =>
+    api.call(alertsApi.acknowledge, { params: { id: alert.id } }),
+  );
   const isOpen = !alert.acknowledgedAt && !alert.resolvedAt;
   const { isWide } = useLayout();
   const name = t("acknowledgeOne", { message: alert.message });
@@ -59,8 +61,8 @@ export function OfficeAlertRow({
 /** The office's alerts, newest first, kept fresh. */
 export default function AlertFeed({ kinds, ...filter }: AlertFeedProps): ReactElement {
   const t = useText();
-  const params = { ...filter, kind: kinds?.join(",") };
-  const feed = useServerList<Alert>("/alerts", { params, pollMs: ALERT_POLL_MS });
+  const query = { ...filter, kind: kinds?.join(",") };
+  const feed = useServerList(alertsApi.list, { query, pollMs: ALERT_POLL_MS });
   return (
     <ServerData query={feed}>
       {(alerts) => (

@@ -1,4 +1,4 @@
-import type { RefusedRecord } from "@tjd/core/contracts/audit";
+import { auditApi, type RefusedRecord } from "@tjd/core/contracts/audit";
 import { JOB_STATUSES } from "@tjd/core/jobs/states";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
@@ -35,7 +35,7 @@ function titleOf({ kind, request }: RefusedRecord): string {
 /** What drivers sent for a job or a shift that could not be applied. A refused proof has its own card. */
 export default function RefusedRecords({ of, zone }: RefusedRecordsProps): ReactElement {
   const { dateTime } = useTimeText(zone);
-  const list = useWholeList<RefusedRecord>("/refused-records", { params: of });
+  const list = useWholeList(auditApi.listRefusedRecords, { query: of });
   const records = (list.data ?? []).filter(({ kind }) => kind !== "proof_of_delivery");
   const notLoaded = <NotLoaded title={t("refused.title")} queries={[list]} />;
   if (records.length === 0) return notLoaded;

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { documentName } from "@tjd/core/compliance/kinds";
-import type { Page } from "@tjd/core/contracts/common";
-import type { ComplianceItem } from "@tjd/core/contracts/compliance";
-import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import { complianceApi, type ComplianceItem } from "@tjd/core/contracts/compliance";
+import { inductionsApi, type InductionRecord } from "@tjd/core/contracts/inductions";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -40,10 +39,8 @@ function expiredFirst(items: ComplianceItem[], inductions: InductionRecord[]): D
 export default function ExpiringDocuments({ limit = 5 }: { limit?: number }): ReactNode {
   const t = useText();
   const { navigate } = useNavigation();
-  const items = useServerData<Page<ComplianceItem>>("/compliance-items", { params: { due: true } });
-  const inductions = useServerData<Page<InductionRecord>>("/induction-records", {
-    params: { held: "due", limit },
-  });
+  const items = useServerData(complianceApi.list, { query: { due: true } });
+  const inductions = useServerData(inductionsApi.listRecords, { query: { held: "due", limit } });
   const data =
     items.data && inductions.data && expiredFirst(items.data.items, inductions.data.items);
   const query = {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { TrailCoverage } from "@tjd/core/contracts/gps";
+import { gpsApi } from "@tjd/core/contracts/gps";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -12,7 +12,7 @@ import Coverage from "./coverage";
 export default function ShiftCoverage({ shiftId }: { shiftId: string }): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const query = useServerData<TrailCoverage>(`/shifts/${shiftId}/gps-coverage`);
+  const query = useServerData(gpsApi.coverage, { params: { id: shiftId } });
   return (
     <Card variant="outlined" title={t("trail.title")}>
       <ServerData query={query}>{(coverage) => <Coverage {...coverage} />}</ServerData>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import { inductionsApi, type InductionRecord } from "@tjd/core/contracts/inductions";
 import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
 import { expiryState } from "@tjd/core/compliance/expiry";
@@ -13,6 +13,7 @@ import { useTimeText } from "@/hooks/time/use-time-text";
 import { useToday } from "@/hooks/time/use-today";
 import { t as driverText } from "@/locales/en/inductions";
 import { t } from "@/locales/en/inductions-office";
+import type { RequestOf } from "@/sync/api/call";
 
 export function scoreText({ score, enteredByOffice }: InductionRecord): string {
   return enteredByOffice
@@ -30,7 +31,7 @@ export function AttemptPill({ record }: { record: InductionRecord }): ReactNode 
 }
 
 interface AttemptsTableProps {
-  filter: Record<string, string | undefined>;
+  filter: Required<RequestOf<typeof inductionsApi.listRecords>>["query"];
   empty?: ReactNode;
   /** Runs before a row's attempt opens. */
   onLeave?(): void;
@@ -39,7 +40,7 @@ interface AttemptsTableProps {
 export default function AttemptsTable({ filter, empty, onLeave }: AttemptsTableProps): ReactNode {
   const { navigate } = useNavigation();
   const { dateTime } = useTimeText();
-  const records = useServerList<InductionRecord>("/induction-records", { params: filter });
+  const records = useServerList(inductionsApi.listRecords, { query: filter });
   const columns: Column<InductionRecord>[] = [
     { title: t("reviews.driver"), cell: (record) => record.userName, weight: 1.3 },
     { title: t("reviews.induction"), cell: (record) => record.title, weight: 1.5 },

@@ -1,4 +1,4 @@
-import type { FileFacts } from "@tjd/core/contracts/media";
+import { mediaApi } from "@tjd/core/contracts/media";
 import { useState, type ReactElement, type ReactNode } from "react";
 import Grid from "@/components/Grid";
 import FileViewer from "@/components/Media/FileViewer";
@@ -26,9 +26,10 @@ export default function FileThumbs(props: FileThumbsProps): ReactElement | null 
   const t = useText();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const bareKeys = files.filter((file) => typeof file === "string");
-  const { data } = useServerData<{ items: FileFacts[] }>(bareKeys.length > 0 ? "/media" : null, {
-    params: { keys: bareKeys.join() },
-  });
+  const { data } = useServerData(
+    mediaApi.listFacts,
+    bareKeys.length > 0 ? { query: { keys: bareKeys.join() } } : null,
+  );
   if (files.length === 0) return null;
 
   const shown = files.map((file): ShownFile =>

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { can } from "@tjd/core/access/roles";
-import type { JobOffer, JobOfferPatch } from "@tjd/core/contracts/partners";
+import { partnersApi, type JobOffer, type JobOfferPatch } from "@tjd/core/contracts/partners";
 import { isFinished } from "@tjd/core/jobs/states";
 import { checkOfferAnswer, isLive, type OfferAnswer } from "@tjd/core/partners/offers";
 import type { Action } from "@/components/Button";
@@ -21,7 +21,7 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
   const { id, job, jobId } = offer;
   const { name } = offer.partner;
   const { mutateAsync: change } = useServerWrite((patch: JobOfferPatch) =>
-    api.patch(`/job-offers/${id}`, patch),
+    api.call(partnersApi.editOffer, { params: { id }, body: patch }),
   );
   if (!can(user, "dispatch")) return [];
 

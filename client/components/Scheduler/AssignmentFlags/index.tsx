@@ -1,4 +1,4 @@
-import type { AssignmentOutlook } from "@tjd/core/contracts/scheduler";
+import { schedulerApi } from "@tjd/core/contracts/scheduler";
 import { isRed } from "@tjd/core/scheduler/flags";
 import type { ReactNode } from "react";
 import { useFormState, useWatch, type FieldValues, type UseFormReturn } from "react-hook-form";
@@ -10,7 +10,7 @@ import Stack from "@/components/Stack";
 import { useServerData } from "@/hooks/server/use-server-data";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/scheduler";
-import { CHECK_PATH, checkParams, type Proposal } from "./query";
+import { checkRequest, type Proposal } from "./query";
 
 interface AssignmentFlagsProps<Values extends FieldValues> {
   /** With `driverId`, `vehicleId`, `plannedStart`, `workMinutes` and `assignmentReason`. */
@@ -28,12 +28,10 @@ export default function AssignmentFlags<Values extends FieldValues>({
   const { dateTime } = useTimeText();
   const { control, setValue } = form as UseFormReturn<FieldValues>;
   const { errors } = useFormState({ control, name: "assignmentReason" });
-  const params = checkParams({ ...job, ...useWatch({ control }) });
-  const { data: outlook, error } = useServerData<AssignmentOutlook>(params ? CHECK_PATH : null, {
-    params,
-  });
+  const request = checkRequest({ ...job, ...useWatch({ control }) });
+  const { data: outlook, error } = useServerData(schedulerApi.checkAssignment, request);
 
-  if (!params) return null;
+  if (!request) return null;
   if (outlook?.refusal) return <Notice tone="danger" message={outlook.refusal} />;
   const earliest = outlook?.earliestStart;
   // Saving may find a red flag that this check has not shown. Only such an error has no type.

@@ -1,4 +1,5 @@
-import type { QueryParams } from "@/sync/api/api";
+import type { schedulerApi } from "@tjd/core/contracts/scheduler";
+import type { RequestOf } from "@/sync/api/call";
 
 /** A form's values, any of which may be blank or half typed. */
 export interface Proposal {
@@ -13,19 +14,17 @@ export interface Proposal {
   weightKg?: unknown;
 }
 
-export const CHECK_PATH = "/schedule/check";
-
 const instant = (value?: string | null): string | undefined =>
   value?.endsWith("Z") && Date.parse(value) ? value : undefined;
 
 const amount = (value: unknown): number | undefined =>
   typeof value === "number" ? value : undefined;
 
-/** Undefined until there is a driver and a start to check. */
-export function checkParams(job: Proposal): QueryParams | undefined {
+/** Null until there is a driver and a start to check. */
+export function checkRequest(job: Proposal): RequestOf<typeof schedulerApi.checkAssignment> | null {
   const plannedStart = instant(job.plannedStart?.trim() || job.windowStart);
-  if (!job.driverId || !plannedStart) return undefined;
-  return {
+  if (!job.driverId || !plannedStart) return null;
+  const query = {
     jobId: job.id,
     driverId: job.driverId,
     vehicleId: job.vehicleId || undefined,
@@ -36,4 +35,5 @@ export function checkParams(job: Proposal): QueryParams | undefined {
     windowEnd: instant(job.windowEnd),
     weightKg: amount(job.weightKg),
   };
+  return { query };
 }

@@ -1,4 +1,4 @@
-import type { NewShiftOverride, Shift } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type NewShiftOverride, type Shift } from "@tjd/core/contracts/shifts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import { api } from "@/config/api";
@@ -15,7 +15,9 @@ interface OverrideButtonProps {
 /** Lets the office open a blocked shift, with a note. */
 export default function OverrideButton({ shift }: OverrideButtonProps): ReactElement {
   const t = useText();
-  const override = useServerWrite((body: NewShiftOverride) => api.post("/shift-overrides", body));
+  const override = useServerWrite((body: NewShiftOverride) =>
+    api.call(shiftsApi.override, { body }),
+  );
   const title = t("blocked.overrideFor", { name: shift.driverName });
 
   const ask = (): void =>

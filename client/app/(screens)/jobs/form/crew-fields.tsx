@@ -1,4 +1,4 @@
-import type { User } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { parseWorkMinutes } from "@tjd/core/jobs/fields";
 import { formatDuration } from "@tjd/core/time/format";
@@ -35,7 +35,7 @@ export default function CrewFields({ form, job }: CrewFieldsProps): ReactElement
   const t = useText();
   const { control } = form;
   const zone = useWatch({ control, name: "timezone" });
-  const people = useServerList<User>("/users", { params: { role: "driver" }, pollMs: false });
+  const people = useServerList(accountsApi.listUsers, { query: { role: "driver" }, pollMs: false });
   const inService = useUnitOptions(isPowered);
   const active = (people.data ?? []).filter((person) => person.active).map(namedOption);
   const drivers = including(active, job?.driverId, job?.driverName);

@@ -1,4 +1,4 @@
-import type { PartnerLink } from "@tjd/core/contracts/partners";
+import { partnersApi } from "@tjd/core/contracts/partners";
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
@@ -13,8 +13,8 @@ import type { JobValues } from "./values";
 export default function PartnerFields({ control }: { control: Control<JobValues> }): ReactElement {
   const t = useText();
   const chosen = useWatch({ control, name: "partnerOrgId" });
-  const params = { status: "active" };
-  const links = useWholeList<PartnerLink>("/partner-links", { params, pollMs: false });
+  const query = { status: "active" } as const;
+  const links = useWholeList(partnersApi.listLinks, { query, pollMs: false });
   const options = (links.data ?? [])
     .map(({ partner }) => ({ value: partner.id, label: partner.name }))
     .sort((a, b) => a.label.localeCompare(b.label));

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { Job } from "@tjd/core/contracts/jobs";
-import type { NewJobOffer } from "@tjd/core/contracts/partners";
+import { jobsApi, type Job } from "@tjd/core/contracts/jobs";
+import { partnersApi, type NewJobOffer } from "@tjd/core/contracts/partners";
 import { api } from "@/config/api";
 import { useDraftedEdit, type DraftedEdit } from "@/hooks/forms/use-drafted-edit";
 import { useSubmit, type Submission } from "@/hooks/forms/use-submit";
@@ -20,7 +20,8 @@ export function useJobForm(opened: Job | undefined): DraftedEdit<Job, JobValues>
   const ifFocused = useIfFocused();
   const { zone } = useTimeText();
   const ownCrew = useOwnCrew();
-  const edit = useDraftedEdit({ name: "job", path: "/jobs" }, opened, (job) => ({
+  const fetchSaved = (id: string): Promise<Job> => api.call(jobsApi.get, { params: { id } });
+  const edit = useDraftedEdit({ name: "job", fetchSaved }, opened, (job) => ({
     ...valuesOf(job, zone),
     ...(!job && ownCrew),
   }));
@@ -29,13 +30,16 @@ export function useJobForm(opened: Job | undefined): DraftedEdit<Job, JobValues>
 
   const write = useServerWrite((values: JobValues) =>
     edit.save((id) => {
-      if (!base) return api.post<Job>("/jobs", { ...requestOf(values), id });
+      if (!base) return api.call(jobsApi.create, { body: { ...requestOf(values), id } });
       const changes = differences(requestOf(valuesOf(base, zone)), requestOf(values));
-      return api.patch<Job>(`/jobs/${id}`, { ...changes, version: base.version });
+      return api.call(jobsApi.edit, {
+        params: { id },
+        body: { ...changes, version: base.version },
+      });
     }),
   );
 
-  const writeOffer = useServerWrite((body: NewJobOffer) => api.post("/job-offers", body));
+  const writeOffer = useServerWrite((body: NewJobOffer) => api.call(partnersApi.offer, { body }));
 
   /** The job is saved by now, so after a refusal the form stays open as an edit of it. */
   const offer = async (job: Job, toOrgId: string, partnerNote: string | null): Promise<void> => {

@@ -1,4 +1,4 @@
-import type { Place } from "@tjd/core/contracts/jobs";
+import { jobsApi, type Place } from "@tjd/core/contracts/jobs";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import { LIMITS } from "@tjd/core/limits";
 import debounce from "lodash.debounce";
@@ -39,8 +39,10 @@ export default function UsedPlaces({ form, field, onPick }: UsedPlacesProps): Re
       follow.cancel();
     };
   }, [subscribe, field]);
-  const path = search.length >= FEWEST_LETTERS ? "/job-places" : null;
-  const { data: places = [] } = useServerList<Place>(path, { params: { search }, pollMs: false });
+  const { data: places = [] } = useServerList(
+    jobsApi.findPlaces,
+    search.length >= FEWEST_LETTERS ? { query: { search }, pollMs: false } : null,
+  );
   if (places.length === 0) return null;
 
   return (

@@ -1,4 +1,4 @@
-import type { Job, JobEdit } from "@tjd/core/contracts/jobs";
+import type { Job, NewJob } from "@tjd/core/contracts/jobs";
 import { coordinatesOf, type Coordinates } from "@tjd/core/fields/position";
 import type { Zone } from "@tjd/core/time/zones";
 
@@ -83,7 +83,7 @@ export function valuesOf(job: Job | undefined, firmZone: Zone): JobValues {
   };
 }
 
-export function requestOf(values: JobValues): JobEdit {
+export function requestOf(values: JobValues): Omit<NewJob, "id"> {
   const { pickupAddress, pickupAt, dropAddress, dropAt, partnerOrgId, partnerNote, ...plain } =
     values;
   return {
@@ -92,7 +92,7 @@ export function requestOf(values: JobValues): JobEdit {
     ...(partnerOrgId && { driverId: null, vehicleId: null, trailerIds: [] }),
     pickup: { address: pickupAddress, ...pickupAt },
     drop: { address: dropAddress, ...dropAt },
-    weightKg: values.weightKg ?? undefined,
+    weightKg: values.weightKg!,
     reference: values.reference ?? "",
     pickupContactName: values.pickupContactName ?? "",
     pickupContactPhone: values.pickupContactPhone ?? "",

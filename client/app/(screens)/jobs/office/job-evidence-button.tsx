@@ -1,8 +1,10 @@
 import type { Job } from "@tjd/core/contracts/jobs";
+import { reportsApi } from "@tjd/core/contracts/reports";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import { saveDownload } from "@/hooks/media/transfers";
 import { t } from "@/locales/en/reports";
+import { callTo } from "@/sync/api/call";
 
 export default function JobEvidenceButton({ job }: { job: Job }): ReactNode {
   const fileName = `${t("file.evidenceName", { number: job.number })}.pdf`;
@@ -11,7 +13,9 @@ export default function JobEvidenceButton({ job }: { job: Job }): ReactNode {
       label={t("file.evidence")}
       icon="download"
       variant="secondary"
-      onPress={() => saveDownload(`/jobs/${job.id}/evidence`, fileName)}
+      onPress={() =>
+        saveDownload(callTo(reportsApi.jobEvidence, { params: { id: job.id } }), fileName)
+      }
     />
   );
 }

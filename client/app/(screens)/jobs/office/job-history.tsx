@@ -1,4 +1,4 @@
-import type { Job, JobHistoryEntry } from "@tjd/core/contracts/jobs";
+import { jobsApi, type Job, type JobHistoryEntry } from "@tjd/core/contracts/jobs";
 import type { JobEventKind } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
@@ -66,8 +66,8 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
 
 export default function JobHistory({ job }: { job: Job }): ReactElement {
   const title = useText()("job.history");
-  const params = { jobId: job.id };
-  const history = useWholeList<JobHistoryEntry>("/job-events", { ...JOB_POLLING, params });
+  const query = { jobId: job.id };
+  const history = useWholeList(jobsApi.listEvents, { ...JOB_POLLING, query });
   return (
     <Section title={title}>
       <ServerData query={history} skeleton={{ count: 3, height: 56 }}>

@@ -1,5 +1,5 @@
 import type { Job } from "@tjd/core/contracts/jobs";
-import type { JobOffer as Offer } from "@tjd/core/contracts/partners";
+import { partnersApi } from "@tjd/core/contracts/partners";
 import { isLive } from "@tjd/core/partners/offers";
 import type { ReactElement } from "react";
 import OfferCard from "@/components/Partners/OfferCard";
@@ -8,11 +8,11 @@ import { useServerList } from "@/hooks/server/use-server-list";
 
 /** A job's open offer or, while it is still a draft, the last one that came to nothing. */
 export default function JobOffer({ job }: { job: Job }): ReactElement | null {
-  const params = { jobId: job.id, limit: 1 };
-  const offers = useServerList<Offer>(job.wasDispatched ? "/job-offers" : null, {
-    ...JOB_POLLING,
-    params,
-  });
+  const query = { jobId: job.id, limit: 1 };
+  const offers = useServerList(
+    partnersApi.listOffers,
+    job.wasDispatched ? { ...JOB_POLLING, query } : null,
+  );
   const latest = offers.data?.[0];
   return latest && (isLive(latest.status) || job.status === "draft") ? (
     <OfferCard offer={latest} />

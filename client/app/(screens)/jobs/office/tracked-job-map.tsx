@@ -1,5 +1,5 @@
 import type { Job } from "@tjd/core/contracts/jobs";
-import type { JobPosition } from "@tjd/core/contracts/partners";
+import { partnersApi } from "@tjd/core/contracts/partners";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import { sharesPosition } from "@tjd/core/partners/offers";
 import type { ReactElement } from "react";
@@ -16,8 +16,8 @@ export default function TrackedJobMap({ job }: { job: Job }): ReactElement {
   const t = useText();
   const { ago } = useTimeText();
   useNow(JOB_POLLING.pollMs);
-  const path = sharesPosition(job.status) ? `/jobs/${job.id}/position` : null;
-  const position = useServerData<JobPosition>(path, JOB_POLLING).data?.position;
+  const read = sharesPosition(job.status) ? { ...JOB_POLLING, params: { id: job.id } } : null;
+  const position = useServerData(partnersApi.jobPosition, read).data?.position;
   return (
     <>
       <JobMap job={job} truck={position} />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Job, NewJobEvent } from "@tjd/core/contracts/jobs";
+import { jobsApi, type Job, type NewJobEvent } from "@tjd/core/contracts/jobs";
 import { isOnBoard, type JobStatus } from "@tjd/core/jobs/states";
 import { api } from "@/config/api";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
@@ -21,9 +21,9 @@ export function useJobCommands({ id, number, status }: Job): JobCommands {
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
   const { mutateAsync: move } = useServerWrite((event: Omit<NewJobEvent, "jobId">) =>
-    api.post("/job-events", { ...event, jobId: id }),
+    api.call(jobsApi.move, { body: { ...event, jobId: id } }),
   );
-  const deletion = useServerWrite(() => api.delete(`/jobs/${id}`));
+  const deletion = useServerWrite(() => api.call(jobsApi.remove, { params: { id } }));
   return {
     move,
     cancel: () =>

@@ -1,5 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import type { Defect, DefectClearance } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type Defect, type DefectClearance } from "@tjd/core/contracts/shifts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -27,7 +27,9 @@ export default function DefectCard({ defect, onViewShift }: DefectCardProps): Re
   const t = useText();
   const { dateTime } = useTimeText();
   const mayClear = can(useUser(), "comply");
-  const clear = useServerWrite((body: DefectClearance) => api.patch(`/defects/${defect.id}`, body));
+  const clear = useServerWrite((body: DefectClearance) =>
+    api.call(shiftsApi.clearDefect, { params: { id: defect.id }, body }),
+  );
   const { vehicleRego: rego, clearedAt, shiftId } = defect;
   const text = defectText(defect);
   const state = clearedAt ? "cleared" : defect.critical ? "critical" : "minor";

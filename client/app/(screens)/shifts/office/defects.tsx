@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Defect } from "@tjd/core/contracts/shifts";
+import { shiftsApi } from "@tjd/core/contracts/shifts";
 import { useState, type ReactElement } from "react";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
@@ -17,7 +17,7 @@ export default function Defects(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const [tab, setTab] = useState<(typeof TABS)[number]>("open");
-  const defects = useServerList<Defect>("/defects", { params: { open: tab === "open" } });
+  const defects = useServerList(shiftsApi.listDefects, { query: { open: tab === "open" } });
 
   return (
     <Screen title={t("defects.title")} width="full" onRefresh={defects.refetch}>

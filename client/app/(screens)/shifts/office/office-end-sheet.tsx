@@ -1,4 +1,4 @@
-import type { ShiftDetail, ShiftEnd } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type ShiftDetail, type ShiftEnd } from "@tjd/core/contracts/shifts";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
@@ -26,7 +26,9 @@ export default function OfficeEndSheet({ shift, onClose }: OfficeEndSheetProps):
     defaultValues: { endAt: shift.endAt, reason: null },
   });
   const { isDirty } = formState;
-  const save = useServerWrite((body: ShiftEnd) => api.patch(`/shifts/${shift.id}`, body));
+  const save = useServerWrite((body: ShiftEnd) =>
+    api.call(shiftsApi.end, { params: { id: shift.id }, body }),
+  );
 
   const submit = handleSubmit(({ endAt, reason }) => {
     if (!endAt || !reason) return;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Defect, ShiftDetail } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type ShiftDetail } from "@tjd/core/contracts/shifts";
 import { officeMayEnterEnd } from "@tjd/core/shifts/ending";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
@@ -34,8 +34,8 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
   const t = useText();
   const { dateTime } = useTimeText();
   const { shiftId } = route.params;
-  const query = useServerData<ShiftDetail>(`/shifts/${shiftId}`, { pollMs: 15 * SECOND });
-  const defects = useWholeList<Defect>("/defects", { params: { shiftId } });
+  const query = useServerData(shiftsApi.get, { params: { id: shiftId }, pollMs: 15 * SECOND });
+  const defects = useWholeList(shiftsApi.listDefects, { query: { shiftId } });
 
   return (
     <Screen title={t("shift.title")} width="full" onRefresh={query.refetch}>

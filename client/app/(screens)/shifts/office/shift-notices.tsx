@@ -1,4 +1,4 @@
-import type { NewOdometerReview, Shift } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type NewOdometerReview, type Shift } from "@tjd/core/contracts/shifts";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import { canBeOverridden } from "@tjd/core/shifts/gate";
 import { ODOMETER_FLAGS, queriedReading } from "@tjd/core/shifts/states";
@@ -17,7 +17,9 @@ import { useText } from "@/locales/en/shifts-office";
 export default function ShiftNotices({ shift }: { shift: Shift }): ReactElement {
   const t = useText();
   const shiftText = useShiftText();
-  const review = useServerWrite((body: NewOdometerReview) => api.post("/odometer-reviews", body));
+  const review = useServerWrite((body: NewOdometerReview) =>
+    api.call(shiftsApi.reviewOdometer, { body }),
+  );
   const { flags } = shift;
   const overridable = canBeOverridden(shift);
   const whenClosed = overridable ? "blocked.held" : "blocked.abandoned";

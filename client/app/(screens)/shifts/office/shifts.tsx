@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { User } from "@tjd/core/contracts/accounts";
-import type { Shift } from "@tjd/core/contracts/shifts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
+import { shiftsApi } from "@tjd/core/contracts/shifts";
 import { SHIFT_STATUSES, type ShiftStatus } from "@tjd/core/shifts/states";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
@@ -27,9 +27,9 @@ export default function Shifts(): ReactElement {
   const { dateTime } = useTimeText();
   const [status, setStatus] = useState<ShiftStatus | typeof ALL>(ALL);
   const [driverId, setDriverId] = useState<string>(ALL);
-  const drivers = useServerList<User>("/users", { params: { role: "driver" } }).data ?? [];
-  const shifts = useServerList<Shift>("/shifts", {
-    params: {
+  const drivers = useServerList(accountsApi.listUsers, { query: { role: "driver" } }).data ?? [];
+  const shifts = useServerList(shiftsApi.list, {
+    query: {
       status: status === ALL ? undefined : status,
       driverId: driverId === ALL ? undefined : driverId,
     },

@@ -1,6 +1,5 @@
-import type { Page } from "@tjd/core/contracts/common";
-import type { FatigueStatus } from "@tjd/core/contracts/fatigue";
-import type { LivePosition } from "@tjd/core/contracts/gps";
+import { fatigueApi } from "@tjd/core/contracts/fatigue";
+import { gpsApi } from "@tjd/core/contracts/gps";
 import { useState, type ReactNode } from "react";
 import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
@@ -27,10 +26,8 @@ const ROWS_AT_A_TIME = 20;
 
 /** Every open shift on a map, with the same facts as text beside it. */
 export default function LiveMap(): ReactNode {
-  const query = useServerData<Page<LivePosition>>("/live-positions", { pollMs: POLL_MS });
-  const fatigue = useServerData<{ items: FatigueStatus[] }>("/fatigue/drivers", {
-    pollMs: FATIGUE_POLL_MS,
-  });
+  const query = useServerData(gpsApi.livePositions, { pollMs: POLL_MS });
+  const fatigue = useServerData(fatigueApi.listDrivers, { pollMs: FATIGUE_POLL_MS });
   // An old warning is still worth showing, and an old all-clear is not.
   const known = fatigue.data?.items.filter(({ level }) => !fatigue.error || level !== "ok") ?? [];
   const fatigueStatuses = Object.fromEntries(known.map((each) => [each.driverId, each]));

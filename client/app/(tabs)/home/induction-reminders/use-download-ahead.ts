@@ -1,9 +1,11 @@
 import type { DriverInduction } from "@tjd/core/contracts/inductions";
+import { mediaApi } from "@tjd/core/contracts/media";
 import { useEffect } from "react";
 import { api } from "@/config/api";
 import { keepBytes, localFileKeys } from "@/device/files";
 import { useSyncStatus } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
+import { callTo } from "@/sync/api/call";
 import { coalesce } from "@/sync/coalesce";
 
 let wanted: DriverInduction[] = [];
@@ -16,7 +18,7 @@ const download = coalesce(async () => {
     if (held.has(key)) continue;
     // A file that fails now is tried again after the next pull.
     await api
-      .bytes(`/media/${key}`)
+      .bytes(callTo(mediaApi.download, { params: { key } }))
       .then(({ bytes }) => keepBytes(key, type, bytes))
       .then(() => held.add(key))
       .catch(() => undefined);

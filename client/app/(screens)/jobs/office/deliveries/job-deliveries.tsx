@@ -1,4 +1,4 @@
-import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
+import { deliveriesApi } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
@@ -16,9 +16,9 @@ const NOTHING = { count: 0 };
 /** Every proof of delivery and failed attempt that a job has had. */
 export default function JobDeliveries({ job }: { job: Job }): ReactElement {
   const t = useText();
-  const options = { ...JOB_POLLING, params: { jobId: job.id } };
-  const proofs = useWholeList<Proof>("/proofs-of-delivery", options);
-  const failures = useWholeList<FailedDelivery>("/failed-deliveries", options);
+  const options = { ...JOB_POLLING, query: { jobId: job.id } };
+  const proofs = useWholeList(deliveriesApi.listProofs, options);
+  const failures = useWholeList(deliveriesApi.listFailures, options);
   return (
     <>
       <ServerData query={proofs} skeleton={NOTHING}>

@@ -1,4 +1,9 @@
-import type { NewProofNote, Proof, Settlement } from "@tjd/core/contracts/deliveries";
+import {
+  deliveriesApi,
+  type NewProofNote,
+  type Proof,
+  type Settlement,
+} from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { checkSettlement } from "@tjd/core/deliveries/rules";
 import { settlerOf, rightsOver } from "@tjd/core/jobs/rights";
@@ -16,9 +21,13 @@ export default function ProofActions({ proof, job }: { proof: Proof; job: Job })
   const t = useText();
   const user = useUser();
   const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);
-  const path = `/proofs-of-delivery/${proof.id}`;
-  const settlement = useServerWrite((body: Settlement) => api.post(`${path}/settlement`, body));
-  const note = useServerWrite((body: NewProofNote) => api.post(`${path}/notes`, body));
+  const params = { id: proof.id };
+  const settlement = useServerWrite((body: Settlement) =>
+    api.call(deliveriesApi.settleConflict, { params, body }),
+  );
+  const note = useServerWrite((body: NewProofNote) =>
+    api.call(deliveriesApi.addNote, { params, body }),
+  );
 
   const settleButton = (accept: boolean): ReactElement | null => {
     if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof.state, job.status, accept))

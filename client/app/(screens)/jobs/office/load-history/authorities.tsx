@@ -1,4 +1,4 @@
-import type { LoadAuthority } from "@tjd/core/contracts/loads";
+import { loadsApi, type LoadAuthority } from "@tjd/core/contracts/loads";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import FeedRow from "@/components/FeedRow";
@@ -18,8 +18,12 @@ interface AuthoritiesProps {
 export default function Authorities({ jobId, authorities, editable }: AuthoritiesProps): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
-  const give = useServerWrite((note: string) => api.post("/load-authorities", { jobId, note }));
-  const withdraw = useServerWrite(() => api.delete(`/jobs/${jobId}/load-authority`));
+  const give = useServerWrite((note: string) =>
+    api.call(loadsApi.giveAuthority, { body: { jobId, note } }),
+  );
+  const withdraw = useServerWrite(() =>
+    api.call(loadsApi.withdrawAuthority, { params: { id: jobId } }),
+  );
   const stands = authorities.some(({ withdrawnAt }) => withdrawnAt === null);
 
   const askToGive = (): void =>
