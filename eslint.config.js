@@ -5,6 +5,7 @@ import typescript from "typescript-eslint";
 import client from "./scripts/lint/client.js";
 import core from "./scripts/lint/core.js";
 import harness from "./scripts/lint/harness.js";
+import migrations from "./scripts/lint/migrations.js";
 import server from "./scripts/lint/server.js";
 import { TEST_FILES } from "./scripts/lint/tests.js";
 
@@ -77,6 +78,7 @@ export default defineConfig([
   },
   core,
   server,
+  migrations,
   client,
   harness,
 ]);

@@ -1,22 +1,12 @@
 import { lastMigrationOf, migrate } from "@tjd/server/db/migrate";
-import { TABLES } from "@tjd/server/db/schema";
-import { scratchDatabase } from "@tjd/server/testing/test-database";
 import { sql } from "kysely";
 import { join } from "node:path";
-import { afterAll, describe, expect, test } from "vitest";
-import { findPostgres, startPostgres } from "../../scripts/lib/postgres.js";
-import { inspectStorage, scratchFolder, tjd, withCleanUp } from "../server-rig/rig";
+import { describe, expect, test } from "vitest";
+import { inspectStorage, tjd, withCleanUp } from "../server-rig/rig";
 import { startServerProcess } from "../server-rig/server-process";
+import { bothDatabases } from "./databases";
 
-const cluster = findPostgres() && (await startPostgres({ fsync: "off" }));
-afterAll(() => cluster?.stop());
-
-describe.each(cluster ? ["sqlite", "postgres"] : ["sqlite"])("on %s", (database) => {
-  const emptyData = async (keep) => ({
-    DATA_DIR: (await keep(scratchFolder())).path,
-    DATABASE_URL: database === "postgres" ? (await scratchDatabase(cluster.url)).url : undefined,
-  });
-
+describe.each(await bothDatabases())("on $database", ({ database, emptyData }) => {
   test("servers that start together on no data all come up, and migrate it once", () =>
     withCleanUp(async (keep) => {
       const data = await emptyData(keep);
@@ -30,10 +20,10 @@ describe.each(cluster ? ["sqlite", "postgres"] : ["sqlite"])("on %s", (database)
       expect(rows).toHaveLength(new Set(rows.map(({ name }) => name)).size);
     }));
 
-  test("a migration that fails at its last table leaves nothing, and can be run again", () =>
+  test("a migration that fails near its end leaves nothing, and can be run again", () =>
     withCleanUp(async (keep) =>
       inspectStorage(await emptyData(keep), async ({ db, dialect }) => {
-        const inTheWay = Object.keys(TABLES).at(-1);
+        const inTheWay = "savedReports";
         await db.schema.createTable(inTheWay).addColumn("id", "text").execute();
         await expect(migrate(db, dialect)).rejects.toThrow("already exists");
         expect((await db.introspection.getTables()).map(({ name }) => name)).toEqual([inTheWay]);

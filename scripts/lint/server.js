@@ -20,7 +20,7 @@ const ORDER = [
   ["deliveries", "loads"],
   "partners",
   "reports",
-  "features.ts",
+  ["copy-aside.ts", "features.ts"],
   ["app.ts", "open-server.ts", "sweep"],
   "backup",
   "cli",

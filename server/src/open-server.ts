@@ -3,6 +3,7 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { signedAccessTokens } from "./accounts/access-tokens";
 import { argonPasswords } from "./accounts/passwords";
+import { copyAside } from "./copy-aside";
 import { migrate } from "./db/migrate";
 import { openPostgres } from "./db/postgres";
 import type { Db } from "./db/schema";
@@ -16,6 +17,8 @@ import type { Settings } from "./settings";
 /** Where records and files are kept. */
 export interface Storage extends Pick<Env, "dialect" | "connectApart" | "files"> {
   db: Db;
+  /** Keeps the records as they are before that migration, where they are a file of ours. */
+  beforeUpgrade?: (migration: string) => Promise<void>;
 }
 
 export async function openStorage({ DATA_DIR, DATABASE_URL, S3_URL }: Settings): Promise<Storage> {
@@ -24,23 +27,26 @@ export async function openStorage({ DATA_DIR, DATABASE_URL, S3_URL }: Settings):
     ? (await import("./media/s3-store")).s3Store(S3_URL)
     : await diskStore(join(DATA_DIR, "files"));
   if (!DATABASE_URL) await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  const connect = (): Db =>
-    DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, "records.sqlite"));
+  const records = join(DATA_DIR, "records.sqlite");
+  const connect = (): Db => (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(records));
+  const keepCopy = (migration: string): Promise<void> =>
+    copyAside(records, join(DATA_DIR, `records.before-${migration}.sqlite`));
   return {
     db: connect(),
     connectApart: connect,
     dialect: DATABASE_URL ? "postgres" : "sqlite",
     files,
+    beforeUpgrade: DATABASE_URL ? undefined : keepCopy,
   };
 }
 
 /** Migrates the database and builds the rest of the server round it. */
 export async function assembleServer(
-  { db, dialect, connectApart, files }: Storage,
+  { db, dialect, connectApart, files, beforeUpgrade }: Storage,
   settings: Settings,
   clock: () => number,
 ): Promise<Server> {
-  await migrate(db, dialect);
+  await migrate(db, dialect, { beforeUpgrade });
   const secret = Buffer.from(
     await claimServerFact(db, "secret", randomBytes(32).toString("hex")),
     "hex",

@@ -4,7 +4,7 @@ import { existsSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
 import { buffer } from "node:stream/consumers";
-import { lastMigrationOf, NEWEST_MIGRATION, refuseNewerData } from "../db/migrate";
+import { lastMigrationOf, newestMigration, refuseNewerData } from "../db/migrate";
 import { TABLES, type Row } from "../db/schema";
 import { setServerFact } from "../db/server-facts";
 import { flushFolder } from "../media/disk-store";
@@ -69,7 +69,7 @@ async function* entriesOf(
 async function checkSource({ db }: Storage): Promise<void> {
   const migration = await lastMigrationOf(db);
   refuseNewerData(migration);
-  if (migration && migration !== NEWEST_MIGRATION) {
+  if (migration && migration !== newestMigration()) {
     throw new Error(
       "This data is from an older release. Back it up with that release, or run tjd serve first",
     );
@@ -85,7 +85,7 @@ async function checkSource({ db }: Storage): Promise<void> {
 export async function backUp(storage: Storage, path: string, now: number): Promise<BackupReport> {
   if (existsSync(path)) throw new Error(`${path} exists already. Choose a new name`);
   await checkSource(storage);
-  const manifest: Manifest = { format: 1, migration: NEWEST_MIGRATION, takenAt: iso(now) };
+  const manifest: Manifest = { format: 1, migration: newestMigration(), takenAt: iso(now) };
   const report: BackupReport = { rows: 0, files: 0, lostFiles: [] };
   const draft = `${path}.part`;
   try {

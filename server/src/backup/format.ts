@@ -1,5 +1,6 @@
 import { gunzipSync, gzipSync } from "node:zlib";
 import { z } from "zod";
+import type { AnyRow } from "../db/any-table";
 import type { Table } from "../db/table";
 import type { Entry } from "./archive";
 
@@ -14,8 +15,6 @@ export const Manifest = z.object({
   takenAt: z.iso.datetime(),
 });
 export type Manifest = z.infer<typeof Manifest>;
-
-export type AnyRow = Record<string, unknown>;
 
 /** A part names its own columns, so that a later release reads it without this one's schema. */
 interface Part {

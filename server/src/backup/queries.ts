@@ -1,29 +1,11 @@
-import { sql, type Kysely } from "kysely";
-import type { DialectName } from "../db/create-tables";
-import type { Db } from "../db/schema";
+import { sql } from "kysely";
+import { pagesOf, untyped, type AnyRow } from "../db/any-table";
+import type { DialectName } from "../db/dialect";
+import { TABLES, type Db } from "../db/schema";
 import type { Table } from "../db/table";
-import type { AnyRow } from "./format";
 
-const ROWS_AT_A_TIME = 400;
-
-const untyped = (db: Db): Kysely<Record<string, AnyRow>> =>
-  db as unknown as Kysely<Record<string, AnyRow>>;
-
-export async function* rowsOf(
-  db: Db,
-  name: string,
-  { primaryKey }: Pick<Table, "primaryKey">,
-): AsyncGenerator<AnyRow[]> {
-  const key = sql.join(primaryKey.map((column) => sql.ref(column)));
-  const all = untyped(db).selectFrom(name).selectAll().orderBy(key).limit(ROWS_AT_A_TIME);
-  let rows = await all.execute();
-  while (rows.length > 0) {
-    yield rows;
-    const last = rows.at(-1)!;
-    rows = await all
-      .where(sql<boolean>`(${key}) > (${sql.join(primaryKey.map((column) => last[column]))})`)
-      .execute();
-  }
+export function rowsOf(db: Db, name: string, table: Table): AsyncGenerator<AnyRow[]> {
+  return pagesOf(untyped(db), name, Object.keys(table.columns), table.primaryKey);
 }
 
 export async function insertRows(db: Db, table: string, rows: AnyRow[]): Promise<void> {
@@ -41,4 +23,14 @@ export async function prepareToLoad(db: Db, dialect: DialectName): Promise<void>
   ).execute(db);
   await db.deleteFrom("serverFacts").execute();
   await db.deleteFrom("throttles").execute();
+}
+
+/** Takes a database at the newest migration back to one that has had none. */
+export async function dropTables(db: Db, dialect: DialectName): Promise<void> {
+  const names = Object.keys(TABLES).map((name) => sql.id(name));
+  // SQLite drops one at a time, and PostgreSQL only together with those that reference it.
+  for (const dropped of dialect === "postgres" ? [sql.join(names)] : names) {
+    await sql`drop table ${dropped}`.execute(db);
+  }
+  await sql`delete from kysely_migration`.execute(db);
 }

@@ -1,8 +1,9 @@
 import { lastMigrationOf, migrate, refuseNewerData } from "../db/migrate";
+import type { Db } from "../db/schema";
 import type { Storage } from "../open-server";
 import { readArchive } from "./archive";
 import { FILES, Manifest, MANIFEST, TABLE_PARTS, unpackRows } from "./format";
-import { hasOrganisations, insertRows, prepareToLoad } from "./queries";
+import { dropTables, hasOrganisations, insertRows, prepareToLoad } from "./queries";
 
 const STORED_NAME = /^[0-9a-f]{64}(\.\w+)?$/;
 
@@ -24,15 +25,25 @@ async function verify(path: string): Promise<Manifest> {
   return Manifest.parse(manifest);
 }
 
-export async function restore({ db, dialect, files }: Storage, path: string): Promise<Manifest> {
+async function refuseDatabaseInUse(db: Db): Promise<void> {
   if ((await lastMigrationOf(db)) && (await hasOrganisations(db))) {
     throw new Error("This database already holds an organisation. Restore into an empty one");
   }
+}
+
+/** Loads the rows into the tables that the backup's own release had, and then migrates them. */
+export async function restore({ db, dialect, files }: Storage, path: string): Promise<Manifest> {
+  await refuseDatabaseInUse(db);
   const manifest = await verify(path);
+  // A server that was merely started here has made newer tables than the backup's.
   if (((await lastMigrationOf(db)) ?? "") > manifest.migration) {
-    throw new Error("A newer release has already set this database up. Restore into a new one");
+    await migrate(db, dialect);
+    await db.transaction().execute(async (dropping) => {
+      await refuseDatabaseInUse(dropping);
+      await dropTables(dropping, dialect);
+    });
   }
-  await migrate(db, dialect, manifest.migration);
+  await migrate(db, dialect, { upTo: manifest.migration });
   // The rows commit last, so that an interrupted restore can simply be run again.
   await db.transaction().execute(async (loading) => {
     await prepareToLoad(loading, dialect);

@@ -1,16 +1,10 @@
 import { Migrator, sql, type Migration } from "kysely";
-import { createTables, type DialectName } from "./create-tables";
-import { firstReleaseTables } from "./migrations/first-release/tables";
+import type { DialectName } from "./dialect";
+import { MIGRATIONS } from "./migrations";
 import type { Db } from "./schema";
+import { SchemaEditor } from "./schema-editor";
 
-// A released migration never changes: add another.
-const MIGRATIONS: Record<string, (dialect: DialectName) => Migration> = {
-  "0001-first-release": (dialect) => ({
-    up: (db) => createTables(db, dialect, firstReleaseTables),
-  }),
-};
-
-export const NEWEST_MIGRATION = Object.keys(MIGRATIONS).at(-1)!;
+export const newestMigration = (): string => Object.keys(MIGRATIONS).at(-1)!;
 
 export function refuseNewerData(migration: string | undefined): void {
   if (migration === undefined || Object.hasOwn(MIGRATIONS, migration)) return;
@@ -29,21 +23,33 @@ export async function lastMigrationOf(db: Db): Promise<string | undefined> {
   return rows[0]?.name ?? undefined;
 }
 
+interface Options {
+  upTo?: string;
+  /** Runs under the lock, before the first change to a database that is not new. */
+  beforeUpgrade?: (firstPending: string) => Promise<void>;
+}
+
 /** All or nothing, under a lock that makes a second process wait. */
-export async function migrate(
-  db: Db,
-  dialect: DialectName,
-  upTo = NEWEST_MIGRATION,
-): Promise<void> {
+export async function migrate(db: Db, dialect: DialectName, options: Options = {}): Promise<void> {
+  const { upTo = newestMigration(), beforeUpgrade } = options;
   const last = await lastMigrationOf(db);
   refuseNewerData(last);
   if (last === upTo) return;
-  const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, make]) => [name, make(dialect)]),
-  );
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => migrations },
-  }).migrateTo(upTo);
-  if (error) throw error;
+
+  let hasBegun = false;
+  const migrations: Record<string, Migration> = {};
+  for (const [place, [name, load]] of Object.entries(MIGRATIONS).entries()) {
+    migrations[name] = {
+      async up(transaction) {
+        if (!hasBegun && place > 0) await beforeUpgrade?.(name);
+        hasBegun = true;
+        await (await load()).up(new SchemaEditor(transaction, dialect));
+      },
+    };
+  }
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const error = (await migrator.migrateTo(upTo)).error as NodeJS.ErrnoException | undefined;
+  // SQLite stops waiting for its lock after 5 seconds, and another process may migrate for longer.
+  if (error?.code === "SQLITE_BUSY" && !hasBegun) return migrate(db, dialect, options);
+  if (error) throw new Error(`The records were not migrated: ${error.message}`, { cause: error });
 }

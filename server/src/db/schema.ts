@@ -1,9 +1,45 @@
 import type { Insertable, Kysely, Selectable, Updateable } from "kysely";
-import { firstReleaseTables } from "./migrations/first-release/tables";
 import type { RowsOf } from "./table";
+import { accountsTables } from "./tables/accounts";
+import { alertsTables } from "./tables/alerts";
+import { auditTables } from "./tables/audit";
+import { checklistsTables } from "./tables/checklists";
+import { complianceTables } from "./tables/compliance";
+import { deliveriesTables } from "./tables/deliveries";
+import { fatigueTables } from "./tables/fatigue";
+import { gpsTables } from "./tables/gps";
+import { inductionsTables } from "./tables/inductions";
+import { jobsTables } from "./tables/jobs";
+import { loadsTables } from "./tables/loads";
+import { mediaTables } from "./tables/media";
+import { partnersTables } from "./tables/partners";
+import { plumbingTables } from "./tables/plumbing";
+import { readBackTables } from "./tables/read-back";
+import { reportsTables } from "./tables/reports";
+import { shiftsTables } from "./tables/shifts";
+import { vehiclesTables } from "./tables/vehicles";
 
-/** Every table as the newest migration leaves it. */
-export const TABLES = firstReleaseTables;
+/** Every table as the newest migration leaves it. A change here needs a migration too. */
+export const TABLES = {
+  ...accountsTables,
+  ...alertsTables,
+  ...auditTables,
+  ...checklistsTables,
+  ...readBackTables,
+  ...complianceTables,
+  ...deliveriesTables,
+  ...fatigueTables,
+  ...gpsTables,
+  ...inductionsTables,
+  ...jobsTables,
+  ...loadsTables,
+  ...mediaTables,
+  ...partnersTables,
+  ...plumbingTables,
+  ...reportsTables,
+  ...shiftsTables,
+  ...vehiclesTables,
+};
 
 export type Schema = RowsOf<typeof TABLES>;
 export type Db = Kysely<Schema>;

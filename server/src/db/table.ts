@@ -42,41 +42,56 @@ export function withDefault<Value extends string | number>(
 }
 
 type Columns = Record<string, Column>;
+type Field<Shape> = keyof Shape & string;
 
-interface Index<Name = string> {
-  on: Name[];
-  unique?: boolean;
+export interface Index {
+  /** Says what it is for. In the database it follows the table's name: `jobs_byDriver`. */
+  name: string;
+  on: string[];
   /** SQL for a partial index, with column names in double quotes. */
   where?: string;
-}
-
-export interface Table<Shape extends Columns = Columns> {
-  columns: Shape;
-  primaryKey: string[];
-  indexes: Index[];
-  appendOnly: boolean;
-}
-
-interface TableOptions<Name> {
-  /** Default: `id`. */
-  primaryKey?: Name[];
-  indexes?: (Name[] | Index<Name>)[];
-  /** The database itself refuses to change or delete a row. */
-  appendOnly?: boolean;
+  unique?: boolean;
 }
 
 /** One description gives a table on both databases, its row type, and its place in a backup. */
-export function table<Shape extends Columns>(
-  columns: Shape,
-  options: TableOptions<keyof Shape & string> = {},
-): Table<Shape> {
-  return {
-    columns,
-    primaryKey: options.primaryKey ?? ["id"],
-    indexes: (options.indexes ?? []).map((index) => (Array.isArray(index) ? { on: index } : index)),
-    appendOnly: options.appendOnly ?? false,
-  };
+export class Table<Shape extends Columns = Columns> {
+  constructor(
+    readonly columns: Shape,
+    readonly primaryKey: string[] = ["id"],
+    readonly indexes: Index[] = [],
+    readonly isAppendOnly = false,
+  ) {}
+
+  /** A table like this one, with more columns. */
+  with<More extends Columns>(more: More): Table<Shape & More> {
+    const { columns, primaryKey, indexes, isAppendOnly } = this;
+    return new Table({ ...columns, ...more }, primaryKey, indexes, isAppendOnly);
+  }
+
+  /** For a primary key other than `id`. */
+  keyedBy(...primaryKey: Field<Shape>[]): Table<Shape> {
+    return new Table(this.columns, primaryKey, this.indexes, this.isAppendOnly);
+  }
+
+  /** The database itself refuses to change or delete a row. */
+  appendOnly(): Table<Shape> {
+    return new Table(this.columns, this.primaryKey, this.indexes, true);
+  }
+
+  index(name: string, on: Field<Shape>[], where?: string): Table<Shape> {
+    return this.withIndex({ name, on, where });
+  }
+
+  unique(name: string, on: Field<Shape>[], where?: string): Table<Shape> {
+    return this.withIndex({ name, on, where, unique: true });
+  }
+
+  private withIndex(index: Index): Table<Shape> {
+    return new Table(this.columns, this.primaryKey, [...this.indexes, index], this.isAppendOnly);
+  }
 }
+
+export const table = <Shape extends Columns>(columns: Shape): Table<Shape> => new Table(columns);
 
 export type RowsOf<Tables extends Record<string, Table>> = {
   [Name in keyof Tables]: {

@@ -1,6 +1,6 @@
 import type { Zone } from "@tjd/core/time/zones";
 import { isActiveDriver } from "../accounts/queries";
-import type { RecentWork } from "../db/migrations/first-release/fatigue";
+import type { RecentWork } from "../db/tables/fatigue";
 import { prepared } from "../db/prepared";
 import type { Db, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";

@@ -3,7 +3,7 @@ import { readLimits, recordFrom } from "@tjd/core/fatigue/log";
 import { HISTORY_NEEDED, type FatigueRecord, type LimitsVersion } from "@tjd/core/fatigue/record";
 import { clipSpans, type Span } from "@tjd/core/fatigue/spans";
 import { iso } from "@tjd/core/time/iso";
-import type { RecentWork, StoredSpan } from "../db/migrations/first-release/fatigue";
+import type { RecentWork, StoredSpan } from "../db/tables/fatigue";
 import type { Db } from "../db/schema";
 import { breachesIn, presentBreach } from "./breach-queries";
 import { fatigueDriver, fatigueDrivers, type FatigueDriver } from "./driver-queries";

@@ -1,7 +1,7 @@
 import type { RoleHolder } from "@tjd/core/access/roles";
 import type { DeviceClock } from "@tjd/core/time/device-clock";
 import type { Zone } from "@tjd/core/time/zones";
-import type { DialectName } from "../db/create-tables";
+import type { DialectName } from "../db/dialect";
 import type { Db } from "../db/schema";
 import type { Settings } from "../settings";
 import type { Registration } from "./hook";

@@ -1,7 +1,7 @@
 import type { Filter, Range } from "@tjd/core/reports/filters";
 import { instantAt, plusDays } from "@tjd/core/time/calendar";
 import { sql } from "kysely";
-import type { DialectName } from "../../db/create-tables";
+import type { DialectName } from "../../db/dialect";
 import type { Read } from "../../http/context";
 import type { Sql } from "./source";
 

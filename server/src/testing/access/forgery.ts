@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { firstReleaseTables } from "../../db/migrations/first-release/tables";
-import type { Db, Schema } from "../../db/schema";
+import { TABLES, type Db, type Schema } from "../../db/schema";
 import type { Route } from "../../http/route";
 import type { Request } from "./writing";
 
@@ -46,7 +45,7 @@ const TRACES = ["receipts", "refusedRecords", "pullVersions", "throttles"];
 /** Every stored row, as text, but for when each driver was last heard from. */
 export async function storedRows(db: Db): Promise<Set<string>> {
   const rows = new Set<string>();
-  for (const table of Object.keys(firstReleaseTables).filter((name) => !TRACES.includes(name))) {
+  for (const table of Object.keys(TABLES).filter((name) => !TRACES.includes(name))) {
     for (const row of await db
       .selectFrom(table as keyof Schema)
       .selectAll()

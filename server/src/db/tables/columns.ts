@@ -1,5 +1,5 @@
 import type { ClockFlag } from "@tjd/core/time/device-clock";
-import { instant, integer, nullable, real, text } from "../../table";
+import { instant, integer, nullable, real, text } from "../table";
 
 /** For a record that a device made; `receiptOf` fills them. */
 export const receiptColumns = {

@@ -1,0 +1,9 @@
+import type { SchemaEditor } from "../schema-editor";
+
+type Loader = () => Promise<{ up(schema: SchemaEditor): Promise<void> }>;
+
+/** Oldest first, each under its file's name. A released one never changes: add another. */
+export const MIGRATIONS: Record<string, Loader> = {
+  "0001-first-release": () => import("./0001-first-release"),
+  "0002-index-names": () => import("./0002-index-names"),
+};

@@ -1,0 +1,147 @@
+import type { DeliveryProblem } from "@tjd/core/deliveries/outcomes";
+import type { JobEventKind, JobStatus, LoadApproval } from "@tjd/core/jobs/states";
+import type { Zone } from "@tjd/core/time/zones";
+import {
+  flag,
+  instant,
+  integer,
+  json,
+  nullable,
+  real,
+  ref,
+  table,
+  text,
+  withDefault,
+} from "../table";
+import { positionColumns, receiptColumns } from "./columns";
+
+const UNFINISHED = '"finishedAt" is null';
+const CANCELLED = '"cancelledAt" is not null';
+const NEEDS_ACTION = `("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`;
+const SUBCONTRACTED = '"ownerOrgId" <> "assigneeOrgId"';
+
+export const jobsTables = {
+  jobs: table({
+    id: text(),
+    number: integer(),
+    ownerOrgId: ref("organisations"),
+    assigneeOrgId: ref("organisations"),
+    /** Set while the draft waits for a partner's answer. */
+    offeredToOrgId: nullable(text()),
+    status: text<JobStatus>(),
+    loadApproval: withDefault(text<LoadApproval>(), "none"),
+    driverId: nullable(ref("users")),
+    vehicleId: nullable(text()),
+    trailerIds: json<string[]>(),
+    plannedStart: instant(),
+    workMinutes: nullable(integer()),
+    customer: text(),
+    reference: text(),
+    pickupAddress: text(),
+    pickupLat: nullable(real()),
+    pickupLng: nullable(real()),
+    pickupContactName: text(),
+    pickupContactPhone: text(),
+    dropAddress: text(),
+    dropLat: nullable(real()),
+    dropLng: nullable(real()),
+    dropContactName: text(),
+    dropContactPhone: text(),
+    timezone: text<Zone>(),
+    windowStart: instant(),
+    pickupBy: nullable(instant()),
+    deliverFrom: nullable(instant()),
+    windowEnd: instant(),
+    loadDesc: text(),
+    weightKg: real(),
+    expectedItemCount: nullable(integer()),
+    dangerousGoods: flag(),
+    instructions: text(),
+    pricingNotes: text(),
+    /** Lower case, and never the pricing notes. */
+    searchText: text(),
+    deliveryProblem: nullable(text<DeliveryProblem>()),
+    hasConflict: withDefault(flag(), 0),
+    /** The proof of delivery that completed the job. */
+    proofId: nullable(text()),
+    /** Was ever scheduled or offered, so it may not be deleted. */
+    wasDispatched: withDefault(flag(), 0),
+    createdAt: instant(),
+    /** The proof's original time, or when the job was cancelled. Null until then. */
+    finishedAt: nullable(instant()),
+    cancelledAt: nullable(instant()),
+    /** When the sweep raises the late alert. Null once it has, or the job is finished. */
+    lateAt: nullable(instant()),
+    eventCount: withDefault(integer(), 0),
+    version: withDefault(integer(), 1),
+    driverSeenVersion: withDefault(integer(), 0),
+  })
+    // No index names `status`, so a driver's step rewrites the row alone. To find jobs by
+    // status, add "finishedAt is null", or "cancelledAt is not null".
+    .unique("byOwnerNumber", ["ownerOrgId", "number"])
+    .index("byWindow", ["assigneeOrgId", "windowStart", "id"])
+    .index("unfinished", ["assigneeOrgId", "windowStart", "id"], UNFINISHED)
+    .index("cancelled", ["assigneeOrgId", "windowStart", "id"], CANCELLED)
+    .index("needingAction", ["assigneeOrgId", "windowStart", "id"], NEEDS_ACTION)
+    .index("subcontracted", ["ownerOrgId", "windowStart", "id"], SUBCONTRACTED)
+    .index(
+      "subcontractedUnfinished",
+      ["ownerOrgId", "windowStart", "id"],
+      `${SUBCONTRACTED} and ${UNFINISHED}`,
+    )
+    .index(
+      "subcontractedCancelled",
+      ["ownerOrgId", "windowStart", "id"],
+      `${SUBCONTRACTED} and ${CANCELLED}`,
+    )
+    .index(
+      "subcontractedNeedingAction",
+      ["ownerOrgId", "windowStart", "id"],
+      `${SUBCONTRACTED} and ${NEEDS_ACTION}`,
+    )
+    .index("byPlannedStart", ["assigneeOrgId", "plannedStart"])
+    .index("byFinish", ["assigneeOrgId", "finishedAt"], '"finishedAt" is not null')
+    .index("byDriverFinish", ["driverId", "finishedAt"], '"driverId" is not null')
+    .index("byDriver", ["driverId", "windowStart", "id"], '"driverId" is not null')
+    .index("byVehicle", ["vehicleId", "windowStart", "id"], '"vehicleId" is not null')
+    .index("byAlertDue", ["lateAt"], '"lateAt" is not null')
+    .index("subcontractedByFinish", ["ownerOrgId", "finishedAt", "id"], SUBCONTRACTED)
+    .index("byNumber", ["number"]),
+  /** An index of each job's `searchText`, for its owner and for each firm that has carried it. */
+  jobWords: table({ orgId: text(), word: text(), jobId: text() }).keyedBy("orgId", "word", "jobId"),
+  /** The last job number that each organisation gave out. */
+  jobCounters: table({ orgId: ref("organisations"), lastNumber: integer() }).keyedBy("orgId"),
+  jobEvents: table({
+    id: text(),
+    jobId: ref("jobs"),
+    /** The order in which a job's events were applied, whatever their clocks said. */
+    sequence: integer(),
+    /** The firm that carried the job at the time. */
+    orgId: text(),
+    kind: text<JobEventKind>(),
+    status: text<JobStatus>(),
+    at: instant(),
+    ...positionColumns,
+    byUserId: text(),
+    /** Who held the job once this had happened, or who gave it up. */
+    driverId: nullable(text()),
+    reason: nullable(text()),
+    enteredByOffice: flag(),
+    ...receiptColumns,
+  })
+    .appendOnly()
+    .unique("byJob", ["jobId", "sequence"])
+    .index("byTime", ["orgId", "at", "id"])
+    .index("byDriver", ["driverId", "at", "id"]),
+  /** Each address that an organisation's jobs have named, for the job form to offer again. */
+  jobPlaces: table({
+    orgId: ref("organisations"),
+    searchText: text(),
+    address: text(),
+    lat: nullable(real()),
+    lng: nullable(real()),
+    usedAt: instant(),
+  })
+    .keyedBy("orgId", "searchText")
+    .index("byLastUse", ["orgId", "usedAt"]),
+};

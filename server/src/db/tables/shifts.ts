@@ -1,0 +1,71 @@
+import type { OwnShift } from "@tjd/core/contracts/shifts";
+import type { Block } from "@tjd/core/shifts/gate";
+import type { ShiftEnding, ShiftEventKind, ShiftFlag, ShiftStatus } from "@tjd/core/shifts/states";
+import { flag, instant, integer, json, nullable, ref, table, text } from "../table";
+import { receiptColumns } from "./columns";
+
+export const shiftsTables = {
+  /** How each shift stands now. `shiftEvents` holds how it came to. */
+  shifts: table({
+    id: text(),
+    orgId: ref("organisations"),
+    driverId: ref("users"),
+    vehicleId: ref("vehicles"),
+    trailerIds: json<string[]>(),
+    startAt: instant(),
+    workStartAt: instant(),
+    endAt: nullable(instant()),
+    startOdometer: integer(),
+    endOdometer: nullable(integer()),
+    status: text<ShiftStatus>(),
+    ending: nullable(text<ShiftEnding>()),
+    /** When `endAt` was typed in. Activity between the two contradicts it. */
+    endEnteredAt: nullable(instant()),
+    checkId: text(),
+    blocks: json<Block[]>(),
+    override: nullable(json<NonNullable<OwnShift["override"]>>()),
+    flags: json<ShiftFlag[]>(),
+    ...receiptColumns,
+  })
+    .index("byTime", ["orgId", "startAt", "id"])
+    .index("byStatus", ["orgId", "status", "startAt", "id"])
+    .index("byDriver", ["driverId", "startAt", "id"])
+    .index("byDriverEnd", ["driverId", "endAt"])
+    .index("byEndEntered", ["driverId", "endEnteredAt"], '"endEnteredAt" is not null')
+    .index("byVehicle", ["vehicleId", "startAt", "id"])
+    .index("open", ["startAt"], '"endAt" is null'),
+  shiftEvents: table({
+    id: text(),
+    shiftId: ref("shifts"),
+    kind: text<ShiftEventKind>(),
+    at: instant(),
+    receivedAt: instant(),
+    byUserId: nullable(ref("users")),
+    /** A sentence that holds the values of the moment, such as the end time that was replaced. */
+    summary: text(),
+    note: text(),
+  })
+    .appendOnly()
+    .index("byShift", ["shiftId"]),
+  defects: table({
+    id: text(),
+    orgId: ref("organisations"),
+    vehicleId: ref("vehicles"),
+    shiftId: nullable(ref("shifts")),
+    itemId: nullable(text()),
+    text: text(),
+    note: text(),
+    critical: flag(),
+    photoKeys: json<string[]>(),
+    openedAt: instant(),
+    openedBy: ref("users"),
+    clearedAt: nullable(instant()),
+    clearedBy: nullable(ref("users")),
+    clearedNote: nullable(text()),
+    ...receiptColumns,
+  })
+    .index("byTime", ["orgId", "openedAt", "id"])
+    .index("open", ["orgId", "openedAt", "id"], '"clearedAt" is null')
+    .index("byVehicle", ["vehicleId", "openedAt", "id"])
+    .index("byShift", ["shiftId", "orgId", "openedAt", "id"], '"shiftId" is not null'),
+};
