@@ -4,7 +4,6 @@ import type { User, UserQuery } from "@tjd/core/contracts/accounts";
 import type { Page } from "@tjd/core/contracts/common";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Caller, Read } from "../http/context";
@@ -39,16 +38,12 @@ export function presentUser(row: Row<"users">): User {
   };
 }
 
-const userWhere = prepared((db, { value }: { value: string }, field: "id" | "email") =>
-  db.selectFrom("users").selectAll().where(field, "=", value),
-);
-
-export async function userRowBy(
+export function userRowBy(
   db: Db,
   field: "id" | "email",
   value: string,
 ): Promise<Row<"users"> | undefined> {
-  return (await userWhere.rows(db, { value }, field))[0];
+  return db.selectFrom("users").selectAll().where(field, "=", value).executeTakeFirst();
 }
 
 /** One of the organisation's own people. */
@@ -125,8 +120,8 @@ export async function someoneElseHolds({ db, caller }: Read, right: Right): Prom
   return (await holdersOf(db, caller.orgId, right)).some((user) => user.id !== caller.id);
 }
 
-const callerRow = prepared((db, holder: TokenHolder) =>
-  db
+export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
+  const row = await db
     .selectFrom("users")
     .innerJoin("organisations", "organisations.id", "users.orgId")
     .select([
@@ -140,11 +135,8 @@ const callerRow = prepared((db, holder: TokenHolder) =>
       "timezone",
     ])
     .where("users.id", "=", holder.id)
-    .where("passwordNumber", "=", holder.passwordNumber),
-);
-
-export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
-  const [row] = await callerRow.rows(db, holder);
+    .where("passwordNumber", "=", holder.passwordNumber)
+    .executeTakeFirst();
   return row && withRemainingRoles(withRoles(row));
 }
 
@@ -153,10 +145,6 @@ export interface Contact {
   lastContactAt: number;
 }
 
-const updateContact = prepared((db, { id, lastContactAt }: Contact) =>
-  db.updateTable("users").set({ lastContactAt }).where("id", "=", id),
-);
-
-export async function setLastContact(db: Db, contact: Contact): Promise<void> {
-  await updateContact.run(db, contact);
+export async function setLastContact(db: Db, { id, lastContactAt }: Contact): Promise<void> {
+  await db.updateTable("users").set({ lastContactAt }).where("id", "=", id).execute();
 }

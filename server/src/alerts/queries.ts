@@ -8,7 +8,6 @@ import type { z } from "zod";
 import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Write } from "../http/context";
@@ -57,16 +56,13 @@ export function listAlerts(read: Read, query: z.output<typeof AlertQuery>): Prom
   return readPage(alerts, { by: "alerts.createdAt", direction: "desc" }, query, presentAlert);
 }
 
-const newestAlerts = prepared((db, { driverId, since }: { driverId: string; since: number }) =>
-  driverAlerts(db, driverId)
-    .where("createdAt", ">", since)
+export async function recentDriverAlerts({ db, caller, now }: Read): Promise<Alert[]> {
+  const rows = await driverAlerts(db, caller.id)
+    .where("createdAt", ">", now - 7 * DAY)
     .orderBy("createdAt", "desc")
     .orderBy("id", "desc")
-    .limit(100),
-);
-
-export async function recentDriverAlerts({ db, caller, now }: Read): Promise<Alert[]> {
-  const rows = await newestAlerts.rows(db, { driverId: caller.id, since: now - 7 * DAY });
+    .limit(100)
+    .execute();
   return rows.map(presentAlert);
 }
 

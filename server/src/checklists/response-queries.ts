@@ -5,7 +5,6 @@ import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Schema } from "../db/schema";
 import { fromJson, toFlag, toJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -29,29 +28,6 @@ export async function insertResponse(
 
 type ResponseField = "id" | "shiftId" | "jobId";
 
-interface Among {
-  values: readonly string[];
-}
-
-const responseRows = prepared((db, { values }: Among, field: ResponseField) =>
-  db
-    .selectFrom("checklistResponses")
-    .select(["id", "templateId", "templateVersion", "shiftId", "jobId", "submittedAt"])
-    .where(field, "in", values)
-    .orderBy("submittedAt"),
-);
-
-const answerRows = prepared((db, { values }: Among, field: ResponseField) =>
-  db
-    .selectFrom("checklistResponses")
-    .innerJoin("checklistAnswers", "responseId", "checklistResponses.id")
-    .leftJoin("vehicles", "vehicles.id", "vehicleId")
-    .selectAll("checklistAnswers")
-    .select("vehicles.rego as vehicleRego")
-    .where(`checklistResponses.${field}`, "in", values)
-    .orderBy("position"),
-);
-
 /** Oldest first. The caller has already checked that the reader may see these records. */
 export async function responsesBy(
   db: Db,
@@ -59,8 +35,21 @@ export async function responsesBy(
   values: readonly string[],
 ): Promise<ChecklistResponse[]> {
   if (values.length === 0) return [];
-  const responses = await responseRows.rows(db, { values }, field);
-  const answers = await answerRows.rows(db, { values }, field);
+  const responses = await db
+    .selectFrom("checklistResponses")
+    .select(["id", "templateId", "templateVersion", "shiftId", "jobId", "submittedAt"])
+    .where(field, "in", values)
+    .orderBy("submittedAt")
+    .execute();
+  const answers = await db
+    .selectFrom("checklistResponses")
+    .innerJoin("checklistAnswers", "responseId", "checklistResponses.id")
+    .leftJoin("vehicles", "vehicles.id", "vehicleId")
+    .selectAll("checklistAnswers")
+    .select("vehicles.rego as vehicleRego")
+    .where(`checklistResponses.${field}`, "in", values)
+    .orderBy("position")
+    .execute();
 
   const byId = new Map<string, ChecklistResponse>(
     responses.map((row) => [row.id, { ...row, submittedAt: iso(row.submittedAt), answers: [] }]),

@@ -12,7 +12,6 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { firmOf, nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Scope } from "../http/context";
@@ -123,29 +122,24 @@ const countingDocuments = (db: Db) =>
       ),
     );
 
-const documentsOfSubjects = prepared((db, { subjectIds }: { subjectIds: readonly string[] }) =>
-  countingDocuments(db).where("subjectId", "in", subjectIds),
-);
-
 /** What governs these people and vehicles: current items, and deleted licences, which may still block. */
 export async function documentsOf(db: Db, subjectIds: readonly string[]): Promise<HeldDocument[]> {
   if (subjectIds.length === 0) return [];
-  return (await documentsOfSubjects.rows(db, { subjectIds })).map(presentDocument);
+  const rows = await countingDocuments(db).where("subjectId", "in", subjectIds).execute();
+  return rows.map(presentDocument);
 }
-
-const documentsWithRenewals = prepared((db, { id }: { id: string }) =>
-  db
-    .selectFrom("complianceItems")
-    .selectAll()
-    .where("subjectId", "=", id)
-    .where((where) => where("status", "=", "current").or("kind", "=", "licence"))
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc"),
-);
 
 /** The driver's own, newest first, renewals included. */
 export async function ownDocuments({ db, caller }: Read): Promise<HeldDocument[]> {
-  return (await documentsWithRenewals.rows(db, { id: caller.id })).map(presentDocument);
+  const rows = await db
+    .selectFrom("complianceItems")
+    .selectAll()
+    .where("subjectId", "=", caller.id)
+    .where((where) => where("status", "=", "current").or("kind", "=", "licence"))
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .execute();
+  return rows.map(presentDocument);
 }
 
 export async function insertItem(db: Db, item: NewRow<"complianceItems">): Promise<void> {

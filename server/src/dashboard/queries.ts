@@ -1,5 +1,4 @@
 import type { JobStatus } from "@tjd/core/jobs/states";
-import { prepared } from "../db/prepared";
 import type { Db } from "../db/schema";
 
 interface StatusCount {
@@ -7,13 +6,8 @@ interface StatusCount {
   count: number;
 }
 
-interface Counted {
-  orgId: string;
-  finishedSince: number;
-}
-
-/** Each part reads an index of only the jobs that it counts, so history costs nothing. */
-const statusCounts = prepared((db, { orgId, finishedSince }: Counted) => {
+/** A status may come more than once. */
+export function countJobs(db: Db, orgId: string, finishedSince: number): Promise<StatusCount[]> {
   const counts = db
     .selectFrom("jobs")
     .select((rows) => ["status", rows.fn.countAll<number>().as("count")])
@@ -22,18 +16,15 @@ const statusCounts = prepared((db, { orgId, finishedSince }: Counted) => {
   const subcontracted = counts
     .where("ownerOrgId", "=", orgId)
     .whereRef("ownerOrgId", "<>", "assigneeOrgId");
+  // Each part reads an index of only the jobs that it counts, so history costs nothing.
   return [carried, subcontracted]
     .flatMap((jobs) => [
       // Every job passes the second test. It leads SQLite to the index of unfinished jobs.
       jobs.where("finishedAt", "is", null).where("windowStart", ">=", 0),
       jobs.where("finishedAt", ">=", finishedSince),
     ])
-    .reduce((all, part) => all.unionAll(part));
-});
-
-/** A status may come more than once. */
-export function countJobs(db: Db, orgId: string, finishedSince: number): Promise<StatusCount[]> {
-  return statusCounts.rows(db, { orgId, finishedSince });
+    .reduce((all, part) => all.unionAll(part))
+    .execute();
 }
 
 export async function hasAny(

@@ -3,9 +3,8 @@ import type { BreachQuery, FatigueBreach } from "@tjd/core/contracts/fatigue";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
-import type { DriverWindow, Window } from "./entry-queries";
+import type { Window } from "./entry-queries";
 
 export function presentBreach(row: Row<"fatigueBreaches">): FatigueBreach {
   return {
@@ -19,24 +18,21 @@ export function presentBreach(row: Row<"fatigueBreaches">): FatigueBreach {
   };
 }
 
-const breachesTouching = prepared((db, { driverId, from, to }: DriverWindow) =>
-  db
+/** Those whose periods touch the window, cleared or not. */
+export function breachesIn(
+  db: Db,
+  driverId: string,
+  { from, to }: Window,
+): Promise<Row<"fatigueBreaches">[]> {
+  return db
     .selectFrom("fatigueBreaches")
     .selectAll()
     .where("driverId", "=", driverId)
     .where("periodEnd", ">", from)
     .$if(to !== undefined, (found) => found.where("periodStart", "<=", to!))
     .orderBy("at")
-    .orderBy("id"),
-);
-
-/** Those whose periods touch the window, cleared or not. */
-export function breachesIn(
-  db: Db,
-  driverId: string,
-  window: Window,
-): Promise<Row<"fatigueBreaches">[]> {
-  return breachesTouching.rows(db, { driverId, ...window });
+    .orderBy("id")
+    .execute();
 }
 
 export function listBreaches(

@@ -1,7 +1,6 @@
 import type { Zone } from "@tjd/core/time/zones";
 import { isActiveDriver } from "../accounts/queries";
 import type { RecentWork } from "../db/tables/fatigue";
-import { prepared } from "../db/prepared";
 import type { Db, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 
@@ -24,7 +23,7 @@ export interface FatigueDriver {
 
 type Which = { id: string } | { orgId: string };
 
-const usersWithSettings = prepared((db, which: Which) => {
+export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDriver[]> {
   const users = db
     .selectFrom("users")
     .innerJoin("organisations", "organisations.id", "users.orgId")
@@ -32,13 +31,11 @@ const usersWithSettings = prepared((db, which: Which) => {
     .select(["users.id", "users.orgId", "users.name", "role", "extraRoles", "deactivatedAt"])
     .select(["lastContactAt", "timezone", "baseZone", "writtenDiary", "entryCount"])
     .select(["knownSince", "recent", "checkFrom"]);
-  return "id" in which
-    ? users.where("users.id", "=", which.id)
-    : users.where("users.orgId", "=", which.orgId).orderBy("users.name");
-});
-
-export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDriver[]> {
-  return (await usersWithSettings.rows(db, which)).map((row) => ({
+  const chosen =
+    "id" in which
+      ? users.where("users.id", "=", which.id)
+      : users.where("users.orgId", "=", which.orgId).orderBy("users.name");
+  return (await chosen.execute()).map((row) => ({
     ...row,
     drives: isActiveDriver(row),
     zone: row.baseZone ?? row.timezone,

@@ -6,7 +6,6 @@ import type { z } from "zod";
 import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { presentReceipt } from "../http/device-receipt";
 
@@ -65,29 +64,22 @@ export interface Window {
   to?: number;
 }
 
-export type DriverWindow = Window & { driverId: string };
-
 /** Reads in order of arrival, with the switch that was in force as the window opened. */
 function windowReader<Found extends { position: number }>(
   select: (db: Db) => Entries<Found>,
 ): (db: Db, driverId: string, window: Window) => Promise<Found[]> {
-  const inForce = prepared((db, { driverId, from }: DriverWindow) =>
-    select(db)
-      .where("driverId", "=", driverId)
+  return async (db, driverId, { from, to }) => {
+    const own = select(db).where("driverId", "=", driverId);
+    const inForce = own
       .where("reachesTo", "<", from)
       .where("endAt", "is", null)
       .orderBy("reachesTo", "desc")
       .orderBy("position", "desc")
-      .limit(1),
-  );
-  const within = prepared((db, { driverId, from, to }: DriverWindow) => {
-    const found = select(db).where("driverId", "=", driverId).where("reachesTo", ">=", from);
+      .limit(1);
+    let within = own.where("reachesTo", ">=", from);
     // The plus keeps the database off the index of starts, which would read all earlier entries.
-    return to === undefined ? found : found.where(sql`+"startAt"`, "<=", to);
-  });
-  return async (db, driverId, window) => {
-    const args = { driverId, ...window };
-    const rows = [...(await inForce.rows(db, args)), ...(await within.rows(db, args))];
+    if (to !== undefined) within = within.where(sql`+"startAt"`, "<=", to);
+    const rows = [...(await inForce.execute()), ...(await within.execute())];
     return rows.sort((a, b) => a.position - b.position);
   };
 }
@@ -101,30 +93,23 @@ export const bareEntriesIn = windowReader((db) =>
     .select(["kind", "source", "startAt", "endAt", "madeAt", "position"]),
 );
 
-const shiftsEnding = prepared(
-  (db, { driverId, from, to }: DriverWindow, when: "before" | "after" | "never") => {
-    const own = db
-      .selectFrom("shifts")
-      .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
-      .select(["shifts.id", "workStartAt", "endAt", "vehicles.type"])
-      .where("driverId", "=", driverId)
-      .$if(to !== undefined, (found) => found.where("workStartAt", "<=", to!));
-    if (when === "before") return own.where("endAt", "<", from).orderBy("endAt", "desc").limit(1);
-    if (when === "after") return own.where("endAt", ">=", from).orderBy("endAt");
-    return own.where("endAt", "is", null);
-  },
-);
-
 /** With the last shift to end before the window, as that end may be the switch in force. */
 export async function shiftsIn(
   db: Db,
   driverId: string,
-  window: Window,
+  { from, to }: Window,
 ): Promise<FatigueFacts["shifts"]> {
-  const rows = [];
-  for (const when of ["before", "after", "never"] as const) {
-    rows.push(...(await shiftsEnding.rows(db, { driverId, ...window }, when)));
-  }
+  const own = db
+    .selectFrom("shifts")
+    .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
+    .select(["shifts.id", "workStartAt", "endAt", "vehicles.type"])
+    .where("driverId", "=", driverId)
+    .$if(to !== undefined, (found) => found.where("workStartAt", "<=", to!));
+  const rows = [
+    ...(await own.where("endAt", "<", from).orderBy("endAt", "desc").limit(1).execute()),
+    ...(await own.where("endAt", ">=", from).orderBy("endAt").execute()),
+    ...(await own.where("endAt", "is", null).execute()),
+  ];
   return rows.map(({ id, workStartAt, endAt, type }) => ({
     id,
     workStartAt: iso(workStartAt),

@@ -1,22 +1,18 @@
 import type { LimitsChange } from "@tjd/core/contracts/fatigue";
 import { iso } from "@tjd/core/time/iso";
 import { insertIfNew } from "../db/insert";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson } from "../db/table";
 
-const changesOfFirm = prepared((db, { orgId }: { orgId: string }) =>
-  db
+/** Every change that the firm has made to its limits, oldest first. */
+export async function limitsChangesOf(db: Db, orgId: string): Promise<LimitsChange[]> {
+  const rows = await db
     .selectFrom("fatigueLimits")
     .innerJoin("users", "users.id", "fatigueLimits.byUserId")
     .select(["fromAt", "limits", "reason", "users.name as byName"])
     .where("fatigueLimits.orgId", "=", orgId)
-    .orderBy("fatigueLimits.version"),
-);
-
-/** Every change that the firm has made to its limits, oldest first. */
-export async function limitsChangesOf(db: Db, orgId: string): Promise<LimitsChange[]> {
-  const rows = await changesOfFirm.rows(db, { orgId });
+    .orderBy("fatigueLimits.version")
+    .execute();
   return rows.map(({ fromAt, limits, ...row }) => ({
     ...row,
     from: iso(fromAt),

@@ -1,4 +1,3 @@
-import { prepared } from "../db/prepared";
 import type { Db, NewRow } from "../db/schema";
 
 export async function insertMovedRest(db: Db, rest: NewRow<"movedRests">): Promise<void> {
@@ -9,20 +8,17 @@ export async function insertMovedRest(db: Db, rest: NewRow<"movedRests">): Promi
     .execute();
 }
 
-const movedRestsFrom = prepared((db, { driverId, from }: { driverId: string; from: number }) =>
-  db
-    .selectFrom("movedRests")
-    .select(["startAt", "movedAt"])
-    .where("driverId", "=", driverId)
-    .where("startAt", ">=", from)
-    .orderBy("startAt"),
-);
-
 /** The driver's rests, begun at or after `from`, during which their vehicle was driven. */
 export function movedRests(
   db: Db,
   driverId: string,
   from: number,
 ): Promise<{ startAt: number; movedAt: number }[]> {
-  return movedRestsFrom.rows(db, { driverId, from });
+  return db
+    .selectFrom("movedRests")
+    .select(["startAt", "movedAt"])
+    .where("driverId", "=", driverId)
+    .where("startAt", ">=", from)
+    .orderBy("startAt")
+    .execute();
 }

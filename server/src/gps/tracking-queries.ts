@@ -2,7 +2,6 @@ import type { NoticeAnswer } from "@tjd/core/contracts/gps";
 import type { OwnWork } from "@tjd/core/contracts/workset";
 import type { TrackingChange } from "@tjd/core/gps/tracking";
 import { iso } from "@tjd/core/time/iso";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow } from "../db/schema";
 import type { OwnedShift } from "./point-queries";
 
@@ -25,20 +24,17 @@ export function changesOf(db: Db, shift: OwnedShift): Promise<TrackingChange[]> 
     .execute();
 }
 
-const lastChange = prepared((db, { driverId }: { driverId: string }) =>
-  db
-    .selectFrom("trackingChanges")
-    .select(["shiftId", "deviceId", "at", "state"])
-    .where("driverId", "=", driverId)
-    .orderBy("at", "desc")
-    .limit(1),
-);
-
 export async function lastChangeOf(
   db: Db,
   driverId: string,
 ): Promise<OwnWork["tracking"]["lastChange"]> {
-  const [change] = await lastChange.rows(db, { driverId });
+  const change = await db
+    .selectFrom("trackingChanges")
+    .select(["shiftId", "deviceId", "at", "state"])
+    .where("driverId", "=", driverId)
+    .orderBy("at", "desc")
+    .limit(1)
+    .executeTakeFirst();
   return change ? { ...change, at: iso(change.at) } : null;
 }
 
@@ -49,18 +45,15 @@ export async function insertNoticeAnswer(
   await db.insertInto("trackingNoticeAnswers").values(answer).execute();
 }
 
-const lastAnswer = prepared((db, { userId }: { userId: string }) =>
-  db
+/** The last to arrive, so that a phone with a wrong clock cannot make an answer final. */
+export async function latestNoticeAnswer(db: Db, userId: string): Promise<NoticeAnswer | null> {
+  const answer = await db
     .selectFrom("trackingNoticeAnswers")
     .selectAll()
     .where("userId", "=", userId)
     .orderBy("receivedAt", "desc")
     .orderBy("at", "desc")
-    .limit(1),
-);
-
-/** The last to arrive, so that a phone with a wrong clock cannot make an answer final. */
-export async function latestNoticeAnswer(db: Db, userId: string): Promise<NoticeAnswer | null> {
-  const [answer] = await lastAnswer.rows(db, { userId });
+    .limit(1)
+    .executeTakeFirst();
   return answer ? { ...answer, accepted: answer.accepted === 1, at: iso(answer.at) } : null;
 }

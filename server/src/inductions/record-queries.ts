@@ -9,7 +9,6 @@ import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { readPage, type PageOrder } from "../db/paging";
-import { prepared } from "../db/prepared";
 import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -94,16 +93,14 @@ export async function findRecord(read: Read, id: string): Promise<InductionRecor
   return (await presentRecords(read, rows))[0];
 }
 
-const latestRecords = prepared((db, { userId }: { userId: string }) =>
-  namedRecords(db)
-    .where("userId", "=", userId)
+export async function ownRecords(read: Read): Promise<InductionRecord[]> {
+  const rows = await namedRecords(read.db)
+    .where("userId", "=", read.caller.id)
     .where("overtaken", "=", 0)
     .orderBy("completedAt")
-    .orderBy("inductionRecords.id"),
-);
-
-export async function ownRecords(read: Read): Promise<InductionRecord[]> {
-  return presentRecords(read, await latestRecords.rows(read.db, { userId: read.caller.id }));
+    .orderBy("inductionRecords.id")
+    .execute();
+  return presentRecords(read, rows);
 }
 
 function heldRecords({ db, caller, now }: Read, records: Records, which: "all" | "due"): Records {

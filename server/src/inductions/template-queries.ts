@@ -1,7 +1,6 @@
 import { can } from "@tjd/core/access/roles";
 import type { Induction } from "@tjd/core/contracts/inductions";
 import { isRequiredOf } from "@tjd/core/inductions/progress";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -32,8 +31,8 @@ function presentInduction(row: Current, withKey: boolean): Induction {
   };
 }
 
-const currentRows = prepared((db, { orgId, id }: { orgId: string; id?: string }) =>
-  db
+function currentRows(db: Db, orgId: string, id?: string): Promise<Current[]> {
+  return db
     .selectFrom("inductions")
     .innerJoin("inductionVersions", (join) =>
       join
@@ -44,12 +43,13 @@ const currentRows = prepared((db, { orgId, id }: { orgId: string; id?: string })
     .where("orgId", "=", orgId)
     .$if(!!id, (found) => found.where("id", "=", id!))
     .orderBy("createdAt")
-    .orderBy("id"),
-);
+    .orderBy("id")
+    .execute();
+}
 
 /** The active inductions, without their answer keys. */
 export async function activeInductions(db: Db, orgId: string, id?: string): Promise<Induction[]> {
-  return (await currentRows.rows(db, { orgId, id }))
+  return (await currentRows(db, orgId, id))
     .filter((row) => row.active)
     .map((row) => presentInduction(row, false));
 }
@@ -69,7 +69,7 @@ export async function requiredOfCaller({ db, caller }: Read, id?: string): Promi
 export async function visibleInductions(read: Read, id?: string): Promise<Induction[]> {
   const { db, caller } = read;
   if (!can(caller, "watch")) return requiredOfCaller(read, id);
-  return (await currentRows.rows(db, { orgId: caller.orgId, id })).map((row) =>
+  return (await currentRows(db, caller.orgId, id)).map((row) =>
     presentInduction(row, can(caller, "comply")),
   );
 }

@@ -1,59 +1,39 @@
 import type { JobSightings } from "@tjd/core/contracts/jobs";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { sql } from "kysely";
-import { prepared } from "../db/prepared";
 import type { Read, Write } from "../http/context";
 import type { JobRow } from "./queries";
 
 const DAYS_AHEAD = 7;
 const DAYS_OFFLINE = 14;
 
-interface DeviceWindow {
-  driverId: string;
-  plannedBefore: number;
-  finishedSince: number;
-  cancelledSince: number;
-}
-
-function windowOf({ caller, now }: Read): DeviceWindow {
+/** Unfinished jobs up to a week ahead, those finished since yesterday, and unheard cancellations. */
+export function deviceJobs({ db, caller, now }: Read): Promise<JobRow[]> {
   const today = dateIn(caller.timezone, now);
   const day = (offset: number): number => instantAt(caller.timezone, plusDays(today, offset));
-  return {
-    driverId: caller.id,
-    plannedBefore: day(DAYS_AHEAD + 1),
-    finishedSince: day(-1),
-    cancelledSince: day(-DAYS_OFFLINE),
-  };
-}
-
-/** Unfinished jobs up to a week ahead, those finished since yesterday, and unheard cancellations. */
-const jobsOnDevice = prepared((db, window: DeviceWindow) =>
-  db
+  return db
     .selectFrom("jobs")
     .selectAll()
     .where(({ and, or, eb, ref }) =>
       or([
         and([
-          eb("driverId", "=", window.driverId),
+          eb("driverId", "=", caller.id),
           eb("finishedAt", "is", null),
           eb("status", "<>", "draft"),
-          eb("plannedStart", "<", window.plannedBefore).or("status", "<>", "scheduled"),
+          eb("plannedStart", "<", day(DAYS_AHEAD + 1)).or("status", "<>", "scheduled"),
         ]),
         and([
-          eb("driverId", "=", window.driverId),
-          eb("finishedAt", ">=", window.cancelledSince),
-          eb("finishedAt", ">=", window.finishedSince).or(
+          eb("driverId", "=", caller.id),
+          eb("finishedAt", ">=", day(-DAYS_OFFLINE)),
+          eb("finishedAt", ">=", day(-1)).or(
             eb("status", "=", "cancelled").and("driverSeenVersion", "<", ref("version")),
           ),
         ]),
       ]),
     )
     .orderBy("plannedStart")
-    .orderBy("id"),
-);
-
-export function deviceJobs(read: Read): Promise<JobRow[]> {
-  return jobsOnDevice.rows(read.db, windowOf(read));
+    .orderBy("id")
+    .execute();
 }
 
 /** A sighting of anything but the current version changes nothing. */

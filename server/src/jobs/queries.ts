@@ -91,17 +91,14 @@ export async function countJobsStarting(
   return count;
 }
 
-const unfinishedJobs = prepared((db, { driverId }: { driverId: string }) =>
-  db
+export function unfinishedJobsOf(db: Db, driverId: string): Promise<JobRow[]> {
+  return db
     .selectFrom("jobs")
     .selectAll()
     .where("driverId", "=", driverId)
     .where("finishedAt", "is", null)
-    .orderBy("id"),
-);
-
-export function unfinishedJobsOf(db: Db, driverId: string): Promise<JobRow[]> {
-  return unfinishedJobs.rows(db, { driverId });
+    .orderBy("id")
+    .execute();
 }
 
 export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<string[]> {
@@ -115,17 +112,14 @@ export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<
   return rows.map((row) => row.id);
 }
 
-const namesAndRegos = prepared((db, { ids }: { ids: string[] }) =>
-  db
+/** The names of these people and organisations, and the regos of these vehicles. */
+export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
+  const rows = await db
     .selectFrom("users")
     .select(["id", "name"])
     .where("id", "in", ids)
     .unionAll(db.selectFrom("organisations").select(["id", "name"]).where("id", "in", ids))
-    .unionAll(db.selectFrom("vehicles").select(["id", "rego as name"]).where("id", "in", ids)),
-);
-
-/** The names of these people and organisations, and the regos of these vehicles. */
-export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
-  const rows = await namesAndRegos.rows(db, { ids });
+    .unionAll(db.selectFrom("vehicles").select(["id", "rego as name"]).where("id", "in", ids))
+    .execute();
   return new Map(rows.map(({ id, name }) => [id, name]));
 }

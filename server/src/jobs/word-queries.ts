@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
-import { prepared } from "../db/prepared";
-import type { Db, NewRow, Row } from "../db/schema";
+import { insertIfNew } from "../db/insert";
+import type { Db, Row } from "../db/schema";
 import { searchable, wordsOf } from "./search-queries";
 
 /** With more jobs than this, reading the list in its order fills a page sooner than the index. */
@@ -13,23 +13,15 @@ const AFTER_EVERY_LETTER = "\u{10ffff}";
 const indexedWordsOf = (searchText: string): string[] =>
   wordsOf(searchText).map((word) => [...word].slice(0, INDEXED_LETTERS).join(""));
 
-const insertWord = prepared((db, row: NewRow<"jobWords">) =>
-  db
-    .insertInto("jobWords")
-    .values(row)
-    .onConflict((clash) => clash.doNothing()),
-);
-
 /** Words that a job has lost stay, as a search checks every job that the index offers. */
 export async function indexWords(
   db: Db,
   job: Pick<Row<"jobs">, "id" | "ownerOrgId" | "assigneeOrgId" | "searchText">,
 ): Promise<void> {
-  for (const orgId of new Set([job.ownerOrgId, job.assigneeOrgId])) {
-    for (const word of indexedWordsOf(job.searchText)) {
-      await insertWord.send(db, { orgId, word, jobId: job.id });
-    }
-  }
+  const rows = [...new Set([job.ownerOrgId, job.assigneeOrgId])].flatMap((orgId) =>
+    indexedWordsOf(job.searchText).map((word) => ({ orgId, word, jobId: job.id })),
+  );
+  if (rows.length > 0) await insertIfNew(db, "jobWords", rows);
 }
 
 /** The ids of the firm's jobs that have a word which begins so. */

@@ -1,10 +1,8 @@
 import type { LoadAuthority } from "@tjd/core/contracts/loads";
 import { iso } from "@tjd/core/time/iso";
 import { nameOf } from "../db/names";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row } from "../db/schema";
 import type { Scope } from "../http/context";
-import type { OfJobs } from "./queries";
 
 export type AuthorityRow = Row<"loadAuthorities"> & { byName: string };
 
@@ -12,18 +10,16 @@ export function presentAuthority(row: AuthorityRow): LoadAuthority {
   return { ...row, at: iso(row.at), withdrawnAt: iso(row.withdrawnAt) };
 }
 
-const authorityRows = prepared((db, { jobIds }: OfJobs) =>
-  db
+export async function authoritiesOf(db: Db, jobIds: readonly string[]): Promise<AuthorityRow[]> {
+  if (jobIds.length === 0) return [];
+  return db
     .selectFrom("loadAuthorities")
     .selectAll()
     .select(nameOf("byUserId").as("byName"))
     .where("jobId", "in", jobIds)
     .orderBy("at")
-    .orderBy("id"),
-);
-
-export async function authoritiesOf(db: Db, jobIds: readonly string[]): Promise<AuthorityRow[]> {
-  return jobIds.length === 0 ? [] : authorityRows.rows(db, { jobIds });
+    .orderBy("id")
+    .execute();
 }
 
 export async function insertAuthority(db: Db, authority: NewRow<"loadAuthorities">): Promise<void> {

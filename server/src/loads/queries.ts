@@ -1,29 +1,22 @@
 import type { LoadDecision } from "@tjd/core/contracts/loads";
 import { iso } from "@tjd/core/time/iso";
 import { nameOf } from "../db/names";
-import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 
 export type CheckRow = Row<"loadChecks"> & { driverName: string };
 
-export interface OfJobs {
-  jobIds: readonly string[];
-}
-
-const checkRows = prepared((db, { jobIds }: OfJobs) =>
-  db
+/** Each job's attempts, oldest first. */
+export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<CheckRow[]> {
+  if (jobIds.length === 0) return [];
+  return db
     .selectFrom("loadChecks")
     .selectAll()
     .select(nameOf("driverId").as("driverName"))
     .where("jobId", "in", jobIds)
     .orderBy("jobId")
-    .orderBy("attempt"),
-);
-
-/** Each job's attempts, oldest first. */
-export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<CheckRow[]> {
-  return jobIds.length === 0 ? [] : checkRows.rows(db, { jobIds });
+    .orderBy("attempt")
+    .execute();
 }
 
 export async function insertCheck(db: Db, check: NewRow<"loadChecks">): Promise<void> {
@@ -42,20 +35,17 @@ export async function insertDecision(db: Db, decision: NewRow<"loadDecisions">):
   await db.insertInto("loadDecisions").values(decision).execute();
 }
 
-const decisionRows = prepared((db, { jobIds }: OfJobs) =>
-  db
+export async function decisionsOf(db: Db, jobIds: readonly string[]): Promise<LoadDecision[]> {
+  if (jobIds.length === 0) return [];
+  const rows = await db
     .selectFrom("loadDecisions")
     .selectAll()
     .select(nameOf<string | null>("byUserId").as("byName"))
     .where("jobId", "in", jobIds)
     .orderBy("receivedAt")
     // Within one millisecond, "approved" sorts ahead of all that can follow it.
-    .orderBy("outcome"),
-);
-
-export async function decisionsOf(db: Db, jobIds: readonly string[]): Promise<LoadDecision[]> {
-  if (jobIds.length === 0) return [];
-  const rows = await decisionRows.rows(db, { jobIds });
+    .orderBy("outcome")
+    .execute();
   return rows.map((row) => ({
     ...row,
     changes: fromJson(row.changes),
