@@ -17,21 +17,11 @@ test("a prepared query takes each call's values, and differs by the arguments gi
       .where("name", "=", name)
       .$if(value !== undefined, (facts) => facts.where("value", "=", value!)),
   );
-  await insertFact.run(db, { name: "a", value: "1" });
+  await insertFact.rows(db, { name: "a", value: "1" });
   await insertFact.send(db, { name: "b", value: "2" });
   expect(await find.rows(db, { name: "a" })).toEqual([{ value: "1" }]);
   expect(await find.rows(db, { name: "b", value: undefined })).toEqual([{ value: "2" }]);
   expect(await find.rows(db, { name: "b", value: "1" })).toEqual([]);
-});
-
-test("a prepared query takes lists of any length", async () => {
-  const find = prepared((trx, { names }: { names: string[] }) =>
-    trx.selectFrom("serverFacts").select("value").where("name", "in", names).orderBy("value"),
-  );
-  for (const name of ["x", "y", "z"]) await insertFact.run(db, { name, value: name });
-  for (const names of [["x"], ["x", "y"], ["z"], ["y", "z"]]) {
-    expect(await find.rows(db, { names })).toEqual(names.map((value) => ({ value })));
-  }
 });
 
 test.each(["commit", "next statement"])(

@@ -1,25 +1,13 @@
-import type { Compilable, CompiledQuery, QueryResult, RawBuilder } from "kysely";
+import type { Compilable, CompiledQuery, RawBuilder } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Db } from "./schema";
 
-/** Stands for an argument, or for one item of a list, while a query is built. */
+/** Stands for an argument while a query is built. */
 class Slot {
-  constructor(
-    readonly name: string,
-    readonly place?: number,
-  ) {}
-
-  static for(name: string, value: unknown): Slot | Slot[] {
-    return Array.isArray(value) ? value.map((_, place) => new Slot(name, place)) : new Slot(name);
-  }
-
-  filledFrom(values: Record<string, unknown>): unknown {
-    const value = values[this.name];
-    return this.place === undefined ? value : (value as unknown[])[this.place];
-  }
+  constructor(readonly name: string) {}
 }
 
-/** Each length of a list makes another query, so one helper's are bounded by their size. */
+/** Each shape makes another query, so one helper's are bounded by their size. */
 const MOST_CHARACTERS_KEPT = 50_000;
 
 export interface HintedQuery<Found = unknown> extends CompiledQuery<Found> {
@@ -30,19 +18,18 @@ export interface HintedQuery<Found = unknown> extends CompiledQuery<Found> {
 }
 
 interface Prepared<Args, Found, Shape> {
-  run(db: Db, args: Args, shape?: Shape): Promise<QueryResult<Found>>;
   rows(db: Db, args: Args, shape?: Shape): Promise<Found[]>;
   /**
    * In a PostgreSQL transaction this does not wait for the reply, which saves a round trip. Order
    * is kept, and a failure is thrown by the next statement or the commit.
    */
-  send(db: Db, args: Args, shape?: Shape): Promise<unknown>;
+  send(db: Db, args: Args): Promise<unknown>;
 }
 
 /**
- * Builds a hot path's SQL once instead of for every request. `build` gets stand-ins for the
- * arguments that are defined, which it may only pass to Kysely as values. Whatever else decides
- * the SQL goes in `shape`.
+ * Builds SQL once instead of for every request: only for a status change and the job list. `build`
+ * gets stand-ins for the arguments that are defined, which it may only pass to Kysely as values.
+ * Whatever else decides the SQL goes in `shape`.
  */
 export function prepared<Args extends object, Found, Shape = undefined>(
   build: (db: Db, args: Args, shape: Shape) => Compilable<Found>,
@@ -56,25 +43,23 @@ export function prepared<Args extends object, Found, Shape = undefined>(
     const values = args as Record<string, unknown>;
     const names = Object.keys(values).filter((name) => values[name] !== undefined);
     const dialect = db.getExecutor().adapter.constructor.name;
-    const lengths = names.map((name) => (Array.isArray(values[name]) ? values[name].length : ""));
-    const key = `${dialect} ${names.join()} ${lengths.join()} ${JSON.stringify(shape)}`;
+    const key = `${dialect} ${names.join()} ${JSON.stringify(shape)}`;
     let query = compiled.get(key);
     if (!query) {
-      const slots = Object.fromEntries(names.map((name) => [name, Slot.for(name, values[name])]));
+      const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
       query = build(db, slots as Args, shape as Shape).compile();
       compiled.set(key, query);
     }
     const parameters = query.parameters.map((each) =>
-      each instanceof Slot ? each.filledFrom(values) : each,
+      each instanceof Slot ? values[each.name] : each,
     );
     return { sql: query.sql, query: query.query, queryId: query.queryId, parameters };
   }
 
   return {
-    run: (db, args, shape) => db.executeQuery(bind(db, args, shape)),
     rows: async (db, args, shape) => (await db.executeQuery(bind(db, args, shape))).rows,
-    send(db, args, shape) {
-      const query: HintedQuery<Found> = bind(db, args, shape);
+    send(db, args) {
+      const query: HintedQuery<Found> = bind(db, args);
       if (db.isTransaction) query.unread = true;
       return db.executeQuery(query);
     },

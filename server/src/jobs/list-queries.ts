@@ -97,6 +97,6 @@ export async function listJobs({ db, caller }: Read, query: Query): Promise<Page
   const reader = { orgId: caller.orgId, driverId: can(caller, "watch") ? undefined : caller.id };
   const words = numberSought(query) ? undefined : query.search;
   const rareWord = words && (await rareWordIn(db, caller.orgId, words));
-  const { rows } = await jobsPage.run(db, reader, { ...query, rareWord });
+  const rows = await jobsPage.rows(db, reader, { ...query, rareWord });
   return pageFrom(rows, orderOf(query), query, (row) => presentSummary(row, caller));
 }
