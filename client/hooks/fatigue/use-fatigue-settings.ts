@@ -1,6 +1,5 @@
 import { fatigueApi, type DriverFatiguePatch } from "@tjd/core/contracts/fatigue";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { toast } from "@/stores/toast";
 
 interface FatigueSettings {
@@ -10,8 +9,8 @@ interface FatigueSettings {
 
 /** Saves how a driver's hours are counted, which needs a connection. */
 export function useFatigueSettings(driverId: string): FatigueSettings {
-  const write = useServerWrite((patch: DriverFatiguePatch) =>
-    api.call(fatigueApi.editDriver, { params: { id: driverId }, body: patch }),
+  const write = useWriteState((patch: DriverFatiguePatch) =>
+    writeToServer(fatigueApi.editDriver, { params: { id: driverId }, body: patch }),
   );
   return {
     change: (patch) => write.mutate(patch, { onError: toast.error }),

@@ -96,12 +96,10 @@ export const LoginRequest = z.object({
 export type LoginRequest = z.input<typeof LoginRequest>;
 
 export const AcceptInviteRequest = z.object({ code: Code, password: NewPassword, keepSignedIn });
-export type AcceptInviteRequest = z.input<typeof AcceptInviteRequest>;
 
 export const RefreshRequest = z.object({ refreshToken: z.string().max(200).optional() });
 
 export const PasswordChange = z.object({ currentPassword: TypedPassword, password: NewPassword });
-export type PasswordChange = z.input<typeof PasswordChange>;
 
 export const OrganisationPatch = z
   .object({
@@ -113,7 +111,6 @@ export const OrganisationPatch = z
     version: Version,
   })
   .partial();
-export type OrganisationPatch = z.input<typeof OrganisationPatch>;
 
 export const NewUser = z.object({
   id: Id.optional(),
@@ -126,7 +123,6 @@ export const NewUser = z.object({
 export type NewUser = z.input<typeof NewUser>;
 
 export const ProfilePatch = z.object({ name: Name, phone: Phone }).partial();
-export type ProfilePatch = z.input<typeof ProfilePatch>;
 
 export const UserPatch = ProfilePatch.extend(
   z
@@ -139,7 +135,6 @@ export const UserPatch = ProfilePatch.extend(
     })
     .partial().shape,
 );
-export type UserPatch = z.input<typeof UserPatch>;
 
 /** The page may hold the whole firm, so that a picker needs one call. */
 export const UserQuery = PageQuery.extend({

@@ -3,7 +3,6 @@ import { IsoTime } from "./common";
 import type { Endpoints } from "./endpoint";
 
 export const BackupStatus = z.object({ lastBackupAt: IsoTime.nullable() });
-export type BackupStatus = z.infer<typeof BackupStatus>;
 
 export const backupApi = {
   status: {

@@ -54,7 +54,6 @@ export const NewFailedDelivery = z
   .superRefine((failure, context) =>
     reportAtNote(failureNoteProblem(failure.reason, failure.note), context),
   );
-export type NewFailedDelivery = z.input<typeof NewFailedDelivery>;
 
 const Capture = z.object({
   id: z.string(),

@@ -51,7 +51,6 @@ export const NewWorkRestEntry = z.object({
   startAt: Instant,
   endAt: Instant.nullish(),
 });
-export type NewWorkRestEntry = z.input<typeof NewWorkRestEntry>;
 
 export const WorkRestQuery = PageQuery.extend({ driverId: Id.optional(), shiftId: Id.optional() });
 
@@ -66,7 +65,6 @@ export const NewAmendment = z.object({
   reason: Reason,
   madeAt: Instant.optional(),
 });
-export type NewAmendment = z.input<typeof NewAmendment>;
 
 /** "Between these times I rested, apart from this work and what is already on record." */
 export const NewDeclaration = z.object({
@@ -78,7 +76,6 @@ export const NewDeclaration = z.object({
     .max(MOST_DECLARED_SPANS, `Declare at most ${MOST_DECLARED_SPANS} pieces of work at a time`)
     .default([]),
 });
-export type NewDeclaration = z.input<typeof NewDeclaration>;
 
 const BREACH_CLEARANCES = ["amendment", "late_entry"] as const;
 export type BreachClearance = (typeof BREACH_CLEARANCES)[number];
@@ -142,7 +139,6 @@ export const FatigueLimitsPatch = z
     version: z.int(),
   })
   .partial();
-export type FatigueLimitsPatch = z.input<typeof FatigueLimitsPatch>;
 
 /** What the count needs besides the entries. */
 export const FatigueFacts = z.object({
@@ -218,7 +214,6 @@ export const RosterCheck = z.object({
   now: Instant,
   counting: z.enum(["law", "spec"]).default("spec"),
 });
-export type RosterCheck = z.input<typeof RosterCheck>;
 
 export const RosterResult = z.object({
   breaches: z.array(z.object({ rule: Rule, at: IsoTime })),

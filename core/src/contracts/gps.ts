@@ -107,7 +107,6 @@ export const NewNoticeAnswer = z.object({
   accepted: z.boolean(),
   at: Instant,
 });
-export type NewNoticeAnswer = z.input<typeof NewNoticeAnswer>;
 
 export const NoticeAnswer = z.object({
   id: z.string(),

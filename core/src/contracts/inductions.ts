@@ -110,7 +110,6 @@ export const InductionPatch = content
     mustRedo: z.boolean(),
   })
   .partial();
-export type InductionPatch = z.input<typeof InductionPatch>;
 
 export const InductionFile = FileFacts.extend({
   slotId: z.string(),
@@ -176,7 +175,6 @@ export const Replacement = z.object({
   uploads: Uploads.min(1),
   at: Instant.optional(),
 });
-export type Replacement = z.input<typeof Replacement>;
 
 export const InductionReview = z.object({
   status: z.enum(["approved", "rejected"]),
@@ -198,7 +196,6 @@ export const PaperInduction = z.object({
   completedOn: DateInput,
   uploadKeys: z.array(Id).min(1, "Add a scan of the paper").max(LIMITS.filesPerRegisterItem),
 });
-export type PaperInduction = z.input<typeof PaperInduction>;
 
 export const InductionRecordQuery = PageQuery.extend({
   inductionId: Id.optional(),

@@ -214,16 +214,12 @@ export const NewLoadDecision = z.object({
   approved: z.boolean(),
   reason: Note.nullish(),
 });
-export type NewLoadDecision = z.input<typeof NewLoadDecision>;
 
 export const NewCodeApproval = z.object({ ...decidedFields, checkId: Id, proof: ReadBackProof });
-export type NewCodeApproval = z.input<typeof NewCodeApproval>;
 
 export const NewPhotoReview = z.object({ jobId: Id, checkId: Id, concern: Reason.optional() });
-export type NewPhotoReview = z.input<typeof NewPhotoReview>;
 
 export const NewLoadAuthority = z.object({ id: Id.optional(), jobId: Id, note: Note.default("") });
-export type NewLoadAuthority = z.input<typeof NewLoadAuthority>;
 
 export const loadsOwnWork = {
   /** Of the driver's unfinished jobs, oldest first. */

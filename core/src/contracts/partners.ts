@@ -67,7 +67,6 @@ export const NewJobOffer = z.object({
   toOrgId: Id,
   note: Note.default(""),
 });
-export type NewJobOffer = z.input<typeof NewJobOffer>;
 
 export const JobOfferPatch = z
   .object({

@@ -47,7 +47,6 @@ export const ReportPatch = z
   .partial();
 
 export const ReportRun = Definition.extend(PageQuery.shape);
-export type ReportRun = z.input<typeof ReportRun>;
 
 export const SavedReport = z.object({
   id: z.string(),

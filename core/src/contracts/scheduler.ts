@@ -82,7 +82,6 @@ export const AssignmentQuery = z.object({
   windowEnd: Instant.optional(),
   weightKg: asNumber.pipe(numberWithin(WEIGHT_KG)).optional(),
 });
-export type AssignmentQuery = z.input<typeof AssignmentQuery>;
 
 export const AssignmentOutlook = JobOutlook.extend({
   /** Why it would be refused whatever the reason given. */

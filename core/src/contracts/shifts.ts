@@ -136,7 +136,6 @@ export const NewShiftOverride = z.object({
   proof: ReadBackProof.optional(),
   at: Instant.optional(),
 });
-export type NewShiftOverride = z.input<typeof NewShiftOverride>;
 
 /** `trailerIds` is the whole new set; the checklist covers only those just coupled. */
 export const NewTrailerSwap = z.object({
@@ -146,7 +145,6 @@ export const NewTrailerSwap = z.object({
   trailerIds: TrailerIds,
   checklist: ChecklistInput,
 });
-export type NewTrailerSwap = z.input<typeof NewTrailerSwap>;
 
 export const NewOdometerReview = z.object({
   shiftId: Id,
@@ -191,7 +189,6 @@ export const NewDefect = z.object({
 export type NewDefect = z.input<typeof NewDefect>;
 
 export const DefectClearance = z.object({ clearedNote: Reason });
-export type DefectClearance = z.input<typeof DefectClearance>;
 
 export const DefectQuery = PageQuery.extend({
   open: z.stringbool().optional(),

@@ -1,8 +1,4 @@
-import {
-  accountsApi,
-  type Organisation,
-  type OrganisationPatch,
-} from "@tjd/core/contracts/accounts";
+import { accountsApi, type Organisation } from "@tjd/core/contracts/accounts";
 import { formatAbn, formatPhone, parseAbn, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import type { ReactElement } from "react";
@@ -12,9 +8,8 @@ import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Switch from "@/components/Form/Switch";
 import Section from "@/components/Section";
-import { api } from "@/config/api";
 import { useSubmit } from "@/hooks/forms/use-submit";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText as useAccountText } from "@/locales/en/accounts";
 import { useText } from "@/locales/en/accounts-office";
 import { toast } from "@/stores/toast";
@@ -30,13 +25,10 @@ export default function OrganisationForm({
   // A colleague's newer values come in, and what is being typed stays.
   const form = useForm({ values: organisation, resetOptions: { keepDirtyValues: true } });
   const { control } = form;
-  const write = useServerWrite((patch: OrganisationPatch) =>
-    api.call(accountsApi.editOrganisation, { body: patch }),
-  );
   const { submit, busy, error } = useSubmit(form, async ({ id, code, phone, ...fields }) => {
-    form.reset(await write.mutateAsync({ ...fields, phone: phone ?? "" }), {
-      keepDirtyValues: false,
-    });
+    const body = { ...fields, phone: phone ?? "" };
+    const saved = await writeToServer(accountsApi.editOrganisation, { body });
+    form.reset(saved, { keepDirtyValues: false });
     toast.success(t("organisation.saved"));
   });
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/accounts-office";
 import { confirm } from "@/stores/questions";
 import { toast } from "@/stores/toast";
@@ -18,12 +18,9 @@ export interface PersonAccessProps {
 export default function PersonAccess({ person, onCode, onClose }: PersonAccessProps): ReactElement {
   const t = useText();
   const { id, name } = person;
-  const write = useServerWrite((active: boolean) =>
-    api.call(accountsApi.editUser, { params: { id }, body: { active } }),
-  );
 
   async function setActive(active: boolean): Promise<void> {
-    await write.mutateAsync(active);
+    await writeToServer(accountsApi.editUser, { params: { id }, body: { active } });
     toast.success(t(active ? "person.reactivated" : "person.deactivated", { name }));
     onClose();
   }

@@ -11,11 +11,10 @@ import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
 import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
-import { api } from "@/config/api";
 import { newId } from "@/device/ids";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText as useAccountText } from "@/locales/en/accounts";
 import { useText } from "@/locales/en/accounts-office";
 import { closeOrAsk } from "@/stores/questions";
@@ -53,13 +52,13 @@ export default function PersonSheet({
   const mainRole = useWatch({ control, name: "role" });
   const option = (role: Role) => ({ value: role, label: account(`role.${role}`) });
 
-  const write = useServerWrite(async (fields: Omit<NewUser, "id">) => {
+  const write = async (fields: Omit<NewUser, "id">): Promise<void> => {
     if (!person) {
-      const invited = await api.call(accountsApi.inviteUser, { body: { ...fields, id } });
+      const invited = await writeToServer(accountsApi.inviteUser, { body: { ...fields, id } });
       return onCode(invited, invited);
     }
     const saved = await guard(() =>
-      api.call(accountsApi.editUser, {
+      writeToServer(accountsApi.editUser, {
         params: { id: person.id },
         body: { ...fields, version: person.version },
       }),
@@ -67,9 +66,9 @@ export default function PersonSheet({
     if (saved.id === me.id) updateUser(saved);
     toast.success(t("person.saved", { name: saved.name }));
     onClose();
-  });
+  };
   const { submit, busy, error } = useSubmit(form, ({ name, email, phone, role, extraRoles }) =>
-    write.mutateAsync({
+    write({
       name,
       email,
       phone: phone ?? "",

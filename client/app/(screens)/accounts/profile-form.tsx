@@ -1,4 +1,4 @@
-import { accountsApi, type ProfilePatch } from "@tjd/core/contracts/accounts";
+import { accountsApi } from "@tjd/core/contracts/accounts";
 import { formatPhone, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
 import type { ReactElement } from "react";
@@ -8,9 +8,8 @@ import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
 import { useSubmit } from "@/hooks/forms/use-submit";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/accounts";
 import { updateUser, useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
@@ -20,11 +19,9 @@ export default function ProfileForm(): ReactElement {
   const user = useUser();
   const form = useForm({ defaultValues: { name: user.name, phone: user.phone } });
   const { control } = form;
-  const write = useServerWrite((patch: ProfilePatch) =>
-    api.call(accountsApi.editProfile, { body: patch }),
-  );
   const { submit, busy, error } = useSubmit(form, async ({ name, phone }) => {
-    updateUser(await write.mutateAsync({ name, phone: phone ?? "" }));
+    const body = { name, phone: phone ?? "" };
+    updateUser(await writeToServer(accountsApi.editProfile, { body }));
     toast.success(t("settings.profileSaved"));
   });
   return (

@@ -18,11 +18,10 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
 import { useDraft } from "@/hooks/forms/use-draft";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
 import { useServerList } from "@/hooks/server/use-server-list";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/checklists-office";
 import { toast } from "@/stores/toast";
 import ItemEditor, { blankItem, type EditorValues } from "./item-editor";
@@ -63,8 +62,8 @@ function Editor({ kind, current }: EditorProps): ReactElement {
   const basedOnVersion = useWatch({ control, name: "basedOnVersion" });
   const isFull = items.fields.length >= LIMITS.checklistItems;
 
-  const publish = useServerWrite((body: NewChecklistTemplate) =>
-    api.call(checklistsApi.publishTemplate, { body }),
+  const publish = useWriteState((body: NewChecklistTemplate) =>
+    writeToServer(checklistsApi.publishTemplate, { body }),
   );
   const submit = form.handleSubmit((values) => {
     const edited = values.items.map((item) => ({ ...item, help: item.help ?? undefined }));

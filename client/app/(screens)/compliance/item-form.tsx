@@ -28,12 +28,11 @@ import {
 import NewerValues from "@/components/NewerValues";
 import Pill from "@/components/Pill";
 import Sheet from "@/components/Sheet";
-import { api } from "@/config/api";
 import { newId } from "@/device/ids";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { uploadFiles } from "@/hooks/media/transfers";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { t as shared } from "@/locales/en/compliance";
 import { useText } from "@/locales/en/compliance-office";
 import { askReason, closeOrAsk } from "@/stores/questions";
@@ -108,32 +107,25 @@ export default function ItemForm({
   const subjects = useSubjects(kind);
   const typeOf = (subjectId: string) => subjects.find(({ value }) => value === subjectId)?.type;
 
-  const save = useServerWrite(async (values: Values) => {
+  const save = async (values: Values): Promise<void> => {
     await uploadFiles(values.fileKeys.added);
     const { subjectId } = values;
     await (item
-      ? api.call(complianceApi.edit, {
+      ? writeToServer(complianceApi.edit, {
           params: { id: item.id },
           body: { ...detailsOf(values), version: item.version },
         })
-      : api.call(complianceApi.create, {
-          body: {
-            ...detailsOf(values),
-            id,
-            kind,
-            subjectId,
-            subjectType: typeOf(subjectId)!,
-          },
+      : writeToServer(complianceApi.create, {
+          body: { ...detailsOf(values), id, kind, subjectId, subjectType: typeOf(subjectId)! },
         }));
     toast.success(t("saved"));
     onClose();
-  });
-  const { submit, busy, error } = useSubmit(form, (values) =>
-    guard(() => save.mutateAsync(values)),
-  );
-  const archive = useServerWrite((reason: string) =>
-    api.call(complianceApi.archive, { params: { id: item!.id }, body: { reason } }).then(onClose),
-  );
+  };
+  const { submit, busy, error } = useSubmit(form, (values) => guard(() => save(values)));
+  const archive = (reason: string): Promise<void> =>
+    writeToServer(complianceApi.archive, { params: { id: item!.id }, body: { reason } }).then(
+      onClose,
+    );
   const title = item
     ? t("expiring.row", { name: documentName(item), subject: item.subjectName })
     : t("add");
@@ -143,7 +135,7 @@ export default function ItemForm({
       message: t(item?.kind === "licence" ? "deleteLicence" : "deleteMessage"),
       confirmLabel: t("delete"),
       danger: true,
-      onSubmit: archive.mutateAsync,
+      onSubmit: archive,
     });
 
   return (

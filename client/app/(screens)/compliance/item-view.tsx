@@ -10,8 +10,7 @@ import ButtonPair from "@/components/ButtonPair";
 import { dueText } from "@/components/Compliance/ExpiringDocuments/due-text";
 import Facts from "@/components/Facts";
 import Sheet from "@/components/Sheet";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/compliance-office";
 import { askReason } from "@/stores/questions";
 import DocumentFacts from "./document-facts";
@@ -25,9 +24,10 @@ interface ItemViewProps {
 
 export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): ReactNode {
   const t = useText();
-  const decide = useServerWrite((decision: Omit<RenewalDecision, "itemId">) =>
-    api.call(complianceApi.decideRenewal, { body: { ...decision, itemId: item.id } }).then(onClose),
-  );
+  const decide = (decision: Omit<RenewalDecision, "itemId">): Promise<void> =>
+    writeToServer(complianceApi.decideRenewal, { body: { ...decision, itemId: item.id } }).then(
+      onClose,
+    );
   const reject = (): void =>
     void askReason({
       title: t("rejectTitle"),
@@ -35,12 +35,12 @@ export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): R
       choices: [t("rejectChoices.unreadable"), t("rejectChoices.mismatch")],
       confirmLabel: t("reject"),
       danger: true,
-      onSubmit: (reason) => decide.mutateAsync({ accepted: false, reason }),
+      onSubmit: (reason) => decide({ accepted: false, reason }),
     });
   const buttons = (
     <ButtonPair>
       <Button label={t("reject")} variant="secondary" onPress={reject} />
-      <Button label={t("accept")} onPress={() => decide.mutateAsync({ accepted: true })} />
+      <Button label={t("accept")} onPress={() => decide({ accepted: true })} />
     </ButtonPair>
   );
   return (

@@ -14,7 +14,7 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
 import { moreOf, useServerList, useWholeList } from "@/hooks/server/use-server-list";
-import { refreshServerData } from "@/hooks/server/use-server-write";
+import { refreshServerData } from "@/hooks/server/writes";
 import { t } from "@/locales/en/compliance-office";
 import { useUser } from "@/stores/session";
 import { dotted } from "@/utils/dotted";

@@ -12,13 +12,12 @@ import PhotoField from "@/components/Media/PhotoField";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
 import { nowIso } from "@/device/clock";
 import { useDraft } from "@/hooks/forms/use-draft";
 import { uploadFiles } from "@/hooks/media/transfers";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
 import { useServerData } from "@/hooks/server/use-server-data";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { t as driverText } from "@/locales/en/deliveries";
 import { useText } from "@/locales/en/deliveries-office";
 import ProofFields, { BLANK_PROOF, exceptionIn, type ProofValues } from "./proof-fields";
@@ -33,12 +32,12 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
   const { control } = form;
   const draft = useDraft(`paper-proof:${jobId}`, form);
 
-  const entry = useServerWrite(async (values: ProofValues) => {
+  const entry = useWriteState(async (values: ProofValues) => {
     const { receiverName, itemCount, note, at } = values;
     const exception = exceptionIn(values, query.data?.expectedItemCount ?? null);
     const photoKeys = await uploadFiles(values.photos);
     const proof: NewProof = { jobId, receiverName, itemCount, exception, note, at, photoKeys };
-    await api.call(deliveriesApi.submitProof, { body: proof });
+    await writeToServer(deliveriesApi.submitProof, { body: proof });
     await draft.clear();
     ifFocused(navigation.goBack);
   });

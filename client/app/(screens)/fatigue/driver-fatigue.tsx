@@ -13,9 +13,8 @@ import GaugeCard from "@/components/Fatigue/GaugeCard";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
-import { api } from "@/config/api";
 import { useServerData } from "@/hooks/server/use-server-data";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useNow } from "@/hooks/time/use-now";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as shared } from "@/locales/en/fatigue";
@@ -35,9 +34,8 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
   const mayAmend = can(useUser(), "comply");
   const query = useServerData(fatigueApi.getDriver, { params: { id: driverId }, pollMs: POLL_MS });
   const [amending, setAmending] = useState<AmendmentStart | null>(null);
-  const amend = useServerWrite((values: AmendmentValues) =>
-    api.call(fatigueApi.amend, { body: { ...values, driverId } }),
-  );
+  const amend = (values: AmendmentValues): Promise<unknown> =>
+    writeToServer(fatigueApi.amend, { body: { ...values, driverId } });
 
   const fatigueStatus = query.data?.standing;
   const action = {
@@ -75,7 +73,7 @@ export default function DriverFatigue({ route }: ScreenProps<"DriverFatigue">): 
           driverId={driverId}
           zone={fatigueStatus.zone}
           start={amending}
-          onSave={amend.mutateAsync}
+          onSave={amend}
           onClose={() => setAmending(null)}
         />
       )}

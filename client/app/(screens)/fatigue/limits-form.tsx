@@ -11,9 +11,8 @@ import Switch from "@/components/Form/Switch";
 import Grid from "@/components/Grid";
 import Notice from "@/components/Notice";
 import Stack from "@/components/Stack";
-import { api } from "@/config/api";
 import { useSubmit } from "@/hooks/forms/use-submit";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { t as shared } from "@/locales/en/fatigue";
 import { useText } from "@/locales/en/fatigue-office";
 import { toast } from "@/stores/toast";
@@ -37,11 +36,10 @@ export default function LimitsForm({ limits }: { limits: FatigueLimits }): React
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const patch = useServerWrite((values: Values) =>
-    api.call(fatigueApi.editLimits, { body: { ...values, reason: values.reason ?? "" } }),
-  );
   const { submit, busy, error } = useSubmit(form, async (values) => {
-    form.reset(valuesOf(await patch.mutateAsync(values)), { keepDirtyValues: false });
+    const body = { ...values, reason: values.reason ?? "" };
+    const saved = await writeToServer(fatigueApi.editLimits, { body });
+    form.reset(valuesOf(saved), { keepDirtyValues: false });
     toast.success(t("limits.saved"));
   });
   const isLooser = useWatch({

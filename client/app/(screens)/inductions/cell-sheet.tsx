@@ -11,11 +11,10 @@ import AttemptsTable from "@/components/Inductions/AttemptsTable";
 import PhotoField from "@/components/Media/PhotoField";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
 import { newId } from "@/device/ids";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { uploadFiles } from "@/hooks/media/transfers";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/inductions-office";
 import { closeOrAsk } from "@/stores/questions";
 import { useUser } from "@/stores/session";
@@ -36,19 +35,14 @@ export default function CellSheet({
   const pair = { userId: driver.id, inductionId: induction.id };
   const form = useForm<Paper>({ defaultValues: { completedOn: "", scan: [] } });
   const { isDirty } = form.formState;
-  const write = useServerWrite(async ({ completedOn, scan }: Paper) => {
-    await api.call(inductionsApi.recordPaper, {
-      body: {
-        id,
-        ...pair,
-        completedOn,
-        uploadKeys: await uploadFiles(scan),
-      },
+  const write = async ({ completedOn, scan }: Paper): Promise<void> => {
+    await writeToServer(inductionsApi.recordPaper, {
+      body: { id, ...pair, completedOn, uploadKeys: await uploadFiles(scan) },
     });
     toast.success(t("paper.saved"));
     onClose();
-  });
-  const { submit, busy, error } = useSubmit(form, write.mutateAsync);
+  };
+  const { submit, busy, error } = useSubmit(form, write);
 
   return (
     <Sheet

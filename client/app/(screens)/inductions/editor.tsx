@@ -18,7 +18,7 @@ import { useScrollToTop } from "@/hooks/layout/use-scroll-to-top";
 import { uploadFiles } from "@/hooks/media/transfers";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
 import { useServerData } from "@/hooks/server/use-server-data";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/inductions-office";
 import { toast } from "@/stores/toast";
 import { differs } from "@/utils/differences";
@@ -72,7 +72,7 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
   const { form, base, overtaken, ready, discard } = edit;
   const page = useScrollToTop(overtaken);
 
-  const write = useServerWrite(async (mustRedo: boolean) => {
+  const write = async (mustRedo: boolean): Promise<void> => {
     const values = form.getValues();
     await uploadFiles(values.pages.flatMap(({ files }) => files.added));
     if (base) {
@@ -87,28 +87,22 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
     };
     const saved = await edit.save((id) =>
       base
-        ? api.call(inductionsApi.edit, {
+        ? writeToServer(inductionsApi.edit, {
             params: { id },
-            body: {
-              ...body,
-              active: values.active,
-              version: base.version,
-              mustRedo,
-            },
+            body: { ...body, active: values.active, version: base.version, mustRedo },
           })
-        : api.call(inductionsApi.create, { body: { ...body, id } }),
+        : writeToServer(inductionsApi.create, { body: { ...body, id } }),
     );
     if (!saved) return;
     toast.success(t("editor.published"));
     ifFocused(navigation.goBack);
-  });
+  };
   const { submit, busy, error } = useSubmit(form, async (values) => {
     const isNewVersion = base && differs(contentOf(editorValues(base)), contentOf(values));
     if (isNewVersion) setShowing("redoQuestion");
-    else await write.mutateAsync(false);
+    else await write(false);
   });
-  const publish = (mustRedo: boolean) => () =>
-    write.mutateAsync(mustRedo).finally(() => setShowing("form"));
+  const publish = (mustRedo: boolean) => () => write(mustRedo).finally(() => setShowing("form"));
 
   if (showing === "preview")
     return (

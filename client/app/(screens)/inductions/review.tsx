@@ -12,11 +12,10 @@ import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
-import { api } from "@/config/api";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
 import { useServerData } from "@/hooks/server/use-server-data";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/inductions-office";
 import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
@@ -39,13 +38,10 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
   );
   const status = files.every(({ accepted }) => accepted) ? "approved" : "rejected";
 
-  const decide = useServerWrite(async (review: Review) => {
-    const { userName } = await api.call(inductionsApi.review, {
+  const decide = async (review: Review): Promise<void> => {
+    const { userName } = await writeToServer(inductionsApi.review, {
       params: { id: recordId },
-      body: {
-        ...review,
-        version: query.data?.version,
-      },
+      body: { ...review, version: query.data?.version },
     });
     toast.success(
       review.status === "approved"
@@ -53,15 +49,15 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
         : t("review.sentBack", { name: userName }),
     );
     ifFocused(navigation.goBack);
-  });
-  const { submit, busy, error } = useSubmit(form, () => decide.mutateAsync({ status, files }));
+  };
+  const { submit, busy, error } = useSubmit(form, () => decide({ status, files }));
   const rejectAll = (): void =>
     void askReason({
       title: t("review.rejectTitle"),
       message: t("review.rejectMessage"),
       confirmLabel: t("review.reject"),
       danger: true,
-      onSubmit: (reason) => decide.mutateAsync({ status: "rejected", reason }),
+      onSubmit: (reason) => decide({ status: "rejected", reason }),
     });
 
   const footer = (

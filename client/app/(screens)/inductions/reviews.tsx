@@ -3,7 +3,7 @@ import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
 import AttemptsTable from "@/components/Inductions/AttemptsTable";
 import Screen from "@/components/Screen";
-import { refreshServerData } from "@/hooks/server/use-server-write";
+import { refreshServerData } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/inductions-office";
 
 const TABS = ["waiting", "all"] as const;

@@ -8,7 +8,7 @@ import { api } from "@/config/api";
 import { useShortcuts } from "@/hooks/input/use-shortcuts";
 import type { LoadList } from "@/hooks/loads/use-load-queue";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/loads-office";
 import { askReason, confirm } from "@/stores/questions";
 import { toast } from "@/stores/toast";
@@ -21,13 +21,12 @@ interface BarProps {
 const REJECTION_REASONS = ["restraint", "photos", "weight"] as const;
 
 /** Saves a verdict on a check, then opens the list's next load, so a queue is worked in one run. */
-function useVerdict(list: LoadList): (send: () => Promise<unknown>, done: string) => Promise<void> {
+function useVerdict(list: LoadList): (saving: Promise<unknown>, done: string) => Promise<void> {
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
-  const write = useServerWrite((send: () => Promise<unknown>) => send());
 
-  return async (send, done) => {
-    await write.mutateAsync(send);
+  return async (saving, done) => {
+    await saving;
     toast.success(done);
     const queue = await api.call(loadsApi.queue, { query: { list, limit: 1 } }).catch(() => null);
     const next = queue?.items[0];
@@ -44,7 +43,7 @@ export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
   const { jobId, id: checkId } = check;
   const decide = (approved: boolean, reason = ""): Promise<void> =>
     save(
-      () => api.call(loadsApi.decide, { body: { jobId, checkId, approved, reason } }),
+      writeToServer(loadsApi.decide, { body: { jobId, checkId, approved, reason } }),
       t(approved ? "review.approved" : "review.rejected", { number }),
     );
 
@@ -97,7 +96,7 @@ export function PhotoReviewBar({ check, jobNumber: number }: BarProps): ReactNod
   const { jobId, id: checkId } = check;
   const review = (concern?: string): Promise<void> =>
     save(
-      () => api.call(loadsApi.reviewPhotos, { body: { jobId, checkId, concern } }),
+      writeToServer(loadsApi.reviewPhotos, { body: { jobId, checkId, concern } }),
       t("review.reviewed", { number }),
     );
 

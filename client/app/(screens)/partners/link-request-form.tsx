@@ -7,20 +7,16 @@ import Card from "@/components/Card";
 import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
 import { useSubmit } from "@/hooks/forms/use-submit";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/partners";
 import { toast } from "@/stores/toast";
 
 export default function LinkRequestForm(): ReactElement {
   const t = useText();
   const form = useForm<NewPartnerLink>({ defaultValues: { code: "" } });
-  const request = useServerWrite((body: NewPartnerLink) =>
-    api.call(partnersApi.requestLink, { body }),
-  );
   const { submit, busy, error } = useSubmit(form, async (values) => {
-    const { partner } = await request.mutateAsync(values);
+    const { partner } = await writeToServer(partnersApi.requestLink, { body: values });
     toast.success(t("links.sent", { name: partner.name }));
     form.reset();
   });

@@ -1,14 +1,12 @@
 import { partnersApi, type PartnerLink } from "@tjd/core/contracts/partners";
 import { formatAbn } from "@tjd/core/fields/identifiers";
-import type { LinkAnswer } from "@tjd/core/partners/links";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Table, { type Column } from "@/components/Table";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/partners";
 import { confirm } from "@/stores/questions";
 
@@ -39,9 +37,6 @@ interface LinkTableProps {
 
 export default function LinkTable({ links, onMore }: LinkTableProps): ReactElement {
   const t = useText();
-  const write = useServerWrite(({ id, status }: { id: string; status: LinkAnswer }) =>
-    api.call(partnersApi.editLink, { params: { id }, body: { status } }),
-  );
 
   const answerButton = (
     { id, partner }: PartnerLink,
@@ -56,7 +51,8 @@ export default function LinkTable({ links, onMore }: LinkTableProps): ReactEleme
         confirmLabel: label,
         danger: choice !== "accept",
       });
-      if (agreed) await write.mutateAsync({ id, status: ANSWERS[choice] });
+      const body = { status: ANSWERS[choice] };
+      if (agreed) await writeToServer(partnersApi.editLink, { params: { id }, body });
     }
     return (
       <Button

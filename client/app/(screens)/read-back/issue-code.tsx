@@ -16,9 +16,8 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
 import { useServerData } from "@/hooks/server/use-server-data";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/read-back";
 
@@ -46,8 +45,8 @@ export default function IssueCode(): ReactNode {
   const { dateTime } = useTimeText();
   const drivers = useServerData(accountsApi.listUsers, { query: { role: "driver", active: true } });
   const { control, handleSubmit, reset } = useForm<NewReadBackCode>();
-  const issue = useServerWrite((request: NewReadBackCode) =>
-    api.call(readBackApi.issueCode, { body: request }),
+  const issue = useWriteState((request: NewReadBackCode) =>
+    writeToServer(readBackApi.issueCode, { body: request }),
   );
 
   if (issue.data) {

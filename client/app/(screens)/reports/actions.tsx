@@ -3,8 +3,7 @@ import { reportsApi } from "@tjd/core/contracts/reports";
 import Button from "@/components/Button";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { t } from "@/locales/en/reports";
 import { confirm } from "@/stores/questions";
 import type { ReportState } from "./use-report";
@@ -25,14 +24,13 @@ export default function Actions({
   onDeleted: () => void;
 }): ReactNode {
   const { saved, receivedBytes } = report;
-  const removal = useServerWrite((id: string) => api.call(reportsApi.remove, { params: { id } }));
   // One at a time, or two quick presses would save a new report twice.
   const shared = { fit: true, disabled: report.form.formState.isSubmitting };
 
   async function remove(id: string, name: string): Promise<void> {
     const question = { title: t("form.deleteTitle", { name }), message: t("form.deleteHint") };
     if (!(await confirm({ ...question, confirmLabel: t("form.delete"), danger: true }))) return;
-    await removal.mutateAsync(id);
+    await writeToServer(reportsApi.remove, { params: { id } });
     onDeleted();
   }
 

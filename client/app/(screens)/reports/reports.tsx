@@ -5,7 +5,7 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import { useWholeList } from "@/hooks/server/use-server-list";
-import { refreshServerData } from "@/hooks/server/use-server-write";
+import { refreshServerData } from "@/hooks/server/writes";
 import { t } from "@/locales/en/reports";
 import Builder from "./builder";
 

@@ -3,9 +3,8 @@ import { entityOf } from "@tjd/core/reports/catalogue";
 import type { Definition } from "@tjd/core/reports/definition";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { api } from "@/config/api";
 import { saveDownload } from "@/hooks/media/transfers";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { t } from "@/locales/en/reports";
 import { confirm } from "@/stores/questions";
 import { useUser } from "@/stores/session";
@@ -41,14 +40,14 @@ export function useReport(
   const [shown, setShown] = useState(opened && { definition: definitionFrom(start), turn: 0 });
   const [receivedBytes, setReceivedBytes] = useState<number | null>(null);
   const { isDirty } = form.formState;
-  const write = useServerWrite(
+  const write = useWriteState(
     ({ body, over }: { body: Definition & { name: string }; over?: SavedReport }) =>
       over
-        ? api.call(reportsApi.edit, {
+        ? writeToServer(reportsApi.edit, {
             params: { id: over.id },
             body: { ...body, version: over.version },
           })
-        : api.call(reportsApi.create, { body }),
+        : writeToServer(reportsApi.create, { body }),
   );
 
   async function store(values: ReportValues, over?: SavedReport): Promise<SavedReport> {

@@ -13,10 +13,9 @@ import Select from "@/components/Form/Select";
 import { plainOption } from "@/components/Inputs/options";
 import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
-import { api } from "@/config/api";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/vehicles";
 import { closeOrAsk, confirm } from "@/stores/questions";
 import { toast } from "@/stores/toast";
@@ -58,14 +57,13 @@ export default function VehicleSheet({
     (type) => !vehicle || isPowered({ type }) === isPowered(vehicle),
   );
 
-  const save = useServerWrite((write: () => Promise<Vehicle>) => write());
   const edit = ({ id, version }: Vehicle, changes: VehiclePatch): Promise<Vehicle> =>
-    api.call(vehiclesApi.edit, { params: { id }, body: { ...changes, version } });
+    writeToServer(vehiclesApi.edit, { params: { id }, body: { ...changes, version } });
   async function send(
     write: () => Promise<Vehicle>,
     done: "saved" | "retiredNow" = "saved",
   ): Promise<void> {
-    const { rego } = await guard(() => save.mutateAsync(write));
+    const { rego } = await guard(write);
     toast.success(t(done, { rego }));
     onClose();
   }
@@ -78,7 +76,9 @@ export default function VehicleSheet({
       // Drivers move the odometer all day, so an untouched one must not be written back.
       odometerKm: reading === vehicle?.odometerKm ? undefined : reading,
     };
-    return send(() => (vehicle ? edit(vehicle, body) : api.call(vehiclesApi.create, { body })));
+    return send(() =>
+      vehicle ? edit(vehicle, body) : writeToServer(vehiclesApi.create, { body }),
+    );
   });
 
   async function toggleService(unit: Vehicle): Promise<void> {

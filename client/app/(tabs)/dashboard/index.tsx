@@ -13,7 +13,7 @@ import { ALERT_POLL_MS } from "@/hooks/alerts/use-alerts";
 import { useLayout } from "@/hooks/layout/use-layout";
 import { useArea } from "@/hooks/navigation/use-area";
 import { useServerData } from "@/hooks/server/use-server-data";
-import { refreshServerData } from "@/hooks/server/use-server-write";
+import { refreshServerData } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/dashboard";
 import { useNewJob } from "../use-new-job";
 import BlockedShifts from "./blocked-shifts";

@@ -10,7 +10,7 @@ import { iso } from "@tjd/core/time/iso";
 import { useMemo, useState } from "react";
 import { checkRequest } from "@/components/Scheduler/AssignmentFlags/query";
 import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/scheduler";
 import { confirm } from "@/stores/questions";
@@ -46,9 +46,6 @@ export function useMoves(
   const [moved, setMoved] = useState<Record<string, BoardJob | undefined>>({});
   const show = (id: string, job?: BoardJob): void =>
     setMoved((others) => ({ ...others, [id]: job }));
-  const edit = useServerWrite(({ job, plan }: { job: BoardJob; plan: Plan }) =>
-    api.call(jobsApi.edit, { params: { id: job.id }, body: { ...plan, version: job.version } }),
-  );
 
   const board = useMemo(() => {
     const newest = (job: BoardJob): BoardJob =>
@@ -57,7 +54,10 @@ export function useMoves(
   }, [fetched, moved]);
 
   async function save(job: BoardJob, plan: Plan, outlook = UNCHECKED): Promise<void> {
-    const saved = await edit.mutateAsync({ job, plan });
+    const saved = await writeToServer(jobsApi.edit, {
+      params: { id: job.id },
+      body: { ...plan, version: job.version },
+    });
     show(job.id, { ...saved, ...outlook });
     const { number, driverName: driver, vehicleRego: vehicle } = saved;
     toast.success(

@@ -8,11 +8,10 @@ import IconButton from "@/components/IconButton";
 import ServerData from "@/components/ServerData";
 import ShowMore from "@/components/ShowMore";
 import Stack from "@/components/Stack";
-import { api } from "@/config/api";
 import { ALERT_POLL_MS } from "@/hooks/alerts/use-alerts";
 import { useLayout } from "@/hooks/layout/use-layout";
 import { moreOf, useServerList } from "@/hooks/server/use-server-list";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/alerts";
 
 export interface AlertFeedProps {
@@ -35,13 +34,11 @@ export function OfficeAlertRow({
   compact?: boolean;
 }): ReactElement {
   const t = useText();
-  const acknowledge = useServerWrite(() =>
-    api.call(alertsApi.acknowledge, { params: { id: alert.id } }),
-  );
   const isOpen = !alert.acknowledgedAt && !alert.resolvedAt;
   const { isWide } = useLayout();
   const name = t("acknowledgeOne", { message: alert.message });
-  const onPress = (): Promise<Alert> => acknowledge.mutateAsync();
+  const onPress = (): Promise<Alert> =>
+    writeToServer(alertsApi.acknowledge, { params: { id: alert.id } });
   const button =
     isOpen &&
     (isWide && !compact ? (

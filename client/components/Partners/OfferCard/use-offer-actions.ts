@@ -4,9 +4,8 @@ import { partnersApi, type JobOffer, type JobOfferPatch } from "@tjd/core/contra
 import { isFinished } from "@tjd/core/jobs/states";
 import { checkOfferAnswer, isLive, type OfferAnswer } from "@tjd/core/partners/offers";
 import type { Action } from "@/components/Button";
-import { api } from "@/config/api";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { t } from "@/locales/en/partners";
 import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
@@ -20,9 +19,8 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
   const user = useUser();
   const { id, job, jobId } = offer;
   const { name } = offer.partner;
-  const { mutateAsync: change } = useServerWrite((patch: JobOfferPatch) =>
-    api.call(partnersApi.editOffer, { params: { id }, body: patch }),
-  );
+  const change = (patch: JobOfferPatch): Promise<unknown> =>
+    writeToServer(partnersApi.editOffer, { params: { id }, body: patch });
   if (!can(user, "dispatch")) return [];
 
   const may = (status: OfferAnswer): boolean =>

@@ -1,8 +1,7 @@
-import { shiftsApi, type NewShiftOverride, type Shift } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type Shift } from "@tjd/core/contracts/shifts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { t as shiftText } from "@/locales/en/shifts";
 import { useText } from "@/locales/en/shifts-office";
 import { askReason } from "@/stores/questions";
@@ -15,9 +14,6 @@ interface OverrideButtonProps {
 /** Lets the office open a blocked shift, with a note. */
 export default function OverrideButton({ shift }: OverrideButtonProps): ReactElement {
   const t = useText();
-  const override = useServerWrite((body: NewShiftOverride) =>
-    api.call(shiftsApi.override, { body }),
-  );
   const title = t("blocked.overrideFor", { name: shift.driverName });
 
   const ask = (): void =>
@@ -28,7 +24,9 @@ export default function OverrideButton({ shift }: OverrideButtonProps): ReactEle
       confirmLabel: t("blocked.override"),
       danger: true,
       async onSubmit(note) {
-        await override.mutateAsync({ shiftId: shift.id, checkId: shift.checkId, note });
+        await writeToServer(shiftsApi.override, {
+          body: { shiftId: shift.id, checkId: shift.checkId, note },
+        });
         toast.success(t("blocked.done"));
       },
     });

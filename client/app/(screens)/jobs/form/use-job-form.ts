@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { jobsApi, type Job } from "@tjd/core/contracts/jobs";
-import { partnersApi, type NewJobOffer } from "@tjd/core/contracts/partners";
+import { partnersApi } from "@tjd/core/contracts/partners";
 import { api } from "@/config/api";
 import { useDraftedEdit, type DraftedEdit } from "@/hooks/forms/use-drafted-edit";
 import { useSubmit, type Submission } from "@/hooks/forms/use-submit";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { t } from "@/locales/en/jobs-office";
 import { t as partnerText } from "@/locales/en/partners";
@@ -28,23 +28,22 @@ export function useJobForm(opened: Job | undefined): DraftedEdit<Job, JobValues>
   const { form, base } = edit;
   useLateCrew(form, base ? {} : ownCrew);
 
-  const write = useServerWrite((values: JobValues) =>
+  const write = (values: JobValues): Promise<Job | undefined> =>
     edit.save((id) => {
-      if (!base) return api.call(jobsApi.create, { body: { ...requestOf(values), id } });
+      if (!base) return writeToServer(jobsApi.create, { body: { ...requestOf(values), id } });
       const changes = differences(requestOf(valuesOf(base, zone)), requestOf(values));
-      return api.call(jobsApi.edit, {
+      return writeToServer(jobsApi.edit, {
         params: { id },
         body: { ...changes, version: base.version },
       });
-    }),
-  );
-
-  const writeOffer = useServerWrite((body: NewJobOffer) => api.call(partnersApi.offer, { body }));
+    });
 
   /** The job is saved by now, so after a refusal the form stays open as an edit of it. */
   const offer = async (job: Job, toOrgId: string, partnerNote: string | null): Promise<void> => {
     try {
-      await writeOffer.mutateAsync({ jobId: job.id, toOrgId, note: partnerNote ?? "" });
+      await writeToServer(partnersApi.offer, {
+        body: { jobId: job.id, toOrgId, note: partnerNote ?? "" },
+      });
     } catch (cause) {
       edit.carryOn(job, { partnerNote });
       const problem = errorText(cause);
@@ -53,7 +52,7 @@ export function useJobForm(opened: Job | undefined): DraftedEdit<Job, JobValues>
   };
 
   const submission = useSubmit(form, async (values) => {
-    const job = await write.mutateAsync(values);
+    const job = await write(values);
     if (!job) return;
     if (values.partnerOrgId) await offer(job, values.partnerOrgId, values.partnerNote);
     toast.success(t("form.saved", { number: job.number }));

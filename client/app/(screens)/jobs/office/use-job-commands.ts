@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { jobsApi, type Job, type NewJobEvent } from "@tjd/core/contracts/jobs";
 import { isOnBoard, type JobStatus } from "@tjd/core/jobs/states";
-import { api } from "@/config/api";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { t as jobText } from "@/locales/en/jobs";
 import { t } from "@/locales/en/jobs-office";
 import { askReason, confirm } from "@/stores/questions";
@@ -20,10 +19,8 @@ interface JobCommands {
 export function useJobCommands({ id, number, status }: Job): JobCommands {
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
-  const { mutateAsync: move } = useServerWrite((event: Omit<NewJobEvent, "jobId">) =>
-    api.call(jobsApi.move, { body: { ...event, jobId: id } }),
-  );
-  const deletion = useServerWrite(() => api.call(jobsApi.remove, { params: { id } }));
+  const move = (event: Omit<NewJobEvent, "jobId">): Promise<unknown> =>
+    writeToServer(jobsApi.move, { body: { ...event, jobId: id } });
   return {
     move,
     cancel: () =>
@@ -57,7 +54,7 @@ export function useJobCommands({ id, number, status }: Job): JobCommands {
         danger: true,
       });
       if (!agreed) return;
-      await deletion.mutateAsync();
+      await writeToServer(jobsApi.remove, { params: { id } });
       toast.success(t("job.deleted", { number }));
       ifFocused(navigation.goBack);
     },

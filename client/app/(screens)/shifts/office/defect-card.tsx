@@ -1,5 +1,5 @@
 import { can } from "@tjd/core/access/roles";
-import { shiftsApi, type Defect, type DefectClearance } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type Defect } from "@tjd/core/contracts/shifts";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -7,8 +7,7 @@ import FileThumbs from "@/components/Media/FileThumbs";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 import { askReason } from "@/stores/questions";
@@ -27,9 +26,6 @@ export default function DefectCard({ defect, onViewShift }: DefectCardProps): Re
   const t = useText();
   const { dateTime } = useTimeText();
   const mayClear = can(useUser(), "comply");
-  const clear = useServerWrite((body: DefectClearance) =>
-    api.call(shiftsApi.clearDefect, { params: { id: defect.id }, body }),
-  );
   const { vehicleRego: rego, clearedAt, shiftId } = defect;
   const text = defectText(defect);
   const state = clearedAt ? "cleared" : defect.critical ? "critical" : "minor";
@@ -41,7 +37,10 @@ export default function DefectCard({ defect, onViewShift }: DefectCardProps): Re
       label: t("defects.clearNote"),
       confirmLabel: t("defects.clear"),
       async onSubmit(clearedNote) {
-        await clear.mutateAsync({ clearedNote });
+        await writeToServer(shiftsApi.clearDefect, {
+          params: { id: defect.id },
+          body: { clearedNote },
+        });
         toast.success(t("defects.clearedToast"));
       },
     });

@@ -6,8 +6,7 @@ import FormError from "@/components/Form/FormError";
 import Sheet from "@/components/Sheet";
 import EnteredEndFields, { type EndValues } from "@/components/Shifts/EnteredEndFields";
 import Text from "@/components/Text";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 import { closeOrAsk } from "@/stores/questions";
@@ -26,8 +25,8 @@ export default function OfficeEndSheet({ shift, onClose }: OfficeEndSheetProps):
     defaultValues: { endAt: shift.endAt, reason: null },
   });
   const { isDirty } = formState;
-  const save = useServerWrite((body: ShiftEnd) =>
-    api.call(shiftsApi.end, { params: { id: shift.id }, body }),
+  const save = useWriteState((body: ShiftEnd) =>
+    writeToServer(shiftsApi.end, { params: { id: shift.id }, body }),
   );
 
   const submit = handleSubmit(({ endAt, reason }) => {

@@ -1,4 +1,4 @@
-import { shiftsApi, type NewOdometerReview, type Shift } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type Shift } from "@tjd/core/contracts/shifts";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import { canBeOverridden } from "@tjd/core/shifts/gate";
 import { ODOMETER_FLAGS, queriedReading } from "@tjd/core/shifts/states";
@@ -8,8 +8,7 @@ import Notice from "@/components/Notice";
 import Row from "@/components/Row";
 import OverrideButton from "@/components/Shifts/OverrideButton";
 import ShiftBlocks from "@/components/Shifts/ShiftBlocks";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText as useShiftText } from "@/locales/en/shifts";
 import { useText } from "@/locales/en/shifts-office";
 
@@ -17,9 +16,6 @@ import { useText } from "@/locales/en/shifts-office";
 export default function ShiftNotices({ shift }: { shift: Shift }): ReactElement {
   const t = useText();
   const shiftText = useShiftText();
-  const review = useServerWrite((body: NewOdometerReview) =>
-    api.call(shiftsApi.reviewOdometer, { body }),
-  );
   const { flags } = shift;
   const overridable = canBeOverridden(shift);
   const whenClosed = overridable ? "blocked.held" : "blocked.abandoned";
@@ -57,7 +53,11 @@ export default function ShiftNotices({ shift }: { shift: Shift }): ReactElement 
                 variant="secondary"
                 size="small"
                 label={t(confirmed ? "shift.odometerRight" : "shift.odometerWrong")}
-                onPress={() => review.mutateAsync({ shiftId: shift.id, reading, confirmed })}
+                onPress={() =>
+                  writeToServer(shiftsApi.reviewOdometer, {
+                    body: { shiftId: shift.id, reading, confirmed },
+                  })
+                }
                 fit
               />
             ))}

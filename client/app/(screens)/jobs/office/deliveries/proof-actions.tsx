@@ -1,17 +1,11 @@
-import {
-  deliveriesApi,
-  type NewProofNote,
-  type Proof,
-  type Settlement,
-} from "@tjd/core/contracts/deliveries";
+import { deliveriesApi, type Proof } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { checkSettlement } from "@tjd/core/deliveries/rules";
 import { settlerOf, rightsOver } from "@tjd/core/jobs/rights";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Row from "@/components/Row";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/deliveries-office";
 import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
@@ -22,12 +16,6 @@ export default function ProofActions({ proof, job }: { proof: Proof; job: Job })
   const user = useUser();
   const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);
   const params = { id: proof.id };
-  const settlement = useServerWrite((body: Settlement) =>
-    api.call(deliveriesApi.settleConflict, { params, body }),
-  );
-  const note = useServerWrite((body: NewProofNote) =>
-    api.call(deliveriesApi.addNote, { params, body }),
-  );
 
   const settleButton = (accept: boolean): ReactElement | null => {
     if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof.state, job.status, accept))
@@ -39,7 +27,8 @@ export default function ProofActions({ proof, job }: { proof: Proof; job: Job })
         title: label,
         message: t(accept ? ifAccepted : "settle.keepHint"),
         confirmLabel: label,
-        onSubmit: (reason) => settlement.mutateAsync({ accept, reason }),
+        onSubmit: (reason) =>
+          writeToServer(deliveriesApi.settleConflict, { params, body: { accept, reason } }),
       });
     return (
       <Button label={label} variant={accept ? "primary" : "secondary"} size="small" onPress={ask} />
@@ -51,7 +40,7 @@ export default function ProofActions({ proof, job }: { proof: Proof; job: Job })
       message: t("note.hint"),
       label: t("note.label"),
       confirmLabel: t("note.add"),
-      onSubmit: (text) => note.mutateAsync({ text }),
+      onSubmit: (text) => writeToServer(deliveriesApi.addNote, { params, body: { text } }),
     });
 
   return (

@@ -2,8 +2,7 @@ import { loadsApi, type LoadAuthority } from "@tjd/core/contracts/loads";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import FeedRow from "@/components/FeedRow";
-import { api } from "@/config/api";
-import { useServerWrite } from "@/hooks/server/use-server-write";
+import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/loads-office";
 import { askReason, confirm } from "@/stores/questions";
@@ -18,12 +17,6 @@ interface AuthoritiesProps {
 export default function Authorities({ jobId, authorities, editable }: AuthoritiesProps): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
-  const give = useServerWrite((note: string) =>
-    api.call(loadsApi.giveAuthority, { body: { jobId, note } }),
-  );
-  const withdraw = useServerWrite(() =>
-    api.call(loadsApi.withdrawAuthority, { params: { id: jobId } }),
-  );
   const stands = authorities.some(({ withdrawnAt }) => withdrawnAt === null);
 
   const askToGive = (): void =>
@@ -33,13 +26,13 @@ export default function Authorities({ jobId, authorities, editable }: Authoritie
       label: t("authority.note"),
       confirmLabel: t("authority.confirm"),
       optional: true,
-      onSubmit: (note) => give.mutateAsync(note),
+      onSubmit: (note) => writeToServer(loadsApi.giveAuthority, { body: { jobId, note } }),
     });
 
   async function askToWithdraw(): Promise<void> {
     const question = { title: t("authority.withdrawTitle"), message: t("authority.withdrawHint") };
     if (await confirm({ ...question, confirmLabel: t("authority.withdraw"), danger: true })) {
-      await withdraw.mutateAsync();
+      await writeToServer(loadsApi.withdrawAuthority, { params: { id: jobId } });
     }
   }
 
