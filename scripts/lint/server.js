@@ -34,6 +34,14 @@ const DATABASE = {
   message: "Plumbing imports no feature.",
 };
 
+/** Those two drop the roles that this process keeps. */
+const UPDATE_OF_A_CALLER = {
+  selector:
+    "CallExpression[callee.property.name='updateTable'] > Literal[value=/^(users|organisations)\\b/]" +
+    ":not(FunctionDeclaration[id.name=/^update(User|Organisation)$/] *)",
+  message: "Change a person with updateUser, and an organisation with updateOrganisation.",
+};
+
 export default [
   { files: ["server/**"], rules: restrictImports(THE_APP) },
   {
@@ -42,6 +50,7 @@ export default [
     rules: {
       ...restrictImports(THE_APP, TEST_CODE),
       ...restrictPaths(DATABASE, inOrder(SOURCE, ORDER, { ignoring: ["db", "testing"] })),
+      "no-restricted-syntax": ["error", UPDATE_OF_A_CALLER],
     },
   },
   {

@@ -1,7 +1,7 @@
 import { SECOND } from "@tjd/core/time/units";
 import { LRUCache } from "lru-cache";
-import type { Caller, Env, Server, Work } from "../http/context";
-import { callerFor } from "./queries";
+import type { Caller, Env, Work } from "../http/context";
+import type { TokenHolder } from "../http/services";
 
 /** The longest that a change of role, password or access made by another process goes unseen. */
 export const CALLER_KEPT_FOR = 5 * SECOND;
@@ -21,20 +21,21 @@ function keptCallers(env: Env): LRUCache<string, KeptCaller> {
   return keptByServer.get(env)!;
 }
 
-export async function findCaller({ db, env }: Server, token: string): Promise<Caller | undefined> {
-  const holder = await env.accessTokens.read(token);
-  if (!holder) return undefined;
-  const { id, passwordNumber } = holder;
+export function keptCaller(
+  env: Env,
+  { id, passwordNumber }: TokenHolder,
+  read: () => Promise<Caller | undefined>,
+): Promise<Caller | undefined> {
   const kept = keptCallers(env);
   const known = kept.get(id);
   if (known?.passwordNumber === passwordNumber) return known.caller;
-  const caller = callerFor(db, holder);
+  const caller = read();
   kept.set(id, { passwordNumber, caller });
   caller.catch(() => kept.delete(id));
   return caller;
 }
 
-/** Call with any change to a person or an organisation, so that it holds at once in this process. */
+/** Makes a change to a person or an organisation hold at once in this process. */
 export function forgetCallers({ env, afterCommit }: Work): void {
   afterCommit(() => keptCallers(env).clear());
 }

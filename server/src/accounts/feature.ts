@@ -4,11 +4,10 @@ import type { Feature } from "../http/feature";
 import { dropLapsedTries } from "../db/throttle";
 import { firmSlice, ownWorkSlice } from "../workset/slices";
 import { authRoutes } from "./auth-routes";
-import { findCaller } from "./callers";
 import { noteContact } from "./contact";
 import { deleteExpiredRefreshTokens } from "./credential-queries";
 import { organisationOf } from "./organisation-queries";
-import { findUser, someoneElseHolds } from "./queries";
+import { findCaller, findUser, someoneElseHolds } from "./queries";
 import { accountRoutes } from "./routes";
 
 export const accounts: Feature = {

@@ -1,5 +1,7 @@
 import type { Organisation } from "@tjd/core/contracts/accounts";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
+import type { Work } from "../http/context";
+import { forgetCallers } from "./callers";
 
 export function presentOrganisation(row: Row<"organisations">): Organisation {
   const { id, name, abn, code, timezone, phone, version } = row;
@@ -35,11 +37,12 @@ export function insertOrganisation(
 }
 
 export function updateOrganisation(
-  db: Db,
+  work: Work,
   id: string,
   change: RowChange<"organisations">,
 ): Promise<Row<"organisations">> {
-  return db
+  forgetCallers(work);
+  return work.db
     .updateTable("organisations")
     .set((row) => ({ ...change, version: row("version", "+", 1) }))
     .where("id", "=", id)

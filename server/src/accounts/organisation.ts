@@ -5,7 +5,6 @@ import { audit } from "../audit/audit";
 import { lockRow } from "../db/lock";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import { forgetCallers } from "./callers";
 import { presentOrganisation, updateOrganisation } from "./organisation-queries";
 
 export async function changeOrganisation(
@@ -21,7 +20,7 @@ export async function changeOrganisation(
   const switchedOff = before.loadAutoApprove &&
     !loadAutoApprove && { loadAutoApproveOffAt: write.now };
   const change = { ...details, ...switchedOff, loadAutoApprove: toFlag(loadAutoApprove) };
-  const after = presentOrganisation(await updateOrganisation(write.db, orgId, change));
+  const after = presentOrganisation(await updateOrganisation(write, orgId, change));
   await audit(write, {
     action: "changed",
     subjectKind: "organisation",
@@ -29,7 +28,5 @@ export async function changeOrganisation(
     before,
     after,
   });
-  write.changed.firm(orgId);
-  forgetCallers(write);
   return after;
 }

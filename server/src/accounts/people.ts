@@ -11,9 +11,7 @@ import type { Row } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
-import { forgetCallers } from "./callers";
 import { deleteCodesOf } from "./credential-queries";
-import { noteHoldersChanged } from "./holders";
 import { issuePasswordCode } from "./invites";
 import { isPartyIdTaken } from "./party-id-queries";
 import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
@@ -26,9 +24,6 @@ async function checkRoomForUser({ db, caller }: Write): Promise<Refusal | null> 
   const isFull = (await countUsers(db, caller.orgId)) >= LIMITS.users;
   return isFull ? refuse("limit_reached", `${formatNumber(LIMITS.users)} active people`) : null;
 }
-
-/** Whether an office person may approve their own work depends on who else there is. */
-const noteOfficeChanged = (write: Write): Promise<void> => noteHoldersChanged(write, "decide");
 
 function storedExtraRoles(
   role: Role,
@@ -59,7 +54,6 @@ export async function addUser(
   if (!row) return EMAIL_TAKEN;
   const user = presentUser(row);
   await audit(write, { action: "created", subjectKind: "user", subjectId: user.id, after: user });
-  if (can(user, "decide")) await noteOfficeChanged(write);
   return { ...user, ...(await issuePasswordCode(write, row)) };
 }
 
@@ -95,14 +89,9 @@ export async function changeUser(
   const extraRoles = storedExtraRoles(role, wanted.extraRoles);
   const deactivatedAt = active ? null : (row.deactivatedAt ?? write.now);
   const after = presentUser(
-    await updateUser(write.db, id, { name, phone, email, role, extraRoles, deactivatedAt }),
+    await updateUser(write, id, { name, phone, email, role, extraRoles, deactivatedAt }),
   );
   await audit(write, { action: "changed", subjectKind: "user", subjectId: id, before, after });
-  write.changed.driver(id);
-  forgetCallers(write);
-  await noteOfficeChanged(write);
-  // The inductions in the firm's pull go only to drivers.
-  if (can(before, "drive") !== can(after, "drive")) write.changed.firm(row.orgId);
   if (before.active && !active) {
     await deleteCodesOf(write.db, id);
     await userDeactivated(write, id);

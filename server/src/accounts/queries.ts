@@ -6,8 +6,9 @@ import type { z } from "zod";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
-import type { Caller, Read } from "../http/context";
+import type { Caller, Read, Server, Work } from "../http/context";
 import type { TokenHolder } from "../http/services";
+import { forgetCallers, keptCaller } from "./callers";
 
 export function withRoles<Stored extends Pick<Row<"users">, "extraRoles">>(
   row: Stored,
@@ -62,8 +63,13 @@ export function insertUser(db: Db, values: NewRow<"users">): Promise<Row<"users"
     .executeTakeFirst();
 }
 
-export function updateUser(db: Db, id: string, change: RowChange<"users">): Promise<Row<"users">> {
-  return db
+export function updateUser(
+  work: Work,
+  id: string,
+  change: RowChange<"users">,
+): Promise<Row<"users">> {
+  forgetCallers(work);
+  return work.db
     .updateTable("users")
     .set((row) => ({ ...change, version: row("version", "+", 1) }))
     .where("id", "=", id)
@@ -120,7 +126,7 @@ export async function someoneElseHolds({ db, caller }: Read, right: Right): Prom
   return (await holdersOf(db, caller.orgId, right)).some((user) => user.id !== caller.id);
 }
 
-export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
+async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | undefined> {
   const row = await db
     .selectFrom("users")
     .innerJoin("organisations", "organisations.id", "users.orgId")
@@ -140,11 +146,17 @@ export async function callerFor(db: Db, holder: TokenHolder): Promise<Caller | u
   return row && withRemainingRoles(withRoles(row));
 }
 
+export async function findCaller({ db, env }: Server, token: string): Promise<Caller | undefined> {
+  const holder = await env.accessTokens.read(token);
+  return holder ? keptCaller(env, holder, () => callerFor(db, holder)) : undefined;
+}
+
 export interface Contact {
   id: string;
   lastContactAt: number;
 }
 
 export async function setLastContact(db: Db, { id, lastContactAt }: Contact): Promise<void> {
+  // eslint-disable-next-line no-restricted-syntax -- no right depends on it
   await db.updateTable("users").set({ lastContactAt }).where("id", "=", id).execute();
 }

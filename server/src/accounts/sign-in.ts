@@ -12,7 +12,6 @@ import type { Row } from "../db/schema";
 import type { Read, Scope, Work } from "../http/context";
 import { forgiveTries, spendTry } from "../db/throttle";
 import { transact } from "../http/transact";
-import { forgetCallers } from "./callers";
 import { deletePasswordCodes, deleteRefreshTokensOf, takeCode } from "./credential-queries";
 import { updateUser, userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
@@ -66,9 +65,7 @@ async function setPassword(
     { ...work, caller: user },
     { action: "set a password", subjectKind: "user", subjectId: user.id },
   );
-  work.changed.driver(user.id);
-  forgetCallers(work);
-  return updateUser(work.db, user.id, { passwordHash, passwordNumber: user.passwordNumber + 1 });
+  return updateUser(work, user.id, { passwordHash, passwordNumber: user.passwordNumber + 1 });
 }
 
 export async function acceptInvite(

@@ -17,7 +17,6 @@ async function acknowledge(write: Write, id: string): Promise<Alert | Refusal> {
       subjectId: id,
       after: { message: alert.message },
     });
-    write.changed.driver(alert.driverId);
   }
   return (await findOfficeAlert(write, id))!;
 }

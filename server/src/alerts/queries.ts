@@ -88,18 +88,17 @@ export function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
 }
 
 /** An alert keeps its first resolution. */
-export function setAlerts(
+export async function setAlerts(
   db: Db,
   { kind, refId, occasion }: Pick<AlertRow, "kind" | "refId"> & { occasion?: string },
   change: RowChange<"alerts">,
-): Promise<Pick<AlertRow, "audience" | "driverId">[]> {
-  return db
+): Promise<void> {
+  await db
     .updateTable("alerts")
     .set(change)
     .where("refId", "=", refId)
     .where("kind", "=", kind)
     .$if(occasion !== undefined, (alerts) => alerts.where("occasion", "=", occasion!))
     .$if(!!change.resolvedAt, (alerts) => alerts.where("resolvedAt", "is", null))
-    .returning(["audience", "driverId"])
     .execute();
 }

@@ -1,7 +1,6 @@
 import type { AlertAudience, AlertKind } from "@tjd/core/alerts/kinds";
 import type { AlertDetail } from "@tjd/core/contracts/alerts";
 import { newId } from "../db/ids";
-import type { RowChange } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Work } from "../http/context";
 import { insertAlert, setAlerts } from "./queries";
@@ -28,9 +27,9 @@ export interface NewAlert extends AlertIdentity {
 }
 
 /** Raises an alert once, however often and from however many processes. True if it is new. */
-export async function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> {
+export function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> {
   const { occasion = "", audience = "office", detail = {}, occurredAt = work.now } = alert;
-  const isNew = await insertAlert(work.db, {
+  return insertAlert(work.db, {
     ...alert,
     id: newId(),
     occasion,
@@ -39,18 +38,6 @@ export async function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> 
     occurredAt,
     createdAt: work.now,
   });
-  if (isNew && audience !== "office") work.changed.driver(alert.driverId ?? null);
-  return isNew;
-}
-
-async function updateAlerts(
-  work: Work,
-  identity: AlertIdentity,
-  change: RowChange<"alerts">,
-): Promise<void> {
-  const updated = await setAlerts(work.db, identity, change);
-  for (const { audience, driverId } of updated)
-    if (audience !== "office") work.changed.driver(driverId);
 }
 
 /** Records that the cause has gone. With no occasion, it covers every alert of that kind and record. */
@@ -59,7 +46,7 @@ export function resolveAlerts(
   identity: AlertIdentity,
   resolution: string,
 ): Promise<void> {
-  return updateAlerts(work, identity, { resolution, resolvedAt: work.now });
+  return setAlerts(work.db, identity, { resolution, resolvedAt: work.now });
 }
 
 /** Updates an alert whose facts have firmed up; `reopen` puts it before the office again. */
@@ -74,5 +61,5 @@ export function reviseAlert(
     acknowledgedBy: null,
     acknowledgedAt: null,
   };
-  return updateAlerts(work, identity, { message, detail: toJson(detail), ...reopened });
+  return setAlerts(work.db, identity, { message, detail: toJson(detail), ...reopened });
 }

@@ -47,7 +47,6 @@ export async function publishTemplate(
     before: current && { items: current.items },
     after: { items },
   });
-  write.changed.firm(orgId);
   return (await newestTemplate(db, orgId, { kind, version }))!;
 }
 

@@ -11,7 +11,6 @@ import type {
 import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
-import { noteHoldersChanged } from "../accounts/holders";
 import { someoneElseHolds } from "../accounts/queries";
 import { raiseAlert, resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
@@ -28,12 +27,6 @@ const NO_DATE = "9999-12-31";
 
 type Outcome = Promise<ComplianceItem | Refusal>;
 
-/** A driver's device caches their own documents, and every vehicle's dangerous goods licence. */
-async function noteChanged(write: Write, item: HeldDocument): Promise<void> {
-  if (item.subjectType === "user") write.changed.driver(item.subjectId);
-  else if (item.kind === "dangerous_goods") await noteHoldersChanged(write, "drive");
-}
-
 async function save(
   write: Write,
   action: string,
@@ -43,7 +36,6 @@ async function save(
   await updateItem(write.db, before.id, change);
   const after = (await findItem(write, before.id))!;
   await audit(write, { action, subjectKind: ITEM_SUBJECT, subjectId: before.id, before, after });
-  await noteChanged(write, after);
   return after;
 }
 
@@ -132,7 +124,6 @@ export async function addItem(write: Write, request: z.output<typeof NewComplian
     subjectId: id,
     after: item,
   });
-  await noteChanged(write, item);
   if (needsReview) {
     const message = `${caller.name} sent a licence renewal to review`;
     await raiseAlert(write, {

@@ -44,20 +44,17 @@ export async function reconcileBreaches(
       const identity = { id: newId(), orgId: driver.orgId, driverId: driver.id, rule, basis };
       const bounds = { periodStart: period.start, periodEnd: period.end };
       await insertBreach(db, { ...identity, ...bounds, ...finding, foundAt: now });
-      work.changed.driver(driver.id);
     } else if (
       known.at !== at ||
       known.measured !== measured ||
       known.provisional !== finding.provisional
     ) {
       await updateBreach(db, known.id, finding);
-      work.changed.driver(driver.id);
     }
   }
 
   for (const gone of uncleared.values()) {
     if (gone.at < since) continue;
     await updateBreach(db, gone.id, { clearedAt: now, clearedBy: cause });
-    work.changed.driver(driver.id);
   }
 }

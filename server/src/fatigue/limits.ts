@@ -3,7 +3,6 @@ import { areLooserThanStandard } from "@tjd/core/fatigue/company-limits";
 import { STANDARD_LIMITS } from "@tjd/core/fatigue/rules";
 import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
-import { noteHoldersChanged } from "../accounts/holders";
 import { audit } from "../audit/audit";
 import { toJson } from "../db/table";
 import type { Read, Write } from "../http/context";
@@ -40,7 +39,6 @@ export async function changeLimits(
   const row = { orgId, version: current.version + 1, fromAt: now, limits: toJson(limits), reason };
   if (!(await insertLimits(db, { ...row, byUserId: caller.id }))) return refuse("stale_edit");
   await makeWorkingDriversDue(db, orgId, now);
-  await noteHoldersChanged(write, "drive");
   await audit(write, {
     action: "changed",
     subjectKind: "fatigue limits",

@@ -87,7 +87,6 @@ export async function recheckFatigue(
     cause,
     moreToCome,
   });
-  write.changed.driver(driverId);
 }
 
 export async function sweepFatigue(scope: Scope): Promise<void> {

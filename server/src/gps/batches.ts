@@ -2,7 +2,6 @@ import type { GpsBatchReceipt, NewGpsBatch } from "@tjd/core/contracts/gps";
 import { comparePoints, faultOf, readPoint, type GpsPoint } from "@tjd/core/gps/point";
 import type { z } from "zod";
 import type { Read } from "../http/context";
-import { transact } from "../http/transact";
 import { insertBatch } from "./point-queries";
 import { insertChanges } from "./tracking-queries";
 
@@ -36,13 +35,10 @@ export async function storeBatch(
   }
   const keptChanges = changes.filter(({ at }) => at <= keptUntil);
   if (keptChanges.length > 0) {
-    await transact(read, async (write) => {
-      await insertChanges(
-        write.db,
-        keptChanges.map((change) => ({ ...change, shiftId, driverId })),
-      );
-      write.changed.driver(driverId);
-    });
+    await insertChanges(
+      read.db,
+      keptChanges.map((change) => ({ ...change, shiftId, driverId })),
+    );
   }
   return { received: points.length };
 }

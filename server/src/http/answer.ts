@@ -27,7 +27,7 @@ export function callerHolds(reply: FastifyReply, version: string | Buffer): bool
 }
 
 export function sendAnswer(reply: FastifyReply, { status, json }: Answer): FastifyReply {
-  const wantsEtag = status === 200 && reply.request.method === "GET" && !reply.hasHeader("etag");
+  const wantsEtag = status === 200 && reply.request.method === "GET";
   // Encoded once, where the hash, the length and the socket would each do so again.
   const body = wantsEtag ? Buffer.from(json) : json;
   if (wantsEtag && callerHolds(reply, body)) return reply.code(304).send();

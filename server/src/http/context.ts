@@ -49,8 +49,6 @@ export interface Read extends Scope {
 
 /** A transaction: `db` is the transaction itself. Wait for no file or network inside one. */
 export interface Work extends Scope {
-  /** Say whose cached records this changes, so that their next pull is not a 304. */
-  changed: { driver(driverId: string | null): void; firm(orgId: string): void };
   afterCommit(run: () => void): void;
 }
 

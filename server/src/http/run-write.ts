@@ -33,20 +33,11 @@ async function apply(route: AnyWriteRoute, write: Write, input: Input): Promise<
   const outcome = await route.handle(write, input);
   // Undone with its receipt, so that the device can upload the file again and send the same write.
   if (isRefusal(outcome) && outcome.code === "unknown_file") throw new RefusalError(outcome);
-  if (can(write.caller, "drive")) {
-    write.changed.driver(write.caller.id);
-    const isUnkept =
-      isRefusal(outcome) &&
-      outcome.status === 409 &&
-      !route.keepsOwnEvidence?.includes(outcome.code);
-    if (isUnkept && route.evidence) {
-      await evidenceRefused(
-        write,
-        route.evidence(input.body, input.params),
-        input.body as Record<string, unknown>,
-        outcome,
-      );
-    }
+  const isUnkept =
+    isRefusal(outcome) && outcome.status === 409 && !route.keepsOwnEvidence?.includes(outcome.code);
+  if (isUnkept && route.evidence && can(write.caller, "drive")) {
+    const evidence = route.evidence(input.body, input.params);
+    await evidenceRefused(write, evidence, input.body as Record<string, unknown>, outcome);
   }
   return answerFor(outcome, route.answer);
 }

@@ -1,6 +1,6 @@
 import type { Feature } from "../http/feature";
 import { fileReader } from "../media/access";
-import { callersFirmSlice, ownWorkSlice } from "../workset/slices";
+import { firmSlice, ownWorkSlice } from "../workset/slices";
 import { RECORD_SUBJECT } from "./attempts";
 import { sweepInductions } from "./expiry-alerts";
 import { findRecord, mayOpenUploads, ownRecords } from "./record-queries";
@@ -12,7 +12,7 @@ export const inductions: Feature = {
   routes: inductionRoutes,
   sweep: sweepInductions,
   hooks: [
-    callersFirmSlice.register(async (read) => ({ inductions: await requiredOfCaller(read) })),
+    firmSlice.register(async (read) => ({ inductions: await requiredOfCaller(read) })),
     ownWorkSlice.register(async (read) => ({ inductionRecords: await ownRecords(read) })),
     // Anyone in the firm, so that an attempt on a retired or reassigned induction can be finished.
     fileReader(INDUCTION_SUBJECT, async (read, id) => !!(await findVersion(read, id))),

@@ -59,7 +59,6 @@ export async function decide(
     subjectId: id,
     after: { driver: record.userName, title, reason, selfApproved },
   });
-  write.changed.driver(userId);
   return (await findRecord(write, id))!;
 }
 

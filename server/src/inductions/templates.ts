@@ -113,7 +113,6 @@ async function finish(write: Write, id: string, before?: Induction): Promise<Ind
     before,
     after,
   });
-  write.changed.firm(write.caller.orgId);
   return after!;
 }
 

@@ -91,10 +91,7 @@ export async function createJob(
   if (refusal) throw new RefusalError(refusal);
 
   const row = await insertJob(db, planned);
-  if (row.status === "scheduled") {
-    await recordEvent(write, row, { status: row.status });
-    write.changed.driver(row.driverId);
-  }
+  if (row.status === "scheduled") await recordEvent(write, row, { status: row.status });
   await rememberPlaces(write, placesOf(row));
   await tellDrivers(write, undefined, row, null);
   const job = await presentJob(write, row);

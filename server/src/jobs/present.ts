@@ -71,8 +71,8 @@ function presentNamed(row: JobRow, names: Map<string | null, string>, caller: Ca
   const trailerIds = fromJson(row.trailerIds);
   const driverName = names.get(row.driverId) ?? null;
   const vehicleRego = names.get(row.vehicleId) ?? null;
-  return {
-    ...presentSummary({ ...row, driverName, vehicleRego }, caller),
+  // Every pull does this, and V8 is slow to add fields after a spread.
+  return Object.assign(presentSummary({ driverName, vehicleRego, ...row }, caller), {
     version: row.version,
     ownerName: names.get(row.ownerOrgId)!,
     assigneeName: names.get(row.assigneeOrgId)!,
@@ -93,7 +93,7 @@ function presentNamed(row: JobRow, names: Map<string | null, string>, caller: Ca
     dangerousGoods: row.dangerousGoods === 1,
     wasDispatched: row.wasDispatched === 1,
     finishedAt: iso(row.finishedAt),
-  };
+  });
 }
 
 /** Whole jobs as the caller may see them, with one query for all of their names. */

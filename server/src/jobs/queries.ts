@@ -41,16 +41,14 @@ const update = prepared((db, { id, ...change }: RowChange<"jobs"> & { id: string
   db.updateTable("jobs").set(change).where("id", "=", id).returningAll(),
 );
 
-/** Changes a locked job, and tells the phones of its driver before and after. */
+/** Changes a locked job. */
 export async function updateJob(
   work: Work,
-  job: Pick<JobRow, "id" | "driverId">,
+  job: Pick<JobRow, "id">,
   change: RowChange<"jobs">,
 ): Promise<JobRow> {
   const updated = (await update.rows(work.db, { ...change, id: job.id }))[0]!;
   if (change.searchText || change.assigneeOrgId) await indexWords(work.db, updated);
-  work.changed.driver(job.driverId);
-  work.changed.driver(updated.driverId);
   return updated;
 }
 
@@ -59,7 +57,7 @@ export function setLoadApproval(
   jobId: string,
   loadApproval: LoadApproval,
 ): Promise<JobRow> {
-  return updateJob(work, { id: jobId, driverId: null }, { loadApproval });
+  return updateJob(work, { id: jobId }, { loadApproval });
 }
 
 export async function deleteJob(db: Db, id: string): Promise<void> {

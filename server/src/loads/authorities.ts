@@ -8,7 +8,6 @@ import type { Caller, Write } from "../http/context";
 import { lockJobToDecide } from "./access";
 import {
   authoritiesOf,
-  driversOf,
   insertAuthority,
   presentAuthority,
   withdrawAuthorities,
@@ -43,7 +42,6 @@ export async function giveAuthority(
     subjectId: jobId,
     after: { note },
   });
-  write.changed.driver(job.driverId);
   return presentAuthority((await authoritiesOf(db, [jobId])).find((given) => given.id === id)!);
 }
 
@@ -59,13 +57,11 @@ export async function withdrawAuthority(
       subjectKind: "job",
       subjectId: jobId,
     });
-    write.changed.driver(job.driverId);
   }
   return { ok: true };
 }
 
 /** Nothing more is approved in the name of someone who has left. */
 export async function withdrawAuthoritiesBy(write: Write, userId: string): Promise<void> {
-  const jobIds = await withdrawAuthorities(write, "byUserId", userId);
-  for (const driverId of await driversOf(write.db, jobIds)) write.changed.driver(driverId);
+  await withdrawAuthorities(write, "byUserId", userId);
 }

@@ -42,17 +42,6 @@ export async function withdrawAuthorities(
   return rows.map(({ jobId }) => jobId);
 }
 
-export async function driversOf(db: Db, jobIds: readonly string[]): Promise<(string | null)[]> {
-  if (jobIds.length === 0) return [];
-  const rows = await db
-    .selectFrom("jobs")
-    .select("driverId")
-    .where("id", "in", jobIds)
-    .where("finishedAt", "is", null)
-    .execute();
-  return rows.map(({ driverId }) => driverId);
-}
-
 export function autoApprovalOf(
   db: Db,
   orgId: string,

@@ -148,7 +148,6 @@ export async function reviewPhotos(
   if (isRefusal(reviewer)) return reviewer;
 
   await updateCheck(db, checkId, { queue: null });
-  write.changed.driver(job.driverId);
   if (concern) {
     const message = `${caller.name} raised a concern about the load of job ${job.number}: ${concern}`;
     await raiseAlert(write, {

@@ -40,7 +40,6 @@ export async function openDefect(
     photoKeys: toJson(fault.photoKeys),
     openedBy: caller.id,
   });
-  write.changed.firm(caller.orgId);
   if (announced) return;
   const finds = fault.critical ? `${rego} unsafe to drive` : `a defect on ${rego}`;
   await raiseAlert(write, {
@@ -94,6 +93,5 @@ export async function clearDefect(
     subjectId: id,
     after: { rego: defect.vehicleRego, text: defect.text, note },
   });
-  write.changed.firm(write.caller.orgId);
   return findDefect(write, id);
 }

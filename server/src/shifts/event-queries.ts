@@ -30,7 +30,6 @@ export async function recordEvent(
       note: event.note ?? "",
     })
     .execute();
-  work.changed.driver(shift.driverId);
 }
 
 /** In the order that the server learnt of them. */

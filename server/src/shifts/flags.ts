@@ -13,7 +13,6 @@ export async function setFlag(
 ): Promise<NamedShiftRow> {
   const flags = fromJson(shift.flags);
   if (flags.includes(flag) === isSet) return shift;
-  work.changed.driver(shift.driverId);
   const changed = isSet ? [...flags, flag] : flags.filter((other) => other !== flag);
   return updateShift(work.db, shift, { flags: toJson(changed) });
 }

@@ -43,7 +43,6 @@ async function applyReading(write: Write, { vehicle, km, at }: Reading): Promise
     odometerKm: km,
     odometerAt: Math.min(at, write.now),
   });
-  if (km !== vehicle.odometerKm) write.changed.firm(vehicle.orgId);
 }
 
 /** An ordinary reading updates the vehicle at once; a doubtful one waits for the office. */

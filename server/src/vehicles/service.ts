@@ -3,7 +3,6 @@ import { formatNumber } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
 import { atField, checkVersion, refuse, type Refusal } from "@tjd/core/refusals";
 import { isPowered } from "@tjd/core/vehicles/types";
-import { noteHoldersChanged } from "../accounts/holders";
 import { isPartyIdTaken } from "../accounts/party-id-queries";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
@@ -39,7 +38,6 @@ export async function addVehicle(write: Write, body: NewVehicle): Promise<Vehicl
     subjectId: row.id,
     after: vehicle,
   });
-  write.changed.firm(caller.orgId);
   return vehicle;
 }
 
@@ -68,8 +66,5 @@ export async function changeVehicle(
     }),
   );
   await audit(write, { action: "changed", subjectKind: "vehicle", subjectId: id, before, after });
-  write.changed.firm(caller.orgId);
-  // A driver's cached jobs name their vehicle by its rego.
-  if (rego !== row.rego) await noteHoldersChanged(write, "drive");
   return after;
 }

@@ -2,8 +2,9 @@ import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { expect, test } from "vitest";
 import { addPerson } from "../accounts/testing";
+import { sendPoints } from "../gps/testing";
 import { addInduction } from "../inductions/testing";
-import { scheduleJob } from "../jobs/testing";
+import { moveJob, scheduleJob } from "../jobs/testing";
 import { firmWithTruck, startShift } from "../shifts/testing";
 import type { Person } from "../testing/person";
 import { serverForFile } from "../testing/server-for-file";
@@ -16,6 +17,34 @@ async function pullAfter(person: Person, path: string, change: () => Promise<unk
   await change();
   return (await person.send("GET", path, undefined, { "if-none-match": headers.etag! })).status;
 }
+
+const PULLS = ["/me/workset", "/me/firm"];
+
+test.each(PULLS)("%s follows the records, whoever changes or restores them", async (path) => {
+  const { admin, driver, truck } = await firmWithTruck(server);
+  await scheduleJob(admin, driver, truck);
+  async function etagWithRego(rego: string) {
+    await server.db.updateTable("vehicles").set({ rego }).where("id", "=", truck.id).execute();
+    return (await driver.send("GET", path)).headers.etag;
+  }
+  const first = await etagWithRego("OLD123");
+  expect(await etagWithRego("NEW123")).not.toBe(first);
+  expect(await etagWithRego("OLD123")).toBe(first);
+});
+
+test.each(PULLS)("%s is not sent again to a driver who only drives on", async (path) => {
+  const { admin, driver, truck } = await firmWithTruck(server);
+  const shift = await startShift(driver, truck);
+  await moveJob(driver, await scheduleJob(admin, driver, truck), "accepted");
+  await addInduction(admin);
+  async function driveOn() {
+    server.clock.advance(MINUTE);
+    await sendPoints(driver, shift.id, [{ at: server.now(), lat: -30, lng: 150, speedKmh: 96 }]);
+    await server.sweep();
+  }
+  await driveOn();
+  expect(await pullAfter(driver, path, driveOn)).toBe(304);
+});
 
 test("a driver's pull changes with their truck's rego and its dangerous goods licence", async () => {
   const { admin, driver, truck } = await firmWithTruck(server);

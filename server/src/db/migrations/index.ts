@@ -6,4 +6,5 @@ type Loader = () => Promise<{ up(schema: SchemaEditor): Promise<void> }>;
 export const MIGRATIONS: Record<string, Loader> = {
   "0001-first-release": () => import("./0001-first-release"),
   "0002-index-names": () => import("./0002-index-names"),
+  "0003-drop-pull-versions": () => import("./0003-drop-pull-versions"),
 };

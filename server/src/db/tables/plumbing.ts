@@ -11,8 +11,6 @@ export const plumbingTables = {
     answer: text(),
     at: instant(),
   }).keyedBy("userId", "key"),
-  /** Rises whenever a driver's own work, or a firm's cached records, change. */
-  pullVersions: table({ id: text(), version: integer() }),
   throttles: table({
     id: text(),
     tries: integer(),

@@ -40,7 +40,7 @@ export function backdated(request: Request, at: string): Request {
 }
 
 /** A refusal may leave these behind, with the files of a refused record: they say that it happened. */
-const TRACES = ["receipts", "refusedRecords", "pullVersions", "throttles"];
+const TRACES = ["receipts", "refusedRecords", "throttles"];
 
 /** Every stored row, as text, but for when each driver was last heard from. */
 export async function storedRows(db: Db): Promise<Set<string>> {
