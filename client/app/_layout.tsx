@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { fontFiles } from "@/constants/fonts";
-import { LanguageContext, useLanguage } from "@/locales/i18n";
 import CurrentArea from "./areas/current-area";
 import CrashGuard from "./navigation/crash-guard";
 import { startApp } from "./start";
@@ -28,11 +27,10 @@ export default function RootLayout(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <LanguageContext value={useLanguage()}>
-        <CrashGuard>
-          <CurrentArea isReady={isReady} />
-        </CrashGuard>
-      </LanguageContext>
+
+      <CrashGuard>
+        <CurrentArea isReady={isReady} />
+      </CrashGuard>
     </SafeAreaProvider>
   );
 }

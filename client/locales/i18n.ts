@@ -1,5 +1,4 @@
 import { createInstance } from "i18next";
-import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 
 const LANGUAGE = "en";
@@ -14,12 +13,7 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-/** The root provides it. `useTranslation` in every component would be a twentieth of each tap. */
-export const LanguageContext = createContext(LANGUAGE);
-
-export function useLanguage(): string {
-  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language;
-}
+const HOOK_OPTIONS = { i18n, useSuspense: false };
 
 interface Strings {
   readonly [key: string]: string | Strings;
@@ -64,18 +58,8 @@ interface FeatureText<S> {
  */
 export function defineText<const S extends Strings>(namespace: string, strings: S): FeatureText<S> {
   i18n.addResourceBundle(LANGUAGE, namespace, strings);
-  const translate = i18n.getFixedT(null, namespace);
-  // i18next's whole lookup was a tenth of each tap's work, and only plurals and fallbacks need it.
-  const t = ((key: string, values?: Record<string, string | number>) => {
-    const text: unknown = i18n.getResource(i18n.language, namespace, key);
-    if (typeof text !== "string") return translate(key, values);
-    return values ? i18n.services.interpolator.interpolate(text, values, i18n.language, {}) : text;
-  }) as Translate<S>;
   return {
-    useText() {
-      use(LanguageContext);
-      return t;
-    },
-    t,
+    useText: () => useTranslation(namespace, HOOK_OPTIONS).t as unknown as Translate<S>,
+    t: i18n.getFixedT(null, namespace) as unknown as Translate<S>,
   };
 }
