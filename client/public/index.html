@@ -74,24 +74,6 @@
         line-height: 1;
         user-select: none;
       }
-      .scenes {
-        flex: 1;
-      }
-      .scene {
-        position: absolute;
-        inset: 0;
-        contain: strict;
-      }
-      /* Hidden this way, a covered screen keeps its layout for when it shows again. */
-      .scene[aria-hidden] {
-        z-index: -1;
-        content-visibility: hidden;
-      }
-      @supports not (content-visibility: hidden) {
-        .scene[aria-hidden] {
-          display: none;
-        }
-      }
       /* react-native-web takes the role from a dialog under another, but leaves it modal. */
       body > div:has(~ div [aria-modal]) [aria-modal] {
         visibility: hidden;

@@ -3,8 +3,7 @@ import { screens as accounts } from "@/app/(screens)/accounts/signed-out-screens
 import { screens as gps } from "@/app/(screens)/gps/signed-out-screens";
 import Container from "@/app/navigation/container";
 import { linkingFor, pathsOf } from "@/app/navigation/links";
-import { screensOf, STACK_OPTIONS } from "@/app/navigation/navigators";
-import { Stack } from "@/app/navigation/stack";
+import { screensOf, Stack, STACK_OPTIONS } from "@/app/navigation/navigators";
 import { useSession } from "@/stores/session";
 
 const screens = [gps, accounts].flat();

@@ -1,18 +1,24 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useMemo, type ReactElement, type ReactNode } from "react";
+import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
 import { AreaContext } from "@/hooks/navigation/use-area";
 import type { Area } from "@/stores/preferences";
 import { useUser } from "@/stores/session";
 import Container from "./container";
 import { linkingFor, pathsOf } from "./links";
 import { MenuContext, menuFor, useMenu } from "./menu";
-import { NO_HEADER, screensOf, STACK_OPTIONS } from "./navigators";
+import { NO_HEADER, screensOf, Stack, STACK_OPTIONS } from "./navigators";
 import type { ScreenDefinition } from "./screen-definition";
 import SideMenuLayout from "./side-menu";
-import { Stack } from "./stack";
 import TabBar from "./tab-bar";
 import { TABS, withTabs } from "./tab-router";
-import { Tab } from "./tabs";
 import WorksetGate from "./workset-gate";
+
+// Off by default in a browser, where the Tab key would then reach the controls of a covered tab.
+if (Platform.OS === "web") enableScreens();
+
+const Tab = createBottomTabNavigator();
 
 function Tabs(): ReactElement {
   return (

@@ -1,6 +1,9 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import type { ScreenDefinition } from "./screen-definition";
 import { screenLayout } from "./screen-layout";
+
+export const Stack = createNativeStackNavigator();
 
 /** `Screen` draws every header, so the navigators draw none. */
 export const NO_HEADER = { headerShown: false } as const;
