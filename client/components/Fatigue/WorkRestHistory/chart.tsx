@@ -3,7 +3,8 @@ import type { CalendarDate } from "@tjd/core/time/calendar";
 import { formatDay, formatDuration } from "@tjd/core/time/format";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Row from "@/components/Row";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -34,7 +35,7 @@ function Legend(): ReactNode {
     <Row gap="md" wrap style={styles.legend}>
       {keys.map(({ label, fill }) => (
         <Row key={label} gap="xs">
-          <View style={[styles.swatch, { backgroundColor: fill }]} />
+          <Box style={[styles.swatch, { backgroundColor: fill }]} />
           <Text size="caption" tone="muted">
             {label}
           </Text>
@@ -48,13 +49,13 @@ export default function Chart({ days, zone, marks, selected, onSelect }: ChartPr
   const t = useText();
   return (
     <Stack gap="none">
-      <View aria-hidden style={styles.hours}>
+      <Box aria-hidden style={styles.hours}>
         {HOUR_MARKS.map((hour) => (
           <Text key={hour} size="caption" tone="muted" align="center" numeric style={styles.hour}>
             {String(hour).padStart(2, "0")}
           </Text>
         ))}
-      </View>
+      </Box>
       {days.map((day) => {
         const totals = { work: formatDuration(day.workMin), rest: formatDuration(day.restMin) };
         const isUnknown = day.parts.every(({ kind }) => kind === "unknown");

@@ -3,7 +3,8 @@ import { clipSpans, mergeSpans, type Span } from "@tjd/core/fatigue/spans";
 import { instantAt } from "@tjd/core/time/calendar";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
+import Box from "@/components/Box";
 import { color, tones } from "@/constants/theme";
 
 export const MARK_COLOR: Record<PartKind | "breach" | "amended", string> = {
@@ -38,18 +39,18 @@ export default function Lanes({
   const across = ({ start, end }: Span): ViewStyle => ({ ...at(start), width: share(end - start) });
   const today = (spans: Span[]): Span[] => clipSpans(mergeSpans(spans), day.start, day.end);
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {today(marks.breachPeriods).map((span) => (
-        <View key={span.start} style={[styles.full, styles.breachPeriod, across(span)]} />
+        <Box key={span.start} style={[styles.full, styles.breachPeriod, across(span)]} />
       ))}
       {HOUR_MARKS.map((hour) => (
-        <View
+        <Box
           key={hour}
           style={[styles.full, styles.hour, at(instantAt(zone, day.date, hour * 60))]}
         />
       ))}
       {day.parts.map((part) => (
-        <View
+        <Box
           key={part.start}
           style={[
             styles.bar,
@@ -60,14 +61,14 @@ export default function Lanes({
         />
       ))}
       {today(marks.amended).map((span) => (
-        <View key={span.start} style={[styles.bar, styles.amended, across(span)]} />
+        <Box key={span.start} style={[styles.bar, styles.amended, across(span)]} />
       ))}
       {[...new Set(marks.breachInstants)]
         .filter((instant) => day.start <= instant && instant < day.end)
         .map((instant) => (
-          <View key={instant} style={[styles.full, styles.breach, at(instant)]} />
+          <Box key={instant} style={[styles.full, styles.breach, at(instant)]} />
         ))}
-    </View>
+    </Box>
   );
 }
 
