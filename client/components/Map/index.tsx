@@ -37,7 +37,8 @@ export default function Map({ label, height, ...drawing }: MapProps) {
     <View role="group" aria-label={label} style={styles.frame}>
       <View
         style={[styles.window, { height }]}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        // A covered screen measures zero on the web, and the map must keep its view meanwhile.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         {width > 0 && <Drawing {...drawing} size={{ width, height }} />}
       </View>
