@@ -151,7 +151,7 @@ export default function StartForm(): ReactElement {
   const [blank] = useState(() => blankStart(workset, now()));
   const form = useForm<StartValues>({ defaultValues: blank });
   const draft = useCheckDraft("shift-checklist", form, blank);
-  if (draft.ready) return <Form form={form} clearDraft={draft.clear} />;
+  if (draft.ready) return <Form key={draft.fieldsKey} form={form} clearDraft={draft.clear} />;
   return (
     <Screen title={t("checklist.title")} width="form">
       <Skeleton />

@@ -79,7 +79,7 @@ function SwapForm({ shift }: { shift: OwnShift }): ReactElement {
         {trailers.value.length === 0 && <Text tone="muted">{t("swap.none")}</Text>}
         <TrailerPicker value={trailers.value} onChange={trailers.onChange} />
       </Section>
-      <CheckQuestions control={form.control} plan={plan} />
+      <CheckQuestions key={draft.fieldsKey} control={form.control} plan={plan} />
     </Screen>
   );
 }

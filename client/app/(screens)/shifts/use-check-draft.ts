@@ -1,6 +1,6 @@
 import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { now as clockNow } from "@/device/clock";
 import { useDraft } from "@/hooks/forms/use-draft";
@@ -13,14 +13,18 @@ const CHECK_GOES_STALE_AFTER = 3 * HOUR;
 /** It is never cleared under a driver who is still answering it. */
 const IN_USE_FOR = 30 * MINUTE;
 
-/** Autosaves a check, but starts afresh rather than keep yesterday's passes and start of work. */
+/**
+ * Autosaves a check, but starts afresh rather than keep yesterday's passes and start of work.
+ * Its fields take `fieldsKey`: a cleared field would go on showing the answer that it mounted with.
+ */
 export function useCheckDraft<Values extends { openedAt: string }>(
   key: string,
   form: UseFormReturn<Values>,
   blank: Values,
-): ReturnType<typeof useDraft> {
+): ReturnType<typeof useDraft> & { fieldsKey: number } {
   const draft = useDraft(key, form);
   const now = useNow(MINUTE);
+  const [clearedAt, setClearedAt] = useState(0);
   const editedAt = useRef<number>(null);
   useEffect(
     () =>
@@ -38,6 +42,7 @@ export function useCheckDraft<Values extends { openedAt: string }>(
     if (age <= CHECK_GOES_STALE_AFTER || isInUse) return;
     if (editedAt.current !== null || draft.restored) toast.info(t("checklist.cleared"));
     form.reset({ ...blank, openedAt: iso(now) });
+    setClearedAt(now);
   }, [draft.restored, now, form, blank]);
-  return draft;
+  return { ...draft, fieldsKey: clearedAt };
 }
