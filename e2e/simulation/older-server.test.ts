@@ -19,10 +19,10 @@ async function startNewerApp() {
   return rig;
 }
 
-function upgradeServer(rig) {
+function stateVersion(rig, version) {
   rig.meddle = async (_, serve) => {
     const response = await serve();
-    response.headers[CONTRACT_VERSION_HEADER] = String(CONTRACT_VERSION + 1);
+    response.headers[CONTRACT_VERSION_HEADER] = String(version);
     return response;
   };
 }
@@ -38,7 +38,7 @@ test("what an older server would drop waits, uses no retries, and goes after the
   expect(awaitingUpgrade).toEqual([items[0].id]);
   expect(rig.job(0).status).toBe("accepted");
 
-  upgradeServer(rig);
+  stateVersion(rig, CONTRACT_VERSION + 1);
   await rig.sync();
   await rig.sync();
 
@@ -63,3 +63,15 @@ test("a direct call that an older server would cut short is refused with the cau
   await expect(rig.phone.app.api.call(jobsApi.move, { body })).rejects.toThrow(/upgrade/);
   expect(rig.countSent("POST /job-events")).toBe(0);
 });
+
+test.each(["", "0", "1, 1"])(
+  "a server whose version reads %j counts as the oldest",
+  async (text) => {
+    const rig = await startNewerApp();
+    stateVersion(rig, text);
+    await rig.sync(3);
+
+    expect(rig.countSent("POST /job-events")).toBe(0);
+    expect(rig.phone.app.state).toMatchObject({ problem: null, items: [{ state: "waiting" }] });
+  },
+);

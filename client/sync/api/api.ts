@@ -104,7 +104,7 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
       if (isAheadOfServer(call)) throw new ApiError("serverBehind");
     }
     const response = await http().request<Data>({ ...axiosRequestFor(call), ...config });
-    serverVersion = Number(response.headers[CONTRACT_VERSION_HEADER] ?? FIRST_CONTRACT_VERSION);
+    serverVersion = Number(response.headers[CONTRACT_VERSION_HEADER]) || FIRST_CONTRACT_VERSION;
     // Part-way through an upgrade, an older process can answer after a newer one.
     if (isAheadOfServer(call)) throw new ApiError("serverBehind");
     return response;
