@@ -1,10 +1,15 @@
-import { sql } from "kysely";
 import type { Work } from "../http/context";
+import { prepared } from "./prepared";
 import type { Row, Schema } from "./schema";
 
 type TableWithId = {
   [Name in keyof Schema]: "id" extends keyof Schema[Name] ? Name : never;
 }[keyof Schema];
+
+const lockedRow = prepared((db, { id }: { id: string }, [table, locks]: [TableWithId, boolean]) => {
+  const row = db.selectFrom(table).selectAll().where("id", "=", id);
+  return locks ? row.forNoKeyUpdate() : row;
+});
 
 /**
  * Reads a row and holds it until the transaction ends. Lock in this order, and by id within a
@@ -15,9 +20,6 @@ export async function lockRow<Name extends TableWithId>(
   table: Name,
   id: string,
 ): Promise<Row<Name> | undefined> {
-  const lock = sql.raw(work.env.dialect === "postgres" ? "for no key update" : "");
-  const { rows } = await sql<
-    Row<Name>
-  >`select * from ${sql.table(table)} where id = ${id} ${lock}`.execute(work.db);
-  return rows[0];
+  const [row] = await lockedRow.rows(work.db, { id }, [table, work.env.dialect === "postgres"]);
+  return row as Row<Name> | undefined;
 }
