@@ -9,7 +9,7 @@ type Area = "signed-out" | "driver" | "office";
 export function screensIn(area: Area): { name: string; path: string }[] {
   const lists: string[] = filesUnder(fromRoot("client/app"));
   return lists
-    .filter((file) => file.endsWith(`${area}-screens.ts`) && !file.includes("gallery"))
+    .filter((file) => file.endsWith(`${area}-screens.ts`))
     .flatMap((file) => [
       ...readFileSync(file, "utf8").matchAll(/name: "(\w+)",\s+path: "([^"]+)"/g),
     ])

@@ -39,7 +39,7 @@ const ZONES = [
   inOrder("client/components", FEATURE_PARTS, { ignoring: KIT }),
   inOrder("client/app", APP),
   // One rank: what two features' screens share belongs in components or hooks.
-  inOrder("client/app/(screens)", [[...FEATURES, "gallery"]]),
+  inOrder("client/app/(screens)", [FEATURES]),
   FEATURE_PARTS.map((name, rank) => ({
     target: inComponents(name),
     from: FEATURES.slice(rank + 1).map(inHooks),

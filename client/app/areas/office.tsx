@@ -6,7 +6,6 @@ import { screens as checklists } from "@/app/(screens)/checklists/office-screens
 import { screens as compliance } from "@/app/(screens)/compliance/office-screens";
 import { screens as deliveries } from "@/app/(screens)/deliveries/office-screens";
 import { screens as fatigue } from "@/app/(screens)/fatigue/office-screens";
-import { screens as gallery } from "@/app/(screens)/gallery/office-screens";
 import { screens as gps } from "@/app/(screens)/gps/office-screens";
 import { screens as inductions } from "@/app/(screens)/inductions/office-screens";
 import { screens as jobs } from "@/app/(screens)/jobs/office-screens";
@@ -40,7 +39,6 @@ export const screens = [
   audit,
   alerts,
   accounts,
-  gallery,
 ].flat();
 
 function AlertNotices(): null {

@@ -5,7 +5,6 @@ import type { ChecklistsParams } from "@/app/(screens)/checklists/params";
 import type { ComplianceParams } from "@/app/(screens)/compliance/params";
 import type { DeliveriesParams } from "@/app/(screens)/deliveries/params";
 import type { FatigueParams } from "@/app/(screens)/fatigue/params";
-import type { GalleryParams } from "@/app/(screens)/gallery/params";
 import type { GpsParams } from "@/app/(screens)/gps/params";
 import type { InductionsParams } from "@/app/(screens)/inductions/params";
 import type { JobsParams } from "@/app/(screens)/jobs/params";
@@ -31,7 +30,6 @@ declare global {
         ComplianceParams,
         DeliveriesParams,
         FatigueParams,
-        GalleryParams,
         GpsParams,
         InductionsParams,
         JobsParams,

@@ -22,7 +22,7 @@ import { toast } from "@/stores/toast";
 
 const optionsOf = (...labels: string[]) => labels.map(plainOption);
 
-export default function Forms(): ReactNode {
+export default function EveryFieldForm(): ReactNode {
   const { control, handleSubmit } = useForm();
   const [submitted, setSubmitted] = useState("");
   return (

@@ -2,11 +2,14 @@ import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
+import EmptyState from "@/components/EmptyState";
 import Overlays from "@/components/Overlays";
 import Sheet from "@/components/Sheet";
 import SwipeButton from "@/components/SwipeButton";
+import Table from "@/components/Table";
 import { useSyncState } from "@/stores/engine";
-import Gallery from ".";
+import { askReason } from "@/stores/questions";
+import EveryFieldForm from "./every-field-form";
 
 jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
@@ -28,8 +31,7 @@ async function show(content) {
 }
 
 test("a form keeps what it cannot read, and submits parsed values once it can", async () => {
-  await show(<Gallery />);
-  await press("tab", "Forms");
+  await show(<EveryFieldForm />);
   await type("Email", " Mei@Example.com");
   await type("Password", " spaces are kept ");
   await type("Weight", "1,25");
@@ -64,8 +66,9 @@ test("a form keeps what it cannot read, and submits parsed values once it can", 
 });
 
 test("a reason sheet keeps its text after a failure, and asks before dropping it", async () => {
-  await show(<Gallery />);
-  await press("button", "Ask for a reason");
+  await show(null);
+  const onSubmit = () => Promise.reject(new Error("Load not approved"));
+  await act(async () => void askReason({ title: "Why?", confirmLabel: "Cancel job", onSubmit }));
   await type("Reason", "Wrong day");
   await press("button", "Cancel job");
   await screen.findByText("Load not approved", {}, { timeout: 20_000 });
@@ -104,9 +107,22 @@ test("a sheet puts away the page's keyboard, which would cover it", async () => 
 });
 
 test("tables and drawings render on a phone", async () => {
-  await show(<Gallery />);
-  await press("tab", "Content");
+  const drawings = ["truck", "checklist", "route", "done", "offline", "documents"];
+  const columns = [{ title: "Customer", cell: String }];
+  await show(
+    <>
+      <Table
+        label="Jobs"
+        rows={["Darling Downs Grain"]}
+        rowKey={String}
+        columns={columns}
+        onRowPress={jest.fn()}
+      />
+      {drawings.map((art) => (
+        <EmptyState key={art} art={art} title={art} />
+      ))}
+    </>,
+  );
   expect(screen.getByRole("button", { name: "Darling Downs Grain" })).toBeOnTheScreen();
-  await press("tab", "States");
   expect(screen.getByText("documents")).toBeOnTheScreen();
 });

@@ -1,3 +1,0 @@
-export type GalleryParams = {
-  Gallery: undefined;
-};
