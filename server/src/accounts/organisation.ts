@@ -3,6 +3,7 @@ import { checkVersion, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
 import { lockRow } from "../db/lock";
+import { keepFormerName } from "../db/names";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
 import { presentOrganisation, updateOrganisation } from "./organisation-queries";
@@ -21,6 +22,7 @@ export async function changeOrganisation(
     !loadAutoApprove && { loadAutoApproveOffAt: write.now };
   const change = { ...details, ...switchedOff, loadAutoApprove: toFlag(loadAutoApprove) };
   const after = presentOrganisation(await updateOrganisation(write, orgId, change));
+  await keepFormerName(write, orgId, before.name, after.name);
   await audit(write, {
     action: "changed",
     subjectKind: "organisation",

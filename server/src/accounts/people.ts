@@ -7,6 +7,7 @@ import type { z } from "zod";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
+import { keepFormerName } from "../db/names";
 import type { Row } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
@@ -91,6 +92,7 @@ export async function changeUser(
   const after = presentUser(
     await updateUser(write, id, { name, phone, email, role, extraRoles, deactivatedAt }),
   );
+  await keepFormerName(write, id, before.name, after.name);
   await audit(write, { action: "changed", subjectKind: "user", subjectId: id, before, after });
   if (before.active && !active) {
     await deleteCodesOf(write.db, id);

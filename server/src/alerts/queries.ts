@@ -35,7 +35,7 @@ const namedAlerts = (db: Db): Alerts =>
   db
     .selectFrom("alerts")
     .selectAll()
-    .select(nameOf<string | null>("acknowledgedBy").as("acknowledgedByName"));
+    .select(nameOf<string | null>("acknowledgedBy", "acknowledgedAt").as("acknowledgedByName"));
 
 const officeAlerts = ({ db, caller }: Read): Alerts =>
   namedAlerts(db).where("orgId", "=", caller.orgId).where("audience", "<>", DRIVER_ONLY);

@@ -3,6 +3,7 @@ import type { AuditEntry, AuditQuery } from "@tjd/core/contracts/audit";
 import type { Page } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson, type Json } from "../db/table";
@@ -23,9 +24,8 @@ export function listAuditEntries(
 ): Promise<Page<AuditEntry>> {
   const entries = db
     .selectFrom("auditEntries")
-    .leftJoin("users", "users.id", "auditEntries.userId")
     .selectAll("auditEntries")
-    .select("users.name as userName")
+    .select(nameOf<string | null>("userId", "at").as("userName"))
     .where("auditEntries.orgId", "=", caller.orgId)
     .$if(!!query.subjectKind, (found) => found.where("subjectKind", "=", query.subjectKind!))
     .$if(!!query.subjectId, (found) => found.where("subjectId", "=", query.subjectId!))

@@ -4,6 +4,7 @@ import type { Page, PageQuery } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { regoOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Schema } from "../db/schema";
 import { fromJson, toFlag, toJson } from "../db/table";
@@ -44,9 +45,8 @@ export async function responsesBy(
   const answers = await db
     .selectFrom("checklistResponses")
     .innerJoin("checklistAnswers", "responseId", "checklistResponses.id")
-    .leftJoin("vehicles", "vehicles.id", "vehicleId")
     .selectAll("checklistAnswers")
-    .select("vehicles.rego as vehicleRego")
+    .select(regoOf<string | null>("vehicleId", "submittedAt").as("vehicleRego"))
     .where(`checklistResponses.${field}`, "in", values)
     .orderBy("position")
     .execute();

@@ -3,6 +3,7 @@ import type { ChecklistTemplate } from "@tjd/core/contracts/checklists";
 import type { Page } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
 import { insertIfNew } from "../db/insert";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -21,9 +22,8 @@ export function listTemplates(
 ): Promise<Page<ChecklistTemplate>> {
   let templates = db
     .selectFrom("checklistTemplates")
-    .innerJoin("users", "users.id", "publishedBy")
     .selectAll("checklistTemplates")
-    .select("users.name as publishedByName")
+    .select(nameOf("publishedBy", "publishedAt").as("publishedByName"))
     .where("checklistTemplates.orgId", "=", orgId);
   for (const field of ["id", "kind", "version"] as const) {
     const wanted = query[field];

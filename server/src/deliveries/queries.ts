@@ -12,7 +12,7 @@ import { presentCapture, presentProof, type Named } from "./present";
 
 type Paging = { cursor?: string; limit: number };
 
-const BY_NAME = nameOf("byUserId").as("byName");
+const BY_NAME = nameOf("byUserId", "at", "receivedAt").as("byName");
 
 /** An office sees its own firm's records, and all of a job that it owns; a driver, only their own. */
 function inScope({ caller }: Read, job: JobRow | undefined): RawBuilder<boolean> {
@@ -41,7 +41,7 @@ async function withNotes(db: Db, rows: Named<Row<"proofs">>[]): Promise<Proof[]>
   const found = await db
     .selectFrom("proofNotes")
     .selectAll()
-    .select(BY_NAME)
+    .select(nameOf("byUserId", "at").as("byName"))
     .where(
       "proofId",
       "in",

@@ -28,7 +28,7 @@ function entries(db: Db): Entries<EntryRow> {
   return db
     .selectFrom("workRestEntries")
     .selectAll()
-    .select(nameOf<string | null>("byUserId").as("byName"));
+    .select(nameOf<string | null>("byUserId", "madeAt", "receivedAt").as("byName"));
 }
 
 /** False when one of the ids is taken. */

@@ -1,6 +1,7 @@
 import type { LimitsChange } from "@tjd/core/contracts/fatigue";
 import { iso } from "@tjd/core/time/iso";
 import { insertIfNew } from "../db/insert";
+import { nameOf } from "../db/names";
 import type { Db, NewRow } from "../db/schema";
 import { fromJson } from "../db/table";
 
@@ -8,8 +9,7 @@ import { fromJson } from "../db/table";
 export async function limitsChangesOf(db: Db, orgId: string): Promise<LimitsChange[]> {
   const rows = await db
     .selectFrom("fatigueLimits")
-    .innerJoin("users", "users.id", "fatigueLimits.byUserId")
-    .select(["fromAt", "limits", "reason", "users.name as byName"])
+    .select(["fromAt", "limits", "reason", nameOf("byUserId", "fromAt").as("byName")])
     .where("fatigueLimits.orgId", "=", orgId)
     .orderBy("fatigueLimits.version")
     .execute();

@@ -21,6 +21,7 @@ type Shifts = ReturnType<typeof trackedShifts>;
 async function withTails(db: Db, shifts: Shifts): Promise<OpenShift[]> {
   const open = shifts.where("shifts.status", "=", "open");
   const rows = await open
+    .innerJoin("users", "users.id", "shifts.driverId")
     .select((query) => [
       "users.lastContactAt as contactAt",
       query
@@ -32,7 +33,7 @@ async function withTails(db: Db, shifts: Shifts): Promise<OpenShift[]> {
         .limit(1)
         .as("state"),
     ])
-    .orderBy("users.name")
+    .orderBy("driverName")
     .orderBy("shifts.id")
     .execute();
 

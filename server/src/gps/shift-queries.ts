@@ -1,5 +1,6 @@
 import type { Trail } from "@tjd/core/contracts/gps";
 import { iso } from "@tjd/core/time/iso";
+import { nameOf, regoOf } from "../db/names";
 import type { Db } from "../db/schema";
 import type { Read } from "../http/context";
 
@@ -16,14 +17,12 @@ export interface TrackedShift {
 export const trackedShifts = (db: Db) =>
   db
     .selectFrom("shifts")
-    .innerJoin("users", "users.id", "shifts.driverId")
-    .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
     .select([
       "shifts.id",
       "shifts.orgId",
       "shifts.driverId",
-      "users.name as driverName",
-      "vehicles.rego as vehicleRego",
+      nameOf("shifts.driverId", "shifts.startAt", "shifts.receivedAt").as("driverName"),
+      regoOf("shifts.vehicleId", "shifts.startAt", "shifts.receivedAt").as("vehicleRego"),
       "shifts.startAt",
       "shifts.endAt",
     ]);

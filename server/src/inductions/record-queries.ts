@@ -8,6 +8,7 @@ import { dateIn, plusDays } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { nameOf } from "../db/names";
 import { readPage, type PageOrder } from "../db/paging";
 import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -37,7 +38,7 @@ function namedRecords(db: Db): Records {
         .onRef("inductionVersions.version", "=", "inductionVersion"),
     )
     .selectAll("inductionRecords")
-    .select(["title", "slots", "users.name as userName"]);
+    .select(["title", "slots", nameOf("userId", "completedAt", "receivedAt").as("userName")]);
 }
 
 function visibleRecords({ db, caller }: Read): Records {
@@ -59,8 +60,8 @@ async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecor
     .execute();
   const reviews = await read.db
     .selectFrom("inductionReviews")
-    .innerJoin("users", "users.id", "byUserId")
-    .select(["recordId", "approved", "reason", "at", "selfApproved", "name as byName"])
+    .select(["recordId", "approved", "reason", "at", "selfApproved"])
+    .select(nameOf("byUserId", "at").as("byName"))
     .where("recordId", "in", ids)
     .orderBy("inductionReviews.id")
     .execute();

@@ -17,8 +17,8 @@ type HistoryRow = Row<"jobEvents"> & {
   shiftId: string | null;
 };
 
-const BY_NAME = nameOf("jobEvents.byUserId");
-const DRIVER_NAME = nameOf<string | null>("jobEvents.driverId");
+const BY_NAME = nameOf("jobEvents.byUserId", "at", "receivedAt");
+const DRIVER_NAME = nameOf<string | null>("jobEvents.driverId", "at", "receivedAt");
 // Worked out on reading, as a shift's start may reach the server after the steps taken in it.
 const SHIFT_ID = sql<string | null>`(select id from shifts
   where shifts."driverId" = "jobEvents"."driverId" and "startAt" <= "jobEvents".at

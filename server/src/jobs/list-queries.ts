@@ -24,8 +24,8 @@ interface Reader {
 
 // Written as its partial index is, so that the database can match the two.
 const NEEDS_ACTION = sql<boolean>`("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`;
-const DRIVER_NAME = nameOf<string | null>("jobs.driverId");
-const VEHICLE_REGO = regoOf<string | null>("jobs.vehicleId");
+const DRIVER_NAME = nameOf<string | null>("jobs.driverId", "jobs.finishedAt");
+const VEHICLE_REGO = regoOf<string | null>("jobs.vehicleId", "jobs.finishedAt");
 const NAMES = [DRIVER_NAME.as("driverName"), VEHICLE_REGO.as("vehicleRego")] as const;
 
 function numberSought({ search }: Query): string | undefined {

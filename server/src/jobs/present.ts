@@ -2,11 +2,12 @@ import { can } from "@tjd/core/access/roles";
 import type { Job, JobEvent, JobSummary } from "@tjd/core/contracts/jobs";
 import { isOnDriverPhone } from "@tjd/core/jobs/assignment";
 import { iso } from "@tjd/core/time/iso";
+import { namesOf, type Names } from "../db/names";
 import type { Row } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Caller, Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
-import { namesById, type JobRow } from "./queries";
+import type { JobRow } from "./queries";
 
 export const SUMMARY_COLUMNS = [
   "id",
@@ -33,6 +34,7 @@ export const SUMMARY_COLUMNS = [
   "hasConflict",
   "version",
   "driverSeenVersion",
+  "finishedAt",
   "pricingNotes",
 ] as const;
 
@@ -67,15 +69,16 @@ export function presentSummary(row: SummaryRow, caller: Caller): JobSummary {
   };
 }
 
-function presentNamed(row: JobRow, names: Map<string | null, string>, caller: Caller): Job {
+function presentNamed(row: JobRow, names: Names, caller: Caller): Job {
+  const nameOf = (id: string | null): string | null => names(id, row.finishedAt);
   const trailerIds = fromJson(row.trailerIds);
-  const driverName = names.get(row.driverId) ?? null;
-  const vehicleRego = names.get(row.vehicleId) ?? null;
+  const driverName = nameOf(row.driverId);
+  const vehicleRego = nameOf(row.vehicleId);
   // Every pull does this, and V8 is slow to add fields after a spread.
   return Object.assign(presentSummary({ driverName, vehicleRego, ...row }, caller), {
     version: row.version,
-    ownerName: names.get(row.ownerOrgId)!,
-    assigneeName: names.get(row.assigneeOrgId)!,
+    ownerName: nameOf(row.ownerOrgId)!,
+    assigneeName: nameOf(row.assigneeOrgId)!,
     reference: row.reference,
     pickupContactName: row.pickupContactName,
     pickupContactPhone: row.pickupContactPhone,
@@ -88,7 +91,7 @@ function presentNamed(row: JobRow, names: Map<string | null, string>, caller: Ca
     plannedStart: iso(row.plannedStart),
     workMinutes: row.workMinutes,
     trailerIds,
-    trailerRegos: trailerIds.map((id) => names.get(id)!),
+    trailerRegos: trailerIds.map((id) => nameOf(id)!),
     expectedItemCount: row.expectedItemCount,
     dangerousGoods: row.dangerousGoods === 1,
     wasDispatched: row.wasDispatched === 1,
@@ -106,10 +109,7 @@ export async function presentJobs({ db, caller }: Read, rows: JobRow[]): Promise
     row.vehicleId,
     ...fromJson(row.trailerIds),
   ]);
-  const names = await namesById(
-    db,
-    [...new Set(ids)].filter((id) => id !== null),
-  );
+  const names = await namesOf(db, ids);
   return rows.map((row) => presentNamed(row, names, caller));
 }
 

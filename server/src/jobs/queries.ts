@@ -109,15 +109,3 @@ export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<
     .execute();
   return rows.map((row) => row.id);
 }
-
-/** The names of these people and organisations, and the regos of these vehicles. */
-export async function namesById(db: Db, ids: string[]): Promise<Map<string | null, string>> {
-  const rows = await db
-    .selectFrom("users")
-    .select(["id", "name"])
-    .where("id", "in", ids)
-    .unionAll(db.selectFrom("organisations").select(["id", "name"]).where("id", "in", ids))
-    .unionAll(db.selectFrom("vehicles").select(["id", "rego as name"]).where("id", "in", ids))
-    .execute();
-  return new Map(rows.map(({ id, name }) => [id, name]));
-}

@@ -15,7 +15,7 @@ export async function authoritiesOf(db: Db, jobIds: readonly string[]): Promise<
   return db
     .selectFrom("loadAuthorities")
     .selectAll()
-    .select(nameOf("byUserId").as("byName"))
+    .select(nameOf("byUserId", "at").as("byName"))
     .where("jobId", "in", jobIds)
     .orderBy("at")
     .orderBy("id")

@@ -12,7 +12,7 @@ export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<Ch
   return db
     .selectFrom("loadChecks")
     .selectAll()
-    .select(nameOf("driverId").as("driverName"))
+    .select(nameOf("driverId", "submittedAt", "receivedAt").as("driverName"))
     .where("jobId", "in", jobIds)
     .orderBy("jobId")
     .orderBy("attempt")
@@ -40,7 +40,7 @@ export async function decisionsOf(db: Db, jobIds: readonly string[]): Promise<Lo
   const rows = await db
     .selectFrom("loadDecisions")
     .selectAll()
-    .select(nameOf<string | null>("byUserId").as("byName"))
+    .select(nameOf<string | null>("byUserId", "at", "receivedAt").as("byName"))
     .where("jobId", "in", jobIds)
     .orderBy("receivedAt")
     // Within one millisecond, "approved" sorts ahead of all that can follow it.

@@ -3,6 +3,7 @@ import type { LoadCounts, LoadQueueQuery, QueuedLoad } from "@tjd/core/contracts
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Schema } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -25,9 +26,13 @@ export function listQueue(
   query: z.output<typeof LoadQueueQuery>,
 ): Promise<Page<QueuedLoad>> {
   const loads = queued(read)
-    .innerJoin("users", "users.id", "loadChecks.driverId")
     .selectAll("loadChecks")
-    .select(["jobs.number as jobNumber", "customer", "pickupAddress", "users.name as driverName"])
+    .select([
+      "jobs.number as jobNumber",
+      "customer",
+      "pickupAddress",
+      nameOf("loadChecks.driverId", "submittedAt", "receivedAt").as("driverName"),
+    ])
     .where("queue", "=", query.list);
   return readPage(loads, { by: "loadChecks.receivedAt", direction: "asc" }, query, (row) => ({
     ...row,

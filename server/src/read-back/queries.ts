@@ -1,4 +1,5 @@
 import { insertIfNew } from "../db/insert";
+import { nameOf } from "../db/names";
 import type { Db, NewRow, Row } from "../db/schema";
 
 type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
@@ -10,9 +11,8 @@ export function findIssuedCode(
 ): Promise<IssuedCodeRow | undefined> {
   return db
     .selectFrom("issuedCodes")
-    .innerJoin("users", "users.id", "issuedBy")
     .selectAll("issuedCodes")
-    .select("users.name as issuedByName")
+    .select(nameOf("issuedBy", "issuedAt").as("issuedByName"))
     .where("driverId", "=", driverId)
     .where("requestNumber", "=", requestNumber)
     .executeTakeFirst();

@@ -3,6 +3,7 @@ import type { RefusedRecord, RefusedRecordQuery } from "@tjd/core/contracts/audi
 import type { Page } from "@tjd/core/contracts/common";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
+import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -16,9 +17,8 @@ export function listRefusedRecords(
   const userId = can(caller, "watch") ? query.userId : caller.id;
   const records = db
     .selectFrom("refusedRecords")
-    .innerJoin("users", "users.id", "refusedRecords.userId")
     .selectAll("refusedRecords")
-    .select("users.name as userName")
+    .select(nameOf("userId", "at", "receivedAt").as("userName"))
     .where("refusedRecords.orgId", "=", caller.orgId)
     .$if(!!query.jobId, (found) => found.where("jobId", "=", query.jobId!))
     .$if(!!query.shiftId, (found) => found.where("shiftId", "=", query.shiftId!))

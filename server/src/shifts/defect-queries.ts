@@ -27,9 +27,9 @@ function defectsOf(db: Db, orgId: string): SelectQueryBuilder<Schema, "defects",
     .selectFrom("defects")
     .selectAll()
     .select([
-      regoOf("vehicleId").as("vehicleRego"),
-      nameOf("openedBy").as("openedByName"),
-      nameOf<string | null>("clearedBy").as("clearedByName"),
+      regoOf("vehicleId", "openedAt", "receivedAt").as("vehicleRego"),
+      nameOf("openedBy", "openedAt", "receivedAt").as("openedByName"),
+      nameOf<string | null>("clearedBy", "clearedAt").as("clearedByName"),
     ])
     .where("orgId", "=", orgId);
 }

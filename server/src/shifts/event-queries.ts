@@ -2,6 +2,7 @@ import type { ShiftEvent } from "@tjd/core/contracts/shifts";
 import type { ShiftEventKind } from "@tjd/core/shifts/states";
 import { iso } from "@tjd/core/time/iso";
 import { newId } from "../db/ids";
+import { nameOf } from "../db/names";
 import type { Db } from "../db/schema";
 import type { Work } from "../http/context";
 import type { ShiftRow } from "./queries";
@@ -36,9 +37,8 @@ export async function recordEvent(
 export async function eventsOf(db: Db, shiftId: string): Promise<ShiftEvent[]> {
   const rows = await db
     .selectFrom("shiftEvents")
-    .leftJoin("users", "users.id", "byUserId")
     .selectAll("shiftEvents")
-    .select("users.name as byName")
+    .select(nameOf<string | null>("byUserId", "at", "receivedAt").as("byName"))
     .where("shiftId", "=", shiftId)
     .orderBy("receivedAt")
     .orderBy("shiftEvents.id")

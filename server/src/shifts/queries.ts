@@ -39,7 +39,10 @@ function namedShifts(db: Db): SelectQueryBuilder<Schema, "shifts", NamedShiftRow
   return db
     .selectFrom("shifts")
     .selectAll()
-    .select([nameOf("driverId").as("driverName"), regoOf("vehicleId").as("vehicleRego")]);
+    .select([
+      nameOf("driverId", "startAt", "receivedAt").as("driverName"),
+      regoOf("vehicleId", "startAt", "receivedAt").as("vehicleRego"),
+    ]);
 }
 
 /** The office sees its firm's shifts, and a driver their own. */

@@ -7,6 +7,7 @@ import { isPartyIdTaken } from "../accounts/party-id-queries";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
+import { keepFormerName } from "../db/names";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
 import {
@@ -65,6 +66,7 @@ export async function changeVehicle(
       version: row.version + 1,
     }),
   );
+  await keepFormerName(write, id, before.rego, after.rego);
   await audit(write, { action: "changed", subjectKind: "vehicle", subjectId: id, before, after });
   return after;
 }

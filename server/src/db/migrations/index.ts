@@ -7,4 +7,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0001-first-release": () => import("./0001-first-release"),
   "0002-index-names": () => import("./0002-index-names"),
   "0003-drop-pull-versions": () => import("./0003-drop-pull-versions"),
+  "0004-former-names": () => import("./0004-former-names"),
 };

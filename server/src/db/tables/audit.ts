@@ -21,6 +21,10 @@ export const auditTables = {
     .index("byUser", ["orgId", "userId", "at", "id"])
     .index("bySubjectKind", ["orgId", "subjectKind", "at", "id"])
     .index("bySubject", ["subjectId", "orgId", "at", "id"]),
+  /** What a person, vehicle or organisation was called before it was renamed. */
+  formerNames: table({ id: text(), partyId: text(), formerName: text(), usedUntil: instant() })
+    .appendOnly()
+    .index("byParty", ["partyId", "usedUntil", "id"]),
   refusedRecords: table({
     id: text(),
     orgId: ref("organisations"),

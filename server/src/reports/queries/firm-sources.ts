@@ -14,8 +14,8 @@ export function shifts({ caller }: Read): Source<"shifts"> {
     key: [column("s.startAt"), column("s.id")],
     fields: {
       ...columnsOf("s", "startAt", "endAt", "status", "ending", "startOdometer", "endOdometer"),
-      driver: nameOf("s.driverId"),
-      vehicle: regoOf("s.vehicleId"),
+      driver: nameOf("s.driverId", "s.startAt", "s.receivedAt"),
+      vehicle: regoOf("s.vehicleId", "s.startAt", "s.receivedAt"),
       lengthMin: sql`((s."endAt" - s."startAt") / ${sql.lit(MINUTE)})`,
       distanceKm: sql`(s."endOdometer" - s."startOdometer")`,
       overridden: whether(sql`s.override is not null`),
@@ -32,8 +32,8 @@ export function alerts({ caller }: Read): Source<"alerts"> {
     fields: {
       ...columnsOf("a", "createdAt", "occurredAt", "kind", "message"),
       ...columnsOf("a", "acknowledgedAt", "resolution"),
-      driver: nameOf("a.driverId"),
-      acknowledgedBy: nameOf("a.acknowledgedBy"),
+      driver: nameOf("a.driverId", "a.occurredAt", "a.createdAt"),
+      acknowledgedBy: nameOf("a.acknowledgedBy", "a.acknowledgedAt"),
       open: whether(sql`a."acknowledgedAt" is null and a."resolvedAt" is null`),
     },
   };
@@ -46,10 +46,10 @@ export function defects({ caller }: Read): Source<"defects"> {
     key: [column("d.openedAt"), column("d.id")],
     fields: {
       ...columnsOf("d", "openedAt", "note", "critical", "clearedAt", "clearedNote"),
-      vehicle: regoOf("d.vehicleId"),
+      vehicle: regoOf("d.vehicleId", "d.openedAt", "d.receivedAt"),
       defect: column("d.text"),
-      openedBy: nameOf("d.openedBy"),
-      clearedBy: nameOf("d.clearedBy"),
+      openedBy: nameOf("d.openedBy", "d.openedAt", "d.receivedAt"),
+      clearedBy: nameOf("d.clearedBy", "d.clearedAt"),
       open: whether(sql`d."clearedAt" is null`),
     },
   };
@@ -64,7 +64,7 @@ export function inductions({ caller, now }: Read): Source<"inductions"> {
     key: [column("r.completedAt"), column("r.id")],
     fields: {
       ...columnsOf("r", "score", "completedAt", "enteredByOffice"),
-      driver: nameOf("r.userId"),
+      driver: nameOf("r.userId", "r.completedAt", "r.receivedAt"),
       induction: sql`(select title from "inductionVersions" v
         where v."inductionId" = r."inductionId" and v.version = r."inductionVersion")`,
       version: column("r.inductionVersion"),
