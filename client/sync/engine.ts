@@ -18,6 +18,7 @@ import { createQueue } from "./outbox/queue";
 import { awaitsPull, removeItems, saveAndRetire } from "./outbox/retire";
 import { createRetries } from "./outbox/retries";
 import { sendReadyItems } from "./outbox/sender";
+import { removeSettled } from "./outbox/settled";
 import { createUploader } from "./outbox/uploader";
 import type { FileSource, WithLock } from "./ports";
 import type { Records } from "./records";
@@ -120,6 +121,7 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
       (error: ApiError) => error.code === "account_deactivated" || Promise.reject(error),
     );
     await saveAndRetire(parts, answered).catch(ports.onFault);
+    await removeSettled(parts);
   }
 
   async function round(): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import type { Api } from "./api/api";
 import type { Call } from "./api/call";
 import type { StoredFile } from "./stored-file";
 
@@ -24,6 +25,8 @@ export interface Operation<Payload = unknown> {
    * this must leave alone a workset that already holds the write. It never mutates its input.
    */
   apply(workset: Workset, payload: Payload): Workset;
+  /** For a refused record that the office decides on: asks whether it has. */
+  isSettled?(api: Api, payload: Payload): Promise<boolean>;
   /** Raised by the app rather than by a tap, and so left out of the pending count. */
   automatic?: boolean;
 }

@@ -40,6 +40,8 @@ export const deliver = defineOperation<JobRecord & ProofDetails>({
       const deliveryProblem = exceptionOf(proof, job.expectedItemCount);
       return { status: "delivered", finishedAt: proof.at, deliveryProblem };
     }),
+  isSettled: async (api, { id }) =>
+    (await api.call(deliveriesApi.getProof, { params: { id } })).state !== "conflict",
 });
 
 export const failDelivery = defineOperation<JobRecord & FailureDetails>({

@@ -5,7 +5,7 @@ import { keysOf } from "../stored-file";
 import { filesOf, isAnswered, needsAttention, type OutboxItem } from "./item";
 import type { Queue } from "./queue";
 
-interface RetirePorts {
+export interface RetirePorts {
   queue: Queue;
   snapshot: Snapshot;
   files: FileSource;

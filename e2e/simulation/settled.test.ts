@@ -1,0 +1,43 @@
+import { settleProof } from "@tjd/server/deliveries/testing";
+import { moveJob } from "@tjd/server/jobs/testing";
+import { afterAll, expect, test } from "vitest";
+import * as act from "./actions";
+import { logIn, PHOTO, startServer } from "./depot";
+import { Rig } from "./rig";
+
+const server = await startServer();
+afterAll(() => server.close());
+
+test.each([true, false])(
+  "a job's refused items leave the outbox once the office settles its proof (accepted: %s)",
+  async (accept) => {
+    const rig = await Rig.start(server, 2);
+    const { admin, jobs } = rig.depot;
+    const parked = () => rig.phone.app.state.items.map(({ payload }) => JSON.stringify(payload));
+    rig.online = false;
+    for (const job of jobs) await moveJob(admin, job, "cancelled", { reason: "Customer rang" });
+    await rig.tap(act.startingShift);
+    for (const job of [0, 1]) {
+      while (rig.job(job).status !== "delivered")
+        await rig.tap((now) => act.advancing(now, rig.job(job), () => [rig.phone.keep(PHOTO)]));
+    }
+    rig.online = true;
+    await rig.sync(5);
+    const before = parked();
+    const ofSecondJob = before.filter((payload) => !payload.includes(`"jobId":"${jobs[0].id}"`));
+    expect(ofSecondJob).toHaveLength(before.length / 2);
+
+    admin.session = await logIn(admin);
+    const settle = async ({ id }) =>
+      settleProof(admin, (await admin.list(`/proofs-of-delivery?jobId=${id}`))[0], accept);
+    await settle(jobs[0]);
+    await rig.sync();
+    expect(parked()).toEqual(ofSecondJob);
+
+    await settle(jobs[1]);
+    await rig.restart();
+    await rig.sync();
+    expect(parked()).toEqual([]);
+    expect(rig.phone.files.size).toBe(0);
+  },
+);
