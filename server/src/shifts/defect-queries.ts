@@ -84,6 +84,24 @@ export async function defectsOpenAt(
   return rows.map(presentDefect);
 }
 
+/** The defects that these units had at any time in a period, cleared since or not. */
+export async function defectsDuring(
+  db: Db,
+  orgId: string,
+  vehicleIds: readonly string[],
+  { from, to }: { from: number; to: number },
+): Promise<Defect[]> {
+  if (vehicleIds.length === 0) return [];
+  const rows = await defectsOf(db, orgId)
+    .where("vehicleId", "in", vehicleIds)
+    .where("openedAt", "<=", to)
+    .where((where) => where.or([where("clearedAt", "is", null), where("clearedAt", ">=", from)]))
+    .orderBy("openedAt")
+    .orderBy("id")
+    .execute();
+  return rows.map(presentDefect);
+}
+
 export async function insertDefect(db: Db, values: NewRow<"defects">): Promise<void> {
   await db.insertInto("defects").values(values).execute();
 }

@@ -15,7 +15,8 @@ import type { JobRow } from "../../jobs/queries";
 import { listRefusedRecords } from "../../refused-records/queries";
 import type { Block } from "../pdf/content";
 import { sendPdf } from "../pdf/send";
-import { shiftsOfJob } from "../queries/job-shifts";
+import { shiftsOfTrip, tripOf } from "../queries/job-shifts";
+import { defectBlocks } from "./defects";
 import { consignmentFacts, failureBlocks, proofBlocks } from "./delivery";
 import { loadBlocks } from "./load";
 import { photoBlock, type Labelled } from "./photos";
@@ -87,15 +88,17 @@ async function deliveryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[
 
 async function carrierBlocks(read: Read, row: JobRow): Promise<Block[]> {
   const blocks: Block[] = [];
-  for (const shift of await shiftsOfJob(read, row))
-    blocks.push(...(await shiftBlocks(read, shift)));
+  const trip = await tripOf(read, row);
+  const shifts = await shiftsOfTrip(read, trip);
+  for (const shift of shifts) blocks.push(...(await shiftBlocks(read, shift)));
   if (row.assigneeOrgId !== read.caller.orgId) {
     const text =
       "Fatigue managed by partner. Its shift checklists, GPS records and refused records are its own.";
     return [...blocks, { heading: "Partner's shifts" }, { text }];
   }
   const text = "No shift is on record for this job, so it has no shift checklist or GPS coverage.";
-  return blocks.length > 0 ? blocks : [{ heading: "Shifts" }, { text }];
+  if (shifts.length === 0) blocks.push({ heading: "Shifts" }, { text });
+  return [...blocks, ...(await defectBlocks(read, trip, [row, ...shifts]))];
 }
 
 function refusedName({ kind, request }: RefusedRecord): string {

@@ -2,26 +2,44 @@ import { hasReached } from "@tjd/core/jobs/states";
 import type { Row } from "../../db/schema";
 import type { Read } from "../../http/context";
 
-/** The reader's own firm's shifts in which a driver held the job, from its pickup on. */
-export async function shiftsOfJob(
-  { db, caller, now }: Read,
-  job: Row<"jobs">,
-): Promise<Row<"shifts">[]> {
+/** A time for which one driver held the job. */
+export interface Spell {
+  driverId: string;
+  at: number;
+  until: number;
+}
+
+/** Who held the job and when, from its pickup on. */
+export async function tripOf({ db, now }: Read, job: Row<"jobs">): Promise<Spell[]> {
   const events = await db
     .selectFrom("jobEvents")
     .select(["driverId", "status", "at"])
     .where("jobId", "=", job.id)
     .orderBy("sequence")
     .execute();
-  const held = events
-    .map((event, place) => ({ ...event, until: events[place + 1]?.at ?? job.finishedAt ?? now }))
-    .filter(({ driverId, status }) => driverId && hasReached(status, "at_pickup"));
+  // A driver who lost the job while out of signal has checks, but no steps.
+  const checks = await db
+    .selectFrom("loadChecks")
+    .select(["driverId", "submittedAt as at", "submittedAt as until"])
+    .where("jobId", "=", job.id)
+    .execute();
+  const steps = events.flatMap(({ driverId, status, at }, place) => {
+    const until = status === "delivered" ? at : (events[place + 1]?.at ?? job.finishedAt ?? now);
+    return driverId && hasReached(status, "at_pickup")
+      ? { driverId, at, until: Math.max(at, until) }
+      : [];
+  });
+  return [...steps, ...checks];
+}
+
+/** The reader's own firm's shifts in which the trip was made. */
+export async function shiftsOfTrip({ db, caller }: Read, held: Spell[]): Promise<Row<"shifts">[]> {
   if (held.length === 0) return [];
   const from = Math.min(...held.map(({ at }) => at));
   const own = db
     .selectFrom("shifts")
     .selectAll()
-    .where("driverId", "in", [...new Set(held.map(({ driverId }) => driverId!))]);
+    .where("driverId", "in", [...new Set(held.map(({ driverId }) => driverId))]);
   // Asked apart, as an "or" would read every shift that these drivers ever had.
   const shifts = [
     ...(await own.where("endAt", ">=", from).execute()),
@@ -32,9 +50,7 @@ export async function shiftsOfJob(
   return shifts.filter((shift) =>
     held.some(
       ({ driverId, at, until }) =>
-        driverId === shift.driverId &&
-        shift.startAt <= Math.max(at, until) &&
-        (shift.endAt ?? Infinity) >= at,
+        driverId === shift.driverId && shift.startAt <= until && (shift.endAt ?? Infinity) >= at,
     ),
   );
 }
