@@ -29,12 +29,15 @@ export const { useText, t } = defineText("deliveries-office", {
     correction: "Note",
     byline: "{{at}} · {{name}}",
     accepted: "Accepted as delivered",
-    set_aside: "Kept as is",
+    set_aside: "Set aside",
   },
   settle: {
     accept: "Accept as delivered",
     acceptHint: "The job becomes delivered at the time on this proof.",
     unapproved: "The job becomes delivered. Its missed load approval stays on the record.",
+    replace: "Use this proof",
+    replaceHint:
+      "The job takes this proof's time, count and condition. The paper proof stays on record.",
     keep: "Keep as is",
     keepHint: "The job does not change. The proof stays on record.",
   },

@@ -20,6 +20,11 @@ export type DeliveryProblem = (typeof DELIVERY_PROBLEMS)[number];
 export const PROOF_STATES = ["applied", "conflict", "accepted", "set_aside"] as const;
 export type ProofState = (typeof PROOF_STATES)[number];
 
+/** Whether this is the one proof that completed its job. */
+export function stands({ state }: { state: ProofState }): boolean {
+  return state === "applied" || state === "accepted";
+}
+
 /** A count below the booked one is a short delivery, whether or not the driver says so. */
 export function exceptionOf(
   proof: { exception?: DeliveryException | null; itemCount?: number | null },

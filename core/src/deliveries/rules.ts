@@ -2,7 +2,12 @@ import { checkMove, checkUnfinished, type MovingJob } from "../jobs/moves";
 import { checkCarrier, type JobRights } from "../jobs/rights";
 import { isUnderWay, type JobStatus } from "../jobs/states";
 import { refuse, type Refusal } from "../refusals";
-import type { DeliveryException, FailedDeliveryReason, ProofState } from "./outcomes";
+import {
+  stands,
+  type DeliveryException,
+  type FailedDeliveryReason,
+  type ProofState,
+} from "./outcomes";
 
 /** Whether a proof of delivery completes the job. One that does not is still kept. */
 export function checkProof(job: MovingJob, rights: JobRights): Refusal | null {
@@ -17,14 +22,21 @@ export function checkFailedDelivery(status: JobStatus, rights: JobRights): Refus
   );
 }
 
-/** A job has one proof that counts, so a second can only be set aside. */
+interface FiledProof {
+  state: ProofState;
+  enteredByOffice: boolean;
+}
+
+/** One of a job's proofs counts. Only a paper one gives way, and only to a driver's own. */
 export function checkSettlement(
-  proofState: ProofState,
-  jobStatus: JobStatus,
+  proof: FiledProof,
+  jobProofs: readonly FiledProof[],
   accept: boolean,
 ): Refusal | null {
-  if (proofState !== "conflict") return refuse("conflict_settled");
-  return accept && jobStatus === "delivered" ? refuse("job_delivered") : null;
+  if (proof.state !== "conflict") return refuse("conflict_settled");
+  const standing = jobProofs.find(stands);
+  const isFree = !standing || (standing.enteredByOffice && !proof.enteredByOffice);
+  return accept && !isFree ? refuse("job_delivered") : null;
 }
 
 type Note = string | null | undefined;

@@ -24,6 +24,7 @@ export async function completeJob(
   if (exception) {
     await tellBothFirms(write, job, {
       kind: "delivery_exception",
+      occasion: proof.id,
       occurredAt: at,
       message:
         `${jobTitle(job)} was delivered ${EXCEPTION_PHRASES[exception]}. ${proof.note}`.trim(),

@@ -5,14 +5,20 @@ import { STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
-import { newId } from "../db/ids";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm, tellOwner } from "../jobs/alerts";
+import {
+  jobTitle,
+  resolveJobAlerts,
+  tellCarrier,
+  tellDrivers,
+  tellOtherFirm,
+  tellOwner,
+} from "../jobs/alerts";
 import { updateJob, type JobRow } from "../jobs/queries";
 import { completeJob } from "./complete";
-import { lockProof } from "./notes";
-import { insertProofNote, proofsBy } from "./queries";
+import { lockProof, noteOnProof } from "./notes";
+import { proofsBy } from "./queries";
 
 export async function raiseConflict(write: Write, job: JobRow, proof: Proof): Promise<void> {
   await updateJob(write, job, { hasConflict: 1 });
@@ -34,14 +40,16 @@ export async function decideConflict(
   proof: Proof,
   { accept, reason }: Settlement,
 ): Promise<Proof> {
-  const { db, caller, now } = write;
-  const kind = accept ? "accepted" : "set_aside";
-  const note = { id: newId(), proofId: proof.id, text: reason, byUserId: caller.id, at: now };
-  await insertProofNote(db, { ...note, kind });
+  await noteOnProof(write, proof.id, { kind: accept ? "accepted" : "set_aside", text: reason });
+  if (accept && before.proofId) {
+    const replaced = `Replaced by the proof that ${proof.byName} recorded`;
+    await noteOnProof(write, before.proofId, { kind: "set_aside", text: `${replaced}: ${reason}` });
+    await resolveJobAlerts(write, before, ["delivery_exception"], replaced);
+  }
   const identity = { kind: "job_conflict", refId: before.id, occasion: proof.id } as const;
   await resolveAlerts(write, identity, accept ? "Accepted as delivered" : "Kept as is");
 
-  const proofs = await proofsBy(db, "jobId", before.id);
+  const proofs = await proofsBy(write.db, "jobId", before.id);
   const hasConflict = toFlag(proofs.some(({ state }) => state === "conflict"));
   const job = await updateJob(write, before, { hasConflict, version: before.version + 1 });
   if (accept) await completeJob(write, job, proof, reason);
@@ -64,8 +72,8 @@ export async function settleConflict(
   if (isRefusal(held)) return held;
   const { job, rights, proof } = held;
   const checkSettler = settlerOf(proof, job) === job.assigneeOrgId ? checkAssignee : checkOwner;
-  const refusal =
-    checkSettler(rights) ?? checkSettlement(proof.state, job.status, settlement.accept);
+  const proofs = await proofsBy(write.db, "jobId", job.id);
+  const refusal = checkSettler(rights) ?? checkSettlement(proof, proofs, settlement.accept);
   if (refusal) return refusal;
   await audit(write, {
     action: settlement.accept ? "delivery accepted" : "delivery set aside",

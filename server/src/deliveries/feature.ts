@@ -21,6 +21,7 @@ export const deliveries: Feature = {
         jobId: proof.jobId,
         fileKeys: fileKeysOf(proof),
       }),
+      keepsOwnEvidence: ["proof_set_aside"],
       handle: (write, { body }) => recordProof(write, body),
     }),
     route(deliveriesApi.listProofs, {

@@ -1,4 +1,4 @@
-import type { NewProofNote, Proof } from "@tjd/core/contracts/deliveries";
+import type { NewProofNote, Proof, ProofNote } from "@tjd/core/contracts/deliveries";
 import { seesRecordsBy } from "@tjd/core/jobs/rights";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { audit } from "../audit/audit";
@@ -25,28 +25,28 @@ export async function lockProof(
   return { ...held, proof: proof! };
 }
 
+export function noteOnProof(
+  { db, caller, now }: Write,
+  proofId: string,
+  { id = newId(), kind, text }: NewProofNote & Pick<ProofNote, "kind">,
+): Promise<void> {
+  return insertProofNote(db, { id, proofId, kind, text, byUserId: caller.id, at: now });
+}
+
 /** The only way to correct a proof. */
 export async function addProofNote(
   write: Write,
   proofId: string,
-  { id = newId(), text }: NewProofNote,
+  { id, text }: NewProofNote,
 ): Promise<Proof | Refusal> {
-  const { db, caller, now } = write;
   const held = await lockProof(write, proofId);
   if (isRefusal(held)) return held;
-  await insertProofNote(db, {
-    id,
-    proofId,
-    kind: "correction",
-    text,
-    byUserId: caller.id,
-    at: now,
-  });
+  await noteOnProof(write, proofId, { id, kind: "correction", text });
   await audit(write, {
     action: "proof noted",
     subjectKind: "job",
     subjectId: held.job.id,
     after: { proofId, text },
   });
-  return (await proofsBy(db, "id", proofId))[0]!;
+  return (await proofsBy(write.db, "id", proofId))[0]!;
 }

@@ -30,9 +30,8 @@ export function presentCapture(row: Named<CaptureRow>): Omit<FailedDelivery, "re
 }
 
 function stateOf(row: Row<"proofs">, notes: ProofNote[]): ProofState {
-  if (row.refusedReason === null) return "applied";
   const decisions = notes.map((note) => note.kind).filter((kind) => kind !== "correction");
-  return decisions.at(-1) ?? "conflict";
+  return decisions.at(-1) ?? (row.refusedReason === null ? "applied" : "conflict");
 }
 
 export function presentProof(row: Named<Row<"proofs">>, notes: ProofNote[]): Proof {

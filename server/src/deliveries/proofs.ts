@@ -1,7 +1,7 @@
 import type { NewProof, Proof } from "@tjd/core/contracts/deliveries";
 import { exceptionOf } from "@tjd/core/deliveries/outcomes";
 import { checkProof } from "@tjd/core/deliveries/rules";
-import { isRefusal, type Refusal } from "@tjd/core/refusals";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
@@ -39,6 +39,7 @@ async function resend(
   refusal: Refusal | null,
 ): Promise<Proof | Refusal> {
   if (stored.id === job.proofId) return stored;
+  if (stored.state === "set_aside") return refuse("proof_set_aside");
   const reason = "Sent again once the job was at the drop";
   return refusal ?? decideConflict(write, job, stored, { accept: true, reason });
 }

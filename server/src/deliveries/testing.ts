@@ -19,3 +19,14 @@ export function deliverJob(
 ): Promise<Proof> {
   return driver.post("/proofs-of-delivery", proofRequest(job, driver.site.now(), details));
 }
+
+export function settleProof(
+  dispatcher: Person,
+  proof: { id: string },
+  accept: boolean,
+): Promise<Proof> {
+  return dispatcher.post(`/proofs-of-delivery/${proof.id}/settlement`, {
+    accept,
+    reason: "Rang the receiver",
+  });
+}

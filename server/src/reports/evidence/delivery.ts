@@ -13,7 +13,7 @@ const STATE_WARNINGS: Record<ProofState, string | null> = {
   applied: null,
   conflict:
     "Recorded, not applied: a dispatcher has not yet decided whether this completes the job.",
-  accepted: "Accepted as delivered by a dispatcher, after it could not complete the job by itself.",
+  accepted: "Accepted as delivered after it was first refused. Its notes say by whom, and why.",
   set_aside: "Recorded, not applied: a dispatcher decided that this does not complete the job.",
 };
 

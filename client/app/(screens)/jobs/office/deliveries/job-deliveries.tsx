@@ -22,7 +22,11 @@ export default function JobDeliveries({ job }: { job: Job }): ReactElement {
   return (
     <>
       <ServerData query={proofs} skeleton={NOTHING}>
-        {(items) => items.map((proof) => <ProofCard key={proof.id} proof={proof} job={job} />)}
+        {(items) =>
+          items.map((proof) => (
+            <ProofCard key={proof.id} proof={proof} jobProofs={items} job={job} />
+          ))
+        }
       </ServerData>
       <NotLoaded title={t("failure.title")} queries={[failures]} />
       {failures.data?.map((failure) => (

@@ -11,21 +11,30 @@ import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
 import ProofPdfButton from "./proof-pdf-button";
 
-export default function ProofActions({ proof, job }: { proof: Proof; job: Job }): ReactElement {
+export interface ProofProps {
+  proof: Proof;
+  /** All of the job's, this one among them. */
+  jobProofs: Proof[];
+  job: Job;
+}
+
+export default function ProofActions({ proof, jobProofs, job }: ProofProps): ReactElement {
   const t = useText();
   const user = useUser();
   const { dispatchesForOwner, dispatchesForAssignee } = rightsOver(job, user);
   const params = { id: proof.id };
+  const acceptance = job.status === "delivered" ? "replace" : "accept";
 
   const settleButton = (accept: boolean): ReactElement | null => {
-    if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof.state, job.status, accept))
+    if (settlerOf(proof, job) !== user.orgId || checkSettlement(proof, jobProofs, accept))
       return null;
-    const label = t(accept ? "settle.accept" : "settle.keep");
-    const ifAccepted = job.loadApproval === "approved" ? "settle.acceptHint" : "settle.unapproved";
+    const choice = accept ? acceptance : "keep";
+    const label = t(`settle.${choice}`);
+    const isUnapproved = choice === "accept" && job.loadApproval !== "approved";
     const ask = (): Promise<boolean> =>
       askReason({
         title: label,
-        message: t(accept ? ifAccepted : "settle.keepHint"),
+        message: t(isUnapproved ? "settle.unapproved" : `settle.${choice}Hint`),
         confirmLabel: label,
         onSubmit: (reason) =>
           writeToServer(deliveriesApi.settleConflict, { params, body: { accept, reason } }),

@@ -1,5 +1,3 @@
-import type { Proof } from "@tjd/core/contracts/deliveries";
-import type { Job } from "@tjd/core/contracts/jobs";
 import type { ProofState } from "@tjd/core/deliveries/outcomes";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
@@ -11,7 +9,7 @@ import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as driverText } from "@/locales/en/deliveries";
 import { t } from "@/locales/en/deliveries-office";
 import CaptureFacts from "./capture-facts";
-import ProofActions from "./proof-actions";
+import ProofActions, { type ProofProps } from "./proof-actions";
 
 const STATE_TONES: Record<ProofState, Tone> = {
   applied: "success",
@@ -25,7 +23,7 @@ function countOf(counted: number | null, expected: number | null): string {
   return expected === null ? String(counted) : t("proof.ofBooked", { counted, expected });
 }
 
-export default function ProofCard({ proof, job }: { proof: Proof; job: Job }): ReactElement {
+export default function ProofCard({ proof, jobProofs, job }: ProofProps): ReactElement {
   const { dateTime } = useTimeText(job.timezone);
   const exception = proof.exception && driverText(`exception.${proof.exception}`);
   const outcome =
@@ -57,7 +55,7 @@ export default function ProofCard({ proof, job }: { proof: Proof; job: Job }): R
           time={t("note.byline", { at: dateTime(note.at), name: note.byName })}
         />
       ))}
-      <ProofActions proof={proof} job={job} />
+      <ProofActions proof={proof} jobProofs={jobProofs} job={job} />
     </Card>
   );
 }
