@@ -10,7 +10,15 @@ export type MenuItem = ScreenDefinition & { icon: IconName };
 
 const OFFICE_GROUPS = {
   operations: ["Alerts", "Shifts", "Fatigue", "Defects", "Offers", "IssueCode"],
-  compliance: ["Register", "InductionReviews", "InductionGrid", "Templates", "Reports", "AuditLog"],
+  compliance: [
+    "Register",
+    "InductionReviews",
+    "InductionGrid",
+    "Templates",
+    "Reports",
+    "AuditLog",
+    "RefusedList",
+  ],
 } satisfies Record<string, ScreenName[]>;
 
 interface TileGroup {

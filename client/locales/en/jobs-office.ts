@@ -122,12 +122,12 @@ export const { useText, t } = defineText("jobs-office", {
   },
   refused: {
     title: "Recorded, not applied",
-    step: "Move to “{{status}}”",
-    loadCheck: "Load check",
-    shift_checklist: "Shift checklist",
-    shift_override: "Override",
-    trailer_swap: "Change of trailers",
-    work_rest_entry: "Work or rest entry",
+    list: "Refused records",
+    by: "Recorded by",
+    anyone: "Anyone",
+    openJob: "Open the job",
+    none: "Nothing was refused",
+    noneHint: "What a driver records is kept here when it cannot be applied.",
   },
   event: {
     none: "Its history starts when it is scheduled.",

@@ -35,6 +35,8 @@ export const RefusedRecord = z.object({
   reason: z.string(),
   /** The request as validated, with its times in epoch milliseconds. */
   request: z.record(z.string(), z.unknown()),
+  /** The regos, names and questions that the request's ids stood for. */
+  wording: z.record(z.string(), z.string()),
   fileKeys: z.array(z.string()),
 });
 export type RefusedRecord = z.infer<typeof RefusedRecord>;

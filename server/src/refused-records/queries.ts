@@ -9,11 +9,22 @@ import type { Db, NewRow, Row } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
+import { wordingOf } from "./wording";
 
-export function listRefusedRecords(
-  { db, caller }: Read,
-  query: z.output<typeof RefusedRecordQuery>,
+type Query = z.output<typeof RefusedRecordQuery>;
+
+export interface RefusedFilter extends Pick<Query, "jobId" | "shiftId" | "userId"> {
+  kinds?: string[];
+  /** `start` is included and `end` is not. */
+  during?: { start: number; end: number };
+}
+
+export async function listRefusedRecords(
+  read: Read,
+  query: Query & RefusedFilter,
 ): Promise<Page<RefusedRecord>> {
+  const { db, caller } = read;
+  const { kinds, during } = query;
   const userId = can(caller, "watch") ? query.userId : caller.id;
   const records = db
     .selectFrom("refusedRecords")
@@ -22,14 +33,27 @@ export function listRefusedRecords(
     .where("refusedRecords.orgId", "=", caller.orgId)
     .$if(!!query.jobId, (found) => found.where("jobId", "=", query.jobId!))
     .$if(!!query.shiftId, (found) => found.where("shiftId", "=", query.shiftId!))
-    .$if(!!userId, (found) => found.where("userId", "=", userId!));
-  return readPage(records, { by: "refusedRecords.at", direction: "desc" }, query, (row) => ({
-    ...row,
-    ...presentReceipt(row),
-    at: iso(row.at),
-    request: fromJson(row.request),
-    fileKeys: fromJson(row.fileKeys),
-  }));
+    .$if(!!userId, (found) => found.where("userId", "=", userId!))
+    .$if(!!kinds, (found) => found.where("kind", "in", kinds!))
+    .$if(!!during, (found) => found.where("at", ">=", during!.start).where("at", "<", during!.end));
+  const page = await readPage(
+    records,
+    { by: "refusedRecords.at", direction: "desc" },
+    query,
+    (row) => ({
+      ...row,
+      ...presentReceipt(row),
+      at: iso(row.at),
+      request: fromJson(row.request),
+      fileKeys: fromJson(row.fileKeys),
+    }),
+  );
+  const items: RefusedRecord[] = [];
+  for (const record of page.items) {
+    const madeAt = Math.min(Date.parse(record.at), Date.parse(record.receivedAt));
+    items.push({ ...record, wording: await wordingOf(read, record, madeAt) });
+  }
+  return { ...page, items };
 }
 
 export async function insertRefusedRecord(db: Db, record: NewRow<"refusedRecords">): Promise<void> {

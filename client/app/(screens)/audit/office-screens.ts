@@ -1,6 +1,8 @@
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
 import { t } from "@/locales/en/audit";
+import { t as jobText } from "@/locales/en/jobs-office";
 import AuditLog from "./audit-log";
+import RefusedList from "./refused-list";
 
 export const screens: ScreenDefinition[] = [
   {
@@ -10,5 +12,13 @@ export const screens: ScreenDefinition[] = [
     component: AuditLog,
     right: "comply",
     tile: "history",
+  },
+  {
+    name: "RefusedList",
+    path: "/office/refused-records",
+    title: jobText("refused.list"),
+    component: RefusedList,
+    right: "comply",
+    tile: "block",
   },
 ];

@@ -1,3 +1,4 @@
 export type AuditParams = {
   AuditLog: undefined;
+  RefusedList: undefined;
 };

@@ -1,7 +1,4 @@
-import type { RefusedRecord } from "@tjd/core/contracts/audit";
-import type { Page } from "@tjd/core/contracts/common";
 import type { Job, JobHistoryEntry } from "@tjd/core/contracts/jobs";
-import { LIMITS } from "@tjd/core/limits";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { inWords } from "@tjd/core/reports/values";
 import type { FastifyReply } from "fastify";
@@ -12,30 +9,18 @@ import { findVisibleJob } from "../../jobs/access";
 import { listEvents } from "../../jobs/event-queries";
 import { presentJob } from "../../jobs/present";
 import type { JobRow } from "../../jobs/queries";
-import { listRefusedRecords } from "../../refused-records/queries";
 import type { Block } from "../pdf/content";
 import { sendPdf } from "../pdf/send";
 import { shiftsOfTrip, tripOf } from "../queries/job-shifts";
 import { defectBlocks } from "./defects";
 import { consignmentFacts, failureBlocks, proofBlocks } from "./delivery";
 import { loadBlocks } from "./load";
-import { photoBlock, type Labelled } from "./photos";
+import { everyPage } from "./pages";
+import { refusedBlocks } from "./refused";
 import { shiftBlocks } from "./shift";
 import { clockDoubt, lines, positionText, when } from "./wording";
 
-/** The same lists as the screens read, so that the file shows no more than they do. */
-async function everyPage<Item>(
-  list: (page: { cursor?: string; limit: number }) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await list({ cursor, limit: LIMITS.pageItems });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
+const NONE_REFUSED = "Nothing that this organisation's drivers sent for the job was refused.";
 
 function eventRow(read: Read, event: JobHistoryEntry): string[] {
   const { kind, status, driverName, byName } = event;
@@ -101,36 +86,6 @@ async function carrierBlocks(read: Read, row: JobRow): Promise<Block[]> {
   return [...blocks, ...(await defectBlocks(read, trip, [row, ...shifts]))];
 }
 
-function refusedName({ kind, request }: RefusedRecord): string {
-  return typeof request.status === "string" ? `Step: ${inWords(request.status)}` : inWords(kind);
-}
-
-async function refusedBlocks(read: Read, jobId: string): Promise<Block[]> {
-  const records = (
-    await everyPage((page) => listRefusedRecords(read, { ...page, jobId }))
-  ).reverse();
-  const photos = records.flatMap((record) =>
-    record.fileKeys.map((key): Labelled => [
-      key,
-      `${refusedName(record)}, ${when(read, record.at)}`,
-    ]),
-  );
-  return [
-    { heading: "Recorded, not applied" },
-    {
-      columns: ["Time", "Record", "By", "Refused because"],
-      rows: records.map((record) => [
-        when(read, record.at),
-        refusedName(record),
-        record.userName,
-        record.reason,
-      ]),
-      ifEmpty: "Nothing that this organisation's drivers sent for the job was refused.",
-    },
-    await photoBlock(read, photos),
-  ];
-}
-
 export async function sendJobEvidence(
   read: Read,
   id: string,
@@ -149,7 +104,7 @@ export async function sendJobEvidence(
       ...(await carrierBlocks(read, row)),
       ...(await loadBlocks(read, id)),
       ...(await deliveryBlocks(read, row, job)),
-      ...(await refusedBlocks(read, id)),
+      ...(await refusedBlocks(read, { jobId: id }, { ifEmpty: NONE_REFUSED })),
     ],
   });
 }

@@ -8,6 +8,7 @@ import { readShift } from "../../shifts/reading";
 import type { Block } from "../pdf/content";
 import { answerPhotos, answersTable, versionText } from "./checklist";
 import { photoBlock } from "./photos";
+import { refusedBlocks } from "./refused";
 import { clockDoubt, lines, when } from "./wording";
 
 async function checklistBlocks(read: Read, checklist: ChecklistResponse): Promise<Block[]> {
@@ -71,5 +72,7 @@ export async function shiftBlocks(read: Read, row: Row<"shifts">): Promise<Block
   ];
   for (const checklist of shift.checklists)
     blocks.push(...(await checklistBlocks(read, checklist)));
-  return [...blocks, ...(await coverageBlocks(read, row))];
+  const heading = "Recorded for this shift, not applied";
+  const refused = await refusedBlocks(read, { shiftId: row.id }, { heading });
+  return [...blocks, ...(await coverageBlocks(read, row)), ...refused];
 }

@@ -30,7 +30,17 @@ import {
   type WorkDiary,
 } from "../work-diary";
 import { limitFacts } from "./fatigue-limits";
+import { refusedBlocks } from "./refused";
 import { lines } from "./wording";
+
+/** Refused records of these kinds speak of a driver's hours. */
+const ABOUT_HOURS = [
+  "shift_checklist",
+  "shift_end",
+  "work_rest_entry",
+  "rest_declaration",
+  "work_rest_amendment",
+];
 
 const PART_NAMES: Record<PartKind, string> = {
   work: "Work",
@@ -173,6 +183,7 @@ export async function sendWorkAndRest(
         rows: diary.days.map((day) => dayRow(diary, day)),
         ifEmpty: "These days are still to come.",
       },
+      ...(await refusedBlocks(read, { userId: driverId, kinds: ABOUT_HOURS, during: diary })),
     ],
   });
 }
