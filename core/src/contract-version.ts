@@ -1,7 +1,7 @@
 import type { Endpoint } from "./contracts/endpoint";
 
 /** Rises in each release whose requests gain an endpoint or a field. */
-export const CONTRACT_VERSION = 1;
+export const CONTRACT_VERSION = 2;
 
 /** What a server that states no version speaks. */
 export const FIRST_CONTRACT_VERSION = 1;

@@ -3,7 +3,7 @@ import { newId } from "@/device/ids";
 import { lastPosition } from "@/device/location/last-position";
 import type { JobRecord } from "@/sync/operations/jobs";
 
-/** Stamps a new record about a job with its id, and with the time and place of this moment. */
-export function newJobRecord(jobId: string): JobRecord {
-  return { id: newId(), jobId, at: nowIso(), ...lastPosition() };
+/** Stamps a new record with the job as the driver sees it, and with this moment's time and place. */
+export function newJobRecord(job: { id: string; version: number | undefined }): JobRecord {
+  return { id: newId(), jobId: job.id, jobVersion: job.version, at: nowIso(), ...lastPosition() };
 }

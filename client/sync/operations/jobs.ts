@@ -9,6 +9,8 @@ import { defineOperation, type Operation, type Workset } from "../operation";
 export interface JobRecord extends Partial<Position> {
   id: string;
   jobId: string;
+  /** The job's version on the device. Records queued by the first release have none. */
+  jobVersion?: number;
   at: string;
 }
 

@@ -114,7 +114,15 @@ export function loadCheckPayload(
   return {
     files,
     weighedAfter: subjectsWeighedWith(workset, job, entry.weightKg, setting),
-    body: { ...shared, ...position, answers, photoKeys, booking, approval },
+    body: {
+      ...shared,
+      ...position,
+      answers,
+      photoKeys,
+      booking,
+      approval,
+      jobVersion: job.version,
+    },
     check: {
       ...shared,
       shiftId: null,

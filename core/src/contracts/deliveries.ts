@@ -18,11 +18,12 @@ import {
   recordedPosition,
 } from "./common";
 import type { Endpoints } from "./endpoint";
-import { JobRecordsQuery } from "./jobs";
+import { JobRecordsQuery, madeOnFields, SentJobVersion } from "./jobs";
 
 const captureFields = {
   id: Id.optional(),
   jobId: Id,
+  jobVersion: SentJobVersion,
   photoKeys: z
     .array(Id)
     .max(LIMITS.photosPerRecord, `Add at most ${LIMITS.photosPerRecord} photos`)
@@ -67,6 +68,7 @@ const Capture = z.object({
   byUserId: z.string(),
   byName: z.string(),
   enteredByOffice: z.boolean(),
+  ...madeOnFields,
   ...receiptFields,
 });
 
@@ -109,6 +111,7 @@ export const deliveriesApi = {
     path: "/proofs-of-delivery",
     summary: "Complete a job. A proof that is refused with a 409 is kept as a conflict",
     body: NewProof,
+    fieldsSince: { jobVersion: 2 },
     answer: Proof,
   },
   listProofs: {
@@ -146,6 +149,7 @@ export const deliveriesApi = {
     path: "/failed-deliveries",
     summary: "Record that a job could not be delivered",
     body: NewFailedDelivery,
+    fieldsSince: { jobVersion: 2 },
     answer: FailedDelivery,
   },
   listFailures: {

@@ -167,6 +167,12 @@ export const JobsQuery = PageQuery.extend({
 
 export const PlacesQuery = z.object({ search: Name });
 
+/** In a request, the job's `version` on the device. Left out, it is inferred from the record's time. */
+export const SentJobVersion = Version.nullish();
+
+/** The version of its job that a record's maker had. */
+export const madeOnFields = { jobVersion: z.number(), jobVersionInferred: z.boolean() };
+
 export const JobEvent = z.object({
   id: z.string(),
   jobId: z.string(),
@@ -177,6 +183,7 @@ export const JobEvent = z.object({
   byUserId: z.string(),
   reason: z.string().nullable(),
   enteredByOffice: z.boolean(),
+  ...madeOnFields,
   ...receiptFields,
 });
 export type JobEvent = z.infer<typeof JobEvent>;
@@ -194,6 +201,7 @@ export type JobHistoryEntry = z.infer<typeof JobHistoryEntry>;
 export const NewJobEvent = z.object({
   id: Id.optional(),
   jobId: Id,
+  jobVersion: SentJobVersion,
   status: Status,
   at: Instant.optional(),
   ...positionFields,
@@ -273,6 +281,7 @@ export const jobsApi = {
     path: "/job-events",
     summary: "Move a job: take a step, decline it (to draft), undo a step, or cancel it",
     body: NewJobEvent,
+    fieldsSince: { jobVersion: 2 },
     answer: JobEvent,
   },
   reportSightings: {

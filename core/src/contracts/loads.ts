@@ -33,7 +33,7 @@ import {
   recordedPosition,
 } from "./common";
 import type { Endpoints } from "./endpoint";
-import { JobSummary } from "./jobs";
+import { JobSummary, SentJobVersion } from "./jobs";
 import { FileFacts } from "./media";
 
 const Changes = z.array(z.enum(LOAD_CHANGES));
@@ -173,6 +173,7 @@ export const JobLoadQuery = z.object({ jobId: Id });
 export const NewLoadCheck = ChecklistInput.extend({
   id: Id.optional(),
   jobId: Id,
+  jobVersion: SentJobVersion,
   /** Of the whole load. Each answer may add its own. */
   photoKeys: z.array(Id).max(LIMITS.photosPerRecord).default([]),
   /** Left out, the combination is the shift's, or the job's when there is no shift. */
@@ -235,6 +236,7 @@ export const loadsApi = {
     path: "/checklist-responses",
     summary: "Submit a job's load check",
     body: NewLoadCheck,
+    fieldsSince: { jobVersion: 2 },
     answer: LoadCheck,
   },
   decide: {

@@ -9,6 +9,7 @@ import { toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { lockOwnJob, type HeldJob } from "../jobs/access";
+import { versionHad } from "../jobs/versions";
 import { shiftForActivity } from "../shifts/activity";
 import type { CaptureRow } from "./present";
 
@@ -36,6 +37,7 @@ export async function beginCapture(
     photoKeys: toJson([...new Set(request.photoKeys)]),
     note: request.note ?? "",
     at,
+    ...(await versionHad(write, held, request)),
     ...positionOf(request),
     ...receiptOf(write, at),
   };

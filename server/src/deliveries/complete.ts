@@ -1,5 +1,6 @@
 import type { Proof } from "@tjd/core/contracts/deliveries";
 import { EXCEPTION_PHRASES } from "@tjd/core/deliveries/outcomes";
+import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
 import { jobTitle, tellBothFirms } from "../jobs/alerts";
 import type { JobRow } from "../jobs/queries";
@@ -15,10 +16,11 @@ export async function completeJob(
   const { lat, lng, accuracyM, exception } = proof;
   const at = Date.parse(proof.at);
   const enteredByOffice = proof.enteredByOffice || proof.byUserId !== write.caller.id;
+  const madeOn = { ...proof, jobVersionInferred: toFlag(proof.jobVersionInferred) };
   const { job } = await recordMove(
     write,
     before,
-    { status: "delivered", at, lat, lng, accuracyM, reason, enteredByOffice },
+    { status: "delivered", at, lat, lng, accuracyM, reason, enteredByOffice, madeOn },
     { proofId: proof.id, deliveryProblem: exception },
   );
   if (exception) {

@@ -51,7 +51,7 @@ export async function decideConflict(
 
   const proofs = await proofsBy(write.db, "jobId", before.id);
   const hasConflict = toFlag(proofs.some(({ state }) => state === "conflict"));
-  const job = await updateJob(write, before, { hasConflict, version: before.version + 1 });
+  const job = await updateJob(write, before, { hasConflict, isNewVersion: true });
   if (accept) await completeJob(write, job, proof, reason);
   await tellDrivers(
     write,

@@ -49,6 +49,7 @@ export async function recordFailure(
       lng,
       accuracyM,
       reason: note,
+      madeOn: capture,
       enteredByOffice,
     },
     { deliveryProblem: "not_delivered" },

@@ -4,6 +4,7 @@ import { iso } from "@tjd/core/time/iso";
 import type { Row } from "../db/schema";
 import { fromJson } from "../db/table";
 import { presentReceipt } from "../http/device-receipt";
+import { presentMadeOn } from "../jobs/versions";
 
 export type Named<Stored> = Stored & { byName: string };
 
@@ -25,6 +26,7 @@ export function presentCapture(row: Named<CaptureRow>): Omit<FailedDelivery, "re
     photoKeys: fromJson(row.photoKeys),
     at: iso(row.at),
     enteredByOffice: row.enteredByOffice === 1,
+    ...presentMadeOn(row),
     ...presentReceipt(row),
   };
 }

@@ -90,7 +90,7 @@ export async function createJob(
   // Thrown, so that the number goes back and the sequence has no gap.
   if (refusal) throw new RefusalError(refusal);
 
-  const row = await insertJob(db, planned);
+  const row = await insertJob(write, planned);
   if (row.status === "scheduled") await recordEvent(write, row, { status: row.status });
   await rememberPlaces(write, placesOf(row));
   await tellDrivers(write, undefined, row, null);

@@ -2,6 +2,7 @@ import type { Job, JobEdit } from "@tjd/core/contracts/jobs";
 import { assignmentOutcome, checkDeletion } from "@tjd/core/jobs/assignment";
 import { checkUnfinished } from "@tjd/core/jobs/moves";
 import { checkAssignee, checkOwner, type JobRights } from "@tjd/core/jobs/rights";
+import { PLAN } from "@tjd/core/jobs/versions";
 import { checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
@@ -19,8 +20,8 @@ import { deleteJob, jobRowById, updateJob, type JobRow } from "./queries";
 
 type Column = keyof JobRow;
 
-/** The carrier plans these. Everything else is the owner's booking. */
-const PLAN: Column[] = ["driverId", "vehicleId", "trailerIds", "plannedStart", "workMinutes"];
+/** Everything else is the owner's booking. */
+const isPlan = (column: Column): boolean => PLAN.some((term) => term === column);
 
 function changedColumns(before: JobRow, after: JobRow): Column[] {
   return (Object.keys(after) as Column[]).filter((column) => after[column] !== before[column]);
@@ -28,9 +29,8 @@ function changedColumns(before: JobRow, after: JobRow): Column[] {
 
 function checkRights(rights: JobRights, fields: JobFields, changed: Column[]): Refusal | null {
   // Named at all, not only changed: a refusal must not tell a partner whether a guess was right.
-  const touchesBooking =
-    "pricingNotes" in fields || changed.some((column) => !PLAN.includes(column));
-  const touchesPlan = changed.some((column) => PLAN.includes(column) && column in fields);
+  const touchesBooking = "pricingNotes" in fields || changed.some((column) => !isPlan(column));
+  const touchesPlan = changed.some((column) => isPlan(column) && column in fields);
   return (
     (touchesBooking ? checkOwner(rights) : null) ?? (touchesPlan ? checkAssignee(rights) : null)
   );
@@ -67,7 +67,7 @@ async function changeFields(
   if (isRefusal(outcome)) return outcome;
   if (changed.length === 0) return before;
 
-  const isReplanned = changed.some((column) => PLAN.includes(column));
+  const isReplanned = changed.some(isPlan);
   const planRefusal =
     (await checkPlan(write, planned, job)) ??
     // The flags are about the carrier's driver, so they never answer the owner of a shared job.
@@ -83,7 +83,7 @@ async function changeFields(
   const wasSeen = job.driverSeenVersion === job.version;
   const saved = await updateJob(write, job, {
     ...Object.fromEntries(changed.map((column) => [column, planned[column]])),
-    version: job.version + 1,
+    isNewVersion: true,
     ...(isPricingOnly && wasSeen && { driverSeenVersion: job.version + 1 }),
   });
   const final = isPricingOnly ? saved : await followEdit(write, job, saved, outcome);

@@ -4,21 +4,20 @@ import { checkMove, kindOfMove, type Move } from "@tjd/core/jobs/moves";
 import { hasReached } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
-import type { RowChange } from "../db/schema";
 import type { Write } from "../http/context";
 import { shiftForActivity } from "../shifts/activity";
 import { lockOwnJob } from "./access";
 import { gateFor } from "./departure";
 import { presentEvent } from "./present";
-import type { JobRow } from "./queries";
+import type { JobChange, JobRow } from "./queries";
 import { recordMove } from "./record-move";
+import { versionHad } from "./versions";
 
-function columnsChangedBy(move: Move, job: JobRow): RowChange<"jobs"> {
-  const version = job.version + 1;
+function columnsChangedBy(move: Move, job: JobRow): JobChange {
   // A driver never saw a draft, so its cancellation is not theirs to see either.
-  if (move.to === "draft" || job.status === "draft") return { version, driverId: null };
-  if (move.undo && move.to === "loaded") return { version, deliveryProblem: null };
-  return move.undo || move.to === "cancelled" ? { version } : {};
+  if (move.to === "draft" || job.status === "draft") return { driverId: null };
+  if (move.undo && move.to === "loaded") return { isNewVersion: true, deliveryProblem: null };
+  return { isNewVersion: move.undo || move.to === "cancelled" };
 }
 
 export async function moveJob(
@@ -38,10 +37,12 @@ export async function moveJob(
 
   const kind = kindOfMove(move, rights);
   const isForDriver = kind === "step" && move.to !== "cancelled" && !rights.drives;
+  const enteredByOffice = isForDriver || kind === "undone";
+  const madeOn = await versionHad(write, held, request);
   const { event } = await recordMove(
     write,
     job,
-    { ...request, kind, enteredByOffice: isForDriver || kind === "undone", isDirect: true },
+    { ...request, kind, enteredByOffice, madeOn, isDirect: true },
     columnsChangedBy(move, job),
   );
   return presentEvent(event);

@@ -8,6 +8,7 @@ import { fromJson } from "../db/table";
 import type { Caller, Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
 import type { JobRow } from "./queries";
+import { presentMadeOn } from "./versions";
 
 export const SUMMARY_COLUMNS = [
   "id",
@@ -131,6 +132,7 @@ export function presentEvent(row: Row<"jobEvents">): JobEvent {
     reason,
     at: iso(row.at),
     enteredByOffice: row.enteredByOffice === 1,
+    ...presentMadeOn(row),
     ...presentReceipt(row),
   };
 }

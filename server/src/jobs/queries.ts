@@ -1,8 +1,10 @@
 import type { LoadApproval } from "@tjd/core/jobs/states";
+import { JOB_TERMS } from "@tjd/core/jobs/versions";
 import { lockRow } from "../db/lock";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
-import type { Work } from "../http/context";
+import type { Work, Write } from "../http/context";
+import { insertVersion } from "./version-queries";
 import { indexWords } from "./word-queries";
 
 export type JobRow = Row<"jobs">;
@@ -31,23 +33,38 @@ export async function takeJobNumber(db: Db, orgId: string): Promise<number> {
   return lastNumber;
 }
 
-export async function insertJob(db: Db, values: NewRow<"jobs">): Promise<JobRow> {
+export async function insertJob(write: Write, values: NewRow<"jobs">): Promise<JobRow> {
+  const { db } = write;
   const job = await db.insertInto("jobs").values(values).returningAll().executeTakeFirstOrThrow();
+  await insertVersion(write, job);
   await indexWords(db, job);
   return job;
 }
 
-const update = prepared((db, { id, ...change }: RowChange<"jobs"> & { id: string }) =>
-  db.updateTable("jobs").set(change).where("id", "=", id).returningAll(),
+export type JobChange = Omit<RowChange<"jobs">, "version"> & {
+  version?: never;
+  /** For news that the driver must get though the booking and plan stand, such as a cancellation. */
+  isNewVersion?: boolean;
+};
+
+const update = prepared(
+  (db, { id, ...change }: RowChange<"jobs"> & { id: string }, addsVersion: boolean) =>
+    db
+      .updateTable("jobs")
+      .set((row) => (addsVersion ? { ...change, version: row("version", "+", 1) } : change))
+      .where("id", "=", id)
+      .returningAll(),
 );
 
-/** Changes a locked job. */
+/** The only way to change a locked job. A change of booking, carrier or plan adds a version. */
 export async function updateJob(
-  work: Work,
+  work: Work | Write,
   job: Pick<JobRow, "id">,
-  change: RowChange<"jobs">,
+  { isNewVersion = false, ...change }: JobChange,
 ): Promise<JobRow> {
-  const updated = (await update.rows(work.db, { ...change, id: job.id }))[0]!;
+  const addsVersion = isNewVersion || JOB_TERMS.some((term) => change[term] !== undefined);
+  const updated = (await update.rows(work.db, { ...change, id: job.id }, addsVersion))[0]!;
+  if (addsVersion) await insertVersion(work, updated);
   if (change.searchText || change.assigneeOrgId) await indexWords(work.db, updated);
   return updated;
 }

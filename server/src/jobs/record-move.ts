@@ -1,13 +1,14 @@
 import { positionOf } from "@tjd/core/contracts/common";
 import type { JobEventKind, JobStatus } from "@tjd/core/jobs/states";
 import { newId } from "../db/ids";
-import type { Row, RowChange } from "../db/schema";
+import type { Row } from "../db/schema";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { followMove } from "./after-move";
 import { insertEvent } from "./event-queries";
-import { updateJob, type JobRow } from "./queries";
+import { updateJob, type JobChange, type JobRow } from "./queries";
+import type { MadeOn } from "./versions";
 
 export interface JobMove {
   status: JobStatus;
@@ -21,6 +22,8 @@ export interface JobMove {
   accuracyM?: number | null;
   reason?: string | null;
   enteredByOffice?: boolean;
+  /** Of the step, check or proof behind the move. Default: the version that the move leaves. */
+  madeOn?: MadeOn;
   /** Asked for by itself. An edit, proof or decision that moves a job tells and audits in its own words. */
   isDirect?: boolean;
 }
@@ -45,13 +48,15 @@ export async function recordEvent(
     driverId: job.driverId,
     reason: move.reason || null,
     enteredByOffice: toFlag(move.enteredByOffice ?? false),
+    jobVersion: move.madeOn?.jobVersion ?? job.version,
+    jobVersionInferred: move.madeOn?.jobVersionInferred ?? 0,
     ...receiptOf(write, at),
   };
   await insertEvent(write.db, event);
   return event;
 }
 
-function columnsFor({ status, at }: JobMove, now: number): RowChange<"jobs"> {
+function columnsFor({ status, at }: JobMove, now: number): JobChange {
   if (status === "scheduled") return { wasDispatched: 1 };
   if (status === "delivered") return { finishedAt: at ?? now, cancelledAt: null, lateAt: null };
   if (status !== "cancelled") return {};
@@ -63,7 +68,7 @@ export async function recordMove(
   write: Write,
   before: JobRow,
   move: JobMove,
-  change: RowChange<"jobs"> = {},
+  change: JobChange = {},
 ): Promise<{ job: JobRow; event: Row<"jobEvents"> }> {
   const job = await updateJob(write, before, {
     ...columnsFor(move, write.now),

@@ -11,6 +11,7 @@ import { fromJson, toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { setLoadApproval, type JobRow } from "../jobs/queries";
+import { versionHad } from "../jobs/versions";
 import { attachFiles, usableKeys } from "../media/attachments";
 import { filesByKey, keysUsedElsewhere } from "../media/queries";
 import { shiftAt } from "../shifts/queries";
@@ -77,7 +78,7 @@ async function attachPhotos(
   );
 }
 
-function storeCheck(
+async function storeCheck(
   write: Write,
   job: JobRow,
   check: Submission,
@@ -85,6 +86,7 @@ function storeCheck(
 ): Promise<void> {
   const { id, jobId, submittedAt, vehicleId, weightKg, weightSource } = check;
   const { attempt, onBoardKg, payloadLimitKg, photos } = found;
+  const asDriver = { job, rights: { drives: true, drove: false } };
   return insertCheck(write.db, {
     ...{
       id,
@@ -97,6 +99,7 @@ function storeCheck(
       onBoardKg,
       payloadLimitKg,
     },
+    ...(await versionHad(write, asDriver, { ...check, at: submittedAt })),
     ...positionOf(check),
     ...receiptOf(write, submittedAt),
     orgId: write.caller.orgId,

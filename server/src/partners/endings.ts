@@ -1,12 +1,11 @@
 import { isFinished } from "@tjd/core/jobs/states";
 import { checkReturn, type OfferAnswer } from "@tjd/core/partners/offers";
 import { resolveAlerts } from "../alerts/raise";
-import type { RowChange } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import type { JobMoved } from "../jobs/after-move";
 import { resolveJobAlerts, tellDrivers } from "../jobs/alerts";
-import { lockJob, updateJob, type JobRow } from "../jobs/queries";
+import { lockJob, updateJob, type JobChange, type JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import { releaseLoad } from "../loads/voiding";
 import { auditOffer, tellOfferer, tellPartner, type Deal } from "./alerts";
@@ -15,14 +14,13 @@ import { liveOfferOf, offeredJobOf, openJobIdsOver, updateOffer } from "./offer-
 const LINK_REVOKED = "The link was revoked";
 
 /** A job crosses between firms with nothing of the last one's plan. */
-export function withoutPlan(job: JobRow): RowChange<"jobs"> {
+export function withoutPlan(job: JobRow): JobChange {
   return {
     driverId: null,
     vehicleId: null,
     trailerIds: toJson<string[]>([]),
     plannedStart: job.windowStart,
     workMinutes: null,
-    version: job.version + 1,
   };
 }
 

@@ -61,9 +61,10 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
     const { receiverName, signature, photos, itemCount, note } = values;
     const exception = exceptionIn(values, expected);
     await offerToEndBreak();
+    const record = newJobRecord({ id: jobId, version: job?.version });
     await enqueue(
       deliver,
-      { ...newJobRecord(jobId), receiverName, signature, photos, itemCount, exception, note },
+      { ...record, receiverName, signature, photos, itemCount, exception, note },
       job ? t("proof.queued", { number: job.number }) : t("proof.title"),
     );
     await draft.clear();

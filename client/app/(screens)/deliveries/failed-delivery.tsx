@@ -38,7 +38,8 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
 
   const submit = form.handleSubmit(async (details) => {
     const label = job ? t("failure.queued", { number: job.number }) : t("failure.title");
-    await enqueue(failDelivery, { ...newJobRecord(jobId), ...details }, label);
+    const record = newJobRecord({ id: jobId, version: job?.version });
+    await enqueue(failDelivery, { ...record, ...details }, label);
     await draft.clear();
     if (refusal) toast.success(t("failure.saved"));
     navigation.goBack();

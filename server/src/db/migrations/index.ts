@@ -8,4 +8,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0002-index-names": () => import("./0002-index-names"),
   "0003-drop-pull-versions": () => import("./0003-drop-pull-versions"),
   "0004-former-names": () => import("./0004-former-names"),
+  "0005-job-versions": () => import("./0005-job-versions"),
 };

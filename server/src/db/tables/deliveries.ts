@@ -1,7 +1,7 @@
 import type { ProofNote } from "@tjd/core/contracts/deliveries";
 import type { DeliveryException, FailedDeliveryReason } from "@tjd/core/deliveries/outcomes";
 import { flag, instant, integer, json, nullable, ref, table, text } from "../table";
-import { positionColumns, receiptColumns } from "./columns";
+import { madeOnColumns, positionColumns, receiptColumns } from "./columns";
 
 const captures = table({
   id: text(),
@@ -13,6 +13,7 @@ const captures = table({
   photoKeys: json<string[]>(),
   note: text(),
   at: instant(),
+  ...madeOnColumns,
   ...positionColumns,
   ...receiptColumns,
 })

@@ -13,12 +13,41 @@ import {
   text,
   withDefault,
 } from "../table";
-import { positionColumns, receiptColumns } from "./columns";
+import { madeOnColumns, positionColumns, receiptColumns } from "./columns";
 
 const UNFINISHED = '"finishedAt" is null';
 const CANCELLED = '"cancelledAt" is not null';
 const NEEDS_ACTION = `("hasConflict" = 1 or "deliveryProblem" = 'not_delivered')`;
 const SUBCONTRACTED = '"ownerOrgId" <> "assigneeOrgId"';
+
+const bookingAndPlan = {
+  vehicleId: nullable(text()),
+  trailerIds: json<string[]>(),
+  plannedStart: instant(),
+  workMinutes: nullable(integer()),
+  customer: text(),
+  reference: text(),
+  pickupAddress: text(),
+  pickupLat: nullable(real()),
+  pickupLng: nullable(real()),
+  pickupContactName: text(),
+  pickupContactPhone: text(),
+  dropAddress: text(),
+  dropLat: nullable(real()),
+  dropLng: nullable(real()),
+  dropContactName: text(),
+  dropContactPhone: text(),
+  timezone: text<Zone>(),
+  windowStart: instant(),
+  pickupBy: nullable(instant()),
+  deliverFrom: nullable(instant()),
+  windowEnd: instant(),
+  loadDesc: text(),
+  weightKg: real(),
+  expectedItemCount: nullable(integer()),
+  dangerousGoods: flag(),
+  instructions: text(),
+};
 
 export const jobsTables = {
   jobs: table({
@@ -31,32 +60,7 @@ export const jobsTables = {
     status: text<JobStatus>(),
     loadApproval: withDefault(text<LoadApproval>(), "none"),
     driverId: nullable(ref("users")),
-    vehicleId: nullable(text()),
-    trailerIds: json<string[]>(),
-    plannedStart: instant(),
-    workMinutes: nullable(integer()),
-    customer: text(),
-    reference: text(),
-    pickupAddress: text(),
-    pickupLat: nullable(real()),
-    pickupLng: nullable(real()),
-    pickupContactName: text(),
-    pickupContactPhone: text(),
-    dropAddress: text(),
-    dropLat: nullable(real()),
-    dropLng: nullable(real()),
-    dropContactName: text(),
-    dropContactPhone: text(),
-    timezone: text<Zone>(),
-    windowStart: instant(),
-    pickupBy: nullable(instant()),
-    deliverFrom: nullable(instant()),
-    windowEnd: instant(),
-    loadDesc: text(),
-    weightKg: real(),
-    expectedItemCount: nullable(integer()),
-    dangerousGoods: flag(),
-    instructions: text(),
+    ...bookingAndPlan,
     pricingNotes: text(),
     /** Lower case, and never the pricing notes. */
     searchText: text(),
@@ -107,6 +111,20 @@ export const jobsTables = {
     .index("byAlertDue", ["lateAt"], '"lateAt" is not null')
     .index("subcontractedByFinish", ["ownerOrgId", "finishedAt", "id"], SUBCONTRACTED)
     .index("byNumber", ["number"]),
+  /** Keyed by the job's number, which is never given again. A deleted draft's id can be. */
+  jobVersions: table({
+    ownerOrgId: text(),
+    number: integer(),
+    version: integer(),
+    assigneeOrgId: text(),
+    driverId: nullable(text()),
+    ...bookingAndPlan,
+    at: instant(),
+    byUserId: nullable(text()),
+    byOrgId: nullable(text()),
+  })
+    .keyedBy("ownerOrgId", "number", "version")
+    .appendOnly(),
   /** An index of each job's `searchText`, for its owner and for each firm that has carried it. */
   jobWords: table({ orgId: text(), word: text(), jobId: text() }).keyedBy("orgId", "word", "jobId"),
   /** The last job number that each organisation gave out. */
@@ -127,6 +145,7 @@ export const jobsTables = {
     driverId: nullable(text()),
     reason: nullable(text()),
     enteredByOffice: flag(),
+    ...madeOnColumns,
     ...receiptColumns,
   })
     .appendOnly()

@@ -4,7 +4,7 @@ import type { ApprovalRoute, CheckState, DecisionOutcome } from "@tjd/core/loads
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import type { WeightSource } from "@tjd/core/loads/weight";
 import { flag, instant, integer, json, nullable, real, ref, table, text } from "../table";
-import { positionColumns, receiptColumns } from "./columns";
+import { madeOnColumns, positionColumns, receiptColumns } from "./columns";
 
 export const loadsTables = {
   /** Shares its id with the checklist response. Only the last three columns ever change. */
@@ -29,6 +29,7 @@ export const loadsTables = {
     photoKeys: json<string[]>(),
     reusedPhotoKeys: json<string[]>(),
     failures: json<LoadFailure[]>(),
+    ...madeOnColumns,
     ...positionColumns,
     ...receiptColumns,
     state: text<CheckState>(),

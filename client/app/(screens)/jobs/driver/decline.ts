@@ -6,7 +6,8 @@ import { askReason } from "@/stores/questions";
 import { declineJob } from "@/sync/operations/jobs";
 
 /** Resolves true once the job has been declined. */
-export function askToDecline({ id, number }: DriverJob): Promise<boolean> {
+export function askToDecline(job: DriverJob): Promise<boolean> {
+  const { number } = job;
   return askReason({
     title: t("decline.title", { number }),
     message: t("decline.message"),
@@ -15,6 +16,6 @@ export function askToDecline({ id, number }: DriverJob): Promise<boolean> {
     confirmLabel: t("decline.confirm"),
     danger: true,
     onSubmit: (reason) =>
-      enqueue(declineJob, { ...newJobRecord(id), reason }, t("decline.queued", { number })),
+      enqueue(declineJob, { ...newJobRecord(job), reason }, t("decline.queued", { number })),
   });
 }

@@ -45,7 +45,7 @@ export function useJobStep(job: DriverJob): JobStep {
     setWaiting(undefined);
     if (status !== "accepted") await offerToEndBreak();
     const label = t("step.queued", { number: job.number, status: t(`status.${status}`) });
-    const save = (): Promise<void> => enqueue(takeStep, { ...newJobRecord(job.id), status }, label);
+    const save = (): Promise<void> => enqueue(takeStep, { ...newJobRecord(job), status }, label);
     if (status !== "at_drop") return save();
     await whileLeaving(() => save().then(() => navigation.navigate("Delivery", { jobId: job.id })));
   };
