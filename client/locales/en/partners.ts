@@ -100,6 +100,17 @@ export const { useText, t } = defineText("partners", {
       message: "The job leaves your driver and goes back to {{name}}, who sees your reason.",
     },
   },
+  history: {
+    title: "Offers and answers",
+    offered: "Offered",
+    accepted: "Accepted",
+    declined: "Declined",
+    withdrawn: "Withdrawn",
+    returned: "Returned to its owner",
+    note_changed: "Note changed",
+    resumed: "Back with its carrier",
+    automatic: "Automatic",
+  },
   form: {
     title: "Partner",
     partner: "Offer to a partner",

@@ -190,6 +190,8 @@ export type JobEvent = z.infer<typeof JobEvent>;
 
 export const JobHistoryEntry = JobEvent.extend({
   byName: z.string(),
+  /** That person's firm, when it is not the reader's own. */
+  byFirmName: z.string().nullable(),
   /** Who held the job once this had happened, or who gave it up. */
   driverName: z.string().nullable(),
   outsideShift: z.boolean(),

@@ -115,6 +115,9 @@ export type OwnLoadCheck = z.infer<typeof OwnLoadCheck>;
 
 export const LoadCheck = OwnLoadCheck.extend({
   ...recordedPosition,
+  /** The firm whose driver made it. */
+  orgId: z.string(),
+  firmName: z.string(),
   /** Photos whose bytes were already used on another job's load. */
   reusedPhotoKeys: z.array(z.string()),
   /** Approved by someone who had not seen its photos, and nobody has since. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { parseCode } from "../fields/identifiers";
 import { LINK_ANSWERS, LINK_STATUSES } from "../partners/links";
-import { OFFER_ANSWERS, OFFER_STATUSES } from "../partners/offers";
+import { OFFER_ANSWERS, OFFER_EVENT_KINDS, OFFER_STATUSES } from "../partners/offers";
 import { Id, IdParams, IsoTime, Note, pageOf, PageQuery, parsedBy, Version } from "./common";
 import type { Endpoints } from "./endpoint";
 import { Job } from "./jobs";
@@ -46,6 +46,19 @@ export const OfferedJob = Job.pick({
 });
 export type OfferedJob = z.infer<typeof OfferedJob>;
 
+/** One entry in an offer's history. Entries are only ever added. */
+export const OfferEvent = z.object({
+  id: z.string(),
+  kind: z.enum(OFFER_EVENT_KINDS),
+  at: IsoTime,
+  /** Both are null when it followed from a driver's record, and nobody chose it. */
+  byName: z.string().nullable(),
+  byFirmName: z.string().nullable(),
+  /** The note or the reason that went with it. */
+  text: z.string(),
+});
+export type OfferEvent = z.infer<typeof OfferEvent>;
+
 export const JobOffer = z.object({
   ...between,
   jobId: z.string(),
@@ -58,6 +71,8 @@ export const JobOffer = z.object({
   changedAt: IsoTime,
   /** As it is now, or as it was when the offer ended. */
   job: OfferedJob,
+  /** Oldest first. */
+  history: z.array(OfferEvent),
 });
 export type JobOffer = z.infer<typeof JobOffer>;
 

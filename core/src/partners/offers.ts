@@ -9,6 +9,10 @@ export const OFFER_STATUSES = ["offered", ...OFFER_ANSWERS] as const;
 export type OfferAnswer = (typeof OFFER_ANSWERS)[number];
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
+/** What an entry in an offer's history records. "resumed" undoes a return: the freight was loaded. */
+export const OFFER_EVENT_KINDS = [...OFFER_STATUSES, "note_changed", "resumed"] as const;
+export type OfferEventKind = (typeof OFFER_EVENT_KINDS)[number];
+
 interface OfferParties {
   fromOrgId: string;
   toOrgId: string;

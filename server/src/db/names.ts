@@ -31,6 +31,10 @@ function readerOf(table: string, column: string): NameReader {
 export const nameOf = readerOf("users", "name");
 export const regoOf = readerOf("vehicles", "rego");
 export const firmOf = readerOf("organisations", "name");
+/** The name of a person's firm. */
+export const employerOf: NameReader = (userId, ...datedBy) =>
+  sql`(select ${firmOf("employee.orgId", ...datedBy)} from users employee
+    where employee.id = ${sql.ref(userId)})`;
 
 /** A party's name or rego at an instant, or with none, today. */
 export type Names = (id: string | null, at?: number | null) => string | null;

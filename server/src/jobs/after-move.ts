@@ -1,10 +1,10 @@
 import { isOnBoard, STATUS_PHRASES } from "@tjd/core/jobs/states";
-import { audit } from "../audit/audit";
 import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
 import { jobTitle, resolveJobAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./alerts";
 import type { JobRow } from "./queries";
+import { auditJobChange } from "./shared-audit";
 
 export interface JobMoved {
   before: JobRow;
@@ -56,7 +56,7 @@ async function auditMove(write: Write, { before, job, event, isDirect }: JobMove
   const isByOffice = isCancellation || event.enteredByOffice || event.kind === "unassigned";
   if (!isDirect || !isByOffice) return;
   const stepAction = isCancellation ? "cancelled" : "step entered";
-  await audit(write, {
+  await auditJobChange(write, before, {
     action: event.kind === "step" ? stepAction : event.kind,
     subjectKind: "job",
     subjectId: job.id,

@@ -17,6 +17,7 @@ import { resolveJobAlerts } from "./alerts";
 import { checkPlan, lockCrew } from "./plan";
 import { presentJob } from "./present";
 import { deleteJob, jobRowById, updateJob, type JobRow } from "./queries";
+import { auditJobChange } from "./shared-audit";
 
 type Column = keyof JobRow;
 
@@ -88,7 +89,8 @@ async function changeFields(
   });
   const final = isPricingOnly ? saved : await followEdit(write, job, saved, outcome);
   const after = await presentJob(write, final);
-  await audit(write, { action: "changed", subjectKind: "job", subjectId: id, before, after });
+  const entry = { action: "changed", subjectKind: "job", subjectId: id, before, after } as const;
+  await (isPricingOnly ? audit(write, entry) : auditJobChange(write, job, entry));
   return after;
 }
 

@@ -3,7 +3,7 @@ import type { Page } from "@tjd/core/contracts/common";
 import type { JobHistoryEntry } from "@tjd/core/contracts/jobs";
 import { hasReached, type JobEventKind } from "@tjd/core/jobs/states";
 import { sql } from "kysely";
-import { nameOf } from "../db/names";
+import { employerOf, nameOf } from "../db/names";
 import { readPage, type PageOrder } from "../db/paging";
 import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row } from "../db/schema";
@@ -13,11 +13,15 @@ import type { JobRow } from "./queries";
 
 type HistoryRow = Row<"jobEvents"> & {
   byName: string;
+  byOrgId: string;
+  byFirmName: string;
   driverName: string | null;
   shiftId: string | null;
 };
 
 const BY_NAME = nameOf("jobEvents.byUserId", "at", "receivedAt");
+const BY_ORG_ID = sql<string>`(select "orgId" from users where users.id = "jobEvents"."byUserId")`;
+const BY_FIRM_NAME = employerOf("jobEvents.byUserId", "at", "receivedAt");
 const DRIVER_NAME = nameOf<string | null>("jobEvents.driverId", "at", "receivedAt");
 // Worked out on reading, as a shift's start may reach the server after the steps taken in it.
 const SHIFT_ID = sql<string | null>`(select id from shifts
@@ -43,6 +47,7 @@ function presentEntry(row: HistoryRow, readerOrgId: string): JobHistoryEntry {
   return {
     ...presentEvent(row),
     byName: row.byName,
+    byFirmName: row.byOrgId === readerOrgId ? null : row.byFirmName,
     driverName: row.driverName,
     outsideShift: isCarrier && isFieldStep && row.shiftId === null,
     noPosition: isFieldStep && row.lat === null,
@@ -61,6 +66,7 @@ export function listEvents(
   let events = db
     .selectFrom("jobEvents")
     .selectAll()
+    .select([BY_ORG_ID.as("byOrgId"), BY_FIRM_NAME.as("byFirmName")])
     .select([BY_NAME.as("byName"), DRIVER_NAME.as("driverName"), SHIFT_ID.as("shiftId")]);
   if (job) events = events.where("jobId", "=", job.id);
   if (!can(caller, "watch")) events = events.where("driverId", "=", caller.id);

@@ -1,10 +1,10 @@
 import type { LoadDecision } from "@tjd/core/contracts/loads";
 import { iso } from "@tjd/core/time/iso";
-import { nameOf } from "../db/names";
+import { firmOf, nameOf } from "../db/names";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import { fromJson } from "../db/table";
 
-export type CheckRow = Row<"loadChecks"> & { driverName: string };
+export type CheckRow = Row<"loadChecks"> & { driverName: string; firmName: string };
 
 /** Each job's attempts, oldest first. */
 export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<CheckRow[]> {
@@ -13,6 +13,7 @@ export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<Ch
     .selectFrom("loadChecks")
     .selectAll()
     .select(nameOf("driverId", "submittedAt", "receivedAt").as("driverName"))
+    .select(firmOf("loadChecks.orgId", "submittedAt", "receivedAt").as("firmName"))
     .where("jobId", "in", jobIds)
     .orderBy("jobId")
     .orderBy("attempt")

@@ -31,10 +31,7 @@ export function loadFactsOf(
 }
 
 /** Whole checks, oldest first, with no check of who may read them. */
-export async function loadChecksOf(
-  db: Db,
-  jobIds: readonly string[],
-): Promise<(LoadCheck & { orgId: string })[]> {
+export async function loadChecksOf(db: Db, jobIds: readonly string[]): Promise<LoadCheck[]> {
   const rows = await checkRowsOf(db, jobIds);
   if (rows.length === 0) return [];
   const responses = await responsesBy(db, "jobId", jobIds);

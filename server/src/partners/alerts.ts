@@ -1,7 +1,6 @@
 import type { AlertKind } from "@tjd/core/alerts/kinds";
 import { organisationOf } from "../accounts/organisation-queries";
 import { raiseAlert } from "../alerts/raise";
-import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import type { Write } from "../http/context";
 import { jobTitle } from "../jobs/alerts";
@@ -57,19 +56,5 @@ export async function tellOfferer(
     occasion: offer.id,
     jobId: job.id,
     message: await sentence(write, job, what, offer.toOrgId, reason),
-  });
-}
-
-export function auditOffer(
-  write: Write,
-  { offer }: Deal,
-  action: string,
-  facts: object = {},
-): Promise<void> {
-  return audit(write, {
-    action,
-    subjectKind: "job",
-    subjectId: offer.jobId,
-    after: { offerId: offer.id, ...facts },
   });
 }

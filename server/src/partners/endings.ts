@@ -8,7 +8,8 @@ import { resolveJobAlerts, tellDrivers } from "../jobs/alerts";
 import { lockJob, updateJob, type JobChange, type JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import { releaseLoad } from "../loads/voiding";
-import { auditOffer, tellOfferer, tellPartner, type Deal } from "./alerts";
+import { tellOfferer, tellPartner, type Deal } from "./alerts";
+import { recordOfferEvent } from "./history";
 import { liveOfferOf, offeredJobOf, openJobIdsOver, updateOffer } from "./offer-queries";
 
 const LINK_REVOKED = "The link was revoked";
@@ -36,7 +37,7 @@ export async function recordAnswer(
   await updateOffer(write, offer.id, { status, reason, lastSeen });
   if (job.offeredToOrgId) await updateJob(write, job, { offeredToOrgId: null });
   await resolveAlerts(write, { kind: "job_offer", refId: offer.id }, `Offer ${status}`);
-  await auditOffer(write, deal, `offer ${status}`, { reason });
+  await recordOfferEvent(write, offer, status, reason);
 }
 
 /** Ends an offer that nobody accepted, and tells the firm that did not end it. */

@@ -5,11 +5,11 @@ import { atField, refuse, type Refusal } from "@tjd/core/refusals";
 import { HOUR } from "@tjd/core/time/units";
 import { organisationOf } from "../accounts/organisation-queries";
 import { raiseAlert, resolveAlerts } from "../alerts/raise";
-import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import { spendTry } from "../db/throttle";
 import type { Write } from "../http/context";
+import { auditForBoth } from "../jobs/shared-audit";
 import { endOffersOver } from "./endings";
 import {
   countPartners,
@@ -68,8 +68,11 @@ export async function requestLink(
   const { name } = await organisationOf(db, orgId);
   const message = `${name} asks to link with you, so that you can offer each other jobs.`;
   await raiseAlert(write, { kind: "partner_request", orgId: partner.id, refId: id, message });
-  const after = { partner: partner.name };
-  await audit(write, { action: "requested", subjectKind: "partner link", subjectId: id, after });
+  await auditForBoth(write, between, {
+    action: "requested",
+    subjectKind: "partner link",
+    subjectId: id,
+  });
   return findLink(write, id);
 }
 
@@ -100,12 +103,12 @@ export async function answerLink(
     occasion: status,
     message: `${name} ${deed} the link with you.`,
   });
-  await audit(write, {
+  await auditForBoth(write, link, {
     action: deed,
     subjectKind: "partner link",
     subjectId: id,
     before: { status: link.status },
-    after: { status, partner: partner.name },
+    after: { status },
   });
   return findLink(write, id);
 }

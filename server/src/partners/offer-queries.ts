@@ -3,12 +3,14 @@ import type { JobOffer, JobOfferQuery, OfferedJob } from "@tjd/core/contracts/pa
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
+import { firmOf } from "../db/names";
 import { keyset, pageFrom } from "../db/paging";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Scope } from "../http/context";
 import { stopsOf } from "../jobs/fields";
 import type { JobRow } from "../jobs/queries";
+import { historiesOf } from "./history-queries";
 import { involves, partnerOf, presentBetween, type PartnerColumns } from "./link-queries";
 
 export type OfferRow = Row<"jobOffers">;
@@ -36,6 +38,8 @@ export function offeredJobOf(job: JobRow): OfferedJob {
 
 type NamedOffer = OfferRow & PartnerColumns;
 
+const PARTNER_NAME = firmOf("organisations.id", "jobOffers.changedAt");
+
 function visibleOffers({
   db,
   caller,
@@ -44,7 +48,7 @@ function visibleOffers({
     .selectFrom("jobOffers")
     .innerJoin("organisations", (join) => join.on("organisations.id", "=", partnerOf(caller.orgId)))
     .selectAll("jobOffers")
-    .select(["name as partnerName", "abn as partnerAbn"])
+    .select([PARTNER_NAME.as("partnerName"), "abn as partnerAbn"])
     .where(involves(caller.orgId));
 }
 
@@ -53,10 +57,15 @@ async function presentOffers({ db, caller }: Read, rows: NamedOffer[]): Promise<
   const jobIds = rows.map(({ jobId }) => jobId);
   const found = await db.selectFrom("jobs").selectAll().where("id", "in", jobIds).execute();
   const jobs = new Map(found.map((job) => [job.id, job]));
+  const historyOf = await historiesOf(
+    db,
+    rows.map(({ id }) => id),
+  );
   return rows.map((row) => {
     const { jobId, status, note, reason, lastSeen } = row;
     const job = lastSeen ? fromJson(lastSeen) : offeredJobOf(jobs.get(jobId)!);
-    return { ...presentBetween(row, caller.orgId), jobId, status, note, reason, job };
+    const history = historyOf(row.id);
+    return { ...presentBetween(row, caller.orgId), jobId, status, note, reason, job, history };
   });
 }
 

@@ -16,7 +16,8 @@ import { checkDailyLimits } from "../jobs/plan";
 import { lockJob, updateJob } from "../jobs/queries";
 import { closeOffer, recordAnswer, returnJob, withoutPlan } from "./endings";
 import { liveLinkBetween } from "./link-queries";
-import { auditOffer, tellOfferer, tellPartner, type Deal } from "./alerts";
+import { tellOfferer, tellPartner, type Deal } from "./alerts";
+import { recordOfferEvent } from "./history";
 import { findOffer, insertOffer, offerRowById, updateOffer } from "./offer-queries";
 
 type Outcome = Promise<JobOffer | Refusal | undefined>;
@@ -44,9 +45,8 @@ export async function offerJob(
   await updateJob(write, job, { ...withoutPlan(job), offeredToOrgId: toOrgId, wasDispatched: 1 });
   await resolveJobAlerts(write, job, ["job_declined"], "Offered to a partner");
   await tellPartner(write, { offer, job }, "job_offer", "is offered to you by");
-  const offered = (await findOffer(write, id))!;
-  await auditOffer(write, { offer, job }, "offered", { partner: offered.partner.name, note });
-  return offered;
+  await recordOfferEvent(write, offer, "offered", note);
+  return findOffer(write, id);
 }
 
 async function acceptOffer(write: Write, deal: Deal, jobVersion?: number): Promise<Refusal | null> {
@@ -85,7 +85,7 @@ async function changeNote(write: Write, deal: Deal, note: string): Promise<Refus
   if (note === offer.note) return null;
   await updateOffer(write, offer.id, { note });
   await tellPartner(write, deal, "job_changed", "has a changed note from", note);
-  await auditOffer(write, deal, "note to partner changed", { note });
+  await recordOfferEvent(write, offer, "note_changed", note);
   return null;
 }
 

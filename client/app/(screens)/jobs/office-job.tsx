@@ -22,6 +22,7 @@ import { useText } from "@/locales/en/jobs-office";
 import { useUser } from "@/stores/session";
 import JobDeliveries from "./office/deliveries/job-deliveries";
 import JobOffer from "./office/job-offer";
+import JobOfferHistory from "./office/job-offer-history";
 import TrackedJobMap from "./office/tracked-job-map";
 import JobActions from "./office/job-actions";
 import JobHistory from "./office/job-history";
@@ -78,6 +79,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
                 <JobActions job={job} />
                 <JobEvidenceButton job={job} />
                 <JobHistory job={job} />
+                <JobOfferHistory job={job} />
                 <RefusedRecords of={{ jobId: job.id }} zone={job.timezone} />
               </Stack>
             </Columns>

@@ -10,9 +10,11 @@ import JobMap from "@/components/Jobs/JobMap";
 import JobStops from "@/components/Jobs/JobStops";
 import Notice from "@/components/Notice";
 import OfferCard from "@/components/Partners/OfferCard";
+import OfferHistory from "@/components/Partners/OfferHistory";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Screen from "@/components/Screen";
+import Section from "@/components/Section";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -50,6 +52,9 @@ function Details({ offer }: { offer: JobOffer }): ReactElement {
             />
           )}
           <JobMap job={job} />
+          <Section title={t("history.title")}>
+            <OfferHistory offer={offer} />
+          </Section>
         </Stack>
       </Columns>
     </>

@@ -9,4 +9,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0003-drop-pull-versions": () => import("./0003-drop-pull-versions"),
   "0004-former-names": () => import("./0004-former-names"),
   "0005-job-versions": () => import("./0005-job-versions"),
+  "0006-offer-events": () => import("./0006-offer-events"),
 };

@@ -1,6 +1,6 @@
 import type { OfferedJob } from "@tjd/core/contracts/partners";
 import type { LinkStatus } from "@tjd/core/partners/links";
-import type { OfferStatus } from "@tjd/core/partners/offers";
+import type { OfferEventKind, OfferStatus } from "@tjd/core/partners/offers";
 import { instant, json, nullable, ref, table, text } from "../table";
 
 const betweenColumns = {
@@ -39,4 +39,15 @@ export const partnersTables = {
     .index("received", ["toOrgId", "createdAt", "id"])
     .index("sentByStatus", ["fromOrgId", "status", "createdAt", "id"])
     .index("receivedByStatus", ["toOrgId", "status", "createdAt", "id"]),
+  offerEvents: table({
+    id: text(),
+    offerId: ref("jobOffers"),
+    kind: text<OfferEventKind>(),
+    at: instant(),
+    /** Null when nobody chose it. */
+    byUserId: nullable(ref("users")),
+    text: text(),
+  })
+    .appendOnly()
+    .index("byOffer", ["offerId", "at", "id"]),
 };

@@ -9,12 +9,14 @@ import { findVisibleJob } from "../../jobs/access";
 import { listEvents } from "../../jobs/event-queries";
 import { presentJob } from "../../jobs/present";
 import type { JobRow } from "../../jobs/queries";
+import { listOffers } from "../../partners/offer-queries";
 import type { Block } from "../pdf/content";
 import { sendPdf } from "../pdf/send";
 import { shiftsOfTrip, tripOf } from "../queries/job-shifts";
 import { defectBlocks } from "./defects";
 import { consignmentFacts, failureBlocks, proofBlocks } from "./delivery";
 import { loadBlocks } from "./load";
+import { offerBlocks } from "./offers";
 import { everyPage } from "./pages";
 import { refusedBlocks } from "./refused";
 import { shiftBlocks } from "./shift";
@@ -27,7 +29,7 @@ function eventRow(read: Read, event: JobHistoryEntry): string[] {
   return [
     when(read, event.at),
     inWords(kind === "step" ? status : kind),
-    byName,
+    lines(byName, event.byFirmName),
     positionText(event) ?? (event.noPosition ? "No position" : ""),
     lines(
       event.reason,
@@ -101,6 +103,7 @@ export async function sendJobEvidence(
     zone: read.caller.timezone,
     blocks: [
       ...(await summaryBlocks(read, row, job)),
+      ...offerBlocks(read, await everyPage((page) => listOffers(read, { ...page, jobId: id }))),
       ...(await carrierBlocks(read, row)),
       ...(await loadBlocks(read, id)),
       ...(await deliveryBlocks(read, row, job)),

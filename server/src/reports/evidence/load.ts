@@ -58,6 +58,7 @@ function photosOf(check: LoadCheck): Labelled[] {
 
 async function checkBlocks(read: Read, check: LoadCheck): Promise<Block[]> {
   const { weightSource, payloadLimitKg } = check;
+  const firm = check.orgId === read.caller.orgId ? "" : ` of ${check.firmName}`;
   const limit =
     payloadLimitKg === null ? "Limit not recorded" : `Limit ${formatKg(payloadLimitKg)}`;
   return [
@@ -66,7 +67,10 @@ async function checkBlocks(read: Read, check: LoadCheck): Promise<Block[]> {
       facts: [
         [
           "Checked",
-          lines(`${when(read, check.submittedAt)} by ${check.driverName}`, clockDoubt(read, check)),
+          lines(
+            `${when(read, check.submittedAt)} by ${check.driverName}${firm}`,
+            clockDoubt(read, check),
+          ),
         ],
         ["Position", positionText(check) ?? "No position"],
         ["Vehicle", check.regos.join(" + ")],

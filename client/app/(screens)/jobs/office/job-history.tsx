@@ -51,7 +51,12 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
       tone={isStep ? STATUS_TONES[entry.status] : "warning"}
       title={titleOf(entry)}
       body={entry.reason}
-      time={dotted([dateTime(entry.at), entry.byName, entry.noPosition && t("event.noPosition")])}
+      time={dotted([
+        dateTime(entry.at),
+        entry.byName,
+        entry.byFirmName,
+        entry.noPosition && t("event.noPosition"),
+      ])}
     >
       {marks.length > 0 && (
         <Row gap="xs" wrap>
