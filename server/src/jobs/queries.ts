@@ -13,9 +13,18 @@ export function jobRowById(db: Db, id: string): Promise<JobRow | undefined> {
   return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
+/** Each transaction's locked jobs as they now stand, so that a change need not be read back. */
+const lockedJobs = new WeakMap<Db, Map<string, JobRow>>();
+
+function keepLocked(db: Db, job: JobRow): JobRow {
+  lockedJobs.set(db, (lockedJobs.get(db) ?? new Map()).set(job.id, job));
+  return job;
+}
+
 /** Any firm's job: check the caller's rights over it next. */
-export function lockJob(work: Work, id: string): Promise<JobRow | undefined> {
-  return lockRow(work, "jobs", id);
+export async function lockJob(work: Work, id: string): Promise<JobRow | undefined> {
+  const job = await lockRow(work, "jobs", id);
+  return job && keepLocked(work.db, job);
 }
 
 /** Also locks the organisation's counter until the transaction ends. */
@@ -47,13 +56,8 @@ export type JobChange = Omit<RowChange<"jobs">, "version"> & {
   isNewVersion?: boolean;
 };
 
-const update = prepared(
-  (db, { id, ...change }: RowChange<"jobs"> & { id: string }, addsVersion: boolean) =>
-    db
-      .updateTable("jobs")
-      .set((row) => (addsVersion ? { ...change, version: row("version", "+", 1) } : change))
-      .where("id", "=", id)
-      .returningAll(),
+const update = prepared((db, { id, ...change }: RowChange<"jobs"> & { id: string }) =>
+  db.updateTable("jobs").set(change).where("id", "=", id),
 );
 
 /** The only way to change a locked job. A change of booking, carrier or plan adds a version. */
@@ -63,7 +67,11 @@ export async function updateJob(
   { isNewVersion = false, ...change }: JobChange,
 ): Promise<JobRow> {
   const addsVersion = isNewVersion || JOB_TERMS.some((term) => change[term] !== undefined);
-  const updated = (await update.rows(work.db, { ...change, id: job.id }, addsVersion))[0]!;
+  const before = lockedJobs.get(work.db)?.get(job.id) ?? (await lockJob(work, job.id))!;
+  const columns = { ...change, id: job.id, version: before.version + Number(addsVersion) };
+  await update.send(work.db, columns);
+  const changed = Object.entries(columns).filter(([, value]) => value !== undefined);
+  const updated = keepLocked(work.db, { ...before, ...Object.fromEntries(changed) });
   if (addsVersion) await insertVersion(work, updated);
   if (change.searchText || change.assigneeOrgId) await indexWords(work.db, updated);
   return updated;
