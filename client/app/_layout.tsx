@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { fontFiles } from "@/constants/fonts";
+import { LanguageContext, useLanguage } from "@/locales/i18n";
 import CurrentArea from "./areas/current-area";
 import CrashGuard from "./navigation/crash-guard";
 import { startApp } from "./start";
@@ -12,6 +13,7 @@ void preventAutoHideAsync();
 const starting = startApp();
 
 export default function RootLayout(): ReactElement {
+  const language = useLanguage();
   const [hasFonts, fontFault] = useFonts(fontFiles);
   const [hasStarted, setHasStarted] = useState(false);
   const isReady = hasStarted && (hasFonts || fontFault !== null);
@@ -28,9 +30,11 @@ export default function RootLayout(): ReactElement {
     <SafeAreaProvider>
       <StatusBar style="dark" />
 
-      <CrashGuard>
-        <CurrentArea isReady={isReady} />
-      </CrashGuard>
+      <LanguageContext value={language}>
+        <CrashGuard>
+          <CurrentArea isReady={isReady} />
+        </CrashGuard>
+      </LanguageContext>
     </SafeAreaProvider>
   );
 }

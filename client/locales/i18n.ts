@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 
 const LANGUAGE = "en";
@@ -14,6 +15,13 @@ const i18n = createInstance({
 void i18n.init();
 
 const HOOK_OPTIONS = { i18n, useSuspense: false };
+
+/** The root alone listens for a change of language: each `useTranslation` copies the instance. */
+export const LanguageContext = createContext(LANGUAGE);
+
+export function useLanguage(): string {
+  return useTranslation(undefined, HOOK_OPTIONS).i18n.language;
+}
 
 interface Strings {
   readonly [key: string]: string | Strings;
@@ -58,8 +66,10 @@ interface FeatureText<S> {
  */
 export function defineText<const S extends Strings>(namespace: string, strings: S): FeatureText<S> {
   i18n.addResourceBundle(LANGUAGE, namespace, strings);
-  return {
-    useText: () => useTranslation(namespace, HOOK_OPTIONS).t as unknown as Translate<S>,
-    t: i18n.getFixedT(null, namespace) as unknown as Translate<S>,
-  };
+  const t = i18n.getFixedT(null, namespace) as unknown as Translate<S>;
+  function useText(): Translate<S> {
+    use(LanguageContext);
+    return t;
+  }
+  return { useText, t };
 }

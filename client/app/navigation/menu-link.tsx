@@ -1,6 +1,6 @@
 import { CommonActions, useLinkProps } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Platform, StyleSheet, type GestureResponderEvent } from "react-native";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
@@ -16,7 +16,7 @@ interface MenuLinkProps {
   shape: "block" | "row";
 }
 
-export default function MenuLink({ item, isActive, shape }: MenuLinkProps): ReactElement {
+function MenuLink({ item, isActive, shape }: MenuLinkProps): ReactElement {
   const action = CommonActions.navigate(item.name, undefined, { pop: true });
   const link = useLinkProps({ href: item.path, action });
   const isBlock = shape === "block";
@@ -50,6 +50,8 @@ export default function MenuLink({ item, isActive, shape }: MenuLinkProps): Reac
     </Touchable>
   );
 }
+
+export default memo(MenuLink);
 
 const styles = StyleSheet.create({
   link: {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import { Animated, StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon, { type IconName } from "@/components/Icon";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -32,7 +33,7 @@ export default function Accordion({
     outputRange: ["0deg", "90deg"],
   });
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       <Touchable aria-expanded={chosen} onPress={() => setChosen(!chosen)} style={styles.head}>
         {icon && <Icon name={icon} />}
         <Text size="lead" weight="medium" grow>
@@ -44,7 +45,7 @@ export default function Accordion({
         </Animated.View>
       </Touchable>
       {chosen && <Stack style={styles.body}>{children}</Stack>}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Svg, { Circle, Line, Path, Rect, Text as SvgText } from "@/components/Svg";
 import { color, space, tones } from "@/constants/theme";
 import { fontFamily } from "@/constants/typography";
 import { BORDERS, COASTS, TOWNS } from "./australia";
-import { overlaps, svgPath, type Box } from "./layout";
+import { overlaps, svgPath, type Bounds } from "./layout";
 import { gridLines, isInside, projector, type Viewport } from "./viewport";
 
 // Closer than these, the sketch's errors would show.
@@ -18,7 +19,7 @@ const widthOf = (text: string): number => 6.5 * text.length + space.sm;
 interface BackdropProps {
   view: Viewport;
   /** What is drawn on top, which names keep clear of. */
-  taken: readonly Box[];
+  taken: readonly Bounds[];
 }
 
 /** The map with no streets: latitude and longitude, and the nearest towns, all to scale. */
@@ -49,7 +50,7 @@ export default function Backdrop({ view, taken }: BackdropProps) {
   ].filter(({ x, y, label }) => claim(x, y, label));
 
   return (
-    <View style={styles.layer} aria-hidden>
+    <Box style={styles.layer} aria-hidden>
       <Svg width={width} height={height}>
         <Rect width={width} height={height} fill={showsCoast ? tones.brand.wash : color.card} />
         {showsCoast &&
@@ -105,7 +106,7 @@ export default function Backdrop({ view, taken }: BackdropProps) {
           </SvgText>
         ))}
       </Svg>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import IconButton from "@/components/IconButton";
 import Text from "@/components/Text";
 import { color, radius, shadow, size, space } from "@/constants/theme";
 import { useText } from "@/locales/en/map";
-import type { Box } from "./layout";
+import type { Bounds } from "./layout";
 import { scaleBar, type Size, type Viewport } from "./viewport";
 
 const LONGEST_SCALE = 110;
@@ -11,7 +12,7 @@ const LONGEST_SCALE = 110;
 const FOOT = space.xxxl;
 
 /** The room that the buttons and the scale take, for labels to keep clear of. */
-export function controlBoxes({ width, height }: Size): Box[] {
+export function controlBoxes({ width, height }: Size): Bounds[] {
   const column = size.target + 2 * space.sm;
   return [
     { x: width - column, y: 0, width: column, height: 3 * size.target + 2 * space.sm },
@@ -32,17 +33,17 @@ export default function Controls({ view, overStreets, onZoom, onFit }: ControlsP
   const { metres, width } = scaleBar(view, LONGEST_SCALE);
   return (
     <>
-      <View style={styles.buttons}>
+      <Box style={styles.buttons}>
         <IconButton icon="add" label={t("zoomIn")} onPress={() => onZoom(1)} />
         <IconButton icon="remove" label={t("zoomOut")} onPress={() => onZoom(-1)} />
         {onFit && <IconButton icon="fit-screen" label={t("fit")} onPress={onFit} />}
-      </View>
-      <View style={[styles.scale, { bottom: overStreets ? FOOT : space.md }]} aria-hidden>
+      </Box>
+      <Box style={[styles.scale, { bottom: overStreets ? FOOT : space.md }]} aria-hidden>
         <Text size="caption" weight="medium">
           {metres < 1000 ? t("metres", { metres }) : t("km", { km: metres / 1000 })}
         </Text>
-        <View style={[styles.bar, { width }]} />
-      </View>
+        <Box style={[styles.bar, { width }]} />
+      </Box>
     </>
   );
 }

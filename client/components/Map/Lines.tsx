@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Svg, { Path } from "@/components/Svg";
 import { color, tones } from "@/constants/theme";
 import { arrowsAlong, svgPath, visibleSteps } from "./layout";
@@ -23,7 +24,7 @@ export default function Lines({ view, lines }: { view: Viewport; lines: readonly
     .filter((at) => isInside(at, view));
 
   return (
-    <View style={styles.layer} aria-hidden>
+    <Box style={styles.layer} aria-hidden>
       <Svg width={view.width} height={view.height}>
         <Path
           d={pathsOf(true).map(svgPath).join("")}
@@ -45,7 +46,7 @@ export default function Lines({ view, lines }: { view: Viewport; lines: readonly
           />
         ))}
       </Svg>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { Fragment } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
@@ -21,7 +22,7 @@ export default function Pins({ pins, selectedId, onPress }: PinsProps) {
     return (
       <Fragment key={first.id}>
         {labelBox && (
-          <View
+          <Box
             aria-hidden
             style={[
               styles.label,
@@ -37,7 +38,7 @@ export default function Pins({ pins, selectedId, onPress }: PinsProps) {
                 {detail}
               </Text>
             ) : null}
-          </View>
+          </Box>
         )}
         <Touchable
           feedback="fade"
@@ -49,7 +50,7 @@ export default function Pins({ pins, selectedId, onPress }: PinsProps) {
             selected && { backgroundColor: tones[tone].fill },
           ]}
         >
-          <View
+          <Box
             style={[
               styles.pin,
               { backgroundColor: tones[tone].text },
@@ -63,7 +64,7 @@ export default function Pins({ pins, selectedId, onPress }: PinsProps) {
             ) : (
               <Icon name={first.icon} size={size.tinyIcon} tone="onDark" />
             )}
-          </View>
+          </Box>
         </Touchable>
       </Fragment>
     );

@@ -1,6 +1,6 @@
 import { isInside, type Pixel, type Size } from "./viewport";
 
-export type Box = Pixel & Size;
+export type Bounds = Pixel & Size;
 export type Cluster<Item> = Pixel & { items: [Item, ...Item[]] };
 
 export const PIN_SIZE = 30;
@@ -8,11 +8,11 @@ const LABEL_GAP = 4;
 
 const apart = (a: Pixel, b: Pixel): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-export function overlaps(a: Box, b: Box): boolean {
+export function overlaps(a: Bounds, b: Bounds): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
-export function pinBox({ x, y }: Pixel): Box {
+export function pinBox({ x, y }: Pixel): Bounds {
   return { x: x - PIN_SIZE / 2, y: y - PIN_SIZE / 2, width: PIN_SIZE, height: PIN_SIZE };
 }
 
@@ -28,7 +28,12 @@ export function cluster<Item>(pins: readonly (Pixel & { item: Item })[]): Cluste
 }
 
 /** The first side of the pin on which its label is in view and covers nothing, if there is one. */
-export function placeLabel(pin: Pixel, label: Size, view: Size, taken: readonly Box[]): Box | null {
+export function placeLabel(
+  pin: Pixel,
+  label: Size,
+  view: Size,
+  taken: readonly Bounds[],
+): Bounds | null {
   const reach = PIN_SIZE / 2 + LABEL_GAP;
   const level = pin.y - label.height / 2;
   const centred = Math.max(
@@ -45,7 +50,7 @@ export function placeLabel(pin: Pixel, label: Size, view: Size, taken: readonly 
       { x: pin.x - reach - label.width, y },
     ]),
   ];
-  const fits = (box: Box): boolean =>
+  const fits = (box: Bounds): boolean =>
     box.x >= 0 &&
     box.y >= 0 &&
     box.x + box.width <= view.width &&
@@ -58,8 +63,8 @@ const STRIDE = 10;
 const MOST_STRIDES_A_STEP = 200;
 
 /** Small boxes that cover the part of a line that is in view, for labels to keep off. */
-export function boxesAlong(path: readonly Pixel[], view: Size): Box[] {
-  const boxes: Box[] = [];
+export function boxesAlong(path: readonly Pixel[], view: Size): Bounds[] {
+  const boxes: Bounds[] = [];
   let from = path[0];
   for (const to of path) {
     if (!from || apart(from, to) < STRIDE) continue;

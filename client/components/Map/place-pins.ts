@@ -1,6 +1,6 @@
 import type { Tone } from "@/constants/theme";
 import { t } from "@/locales/en/map";
-import { boxesAlong, cluster, pinBox, placeLabel, type Box, type Cluster } from "./layout";
+import { boxesAlong, cluster, pinBox, placeLabel, type Bounds, type Cluster } from "./layout";
 import type { MapLine, MapMarker } from "./types";
 import { isInside, projector, type Size, type Viewport } from "./viewport";
 
@@ -9,7 +9,7 @@ export interface Pin extends Cluster<MapMarker> {
   detail: string | undefined;
   tone: Tone;
   /** Null where there is no room. The pin still reads out its name. */
-  labelBox: Box | null;
+  labelBox: Bounds | null;
 }
 
 // A cluster takes its worst member's colour, so it never hides trouble.
@@ -31,9 +31,9 @@ export function placePins(
   selectedId: string | null,
   view: Viewport,
   lines: readonly MapLine[],
-  controls: readonly Box[],
+  controls: readonly Bounds[],
   textScale: number,
-): { pins: Pin[]; taken: Box[] } {
+): { pins: Pin[]; taken: Bounds[] } {
   const project = projector(view);
   const prominence = ({ id, tone }: MapMarker): number =>
     id === selectedId ? 3 : ["warning", "danger"].indexOf(tone) + 1;
@@ -52,7 +52,7 @@ export function placePins(
       others.length > 0 ? t("andMore", { name: first.label, count: others.length }) : first.label;
     const detail = others.length === 0 || selected ? first.detail : undefined;
     const labelled = selected || clusters.length <= MOST_LABELS;
-    const place = (avoided: readonly Box[]): Box | null =>
+    const place = (avoided: readonly Bounds[]): Bounds | null =>
       placeLabel(group, labelSize(title, detail, textScale), view, avoided);
     const labelBox = labelled
       ? (place([...taken, ...route]) ?? place(selected ? controls : taken))

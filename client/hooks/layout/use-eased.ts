@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Animated, Platform } from "react-native";
 import { motionMs } from "@/constants/theme";
 import { useReducedMotion } from "./use-reduced-motion";
@@ -8,8 +8,13 @@ const NATIVE_DRIVER = Platform.OS !== "web";
 /** Runs from 0 to 1 as `on` turns true, and back. */
 export function useEased(on: boolean): Animated.Value {
   const [progress] = useState(() => new Animated.Value(Number(on)));
+  const hasMoved = useRef(false);
+  const [startsOn] = useState(on);
   const duration = useReducedMotion() ? 0 : motionMs.quick;
   useEffect(() => {
+    hasMoved.current ||= on !== startsOn;
+    // Easing to where it already is would still draw every frame.
+    if (!hasMoved.current) return;
     const easing = Animated.timing(progress, {
       toValue: Number(on),
       duration,
@@ -17,6 +22,6 @@ export function useEased(on: boolean): Animated.Value {
     });
     easing.start();
     return () => easing.stop();
-  }, [progress, on, duration]);
+  }, [progress, on, startsOn, duration]);
   return progress;
 }

@@ -1,10 +1,12 @@
 import type { DiaryDay, PartKind } from "@tjd/core/fatigue/diary";
 import { clipSpans, mergeSpans, type Span } from "@tjd/core/fatigue/spans";
 import { instantAt } from "@tjd/core/time/calendar";
+import { MINUTE } from "@tjd/core/time/units";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
-import { StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 import Box from "@/components/Box";
+import Svg, { Path, Rect } from "@/components/Svg";
 import { color, tones } from "@/constants/theme";
 
 export const MARK_COLOR: Record<PartKind | "breach" | "amended", string> = {
@@ -17,6 +19,17 @@ export const MARK_COLOR: Record<PartKind | "breach" | "amended", string> = {
 };
 
 export const HOUR_MARKS = [3, 6, 9, 12, 15, 18, 21];
+
+const HEIGHT = 34;
+const LANES = {
+  work: { y: 5, height: 10 },
+  rest: { y: 19, height: 10 },
+  pause: { y: 19, height: 10 },
+  unknown: { y: 5, height: 24 },
+  amended: { y: HEIGHT - 3, height: 3 },
+};
+/** About two points on a phone, so that the briefest part still shows. */
+const NARROWEST_MIN = 9;
 
 export interface Marks {
   breachPeriods: Span[];
@@ -34,61 +47,53 @@ export default function Lanes({
   zone: Zone;
   marks: Marks;
 }): ReactNode {
-  const share = (duration: number) => `${(100 * duration) / (day.end - day.start)}%` as const;
-  const at = (instant: number): ViewStyle => ({ left: share(instant - day.start) });
-  const across = ({ start, end }: Span): ViewStyle => ({ ...at(start), width: share(end - start) });
+  // The drawing's unit across is a minute, stretched to fit.
+  const x = (instant: number): number => (instant - day.start) / MINUTE;
+  const across = ({ start, end }: Span): { x: number; width: number } => ({
+    x: x(start),
+    width: Math.max(x(end) - x(start), NARROWEST_MIN),
+  });
+  const bar = (span: Span, kind: keyof typeof LANES): ReactNode => (
+    <Rect key={span.start} {...across(span)} {...LANES[kind]} fill={MARK_COLOR[kind]} />
+  );
+  const rules = (instants: number[], stroke: string, strokeWidth: number): ReactNode =>
+    instants.length > 0 && (
+      <Path
+        d={instants.map((instant) => `M${x(instant)} 0V${HEIGHT}`).join("")}
+        stroke={stroke}
+        strokeWidth={strokeWidth}
+        vectorEffect="non-scaling-stroke"
+      />
+    );
   const today = (spans: Span[]): Span[] => clipSpans(mergeSpans(spans), day.start, day.end);
+  const hours = HOUR_MARKS.map((hour) => instantAt(zone, day.date, hour * 60));
+  const breaches = marks.breachInstants.filter((at) => day.start <= at && at < day.end);
   return (
-    <Box style={styles.grid}>
-      {today(marks.breachPeriods).map((span) => (
-        <Box key={span.start} style={[styles.full, styles.breachPeriod, across(span)]} />
-      ))}
-      {HOUR_MARKS.map((hour) => (
-        <Box
-          key={hour}
-          style={[styles.full, styles.hour, at(instantAt(zone, day.date, hour * 60))]}
-        />
-      ))}
-      {day.parts.map((part) => (
-        <Box
-          key={part.start}
-          style={[
-            styles.bar,
-            styles[part.kind],
-            across(part),
-            { backgroundColor: MARK_COLOR[part.kind] },
-          ]}
-        />
-      ))}
-      {today(marks.amended).map((span) => (
-        <Box key={span.start} style={[styles.bar, styles.amended, across(span)]} />
-      ))}
-      {[...new Set(marks.breachInstants)]
-        .filter((instant) => day.start <= instant && instant < day.end)
-        .map((instant) => (
-          <Box key={instant} style={[styles.full, styles.breach, at(instant)]} />
+    <Box aria-hidden style={styles.grid}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${x(day.end)} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        {today(marks.breachPeriods).map((span) => (
+          <Rect key={span.start} {...across(span)} height={HEIGHT} fill={tones.danger.fill} />
         ))}
+        {rules(hours, color.rule, 1)}
+        {day.parts.map((part) => bar(part, part.kind))}
+        {today(marks.amended).map((span) => bar(span, "amended"))}
+        {rules(breaches, MARK_COLOR.breach, 2)}
+      </Svg>
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
   grid: {
-    height: 36,
     borderWidth: 1,
     borderColor: color.edge,
     borderRadius: 4,
     backgroundColor: color.page,
     overflow: "hidden",
   },
-  full: { position: "absolute", top: 0, bottom: 0 },
-  hour: { width: 1, backgroundColor: color.rule },
-  breachPeriod: { backgroundColor: tones.danger.fill },
-  breach: { width: 2, backgroundColor: MARK_COLOR.breach },
-  bar: { position: "absolute", minWidth: 2 },
-  work: { top: 5, height: 10 },
-  rest: { top: 19, height: 10 },
-  pause: { top: 19, height: 10 },
-  unknown: { top: 5, height: 24 },
-  amended: { bottom: 0, height: 3, backgroundColor: MARK_COLOR.amended },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import { Animated, StyleSheet } from "react-native";
+import Box from "@/components/Box";
 import OptionRow from "@/components/Inputs/parts/option-row";
 import type { OnOffProps } from "@/components/Inputs/parts/props";
 import { color, radius, shadow } from "@/constants/theme";
@@ -8,9 +9,9 @@ import { useEased } from "@/hooks/layout/use-eased";
 export default function SwitchInput({ value = false, onChange, ...row }: OnOffProps): ReactNode {
   const translateX = useEased(value).interpolate({ inputRange: [0, 1], outputRange: [0, 18] });
   const mark = (
-    <View style={[styles.track, value && styles.on]}>
+    <Box style={[styles.track, value && styles.on]}>
       <Animated.View style={[styles.knob, { transform: [{ translateX }] }]} />
-    </View>
+    </Box>
   );
   return (
     <OptionRow
