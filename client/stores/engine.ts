@@ -12,6 +12,7 @@ import { ApiError } from "@/sync/api-error";
 import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine";
 import { NO_ITEMS } from "@/sync/outbox/item";
 import { allOperations } from "@/sync/registry";
+import { upgradeDrafts } from "@/sync/upgrade-drafts";
 
 const NOBODY: SyncState = {
   items: [],
@@ -97,6 +98,7 @@ export async function openEngine(userId: string): Promise<void> {
     onFault: reportFault,
   });
   open = { userId, engine };
+  await upgradeDrafts(records, userId).catch(reportFault);
   // Every later use of the outbox reads it again first, so a failure here overwrites nothing.
   await engine.load().catch(reportFault);
 }

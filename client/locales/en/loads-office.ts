@@ -67,7 +67,7 @@ export const { useText, t } = defineText("loads-office", {
     placards: "Placards",
     segregation: "Segregation",
     document: "Transport document",
-    checklist: "Checklist, version {{version}}",
+    checklist: "Checklist: {{version}}",
     clock: "The device's clock is in doubt. Received {{time}}.",
     library: "From library",
     reused: "Used on another load",

@@ -30,7 +30,7 @@ export const { useText, t } = defineText("shiftsOffice", {
     fatigue: "Work and rest",
     history: "History",
     received: "received {{when}}",
-    checklist: "Checklist, version {{version}}",
+    checklist: "Checklist: {{version}}",
     submitted: "Submitted {{when}}",
     end: "End shift",
     correct: "Correct the end time",

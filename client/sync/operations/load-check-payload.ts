@@ -1,5 +1,6 @@
 import { pairAnswers, recordedAnswers, type Answer } from "@tjd/core/checklists/answers";
 import { currentChecklist } from "@tjd/core/checklists/built-in";
+import type { Checklist } from "@tjd/core/checklists/template";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import type { LoadAuthority } from "@tjd/core/contracts/loads";
 import type { Position } from "@tjd/core/fields/position";
@@ -20,6 +21,8 @@ export interface LoadCheckEntry extends LoadFindings {
   id: string;
   at: number;
   position: Position | null;
+  /** The checklist that was answered. Left out, it is the current one. */
+  begunOn?: Checklist;
   answers: Answer[];
   weightSource: WeightSource;
   /** Of the whole load. */
@@ -47,13 +50,18 @@ export function authorityOf(workset: Workset, jobId: string): LoadAuthority | un
   return workset.loadAuthorities.find((authority) => authority.jobId === jobId);
 }
 
-export function settingOf(workset: Workset, job: DriverJob, at: number): LoadSetting {
+export function settingOf(
+  workset: Workset,
+  job: DriverJob,
+  { items }: Checklist,
+  at: number,
+): LoadSetting {
   return loadSettingOf({
     job,
     driverId: workset.user.id,
     combination: combinationOf(workset, job),
     today: dateIn(workset.organisation.timezone, at),
-    items: currentChecklist(workset.checklistTemplates, "load").items,
+    items,
     vehicles: workset.vehicles,
     jobs: workset.jobs,
     checks: workset.loadChecks,
@@ -89,9 +97,9 @@ export function loadCheckPayload(
   job: DriverJob,
   entry: LoadCheckEntry,
 ): LoadCheckPayload {
-  const { id, at, position, files, answers, photoKeys, ...found } = entry;
-  const template = currentChecklist(workset.checklistTemplates, "load");
-  const setting = settingOf(workset, job, at);
+  const { id, at, position, files, begunOn, answers, photoKeys, ...found } = entry;
+  const template = begunOn ?? currentChecklist(workset.checklistTemplates, "load");
+  const setting = settingOf(workset, job, template, at);
   const failures = findFailures(entry, setting);
   const authority = authorityOf(workset, job.id);
   const approval = unattendedApproval(failures, {

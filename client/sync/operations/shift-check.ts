@@ -49,31 +49,43 @@ function plan(
   workset: Workset,
   ask: (items: Checklist["items"]) => Question[],
   scope: Pick<CheckPlan, "vehicleId" | "unitIds" | "holds" | "voids">,
+  checklist = currentChecklist(workset.checklistTemplates, "shift"),
 ): CheckPlan {
-  const checklist = currentChecklist(workset.checklistTemplates, "shift");
   const questions = ask(checklist.items);
   const defects = workset.defects.filter((defect) => scope.unitIds.includes(defect.vehicleId));
   const prefilled = prefilledFails(questions, scope.vehicleId, defects);
   return { ...scope, checklist, questions, defects, prefilled };
 }
 
-export function planStart(workset: Workset, vehicleId: string, trailerIds: string[]): CheckPlan {
-  return plan(workset, (items) => shiftQuestions(items, trailerIds), {
+export function planStart(
+  workset: Workset,
+  vehicleId: string,
+  trailerIds: string[],
+  begunOn?: Checklist,
+): CheckPlan {
+  const scope = {
     vehicleId,
     unitIds: [vehicleId, ...trailerIds],
     holds: driverBlocks(latestShift(workset.shifts)?.blocks ?? []),
     voids: subjectsVoidedBy(workset, { vehicleId, trailerIds }),
-  });
+  };
+  return plan(workset, (items) => shiftQuestions(items, trailerIds), scope, begunOn);
 }
 
-export function planSwap(workset: Workset, shift: OwnShift, trailerIds: string[]): CheckPlan {
+export function planSwap(
+  workset: Workset,
+  shift: OwnShift,
+  trailerIds: string[],
+  begunOn?: Checklist,
+): CheckPlan {
   const coupled = trailerIds.filter((id) => !shift.trailerIds.includes(id));
-  return plan(workset, (items) => trailerQuestions(items, coupled), {
+  const scope = {
     vehicleId: shift.vehicleId,
     unitIds: coupled,
     holds: [],
     voids: subjectsVoidedBy(workset, { vehicleId: shift.vehicleId, trailerIds }),
-  });
+  };
+  return plan(workset, (items) => trailerQuestions(items, coupled), scope, begunOn);
 }
 
 export function finishCheck(

@@ -59,3 +59,10 @@ export function currentChecklist(published: readonly Checklist[], kind: Checklis
   const ofKind = published.filter((checklist) => checklist.kind === kind);
   return ofKind.sort((a, b) => b.version - a.version)[0] ?? BUILT_IN_CHECKLISTS[kind];
 }
+
+/** Which checklist was answered. The number alone does not say: a built-in one is also version 1. */
+export function versionText(answered: { templateId: string; templateVersion: number }): string {
+  return isBuiltInChecklist(answered.templateId)
+    ? "Built-in list"
+    : `Version ${answered.templateVersion}`;
+}

@@ -70,6 +70,8 @@ export type OwnShift = z.infer<typeof OwnShift>;
 export const Shift = OwnShift.extend({
   driverName: z.string(),
   vehicleRego: z.string(),
+  /** The rego that each unit then had, by its id. Only a read says. */
+  regos: z.record(z.string(), z.string()).optional(),
   /** Location was off or not agreed to for some of it. Only the list says. */
   noGps: z.boolean().optional(),
   ...receiptFields,

@@ -80,6 +80,7 @@ const CATALOGUE = {
       driver: text("Driver"),
       kind: choice("Checklist", CHECKLIST_KINDS),
       templateVersion: number("Version"),
+      builtIn: flag("Built-in list"),
       vehicle: text("Vehicle"),
       jobNumber: serial("Job number"),
       item: text("Item"),

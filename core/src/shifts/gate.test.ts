@@ -25,7 +25,7 @@ const fail = (itemId: string, trailerId?: string): Answer => ({
 const defect = (itemId: string | null, critical: boolean, vehicleId = "truck"): Fault => ({
   vehicleId,
   itemId,
-  text: "Known",
+  text: questions.find(({ id }) => id === itemId)?.text ?? "Known",
   critical,
 });
 
@@ -70,6 +70,15 @@ describe("the shift gate", () => {
     const prefilled = prefilledFails(questions, "truck", open);
     expect(prefilled).toEqual([{ ...fail("coupling", "lead"), prefilled: true }]);
     expect(judge(prefilled, open)).toMatchObject({ blocks: [{ cause: "open_defect" }], found: [] });
+  });
+
+  it("asks a reworded item afresh, and blocks in the defect's own words", () => {
+    const open = [{ ...defect("brakes", true), text: "Old words" }];
+    const blocks = [{ cause: "open_defect", text: "Old words", vehicleId: "truck" }];
+    expect(prefilledFails(questions, "truck", open)).toEqual([]);
+    expect(judge([], open)).toEqual({ blocks, found: [] });
+    expect(judge([{ ...fail("brakes"), prefilled: true }], open)).toEqual({ blocks, found: [] });
+    expect(judge([fail("brakes")], open).found).toHaveLength(1);
   });
 
   it("does not reopen a defect that was cleared before the device heard", () => {

@@ -1,4 +1,4 @@
-import { questionKey, type Answer, type Answered, type Question } from "../checklists/answers";
+import type { Answer, Answered, Question } from "../checklists/answers";
 
 export const BLOCK_CAUSES = ["failed_item", "open_defect", "earlier_attempt"] as const;
 
@@ -31,21 +31,28 @@ interface Inspection {
   openDefects: readonly Fault[];
 }
 
-const faultKey = ({ vehicleId, itemId }: Fault): string => questionKey(itemId ?? "", vehicleId);
-
 export function unitAskedAbout(question: Question, vehicleId: string): string | null {
   return question.about === "driver" ? null : (question.trailerId ?? vehicleId);
 }
 
-/** An open critical defect fails its item for every later driver. */
+function isOnItem(defect: Fault, question: Question, vehicleId: string): boolean {
+  return defect.itemId === question.id && defect.vehicleId === unitAskedAbout(question, vehicleId);
+}
+
+/** A defect keeps its own words: once its item is reworded, that is another question. */
+function answers(defect: Fault, question: Question, vehicleId: string): boolean {
+  return isOnItem(defect, question, vehicleId) && defect.text === question.text;
+}
+
+/** An open critical defect fails its question for every later driver. */
 export function prefilledFails(
   questions: Question[],
   vehicleId: string,
   openDefects: readonly Fault[],
 ): Answer[] {
-  const grounding = new Set(openDefects.filter((defect) => defect.critical).map(faultKey));
+  const grounding = openDefects.filter((defect) => defect.critical);
   return questions
-    .filter((one) => grounding.has(questionKey(one.id, unitAskedAbout(one, vehicleId))))
+    .filter((one) => grounding.some((defect) => answers(defect, one, vehicleId)))
     .map(({ id, trailerId }) => ({ itemId: id, trailerId, result: "fail", prefilled: true }));
 }
 
@@ -58,20 +65,21 @@ export function judgeInspection(inspection: Inspection): { blocks: Block[]; foun
     text,
     vehicleId,
   }));
-  const knownKeys = new Set(known.map(faultKey));
-  const groundingKeys = new Set(grounding.map(faultKey));
   const found: NewFault[] = [];
 
   for (const { question, answer } of inspection.answered) {
     if (answer.result !== "fail") continue;
     const { id: itemId, text, critical } = question;
     const vehicleId = unitAskedAbout(question, inspection.vehicleId);
-    const key = questionKey(itemId, vehicleId);
-    if (critical && !groundingKeys.has(key)) blocks.push({ cause: "failed_item", text, vehicleId });
-
+    // A fail that the device filled in repeats a defect, and finds nothing new under any wording.
+    const covers = answer.prefilled ? isOnItem : answers;
     // An item made critical since its defect was opened needs a critical defect of its own.
-    const alreadyOpen = (critical ? groundingKeys : knownKeys).has(key);
-    if (vehicleId === null || alreadyOpen || answer.prefilled) continue;
+    const alreadyOpen = (critical ? grounding : known).some((defect) =>
+      covers(defect, question, inspection.vehicleId),
+    );
+    if (alreadyOpen) continue;
+    if (critical) blocks.push({ cause: "failed_item", text, vehicleId });
+    if (vehicleId === null || answer.prefilled) continue;
     const { note, photoKeys = [] } = answer;
     found.push({ vehicleId, itemId, text, critical, note: note ?? "", photoKeys });
   }

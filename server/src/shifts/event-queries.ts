@@ -45,3 +45,17 @@ export async function eventsOf(db: Db, shiftId: string): Promise<ShiftEvent[]> {
     .execute();
   return rows.map((row) => ({ ...row, at: iso(row.at), receivedAt: iso(row.receivedAt) }));
 }
+
+/** When each of these shifts last changed its trailers, for those that did. */
+export async function lastSwapsOf(db: Db, shifts: { id: string }[]): Promise<Map<string, number>> {
+  const shiftIds = shifts.map(({ id }) => id);
+  const swaps = await db
+    .selectFrom("shiftEvents")
+    .select(["shiftId", "at", "receivedAt"])
+    .where("shiftId", "in", shiftIds)
+    .where("kind", "=", "trailers_changed")
+    .orderBy("receivedAt")
+    .orderBy("id")
+    .execute();
+  return new Map(swaps.map(({ shiftId, at, receivedAt }) => [shiftId, Math.min(at, receivedAt)]));
+}

@@ -22,8 +22,8 @@ import { defectsOpenAt } from "./defect-queries";
 import { openDefect } from "./defects";
 import { recordEvent } from "./event-queries";
 import { alertAbout } from "./flags";
-import type { Units } from "./locks";
 import type { NamedShiftRow } from "./queries";
+import type { Regos } from "./regos";
 
 interface Check {
   shiftId: string;
@@ -72,7 +72,7 @@ export async function inspect(write: Write, check: Check): Promise<Verdict | Ref
 export async function recordVerdict(
   write: Write,
   shift: NamedShiftRow,
-  units: Units,
+  regos: Regos,
   { at, answers, blocks, found, wasSkipped }: Verdict,
 ): Promise<void> {
   const { id: shiftId, checkId, vehicleId } = shift;
@@ -80,7 +80,7 @@ export async function recordVerdict(
     const unitOf = (question: Question): string | null => unitAskedAbout(question, vehicleId);
     await storeResponse(write, answers, { id: checkId, shiftId, submittedAt: at, unitOf });
   }
-  const nameOf = (unitId: string | null): string => (unitId ? units.get(unitId)!.rego : "driver");
+  const nameOf = (unitId: string | null): string => (unitId ? regos[unitId]! : "driver");
   for (const fault of found) {
     const finding = { id: newId(), rego: nameOf(fault.vehicleId), shiftId, openedAt: at };
     await openDefect(write, fault, { ...finding, announced: fault.critical });

@@ -2,7 +2,6 @@ import { atField, refuse, type Refusal } from "@tjd/core/refusals";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { lockRow } from "../db/lock";
 import type { Write } from "../http/context";
-import type { VehicleRow } from "../vehicles/queries";
 import { findVisibleShift, type NamedShiftRow } from "./queries";
 
 /** A shift changes only under its driver's lock. */
@@ -12,8 +11,6 @@ export async function lockShift(write: Write, id: string): Promise<NamedShiftRow
   await lockRow(write, "users", shift.driverId);
   return findVisibleShift(write, id);
 }
-
-export type Units = ReadonlyMap<string, VehicleRow>;
 
 interface Combination {
   vehicleId: string;
@@ -25,8 +22,7 @@ export async function lockCombination(
   write: Write,
   { vehicleId, trailerIds }: Combination,
   otherIds: readonly string[] = [],
-): Promise<Units | Refusal> {
-  const units = new Map<string, VehicleRow>();
+): Promise<Refusal | null> {
   for (const id of [...new Set([vehicleId, ...trailerIds, ...otherIds])].sort()) {
     const unit = await lockRow(write, "vehicles", id);
     if (unit?.orgId !== write.caller.orgId) return refuse("not_found", "Vehicle");
@@ -34,11 +30,6 @@ export async function lockCombination(
       return atField("vehicleId", refuse("not_a_powered_vehicle", unit.rego));
     if (trailerIds.includes(id) && isPowered(unit))
       return atField("trailerIds", refuse("not_a_trailer", unit.rego));
-    units.set(id, unit);
   }
-  return units;
-}
-
-export function regosOf(units: Units, ids: readonly string[]): string {
-  return ids.map((id) => units.get(id)?.rego).join(", ");
+  return null;
 }

@@ -12,6 +12,7 @@ import {
   presentShift,
   shiftsEndingAfter,
 } from "./queries";
+import { withRegos } from "./regos";
 
 /** The device counts work and rest from its shifts. */
 const HISTORY_ON_DEVICE = 28 * DAY;
@@ -19,8 +20,9 @@ const HISTORY_ON_DEVICE = 28 * DAY;
 export async function readShift(read: Read, id: string): Promise<ShiftDetail | undefined> {
   const shift = await findVisibleShift(read, id);
   if (!shift) return undefined;
+  const [named] = await withRegos(read, [presentShift(shift)]);
   return {
-    ...presentShift(shift),
+    ...named!,
     lastJobStepAt: iso(await lastJobStepAt(read.db, shift)),
     events: await eventsOf(read.db, id),
     checklists: await responsesBy(read.db, "shiftId", [id]),

@@ -7,6 +7,7 @@ import { reviewReading } from "./odometer";
 import { overrideShift } from "./override";
 import { listShifts } from "./queries";
 import { readShift } from "./reading";
+import { withRegos } from "./regos";
 import { startShift } from "./start";
 import { swapTrailers } from "./trailers";
 
@@ -15,7 +16,7 @@ export const shiftRoutes: Route[] = [
     access: "signedIn",
     async handle(read, { query }) {
       const page = await listShifts(read, query);
-      return { ...page, items: await withNoGps(read, page.items) };
+      return { ...page, items: await withRegos(read, await withNoGps(read, page.items)) };
     },
   }),
   route(shiftsApi.get, {

@@ -19,7 +19,7 @@ import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
 import { flagUnlicensed, raiseConflict } from "./flags";
 import { inspect, recordVerdict } from "./inspection";
-import { lockCombination, regosOf } from "./locks";
+import { lockCombination } from "./locks";
 import { takeReading } from "./odometer";
 import {
   findShift,
@@ -29,6 +29,7 @@ import {
   shiftsStartedBy,
   type NamedShiftRow,
 } from "./queries";
+import { regosAt } from "./regos";
 
 type Start = z.output<typeof NewShift>;
 
@@ -52,12 +53,12 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
 
   const others = await shiftsEndingAfter(db, caller.id, startAt);
   const replaced = others.filter((other) => isReplacedBy(start, other));
-  const units = await lockCombination(
+  const misfit = await lockCombination(
     write,
     start,
     replaced.map((other) => other.vehicleId),
   );
-  if (isRefusal(units)) return units;
+  if (misfit) return misfit;
   const verdict = await inspect(write, {
     shiftId: id,
     vehicleId,
@@ -95,10 +96,11 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     blocks: toJson(blocks),
     flags: toJson([]),
   });
-  const regos = regosOf(units, [vehicleId, ...trailerIds]);
-  const summary = verdict.wasSkipped ? `Took ${regos} with no answers given` : `Checked ${regos}`;
+  const regos = await regosAt(write, [vehicleId, ...trailerIds], startAt);
+  const units = Object.values(regos).join(", ");
+  const summary = verdict.wasSkipped ? `Took ${units} with no answers given` : `Checked ${units}`;
   await recordEvent(write, shift, { kind: "started", at: startAt, byUserId: caller.id, summary });
-  await recordVerdict(write, shift, units, { ...verdict, blocks });
+  await recordVerdict(write, shift, regos, { ...verdict, blocks });
   shift = await takeReading(write, shift, "start_odometer");
 
   const overlapping = others.filter(

@@ -9,8 +9,9 @@ import { contradictEnd } from "./activity";
 import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
 import { inspect, recordVerdict } from "./inspection";
-import { lockCombination, lockShift, regosOf } from "./locks";
+import { lockCombination, lockShift } from "./locks";
 import { presentShift, updateShift } from "./queries";
+import { regosAt } from "./regos";
 
 /** Asks only about the trailers just coupled. Dropping one never lifts a block. */
 export async function swapTrailers(
@@ -21,8 +22,8 @@ export async function swapTrailers(
   const before = await lockShift(write, shiftId);
   if (before?.driverId !== write.caller.id) return refuse("not_found", "Shift");
   const { vehicleId, endAt } = before;
-  const units = await lockCombination(write, { vehicleId, trailerIds });
-  if (isRefusal(units)) return units;
+  const misfit = await lockCombination(write, { vehicleId, trailerIds });
+  if (misfit) return misfit;
   const isAfterEnd = endAt !== null && at > endAt;
   if (isAfterEnd && before.ending !== "entered") return refuse("shift_already_ended");
 
@@ -45,15 +46,16 @@ export async function swapTrailers(
     blocks: toJson(blocks),
     status: endAt === null ? running : "closed",
   });
-  const summary =
-    trailerIds.length > 0 ? `Now towing ${regosOf(units, trailerIds)}` : "Dropped all trailers";
+  const regos = await regosAt(write, [vehicleId, ...trailerIds], at);
+  const towed = trailerIds.map((id) => regos[id]).join(", ");
+  const summary = towed ? `Now towing ${towed}` : "Dropped all trailers";
   await recordEvent(write, shift, {
     kind: "trailers_changed",
     at,
     byUserId: write.caller.id,
     summary,
   });
-  await recordVerdict(write, shift, units, verdict);
+  await recordVerdict(write, shift, regos, verdict);
   if (isAfterEnd) shift = await contradictEnd(write, shift, at);
   if (shift.status === "open")
     await combinationTaken(write, shift.driverId, { vehicleId, trailerIds }, at);

@@ -1,3 +1,4 @@
+import { versionText } from "@tjd/core/checklists/built-in";
 import type { LoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
 import type { ReactNode } from "react";
 import Accordion from "@/components/Accordion";
@@ -58,10 +59,7 @@ export default function AttemptCard({
         <Stack>
           <LoadDecisions decisions={check.decisions} />
           <CheckFacts check={check} bookedVehicleId={history.job.vehicleId} />
-          <Accordion
-            title={t("check.checklist", { version: check.templateVersion })}
-            icon="checklist"
-          >
+          <Accordion title={t("check.checklist", { version: versionText(check) })} icon="checklist">
             <ChecklistAnswers answers={check.answers} />
           </Accordion>
         </Stack>

@@ -10,6 +10,7 @@ import { useForm, useWatch, type Control } from "react-hook-form";
 import Accordion from "@/components/Accordion";
 import Button from "@/components/Button";
 import ChecklistItems from "@/components/Checklists/ChecklistItems";
+import { hasAnswer } from "@/components/Checklists/ChecklistItems/drafts";
 import LoadFailures from "@/components/Loads/LoadFailures";
 import StateNotice from "@/components/Loads/LoadStatus/StateNotice";
 import PhotoField from "@/components/Media/PhotoField";
@@ -20,7 +21,7 @@ import Text from "@/components/Text";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { lastPosition } from "@/device/location/last-position";
-import { useDraft } from "@/hooks/forms/use-draft";
+import { useChecklistDraft } from "@/hooks/checklists/use-checklist-draft";
 import { useText } from "@/locales/en/loads";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
@@ -63,18 +64,22 @@ function FailuresSoFar({ control, questions, setting }: FailuresSoFarProps): Rea
 export default function CheckForm({ job, previous, onKeep }: CheckFormProps): ReactNode {
   const t = useText();
   const workset = useWorkset((all) => all);
-  const questions = currentChecklist(workset.checklistTemplates, "load").items;
-  const form = useForm<CheckValues>({ defaultValues: startingValues(job, questions, previous) });
-  const draft = useDraft(`load:${job.id}:${previous?.id ?? "first"}`, form);
+  const { items } = currentChecklist(workset.checklistTemplates, "load");
+  const form = useForm<CheckValues>({ defaultValues: startingValues(job, items, previous) });
+  const draftName = `load:${job.id}:${previous?.id ?? "first"}`;
+  const draft = useChecklistDraft(draftName, form, "load", ({ answers }) => hasAnswer(answers));
+  const { checklist } = draft;
+  const questions = checklist.items;
   const { control } = form;
   const whileLeaving = useWhileLeaving();
-  const setting = settingOf(workset, job, now());
+  const setting = settingOf(workset, job, checklist, now());
   const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
 
   const submit = form.handleSubmit(async (values) => {
     const payload = loadCheckPayload(workset, job, {
       ...findingsOf(values, questions),
       ...photosIn(values, questions),
+      begunOn: checklist,
       id: newId(),
       at: now(),
       position: lastPosition(),

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { currentChecklist } from "@tjd/core/checklists/built-in";
 import { parseName } from "@tjd/core/fields/text";
 import { isPowered } from "@tjd/core/vehicles/types";
 import type { ReactElement } from "react";
@@ -14,7 +13,7 @@ import Screen from "@/components/Screen";
 import Stack from "@/components/Stack";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
-import { useDraft } from "@/hooks/forms/use-draft";
+import { useChecklistDraft } from "@/hooks/checklists/use-checklist-draft";
 import { useCurrentShift } from "@/hooks/shifts/use-current-shift";
 import { useRego } from "@/hooks/vehicles/use-rego";
 import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
@@ -54,12 +53,11 @@ export default function ReportDefect(): ReactElement {
     },
   });
   const { control } = form;
-  const draft = useDraft("report-defect", form);
+  const draft = useChecklistDraft("report-defect", form, "shift", ({ itemId }) => !!itemId);
   const [chosenId, itemId] = useWatch({ control, name: ["vehicleId", "itemId"] });
   const unit = useFirm((firm) => firm.vehicles.find(({ id }) => id === chosenId));
-  const checklist = useFirm((firm) => currentChecklist(firm.checklistTemplates, "shift"));
   const about = unit && (isPowered(unit) ? "vehicle" : "trailer");
-  const items = checklist.items.filter((item) => item.about === about);
+  const items = draft.checklist.items.filter((item) => item.about === about);
   const item = items.find(({ id }) => id === itemId);
 
   const submit = form.handleSubmit(async ({ vehicleId, problem, unsafe, photos }) => {

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { Checklist } from "@tjd/core/checklists/template";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { memo, useState, type ReactElement } from "react";
 import { useController, useForm, useWatch, type UseFormReturn } from "react-hook-form";
@@ -35,10 +36,11 @@ import WorkStart from "./work-start";
 
 interface FormProps {
   form: UseFormReturn<StartValues>;
+  checklist: Checklist;
   clearDraft: () => Promise<void>;
 }
 
-const Form = memo(function Form({ form, clearDraft }: FormProps): ReactElement {
+const Form = memo(function Form({ form, checklist, clearDraft }: FormProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const regoOf = useRego();
@@ -50,14 +52,14 @@ const Form = memo(function Form({ form, clearDraft }: FormProps): ReactElement {
   const whileLeaving = useWhileLeaving();
   const vehicleId = useWatch({ control, name: "vehicleId" });
   const trailers = useController({ control, name: "trailerIds" }).field;
-  const plan = vehicleId ? planStart(workset, vehicleId, trailers.value) : null;
+  const plan = vehicleId ? planStart(workset, vehicleId, trailers.value, checklist) : null;
   const holds = plan?.holds ?? [];
 
   async function start(values: StartValues): Promise<void> {
     const { startOdometer, previousOdometer, trailerIds } = values;
     if (!values.vehicleId || startOdometer === null) return;
     // From what was validated: a draft may have changed the truck since the tap.
-    const plan = planStart(workset, values.vehicleId, trailerIds);
+    const plan = planStart(workset, values.vehicleId, trailerIds, checklist);
     if (current && !(await standsByReading(current.vehicleId, previousOdometer))) return;
     if (!(await standsByReading(plan.vehicleId, startOdometer))) return;
 
@@ -151,7 +153,15 @@ export default function StartForm(): ReactElement {
   const [blank] = useState(() => blankStart(workset, now()));
   const form = useForm<StartValues>({ defaultValues: blank });
   const draft = useCheckDraft("shift-checklist", form, blank);
-  if (draft.ready) return <Form key={draft.fieldsKey} form={form} clearDraft={draft.clear} />;
+  if (draft.ready)
+    return (
+      <Form
+        key={draft.fieldsKey}
+        form={form}
+        checklist={draft.checklist}
+        clearDraft={draft.clear}
+      />
+    );
   return (
     <Screen title={t("checklist.title")} width="form">
       <Skeleton />

@@ -51,7 +51,7 @@ function SwapForm({ shift }: { shift: OwnShift }): ReactElement {
   const form = useForm<SwapValues>({ defaultValues: blank });
   const draft = useCheckDraft(`trailer-swap:${shift.id}`, form, blank);
   const trailers = useController({ control: form.control, name: "trailerIds" }).field;
-  const plan = planSwap(workset, shift, trailers.value);
+  const plan = planSwap(workset, shift, trailers.value, draft.checklist);
   const isChanged = combinationChanges(shift, { ...shift, trailerIds: trailers.value }).length > 0;
 
   const submit = form.handleSubmit(async ({ trailerIds, answers }) => {

@@ -2,11 +2,13 @@ import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { useEffect, useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
+import { hasAnswer } from "@/components/Checklists/ChecklistItems/drafts";
 import { now as clockNow } from "@/device/clock";
-import { useDraft } from "@/hooks/forms/use-draft";
+import { useChecklistDraft, type ChecklistDraft } from "@/hooks/checklists/use-checklist-draft";
 import { useNow } from "@/hooks/time/use-now";
 import { t } from "@/locales/en/shifts";
 import { toast } from "@/stores/toast";
+import type { AnswersByVehicle } from "./check-answers";
 
 /** A check left for longer than this says nothing about the truck as it stands now. */
 const CHECK_GOES_STALE_AFTER = 3 * HOUR;
@@ -17,12 +19,14 @@ const IN_USE_FOR = 30 * MINUTE;
  * Autosaves a check, but starts afresh rather than keep yesterday's passes and start of work.
  * Its fields take `fieldsKey`: a cleared field would go on showing the answer that it mounted with.
  */
-export function useCheckDraft<Values extends { openedAt: string }>(
+export function useCheckDraft<Values extends { openedAt: string; answers: AnswersByVehicle }>(
   key: string,
   form: UseFormReturn<Values>,
   blank: Values,
-): ReturnType<typeof useDraft> & { fieldsKey: number } {
-  const draft = useDraft(key, form);
+): ChecklistDraft & { fieldsKey: number } {
+  const draft = useChecklistDraft(key, form, "shift", ({ answers }) =>
+    Object.values(answers).some(hasAnswer),
+  );
   const now = useNow(MINUTE);
   const [clearedAt, setClearedAt] = useState(0);
   const editedAt = useRef<number>(null);

@@ -35,7 +35,7 @@ export default function BlockedShifts(): ReactElement {
             title={t("blocked.who", { name: shift.driverName, rego: shift.vehicleRego })}
             right={<Text tone="muted">{ago(shift.startAt)}</Text>}
           >
-            <ShiftBlocks blocks={shift.blocks} />
+            <ShiftBlocks blocks={shift.blocks} regos={shift.regos} />
             <Row wrap>
               <OverrideButton shift={shift} />
               <Button

@@ -5,6 +5,7 @@ import {
   type AnswerResult,
   type Question,
 } from "@tjd/core/checklists/answers";
+import type { RecordedAnswer } from "@tjd/core/contracts/checklists";
 import { keysOf, type StoredFile } from "@/sync/stored-file";
 
 /** An answer while the form is being filled in. */
@@ -28,8 +29,15 @@ function blankDrafts(questions: Question[]): AnswerDrafts {
   );
 }
 
-/** Starts from earlier answers. Their photos are not carried over. */
-export function draftsFrom(questions: Question[], answers: Answer[]): AnswerDrafts {
+export function hasAnswer(drafts: AnswerDrafts): boolean {
+  return Object.values(drafts).some(({ result, note, photos }) => result || note || photos?.length);
+}
+
+/** Starts from earlier answers to the same words. Their photos are not carried over. */
+export function draftsFrom(questions: Question[], earlier: RecordedAnswer[]): AnswerDrafts {
+  const answers = earlier.filter(({ itemId, text }) =>
+    questions.some((question) => question.id === itemId && question.text === text),
+  );
   const kept = pairAnswers(questions, answers).map(({ question, answer }) => [
     draftKey(question),
     { result: answer.result, note: answer.note || null, photos: [] },

@@ -1,18 +1,16 @@
-import type { Block } from "@tjd/core/shifts/gate";
+import type { Shift } from "@tjd/core/contracts/shifts";
 import type { ReactElement } from "react";
 import IconText from "@/components/IconText";
 import Stack from "@/components/Stack";
 import { useRego } from "@/hooks/vehicles/use-rego";
 import { useText } from "@/locales/en/shifts";
 
-interface ShiftBlocksProps {
-  blocks: Block[];
-}
+type ShiftBlocksProps = Pick<Shift, "blocks" | "regos">;
 
 /** Why a shift is blocked, one reason to a line. */
-export default function ShiftBlocks({ blocks }: ShiftBlocksProps): ReactElement {
+export default function ShiftBlocks({ blocks, regos }: ShiftBlocksProps): ReactElement {
   const t = useText();
-  const regoOf = useRego();
+  const regoOf = useRego(regos);
   return (
     <Stack gap="xs">
       {blocks.map(({ cause, text, vehicleId }, index) => (

@@ -1,4 +1,3 @@
-import { isBuiltInChecklist } from "@tjd/core/checklists/built-in";
 import type { ChecklistResponse } from "@tjd/core/contracts/checklists";
 import { inWords } from "@tjd/core/reports/values";
 import type { Block } from "../pdf/content";
@@ -18,8 +17,4 @@ export function answersTable({ answers }: ChecklistResponse): Block {
 
 export function answerPhotos({ answers }: ChecklistResponse): Labelled[] {
   return answers.flatMap(({ text, photoKeys }) => photoKeys.map((key): Labelled => [key, text]));
-}
-
-export function versionText({ templateId, templateVersion }: ChecklistResponse): string {
-  return `${isBuiltInChecklist(templateId) ? "Built-in version" : "Version"} ${templateVersion}`;
 }

@@ -1,3 +1,4 @@
+import { versionText } from "@tjd/core/checklists/built-in";
 import type { LoadCheck, LoadDecision } from "@tjd/core/contracts/loads";
 import { formatKg } from "@tjd/core/fields/numbers";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
@@ -7,7 +8,7 @@ import { inWords } from "@tjd/core/reports/values";
 import type { Read } from "../../http/context";
 import { loadHistoryOf } from "../../loads/records";
 import type { Block } from "../pdf/content";
-import { answerPhotos, answersTable, versionText } from "./checklist";
+import { answerPhotos, answersTable } from "./checklist";
 import { numbered, photoBlock, type Labelled } from "./photos";
 import { clockDoubt, lines, positionText, when } from "./wording";
 

@@ -1,3 +1,4 @@
+import { versionText } from "@tjd/core/checklists/built-in";
 import type { ChecklistResponse } from "@tjd/core/contracts/checklists";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import { inWords } from "@tjd/core/reports/values";
@@ -6,7 +7,7 @@ import { coverageOf } from "../../gps/trails";
 import type { Read } from "../../http/context";
 import { readShift } from "../../shifts/reading";
 import type { Block } from "../pdf/content";
-import { answerPhotos, answersTable, versionText } from "./checklist";
+import { answerPhotos, answersTable } from "./checklist";
 import { photoBlock } from "./photos";
 import { refusedBlocks } from "./refused";
 import { clockDoubt, lines, when } from "./wording";

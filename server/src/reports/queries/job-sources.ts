@@ -1,3 +1,4 @@
+import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
 import { sql } from "kysely";
 import { firmOf, nameOf, regoOf } from "../../db/names";
 import type { Read } from "../../http/context";
@@ -67,13 +68,18 @@ export function loadChecks(read: Read): Source<"loadChecks"> {
 }
 
 export function checklistAnswers(read: Read): Source<"checklistAnswers"> {
+  const builtInIds = Object.values(BUILT_IN_CHECKLISTS).map(({ id }) => sql.lit(id));
+  const isBuiltIn = sql`r."templateId" in (${sql.join(builtInIds)})`;
   return {
     from: sql`"checklistResponses" r join "checklistAnswers" a on a."responseId" = r.id`,
     scopes: [sql`r."orgId" = ${read.caller.orgId}`],
     // Negated, so that each checklist reads from its top although the newest comes first.
     key: [column("r.submittedAt"), column("r.id"), sql`(-a.position)`],
     fields: {
-      ...columnsOf("r", "submittedAt", "kind", "templateVersion"),
+      ...columnsOf("r", "submittedAt", "kind"),
+      builtIn: whether(isBuiltIn),
+      // Stored as 1, a built-in list would pass for the firm's first version.
+      templateVersion: sql`(case when ${isBuiltIn} then 0 else r."templateVersion" end)`,
       ...columnsOf("a", "critical", "result", "note"),
       driver: nameOf("r.userId", "r.submittedAt"),
       vehicle: regoOf("a.vehicleId", "r.submittedAt"),

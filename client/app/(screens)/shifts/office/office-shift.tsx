@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { versionText } from "@tjd/core/checklists/built-in";
 import { shiftsApi, type ShiftDetail } from "@tjd/core/contracts/shifts";
 import { officeMayEnterEnd } from "@tjd/core/shifts/ending";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
@@ -59,10 +60,10 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
                 <RefusedRecords of={{ shiftId }} />
               </Stack>
               <Stack gap="xl">
-                {shift.checklists.map(({ id, templateVersion, submittedAt, answers }) => (
+                {shift.checklists.map(({ id, submittedAt, answers, ...template }) => (
                   <Section
                     key={id}
-                    title={t("shift.checklist", { version: templateVersion })}
+                    title={t("shift.checklist", { version: versionText(template) })}
                     hint={t("shift.submitted", { when: dateTime(submittedAt) })}
                   >
                     <ChecklistAnswers answers={answers} />
@@ -80,7 +81,7 @@ export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): Reac
 function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const regoOf = useRego();
+  const regoOf = useRego(shift.regos);
   const now = useNow(MINUTE);
   const { dateTime } = useTimeText();
   const mayEnterEnd = officeMayEnterEnd(useUser(), shift);

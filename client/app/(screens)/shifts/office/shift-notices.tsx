@@ -27,7 +27,7 @@ export default function ShiftNotices({ shift }: { shift: Shift }): ReactElement 
           tone={overridable ? "danger" : "warning"}
           title={t(shift.status === "blocked" ? "blocked.title" : whenClosed)}
         >
-          <ShiftBlocks blocks={shift.blocks} />
+          <ShiftBlocks blocks={shift.blocks} regos={shift.regos} />
           {overridable && <OverrideButton shift={shift} />}
         </Notice>
       )}
