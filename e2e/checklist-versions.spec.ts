@@ -133,3 +133,32 @@ test("a new attempt at a load keeps no pass for a reworded item", async ({ open,
   await expect(passes(page)).toHaveCount(1);
   await expect(passes(page.getByRole("radiogroup", { name: "Gates" }))).toHaveCount(1);
 });
+
+test("a defect keeps its words and its rego, and a reworded item is asked afresh", async ({
+  open,
+  firm,
+}) => {
+  const { admin, driver } = firm;
+  const truck = await addVehicle(admin, { rego: "OLD001" });
+  const trailer = await addTrailer(admin, { rego: "OLD002" });
+  await publishChecklist(admin, "shift", [brakes]);
+  const shift = await startShift(driver, truck, { trailerIds: [trailer.id], failing: ["brakes"] });
+  await publishChecklist(admin, "shift", [{ ...brakes, text: "Fire extinguisher" }]);
+  await admin.patch(`/vehicles/${truck.id}`, { rego: "NEW001" });
+  await admin.patch(`/vehicles/${trailer.id}`, { rego: "NEW002" });
+
+  const office = await open(admin, `/office/shifts/${shift.id}`);
+  await expect(office.getByText("OLD002", { exact: true })).toBeVisible();
+  await expect(office.getByText(/NEW002|Fire extinguisher/)).toHaveCount(0);
+  await inspect(office, "office-shift-renamed");
+  await office.goto("/office/defects");
+  await expect(office.getByText("OLD001 (now NEW001)")).toBeVisible();
+  await expect(office.getByText(/Brakes/)).toBeVisible();
+
+  const page = await open(driver, "/shift-checklist", await allowTracking(driver));
+  await page.getByRole("combobox", { name: /^Vehicle/ }).selectOption({ index: 1 });
+  await expect(page.getByText("Fire extinguisher")).toBeVisible();
+  await expect(page.getByText("0 of 1 answered")).toBeVisible();
+  await expect(page.getByText(/Brakes/).filter({ visible: true })).toHaveCount(1);
+  await inspect(page, "checklist-reworded");
+});

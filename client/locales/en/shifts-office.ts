@@ -64,6 +64,7 @@ export const { useText, t } = defineText("shiftsOffice", {
     critical: "Critical",
     minor: "Not critical",
     cleared: "Cleared",
+    renamed: "{{then}} (now {{today}})",
     opened: "Reported by {{name}}, {{when}}",
     clearedBy: "Cleared by {{name}}, {{when}}: {{note}}",
     clear: "Clear defect",

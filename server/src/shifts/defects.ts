@@ -13,6 +13,7 @@ import { receiptOf } from "../http/device-receipt";
 import { attachFiles } from "../media/attachments";
 import { findDefect, insertDefect, markCleared } from "./defect-queries";
 import { shiftAt } from "./queries";
+import { regosAt } from "./regos";
 
 interface Finding {
   id: string;
@@ -64,13 +65,10 @@ export async function reportDefect(
   if (missingFile) return missingFile;
 
   const shift = await shiftAt(write.db, write.caller.id, openedAt);
-  await openDefect(
-    write,
-    { ...fault, itemId },
-    { id, rego: unit.rego, shiftId: shift?.id ?? null, openedAt },
-  );
+  const rego = (await regosAt(write, [unit.id], openedAt))[unit.id]!;
+  await openDefect(write, { ...fault, itemId }, { id, rego, shiftId: shift?.id ?? null, openedAt });
   if (can(write.caller, "comply")) {
-    const after = { rego: unit.rego, text: fault.text, critical: fault.critical };
+    const after = { rego, text: fault.text, critical: fault.critical };
     await audit(write, { action: "reported", subjectKind: "defect", subjectId: id, after });
   }
   return findDefect(write, id);

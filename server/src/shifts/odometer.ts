@@ -58,7 +58,7 @@ export async function takeReading(
     await applyReading(write, reading);
     return shift;
   }
-  const message = `${shift.driverName} read ${formatKm(km)} on ${vehicle.rego}, whose last reading was ${formatKm(vehicle.odometerKm)}`;
+  const message = `${shift.driverName} read ${formatKm(km)} on ${shift.vehicleRego}, whose last reading was ${formatKm(vehicle.odometerKm)}`;
   await alertAbout(write, shift, {
     kind: "odometer_flag",
     occasion: which,

@@ -13,6 +13,7 @@ import { useText } from "@/locales/en/shifts-office";
 import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
+import { useFirm } from "@/stores/workset";
 import { defectText } from "../defect-text";
 
 const TONES = { cleared: "success", critical: "danger", minor: "warning" } as const;
@@ -26,7 +27,10 @@ export default function DefectCard({ defect, onViewShift }: DefectCardProps): Re
   const t = useText();
   const { dateTime } = useTimeText();
   const mayClear = can(useUser(), "comply");
-  const { vehicleRego: rego, clearedAt, shiftId } = defect;
+  const { vehicleRego: then, clearedAt, shiftId } = defect;
+  // The workshop looks for the truck by the plate that it wears today.
+  const today = useFirm((firm) => firm.vehicles.find(({ id }) => id === defect.vehicleId)?.rego);
+  const rego = today && today !== then ? t("defects.renamed", { then, today }) : then;
   const text = defectText(defect);
   const state = clearedAt ? "cleared" : defect.critical ? "critical" : "minor";
 
