@@ -21,6 +21,7 @@ const ORDER = [
   ["deliveries", "loads"],
   "partners",
   "reports",
+  "audit-log",
   ["copy-aside.ts", "features.ts"],
   ["app.ts", "open-server.ts", "sweep"],
   "backup",

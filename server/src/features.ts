@@ -1,6 +1,6 @@
 import { accounts } from "./accounts/feature";
 import { alerts } from "./alerts/feature";
-import { audit } from "./audit/feature";
+import { auditLog } from "./audit-log/feature";
 import { checklists } from "./checklists/feature";
 import { readBack } from "./read-back/feature";
 import { compliance } from "./compliance/feature";
@@ -24,7 +24,7 @@ import type { Feature } from "./http/feature";
 export const FEATURES: Feature[] = [
   accounts,
   alerts,
-  audit,
+  auditLog,
   checklists,
   readBack,
   compliance,

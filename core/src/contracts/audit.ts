@@ -1,6 +1,16 @@
 import { z } from "zod";
-import { Id, IsoTime, Line, pageOf, PageQuery, receiptFields } from "./common";
+import { DateInput, Id, IsoTime, Line, pageOf, PageQuery, receiptFields } from "./common";
 import type { Endpoints } from "./endpoint";
+
+/** Something that an entry is about, as it was then called. */
+const Mention = z.object({
+  kind: z.enum(["job", "person", "vehicle", "firm", "other"]),
+  id: z.string(),
+  name: z.string(),
+  /** The reader's firm has it now, and so can open it. */
+  isOwn: z.boolean(),
+});
+export type Mention = z.infer<typeof Mention>;
 
 export const AuditEntry = z.object({
   id: z.string(),
@@ -10,16 +20,32 @@ export const AuditEntry = z.object({
   action: z.string(),
   subjectKind: z.string(),
   subjectId: z.string(),
+  about: z.array(Mention),
+  /** What the ids in `before` and `after` were then called. */
+  names: z.record(z.string(), z.string()),
   before: z.record(z.string(), z.unknown()).nullable(),
   after: z.record(z.string(), z.unknown()).nullable(),
 });
 export type AuditEntry = z.infer<typeof AuditEntry>;
 
-export const AuditQuery = PageQuery.extend({
-  subjectKind: Line.optional(),
-  subjectId: Id.optional(),
-  userId: Id.optional(),
-});
+export const AuditFilter = z
+  .object({
+    subjectKind: Line.optional(),
+    subjectId: Id.optional(),
+    userId: Id.optional(),
+    search: Line.optional(),
+    /** Days in the firm's zone, both included. */
+    from: DateInput.optional(),
+    to: DateInput.optional(),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ["to"],
+    error: "Must not be before the first day",
+  });
+export type AuditFilter = z.output<typeof AuditFilter>;
+
+export const AuditQuery = AuditFilter.safeExtend(PageQuery.shape);
+export type AuditQuery = z.output<typeof AuditQuery>;
 
 /** A driver's record that a rule refused: "recorded, not applied". */
 export const RefusedRecord = z.object({
@@ -54,6 +80,14 @@ export const auditApi = {
     summary: "The audit log, newest first",
     query: AuditQuery,
     answer: pageOf(AuditEntry),
+    fieldsSince: { search: 2, from: 2, to: 2 },
+  },
+  exportEntries: {
+    method: "GET",
+    path: "/audit-entries.csv",
+    summary: "The audit log as CSV, newest first",
+    query: AuditFilter,
+    since: 2,
   },
   listRefusedRecords: {
     method: "GET",

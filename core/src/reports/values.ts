@@ -40,11 +40,13 @@ export function cellText({ type, isSerial }: ReportField, value: CellValue, zone
   }
 }
 
+export function spreadsheetTime(zone: Zone, at: number): string {
+  return new Date(at + zoneOffset(zone, at)).toISOString().slice(0, 19).replace("T", " ");
+}
+
 /** Numbers, dates and times in the forms that a spreadsheet reads as such in any locale. */
 export function spreadsheetCell(field: ReportField, value: CellValue, zone: Zone): string | number {
-  if (typeof value === "number" && field.type === "time") {
-    return new Date(value + zoneOffset(zone, value)).toISOString().slice(0, 19).replace("T", " ");
-  }
+  if (typeof value === "number" && field.type === "time") return spreadsheetTime(zone, value);
   const staysAsItIs = field.type === "number" || field.type === "date";
   return staysAsItIs ? ((value as string | number | null) ?? "") : cellText(field, value, zone);
 }

@@ -26,8 +26,13 @@ export function wordsOf(searchText: string): string[] {
 
 /** True of a row whose `searchText` has a word that begins with each of these, in any order. */
 export function holdsWords(search: string): RawBuilder<boolean> {
-  const tests = search.split(" ").map((word) => {
-    const pattern = `%${searchable(word).replace(/[!%_]/g, "!$&")}%`;
+  return holdsPhrases(search.split(" ").map(searchable));
+}
+
+/** The same, of pieces that are already `searchable`. */
+export function holdsPhrases(phrases: string[]): RawBuilder<boolean> {
+  const tests = phrases.map((phrase) => {
+    const pattern = `%${phrase.replace(/[!%_]/g, "!$&")}%`;
     return sql`"searchText" like ${pattern} escape '!'`;
   });
   return sql`(${sql.join(tests, sql` and `)})`;

@@ -3,6 +3,6 @@ export type AccountsParams = {
   SignUp: { code?: string } | undefined;
   Invite: { code?: string } | undefined;
   Settings: undefined;
-  People: undefined;
+  People: { personId?: string } | undefined;
   Organisation: undefined;
 };

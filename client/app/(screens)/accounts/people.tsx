@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { accountsApi, type Invite, type User } from "@tjd/core/contracts/accounts";
 import { formatPhone } from "@tjd/core/fields/identifiers";
 import { useState, type ReactElement } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
 import HandOverSheet, { type HandOver } from "@/components/Accounts/HandOverSheet";
 import EmptyState from "@/components/EmptyState";
 import SearchInput from "@/components/Inputs/SearchInput";
@@ -46,13 +48,19 @@ function handOverFor({ name, invited }: User, { inviteCode, inviteExpiresAt }: I
 
 type OpenSheet = { person?: User } | { handOver: HandOver };
 
-export default function People(): ReactElement {
+export default function People({ route }: ScreenProps<"People">): ReactElement {
   const t = useText();
   const people = useServerList(accountsApi.listUsers);
   const [search, setSearch] = useState("");
   const page = useFirstRows(matching(people.data ?? [], search));
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const close = () => setSheet(null);
+  const navigation = useNavigation();
+  const [opened, setSheet] = useState<OpenSheet | null>(null);
+  const linked = people.data?.find(({ id }) => id === route.params?.personId);
+  const sheet: OpenSheet | undefined = opened ?? (linked && { person: linked });
+  const close = (): void => {
+    setSheet(null);
+    if (linked) navigation.setParams({ personId: undefined });
+  };
 
   return (
     <Screen

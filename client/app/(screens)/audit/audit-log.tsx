@@ -1,92 +1,75 @@
+import { authorOf, changesOf, detailsText, titleOf } from "@tjd/core/audit/entry-text";
 import { accountsApi } from "@tjd/core/contracts/accounts";
-import { auditApi, type AuditEntry } from "@tjd/core/contracts/audit";
-import { inWords } from "@tjd/core/reports/values";
+import { auditApi, type AuditEntry, type AuditFilter } from "@tjd/core/contracts/audit";
 import { formatDateTime } from "@tjd/core/time/format";
 import { zoneCity } from "@tjd/core/time/zones";
 import { useState, type ReactNode } from "react";
 import Button from "@/components/Button";
-import Columns from "@/components/Columns";
 import EmptyState from "@/components/EmptyState";
 import Facts from "@/components/Facts";
-import { namedOption } from "@/components/Inputs/options";
-import SelectInput from "@/components/Inputs/SelectInput";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Sheet from "@/components/Sheet";
 import Table, { type Column } from "@/components/Table";
 import Text from "@/components/Text";
+import { saveDownload } from "@/hooks/media/transfers";
 import { moreOf, useServerList } from "@/hooks/server/use-server-list";
 import { useFirmZone } from "@/hooks/time/use-firm-zone";
 import { t } from "@/locales/en/audit";
-import { changesOf, titleOf } from "./entry-text";
-
-const SUBJECT_KINDS = [
-  "job",
-  "load_check",
-  "shift",
-  "defect",
-  "work and rest",
-  "fatigue limits",
-  "trail",
-  "compliance_item",
-  "induction",
-  "induction_record",
-  "vehicle",
-  "user",
-  "organisation",
-  "alert",
-  "read_back_code",
-  "report",
-].map((value) => ({ value, label: inWords(value) }));
-
-type Filter = { userId?: string; subjectKind?: string; subjectId?: string };
+import { callTo } from "@/sync/api/call";
+import LogFilters, { isBackwards } from "./log-filters";
+import Mentions, { useMentionLinks } from "./mentions";
 
 export default function AuditLog(): ReactNode {
   const zone = useFirmZone();
-  const [filter, setFilter] = useState<Filter>({});
+  const [filter, setFilter] = useState<AuditFilter>({});
   const [open, setOpen] = useState<AuditEntry | null>(null);
-  const entries = useServerList(auditApi.listEntries, { query: filter });
-  const people = useServerList(accountsApi.listUsers);
+  const asked = isBackwards(filter) ? null : { query: filter };
+  const entries = useServerList(auditApi.listEntries, asked);
+  const people = useServerList(accountsApi.listUsers).data ?? [];
 
-  const when = (iso: string): string => formatDateTime(zone, Date.parse(iso));
-  const who = ({ userName }: AuditEntry): string => userName ?? t("server");
-  const summary = (entry: AuditEntry): string =>
-    changesOf(entry, when)
-      .filter(({ isInternal }) => !isInternal)
-      .map(({ label, value }) => `${label}: ${value}`)
-      .join(" · ");
-  const columns: Column<AuditEntry>[] = [
-    { title: t("what"), cell: titleOf, weight: 1.3 },
-    { title: t("when", { city: zoneCity(zone) }), cell: ({ at }) => when(at), weight: 1.2 },
-    { title: t("who"), cell: who },
-    { title: t("details"), cell: (entry) => <Text lines={2}>{summary(entry)}</Text>, weight: 2.5 },
-  ];
-  const showHistory = ({ subjectId }: AuditEntry): void => {
-    setFilter({ subjectId });
-    setOpen(null);
+  const close = (): void => setOpen(null);
+  const showHistory = (subjectId: string): void => {
+    setFilter((held) => (held.subjectId === subjectId ? held : { subjectId }));
+    close();
   };
+  const linkOf = useMentionLinks(people, showHistory);
+  const exportCsv = (): Promise<void> =>
+    saveDownload(callTo(auditApi.exportEntries, { query: filter }), t("fileName"));
+
+  const writeTime = (at: number): string => formatDateTime(zone, at);
+  const timeTitle = t("when", { city: zoneCity(zone) });
+  const timeOf = ({ at }: AuditEntry): string => writeTime(Date.parse(at));
+  const columns: Column<AuditEntry>[] = [
+    { title: t("what"), cell: titleOf, weight: 1.4 },
+    {
+      title: t("about"),
+      cell: ({ about }) => <Mentions about={about} linkOf={linkOf} />,
+      weight: 2.2,
+    },
+    { title: timeTitle, cell: timeOf, weight: 1.3 },
+    { title: t("who"), cell: authorOf },
+    {
+      title: t("details"),
+      cell: (entry) => <Text lines={2}>{detailsText(entry, writeTime)}</Text>,
+      weight: 2.8,
+    },
+  ];
 
   return (
-    <Screen title={t("title")} onRefresh={entries.refetch}>
-      <Columns minWidth={200}>
-        <SelectInput
-          label={t("record")}
-          placeholder={t("anything")}
-          options={SUBJECT_KINDS}
-          value={filter.subjectKind}
-          onChange={(subjectKind) => setFilter({ ...filter, subjectKind })}
-          onClear={() => setFilter({ ...filter, subjectKind: undefined })}
-        />
-        <SelectInput
-          label={t("who")}
-          placeholder={t("anyone")}
-          options={(people.data ?? []).map(namedOption)}
-          value={filter.userId}
-          onChange={(userId) => setFilter({ ...filter, userId })}
-          onClear={() => setFilter({ ...filter, userId: undefined })}
-        />
-      </Columns>
+    <Screen
+      title={t("title")}
+      action={{ label: t("export"), icon: "download", onPress: exportCsv }}
+      onRefresh={entries.refetch}
+    >
+      {/* Keyed, so that the search box empties along with the other filters. */}
+      <LogFilters
+        key={filter.subjectId}
+        filter={filter}
+        people={people}
+        onChange={(change) => setFilter((held) => ({ ...held, ...change }))}
+      />
       {filter.subjectId && (
         <Notice
           tone="info"
@@ -94,33 +77,43 @@ export default function AuditLog(): ReactNode {
           action={{ label: t("showAll"), onPress: () => setFilter({}) }}
         />
       )}
-      <ServerData query={entries}>
-        {(rows) => (
-          <Table
-            label={t("title")}
-            columns={columns}
-            rows={rows}
-            rowKey={({ id }) => id}
-            onRowPress={setOpen}
-            onMore={moreOf(entries)}
-            empty={<EmptyState art="documents" title={t("empty")} message={t("emptyHint")} />}
-          />
-        )}
-      </ServerData>
+      {asked && (
+        <ServerData query={entries}>
+          {(rows) => (
+            <Table
+              label={t("title")}
+              columns={columns}
+              rows={rows}
+              rowKey={({ id }) => id}
+              onRowPress={setOpen}
+              onMore={moreOf(entries)}
+              empty={<EmptyState art="documents" title={t("empty")} message={t("emptyHint")} />}
+            />
+          )}
+        </ServerData>
+      )}
       {open && (
         <Sheet
           open
           title={titleOf(open)}
-          onClose={() => setOpen(null)}
+          onClose={close}
           footer={
-            <Button label={t("history")} variant="secondary" onPress={() => showHistory(open)} />
+            <Button
+              label={t("history")}
+              variant="secondary"
+              onPress={() => showHistory(open.subjectId)}
+            />
           }
         >
           <Facts
             items={[
-              { label: t("when", { city: zoneCity(zone) }), value: when(open.at) },
-              { label: t("who"), value: who(open) },
-              ...changesOf(open, when),
+              {
+                label: t("about"),
+                value: <Mentions about={open.about} linkOf={linkOf} onFollow={close} />,
+              },
+              { label: timeTitle, value: timeOf(open) },
+              { label: t("who"), value: authorOf(open) },
+              ...changesOf(open, writeTime),
               { label: t("recordId"), value: open.subjectId },
             ]}
           />

@@ -1,3 +1,3 @@
 export type VehiclesParams = {
-  Vehicles: undefined;
+  Vehicles: { vehicleId?: string } | undefined;
 };

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { can } from "@tjd/core/access/roles";
 import { vehiclesApi, type Vehicle } from "@tjd/core/contracts/vehicles";
 import { useState, type ReactElement } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import FilterTabs from "@/components/FilterTabs";
 import SearchInput from "@/components/Inputs/SearchInput";
@@ -14,13 +16,20 @@ import VehicleSheet from "./vehicle-sheet";
 
 const squashed = (text: string): string => text.toLowerCase().replace(/[\s-]/g, "");
 
-export default function Vehicles(): ReactElement {
+export default function Vehicles({ route }: ScreenProps<"Vehicles">): ReactElement {
   const t = useText();
   const mayEdit = can(useUser(), "comply");
   const fleet = useServerList(vehiclesApi.list);
   const [tab, setTab] = useState<"inService" | "retired">("inService");
   const [search, setSearch] = useState("");
-  const [editing, setEditing] = useState<Vehicle | "new" | null>(null);
+  const navigation = useNavigation();
+  const [chosen, setEditing] = useState<Vehicle | "new" | null>(null);
+  const linked = fleet.data?.find(({ id }) => id === route.params?.vehicleId);
+  const editing = chosen ?? linked;
+  const close = (): void => {
+    setEditing(null);
+    if (linked) navigation.setParams({ vehicleId: undefined });
+  };
 
   const isShown = (vehicle: Vehicle): boolean =>
     vehicle.active === (tab === "inService") &&
@@ -62,12 +71,7 @@ export default function Vehicles(): ReactElement {
           )
         }
       </ServerData>
-      {editing && (
-        <VehicleSheet
-          vehicle={editing === "new" ? null : editing}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {editing && <VehicleSheet vehicle={editing === "new" ? null : editing} onClose={close} />}
     </Screen>
   );
 }

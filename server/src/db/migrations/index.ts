@@ -10,4 +10,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0004-former-names": () => import("./0004-former-names"),
   "0005-job-versions": () => import("./0005-job-versions"),
   "0006-offer-events": () => import("./0006-offer-events"),
+  "0007-audit-texts": () => import("./0007-audit-texts"),
 };

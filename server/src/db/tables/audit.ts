@@ -21,6 +21,8 @@ export const auditTables = {
     .index("byUser", ["orgId", "userId", "at", "id"])
     .index("bySubjectKind", ["orgId", "subjectKind", "at", "id"])
     .index("bySubject", ["subjectId", "orgId", "at", "id"]),
+  /** The words that the entry with this id shows. The sweep adds them, only to speed up a search. */
+  auditTexts: table({ id: text(), searchText: text() }),
   /** What a person, vehicle or organisation was called before it was renamed. */
   formerNames: table({ id: text(), partyId: text(), formerName: text(), usedUntil: instant() })
     .appendOnly()

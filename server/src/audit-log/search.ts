@@ -1,0 +1,63 @@
+import { aboutText, authorOf, changesOf, jobName, titleOf } from "@tjd/core/audit/entry-text";
+import type { AuditEntry } from "@tjd/core/contracts/audit";
+import { groupBy } from "@tjd/core/group-by";
+import { setImmediate } from "node:timers/promises";
+import type { Scope } from "../http/context";
+import { searchable } from "../jobs/search-queries";
+import { withNames } from "./naming";
+import { entriesAfterLastText, insertTexts } from "./queries";
+
+/** As many as can be named without holding up other requests. */
+export const BATCH_ENTRIES = 200;
+const BATCHES_IN_A_SWEEP = 25;
+const JOB_NUMBER = /(?:\bjob\s*#?|(?<!\S)#)(\d{1,9})\b/i;
+
+const wholeWords = (text: string): string => `${searchable(text)} `;
+
+/** Without times, which would change with the firm's zone. */
+function searchTextOf(entry: AuditEntry): string {
+  const values = changesOf(entry, () => " ").flatMap(({ value, isInternal }) =>
+    isInternal ? [] : value,
+  );
+  return wholeWords([titleOf(entry), authorOf(entry), aboutText(entry), ...values].join(" "));
+}
+
+export interface Search {
+  /** A match's text holds each of these. */
+  phrases: string[];
+  matches: (entry: AuditEntry) => boolean;
+}
+
+/** Each word must begin a word that the entry shows. "job 12" and "#12" mean that job alone. */
+export function parseSearch(typed: string): Search {
+  const number = JOB_NUMBER.exec(typed)?.[1];
+  const jobs = number ? [jobName(Number(number))] : [];
+  const words = typed.replace(JOB_NUMBER, "").split(/\s+/);
+  const phrases = [...jobs.map(wholeWords), ...words.map(searchable)];
+  return {
+    phrases,
+    matches(entry) {
+      if (!jobs.every((job) => entry.about.some(({ name }) => name === job))) return false;
+      const text = searchTextOf(entry);
+      return phrases.every((phrase) => text.includes(phrase));
+    },
+  };
+}
+
+export async function indexNewEntries({ db }: Scope): Promise<void> {
+  for (let batch = 0; batch < BATCHES_IN_A_SWEEP; batch++) {
+    const stored = await entriesAfterLastText(db, BATCH_ENTRIES);
+    if (stored.length === 0) return;
+    const entries: AuditEntry[] = [];
+    for (const [orgId, own] of groupBy(stored, (entry) => entry.orgId)) {
+      entries.push(...(await withNames(db, orgId, own)));
+      await setImmediate();
+    }
+    // In one order, so that two processes cannot each wait for the other's row.
+    entries.sort((one, other) => (one.id < other.id ? -1 : 1));
+    await insertTexts(
+      db,
+      entries.map((entry) => ({ id: entry.id, searchText: searchTextOf(entry) })),
+    );
+  }
+}
