@@ -17,10 +17,21 @@ export const { useText, t } = defineText("deliveries-office", {
   },
   capture: {
     at: "When",
+    drop: "Drop",
     by: "Recorded by",
+    driver: "Driver",
+    carrier: "Carried by",
+    units: "Vehicle",
     where: "Position",
     accuracy: "{{coordinates}}, within {{metres}} m",
     refused: "Conflict",
+  },
+  dispute: {
+    title: "The booking has changed",
+    dropAddress: "The drop was {{had}}, and is now {{now}}.",
+    loadDesc: "The load was {{had}}, and is now {{now}}.",
+    expectedItemCount: "The item count was {{had}}, and is now {{now}}.",
+    unset: "not set",
   },
   note: {
     add: "Add a note",
@@ -33,8 +44,9 @@ export const { useText, t } = defineText("deliveries-office", {
   },
   settle: {
     accept: "Accept as delivered",
-    acceptHint: "The job becomes delivered at the time on this proof.",
-    unapproved: "The job becomes delivered. Its missed load approval stays on the record.",
+    acceptHint: "The job becomes delivered, with this proof's time, drop, items, driver and truck.",
+    unapproved:
+      "The job becomes delivered, with this proof's time, drop, items, driver and truck. Unless that driver's load was approved, the missed approval stays on the record.",
     replace: "Use this proof",
     replaceHint:
       "The job takes this proof's time, count and condition. The paper proof stays on record.",

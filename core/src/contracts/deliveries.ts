@@ -56,6 +56,25 @@ export const NewFailedDelivery = z
     reportAtNote(failureNoteProblem(failure.reason, failure.note), context),
   );
 
+/** The booking that a record's maker had, and who carried it, under their names of the time. */
+export const Consignment = z.object({
+  customer: z.string(),
+  reference: z.string(),
+  pickupAddress: z.string(),
+  dropAddress: z.string(),
+  loadDesc: z.string(),
+  weightKg: z.number(),
+  expectedItemCount: z.number().nullable(),
+  dangerousGoods: z.boolean(),
+  /** Null when the carrier booked it itself. */
+  ownerName: z.string().nullable(),
+  carrierName: z.string(),
+  driverName: z.string().nullable(),
+  /** The truck, then its trailers. */
+  regos: z.array(z.string()),
+});
+export type Consignment = z.infer<typeof Consignment>;
+
 const Capture = z.object({
   id: z.string(),
   jobId: z.string(),
@@ -68,6 +87,7 @@ const Capture = z.object({
   byUserId: z.string(),
   byName: z.string(),
   enteredByOffice: z.boolean(),
+  consignment: Consignment,
   ...madeOnFields,
   ...receiptFields,
 });

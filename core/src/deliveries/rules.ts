@@ -14,6 +14,25 @@ export function checkProof(job: MovingJob, rights: JobRights): Refusal | null {
   return checkMove(job, { to: "delivered", withProof: true }, rights);
 }
 
+/** What a receiver signs for. A new weight or truck puts the load's approval in question instead. */
+const SIGNED_FOR = {
+  dropAddress: "the drop",
+  loadDesc: "the load",
+  expectedItemCount: "the item count",
+};
+export type SignedTerm = keyof typeof SIGNED_FOR;
+type Signed = Record<SignedTerm, unknown>;
+
+/** Where the job now differs from the booking that a proof's maker had. */
+export function termsDisputed(had: Signed, job: Signed): SignedTerm[] {
+  return (Object.keys(SIGNED_FOR) as SignedTerm[]).filter((term) => had[term] !== job[term]);
+}
+
+export function checkProofBooking(had: Signed, job: Signed): Refusal | null {
+  const changes = termsDisputed(had, job).map((term) => SIGNED_FOR[term]);
+  return changes.length > 0 ? refuse("proof_booking_changed", changes.join(" and ")) : null;
+}
+
 export function checkFailedDelivery(status: JobStatus, rights: JobRights): Refusal | null {
   return (
     checkCarrier(rights) ??

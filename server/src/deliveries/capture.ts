@@ -22,18 +22,21 @@ export async function beginCapture(
 ): Promise<(HeldJob & { capture: CaptureRow }) | Refusal> {
   const { caller, now } = write;
   const at = request.at ?? now;
-  if (can(caller, "drive")) await shiftForActivity(write, caller.id, at);
+  const shift = can(caller, "drive") ? await shiftForActivity(write, caller.id, at) : undefined;
   const held = await lockOwnJob(write, request.jobId);
   if (isRefusal(held)) return held;
   const isDriver = held.rights.drives || held.rights.drove;
   const refusal = isDriver ? null : checkAssignee(held.rights);
   if (refusal) return refusal;
+  const units = isDriver ? shift : undefined;
   const capture = {
     id: request.id ?? newId(),
     jobId: request.jobId,
     orgId: caller.orgId,
     byUserId: caller.id,
     enteredByOffice: toFlag(!isDriver),
+    vehicleId: units?.vehicleId ?? null,
+    trailerIds: units?.trailerIds ?? null,
     photoKeys: toJson([...new Set(request.photoKeys)]),
     note: request.note ?? "",
     at,

@@ -1,5 +1,5 @@
 import type { Proof, Settlement } from "@tjd/core/contracts/deliveries";
-import { checkSettlement } from "@tjd/core/deliveries/rules";
+import { checkProofBooking, checkSettlement } from "@tjd/core/deliveries/rules";
 import { checkAssignee, checkOwner, settlerOf } from "@tjd/core/jobs/rights";
 import { STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
@@ -11,26 +11,52 @@ import {
   jobTitle,
   resolveJobAlerts,
   tellCarrier,
+  tellDriver,
   tellDrivers,
   tellOtherFirm,
   tellOwner,
 } from "../jobs/alerts";
 import { updateJob, type JobRow } from "../jobs/queries";
+import { jobAtVersion } from "../jobs/versions";
 import { completeJob } from "./complete";
 import { lockProof, noteOnProof } from "./notes";
-import { proofsBy } from "./queries";
+import { proofRowById, proofsBy } from "./queries";
 
 export async function raiseConflict(write: Write, job: JobRow, proof: Proof): Promise<void> {
   await updateJob(write, job, { hasConflict: 1 });
   const isAnothers = !proof.enteredByOffice && job.driverId !== proof.byUserId;
   const state = STATUS_PHRASES[job.status] + (isAnothers ? " and no longer theirs" : "");
+  const changed = checkProofBooking(proof.consignment, job);
   const tell = settlerOf(proof, job) === job.assigneeOrgId ? tellCarrier : tellOwner;
   await tell(write, job, {
     kind: "job_conflict",
     occasion: proof.id,
     occurredAt: Date.parse(proof.at),
-    message: `${proof.byName} recorded a delivery of ${jobTitle(job)}, which is ${state}. Accept it as delivered, or keep the job as it is.`,
+    message: `${proof.byName} recorded a delivery of ${jobTitle(job)}, which is ${state}. ${changed ? `${changed.reason}. ` : ""}Accept it as delivered, or keep the job as it is.`,
   });
+}
+
+/** Tells the driver who made the proof, and any other who had the job meanwhile. */
+async function tellOfDecision(
+  write: Write,
+  job: JobRow,
+  proof: Proof,
+  { accept, reason }: Settlement,
+): Promise<void> {
+  const outcome = accept ? "was accepted as delivered" : `stays as it was: ${reason}`;
+  if (proof.enteredByOffice || proof.byUserId === job.driverId)
+    return tellDrivers(write, job, job, outcome);
+
+  const had = await jobAtVersion(write.db, job, proof.jobVersion);
+  await tellDriver(
+    write,
+    { ...had, assigneeOrgId: proof.orgId, version: job.version },
+    proof.byUserId,
+    outcome,
+  );
+  const maker = proof.orgId === job.assigneeOrgId ? proof.byName : "another carrier";
+  const toHolder = accept ? `was delivered by ${maker}, and is no longer yours` : "stays as it was";
+  await tellDrivers(write, job, job, toHolder);
 }
 
 /** Accepting leaves the load approval as it stood, so that a missed one stays on the record. */
@@ -52,14 +78,11 @@ export async function decideConflict(
   const proofs = await proofsBy(write.db, "jobId", before.id);
   const hasConflict = toFlag(proofs.some(({ state }) => state === "conflict"));
   const job = await updateJob(write, before, { hasConflict, isNewVersion: true });
-  if (accept) await completeJob(write, job, proof, reason);
-  await tellDrivers(
-    write,
-    job,
-    job,
-    accept ? "was accepted as delivered" : `stays as it was: ${reason}`,
-  );
-  if (accept) await tellOtherFirm(write, job, "was accepted as delivered");
+  await tellOfDecision(write, job, proof, { accept, reason });
+  if (accept) {
+    await completeJob(write, job, await proofRowById(write.db, proof.id), reason);
+    await tellOtherFirm(write, job, "was accepted as delivered");
+  }
   return proofs.find(({ id }) => id === proof.id)!;
 }
 

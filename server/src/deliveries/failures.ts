@@ -9,6 +9,7 @@ import { jobTitle, tellBothFirms } from "../jobs/alerts";
 import { recordMove } from "../jobs/record-move";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
+import { withConsignments } from "./consignment";
 import { presentCapture } from "./present";
 import { insertFailure } from "./queries";
 
@@ -28,7 +29,8 @@ export async function recordFailure(
   if (refusal) return refusal;
 
   await insertFailure(write.db, { ...capture, reason });
-  const failure = { ...presentCapture({ ...capture, byName: write.caller.name }), reason };
+  const [named] = await withConsignments(write.db, [capture]);
+  const failure = { ...presentCapture(named!), reason };
   const { enteredByOffice } = failure;
   if (enteredByOffice) {
     await audit(write, {

@@ -6,7 +6,7 @@ import { fromJson } from "../db/table";
 import { presentReceipt } from "../http/device-receipt";
 import { presentMadeOn } from "../jobs/versions";
 
-export type Named<Stored> = Stored & { byName: string };
+export type Named<Stored> = Stored & Pick<Proof, "byName" | "consignment">;
 
 /** The columns that a proof and a failed delivery share. */
 export type CaptureRow = Omit<Row<"failedDeliveries">, "reason">;
@@ -23,6 +23,7 @@ export function presentCapture(row: Named<CaptureRow>): Omit<FailedDelivery, "re
     accuracyM,
     byUserId,
     byName,
+    consignment: row.consignment,
     photoKeys: fromJson(row.photoKeys),
     at: iso(row.at),
     enteredByOffice: row.enteredByOffice === 1,

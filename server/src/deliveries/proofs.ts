@@ -1,6 +1,6 @@
 import type { NewProof, Proof } from "@tjd/core/contracts/deliveries";
 import { exceptionOf } from "@tjd/core/deliveries/outcomes";
-import { checkProof } from "@tjd/core/deliveries/rules";
+import { checkProof, checkProofBooking } from "@tjd/core/deliveries/rules";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
@@ -8,10 +8,12 @@ import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import type { Write } from "../http/context";
 import type { JobRow } from "../jobs/queries";
+import { jobAtVersion } from "../jobs/versions";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
 import { completeJob } from "./complete";
 import { decideConflict, raiseConflict } from "./conflicts";
+import { withConsignments } from "./consignment";
 import { presentProof } from "./present";
 import { insertProof, proofsBy } from "./queries";
 
@@ -49,16 +51,18 @@ export async function recordProof(write: Write, request: Request): Promise<Proof
   const begun = await beginCapture(write, request);
   if (isRefusal(begun)) return begun;
   const { job, rights, capture } = begun;
-  const refusal = checkProof(job, rights);
+  const had = await jobAtVersion(write.db, job, capture.jobVersion);
+  const refusal = checkProof(job, rights) ?? checkProofBooking(had, job);
   const row = {
     ...capture,
     receiverName: request.receiverName,
     signatureKey: request.signatureKey ?? null,
     itemCount: request.itemCount ?? null,
-    exception: exceptionOf(request, job.expectedItemCount),
+    exception: exceptionOf(request, had.expectedItemCount),
     refusedReason: refusal?.reason ?? null,
   };
-  let proof = presentProof({ ...row, byName: write.caller.name }, []);
+  const [named] = await withConsignments(write.db, [row]);
+  let proof = presentProof(named!, []);
 
   const stored = (await proofsBy(write.db, "jobId", job.id)).find(({ id }) => id === proof.id);
   if (stored && CONTENT.every((field) => isDeepStrictEqual(stored[field], proof[field]))) {
@@ -69,7 +73,8 @@ export async function recordProof(write: Write, request: Request): Promise<Proof
 
   const unusable = await attachFiles(write, fileKeysOf(request), { kind: "proof", id: proof.id });
   if (unusable) return unusable;
-  await insertProof(write.db, { ...row, id: proof.id });
+  const filed = { ...row, id: proof.id };
+  await insertProof(write.db, filed);
   if (proof.enteredByOffice) {
     await audit(write, {
       action: "paper proof entered",
@@ -78,6 +83,6 @@ export async function recordProof(write: Write, request: Request): Promise<Proof
       after: proof,
     });
   }
-  await (refusal ? raiseConflict(write, job, proof) : completeJob(write, job, proof));
+  await (refusal ? raiseConflict(write, job, proof) : completeJob(write, job, filed));
   return refusal ?? proof;
 }

@@ -8,11 +8,10 @@ import { readPage } from "../db/paging";
 import type { Db, NewRow, Row } from "../db/schema";
 import type { Read } from "../http/context";
 import type { JobRow } from "../jobs/queries";
-import { presentCapture, presentProof, type Named } from "./present";
+import { withConsignments } from "./consignment";
+import { presentCapture, presentProof } from "./present";
 
 type Paging = { cursor?: string; limit: number };
-
-const BY_NAME = nameOf("byUserId", "at", "receivedAt").as("byName");
 
 /** An office sees its own firm's records, and all of a job that it owns; a driver, only their own. */
 function inScope({ caller }: Read, job: JobRow | undefined): RawBuilder<boolean> {
@@ -36,7 +35,7 @@ export async function insertFailure(db: Db, failure: NewRow<"failedDeliveries">)
   await db.insertInto("failedDeliveries").values(failure).execute();
 }
 
-async function withNotes(db: Db, rows: Named<Row<"proofs">>[]): Promise<Proof[]> {
+async function withNotes(db: Db, rows: Row<"proofs">[]): Promise<Proof[]> {
   if (rows.length === 0) return [];
   const found = await db
     .selectFrom("proofNotes")
@@ -54,12 +53,12 @@ async function withNotes(db: Db, rows: Named<Row<"proofs">>[]): Promise<Proof[]>
   for (const { proofId, id, kind, text, byName, at } of found) {
     notes.get(proofId)!.push({ id, kind, text, byName, at: iso(at) });
   }
-  return rows.map((row) => presentProof(row, notes.get(row.id)!));
+  return (await withConsignments(db, rows)).map((row) => presentProof(row, notes.get(row.id)!));
 }
 
 /** Any firm's: check that the caller may see its job. */
 export async function proofsBy(db: Db, field: "id" | "jobId", value: string): Promise<Proof[]> {
-  const proofs = db.selectFrom("proofs").selectAll().select(BY_NAME).where(field, "=", value);
+  const proofs = db.selectFrom("proofs").selectAll().where(field, "=", value);
   return withNotes(db, await proofs.orderBy("at").execute());
 }
 
@@ -68,24 +67,30 @@ export async function listProofs(
   job: JobRow | undefined,
   page: Paging,
 ): Promise<Page<Proof>> {
-  const proofs = read.db.selectFrom("proofs").selectAll().select(BY_NAME).where(inScope(read, job));
+  const proofs = read.db.selectFrom("proofs").selectAll().where(inScope(read, job));
   const order = { by: "proofs.at", direction: "desc" } as const;
   const { items, nextCursor } = await readPage(proofs, order, page, (row) => row);
   return { items: await withNotes(read.db, items), nextCursor };
 }
 
-export function listFailures(
+export async function listFailures(
   read: Read,
   job: JobRow | undefined,
   page: Paging,
 ): Promise<Page<FailedDelivery>> {
-  const failures = read.db.selectFrom("failedDeliveries").selectAll().select(BY_NAME);
-  return readPage(
+  const failures = read.db.selectFrom("failedDeliveries").selectAll();
+  const { items, nextCursor } = await readPage(
     failures.where(inScope(read, job)),
     { by: "failedDeliveries.at", direction: "desc" },
     page,
-    (row) => ({ ...presentCapture(row), reason: row.reason }),
+    (row) => row,
   );
+  const rows = await withConsignments(read.db, items);
+  return { items: rows.map((row) => ({ ...presentCapture(row), reason: row.reason })), nextCursor };
+}
+
+export function proofRowById(db: Db, id: string): Promise<Row<"proofs">> {
+  return db.selectFrom("proofs").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
 }
 
 export function originOf(

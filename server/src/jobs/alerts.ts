@@ -41,7 +41,7 @@ export async function resolveJobAlerts(
 const holderOf = (job?: JobRow): string | null =>
   job?.status === "draft" ? null : (job?.driverId ?? null);
 
-async function tellDriver(
+export async function tellDriver(
   write: Write,
   job: JobRow,
   driverId: string,

@@ -30,11 +30,15 @@ export function withFields(job: JobRow, fields: JobFields): JobRow {
   const follows = plannedStart === null || job.plannedStart === job.windowStart;
   next.plannedStart = plannedStart ?? (follows ? next.windowStart : job.plannedStart);
   if (next.windowEnd !== job.windowEnd) next.lateAt = next.windowEnd;
-  const { number, customer, reference, pickupAddress, dropAddress, loadDesc } = next;
-  next.searchText = searchable(
+  next.searchText = searchTextOf(next);
+  return next;
+}
+
+export function searchTextOf(job: JobRow): string {
+  const { number, customer, reference, pickupAddress, dropAddress, loadDesc } = job;
+  return searchable(
     [`#${number}`, customer, reference, pickupAddress, dropAddress, loadDesc].join("\n"),
   );
-  return next;
 }
 
 export function stopsOf(job: Pick<JobRow, `${"pickup" | "drop"}${"Address" | "Lat" | "Lng"}`>): {

@@ -37,7 +37,9 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
     const exception = exceptionIn(values, query.data?.expectedItemCount ?? null);
     const photoKeys = await uploadFiles(values.photos);
     const proof: NewProof = { jobId, receiverName, itemCount, exception, note, at, photoKeys };
-    await writeToServer(deliveriesApi.submitProof, { body: proof });
+    await writeToServer(deliveriesApi.submitProof, {
+      body: { ...proof, jobVersion: query.data?.version },
+    });
     await draft.clear();
     ifFocused(navigation.goBack);
   });

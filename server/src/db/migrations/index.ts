@@ -11,4 +11,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0005-job-versions": () => import("./0005-job-versions"),
   "0006-offer-events": () => import("./0006-offer-events"),
   "0007-audit-texts": () => import("./0007-audit-texts"),
+  "0008-delivery-units": () => import("./0008-delivery-units"),
 };

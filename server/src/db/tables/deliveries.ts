@@ -10,6 +10,9 @@ const captures = table({
   orgId: ref("organisations"),
   byUserId: ref("users"),
   enteredByOffice: flag(),
+  /** The units of the driver's shift. With none, those planned in `jobVersion` stand. */
+  vehicleId: nullable(text()),
+  trailerIds: nullable(json<string[]>()),
   photoKeys: json<string[]>(),
   note: text(),
   at: instant(),

@@ -1,4 +1,4 @@
-import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
+import type { Consignment, FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
 import type { Job } from "@tjd/core/contracts/jobs";
 import { EXCEPTION_PHRASES, FAILURE_PHRASES, type ProofState } from "@tjd/core/deliveries/outcomes";
 import { formatKg } from "@tjd/core/fields/numbers";
@@ -17,18 +17,43 @@ const STATE_WARNINGS: Record<ProofState, string | null> = {
   set_aside: "Recorded, not applied: a dispatcher decided that this does not complete the job.",
 };
 
-/** Never the pricing notes: these files go to customers and auditors. */
-export function consignmentFacts(job: Job): Fact[] {
+/** A job as it stands, in the shape that its records keep. */
+export function consignmentOf(job: Job): Consignment {
+  return {
+    ...job,
+    pickupAddress: job.pickup.address,
+    dropAddress: job.drop.address,
+    ownerName: isSubcontracted(job) ? job.ownerName : null,
+    carrierName: job.assigneeName,
+    regos: [job.vehicleRego ?? [], job.trailerRegos].flat(),
+  };
+}
+
+function crewFacts({ carrierName, regos, driverName }: Consignment): Fact[] {
   return [
-    ["Customer", job.customer],
-    ["Reference", job.reference],
-    ["Pickup", job.pickup.address],
-    ["Drop", job.drop.address],
-    ["Load", lines(job.loadDesc, formatKg(job.weightKg), job.dangerousGoods && "Dangerous goods")],
-    ["Booked by", isSubcontracted(job) ? job.ownerName : null],
-    ["Carried by", job.assigneeName],
-    ["Vehicle", [job.vehicleRego, ...job.trailerRegos].filter(Boolean).join(" + ")],
+    ["Carried by", carrierName],
+    ["Vehicle", regos.join(" + ")],
+    ["Driver", driverName],
   ];
+}
+
+/** Never the pricing notes: these files go to customers and auditors. */
+export function consignmentFacts(consignment: Consignment): Fact[] {
+  const { loadDesc, weightKg, dangerousGoods } = consignment;
+  return [
+    ["Customer", consignment.customer],
+    ["Reference", consignment.reference],
+    ["Pickup", consignment.pickupAddress],
+    ["Drop", consignment.dropAddress],
+    ["Load", lines(loadDesc, formatKg(weightKg), dangerousGoods && "Dangerous goods")],
+    ["Booked by", consignment.ownerName],
+    ...crewFacts(consignment),
+  ];
+}
+
+/** Where one of a job's attempts was made and by whom, which can differ from one to the next. */
+export function attemptFacts({ consignment }: Proof | FailedDelivery): Fact[] {
+  return [["Drop", consignment.dropAddress], ...crewFacts(consignment)];
 }
 
 function captureFacts(read: Read, capture: Proof | FailedDelivery): Fact[] {
@@ -40,12 +65,12 @@ function captureFacts(read: Read, capture: Proof | FailedDelivery): Fact[] {
   ];
 }
 
-function countText({ itemCount }: Proof, { expectedItemCount }: Job): string {
+function countText({ itemCount, consignment: { expectedItemCount } }: Proof): string {
   const booked = expectedItemCount === null ? "" : ` (${expectedItemCount} booked)`;
   return `${itemCount ?? "Not counted"}${booked}`;
 }
 
-export async function proofBlocks(read: Read, job: Job, proof: Proof): Promise<Block[]> {
+export async function proofBlocks(read: Read, proof: Proof, first: Fact[] = []): Promise<Block[]> {
   const { signatureKey, exception } = proof;
   const warning = STATE_WARNINGS[proof.state];
   const signature: Labelled[] = signatureKey
@@ -55,9 +80,10 @@ export async function proofBlocks(read: Read, job: Job, proof: Proof): Promise<B
     ...(warning ? [{ text: warning, warning: true }] : []),
     {
       facts: [
+        ...first,
         ["Received by", proof.receiverName],
         ["Signature", signatureKey ? null : "Not signed"],
-        ["Items", countText(proof, job)],
+        ["Items", countText(proof)],
         [
           "Condition",
           exception ? `Delivered ${EXCEPTION_PHRASES[exception]}` : "No exception recorded",
@@ -82,7 +108,7 @@ export async function proofBlocks(read: Read, job: Job, proof: Proof): Promise<B
 export async function failureBlocks(read: Read, failure: FailedDelivery): Promise<Block[]> {
   return [
     { subheading: `Could not deliver: ${FAILURE_PHRASES[failure.reason]}` },
-    { facts: captureFacts(read, failure) },
+    { facts: [...attemptFacts(failure), ...captureFacts(read, failure)] },
     await photoBlock(read, numbered(failure.photoKeys)),
   ];
 }

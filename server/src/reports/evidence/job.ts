@@ -14,7 +14,13 @@ import type { Block } from "../pdf/content";
 import { sendPdf } from "../pdf/send";
 import { shiftsOfTrip, tripOf } from "../queries/job-shifts";
 import { defectBlocks } from "./defects";
-import { consignmentFacts, failureBlocks, proofBlocks } from "./delivery";
+import {
+  attemptFacts,
+  consignmentFacts,
+  consignmentOf,
+  failureBlocks,
+  proofBlocks,
+} from "./delivery";
 import { loadBlocks } from "./load";
 import { offerBlocks } from "./offers";
 import { everyPage } from "./pages";
@@ -48,8 +54,7 @@ async function summaryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[]
     {
       facts: [
         ["Status", inWords(job.status)],
-        ...consignmentFacts(job),
-        ["Driver", job.driverName],
+        ...consignmentFacts(consignmentOf(job)),
         ["Window", `${when(read, job.windowStart)} to ${when(read, job.windowEnd)}`],
         ["Load approval", inWords(job.loadApproval)],
       ],
@@ -63,13 +68,16 @@ async function summaryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[]
   ];
 }
 
-async function deliveryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[]> {
+async function deliveryBlocks(read: Read, row: JobRow): Promise<Block[]> {
   const failures = await everyPage((page) => listFailures(read, row, page));
   const proofs = await everyPage((page) => listProofs(read, row, page));
   const blocks: Block[] = [{ heading: "Delivery" }];
   for (const failure of failures.reverse()) blocks.push(...(await failureBlocks(read, failure)));
   for (const proof of proofs.reverse())
-    blocks.push({ subheading: "Proof of delivery" }, ...(await proofBlocks(read, job, proof)));
+    blocks.push(
+      { subheading: "Proof of delivery" },
+      ...(await proofBlocks(read, proof, attemptFacts(proof))),
+    );
   return proofs.length > 0 ? blocks : [...blocks, { text: "No proof of delivery is on record." }];
 }
 
@@ -106,7 +114,7 @@ export async function sendJobEvidence(
       ...offerBlocks(read, await everyPage((page) => listOffers(read, { ...page, jobId: id }))),
       ...(await carrierBlocks(read, row)),
       ...(await loadBlocks(read, id)),
-      ...(await deliveryBlocks(read, row, job)),
+      ...(await deliveryBlocks(read, row)),
       ...(await refusedBlocks(read, { jobId: id }, { ifEmpty: NONE_REFUSED })),
     ],
   });

@@ -5,7 +5,6 @@ import { mayRead } from "../../deliveries/access";
 import { proofsBy } from "../../deliveries/queries";
 import type { Read } from "../../http/context";
 import { findVisibleJob } from "../../jobs/access";
-import { presentJob } from "../../jobs/present";
 import { sendPdf } from "../pdf/send";
 import { consignmentFacts, proofBlocks } from "./delivery";
 
@@ -15,9 +14,8 @@ export async function sendProof(
   reply: FastifyReply,
 ): Promise<FastifyReply | Refusal> {
   const [proof] = (await mayRead(read, "proofs", id)) ? await proofsBy(read.db, "id", id) : [];
-  const row = proof && (await findVisibleJob(read, proof.jobId));
-  if (!proof || !row) return refuse("not_found", "Proof of delivery");
-  const job = await presentJob(read, row);
+  const job = proof && (await findVisibleJob(read, proof.jobId));
+  if (!proof || !job) return refuse("not_found", "Proof of delivery");
   const after = { number: job.number, file: "Proof of delivery PDF" };
   await audit(read, { action: "exported", subjectKind: "job", subjectId: job.id, after });
   return sendPdf(read, reply, `proof-of-delivery-${job.number}.pdf`, {
@@ -25,9 +23,9 @@ export async function sendProof(
     zone: read.caller.timezone,
     blocks: [
       { heading: "Consignment" },
-      { facts: consignmentFacts(job) },
+      { facts: consignmentFacts(proof.consignment) },
       { heading: "Delivery" },
-      ...(await proofBlocks(read, job, proof)),
+      ...(await proofBlocks(read, proof)),
     ],
   });
 }

@@ -1,4 +1,4 @@
-import type { FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
+import type { Consignment, FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
@@ -33,6 +33,9 @@ export default function CaptureFacts({
 }: CaptureFactsProps): ReactElement {
   const { dateTime } = useTimeText(zone);
   const received = dateTime(capture.receivedAt);
+  // A server from the first release sends none.
+  const { dropAddress, carrierName, driverName, regos } = (capture.consignment ??
+    {}) as Partial<Consignment>;
   return (
     <>
       {capture.enteredByOffice && <Pill label={jobText("event.byOffice")} tone="warning" />}
@@ -44,7 +47,11 @@ export default function CaptureFacts({
           ...first,
           { label: driverText("proof.note"), value: capture.note },
           { label: t("capture.at"), value: dateTime(capture.at) },
+          { label: t("capture.drop"), value: dropAddress },
           { label: t("capture.by"), value: capture.byName },
+          { label: t("capture.driver"), value: capture.enteredByOffice ? driverName : null },
+          { label: t("capture.carrier"), value: carrierName },
+          { label: t("capture.units"), value: regos?.join(" + ") },
           { label: t("capture.where"), value: capture.enteredByOffice ? null : whereOf(capture) },
         ]}
       />

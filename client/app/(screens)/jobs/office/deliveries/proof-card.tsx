@@ -8,6 +8,7 @@ import type { Tone } from "@/constants/theme";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as driverText } from "@/locales/en/deliveries";
 import { t } from "@/locales/en/deliveries-office";
+import BookingDispute from "./booking-dispute";
 import CaptureFacts from "./capture-facts";
 import ProofActions, { type ProofProps } from "./proof-actions";
 
@@ -25,6 +26,7 @@ function countOf(counted: number | null, expected: number | null): string {
 
 export default function ProofCard({ proof, jobProofs, job }: ProofProps): ReactElement {
   const { dateTime } = useTimeText(job.timezone);
+  const { expectedItemCount } = proof.consignment ?? job;
   const exception = proof.exception && driverText(`exception.${proof.exception}`);
   const outcome =
     proof.state === "applied" && exception ? (
@@ -34,6 +36,7 @@ export default function ProofCard({ proof, jobProofs, job }: ProofProps): ReactE
     );
   return (
     <Card variant="outlined" title={driverText("proof.title")} right={outcome}>
+      <BookingDispute proof={proof} job={job} />
       <CaptureFacts
         capture={proof}
         zone={job.timezone}
@@ -41,7 +44,7 @@ export default function ProofCard({ proof, jobProofs, job }: ProofProps): ReactE
           { label: t("capture.refused"), value: proof.refusedReason },
           { label: t("proof.receiver"), value: proof.receiverName },
           { label: t("proof.signature"), value: proof.signatureKey ? null : t("proof.unsigned") },
-          { label: t("proof.count"), value: countOf(proof.itemCount, job.expectedItemCount) },
+          { label: t("proof.count"), value: countOf(proof.itemCount, expectedItemCount) },
           { label: driverText("proof.condition"), value: exception },
         ]}
       />
