@@ -21,7 +21,7 @@ const ORDER = [
   ["deliveries", "loads"],
   "partners",
   "reports",
-  "audit-log",
+  ["alert-causes.ts", "audit-log"],
   ["copy-aside.ts", "features.ts"],
   ["app.ts", "open-server.ts", "sweep"],
   "backup",

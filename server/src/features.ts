@@ -1,5 +1,7 @@
 import { accounts } from "./accounts/feature";
+import { CAUSES, ENDINGS } from "./alert-causes";
 import { alerts } from "./alerts/feature";
+import { followCauses } from "./alerts/follow-causes";
 import { auditLog } from "./audit-log/feature";
 import { checklists } from "./checklists/feature";
 import { readBack } from "./read-back/feature";
@@ -43,6 +45,7 @@ export const FEATURES: Feature[] = [
   shifts,
   vehicles,
   workset,
+  followCauses(CAUSES, ENDINGS),
 ];
 
 export const ROUTES = FEATURES.flatMap(({ routes }) => routes);

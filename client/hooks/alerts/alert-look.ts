@@ -1,4 +1,4 @@
-import { ALERT_URGENCY } from "@tjd/core/alerts/kinds";
+import { urgencyOf } from "@tjd/core/alerts/kinds";
 import type { Alert } from "@tjd/core/contracts/alerts";
 
 const LOOKS = {
@@ -15,5 +15,5 @@ export function outcomeOf({ detail: { outcome } }: Alert): "approved" | "rejecte
 }
 
 export function lookOfAlert(alert: Alert): (typeof LOOKS)[keyof typeof LOOKS] {
-  return LOOKS[outcomeOf(alert) ?? ALERT_URGENCY[alert.kind]];
+  return LOOKS[outcomeOf(alert) ?? urgencyOf(alert.kind)];
 }

@@ -1,4 +1,4 @@
-import { ALERT_URGENCY } from "@tjd/core/alerts/kinds";
+import { urgencyOf } from "@tjd/core/alerts/kinds";
 import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState } from "react";
 import type { Tone } from "@/constants/theme";
@@ -16,7 +16,7 @@ export function useNoticeLevel(): NoticeLevel {
   return usePreferences(useUser().id).notices ?? (area === "driver" ? "all" : "urgent");
 }
 
-const isUrgent = ({ kind }: Alert): boolean => ALERT_URGENCY[kind] === "urgent";
+const isUrgent = ({ kind }: Alert): boolean => urgencyOf(kind) === "urgent";
 
 // The device gave these itself, on time and with no signal.
 const isOwnBreakWarning = ({ kind, driverId }: Alert, userId: string): boolean =>

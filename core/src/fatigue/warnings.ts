@@ -1,6 +1,6 @@
 import { MINUTE } from "../time/units";
 import { limitOf, type Limit } from "./breaches";
-import { limitsAhead, timeLeft } from "./next-limit";
+import { earliestRestart, limitsAhead, timeLeft } from "./next-limit";
 import { rulebooksAt, HISTORY_NEEDED, workUntil, type FatigueRecord } from "./record";
 import { clipSpans, firstCovered, type Span } from "./spans";
 
@@ -96,6 +96,23 @@ export function dueNotices(countdowns: readonly Countdown[], now: number): Notic
     }
   }
   return [...mostUrgent.values()];
+}
+
+interface RestAfter {
+  /** Infinity while the work goes on. */
+  endAt: number;
+  /** Work began again before there was time left. */
+  isCutShort: boolean;
+}
+
+/** The rest that follows a countdown's work, until the driver has time left again. */
+export function restAfter(record: FatigueRecord, { work: { end } }: Countdown): RestAfter {
+  if (end === Infinity) return { endAt: Infinity, isCutShort: false };
+  const work = clipSpans(record.work, end - HISTORY_NEEDED, end);
+  const rulebooks = rulebooksAt(record, end);
+  const restedAt = earliestRestart({ zone: record.zone, work, rulebooks }, end).at;
+  const resumedAt = firstCovered(record.work, end) ?? Infinity;
+  return { endAt: Math.min(restedAt, resumedAt), isCutShort: resumedAt < restedAt };
 }
 
 /** Reaching a limit and passing it are one event, so they share a key. */

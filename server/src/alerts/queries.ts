@@ -5,10 +5,9 @@ import { iso } from "@tjd/core/time/iso";
 import { DAY } from "@tjd/core/time/units";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
-import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
-import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
+import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Write } from "../http/context";
 
@@ -80,25 +79,4 @@ export async function markAcknowledged({ db, caller, now }: Write, id: string): 
     .where("acknowledgedAt", "is", null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows === 1n;
-}
-
-/** False when that alert has been raised already. */
-export function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
-  return insertIfNew(db, "alerts", [alert]);
-}
-
-/** An alert keeps its first resolution. */
-export async function setAlerts(
-  db: Db,
-  { kind, refId, occasion }: Pick<AlertRow, "kind" | "refId"> & { occasion?: string },
-  change: RowChange<"alerts">,
-): Promise<void> {
-  await db
-    .updateTable("alerts")
-    .set(change)
-    .where("refId", "=", refId)
-    .where("kind", "=", kind)
-    .$if(occasion !== undefined, (alerts) => alerts.where("occasion", "=", occasion!))
-    .$if(!!change.resolvedAt, (alerts) => alerts.where("resolvedAt", "is", null))
-    .execute();
 }

@@ -1,19 +1,15 @@
-import type { AlertAudience, AlertKind } from "@tjd/core/alerts/kinds";
+import { isNews, type AlertAudience, type AlertKind, type KindAbout } from "@tjd/core/alerts/kinds";
 import type { AlertDetail } from "@tjd/core/contracts/alerts";
 import { newId } from "../db/ids";
+import type { NewRow } from "../db/schema";
 import { toJson } from "../db/table";
 import type { Work } from "../http/context";
-import { insertAlert, setAlerts } from "./queries";
+import { alertsNaming, insertAlert, resolveAlert } from "./write-queries";
 
-interface AlertIdentity {
-  kind: AlertKind;
-  refId: string;
+export interface AlertContent {
+  orgId: string;
   /** Tells apart several alerts of one kind about one record. */
   occasion?: string;
-}
-
-export interface NewAlert extends AlertIdentity {
-  orgId: string;
   /** A whole sentence, safe for every office role and for the driver if they get it. */
   message: string;
   /** Default: the office. */
@@ -26,40 +22,42 @@ export interface NewAlert extends AlertIdentity {
   occurredAt?: number;
 }
 
-/** Raises an alert once, however often and from however many processes. True if it is new. */
-export function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> {
-  const { occasion = "", audience = "office", detail = {}, occurredAt = work.now } = alert;
-  return insertAlert(work.db, {
+/** An alert about a state is never raised by hand: it declares a `Cause`. */
+export interface NewAlert<Kind = KindAbout<"event" | "news">> extends AlertContent {
+  kind: Kind;
+  refId: string;
+}
+
+export function rowFor(alert: NewAlert<AlertKind>, now: number): NewRow<"alerts"> {
+  const { occasion = "", audience = "office", detail = {}, occurredAt = now } = alert;
+  return {
     ...alert,
     id: newId(),
     occasion,
     audience,
     detail: toJson(detail),
     occurredAt,
-    createdAt: work.now,
-  });
-}
-
-/** Records that the cause has gone. With no occasion, it covers every alert of that kind and record. */
-export function resolveAlerts(
-  work: Work,
-  identity: AlertIdentity,
-  resolution: string,
-): Promise<void> {
-  return setAlerts(work.db, identity, { resolution, resolvedAt: work.now });
-}
-
-/** Updates an alert whose facts have firmed up; `reopen` puts it before the office again. */
-export function reviseAlert(
-  work: Work,
-  identity: AlertIdentity,
-  { message, detail, reopen }: { message: string; detail: AlertDetail; reopen?: boolean },
-): Promise<void> {
-  const reopened = reopen && {
-    resolution: null,
-    resolvedAt: null,
-    acknowledgedBy: null,
-    acknowledgedAt: null,
+    createdAt: now,
   };
-  return setAlerts(work.db, identity, { message, detail: toJson(detail), ...reopened });
+}
+
+/** News overtakes what the same reader was last told about the same record. */
+async function overtakeEarlier(work: Work, news: NewRow<"alerts">): Promise<void> {
+  const { id, kind, orgId, audience, driverId, jobId, refId } = news;
+  for (const told of await alertsNaming(work.db, jobId ? "jobId" : "refId", [jobId ?? refId])) {
+    const isSameReader =
+      told.orgId === orgId &&
+      told.audience === audience &&
+      (audience === "office" || told.driverId === driverId);
+    if (isSameReader && told.kind === kind && told.id !== id && told.resolvedAt === null)
+      await resolveAlert(work, told.id, "A later update follows");
+  }
+}
+
+/** Tells of an event or news once, however often and from however many processes. True if it is new. */
+export async function raiseAlert(work: Work, alert: NewAlert): Promise<boolean> {
+  const row = rowFor(alert, work.now);
+  const isNew = await insertAlert(work.db, row);
+  if (isNew && isNews(alert.kind)) await overtakeEarlier(work, row);
+  return isNew;
 }

@@ -1,14 +1,12 @@
 import type { Feature } from "../http/feature";
 import { fileReader } from "../media/access";
 import { ownWorkSlice } from "../workset/slices";
-import { sweepRegister } from "./expiry-alerts";
 import { findItem, mayOpenFiles, ownDocuments } from "./queries";
 import { complianceRoutes } from "./routes";
 import { ITEM_SUBJECT } from "./service";
 
 export const compliance: Feature = {
   routes: complianceRoutes,
-  sweep: sweepRegister,
   hooks: [
     ownWorkSlice.register(async (read) => ({ documents: await ownDocuments(read) })),
     fileReader(ITEM_SUBJECT, async (read, id) => {

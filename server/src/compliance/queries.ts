@@ -14,7 +14,7 @@ import { firmOf, nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
-import type { Read, Scope } from "../http/context";
+import type { Read } from "../http/context";
 
 type ItemRow = Row<"complianceItems">;
 export type NamedItemRow = ItemRow & {
@@ -29,10 +29,10 @@ const SUBJECT_NAME = sql<string>`coalesce(
   ${nameOf("subjectId")}, ${regoOf("subjectId")}, ${firmOf("subjectId")})`;
 const TIMEZONE = sql<Zone>`(select "timezone" from "organisations" where "id" = "orgId")`;
 // Nobody needs telling that a former driver's licence, or a sold truck's service, has lapsed.
-const SUBJECT_IS_ACTIVE = sql<boolean>`not exists (select 1 from "users" where "id" = "subjectId" and "deactivatedAt" is not null)
+export const SUBJECT_IS_ACTIVE = sql<boolean>`not exists (select 1 from "users" where "id" = "subjectId" and "deactivatedAt" is not null)
   and not exists (select 1 from "vehicles" where "id" = "subjectId" and "active" = 0)`;
 
-function namedItems(db: Db): SelectQueryBuilder<Schema, "complianceItems", NamedItemRow> {
+export function namedItems(db: Db): SelectQueryBuilder<Schema, "complianceItems", NamedItemRow> {
   return db
     .selectFrom("complianceItems")
     .selectAll()
@@ -171,39 +171,4 @@ export async function subjectExists(
     .where("id", "=", id)
     .where("orgId", "=", caller.orgId)
     .executeTakeFirst());
-}
-
-export function itemsWithDateAlertDue({ db, now }: Scope): Promise<NamedItemRow[]> {
-  return namedItems(db)
-    .where("alertDueAt", "<=", now)
-    .where(SUBJECT_IS_ACTIVE)
-    .limit(500)
-    .execute();
-}
-
-export function itemsWithOdometerAlertDue({ db }: Scope): Promise<NamedItemRow[]> {
-  return namedItems(db)
-    .where("status", "=", "current")
-    .where("dueOdometerKm", "is not", null)
-    .where(
-      sql<boolean>`${KM_LEFT} <= case "odometerAlerted" when 'current' then ${sql.lit(DUE_WITHIN_KM)} when 'due' then 0 end`,
-    )
-    .where(SUBJECT_IS_ACTIVE)
-    .limit(500)
-    .execute();
-}
-
-/** The sweep's own bookkeeping, which is no edit. It yields to an edit made meanwhile. */
-export async function noteAlerted(
-  db: Db,
-  item: ItemRow,
-  change: Pick<RowChange<"complianceItems">, "alertDueAt" | "odometerAlerted">,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable("complianceItems")
-    .set(change)
-    .where("id", "=", item.id)
-    .where("version", "=", item.version)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
 }

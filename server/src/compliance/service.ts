@@ -12,7 +12,7 @@ import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/cor
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
 import { someoneElseHolds } from "../accounts/queries";
-import { raiseAlert, resolveAlerts } from "../alerts/raise";
+import { raiseAlert } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
@@ -44,13 +44,8 @@ async function lockItem(write: Write, id: string): Outcome {
   return (await findItem(write, id)) ?? refuse("not_found", "Register item");
 }
 
-async function archive(
-  write: Write,
-  item: ComplianceItem,
-  reason: string,
-): Promise<ComplianceItem> {
-  await resolveAlerts(write, { kind: "expiry", refId: item.id }, reason);
-  return save(write, "archived", item, { status: "archived", reason, alertDueAt: null });
+function archive(write: Write, item: ComplianceItem, reason: string): Promise<ComplianceItem> {
+  return save(write, "archived", item, { status: "archived", reason });
 }
 
 /** A driver holds one licence, so a new one takes the place of those that end no later. */
@@ -115,7 +110,6 @@ export async function addItem(write: Write, request: z.output<typeof NewComplian
     status: needsReview ? "pending" : "current",
     selfApproved: toFlag(isOwnLicence && !needsReview),
     createdAt: submittedAt,
-    alertDueAt: needsReview ? null : now,
   });
   const item = (await findItem(write, id))!;
   await audit(write, {
@@ -124,19 +118,7 @@ export async function addItem(write: Write, request: z.output<typeof NewComplian
     subjectId: id,
     after: item,
   });
-  if (needsReview) {
-    const message = `${caller.name} sent a licence renewal to review`;
-    await raiseAlert(write, {
-      orgId: caller.orgId,
-      kind: "review_waiting",
-      refId: id,
-      driverId: caller.id,
-      message,
-      detail: { subject: "licence" },
-    });
-  } else {
-    await replaceOlderLicences(write, item);
-  }
+  if (!needsReview) await replaceOlderLicences(write, item);
   return item;
 }
 
@@ -158,17 +140,9 @@ export async function changeItem(
   const unknown = await attachFiles(write, wanted.fileKeys, { kind: ITEM_SUBJECT, id });
   if (unknown) return unknown;
 
-  const isRedated =
-    wanted.expiresAt !== before.expiresAt || wanted.dueOdometerKm !== before.dueOdometerKm;
-  if (isRedated)
-    await resolveAlerts(write, { kind: "expiry", refId: id }, "Its due date was changed");
   return save(write, "changed", before, {
     ...patch,
-    ...(isRedated && {
-      sortDate: wanted.expiresAt ?? NO_DATE,
-      alertDueAt: write.now,
-      odometerAlerted: "current",
-    }),
+    sortDate: wanted.expiresAt ?? NO_DATE,
     fileKeys: toJson(wanted.fileKeys),
     selfApproved: toFlag(approval.selfApproved),
   });
@@ -197,10 +171,8 @@ export async function decideRenewal(
     status: accepted ? "current" : "rejected",
     reason,
     selfApproved: toFlag(approval.selfApproved),
-    alertDueAt: accepted ? write.now : null,
   });
   if (accepted) await replaceOlderLicences(write, item);
-  await resolveAlerts(write, { kind: "review_waiting", refId: itemId }, `Renewal ${action}`);
   await raiseAlert(write, {
     orgId: item.orgId,
     kind: "review_decided",

@@ -1,5 +1,6 @@
 import type { Compilable, CompiledQuery, RawBuilder } from "kysely";
 import { LRUCache } from "lru-cache";
+import { rememberWrite } from "./changes";
 import type { Db } from "./schema";
 
 /** Stands for an argument while a query is built. */
@@ -50,10 +51,10 @@ export function prepared<Args extends object, Found, Shape = undefined>(
       query = build(db, slots as Args, shape as Shape).compile();
       compiled.set(key, query);
     }
-    const parameters = query.parameters.map((each) =>
-      each instanceof Slot ? values[each.name] : each,
-    );
-    return { sql: query.sql, query: query.query, queryId: query.queryId, parameters };
+    const bound = (each: unknown): unknown => (each instanceof Slot ? values[each.name] : each);
+    const queryId = { ...query.queryId };
+    rememberWrite(queryId, query.query, bound);
+    return { sql: query.sql, query: query.query, queryId, parameters: query.parameters.map(bound) };
   }
 
   return {

@@ -1,40 +1,16 @@
 import type { Proof, Settlement } from "@tjd/core/contracts/deliveries";
 import { checkProofBooking, checkSettlement } from "@tjd/core/deliveries/rules";
 import { checkAssignee, checkOwner, settlerOf } from "@tjd/core/jobs/rights";
-import { STATUS_PHRASES } from "@tjd/core/jobs/states";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
-import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
-import {
-  jobTitle,
-  resolveJobAlerts,
-  tellCarrier,
-  tellDriver,
-  tellDrivers,
-  tellOtherFirm,
-  tellOwner,
-} from "../jobs/alerts";
+import { tellDriver, tellDrivers, tellOtherFirm } from "../jobs/alerts";
 import { updateJob, type JobRow } from "../jobs/queries";
 import { jobAtVersion } from "../jobs/versions";
 import { completeJob } from "./complete";
 import { lockProof, noteOnProof } from "./notes";
 import { proofRowById, proofsBy } from "./queries";
-
-export async function raiseConflict(write: Write, job: JobRow, proof: Proof): Promise<void> {
-  await updateJob(write, job, { hasConflict: 1 });
-  const isAnothers = !proof.enteredByOffice && job.driverId !== proof.byUserId;
-  const state = STATUS_PHRASES[job.status] + (isAnothers ? " and no longer theirs" : "");
-  const changed = checkProofBooking(proof.consignment, job);
-  const tell = settlerOf(proof, job) === job.assigneeOrgId ? tellCarrier : tellOwner;
-  await tell(write, job, {
-    kind: "job_conflict",
-    occasion: proof.id,
-    occurredAt: Date.parse(proof.at),
-    message: `${proof.byName} recorded a delivery of ${jobTitle(job)}, which is ${state}. ${changed ? `${changed.reason}. ` : ""}Accept it as delivered, or keep the job as it is.`,
-  });
-}
 
 /** Tells the driver who made the proof, and any other who had the job meanwhile. */
 async function tellOfDecision(
@@ -70,10 +46,7 @@ export async function decideConflict(
   if (accept && before.proofId) {
     const replaced = `Replaced by the proof that ${proof.byName} recorded`;
     await noteOnProof(write, before.proofId, { kind: "set_aside", text: `${replaced}: ${reason}` });
-    await resolveJobAlerts(write, before, ["delivery_exception"], replaced);
   }
-  const identity = { kind: "job_conflict", refId: before.id, occasion: proof.id } as const;
-  await resolveAlerts(write, identity, accept ? "Accepted as delivered" : "Kept as is");
 
   const proofs = await proofsBy(write.db, "jobId", before.id);
   const hasConflict = toFlag(proofs.some(({ state }) => state === "conflict"));

@@ -1,11 +1,9 @@
 import type { FailedDelivery, NewFailedDelivery } from "@tjd/core/contracts/deliveries";
-import { FAILURE_PHRASES } from "@tjd/core/deliveries/outcomes";
 import { checkFailedDelivery } from "@tjd/core/deliveries/rules";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
-import { jobTitle, tellBothFirms } from "../jobs/alerts";
 import { recordMove } from "../jobs/record-move";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
@@ -56,11 +54,5 @@ export async function recordFailure(
     },
     { deliveryProblem: "not_delivered" },
   );
-  await tellBothFirms(write, job, {
-    kind: "delivery_failed",
-    occasion: id,
-    occurredAt: at,
-    message: `${jobTitle(job)} could not be delivered: ${FAILURE_PHRASES[reason]}. Set a new window, change the drop or cancel it.`,
-  });
   return failure;
 }

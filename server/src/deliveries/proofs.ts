@@ -7,12 +7,12 @@ import type { z } from "zod";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import type { Write } from "../http/context";
-import type { JobRow } from "../jobs/queries";
+import { updateJob, type JobRow } from "../jobs/queries";
 import { jobAtVersion } from "../jobs/versions";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
 import { completeJob } from "./complete";
-import { decideConflict, raiseConflict } from "./conflicts";
+import { decideConflict } from "./conflicts";
 import { withConsignments } from "./consignment";
 import { presentProof } from "./present";
 import { insertProof, proofsBy } from "./queries";
@@ -83,6 +83,6 @@ export async function recordProof(write: Write, request: Request): Promise<Proof
       after: proof,
     });
   }
-  await (refusal ? raiseConflict(write, job, proof) : completeJob(write, job, filed));
+  await (refusal ? updateJob(write, job, { hasConflict: 1 }) : completeJob(write, job, filed));
   return refusal ?? proof;
 }

@@ -35,6 +35,17 @@ export async function insertFailure(db: Db, failure: NewRow<"failedDeliveries">)
   await db.insertInto("failedDeliveries").values(failure).execute();
 }
 
+/** The last to reach the server. */
+export function latestFailure(db: Db, jobId: string): Promise<Row<"failedDeliveries"> | undefined> {
+  return db
+    .selectFrom("failedDeliveries")
+    .selectAll()
+    .where("jobId", "=", jobId)
+    .orderBy("receivedAt", "desc")
+    .orderBy("id", "desc")
+    .executeTakeFirst();
+}
+
 async function withNotes(db: Db, rows: Row<"proofs">[]): Promise<Proof[]> {
   if (rows.length === 0) return [];
   const found = await db

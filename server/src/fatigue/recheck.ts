@@ -7,7 +7,7 @@ import { lockRow } from "../db/lock";
 import { toJson } from "../db/table";
 import type { Scope, Work, Write } from "../http/context";
 import { transact } from "../http/transact";
-import { reconcileAlerts } from "./alerts";
+import { reconcileAlerts } from "./alert-causes";
 import { reconcileBreaches } from "./breaches";
 import { driversDue, fatigueDriver, saveFatigueDriver, type FatigueDriver } from "./driver-queries";
 import { recentWorkOf, recordOf } from "./records";
@@ -17,12 +17,18 @@ export const BACKLOG_WAIT = 5 * SECOND;
 /** Past a limit, other rules fail and risk categories worsen with no notice of their own. */
 const OVER_LIMIT_RECHECK = 5 * MINUTE;
 
-function nextDue(record: FatigueRecord, countdowns: Countdown[], now: number): number | null {
+function nextDue(
+  record: FatigueRecord,
+  countdowns: Countdown[],
+  restedAt: number,
+  now: number,
+): number | null {
   const isOver = countdowns.some(({ limitAt, work }) => limitAt <= now && work.end > now);
   const instants = [
     ...countdowns.flatMap(noticesOf).map(({ at }) => at),
     // Entries dated ahead of the server's clock.
     ...record.work.flatMap(({ start, end }) => [start, end]),
+    restedAt,
     isOver ? now + OVER_LIMIT_RECHECK : Infinity,
   ];
   const next = instants.reduce(
@@ -51,12 +57,12 @@ async function check(
   const look = { driver, record, since, cause: change.cause };
   const countdowns = countdownsSince(record, since, now);
   await reconcileBreaches(work, look);
-  const unconfirmedFrom = await reconcileAlerts(work, look, countdowns);
-  const dueAt = nextDue(record, countdowns, now);
+  const { unconfirmedFrom, restingFrom, restedAt } = await reconcileAlerts(work, look, countdowns);
+  const dueAt = nextDue(record, countdowns, restedAt, now);
   await saveFatigueDriver(db, driver, {
     ...stored,
     dueAt,
-    checkFrom: unconfirmedFrom ?? (dueAt === null ? null : now),
+    checkFrom: unconfirmedFrom ?? (dueAt === null ? null : Math.min(restingFrom, now)),
     silentSince: unconfirmedFrom === null ? null : (driver.lastContactAt ?? 0),
   });
 }

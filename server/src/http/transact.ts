@@ -1,4 +1,9 @@
+import { recordingInto, type Change } from "../db/changes";
 import type { Scope, Work } from "./context";
+import { hook } from "./hook";
+
+/** Fired last in every transaction, with all that it wrote. */
+export const beforeCommit = hook<[work: Work, changes: Change[]]>();
 
 export async function transact<Outer extends Scope, Result>(
   scope: Outer,
@@ -6,7 +11,12 @@ export async function transact<Outer extends Scope, Result>(
 ): Promise<Result> {
   const onceCommitted: (() => void)[] = [];
   const afterCommit = (step: () => void): void => void onceCommitted.push(step);
-  const result = await scope.db.transaction().execute((db) => run({ ...scope, db, afterCommit }));
+  const result = await scope.db.transaction().execute(async (db) => {
+    const changes: Change[] = [];
+    const outcome = await run({ ...scope, db: recordingInto(changes, db), afterCommit });
+    await beforeCommit({ ...scope, db, afterCommit }, changes);
+    return outcome;
+  });
   for (const step of onceCommitted) step();
   return result;
 }

@@ -11,7 +11,6 @@ import { FAILED_REASON, mark } from "@tjd/core/inductions/marking";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { dateIn, plusMonths } from "@tjd/core/time/calendar";
 import type { z } from "zod";
-import { raiseAlert } from "../alerts/raise";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import { fromJson, toJson } from "../db/table";
@@ -46,26 +45,13 @@ async function addFiles({ db }: Write, recordId: string, uploads: Upload[]): Pro
 
 /** Puts a passed attempt in the review queue, unless one of its slots is open. */
 async function sendForReview(write: Write, id: string): Promise<InductionRecord> {
-  const { files, version, title } = (await findRecord(write, id))!;
+  const { files } = (await findRecord(write, id))!;
   const open = files.find(({ status }) => status === "rejected");
   await updateRecord(
     write.db,
     id,
     open ? { stage: "files_rejected", reason: open.reason } : { stage: "pending", reason: "" },
   );
-  if (!open) {
-    const { orgId, id: driverId, name } = write.caller;
-    const message = `${name} sent "${title}" for review`;
-    await raiseAlert(write, {
-      orgId,
-      kind: "review_waiting",
-      refId: id,
-      occasion: String(version),
-      driverId,
-      message,
-      detail: { subject: "induction" },
-    });
-  }
   return (await findRecord(write, id))!;
 }
 

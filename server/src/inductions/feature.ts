@@ -3,7 +3,6 @@ import { fileReader } from "../media/access";
 import { refusedWording } from "../refused-records/wording";
 import { firmSlice, ownWorkSlice } from "../workset/slices";
 import { RECORD_SUBJECT } from "./attempts";
-import { sweepInductions } from "./expiry-alerts";
 import { findRecord, mayOpenUploads, ownRecords } from "./record-queries";
 import { attemptWording } from "./refused-wording";
 import { inductionRoutes } from "./routes";
@@ -12,7 +11,6 @@ import { INDUCTION_SUBJECT } from "./templates";
 
 export const inductions: Feature = {
   routes: inductionRoutes,
-  sweep: sweepInductions,
   hooks: [
     firmSlice.register(async (read) => ({ inductions: await requiredOfCaller(read) })),
     ownWorkSlice.register(async (read) => ({ inductionRecords: await ownRecords(read) })),

@@ -1,9 +1,7 @@
 import type { Upload } from "@tjd/core/inductions/attempts";
 import type { Attempt } from "@tjd/core/inductions/progress";
-import type { Zone } from "@tjd/core/time/zones";
 import { newId } from "../db/ids";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
-import type { Scope } from "../http/context";
 
 type Record = Row<"inductionRecords">;
 type FileChange = Pick<RowChange<"inductionFiles">, "status" | "reason">;
@@ -65,7 +63,7 @@ export async function overtakeEarlier(
 ): Promise<string[]> {
   const rows = await db
     .updateTable("inductionRecords")
-    .set({ overtaken: 1, alertDueAt: null })
+    .set({ overtaken: 1 })
     .where("userId", "=", approved.userId)
     .where("inductionId", "=", approved.inductionId)
     .where("id", "<>", approved.id)
@@ -91,40 +89,4 @@ export function attemptsThatCount(
     .where("overtaken", "=", 0)
     .orderBy("completedAt")
     .execute();
-}
-
-type DueRecord = Pick<Record, "id" | "orgId" | "userId" | "inductionId" | "expiresAt"> & {
-  name: string;
-  timezone: Zone;
-};
-
-export function recordsWithAlertDue({ db, now }: Scope): Promise<DueRecord[]> {
-  return db
-    .selectFrom("inductionRecords as record")
-    .innerJoin("users", "users.id", "userId")
-    .innerJoin("organisations", "organisations.id", "record.orgId")
-    .select([
-      "record.id",
-      "record.orgId",
-      "userId",
-      "inductionId",
-      "expiresAt",
-      "users.name",
-      "timezone",
-    ])
-    .where("alertDueAt", "<=", now)
-    .where("deactivatedAt", "is", null)
-    .limit(500)
-    .execute();
-}
-
-/** False when a renewal has overtaken the record meanwhile. */
-export async function setAlertDue(db: Db, id: string, alertDueAt: number | null): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable("inductionRecords")
-    .set({ alertDueAt })
-    .where("id", "=", id)
-    .where("overtaken", "=", 0)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
 }

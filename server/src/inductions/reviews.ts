@@ -2,7 +2,7 @@ import type { InductionRecord, InductionReview } from "@tjd/core/contracts/induc
 import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
-import { raiseAlert, resolveAlerts } from "../alerts/raise";
+import { raiseAlert } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
@@ -23,7 +23,7 @@ export async function decide(
   const { db, now, caller } = write;
   const { id, userId, title } = record;
   const approved = stage === "approved";
-  await updateRecord(db, id, { stage, reason, alertDueAt: approved ? now : null });
+  await updateRecord(db, id, { stage, reason });
   await insertReview(db, {
     id: newId(),
     recordId: id,
@@ -33,15 +33,8 @@ export async function decide(
     at: now,
     selfApproved: toFlag(selfApproved),
   });
-  const overtaken = approved
-    ? await overtakeEarlier(db, { ...record, completedAt: Date.parse(record.completedAt) })
-    : [];
-  for (const refId of overtaken) await resolveAlerts(write, { kind: "expiry", refId }, "Renewed");
-  await resolveAlerts(
-    write,
-    { kind: "review_waiting", refId: id },
-    approved ? "Approved" : "Sent back",
-  );
+  if (approved)
+    await overtakeEarlier(db, { ...record, completedAt: Date.parse(record.completedAt) });
   await raiseAlert(write, {
     orgId: caller.orgId,
     kind: "review_decided",

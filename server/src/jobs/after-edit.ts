@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
 import { placesOf } from "./fields";
-import { resolveJobAlerts, tellDrivers, tellOtherFirm } from "./alerts";
+import { tellDrivers, tellOtherFirm } from "./alerts";
 import { jobRowById, type JobRow } from "./queries";
 import { recordMove } from "./record-move";
 import { rememberPlaces } from "./search-queries";
@@ -18,15 +18,13 @@ export interface JobEdited {
 /** Fired once the edit and its moves are saved. A handler may move the job again. */
 export const jobEdited = hook<[write: Write, edited: JobEdited]>();
 
-/** A new window or drop is the dispatcher's answer to a failed delivery, and to a late job. */
+/** A new window or drop is the dispatcher's answer to a failed delivery. */
 async function followReplan(write: Write, before: JobRow, job: JobRow): Promise<JobRow> {
   const differs = (column: keyof JobRow): boolean => job[column] !== before[column];
-  if (differs("windowEnd")) await resolveJobAlerts(write, job, ["job_late"], "New window set");
   const isReplanned = (["windowStart", "windowEnd", "deliverFrom", "dropAddress"] as const).some(
     differs,
   );
   if (!isReplanned || job.deliveryProblem !== "not_delivered") return job;
-  await resolveJobAlerts(write, job, ["delivery_failed"], "New window or drop set");
   const replan = { status: job.status, kind: "replanned" } as const;
   return (await recordMove(write, job, replan, { deliveryProblem: null })).job;
 }
@@ -42,12 +40,6 @@ export async function followEdit(
   if (outcome) {
     const leaving = outcome.status === "draft" ? { ...job, driverId: before.driverId } : job;
     job = (await recordMove(write, leaving, outcome)).job;
-    await resolveJobAlerts(
-      write,
-      job,
-      ["job_declined", "job_driver_inactive"],
-      "Assignment changed",
-    );
   }
   await jobEdited(write, { before, job, outcome });
   if (!isDeepStrictEqual(placesOf(before), placesOf(job))) {

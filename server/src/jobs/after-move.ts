@@ -2,7 +2,7 @@ import { isOnBoard, STATUS_PHRASES } from "@tjd/core/jobs/states";
 import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
-import { jobTitle, resolveJobAlerts, tellCarrier, tellDrivers, tellOtherFirm } from "./alerts";
+import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm } from "./alerts";
 import type { JobRow } from "./queries";
 import { auditJobChange } from "./shared-audit";
 
@@ -11,25 +11,6 @@ export interface JobMoved {
   job: JobRow;
   event: Row<"jobEvents">;
   isDirect: boolean;
-}
-
-async function resolveOvertakenAlerts(
-  write: Write,
-  { job, event, isDirect }: JobMoved,
-): Promise<void> {
-  if (job.status === "cancelled") {
-    await resolveJobAlerts(
-      write,
-      job,
-      ["job_late", "job_declined", "job_driver_inactive", "delivery_failed"],
-      "Job cancelled",
-    );
-  } else if (job.status === "delivered") {
-    await resolveJobAlerts(write, job, ["delivery_failed", "job_driver_inactive"], "Delivered");
-    if (event.at <= job.windowEnd) await resolveJobAlerts(write, job, ["job_late"], "Was on time");
-  } else if (job.status === "draft" && isDirect) {
-    await resolveJobAlerts(write, job, ["job_driver_inactive"], "Unassigned");
-  }
 }
 
 async function tellOfMove(write: Write, { before, job, event, isDirect }: JobMoved): Promise<void> {
@@ -71,7 +52,7 @@ export const loadAfterMove = hook<[write: Write, moved: JobMoved]>();
 export const offerAfterMove = hook<[write: Write, moved: JobMoved]>();
 
 /** All that follows a job's move, in order. */
-const AFTER_A_MOVE = [resolveOvertakenAlerts, loadAfterMove, tellOfMove, offerAfterMove, auditMove];
+const AFTER_A_MOVE = [loadAfterMove, tellOfMove, offerAfterMove, auditMove];
 
 export async function followMove(write: Write, moved: JobMoved): Promise<void> {
   for (const step of AFTER_A_MOVE) await step(write, moved);

@@ -1,41 +1,41 @@
-import type { AlertKind } from "@tjd/core/alerts/kinds";
 import { isSubcontracted } from "@tjd/core/partners/offers";
 import { dateIn } from "@tjd/core/time/calendar";
-import { raiseAlert, resolveAlerts, type NewAlert } from "../alerts/raise";
+import { raiseAlert, type NewAlert } from "../alerts/raise";
 import type { Work, Write } from "../http/context";
 import type { JobRow } from "./queries";
 
 /** "Job 12 (Acme)", to open an alert's sentence. */
-export function jobTitle({ number, customer }: JobRow): string {
+export function jobTitle({ number, customer }: Pick<JobRow, "number" | "customer">): string {
   return `Job ${number} (${customer})`;
 }
 
 type JobAlert = Pick<NewAlert, "kind" | "message" | "occasion" | "occurredAt" | "detail">;
 
-/** Alerts the office of the firm that carries the job. */
-export async function tellCarrier(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
+type Address = Pick<NewAlert, "orgId" | "refId" | "jobId" | "driverId">;
+
+/** Addresses an alert to the firm that carries the job. */
+export function forCarrier<const Alert>(job: JobRow, alert: Alert): Alert & Address {
   const { id, assigneeOrgId: orgId, driverId } = job;
-  await raiseAlert(work, { ...alert, orgId, refId: id, jobId: id, driverId });
+  return { ...alert, orgId, refId: id, jobId: id, driverId };
 }
 
-/** Alerts the owner's office, when another firm carries the job. */
-export async function tellOwner(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
-  if (!isSubcontracted(job)) return;
-  await raiseAlert(work, { ...alert, orgId: job.ownerOrgId, refId: job.id, jobId: job.id });
+/** Addresses an alert to the owner, when another firm carries the job. */
+export function forOwner<Alert>(job: JobRow, alert: Alert): (Alert & Address)[] {
+  if (!isSubcontracted(job)) return [];
+  return [{ ...alert, orgId: job.ownerOrgId, refId: job.id, jobId: job.id }];
+}
+
+export async function tellCarrier(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
+  await raiseAlert(work, forCarrier(job, alert));
+}
+
+async function tellOwner(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
+  for (const addressed of forOwner(job, alert)) await raiseAlert(work, addressed);
 }
 
 export async function tellBothFirms(work: Work, job: JobRow, alert: JobAlert): Promise<void> {
   await tellCarrier(work, job, alert);
   await tellOwner(work, job, alert);
-}
-
-export async function resolveJobAlerts(
-  work: Work,
-  job: JobRow,
-  kinds: AlertKind[],
-  resolution: string,
-): Promise<void> {
-  for (const kind of kinds) await resolveAlerts(work, { kind, refId: job.id }, resolution);
 }
 
 const holderOf = (job?: JobRow): string | null =>

@@ -63,7 +63,6 @@ export function blankJob(
     wasDispatched: 0,
     finishedAt: null,
     cancelledAt: null,
-    lateAt: null,
     eventCount: 0,
     version: 1,
     driverSeenVersion: 0,

@@ -13,7 +13,6 @@ import { findVisibleJob, lockOwnJob } from "./access";
 import { followEdit } from "./after-edit";
 import { checkWindow, withFields, type JobFields } from "./fields";
 import { moveJob } from "./move";
-import { resolveJobAlerts } from "./alerts";
 import { checkPlan, lockCrew } from "./plan";
 import { presentJob } from "./present";
 import { deleteJob, jobRowById, updateJob, type JobRow } from "./queries";
@@ -116,7 +115,6 @@ export async function removeJob(write: Write, id: string): Promise<{ ok: true } 
   const refusal = checkOwner(held.rights) ?? checkDeletion(before);
   if (refusal) return refusal;
   await deleteJob(write.db, id);
-  await resolveJobAlerts(write, held.job, ["job_late"], "Job deleted");
   await audit(write, { action: "deleted", subjectKind: "job", subjectId: id, before });
   return { ok: true };
 }

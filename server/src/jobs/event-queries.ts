@@ -40,6 +40,21 @@ export async function insertEvent(db: Db, event: NewRow<"jobEvents">): Promise<v
   await insert.send(db, event);
 }
 
+export function latestEvent(
+  db: Db,
+  jobId: string,
+  kind: JobEventKind,
+): Promise<Row<"jobEvents"> | undefined> {
+  return db
+    .selectFrom("jobEvents")
+    .selectAll()
+    .where("jobId", "=", jobId)
+    .where("kind", "=", kind)
+    .orderBy("sequence", "desc")
+    .limit(1)
+    .executeTakeFirst();
+}
+
 function presentEntry(row: HistoryRow, readerOrgId: string): JobHistoryEntry {
   const isOnTheJob = hasReached(row.status, "at_pickup");
   const isFieldStep = isOnTheJob && row.kind === "step" && row.byUserId === row.driverId;

@@ -29,7 +29,6 @@ export function withFields(job: JobRow, fields: JobFields): JobRow {
   // A start that was never set apart from the window's moves with it.
   const follows = plannedStart === null || job.plannedStart === job.windowStart;
   next.plannedStart = plannedStart ?? (follows ? next.windowStart : job.plannedStart);
-  if (next.windowEnd !== job.windowEnd) next.lateAt = next.windowEnd;
   next.searchText = searchTextOf(next);
   return next;
 }

@@ -123,14 +123,3 @@ export function unfinishedJobsOf(db: Db, driverId: string): Promise<JobRow[]> {
     .orderBy("id")
     .execute();
 }
-
-export async function idsOfLateJobs(db: Db, now: number, most: number): Promise<string[]> {
-  const rows = await db
-    .selectFrom("jobs")
-    .select("id")
-    .where("lateAt", "<", now)
-    .orderBy("lateAt")
-    .limit(most)
-    .execute();
-  return rows.map((row) => row.id);
-}

@@ -58,9 +58,9 @@ export async function recordEvent(
 
 function columnsFor({ status, at }: JobMove, now: number): JobChange {
   if (status === "scheduled") return { wasDispatched: 1 };
-  if (status === "delivered") return { finishedAt: at ?? now, cancelledAt: null, lateAt: null };
+  if (status === "delivered") return { finishedAt: at ?? now, cancelledAt: null };
   if (status !== "cancelled") return {};
-  return { finishedAt: now, cancelledAt: now, lateAt: null, deliveryProblem: null };
+  return { finishedAt: now, cancelledAt: now, deliveryProblem: null };
 }
 
 /** The only way that a job moves, with any other `change`. Lock it and ask `checkMove` first. */

@@ -7,7 +7,6 @@ import {
 } from "@tjd/core/loads/states";
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import { iso } from "@tjd/core/time/iso";
-import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { toFlag, toJson } from "../db/table";
@@ -76,8 +75,7 @@ export async function endWait(
 ): Promise<void> {
   // Voiding an approval does not excuse its photos from review.
   const queue = needsReview || check.queue === "review" ? "review" : null;
-  await updateCheck(work.db, check.id, { state, queue, alertDueAt: null });
-  await resolveAlerts(work, { kind: "load_waiting", refId: check.id }, `The check was ${state}`);
+  await updateCheck(work.db, check.id, { state, queue });
 }
 
 /**
@@ -95,12 +93,6 @@ export async function applyDecision(
   const unseen = route === "preauthorised" || route === "code" || withdrawn;
   await endWait(write, check, outcome, unseen);
   const recorded = await recordDecision(write, check, decision);
-  if (outcome === "approved")
-    await resolveAlerts(
-      write,
-      { kind: "load_recheck", refId: job.id },
-      "A fresh check was approved",
-    );
 
   const { status, loadApproval } = jobStateAfter(job.status, outcome);
   const staysPut = status === job.status && move.kind === undefined;

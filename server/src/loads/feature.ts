@@ -10,11 +10,9 @@ import { withdrawAuthoritiesBy } from "./authorities";
 import { ownLoads } from "./records";
 import { loadRoutes } from "./routes";
 import { followJobEdit, followJobMove, voidLoadsOffCombination } from "./voiding";
-import { alertOnLongWaits } from "./waiting-alerts";
 
 export const loads: Feature = {
   routes: loadRoutes,
-  sweep: alertOnLongWaits,
   hooks: [
     ownWorkSlice.register(ownLoads),
     fileReader(LOAD_PHOTOS, mayReadLoadPhotos),

@@ -27,7 +27,7 @@ export async function insertCheck(db: Db, check: NewRow<"loadChecks">): Promise<
 export async function updateCheck(
   db: Db,
   id: string,
-  change: Pick<RowChange<"loadChecks">, "state" | "queue" | "alertDueAt">,
+  change: Pick<RowChange<"loadChecks">, "state" | "queue">,
 ): Promise<void> {
   await db.updateTable("loadChecks").set(change).where("id", "=", id).execute();
 }

@@ -7,9 +7,7 @@ import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Schema } from "../db/schema";
 import { fromJson } from "../db/table";
-import type { Read, Scope } from "../http/context";
-
-const SWEEP_BATCH = 500;
+import type { Read } from "../http/context";
 
 /** Nobody waits at a dock for a job that has ended, but its photos may still need a review. */
 function queued({ db, caller }: Read): SelectQueryBuilder<Schema, "loadChecks" | "jobs", object> {
@@ -51,13 +49,4 @@ export function countQueues(read: Read): Promise<LoadCounts> {
       fn.countAll<number>().filterWhere("queue", "=", "review").as("review"),
     ])
     .executeTakeFirstOrThrow();
-}
-
-export function checksWaitingTooLong({ db, now }: Scope): Promise<{ id: string; jobId: string }[]> {
-  return db
-    .selectFrom("loadChecks")
-    .select(["id", "jobId"])
-    .where("alertDueAt", "<=", now)
-    .limit(SWEEP_BATCH)
-    .execute();
 }

@@ -1,6 +1,5 @@
 import { positionOf } from "@tjd/core/contracts/common";
 import type { LoadCheck, NewLoadCheck } from "@tjd/core/contracts/loads";
-import { LOAD_WAIT_ALERT_MS } from "@tjd/core/loads/approval";
 import { changesReported, checkLoadPhotos, photosOf } from "@tjd/core/loads/submission";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
@@ -114,7 +113,6 @@ async function storeCheck(
     failures: toJson(found.failures),
     state: "waiting",
     queue: "waiting",
-    alertDueAt: write.now + LOAD_WAIT_ALERT_MS,
   });
 }
 

@@ -1,4 +1,4 @@
-import { hasReached, isFinished, isUnderWay } from "@tjd/core/jobs/states";
+import { hasReached, isFinished } from "@tjd/core/jobs/states";
 import { canBeVoided } from "@tjd/core/loads/states";
 import {
   combinationChanges,
@@ -6,7 +6,6 @@ import {
   type Combination,
   type LoadChange,
 } from "@tjd/core/loads/voiding";
-import { raiseAlert, resolveAlerts } from "../alerts/raise";
 import type { Write } from "../http/context";
 import type { JobEdited } from "../jobs/after-edit";
 import type { JobMoved } from "../jobs/after-move";
@@ -25,6 +24,9 @@ const CAUSES: Record<LoadChange, string> = {
   unassigned: "the job was unassigned",
 };
 
+export const describeChanges = (changes: LoadChange[]): string =>
+  changes.map((change) => CAUSES[change]).join(" and ");
+
 /** Before departure the job returns to the pickup; after it, the job is flagged where it is. */
 export async function voidCheck(
   write: Write,
@@ -34,28 +36,11 @@ export async function voidCheck(
   at?: number,
 ): Promise<JobRow> {
   const { caller } = write;
-  const cause = changes.map((change) => CAUSES[change]).join(" and ");
   const decision = { outcome: "voided", by: caller, changes, at } as const;
   const voided = await applyDecision(write, job, check, decision, {
     kind: "load_voided",
-    reason: `The load needs a new check: ${cause}`,
+    reason: `The load needs a new check: ${describeChanges(changes)}`,
   });
-
-  const hasLeft = isUnderWay(job.status);
-  const driverIsUnaware =
-    job.driverId !== null && job.driverId !== caller.id && job.status !== "draft";
-  if (hasLeft || driverIsUnaware) {
-    await raiseAlert(write, {
-      orgId: job.assigneeOrgId,
-      kind: "load_recheck",
-      refId: job.id,
-      occasion: check.id,
-      audience: hasLeft ? "both" : "driver",
-      driverId: job.driverId,
-      jobId: job.id,
-      message: `The load of job ${job.number} needs a new check: ${cause}`,
-    });
-  }
   return voided.job;
 }
 
@@ -82,8 +67,8 @@ export async function followJobMove(
   { job, event, isDirect }: JobMoved,
 ): Promise<void> {
   if (job.status === "cancelled") {
-    for (const { id } of await checkRowsOf(write.db, [job.id])) {
-      await resolveAlerts(write, { kind: "load_waiting", refId: id }, "Job cancelled");
+    for (const { id, queue } of await checkRowsOf(write.db, [job.id])) {
+      if (queue === "waiting") await updateCheck(write.db, id, { queue: null });
     }
   } else if (isDirect && event.kind !== "step" && !hasReached(job.status, "loaded")) {
     await voidLoadApproval(write, job.id, [event.kind === "undone" ? "step_undone" : "unassigned"]);

@@ -1,6 +1,5 @@
-import type { AlertKind } from "@tjd/core/alerts/kinds";
 import { organisationOf } from "../accounts/organisation-queries";
-import { raiseAlert } from "../alerts/raise";
+import { raiseAlert, type NewAlert } from "../alerts/raise";
 import { newId } from "../db/ids";
 import type { Write } from "../http/context";
 import { jobTitle } from "../jobs/alerts";
@@ -28,7 +27,7 @@ async function sentence(
 export async function tellPartner(
   write: Write,
   { offer, job }: Deal,
-  kind: AlertKind,
+  kind: NewAlert["kind"],
   what: string,
   reason = "",
 ): Promise<void> {
@@ -45,7 +44,7 @@ export async function tellPartner(
 export async function tellOfferer(
   write: Write,
   { offer, job }: Deal,
-  kind: AlertKind,
+  kind: NewAlert["kind"],
   what: string,
   reason = "",
 ): Promise<void> {

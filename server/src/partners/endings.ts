@@ -1,10 +1,9 @@
 import { isFinished } from "@tjd/core/jobs/states";
 import { checkReturn, type OfferAnswer } from "@tjd/core/partners/offers";
-import { resolveAlerts } from "../alerts/raise";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import type { JobMoved } from "../jobs/after-move";
-import { resolveJobAlerts, tellDrivers } from "../jobs/alerts";
+import { tellDrivers } from "../jobs/alerts";
 import { lockJob, updateJob, type JobChange, type JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import { releaseLoad } from "../loads/voiding";
@@ -36,7 +35,6 @@ export async function recordAnswer(
   const lastSeen = status === "accepted" ? null : toJson(offeredJobOf(job));
   await updateOffer(write, offer.id, { status, reason, lastSeen });
   if (job.offeredToOrgId) await updateJob(write, job, { offeredToOrgId: null });
-  await resolveAlerts(write, { kind: "job_offer", refId: offer.id }, `Offer ${status}`);
   await recordOfferEvent(write, offer, status, reason);
 }
 
@@ -60,12 +58,6 @@ export async function returnJob(write: Write, deal: Deal, reason: string): Promi
   const { job } = await recordMove(write, before, move, withoutPlan(before));
   await releaseLoad(write, job.id);
   await tellDrivers(write, before, job, null);
-  await resolveJobAlerts(
-    write,
-    job,
-    ["job_declined", "job_driver_inactive"],
-    "Returned to its owner",
-  );
   await updateJob(write, job, { assigneeOrgId: job.ownerOrgId });
 
   await recordAnswer(write, { offer, job }, "returned", reason);

@@ -4,7 +4,7 @@ import { checkLinkAnswer, refuseSecondLink, type LinkAnswer } from "@tjd/core/pa
 import { atField, refuse, type Refusal } from "@tjd/core/refusals";
 import { HOUR } from "@tjd/core/time/units";
 import { organisationOf } from "../accounts/organisation-queries";
-import { raiseAlert, resolveAlerts } from "../alerts/raise";
+import { raiseAlert } from "../alerts/raise";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import { spendTry } from "../db/throttle";
@@ -65,9 +65,6 @@ export async function requestLink(
     const live = await liveLinkBetween(db, orgId, partner.id);
     return live ? atField("code", refuseSecondLink(live, orgId, partner.name)) : refuse("id_taken");
   }
-  const { name } = await organisationOf(db, orgId);
-  const message = `${name} asks to link with you, so that you can offer each other jobs.`;
-  await raiseAlert(write, { kind: "partner_request", orgId: partner.id, refId: id, message });
   await auditForBoth(write, between, {
     action: "requested",
     subjectKind: "partner link",
@@ -95,7 +92,6 @@ export async function answerLink(
   if (status === "revoked") await endOffersOver(write, id);
   const deed = DEEDS[status];
   const { name } = await organisationOf(write.db, orgId);
-  await resolveAlerts(write, { kind: "partner_request", refId: id }, `Link ${deed}`);
   await raiseAlert(write, {
     kind: "partner_changed",
     orgId: partner.id,

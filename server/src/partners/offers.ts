@@ -11,7 +11,6 @@ import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import type { Write } from "../http/context";
 import { findVisibleJob } from "../jobs/access";
-import { resolveJobAlerts } from "../jobs/alerts";
 import { checkDailyLimits } from "../jobs/plan";
 import { lockJob, updateJob } from "../jobs/queries";
 import { closeOffer, recordAnswer, returnJob, withoutPlan } from "./endings";
@@ -43,8 +42,6 @@ export async function offerJob(
   };
   await insertOffer(db, offer);
   await updateJob(write, job, { ...withoutPlan(job), offeredToOrgId: toOrgId, wasDispatched: 1 });
-  await resolveJobAlerts(write, job, ["job_declined"], "Offered to a partner");
-  await tellPartner(write, { offer, job }, "job_offer", "is offered to you by");
   await recordOfferEvent(write, offer, "offered", note);
   return findOffer(write, id);
 }

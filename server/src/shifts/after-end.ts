@@ -1,6 +1,5 @@
 import { formatDayTime } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
-import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { lastResumedAt } from "../fatigue/entry-queries";
 import { recheckFatigue } from "../fatigue/recheck";
@@ -23,11 +22,7 @@ interface ShiftEnded {
 /** Gives the shift if it changed it. */
 type Step = (write: Write, ended: ShiftEnded) => Promise<NamedShiftRow | void>;
 
-const clearStaleFlag: Step = async (write, { shift }) => {
-  const resolution = `Ended by ${write.caller.name}`;
-  await resolveAlerts(write, { kind: "shift_stale", refId: shift.id }, resolution);
-  return setFlag(write, shift, "stale", false);
-};
+const clearStaleFlag: Step = (write, { shift }) => setFlag(write, shift, "stale", false);
 
 const takeEndReading: Step = async (write, { before, shift }) => {
   if (shift.endOdometer !== before.endOdometer) return takeReading(write, shift, "end_odometer");
@@ -48,8 +43,6 @@ const auditTypedEnd: Step = async (write, { before, shift, endAt, reason }) => {
 const followOfficeEnd: Step = async (write, { shift, endAt, reason }) => {
   const { id, name, timezone } = write.caller;
   if (shift.driverId === id) return;
-  const resolution = `End time entered by ${name}`;
-  await resolveAlerts(write, { kind: "shift_conflict", refId: shift.id }, resolution);
   const undisputed = await setFlag(write, shift, "conflict", false);
   await alertAbout(write, shift, {
     kind: "shift_changed",

@@ -3,7 +3,6 @@ import type { Defect, NewDefect } from "@tjd/core/contracts/shifts";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import type { NewFault } from "@tjd/core/shifts/gate";
 import type { z } from "zod";
-import { raiseAlert, resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
@@ -17,41 +16,21 @@ import { regosAt } from "./regos";
 
 interface Finding {
   id: string;
-  rego: string;
   shiftId: string | null;
   openedAt: number;
-  /** A fail that blocks a shift is announced by that shift's own alert. */
-  announced?: boolean;
 }
 
 /** The caller holds the unit's lock and has attached the photos. */
-export async function openDefect(
-  write: Write,
-  fault: NewFault,
-  { rego, announced, ...finding }: Finding,
-): Promise<void> {
+export async function openDefect(write: Write, fault: NewFault, finding: Finding): Promise<void> {
   const { db, caller } = write;
-  const { id, shiftId, openedAt } = finding;
   await insertDefect(db, {
     ...fault,
     ...finding,
-    ...receiptOf(write, openedAt),
+    ...receiptOf(write, finding.openedAt),
     orgId: caller.orgId,
     critical: toFlag(fault.critical),
     photoKeys: toJson(fault.photoKeys),
     openedBy: caller.id,
-  });
-  if (announced) return;
-  const finds = fault.critical ? `${rego} unsafe to drive` : `a defect on ${rego}`;
-  await raiseAlert(write, {
-    orgId: caller.orgId,
-    kind: fault.critical ? "critical_fail" : "defect_reported",
-    refId: id,
-    message: `${caller.name} reported ${finds}: ${[fault.text, fault.note].filter(Boolean).join(". ")}`,
-    driverId: caller.id,
-    shiftId,
-    detail: { defectId: id },
-    occurredAt: openedAt,
   });
 }
 
@@ -65,9 +44,9 @@ export async function reportDefect(
   if (missingFile) return missingFile;
 
   const shift = await shiftAt(write.db, write.caller.id, openedAt);
-  const rego = (await regosAt(write, [unit.id], openedAt))[unit.id]!;
-  await openDefect(write, { ...fault, itemId }, { id, rego, shiftId: shift?.id ?? null, openedAt });
+  await openDefect(write, { ...fault, itemId }, { id, shiftId: shift?.id ?? null, openedAt });
   if (can(write.caller, "comply")) {
+    const rego = (await regosAt(write, [unit.id], openedAt))[unit.id]!;
     const after = { rego, text: fault.text, critical: fault.critical };
     await audit(write, { action: "reported", subjectKind: "defect", subjectId: id, after });
   }
@@ -83,8 +62,6 @@ export async function clearDefect(
   if (!defect) return refuse("not_found", "Defect");
   if (!(await markCleared(write, id, note))) return refuse("defect_already_cleared");
 
-  const kind = defect.critical ? "critical_fail" : "defect_reported";
-  await resolveAlerts(write, { kind, refId: id }, `Cleared by ${write.caller.name}`);
   await audit(write, {
     action: "cleared",
     subjectKind: "defect",

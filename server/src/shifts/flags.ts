@@ -50,7 +50,7 @@ export async function flagUnlicensed(
   shift: NamedShiftRow,
   at: number,
 ): Promise<NamedShiftRow> {
-  const message = `${shift.driverName} is on shift in ${shift.vehicleRego} with an expired licence`;
+  const message = `${shift.driverName} was on shift in ${shift.vehicleRego} with an expired licence`;
   await alertAbout(work, shift, {
     kind: "unlicensed_shift",
     audience: "both",

@@ -21,7 +21,6 @@ import { attachFiles } from "../media/attachments";
 import { defectsOpenAt } from "./defect-queries";
 import { openDefect } from "./defects";
 import { recordEvent } from "./event-queries";
-import { alertAbout } from "./flags";
 import type { NamedShiftRow } from "./queries";
 import type { Regos } from "./regos";
 
@@ -68,7 +67,13 @@ export async function inspect(write: Write, check: Check): Promise<Verdict | Ref
   };
 }
 
-/** Stores the answers under the shift's `checkId`, opens their defects and announces any block. */
+export function describeBlocks(blocks: Block[], regos: Regos): string {
+  return blocks
+    .map(({ text, vehicleId }) => `“${text}” (${vehicleId ? regos[vehicleId] : "driver"})`)
+    .join(", ");
+}
+
+/** Stores the answers under the shift's `checkId`, opens their defects and records any block. */
 export async function recordVerdict(
   write: Write,
   shift: NamedShiftRow,
@@ -80,25 +85,14 @@ export async function recordVerdict(
     const unitOf = (question: Question): string | null => unitAskedAbout(question, vehicleId);
     await storeResponse(write, answers, { id: checkId, shiftId, submittedAt: at, unitOf });
   }
-  const nameOf = (unitId: string | null): string => (unitId ? regos[unitId]! : "driver");
-  for (const fault of found) {
-    const finding = { id: newId(), rego: nameOf(fault.vehicleId), shiftId, openedAt: at };
-    await openDefect(write, fault, { ...finding, announced: fault.critical });
-  }
+  for (const fault of found) await openDefect(write, fault, { id: newId(), shiftId, openedAt: at });
   if (blocks.length === 0) return;
 
-  const causes = blocks.map((block) => `“${block.text}” (${nameOf(block.vehicleId)})`).join(", ");
   await recordEvent(write, shift, {
     kind: "blocked",
     at,
     byUserId: null,
     summary: "Blocked",
-    note: causes,
-  });
-  await alertAbout(write, shift, {
-    kind: "critical_fail",
-    occasion: checkId,
-    message: `${shift.driverName} is blocked by a critical fail: ${causes}`,
-    occurredAt: at,
+    note: describeBlocks(blocks, regos),
   });
 }

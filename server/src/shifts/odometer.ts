@@ -3,14 +3,13 @@ import { formatKm } from "@tjd/core/fields/numbers";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { queriedReading, type OdometerFlag } from "@tjd/core/shifts/states";
 import { odometerDoubt } from "@tjd/core/vehicles/odometer";
-import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { lockRow } from "../db/lock";
 import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
 import { updateVehicle, type VehicleRow } from "../vehicles/queries";
 import { recordEvent } from "./event-queries";
-import { alertAbout, setFlag } from "./flags";
+import { setFlag } from "./flags";
 import { lockShift } from "./locks";
 import { presentShift, type NamedShiftRow } from "./queries";
 
@@ -52,19 +51,12 @@ export async function takeReading(
   which: OdometerFlag,
 ): Promise<NamedShiftRow> {
   const reading = await readingOf(write, shift, which);
-  const { vehicle, km, at } = reading;
+  const { vehicle, km } = reading;
   if (reading.isOvertaken) return shift;
   if (!odometerDoubt(km, vehicle.odometerKm)) {
     await applyReading(write, reading);
     return shift;
   }
-  const message = `${shift.driverName} read ${formatKm(km)} on ${shift.vehicleRego}, whose last reading was ${formatKm(vehicle.odometerKm)}`;
-  await alertAbout(write, shift, {
-    kind: "odometer_flag",
-    occasion: which,
-    message,
-    occurredAt: at,
-  });
   return setFlag(write, shift, which, true);
 }
 
@@ -86,7 +78,6 @@ export async function reviewReading(
     byUserId: write.caller.id,
     summary,
   });
-  await resolveAlerts(write, { kind: "odometer_flag", refId: shiftId, occasion: which }, summary);
   await audit(write, {
     action: `odometer ${verdict}`,
     subjectKind: "shift",

@@ -6,7 +6,6 @@ import type { OverrideRoute } from "@tjd/core/shifts/states";
 import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
-import { resolveAlerts } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { redeemCode } from "../read-back/service";
 import { toJson } from "../db/table";
@@ -94,11 +93,6 @@ export async function overrideShift(write: Write, request: Request): Promise<Shi
     summary: SUMMARIES[route],
     note,
   });
-  await resolveAlerts(
-    write,
-    { kind: "critical_fail", refId: shift.id },
-    `${SUMMARIES[route]}: ${byName}`,
-  );
   await audit(write, {
     action: "overridden",
     subjectKind: "shift",

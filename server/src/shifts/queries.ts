@@ -35,7 +35,7 @@ export function presentShift(row: NamedShiftRow): Shift {
   };
 }
 
-function namedShifts(db: Db): SelectQueryBuilder<Schema, "shifts", NamedShiftRow> {
+export function namedShifts(db: Db): SelectQueryBuilder<Schema, "shifts", NamedShiftRow> {
   return db
     .selectFrom("shifts")
     .selectAll()

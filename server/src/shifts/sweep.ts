@@ -1,7 +1,6 @@
 import { licenceValidity } from "@tjd/core/compliance/licence";
 import { STALE_AFTER, type ShiftFlag } from "@tjd/core/shifts/states";
 import { dateIn } from "@tjd/core/time/calendar";
-import { formatDayTime } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
 import { DAY } from "@tjd/core/time/units";
 import { documentsOf } from "../compliance/queries";
@@ -9,7 +8,7 @@ import { lockRow } from "../db/lock";
 import { fromJson } from "../db/table";
 import type { Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
-import { alertAbout, flagUnlicensed, setFlag } from "./flags";
+import { flagUnlicensed, setFlag } from "./flags";
 import {
   findShift,
   unflaggedShiftsBegunBy,
@@ -35,16 +34,7 @@ function flagOnce(
 /** The sweep only asks: it never invents an end time. */
 async function flagStaleShifts(scope: Scope): Promise<void> {
   for (const found of await unflaggedShiftsBegunBy(scope.db, scope.now - STALE_AFTER)) {
-    const began = formatDayTime(found.timezone, found.startAt);
-    await flagOnce(scope, found, "stale", async (work, shift) => {
-      const message = `${shift.driverName}'s shift in ${shift.vehicleRego} has been open since ${began}`;
-      await alertAbout(work, shift, {
-        kind: "shift_stale",
-        message,
-        occurredAt: shift.startAt + STALE_AFTER,
-      });
-      await setFlag(work, shift, "stale", true);
-    });
+    await flagOnce(scope, found, "stale", (work, shift) => setFlag(work, shift, "stale", true));
   }
 }
 

@@ -1,4 +1,4 @@
-import { ALERT_KINDS, ALERT_URGENCY } from "@tjd/core/alerts/kinds";
+import { ALERT_KINDS, urgencyOf } from "@tjd/core/alerts/kinds";
 import { useState, type ReactElement } from "react";
 import AlertFeed, { type AlertFeedProps } from "@/components/Alerts/AlertFeed";
 import FilterTabs from "@/components/FilterTabs";
@@ -7,7 +7,7 @@ import { useText } from "@/locales/en/alerts";
 
 const FILTERS = {
   open: { open: true },
-  urgent: { kinds: ALERT_KINDS.filter((kind) => ALERT_URGENCY[kind] === "urgent") },
+  urgent: { kinds: ALERT_KINDS.filter((kind) => urgencyOf(kind) === "urgent") },
   all: {},
 } satisfies Record<string, AlertFeedProps>;
 

@@ -1,10 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  ALERT_KINDS,
-  ALERT_URGENCY,
-  type AlertKind,
-  type AlertUrgency,
-} from "@tjd/core/alerts/kinds";
+import { ALERT_KINDS, urgencyOf, type AlertKind, type AlertUrgency } from "@tjd/core/alerts/kinds";
 import { alertsApi, type Alert } from "@tjd/core/contracts/alerts";
 import type { ReactNode } from "react";
 import { OfficeAlertRow } from "@/components/Alerts/AlertFeed";
@@ -21,7 +16,7 @@ const MOST_SHOWN = { urgent: 10, attention: 5 };
 
 /** The expiring documents have a panel of their own. */
 const kindsOf = (urgency: AlertUrgency): AlertKind[] =>
-  ALERT_KINDS.filter((kind) => ALERT_URGENCY[kind] === urgency && kind !== "expiry");
+  ALERT_KINDS.filter((kind) => urgencyOf(kind) === urgency && kind !== "expiry");
 
 function useOpenAlerts(urgency: keyof typeof MOST_SHOWN): List<Alert> {
   const query = { open: true, kind: kindsOf(urgency).join(","), limit: MOST_SHOWN[urgency] };

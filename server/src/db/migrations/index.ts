@@ -12,4 +12,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0006-offer-events": () => import("./0006-offer-events"),
   "0007-audit-texts": () => import("./0007-audit-texts"),
   "0008-delivery-units": () => import("./0008-delivery-units"),
+  "0009-alert-causes": () => import("./0009-alert-causes"),
 };

@@ -1,6 +1,6 @@
 import type { AlertAudience, AlertKind } from "@tjd/core/alerts/kinds";
 import type { AlertDetail } from "@tjd/core/contracts/alerts";
-import { instant, json, nullable, ref, table, text } from "../table";
+import { instant, integer, json, nullable, ref, table, text, withDefault } from "../table";
 
 const OPEN = `"acknowledgedAt" is null and "resolvedAt" is null and "audience" <> 'driver'`;
 
@@ -24,8 +24,10 @@ export const alertsTables = {
     acknowledgedAt: nullable(instant()),
     resolution: nullable(text()),
     resolvedAt: nullable(instant()),
+    /** How often the same cause had come and gone before. */
+    recurrence: withDefault(integer(), 0),
   })
-    .unique("byOccasion", ["refId", "kind", "occasion", "orgId"])
+    .unique("byOccasion", ["refId", "kind", "occasion", "orgId", "recurrence"])
     .index("byTime", ["orgId", "createdAt", "id"])
     .index("open", ["orgId", "createdAt", "id"], OPEN)
     .index("byKind", ["orgId", "kind", "createdAt", "id"])
@@ -39,4 +41,8 @@ export const alertsTables = {
     .index("byRef", ["refId", "orgId", "createdAt", "id"])
     .index("byJob", ["jobId", "orgId", "createdAt", "id"], '"jobId" is not null')
     .index("byShift", ["shiftId", "orgId", "createdAt", "id"], '"shiftId" is not null'),
+  /** When the passing of time next changes the alerts about a record. */
+  alertChecks: table({ subject: text(), subjectId: text(), dueAt: instant() })
+    .keyedBy("subject", "subjectId")
+    .index("byDue", ["dueAt"]),
 };

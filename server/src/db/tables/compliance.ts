@@ -1,4 +1,3 @@
-import type { ExpiryState } from "@tjd/core/compliance/expiry";
 import type {
   DocumentKind,
   DocumentStatus,
@@ -28,14 +27,9 @@ export const complianceTables = {
     reason: withDefault(text(), ""),
     selfApproved: withDefault(flag(), 0),
     createdAt: instant(),
-    /** When the sweep should next look at its date. */
-    alertDueAt: nullable(instant()),
-    /** How far the odometer alerts have got. */
-    odometerAlerted: withDefault(text<ExpiryState>(), "current"),
     version: withDefault(integer(), 1),
   })
     .index("byDate", ["orgId", "status", "sortDate", "id"])
     .index("bySubject", ["subjectId", "status"])
-    .index("byAlertDue", ["alertDueAt"], '"alertDueAt" is not null')
     .index("withOdometerDue", ["status"], '"dueOdometerKm" is not null'),
 };

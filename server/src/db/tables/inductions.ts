@@ -42,7 +42,6 @@ export const inductionsTables = {
     enteredByOffice: withDefault(flag(), 0),
     /** A later approval outlasts it, so it no longer bears on the driver's progress. */
     overtaken: withDefault(flag(), 0),
-    alertDueAt: nullable(instant()),
     ...receiptColumns,
     version: withDefault(integer(), 1),
   })
@@ -50,8 +49,7 @@ export const inductionsTables = {
     .index("byStage", ["orgId", "stage", "completedAt", "id"])
     .index("byExpiry", ["orgId", "overtaken", "expiresAt", "id"])
     .index("byUser", ["orgId", "userId", "completedAt", "id"])
-    .index("byUserInduction", ["userId", "inductionId"])
-    .index("byAlertDue", ["alertDueAt"], '"alertDueAt" is not null'),
+    .index("byUserInduction", ["userId", "inductionId"]),
   inductionFiles: table({
     id: text(),
     recordId: ref("inductionRecords"),

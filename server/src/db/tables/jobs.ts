@@ -74,8 +74,6 @@ export const jobsTables = {
     /** The proof's original time, or when the job was cancelled. Null until then. */
     finishedAt: nullable(instant()),
     cancelledAt: nullable(instant()),
-    /** When the sweep raises the late alert. Null once it has, or the job is finished. */
-    lateAt: nullable(instant()),
     eventCount: withDefault(integer(), 0),
     version: withDefault(integer(), 1),
     driverSeenVersion: withDefault(integer(), 0),
@@ -108,7 +106,6 @@ export const jobsTables = {
     .index("byDriverFinish", ["driverId", "finishedAt"], '"driverId" is not null')
     .index("byDriver", ["driverId", "windowStart", "id"], '"driverId" is not null')
     .index("byVehicle", ["vehicleId", "windowStart", "id"], '"vehicleId" is not null')
-    .index("byAlertDue", ["lateAt"], '"lateAt" is not null')
     .index("subcontractedByFinish", ["ownerOrgId", "finishedAt", "id"], SUBCONTRACTED)
     .index("byNumber", ["number"]),
   /** Keyed by the job's number, which is never given again. A deleted draft's id can be. */

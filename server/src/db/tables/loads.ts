@@ -7,7 +7,7 @@ import { flag, instant, integer, json, nullable, real, ref, table, text } from "
 import { madeOnColumns, positionColumns, receiptColumns } from "./columns";
 
 export const loadsTables = {
-  /** Shares its id with the checklist response. Only the last three columns ever change. */
+  /** Shares its id with the checklist response. Only `state` and `queue` ever change. */
   loadChecks: table({
     id: ref("checklistResponses"),
     /** The firm that carried the job, whose approvers decide. */
@@ -35,12 +35,10 @@ export const loadsTables = {
     state: text<CheckState>(),
     /** The approvers' list that it is on. */
     queue: nullable(text<"waiting" | "review">()),
-    alertDueAt: nullable(instant()),
   })
     .unique("byJob", ["jobId", "attempt"])
     .index("byTime", ["orgId", "submittedAt", "id"])
-    .index("byQueue", ["orgId", "queue", "receivedAt", "id"], '"queue" is not null')
-    .index("byAlertDue", ["alertDueAt"], '"alertDueAt" is not null'),
+    .index("byQueue", ["orgId", "queue", "receivedAt", "id"], '"queue" is not null'),
   loadDecisions: table({
     id: text(),
     jobId: ref("jobs"),

@@ -1,0 +1,45 @@
+import type { Ending, EveryCause } from "./alerts/causes";
+import { itemExpiring, renewalWaiting } from "./compliance/alert-causes";
+import { deliveryFailed, exceptionReplaced, proofInConflict } from "./deliveries/alert-causes";
+import { breakDue, limitMet } from "./fatigue/alert-causes";
+import { attemptWaiting, inductionExpiring, reviewOvertaken } from "./inductions/alert-causes";
+import { declineAnswered, driverInactive, jobLate, jobNewsOvertaken } from "./jobs/alert-causes";
+import { decisionOvertaken, loadToRecheck, loadWaiting } from "./loads/alert-causes";
+import { linkRequested, offerWaiting } from "./partners/alert-causes";
+import {
+  conflictSettled,
+  overrideOvertaken,
+  readingQueried,
+  shiftBlocked,
+  shiftStale,
+} from "./shifts/alert-causes";
+import { defectOpen, unitUnsafe } from "./shifts/defect-alert-causes";
+
+export const CAUSES: EveryCause = {
+  critical_fail: [shiftBlocked, unitUnsafe],
+  defect_reported: [defectOpen],
+  delivery_failed: [deliveryFailed],
+  expiry: [itemExpiring, inductionExpiring],
+  fatigue_breach: [limitMet],
+  fatigue_warning: [breakDue],
+  job_conflict: [proofInConflict],
+  job_driver_inactive: [driverInactive],
+  job_late: [jobLate],
+  job_offer: [offerWaiting],
+  load_recheck: [loadToRecheck],
+  load_waiting: [loadWaiting],
+  odometer_flag: [readingQueried],
+  partner_request: [linkRequested],
+  review_waiting: [renewalWaiting, attemptWaiting],
+  shift_stale: [shiftStale],
+};
+
+export const ENDINGS: Ending[] = [
+  conflictSettled,
+  decisionOvertaken,
+  declineAnswered,
+  exceptionReplaced,
+  jobNewsOvertaken,
+  overrideOvertaken,
+  reviewOvertaken,
+];
