@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { staffedFirm } from "@tjd/server/accounts/testing";
 import { deliverJob } from "@tjd/server/deliveries/testing";
 import { sendPoints } from "@tjd/server/gps/testing";
-import { withTruck, type JobFirm } from "@tjd/server/jobs/test-firm";
+import { withTruck, workJob, type JobFirm } from "@tjd/server/jobs/test-firm";
 import { moveJob } from "@tjd/server/jobs/testing";
 import { loadJob } from "@tjd/server/loads/testing";
 import { answerLink, linkFirms, offerJob, subcontractJob } from "@tjd/server/partners/testing";
@@ -88,8 +88,8 @@ test("acceptance 7: both firms see each status of a subcontracted job", async ({
   await bothSee("Delivered");
 
   for (const page of [owner, carrier]) {
-    // Once for the offer and once for the driver.
-    await expect(page.getByRole("main").getByText("Accepted", { exact: true })).toHaveCount(2);
+    // The offer's status, its history and the driver's step.
+    await expect(page.getByRole("main").getByText("Accepted", { exact: true })).toHaveCount(3);
     await expect(page.getByRole("button", { name: /^Open photo/ })).toHaveCount(1);
   }
   await expect(shown(owner, "$480 plus fuel levy")).toBeVisible();
@@ -180,4 +180,42 @@ test("a partner declines one offer from its queue and hands another job back", a
   await expect(shown(page, "Returned")).toBeVisible();
   await inspect(page, "offer-returned");
   expect(await inland.read(taken)).toMatchObject({ status: "draft", driverId: null });
+});
+
+test("a revoked partner's driver leaves unaware of a change, and both offices see how it went", async ({
+  server,
+  open,
+  passTime,
+}) => {
+  const [inland, coastal] = await twoFirms(server);
+  const link = await linkFirms(inland.admin, coastal.admin);
+  const job = await inland.jobAt("draft", { weightKg: 3_000 });
+  await subcontractJob(inland.dispatcher, job, coastal);
+  await workJob(coastal, job, "loaded");
+  const { version: jobVersion } = await coastal.read(job);
+  await answerLink(inland.admin, link, "revoked");
+  await passTime(POLL_MS);
+  await inland.dispatcher.patch(`/jobs/${job.id}`, { weightKg: 3_050, loadDesc: "Loose steel" });
+  await passTime(POLL_MS);
+  await moveJob(coastal.driver, job, "in_transit", { jobVersion });
+
+  const owner = await open(inland.dispatcher, "/office");
+  await owner
+    .getByText(/stays with that truck to its end/)
+    .first()
+    .click();
+  await expect(shown(owner, "Back with its carrier")).toBeVisible();
+  await expect(shown(owner, "Approval upheld")).toBeVisible();
+  await shown(owner, "Back with its carrier").scrollIntoViewIfNeeded();
+  await inspect(owner, "job-resumed");
+
+  const carrier = await open(coastal.dispatcher, "/office");
+  await inspect(carrier, "already-loaded-alerts");
+  await carrier
+    .getByText(/Its approval stands/)
+    .first()
+    .click();
+  await expect(shown(carrier, /had not heard that the weight changed/)).toBeVisible();
+  await expect(shown(carrier, "Booked then as")).toBeVisible();
+  await inspect(carrier, "load-upheld");
 });

@@ -4,7 +4,12 @@ import { deliveryFailed, exceptionReplaced, proofInConflict } from "./deliveries
 import { breakDue, limitMet } from "./fatigue/alert-causes";
 import { attemptWaiting, inductionExpiring, reviewOvertaken } from "./inductions/alert-causes";
 import { declineAnswered, driverInactive, jobLate, jobNewsOvertaken } from "./jobs/alert-causes";
-import { decisionOvertaken, loadToRecheck, loadWaiting } from "./loads/alert-causes";
+import {
+  decisionOvertaken,
+  loadToRecheck,
+  loadWaiting,
+  upheldLoadReviewed,
+} from "./loads/alert-causes";
 import { linkRequested, offerWaiting } from "./partners/alert-causes";
 import {
   conflictSettled,
@@ -42,4 +47,5 @@ export const ENDINGS: Ending[] = [
   jobNewsOvertaken,
   overrideOvertaken,
   reviewOvertaken,
+  upheldLoadReviewed,
 ];

@@ -4,7 +4,7 @@ import type { LoadFailure } from "@tjd/core/loads/failures";
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import { t } from "@/locales/en/loads";
 
-const changesText = (changes: readonly LoadChange[]): string =>
+export const changesText = (changes: readonly LoadChange[]): string =>
   changes.map((change) => t(`change.${change}`)).join(", ");
 
 export function failureText(failure: LoadFailure): string {

@@ -141,6 +141,7 @@ export const { useText, t } = defineText("jobs-office", {
     not_delivered: "Could not deliver",
     replanned: "New window or drop set",
     returned: "Returned to its owner",
+    resumed: "Back with {{driver}}",
     byOffice: "Entered by office",
     outsideShift: "Outside a shift",
     noPosition: "No position",

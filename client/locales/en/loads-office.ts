@@ -3,7 +3,8 @@ import { defineText } from "@/locales/i18n";
 export const { useText, t } = defineText("loads-office", {
   title: "Loads",
   lists: { label: "Load lists", waiting: "Waiting", review: "Review photos" },
-  reviewHint: "These were approved by pre-authorisation or code, before anyone saw their photos.",
+  reviewHint:
+    "These were approved before anyone saw their photos, or before the driver heard of a change.",
   empty: {
     waiting: "No loads are waiting",
     waitingHint: "A driver's load check appears here within seconds of being sent.",
@@ -62,6 +63,7 @@ export const { useText, t } = defineText("loads-office", {
     weight: "Weight",
     weightFrom: "{{weight}} ({{source}})",
     booked: "Booked",
+    bookedAs: "Booked then as",
     goods: "UN {{unNumber}}, class {{goodsClass}}, {{quantity}} {{unit}}",
     largeReceptacle: "Receptacle over 500 L or kg",
     placards: "Placards",

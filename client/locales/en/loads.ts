@@ -22,6 +22,8 @@ export const { useText, t } = defineText("loads", {
     self: "Self-approved by {{name}}",
     rejected: "Rejected by {{name}}",
     voided: "Voided: {{changes}}",
+    upheld: "Approval upheld",
+    unheard: "The driver's device had not heard that {{changes}}.",
     reviewed: "Photos reviewed by {{name}}",
     concern: "Concern raised by {{name}}",
     withdrawn: "This had been withdrawn, but the driver's device had not heard.",

@@ -73,7 +73,7 @@ export const LoadDecision = z.object({
   /** Null for an auto-approval, and on the device for a code that has not been sent yet. */
   byName: z.string().nullable(),
   reason: z.string(),
-  /** What voided the check. */
+  /** What voided the check, or what an approval's device had not heard of. */
   changes: Changes,
   /** The setting or authority had been withdrawn, but the device had not heard. */
   withdrawn: z.boolean(),
@@ -118,6 +118,8 @@ export const LoadCheck = OwnLoadCheck.extend({
   /** The firm whose driver made it. */
   orgId: z.string(),
   firmName: z.string(),
+  /** The version of the job that its driver had. */
+  jobVersion: z.number(),
   /** Photos whose bytes were already used on another job's load. */
   reusedPhotoKeys: z.array(z.string()),
   /** Approved by someone who had not seen its photos, and nobody has since. */
@@ -153,6 +155,12 @@ export const LoadAuthority = z.object({
 });
 export type LoadAuthority = z.infer<typeof LoadAuthority>;
 
+/** A check with the booking that its driver had. */
+export const BookedLoadCheck = LoadCheck.extend({
+  booking: z.object({ customer: z.string(), loadDesc: z.string(), pickupAddress: z.string() }),
+});
+export type BookedLoadCheck = z.infer<typeof BookedLoadCheck>;
+
 export const LoadHistory = z.object({
   job: JobSummary.pick({
     number: true,
@@ -165,7 +173,7 @@ export const LoadHistory = z.object({
   /** The reader decides loads for the firm that carries the job. */
   mayDecide: z.boolean(),
   /** Oldest first. */
-  checks: z.array(LoadCheck),
+  checks: z.array(BookedLoadCheck),
   photos: z.array(FileFacts),
   authorities: z.array(LoadAuthority),
 });

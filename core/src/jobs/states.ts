@@ -28,6 +28,7 @@ export const JOB_EVENT_KINDS = [
   "not_delivered",
   "replanned",
   "returned",
+  "resumed",
 ] as const;
 export type JobEventKind = (typeof JOB_EVENT_KINDS)[number];
 

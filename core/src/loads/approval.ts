@@ -2,12 +2,16 @@ import { checkApprover } from "../access/self-approval";
 import type { ReadBackPurpose } from "../read-back/code";
 import { atField, isRefusal, refuse, type Refusal } from "../refusals";
 import { DAY, MINUTE } from "../time/units";
-import type { LoadFailure } from "./failures";
+import { failuresAtDock, type LoadFailure } from "./failures";
 import type { CheckState } from "./states";
 
 export const LOAD_WAIT_ALERT_MS = 10 * MINUTE;
 /** As long as a device can work offline, and so stay unaware that something was withdrawn. */
 const LONGEST_UNHEARD_MS = 14 * DAY;
+
+export function couldBeUnheard(changedAt: number, actedAt: number): boolean {
+  return actedAt <= changedAt + LONGEST_UNHEARD_MS;
+}
 
 /** An approval that needs nobody at the time. */
 type UnattendedApproval = { route: "auto" } | { route: "preauthorised"; authorityId: string };
@@ -36,17 +40,18 @@ interface Arrival extends Authorities {
 }
 
 /**
- * The server's verdict on a check as it arrives. What a device approved stands even if its
- * setting or authority has since been withdrawn, as the truck may have left, but it is reviewed.
+ * The server's verdict on a check as it arrives. What a device approved stands even if the booking
+ * has since changed or its authority been withdrawn, as the truck may have left, but it is reviewed.
  */
 export function approvalOnArrival(
   arrival: Arrival,
 ): (UnattendedApproval & { withdrawn: boolean }) | null {
-  const { failures, claim, submittedAt } = arrival;
+  const { claim, submittedAt } = arrival;
+  const failures = claim ? failuresAtDock(arrival.failures) : arrival.failures;
   const unattended = unattendedApproval(failures, arrival);
   if (unattended) return { ...unattended, withdrawn: false };
   if (failures.length > 0 || !claim || claim.withdrawnAt === null) return null;
-  return submittedAt <= claim.withdrawnAt + LONGEST_UNHEARD_MS
+  return couldBeUnheard(claim.withdrawnAt, submittedAt)
     ? { ...claim.approval, withdrawn: true }
     : null;
 }

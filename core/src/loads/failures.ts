@@ -75,3 +75,13 @@ export function findFailures(findings: LoadFindings, setting: LoadSetting): Load
     ...goodsFailures(findings, setting),
   ];
 }
+
+/** Those that were there to be found, unlike a change that the device had not heard of. */
+export function failuresAtDock(failures: readonly LoadFailure[]): LoadFailure[] {
+  return failures.filter(({ kind }) => kind !== "booking_changed");
+}
+
+/** What the office had changed by the time that a check arrived. */
+export function changesMissed(failures: readonly LoadFailure[]): LoadChange[] {
+  return failures.flatMap((failure) => (failure.kind === "booking_changed" ? failure.changes : []));
+}

@@ -7,8 +7,18 @@ export type CheckState = (typeof CHECK_STATES)[number];
 export const APPROVAL_ROUTES = ["person", "auto", "preauthorised", "code", "self"] as const;
 export type ApprovalRoute = (typeof APPROVAL_ROUTES)[number];
 
-/** What an entry in a check's history records. The last two follow a review of its photos. */
-export const DECISION_OUTCOMES = ["approved", "rejected", "voided", "reviewed", "concern"] as const;
+/**
+ * What an entry in a check's history records. "upheld" restores an approval that was voided
+ * unknown to its driver. The last two follow a review of its photos.
+ */
+export const DECISION_OUTCOMES = [
+  "approved",
+  "rejected",
+  "voided",
+  "upheld",
+  "reviewed",
+  "concern",
+] as const;
 export type DecisionOutcome = (typeof DECISION_OUTCOMES)[number];
 
 interface JobLoadState {

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { recordingInto, type Change } from "../db/changes";
 import type { Scope, Work } from "./context";
 import { hook } from "./hook";
@@ -31,4 +32,13 @@ export function readConsistently<Outer extends Scope, Result>(
     .setAccessMode("read only")
     .setIsolationLevel("repeatable read")
     .execute((db) => run({ ...scope, db }));
+}
+
+/**
+ * Marks a point in a transaction, and gives the means to undo all that is written after it.
+ * Rows read in between are stale once it is undone: lock them again before changing them.
+ */
+export async function savepoint({ db }: Work): Promise<() => Promise<unknown>> {
+  await sql`savepoint attempt`.execute(db);
+  return () => sql`rollback to savepoint attempt`.execute(db);
 }

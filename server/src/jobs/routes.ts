@@ -7,7 +7,7 @@ import { markSeen } from "./device-queries";
 import { editJob, removeJob } from "./edit";
 import { listEvents } from "./event-queries";
 import { listJobs } from "./list-queries";
-import { moveJob } from "./move";
+import { requestMove } from "./unheard";
 import { presentJob } from "./present";
 import { findPlaces } from "./search-queries";
 
@@ -50,7 +50,7 @@ export const jobRoutes: Route[] = [
   writeRoute(jobsApi.move, {
     access: ["drive", "dispatch"],
     evidence: ({ jobId, at }) => ({ kind: "job_event", jobId, at }),
-    handle: (write, { body }) => moveJob(write, body),
+    handle: (write, { body }) => requestMove(write, body),
   }),
   writeRoute(jobsApi.reportSightings, {
     access: ["drive"],

@@ -1,15 +1,15 @@
 import { isFinished, isUnderWay } from "@tjd/core/jobs/states";
 import { LOAD_WAIT_ALERT_MS } from "@tjd/core/loads/approval";
 import { MINUTE } from "@tjd/core/time/units";
-import type { Cause, Ending, StoredAlert, TrueAlert } from "../alerts/causes";
+import type { Cause, Ending, StoredAlert, Subject, TrueAlert } from "../alerts/causes";
 import type { Db } from "../db/schema";
 import { fromJson } from "../db/table";
 import { doneWith } from "../jobs/alert-causes";
 import { JOB, type JobFacts } from "../jobs/alert-queries";
 import { forCarrier } from "../jobs/alerts";
 import { latestEvent } from "../jobs/event-queries";
-import { checkRowsOf, decisionsOf } from "./queries";
-import { describeChanges } from "./voiding";
+import { checkRowsOf, decisionsOf, queuesOf, type QueuedCheck } from "./queries";
+import { describeChanges } from "./wording";
 
 export const loadWaiting: Cause<"load_waiting", JobFacts> = {
   kind: "load_waiting",
@@ -43,7 +43,7 @@ async function recheckAlerts(db: Db, job: JobFacts): Promise<TrueAlert[]> {
   if (!hadLeft && voiding.byUserId === job.driverId) return [];
 
   const check = (await checkRowsOf(db, [job.id])).findLast(({ state }) => state === "voided");
-  const decision = (await decisionsOf(db, [job.id])).find(
+  const decision = (await decisionsOf(db, [job.id])).findLast(
     ({ checkId, outcome }) => checkId === check?.id && outcome === "voided",
   );
   if (!decision) return [];
@@ -76,4 +76,16 @@ export const decisionOvertaken: Ending<JobFacts> = {
     if (job.loadApproval === fromJson(alert.detail).outcome) return null;
     return job.loadApproval === "none" ? "The load needs a new check" : "A new check was sent";
   },
+};
+
+const CHECK: Subject<QueuedCheck> = {
+  name: "load_check",
+  watches: { loadChecks: { columns: ["queue"] } },
+  load: queuesOf,
+};
+
+export const upheldLoadReviewed: Ending<QueuedCheck> = {
+  kind: "load_upheld",
+  subject: CHECK,
+  resolution: ({ queue }) => (queue === "review" ? null : "No longer waiting for a review"),
 };

@@ -7,6 +7,7 @@ import {
 } from "@tjd/core/loads/states";
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import { iso } from "@tjd/core/time/iso";
+import { raiseAlert } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { toFlag, toJson } from "../db/table";
@@ -14,6 +15,7 @@ import type { Work, Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { setLoadApproval, type JobRow } from "../jobs/queries";
 import { recordMove, type JobMove } from "../jobs/record-move";
+import { describeChanges } from "./wording";
 import { insertDecision, updateCheck, type CheckRow } from "./queries";
 
 type Check = Pick<CheckRow, "id" | "jobId" | "queue">;
@@ -78,6 +80,19 @@ export async function endWait(
   await updateCheck(work.db, check.id, { state, queue });
 }
 
+async function tellOfMissedChanges(work: Work, job: JobRow, approval: LoadDecision): Promise<void> {
+  await raiseAlert(work, {
+    orgId: job.assigneeOrgId,
+    kind: "load_upheld",
+    refId: approval.checkId,
+    occasion: approval.id,
+    audience: "both",
+    driverId: job.driverId,
+    jobId: job.id,
+    message: `Job ${job.number} was loaded without word that ${describeChanges(approval.changes)}. Its approval stands, and goes to review.`,
+  });
+}
+
 /**
  * The only way that a job's load becomes approved, rejected or void. The job is locked, and
  * `check` is its latest. `move` adds to the job's event, when the job moves.
@@ -86,15 +101,18 @@ export async function applyDecision(
   write: Write,
   job: JobRow,
   check: Check,
-  decision: Decision<"approved" | "rejected" | "voided">,
+  decision: Decision<"approved" | "rejected" | "voided" | "upheld">,
   move: Partial<JobMove> = {},
 ): Promise<{ job: JobRow; decision: LoadDecision }> {
-  const { outcome, route, withdrawn, at } = decision;
-  const unseen = route === "preauthorised" || route === "code" || withdrawn;
-  await endWait(write, check, outcome, unseen);
+  const { outcome, route, withdrawn, changes = [], at } = decision;
+  const state = outcome === "upheld" ? "approved" : outcome;
+  const missedChanges = state === "approved" && changes.length > 0;
+  const unseen = route === "preauthorised" || route === "code" || withdrawn || missedChanges;
+  await endWait(write, check, state, unseen);
   const recorded = await recordDecision(write, check, decision);
+  if (missedChanges) await tellOfMissedChanges(write, job, recorded);
 
-  const { status, loadApproval } = jobStateAfter(job.status, outcome);
+  const { status, loadApproval } = jobStateAfter(job.status, state);
   const staysPut = status === job.status && move.kind === undefined;
   if (staysPut)
     return { job: await setLoadApproval(write, job.id, loadApproval), decision: recorded };

@@ -52,7 +52,7 @@ describe("auto-approval", () => {
     expect(await reviewList(admin)).toMatchObject([{ id: check.id }]);
   });
 
-  test("does not cover a job that the office changed while the driver was offline", async () => {
+  test("goes to review on a job that the office changed while the driver was offline", async () => {
     const { admin, driver, job } = await firmAtPickup(server);
     await setAutoApprove(admin, true);
     const { vehicleId, trailerIds, weightKg, dangerousGoods } = job;
@@ -63,7 +63,9 @@ describe("auto-approval", () => {
       approval: { route: "auto" },
     });
     expect(check).toMatchObject({
-      state: "waiting",
+      state: "approved",
+      awaitsReview: true,
+      bookedKg: weightKg,
       failures: [{ kind: "booking_changed", changes: ["weight"] }],
     });
   });

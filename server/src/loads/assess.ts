@@ -2,11 +2,17 @@ import type { ChecklistItem } from "@tjd/core/checklists/template";
 import type { NewLoadCheck } from "@tjd/core/contracts/loads";
 import { approvalOnArrival } from "@tjd/core/loads/approval";
 import { loadSettingOf, unitIdsOf } from "@tjd/core/loads/assessment";
-import { findFailures, type LoadFailure, type LoadFindings } from "@tjd/core/loads/failures";
+import {
+  changesMissed,
+  findFailures,
+  type LoadFailure,
+  type LoadFindings,
+} from "@tjd/core/loads/failures";
 import { loadChanges, type LoadFacts } from "@tjd/core/loads/voiding";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { dateIn } from "@tjd/core/time/calendar";
 import type { z } from "zod";
+import { namesOf } from "../db/names";
 import type { Write } from "../http/context";
 import type { JobRow } from "../jobs/queries";
 import { findVehicles } from "../vehicles/queries";
@@ -28,10 +34,10 @@ export interface Assessment {
   failures: LoadFailure[];
 }
 
-/** Judges a check by the server's own records, whatever the device made of it. */
+/** Judges a check by the server's records of the job that its driver `had`, whatever the device made of it. */
 export async function assessLoad(
   write: Write,
-  job: JobRow,
+  { job, had }: { job: JobRow; had: JobRow },
   check: Submission,
   items: ChecklistItem[],
 ): Promise<Assessment | Refusal> {
@@ -40,7 +46,8 @@ export async function assessLoad(
   const vehicles = await findVehicles(db, caller.orgId, unitIds);
   if (vehicles.length < unitIds.length) return refuse("not_found", "Vehicle");
 
-  const booked = loadFactsOf(job);
+  const booked = loadFactsOf(had);
+  const regoAt = await namesOf(db, unitIds);
   const jobs = await openJobsSharing(db, caller.orgId, caller.id, check.vehicleId);
   const setting = loadSettingOf({
     job: { ...booked, id: job.id },
@@ -60,10 +67,10 @@ export async function assessLoad(
   });
 
   const failures = findFailures(check, setting);
-  const changes = check.booking ? loadChanges(check.booking, booked) : [];
+  const changes = loadChanges(check.booking ?? booked, loadFactsOf(job));
   if (changes.length > 0) failures.push({ kind: "booking_changed", changes });
   return {
-    regos: unitIds.flatMap((unitId) => vehicles.find(({ id }) => id === unitId)?.rego ?? []),
+    regos: unitIds.flatMap((unitId) => regoAt(unitId, check.submittedAt) ?? []),
     onBoardKg: check.weightKg + setting.otherFreightKg,
     payloadLimitKg: setting.payloadLimitKg,
     failures,
@@ -104,6 +111,7 @@ export async function unattendedDecision(
     route: approval.route,
     withdrawn: approval.withdrawn,
     by,
+    changes: changesMissed(failures),
     reason: authority?.note,
     at: submittedAt,
   };

@@ -4,7 +4,8 @@ import type {
   NewLoadDecision,
   NewPhotoReview,
 } from "@tjd/core/contracts/loads";
-import { checkDecision, checkIsWaiting } from "@tjd/core/loads/approval";
+import { checkDecision } from "@tjd/core/loads/approval";
+import { failuresAtDock } from "@tjd/core/loads/failures";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
@@ -16,8 +17,10 @@ import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
 import type { JobRow } from "../jobs/queries";
 import { lockJobToDecide, lockJobToDrive } from "./access";
-import { checkRowsOf, decisionsOf, updateCheck, type CheckRow } from "./queries";
+import { checkRowsOf, updateCheck, type CheckRow } from "./queries";
 import { recordDecision, applyDecision } from "./apply-decision";
+import { approvalOf, changesUnheard } from "./standing";
+import { loadLapsed } from "./voiding";
 
 /** The check that was named, or else the job's latest. */
 async function checkOf(
@@ -32,6 +35,11 @@ async function checkOf(
 
 function about(job: JobRow, check: CheckRow): Omit<NewAlert, "kind" | "message"> {
   return { orgId: check.orgId, refId: check.id, jobId: job.id, driverId: job.driverId };
+}
+
+/** A check is approved once. After that its approval can only be restored. */
+async function approvalOutcome(write: Write, check: CheckRow): Promise<"approved" | "upheld"> {
+  return check.state === "voided" && (await approvalOf(write, check)) ? "upheld" : "approved";
 }
 
 export async function decideLoad(
@@ -49,24 +57,30 @@ export async function decideLoad(
   // After a handover the load is the new driver's own as well.
   const driverId = job.driverId === caller.id ? caller.id : check.driverId;
   const someoneElseMayApprove = driverId !== caller.id || (await someoneElseHolds(write, "decide"));
+  // Only a self-approval can have waited in an outbox, and so missed a change.
+  const at = someoneElseMayApprove ? undefined : request.at;
+  const unheard = approved && at !== undefined && (await changesUnheard(write, job, check, at));
+  const changes = unheard && !isRefusal(unheard) ? unheard : [];
+  const failures = fromJson(check.failures);
   const verdict =
     checkLoadIsDue(job.status) ??
     checkDecision(
-      { state: check.state, driverId, failures: fromJson(check.failures) },
+      changes.length > 0
+        ? { state: "waiting", driverId, failures: failuresAtDock(failures) }
+        : { state: check.state, driverId, failures },
       { approved, reason, deciderId: caller.id, someoneElseMayApprove },
     );
   if (isRefusal(verdict)) return verdict;
 
   const { route } = verdict;
-  const outcome = approved ? "approved" : "rejected";
-  // Only a self-approval can have waited in an outbox.
-  const at = route === "self" ? request.at : undefined;
+  const outcome = approved ? await approvalOutcome(write, check) : "rejected";
   const { decision } = await applyDecision(write, job, check, {
     id,
     outcome,
     route,
     by: caller,
     reason,
+    changes,
     at,
   });
   if (route === "person") {
@@ -79,6 +93,7 @@ export async function decideLoad(
       detail: { outcome },
     });
   }
+  if (!approved) await loadLapsed(write, job);
   return decision;
 }
 
@@ -87,7 +102,7 @@ export async function approveByCode(
   request: z.output<typeof NewCodeApproval>,
 ): Promise<LoadDecision | Refusal> {
   const { id, jobId, checkId, proof, at } = request;
-  const { db, caller } = write;
+  const { caller } = write;
   const job = await lockJobToDrive(write, jobId);
   if (isRefusal(job)) return job;
   const check = await checkOf(write, jobId, checkId);
@@ -113,19 +128,19 @@ export async function approveByCode(
   });
   if (!code) return conflict(refuse("code_not_issued"), "no approver issued it");
   // The check may have synced, and been approved another way, while the driver was on the phone.
-  if (check.state === "approved")
-    return (await decisionsOf(db, [jobId])).find((one) => one.checkId === checkId)!;
-  const decided = checkIsWaiting(check.state);
-  if (decided) return conflict(decided, `the check had been ${check.state}`);
-  if (code.purpose === "load" && fromJson(check.failures).length > 0) {
+  if (check.state === "approved") return (await approvalOf(write, check))!;
+  const changes = await changesUnheard(write, job, check, at);
+  if (isRefusal(changes)) return conflict(changes, `the check had been ${check.state}`);
+  if (code.purpose === "load" && failuresAtDock(fromJson(check.failures)).length > 0) {
     return conflict(refuse("load_code_misses_failure"), "it did not cover a failed item");
   }
 
   const by = { id: code.issuedBy, name: code.issuedByName };
   const { decision } = await applyDecision(write, job, check, {
     id,
-    outcome: "approved",
+    outcome: await approvalOutcome(write, check),
     route: "code",
+    changes,
     by,
     reason: code.note,
     at,
@@ -138,7 +153,7 @@ export async function reviewPhotos(
   write: Write,
   { jobId, checkId, concern }: z.output<typeof NewPhotoReview>,
 ): Promise<LoadDecision | Refusal> {
-  const { db, caller } = write;
+  const { caller } = write;
   const job = await lockJobToDecide(write, jobId);
   if (isRefusal(job)) return job;
   const check = await checkOf(write, jobId, checkId);
@@ -147,7 +162,7 @@ export async function reviewPhotos(
   const reviewer = await checkCallerMayApprove(write, check.driverId, "decide");
   if (isRefusal(reviewer)) return reviewer;
 
-  await updateCheck(db, checkId, { queue: null });
+  await updateCheck(write.db, checkId, { queue: null });
   if (concern) {
     const message = `${caller.name} raised a concern about the load of job ${job.number}: ${concern}`;
     await raiseAlert(write, {

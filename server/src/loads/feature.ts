@@ -2,6 +2,7 @@ import { userDeactivated } from "../accounts/people";
 import type { Feature } from "../http/feature";
 import { jobEdited } from "../jobs/after-edit";
 import { loadAfterMove } from "../jobs/after-move";
+import { departureRefused } from "../jobs/unheard";
 import { fileReader } from "../media/access";
 import { combinationTaken } from "../shifts/combination";
 import { ownWorkSlice } from "../workset/slices";
@@ -9,6 +10,7 @@ import { LOAD_PHOTOS, mayReadLoadPhotos } from "./access";
 import { withdrawAuthoritiesBy } from "./authorities";
 import { ownLoads } from "./records";
 import { loadRoutes } from "./routes";
+import { upholdForDeparture } from "./standing";
 import { followJobEdit, followJobMove, voidLoadsOffCombination } from "./voiding";
 
 export const loads: Feature = {
@@ -18,6 +20,7 @@ export const loads: Feature = {
     fileReader(LOAD_PHOTOS, mayReadLoadPhotos),
     userDeactivated.register(withdrawAuthoritiesBy),
     loadAfterMove.register(followJobMove),
+    departureRefused.register(upholdForDeparture),
     jobEdited.register(followJobEdit),
     combinationTaken.register(voidLoadsOffCombination),
   ],

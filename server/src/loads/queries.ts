@@ -20,6 +20,12 @@ export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<Ch
     .execute();
 }
 
+export type QueuedCheck = Pick<CheckRow, "id" | "queue">;
+
+export function queuesOf(db: Db, checkIds: string[]): Promise<QueuedCheck[]> {
+  return db.selectFrom("loadChecks").select(["id", "queue"]).where("id", "in", checkIds).execute();
+}
+
 export async function insertCheck(db: Db, check: NewRow<"loadChecks">): Promise<void> {
   await db.insertInto("loadChecks").values(check).execute();
 }
@@ -53,6 +59,18 @@ export async function decisionsOf(db: Db, jobIds: readonly string[]): Promise<Lo
     withdrawn: row.withdrawn === 1,
     at: iso(row.at),
   }));
+}
+
+export function lastVoidingOf(db: Db, { id, jobId }: CheckRow): Promise<Row<"loadDecisions">> {
+  return db
+    .selectFrom("loadDecisions")
+    .selectAll()
+    .where("jobId", "=", jobId)
+    .where("checkId", "=", id)
+    .where("outcome", "=", "voided")
+    .orderBy("receivedAt", "desc")
+    .limit(1)
+    .executeTakeFirstOrThrow();
 }
 
 /** The dangerous goods licences of one driver and of the firm's vehicles. */

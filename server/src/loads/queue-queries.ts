@@ -1,7 +1,7 @@
 import type { Page } from "@tjd/core/contracts/common";
 import type { LoadCounts, LoadQueueQuery, QueuedLoad } from "@tjd/core/contracts/loads";
 import { iso } from "@tjd/core/time/iso";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
@@ -19,6 +19,16 @@ function queued({ db, caller }: Read): SelectQueryBuilder<Schema, "loadChecks" |
     .where((where) => where.or([where("queue", "=", "review"), where("finishedAt", "is", null)]));
 }
 
+/** A column of `jobs`, as the driver of the outer query's check had it. */
+export function asChecked(
+  term: "customer" | "pickupAddress",
+  version = "loadChecks.jobVersion",
+): RawBuilder<string> {
+  return sql`coalesce((select had.${sql.ref(term)} from "jobVersions" had
+    where had."ownerOrgId" = jobs."ownerOrgId" and had.number = jobs.number
+      and had.version = ${sql.ref(version)}), jobs.${sql.ref(term)})`;
+}
+
 export function listQueue(
   read: Read,
   query: z.output<typeof LoadQueueQuery>,
@@ -27,8 +37,8 @@ export function listQueue(
     .selectAll("loadChecks")
     .select([
       "jobs.number as jobNumber",
-      "customer",
-      "pickupAddress",
+      asChecked("customer").as("customer"),
+      asChecked("pickupAddress").as("pickupAddress"),
       nameOf("loadChecks.driverId", "submittedAt", "receivedAt").as("driverName"),
     ])
     .where("queue", "=", query.list);

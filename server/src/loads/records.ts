@@ -11,6 +11,8 @@ import type { Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
 import { findVisibleJob } from "../jobs/access";
 import { unfinishedJobsOf } from "../jobs/queries";
+import { versionsOf } from "../jobs/version-queries";
+import { jobAmong } from "../jobs/versions";
 import { filesByKey, presentFile } from "../media/queries";
 import { decidesLoadOf } from "./access";
 import { usableAuthorities } from "./authorities";
@@ -73,10 +75,15 @@ export async function loadHistoryOf(read: Read, jobId: string): Promise<LoadHist
     checks.flatMap(({ photoKeys }) => photoKeys),
   );
   const authorities = await authoritiesOf(read.db, [jobId]);
+  const isChanged = checks.some(({ jobVersion }) => jobVersion !== job.version);
+  const versions = isChanged ? await versionsOf(read.db, job) : [];
   return {
     job,
     mayDecide: decidesLoadOf(read, job),
-    checks,
+    checks: checks.map((check) => ({
+      ...check,
+      booking: jobAmong(versions, job, check.jobVersion),
+    })),
     photos: photos.map(presentFile),
     authorities: authorities
       .filter(({ orgId }) => orgId === read.caller.orgId)

@@ -8,6 +8,7 @@ import { decisionsOf } from "./queries";
 import { countQueues, listQueue } from "./queue-queries";
 import { loadHistoryOf, visibleChecks } from "./records";
 import { listResponses } from "./responses";
+import { recordLoading } from "./standing";
 import { submitCheck } from "./submit";
 
 export const loadRoutes: Route[] = [
@@ -19,7 +20,8 @@ export const loadRoutes: Route[] = [
       jobId: body.jobId,
       fileKeys: photosOf(body),
     }),
-    handle: (write, { body }) => submitCheck(write, body),
+    handle: (write, { body }) =>
+      recordLoading(write, { ...body, at: body.submittedAt }, () => submitCheck(write, body)),
   }),
   route(checklistsApi.listResponses, {
     access: "signedIn",
@@ -27,7 +29,10 @@ export const loadRoutes: Route[] = [
   }),
   writeRoute(loadsApi.decide, {
     access: ["decide"],
-    handle: (write, { body }) => decideLoad(write, body),
+    handle: (write, { body }) =>
+      body.approved && body.at
+        ? recordLoading(write, body, () => decideLoad(write, body))
+        : decideLoad(write, body),
   }),
   route(loadsApi.listDecisions, {
     access: "signedIn",
@@ -42,7 +47,7 @@ export const loadRoutes: Route[] = [
   writeRoute(loadsApi.approveByCode, {
     access: ["drive"],
     evidence: ({ at, jobId }) => ({ kind: "load_code", at, jobId }),
-    handle: (write, { body }) => approveByCode(write, body),
+    handle: (write, { body }) => recordLoading(write, body, () => approveByCode(write, body)),
   }),
   writeRoute(loadsApi.reviewPhotos, {
     access: ["decide"],

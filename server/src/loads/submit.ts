@@ -10,12 +10,13 @@ import { fromJson, toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { setLoadApproval, type JobRow } from "../jobs/queries";
-import { versionHad } from "../jobs/versions";
+import type { MadeOn } from "../jobs/versions";
 import { attachFiles, usableKeys } from "../media/attachments";
 import { filesByKey, keysUsedElsewhere } from "../media/queries";
 import { shiftAt } from "../shifts/queries";
 import { loadPhotosOf, lockJobToDrive } from "./access";
 import { assessLoad, unattendedDecision, type Assessment, type Submission } from "./assess";
+import { jobAsChecked } from "./booking";
 import { checkRowsOf, insertCheck, type CheckRow } from "./queries";
 import { loadChecksOf, loadFactsOf } from "./records";
 import { endWait, applyDecision } from "./apply-decision";
@@ -79,13 +80,12 @@ async function attachPhotos(
 
 async function storeCheck(
   write: Write,
-  job: JobRow,
+  had: JobRow & { madeOn: MadeOn },
   check: Submission,
   found: Assessment & { attempt: number; photos: Photos },
 ): Promise<void> {
   const { id, jobId, submittedAt, vehicleId, weightKg, weightSource } = check;
   const { attempt, onBoardKg, payloadLimitKg, photos } = found;
-  const asDriver = { job, rights: { drives: true, drove: false } };
   return insertCheck(write.db, {
     ...{
       id,
@@ -98,14 +98,14 @@ async function storeCheck(
       onBoardKg,
       payloadLimitKg,
     },
-    ...(await versionHad(write, asDriver, { ...check, at: submittedAt })),
+    ...had.madeOn,
     ...positionOf(check),
     ...receiptOf(write, submittedAt),
     orgId: write.caller.orgId,
     driverId: write.caller.id,
     trailerIds: toJson(check.trailerIds),
     regos: toJson(found.regos),
-    bookedKg: job.weightKg,
+    bookedKg: had.weightKg,
     dangerousGoods: toFlag(check.dangerousGoods),
     goods: toJson(check.goods),
     photoKeys: toJson(photos.keys),
@@ -126,14 +126,15 @@ export async function submitCheck(
   let job = await lockJobToDrive(write, request.jobId);
   if (isRefusal(job)) return job;
 
-  const check = await filledIn(write, job, request);
+  const had = await jobAsChecked(write, job, request);
+  const check = await filledIn(write, had, request);
   const earlier = await checkRowsOf(db, [job.id]);
-  const latest = earlier.at(-1);
+  const latest = earlier.findLast(({ orgId }) => orgId === caller.orgId);
   const changes = changesReported(latest && { ...loadFactsOf(latest), state: latest.state }, check);
   if (isRefusal(changes)) return changes;
   const answers = await readAnswers(write, "load", check);
   if (isRefusal(answers)) return answers;
-  const assessment = await assessLoad(write, job, check, answers.checklist.items);
+  const assessment = await assessLoad(write, { job, had }, check, answers.checklist.items);
   if (isRefusal(assessment)) return assessment;
   const photos = await attachPhotos(write, check, earlier);
   if (isRefusal(photos)) return photos;
@@ -144,7 +145,7 @@ export async function submitCheck(
   if (latest?.state === "waiting") await endWait(write, latest, "replaced");
   const { id, jobId, submittedAt } = check;
   await storeResponse(write, answers, { id, jobId, submittedAt });
-  await storeCheck(write, job, check, { ...assessment, attempt: earlier.length + 1, photos });
+  await storeCheck(write, had, check, { ...assessment, attempt: earlier.length + 1, photos });
 
   const approval = await unattendedDecision(write, check, assessment.failures);
   if (approval)

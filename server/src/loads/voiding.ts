@@ -7,25 +7,18 @@ import {
   type LoadChange,
 } from "@tjd/core/loads/voiding";
 import type { Write } from "../http/context";
+import { hook } from "../http/hook";
 import type { JobEdited } from "../jobs/after-edit";
 import type { JobMoved } from "../jobs/after-move";
 import { lockJob, setLoadApproval, unfinishedJobsOf, type JobRow } from "../jobs/queries";
 import { withdrawAuthorities } from "./authority-queries";
 import { checkRowsOf, updateCheck, type CheckRow } from "./queries";
 import { loadFactsOf } from "./records";
-import { applyDecision } from "./apply-decision";
+import { applyDecision, endWait } from "./apply-decision";
+import { describeChanges } from "./wording";
 
-const CAUSES: Record<LoadChange, string> = {
-  vehicle: "the vehicle changed",
-  trailers: "the trailers changed",
-  weight: "the weight changed",
-  dangerous_goods: "the dangerous goods changed",
-  step_undone: "the office undid a step",
-  unassigned: "the job was unassigned",
-};
-
-export const describeChanges = (changes: LoadChange[]): string =>
-  changes.map((change) => CAUSES[change]).join(" and ");
+/** A job's check was rejected or voided, and no other has taken its place. */
+export const loadLapsed = hook<[write: Write, job: JobRow]>();
 
 /** Before departure the job returns to the pickup; after it, the job is flagged where it is. */
 export async function voidCheck(
@@ -44,17 +37,28 @@ export async function voidCheck(
   return voided.job;
 }
 
+/** Locks a job whose carrier has a check that is approved or waiting. */
+async function checkInForce(
+  write: Write,
+  jobId: string,
+): Promise<{ job: JobRow; check: CheckRow } | null> {
+  const job = await lockJob(write, jobId);
+  if (!job || isFinished(job.status)) return null;
+  const checks = await checkRowsOf(write.db, [jobId]);
+  const check = checks.findLast(({ orgId }) => orgId === job.assigneeOrgId);
+  return check && canBeVoided(check.state) ? { job, check } : null;
+}
+
 async function voidLatestCheck(
   write: Write,
   jobId: string,
   changesTo: (check: CheckRow) => LoadChange[],
   at?: number,
 ): Promise<void> {
-  const job = await lockJob(write, jobId);
-  const check = (await checkRowsOf(write.db, [jobId])).at(-1);
-  if (!job || isFinished(job.status) || !check || !canBeVoided(check.state)) return;
-  const changes = changesTo(check);
-  if (changes.length > 0) await voidCheck(write, job, check, changes, at);
+  const found = await checkInForce(write, jobId);
+  const changes = found ? changesTo(found.check) : [];
+  if (!found || changes.length === 0) return;
+  await loadLapsed(write, await voidCheck(write, found.job, found.check, changes, at));
 }
 
 /** Voids a job's approval, or its waiting check. Call it after saving the change; it may move the job. */
@@ -83,10 +87,17 @@ export function followJobEdit(write: Write, { before, job, outcome }: JobEdited)
 
 /** A job that leaves its carrier takes none of that firm's approvals, and leaves it no work. */
 export async function releaseLoad(write: Write, jobId: string): Promise<void> {
-  await voidLoadApproval(write, jobId, ["unassigned"]);
+  const found = await checkInForce(write, jobId);
+  if (found) await voidCheck(write, found.job, found.check, ["unassigned"]);
+  await dropLoadWork(write, jobId);
+}
+
+/** Ends a job's waiting checks, reviews and pre-authorisations, in nobody's name. */
+export async function dropLoadWork(write: Write, jobId: string): Promise<void> {
   await withdrawAuthorities(write, "jobId", jobId);
-  for (const { id, queue } of await checkRowsOf(write.db, [jobId])) {
-    if (queue) await updateCheck(write.db, id, { queue: null });
+  for (const check of await checkRowsOf(write.db, [jobId])) {
+    if (check.state === "waiting") await endWait(write, check, "replaced");
+    else if (check.queue) await updateCheck(write.db, check.id, { queue: null });
   }
   await setLoadApproval(write, jobId, "none");
 }

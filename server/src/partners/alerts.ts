@@ -52,7 +52,7 @@ export async function tellOfferer(
     kind,
     orgId: offer.fromOrgId,
     refId: job.id,
-    occasion: offer.id,
+    occasion: newId(),
     jobId: job.id,
     message: await sentence(write, job, what, offer.toOrgId, reason),
   });

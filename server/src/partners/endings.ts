@@ -1,5 +1,5 @@
 import { isFinished } from "@tjd/core/jobs/states";
-import { checkReturn, type OfferAnswer } from "@tjd/core/partners/offers";
+import { checkReturn, isSubcontracted, type OfferAnswer } from "@tjd/core/partners/offers";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import type { JobMoved } from "../jobs/after-move";
@@ -9,9 +9,11 @@ import { recordMove } from "../jobs/record-move";
 import { releaseLoad } from "../loads/voiding";
 import { tellOfferer, tellPartner, type Deal } from "./alerts";
 import { recordOfferEvent } from "./history";
+import { liveLinkBetween } from "./link-queries";
 import { liveOfferOf, offeredJobOf, openJobIdsOver, updateOffer } from "./offer-queries";
 
 const LINK_REVOKED = "The link was revoked";
+const NO_LONGER_LOADED = `${LINK_REVOKED}, and the load is no longer approved. Check that the freight is off the truck`;
 
 /** A job crosses between firms with nothing of the last one's plan. */
 export function withoutPlan(job: JobRow): JobChange {
@@ -30,12 +32,13 @@ export async function recordAnswer(
   deal: Deal,
   status: OfferAnswer,
   reason = "",
+  byUserId: string | null = write.caller.id,
 ): Promise<void> {
   const { offer, job } = deal;
   const lastSeen = status === "accepted" ? null : toJson(offeredJobOf(job));
   await updateOffer(write, offer.id, { status, reason, lastSeen });
   if (job.offeredToOrgId) await updateJob(write, job, { offeredToOrgId: null });
-  await recordOfferEvent(write, offer, status, reason);
+  await recordOfferEvent(write, offer, status, reason, byUserId);
 }
 
 /** Ends an offer that nobody accepted, and tells the firm that did not end it. */
@@ -52,7 +55,12 @@ export async function closeOffer(
 }
 
 /** Gives an accepted job back to its owner as a draft. The carrier keeps what it recorded. */
-export async function returnJob(write: Write, deal: Deal, reason: string): Promise<void> {
+export async function returnJob(
+  write: Write,
+  deal: Deal,
+  reason: string,
+  byUserId: string | null = write.caller.id,
+): Promise<void> {
   const { offer, job: before } = deal;
   const move = { status: "draft", kind: "returned", reason } as const;
   const { job } = await recordMove(write, before, move, withoutPlan(before));
@@ -60,9 +68,9 @@ export async function returnJob(write: Write, deal: Deal, reason: string): Promi
   await tellDrivers(write, before, job, null);
   await updateJob(write, job, { assigneeOrgId: job.ownerOrgId });
 
-  await recordAnswer(write, { offer, job }, "returned", reason);
+  await recordAnswer(write, { offer, job }, "returned", reason, byUserId);
   await tellOfferer(write, deal, "job_declined", "is back with you from", reason);
-  if (write.caller.orgId === offer.fromOrgId) {
+  if (!byUserId || write.caller.orgId === offer.fromOrgId) {
     await tellPartner(write, deal, "job_changed", "went back to", reason);
   }
 }
@@ -77,6 +85,14 @@ export async function endOffersOver(write: Write, linkId: string): Promise<void>
       await closeOffer(write, { offer, job }, "withdrawn", LINK_REVOKED);
     else if (!checkReturn(job.status)) await returnJob(write, { offer, job }, LINK_REVOKED);
   }
+}
+
+/** Only its load kept a job with a former partner, so without that it goes back to its owner. */
+export async function returnIfUnlinked(write: Write, job: JobRow): Promise<void> {
+  if (!isSubcontracted(job) || checkReturn(job.status)) return;
+  const link = await liveLinkBetween(write.db, job.ownerOrgId, job.assigneeOrgId);
+  const offer = link?.status !== "active" && (await liveOfferOf(write.db, job.id));
+  if (offer) await returnJob(write, { offer, job }, NO_LONGER_LOADED, null);
 }
 
 export async function withdrawOfferOfFinished(write: Write, { job }: JobMoved): Promise<void> {

@@ -2,12 +2,15 @@ import { partnersApi } from "@tjd/core/contracts/partners";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
 import { offerAfterMove } from "../jobs/after-move";
-import { withdrawOfferOfFinished } from "./endings";
+import { loadingRefused } from "../loads/standing";
+import { loadLapsed } from "../loads/voiding";
+import { returnIfUnlinked, withdrawOfferOfFinished } from "./endings";
 import { listLinks } from "./link-queries";
 import { answerLink, requestLink } from "./links";
 import { findOffer, listOffers } from "./offer-queries";
 import { changeOffer, offerJob } from "./offers";
 import { positionOfJob } from "./position";
+import { resumeCarriage } from "./resume";
 
 export const partners: Feature = {
   routes: [
@@ -44,5 +47,9 @@ export const partners: Feature = {
       handle: (read, { params }) => positionOfJob(read, params.id),
     }),
   ],
-  hooks: [offerAfterMove.register(withdrawOfferOfFinished)],
+  hooks: [
+    offerAfterMove.register(withdrawOfferOfFinished),
+    loadLapsed.register(returnIfUnlinked),
+    loadingRefused.register(resumeCarriage),
+  ],
 };

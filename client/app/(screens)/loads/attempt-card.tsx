@@ -1,5 +1,5 @@
 import { versionText } from "@tjd/core/checklists/built-in";
-import type { LoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
+import type { BookedLoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
 import type { ReactNode } from "react";
 import Accordion from "@/components/Accordion";
 import Card from "@/components/Card";
@@ -27,7 +27,7 @@ export default function AttemptCard({
   check,
 }: {
   history: LoadHistory;
-  check: LoadCheck;
+  check: BookedLoadCheck;
 }): ReactNode {
   const t = useText();
   const loadText = useLoadText();
@@ -58,7 +58,7 @@ export default function AttemptCard({
         />
         <Stack>
           <LoadDecisions decisions={check.decisions} />
-          <CheckFacts check={check} bookedVehicleId={history.job.vehicleId} />
+          <CheckFacts check={check} job={history.job} />
           <Accordion title={t("check.checklist", { version: versionText(check) })} icon="checklist">
             <ChecklistAnswers answers={check.answers} />
           </Accordion>

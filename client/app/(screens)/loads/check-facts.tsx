@@ -1,4 +1,4 @@
-import type { LoadCheck } from "@tjd/core/contracts/loads";
+import type { BookedLoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
 import { formatKg, formatNumber } from "@tjd/core/fields/numbers";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
@@ -8,20 +8,28 @@ import Notice from "@/components/Notice";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText as useLoadText } from "@/locales/en/loads";
 import { useText } from "@/locales/en/loads-office";
+import { useUser } from "@/stores/session";
+import { dotted } from "@/utils/dotted";
 import PayloadMeter from "./payload-meter";
 
 interface CheckFactsProps {
-  check: LoadCheck;
-  bookedVehicleId: string | null;
+  check: BookedLoadCheck;
+  job: LoadHistory["job"];
 }
 
-export default function CheckFacts({ check, bookedVehicleId }: CheckFactsProps): ReactNode {
+const bookingText = ({ loadDesc, customer, pickupAddress }: BookedLoadCheck["booking"]): string =>
+  dotted([loadDesc, customer, pickupAddress]);
+
+export default function CheckFacts({ check, job }: CheckFactsProps): ReactNode {
   const t = useText();
   const loadText = useLoadText();
   const { dateTime } = useTimeText();
-  const { lat, lng, goods, weightSource } = check;
+  const { orgId } = useUser();
+  // An older server sends no booking.
+  const { lat, lng, goods, weightSource, booking = job } = check;
+  const booked = bookingText(booking);
   const weight = formatKg(check.weightKg);
-  const offBooking = check.state === "waiting" && check.vehicleId !== bookedVehicleId;
+  const offBooking = check.state === "waiting" && check.vehicleId !== job.vehicleId;
   const goodsFacts = goods
     ? [
         {
@@ -68,9 +76,13 @@ export default function CheckFacts({ check, bookedVehicleId }: CheckFactsProps):
               : weight,
           },
           { label: t("check.booked"), value: formatKg(check.bookedKg) },
+          ...(booked === bookingText(job) ? [] : [{ label: t("check.bookedAs"), value: booked }]),
           ...goodsFacts,
           { label: t("check.combination"), value: check.regos.join(" + ") },
-          { label: t("check.driver"), value: check.driverName },
+          {
+            label: t("check.driver"),
+            value: dotted([check.driverName, check.orgId !== orgId && check.firmName]),
+          },
           { label: t("check.sent"), value: dateTime(check.submittedAt) },
           {
             label: t("check.position"),

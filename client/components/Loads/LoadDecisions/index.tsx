@@ -3,7 +3,7 @@ import type { DecisionOutcome } from "@tjd/core/loads/states";
 import type { ReactNode } from "react";
 import FeedRow from "@/components/FeedRow";
 import type { IconName } from "@/components/Icon";
-import { decisionText } from "@/components/Loads/load-text";
+import { changesText, decisionText } from "@/components/Loads/load-text";
 import { STATE_LOOKS } from "@/components/Loads/LoadStatePill/looks";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -13,6 +13,7 @@ import { useText } from "@/locales/en/loads";
 
 const LOOKS: Record<DecisionOutcome, { tone: Tone; icon: IconName }> = {
   ...STATE_LOOKS,
+  upheld: { tone: "warning", icon: "check-circle" },
   reviewed: { tone: "neutral", icon: "visibility" },
   concern: { tone: "danger", icon: "flag" },
 };
@@ -37,6 +38,11 @@ export default function LoadDecisions({
           time={dateTime(decision.at)}
         >
           {decision.withdrawn ? <Text tone="warning">{t("decision.withdrawn")}</Text> : null}
+          {decision.outcome !== "voided" && decision.changes.length > 0 ? (
+            <Text tone="warning">
+              {t("decision.unheard", { changes: changesText(decision.changes) })}
+            </Text>
+          ) : null}
         </FeedRow>
       ))}
     </Stack>

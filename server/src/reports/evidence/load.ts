@@ -1,5 +1,5 @@
 import { versionText } from "@tjd/core/checklists/built-in";
-import type { LoadCheck, LoadDecision } from "@tjd/core/contracts/loads";
+import type { BookedLoadCheck, LoadCheck, LoadDecision } from "@tjd/core/contracts/loads";
 import { formatKg } from "@tjd/core/fields/numbers";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
 import type { LoadFailure } from "@tjd/core/loads/failures";
@@ -41,9 +41,10 @@ function goodsText({ dangerousGoods, goods }: LoadCheck): string {
 
 function decisionRow(read: Read, decision: LoadDecision): string[] {
   const { at, outcome, route, byName, reason, changes, withdrawn } = decision;
+  const lead = outcome === "voided" ? "Changed" : "Changed, but the device had not heard";
   const remarks = lines(
     reason,
-    changes.length > 0 && `Changed: ${changes.map(inWords).join(", ")}`,
+    changes.length > 0 && `${lead}: ${changes.map(inWords).join(", ")}`,
     withdrawn && "Its authority had been withdrawn, but the device had not heard",
   );
   return [when(read, at), inWords(outcome), route ? inWords(route) : "", byName ?? "", remarks];
@@ -57,8 +58,8 @@ function photosOf(check: LoadCheck): Labelled[] {
   });
 }
 
-async function checkBlocks(read: Read, check: LoadCheck): Promise<Block[]> {
-  const { weightSource, payloadLimitKg } = check;
+async function checkBlocks(read: Read, check: BookedLoadCheck): Promise<Block[]> {
+  const { booking, weightSource, payloadLimitKg } = check;
   const firm = check.orgId === read.caller.orgId ? "" : ` of ${check.firmName}`;
   const limit =
     payloadLimitKg === null ? "Limit not recorded" : `Limit ${formatKg(payloadLimitKg)}`;
@@ -74,6 +75,7 @@ async function checkBlocks(read: Read, check: LoadCheck): Promise<Block[]> {
           ),
         ],
         ["Position", positionText(check) ?? "No position"],
+        ["Booked as", lines(booking.loadDesc, booking.customer, booking.pickupAddress)],
         ["Vehicle", check.regos.join(" + ")],
         [
           "Weight",

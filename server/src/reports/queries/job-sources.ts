@@ -2,6 +2,7 @@ import { BUILT_IN_CHECKLISTS } from "@tjd/core/checklists/built-in";
 import { sql } from "kysely";
 import { firmOf, nameOf, regoOf } from "../../db/names";
 import type { Read } from "../../http/context";
+import { asChecked } from "../../loads/queue-queries";
 import { column, columnsOf, whether, type Source, type Sql } from "./source";
 
 const ofProof = (name: string): Sql =>
@@ -55,7 +56,7 @@ export function loadChecks(read: Read): Source<"loadChecks"> {
       ...columnsOf("c", "submittedAt", "attempt", "weightKg", "weightSource", "bookedKg"),
       ...columnsOf("c", "dangerousGoods", "state"),
       jobNumber: ofJob(read, "c.jobId", "number"),
-      customer: ofJob(read, "c.jobId", "customer"),
+      customer: sql`(select ${asChecked("customer", "c.jobVersion")} from jobs where jobs.id = c."jobId")`,
       driver: nameOf("c.driverId", "c.submittedAt", "c.receivedAt"),
       vehicle: regoOf("c.vehicleId", "c.submittedAt", "c.receivedAt"),
       hasFailures: whether(sql`c.failures <> '[]'`),

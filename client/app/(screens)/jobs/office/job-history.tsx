@@ -28,6 +28,7 @@ const ICONS: Record<JobEventKind, IconName> = {
   not_delivered: "report-problem",
   replanned: "event",
   returned: "undo",
+  resumed: "local-shipping",
 };
 
 function titleOf(entry: JobHistoryEntry): string {

@@ -30,7 +30,7 @@ export default function LoadHistory({ jobId }: { jobId: string }): ReactNode {
       <ServerData query={query}>
         {(history) => {
           const { job, checks, authorities, mayDecide } = history;
-          const latest = checks.at(-1);
+          const latest = checks.findLast(({ state }) => state !== "replaced") ?? checks.at(-1);
           const isOpen = mayDecide && !isFinished(job.status) && job.loadApproval !== "approved";
           const isWaiting = isOpen && latest?.state === "waiting";
           return (
