@@ -129,7 +129,17 @@ export const { useText, t } = defineText("jobs-office", {
     none: "Nothing was refused",
     noneHint: "What a driver records is kept here when it cannot be applied.",
   },
+  changes: {
+    title: "Changes",
+    none: "No changes to the booking or plan.",
+    by: "Changed by {{name}}",
+    unsigned: "Changed",
+    unknown: "Who and when were not recorded",
+    from: "From: {{value}}",
+    to: "To: {{value}}",
+  },
   event: {
+    missed: "The driver did not have {{change}}",
     none: "Its history starts when it is scheduled.",
     declined: "Declined by {{driver}}",
     unassigned: "Taken off {{driver}}",

@@ -2,8 +2,10 @@ import { z } from "zod";
 import { DELIVERY_PROBLEMS } from "../deliveries/outcomes";
 import { parsePhone } from "../fields/identifiers";
 import { WEIGHT_KG } from "../fields/numbers";
+import { CHANGED_FIELDS } from "../jobs/changes";
 import { ITEM_COUNT, WORK_MINUTES } from "../jobs/fields";
 import { JOB_EVENT_KINDS, JOB_STATUSES, LOAD_APPROVALS } from "../jobs/states";
+import { JOB_ASPECTS } from "../jobs/versions";
 import { LIMITS } from "../limits";
 import { MAX_TRAILERS } from "../shifts/states";
 import {
@@ -184,6 +186,8 @@ export const JobEvent = z.object({
   reason: z.string().nullable(),
   enteredByOffice: z.boolean(),
   ...madeOnFields,
+  /** The office's changes that affect this step, and that its driver did not have. */
+  missedChanges: z.array(z.enum(JOB_ASPECTS)),
   ...receiptFields,
 });
 export type JobEvent = z.infer<typeof JobEvent>;
@@ -197,6 +201,8 @@ export const JobHistoryEntry = JobEvent.extend({
   outsideShift: z.boolean(),
   /** A driver took this step with no recent fix. */
   noPosition: z.boolean(),
+  /** Of an arrival or a failed delivery: the address in the version that it was made on. */
+  address: z.string().nullable(),
 });
 export type JobHistoryEntry = z.infer<typeof JobHistoryEntry>;
 
@@ -215,6 +221,20 @@ export const NewJobEvent = z.object({
 export type NewJobEvent = z.input<typeof NewJobEvent>;
 
 export const JobRecordsQuery = PageQuery.extend({ jobId: Id.optional() });
+
+const FieldValue = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+
+/** How one version of a job differs from the one before it. */
+export const JobRevision = z.object({
+  version: z.number(),
+  /** Null, as the author is, for an old change that the audit log did not account for. */
+  at: IsoTime.nullable(),
+  byName: z.string().nullable(),
+  /** Set when the author's firm is not the reader's. */
+  byFirmName: z.string().nullable(),
+  changes: z.array(z.object({ field: z.enum(CHANGED_FIELDS), from: FieldValue, to: FieldValue })),
+});
+export type JobRevision = z.infer<typeof JobRevision>;
 
 /** The versions of its jobs that a driver's device has stored. */
 export const JobSightings = z.object({
@@ -263,6 +283,14 @@ export const jobsApi = {
     summary: "Delete a draft that was never scheduled or offered",
     params: IdParams,
     answer: Done,
+  },
+  listChanges: {
+    method: "GET",
+    path: "/jobs/:id/changes",
+    summary: "Each change to a job's booking, carrier and plan, oldest first, on one page",
+    params: IdParams,
+    since: 2,
+    answer: pageOf(JobRevision),
   },
   findPlaces: {
     method: "GET",

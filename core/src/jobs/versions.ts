@@ -1,3 +1,5 @@
+import type { JobStatus } from "./states";
+
 /** The owner's booking. Its pricing notes are no part of a version, so no history can show them. */
 const BOOKING = [
   "customer",
@@ -42,12 +44,37 @@ const ASPECT_TERMS = {
 
 /** What a change can affect in a record that was made without knowing of it. */
 export type JobAspect = keyof typeof ASPECT_TERMS;
+export const JOB_ASPECTS = Object.keys(ASPECT_TERMS) as [JobAspect, ...JobAspect[]];
 type Aspects = Record<(typeof ASPECT_TERMS)[JobAspect][number], unknown>;
 
+/** Putting a pin on an address, or taking it off, leaves the place the same. Moving one does not. */
+function differs(term: keyof Aspects, from: unknown, to: unknown): boolean {
+  const isUnpinned = /(Lat|Lng)$/.test(term) && (from === null || to === null);
+  return !isUnpinned && JSON.stringify(from) !== JSON.stringify(to);
+}
+
 export function aspectsChanged(from: Aspects, to: Aspects): JobAspect[] {
-  return (Object.keys(ASPECT_TERMS) as JobAspect[]).filter((aspect) =>
-    ASPECT_TERMS[aspect].some((term) => JSON.stringify(from[term]) !== JSON.stringify(to[term])),
+  return JOB_ASPECTS.filter((aspect) =>
+    ASPECT_TERMS[aspect].some((term) => differs(term, from[term], to[term])),
   );
+}
+
+/** What each step vouches for. Whatever lies ahead of it, the driver gets in the same sync. */
+const STEP_ASPECTS: Partial<Record<JobStatus, JobAspect[]>> = {
+  at_pickup: ["pickup", "crew", "carrier"],
+  in_transit: ["pickup", "crew", "carrier", "load"],
+  at_drop: ["drop", "crew", "carrier"],
+};
+
+/** Of the changes between the version that a step's driver had and today's, those that affect it. */
+export function changesAffectingStep(step: JobStatus, had: Aspects, today: Aspects): JobAspect[] {
+  return aspectsChanged(had, today).filter((aspect) => STEP_ASPECTS[step]?.includes(aspect));
+}
+
+/** "the change of pickup and load", to end a sentence. */
+export function missedChangesText(aspects: JobAspect[]): string {
+  const words = aspects.map((aspect) => (aspect === "crew" ? "truck or trailers" : aspect));
+  return `the change of ${words.join(" and ")}`;
 }
 
 interface Holders {

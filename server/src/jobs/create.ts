@@ -66,6 +66,7 @@ export function blankJob(
     eventCount: 0,
     version: 1,
     driverSeenVersion: 0,
+    versionAt: null,
   };
 }
 

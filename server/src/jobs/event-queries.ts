@@ -17,6 +17,7 @@ type HistoryRow = Row<"jobEvents"> & {
   byFirmName: string;
   driverName: string | null;
   shiftId: string | null;
+  address: string | null;
 };
 
 const BY_NAME = nameOf("jobEvents.byUserId", "at", "receivedAt");
@@ -28,6 +29,12 @@ const SHIFT_ID = sql<string | null>`(select id from shifts
   where shifts."driverId" = "jobEvents"."driverId" and "startAt" <= "jobEvents".at
     and ("endAt" is null or "endAt" >= "jobEvents".at)
   order by "startAt" desc limit 1)`;
+const ADDRESS = sql<string | null>`(select case
+    when kind = 'step' and "jobEvents".status = 'at_pickup' then had."pickupAddress"
+    when kind = 'step' and "jobEvents".status = 'at_drop' or kind = 'not_delivered' then had."dropAddress"
+  end from jobs join "jobVersions" had using ("ownerOrgId", number)
+  where jobs.id = "jobEvents"."jobId" and had.version = "jobEvents"."jobVersion"
+    and had."assigneeOrgId" = "jobEvents"."orgId")`;
 
 /** Their reasons are about the carrier's own people, such as a driver who is too tired. */
 const CARRIERS_AFFAIR: JobEventKind[] = ["declined", "unassigned", "undone"];
@@ -66,6 +73,7 @@ function presentEntry(row: HistoryRow, readerOrgId: string): JobHistoryEntry {
     driverName: row.driverName,
     outsideShift: isCarrier && isFieldStep && row.shiftId === null,
     noPosition: isFieldStep && row.lat === null,
+    address: row.address,
     // Another firm learns where a driver is only from the pickup on.
     ...(!isCarrier && !isOnTheJob && { lat: null, lng: null, accuracyM: null }),
     ...(!isCarrier && CARRIERS_AFFAIR.includes(row.kind) && { reason: null }),
@@ -80,6 +88,7 @@ export function listEvents(
 ): Promise<Page<JobHistoryEntry>> {
   let events = db
     .selectFrom("jobEvents")
+    .select(ADDRESS.as("address"))
     .selectAll()
     .select([BY_ORG_ID.as("byOrgId"), BY_FIRM_NAME.as("byFirmName")])
     .select([BY_NAME.as("byName"), DRIVER_NAME.as("driverName"), SHIFT_ID.as("shiftId")]);

@@ -11,6 +11,7 @@ import { gateFor } from "./departure";
 import { presentEvent } from "./present";
 import type { JobChange, JobRow } from "./queries";
 import { recordMove } from "./record-move";
+import { askForReview, changesMissed } from "./step-review";
 import { versionHad } from "./versions";
 
 function columnsChangedBy(move: Move, job: JobRow): JobChange {
@@ -39,11 +40,14 @@ export async function moveJob(
   const isForDriver = kind === "step" && move.to !== "cancelled" && !rights.drives;
   const enteredByOffice = isForDriver || kind === "undone";
   const madeOn = await versionHad(write, held, request);
+  const missedChanges =
+    kind === "step" && rights.drives ? await changesMissed(write, job, move.to, madeOn) : [];
   const { event } = await recordMove(
     write,
     job,
-    { ...request, kind, enteredByOffice, madeOn, isDirect: true },
+    { ...request, kind, enteredByOffice, madeOn, missedChanges, isDirect: true },
     columnsChangedBy(move, job),
   );
+  if (missedChanges.length > 0) await askForReview(write, job, event, missedChanges);
   return presentEvent(event);
 }

@@ -132,6 +132,7 @@ export function presentEvent(row: Row<"jobEvents">): JobEvent {
     reason,
     at: iso(row.at),
     enteredByOffice: row.enteredByOffice === 1,
+    missedChanges: row.missedChanges ? fromJson(row.missedChanges) : [],
     ...presentMadeOn(row),
     ...presentReceipt(row),
   };

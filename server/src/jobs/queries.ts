@@ -69,6 +69,7 @@ export async function updateJob(
   const addsVersion = isNewVersion || JOB_TERMS.some((term) => change[term] !== undefined);
   const before = lockedJobs.get(work.db)?.get(job.id) ?? (await lockJob(work, job.id))!;
   const columns = { ...change, id: job.id, version: before.version + Number(addsVersion) };
+  if (addsVersion) columns.versionAt = work.now;
   await update.send(work.db, columns);
   const changed = Object.entries(columns).filter(([, value]) => value !== undefined);
   const updated = keepLocked(work.db, { ...before, ...Object.fromEntries(changed) });

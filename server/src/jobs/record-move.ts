@@ -1,8 +1,9 @@
 import { positionOf } from "@tjd/core/contracts/common";
 import type { JobEventKind, JobStatus } from "@tjd/core/jobs/states";
+import type { JobAspect } from "@tjd/core/jobs/versions";
 import { newId } from "../db/ids";
 import type { Row } from "../db/schema";
-import { toFlag } from "../db/table";
+import { toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { followMove } from "./after-move";
@@ -24,6 +25,7 @@ export interface JobMove {
   enteredByOffice?: boolean;
   /** Of the step, check or proof behind the move. Default: the version that the move leaves. */
   madeOn?: MadeOn;
+  missedChanges?: JobAspect[];
   /** Asked for by itself. An edit, proof or decision that moves a job tells and audits in its own words. */
   isDirect?: boolean;
 }
@@ -50,6 +52,7 @@ export async function recordEvent(
     enteredByOffice: toFlag(move.enteredByOffice ?? false),
     jobVersion: move.madeOn?.jobVersion ?? job.version,
     jobVersionInferred: move.madeOn?.jobVersionInferred ?? 0,
+    missedChanges: move.missedChanges?.length ? toJson(move.missedChanges) : null,
     ...receiptOf(write, at),
   };
   await insertEvent(write.db, event);

@@ -9,6 +9,7 @@ import { listEvents } from "./event-queries";
 import { listJobs } from "./list-queries";
 import { requestMove } from "./unheard";
 import { presentJob } from "./present";
+import { listRevisions } from "./revisions";
 import { findPlaces } from "./search-queries";
 
 export const jobRoutes: Route[] = [
@@ -34,6 +35,14 @@ export const jobRoutes: Route[] = [
   writeRoute(jobsApi.remove, {
     access: ["dispatch"],
     handle: (write, { params }) => removeJob(write, params.id),
+  }),
+  route(jobsApi.listChanges, {
+    access: ["watch"],
+    async handle(read, { params }) {
+      const job = await findVisibleJob(read, params.id);
+      if (!job) return refuse("not_found", "Job");
+      return { items: await listRevisions(read, job), nextCursor: null };
+    },
   }),
   route(jobsApi.findPlaces, {
     access: ["dispatch"],

@@ -24,7 +24,7 @@ export async function versionHad(
   const maker = { orgId: caller.orgId, driverId: rights.drives || rights.drove ? caller.id : null };
   if (couldHaveHad(maker, job)) {
     if (jobVersion === job.version) return { jobVersion, jobVersionInferred: 0 };
-    const isCurrent = job.version === 1 || (!jobVersion && at >= now);
+    const isCurrent = job.versionAt === null || (!jobVersion && at >= job.versionAt);
     if (isCurrent) return { jobVersion: job.version, jobVersionInferred: 1 };
   }
 

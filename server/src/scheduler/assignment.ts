@@ -9,6 +9,7 @@ import type { Read, Write } from "../http/context";
 import { factsAbout, FATIGUE_REACH, planBegins, plannedJobOf, type JobToPlan } from "./facts";
 import { presentOutlook } from "./present";
 import { findBoardJob, peopleOf, plannedJobs, unitsOf } from "./queries";
+import { DESPITE_RED_FLAGS } from "./red-flag-queries";
 
 /** Undefined when the driver is not the organisation's. */
 async function assessJob(read: Read, job: PlannedJob): Promise<Assessment | undefined> {
@@ -64,7 +65,7 @@ export async function checkAssignment(
   const flags = assessment.flags.filter(isRed).map(({ text }) => text);
   if (!refusal && flags.length > 0) {
     await audit(write, {
-      action: "scheduled despite red flags",
+      action: DESPITE_RED_FLAGS,
       subjectKind: "job",
       subjectId: job.id,
       after: { flags, reason },

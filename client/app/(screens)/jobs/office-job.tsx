@@ -25,6 +25,7 @@ import JobOffer from "./office/job-offer";
 import JobOfferHistory from "./office/job-offer-history";
 import TrackedJobMap from "./office/tracked-job-map";
 import JobActions from "./office/job-actions";
+import JobChanges from "./office/job-changes";
 import JobHistory from "./office/job-history";
 import JobPlan from "./office/job-plan";
 import { JOB_POLLING } from "@/hooks/jobs/polling";
@@ -73,6 +74,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
                 <TrackedJobMap job={job} />
                 <JobFacts job={job} />
                 <LoadHistory jobId={job.id} />
+                <JobChanges job={job} />
               </Stack>
               <Stack gap="xl">
                 <JobPlan job={job} />

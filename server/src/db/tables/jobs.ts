@@ -1,5 +1,6 @@
 import type { DeliveryProblem } from "@tjd/core/deliveries/outcomes";
 import type { JobEventKind, JobStatus, LoadApproval } from "@tjd/core/jobs/states";
+import type { JobAspect } from "@tjd/core/jobs/versions";
 import type { Zone } from "@tjd/core/time/zones";
 import {
   flag,
@@ -77,6 +78,8 @@ export const jobsTables = {
     eventCount: withDefault(integer(), 0),
     version: withDefault(integer(), 1),
     driverSeenVersion: withDefault(integer(), 0),
+    /** When the latest version was made, once there are two. It spares a step from reading them. */
+    versionAt: nullable(instant()),
   })
     // No index names `status`, so a driver's step rewrites the row alone. To find jobs by
     // status, add "finishedAt is null", or "cancelledAt is not null".
@@ -117,6 +120,7 @@ export const jobsTables = {
     driverId: nullable(text()),
     ...bookingAndPlan,
     at: instant(),
+    /** Null where an upgrade could not tell who made it. `at` is then a guess, and never shown. */
     byUserId: nullable(text()),
     byOrgId: nullable(text()),
   })
@@ -143,6 +147,8 @@ export const jobsTables = {
     reason: nullable(text()),
     enteredByOffice: flag(),
     ...madeOnColumns,
+    /** The changes that affect this step and that its driver did not have, if there were any. */
+    missedChanges: nullable(json<JobAspect[]>()),
     ...receiptColumns,
   })
     .appendOnly()

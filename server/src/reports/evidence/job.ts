@@ -1,4 +1,5 @@
 import type { Job, JobHistoryEntry } from "@tjd/core/contracts/jobs";
+import { missedChangesText } from "@tjd/core/jobs/versions";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { inWords } from "@tjd/core/reports/values";
 import type { FastifyReply } from "fastify";
@@ -13,6 +14,7 @@ import { listOffers } from "../../partners/offer-queries";
 import type { Block } from "../pdf/content";
 import { sendPdf } from "../pdf/send";
 import { shiftsOfTrip, tripOf } from "../queries/job-shifts";
+import { changeBlocks, redFlagBlocks } from "./changes";
 import { defectBlocks } from "./defects";
 import {
   attemptFacts,
@@ -38,6 +40,9 @@ function eventRow(read: Read, event: JobHistoryEntry): string[] {
     lines(byName, event.byFirmName),
     positionText(event) ?? (event.noPosition ? "No position" : ""),
     lines(
+      event.address,
+      event.missedChanges.length > 0 &&
+        `The driver did not have ${missedChangesText(event.missedChanges)}`,
       event.reason,
       kind === "undone" && `Back to: ${inWords(status)}`,
       driverName !== null && driverName !== byName && `Driver: ${driverName}`,
@@ -112,6 +117,8 @@ export async function sendJobEvidence(
     blocks: [
       ...(await summaryBlocks(read, row, job)),
       ...offerBlocks(read, await everyPage((page) => listOffers(read, { ...page, jobId: id }))),
+      ...(await changeBlocks(read, row)),
+      ...(await redFlagBlocks(read, row)),
       ...(await carrierBlocks(read, row)),
       ...(await loadBlocks(read, id)),
       ...(await deliveryBlocks(read, row)),

@@ -137,6 +137,7 @@ export const READS: Record<string, Readings> = {
   "GET /jobs/:id": ({ jobs }) => jobs,
   "GET /jobs/:id/load-history": ({ jobs }) => jobs,
   "GET /jobs/:id/position": ({ jobs }) => officesOnly(jobs),
+  "GET /jobs/:id/changes": ({ jobs }) => officesOnly(jobs),
   "GET /job-places": plain(every(...DISPATCH), "search=rd"),
   "GET /job-events": jobRecords,
   "GET /failed-deliveries": jobRecords,

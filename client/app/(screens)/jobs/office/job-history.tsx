@@ -1,5 +1,6 @@
 import { jobsApi, type Job, type JobHistoryEntry } from "@tjd/core/contracts/jobs";
 import type { JobEventKind } from "@tjd/core/jobs/states";
+import { missedChangesText } from "@tjd/core/jobs/versions";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
 import type { IconName } from "@/components/Icon";
@@ -51,7 +52,7 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
       icon={entry.status === "cancelled" && isStep ? "block" : ICONS[entry.kind]}
       tone={isStep ? STATUS_TONES[entry.status] : "warning"}
       title={titleOf(entry)}
-      body={entry.reason}
+      body={dotted([entry.address, entry.reason])}
       time={dotted([
         dateTime(entry.at),
         entry.byName,
@@ -59,6 +60,11 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
         entry.noPosition && t("event.noPosition"),
       ])}
     >
+      {entry.missedChanges.length > 0 && (
+        <Text tone="warning">
+          {t("event.missed", { change: missedChangesText(entry.missedChanges) })}
+        </Text>
+      )}
       {marks.length > 0 && (
         <Row gap="xs" wrap>
           {marks.map((mark) => (

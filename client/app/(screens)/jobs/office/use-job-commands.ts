@@ -16,11 +16,11 @@ interface JobCommands {
 }
 
 /** What a dispatcher can do to a job. Those that cannot be taken back ask first. */
-export function useJobCommands({ id, number, status }: Job): JobCommands {
+export function useJobCommands({ id, number, status, version }: Job): JobCommands {
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
   const move = (event: Omit<NewJobEvent, "jobId">): Promise<unknown> =>
-    writeToServer(jobsApi.move, { body: { ...event, jobId: id } });
+    writeToServer(jobsApi.move, { body: { ...event, jobId: id, jobVersion: version } });
   return {
     move,
     cancel: () =>
