@@ -278,6 +278,7 @@ test.describe(() => {
     await expect(page.getByText("0 of 8 answered")).toBeVisible();
     await passTime(175 * MINUTE);
     await fillShiftChecklist(page);
+    await page.getByRole("radio", { name: /^Just now/ }).click();
     await passTime(10 * MINUTE);
     await button(page, "Submit checklist").click();
     await expect.poll(() => firm.admin.list("/shifts")).toMatchObject([{ status: "open" }]);

@@ -19,11 +19,19 @@ export function fatigueLogOf(workset: Workset): ReadLog {
 }
 
 /** The driver's work and rest, with the shifts that they have started or ended since the pull. */
-function logFrom(workset: Sources): ReadLog {
+export function logFrom(workset: Sources): ReadLog {
   const shifts = new Map(workset.fatigue.shifts.map((shift) => [shift.id, shift]));
   for (const { id, workStartAt, endAt, vehicleId } of workset.shifts) {
     const vehicle = workset.vehicles.find((candidate) => candidate.id === vehicleId);
-    shifts.set(id, { id, workStartAt, endAt, lightVehicle: vehicle?.type === "light" });
+    const pulled = shifts.get(id);
+    const countsUntil = pulled?.endAt === endAt ? pulled.countsUntil : undefined;
+    shifts.set(id, {
+      id,
+      workStartAt,
+      endAt,
+      countsUntil,
+      lightVehicle: pulled?.lightVehicle ?? vehicle?.type === "light",
+    });
   }
   return readLog({
     ...workset,

@@ -1,3 +1,4 @@
+import { recordedOver } from "@tjd/core/fatigue/amendments";
 import { findBreaches } from "@tjd/core/fatigue/breaches";
 import { readBreach } from "@tjd/core/fatigue/log";
 import { dateIn } from "@tjd/core/time/calendar";
@@ -28,13 +29,21 @@ export default function RestLog(): ReactNode {
   const { user, fatigue } = useWorkset((workset) => workset);
   const [amending, setAmending] = useState<AmendmentStart | null>(null);
 
-  // Counted here, so that they show with no signal. Only the server knows the cleared ones.
+  // Counted here, so that they show with no signal. The cleared ones are on file.
   const breaches = [
     ...findBreaches(log.record, now, now - WEEK_DAYS * DAY),
     ...fatigue.breaches.filter(({ clearedBy }) => clearedBy).map(readBreach),
   ];
-  const amend = (values: AmendmentValues): Promise<void> =>
-    enqueue(amendWorkRest, { ...values, id: newId(), madeAt: nowIso() }, t("outbox.amendment"));
+  function amend(values: AmendmentValues): Promise<void> {
+    const madeAt = nowIso();
+    const span = { start: Date.parse(values.startAt), end: Date.parse(values.endAt ?? madeAt) };
+    const original = recordedOver(log.record, span);
+    return enqueue(
+      amendWorkRest,
+      { ...values, id: newId(), madeAt, original },
+      t("outbox.amendment"),
+    );
+  }
 
   return (
     <Screen title={t("restLog")} footer={<BreakButton offersOtherWork />} onRefresh={syncNow}>

@@ -100,6 +100,7 @@ export const { useText, t } = defineText("fatigue", {
     overlapping_one: "{{count}} overlapping period failed too.",
     overlapping_other: "{{count}} overlapping periods failed too.",
     risk: { minor: "Minor", substantial: "Substantial", severe: "Severe", critical: "Critical" },
+    noneAsAmended: "None stands in the record as amended.",
     superseded: "Worked out before the phone synced ({{total}})",
     ungraded: "Not graded",
     company: "Company limit, not an HVNL breach",
@@ -108,11 +109,19 @@ export const { useText, t } = defineText("fatigue", {
     cleared: {
       amendment: "Cleared by amendment",
       late_entry: "Cleared by a late entry",
+      misdated: "Cleared: dated ahead of time",
     },
   },
   amendments: {
     title: "Amendments",
     changed: "{{kind}} on {{day}}, {{range}}",
+    entered: {
+      start: "Work started on {{day}}, {{time}}",
+      end: "Shift ended on {{day}}, {{time}}",
+    },
+    was: { start: "Checklist opened {{time}}", end: "Shift ended {{time}}" },
+    stillOpen: "Shift still open",
+    notStored: "Not stored at the time",
     original: "Originally: {{parts}}",
     part: "{{kind}} {{range}}",
     reason: "Reason: {{reason}}",

@@ -83,7 +83,18 @@ export const { useText, t } = defineText("shifts", {
     workStarted: "Work started at {{time}}",
     startedEarlier: "I started earlier",
     workStartAt: "Work started",
-    workStartLater: "Work cannot start later than this checklist was opened, at {{time}}",
+    workStartReason: "Why did work start then?",
+    workBegan: "When did work begin?",
+    workBeganHint:
+      "This checklist has been open for a while. Checking, loading and waiting with the truck are all work.",
+    workBeganOnShift:
+      "This checklist has been open for a while. Your open shift counts as work either way, apart from its breaks.",
+    workBeganNeeded: "Say when work began",
+    beganOpened: "At {{time}}, when I opened this checklist",
+    beganNow: "Just now. I was not working in between",
+    beganOther: "At another time",
+    leftReason: "Left the checklist open, and was not working in between",
+    workStartAhead: "Work cannot start in the future",
     workStartTooEarly: "That is over 24 hours ago. Enter earlier work in the Rest log",
     noVehiclesTitle: "No vehicles yet",
     noVehiclesMessage: "Ask the office to add your vehicle, then check again.",
@@ -137,6 +148,7 @@ export const { useText, t } = defineText("shifts", {
   },
   end: {
     title: "End shift",
+    amends: "The Rest log keeps this as an amendment, with the original.",
     correctTitle: "Correct the end time",
     means: "Location logging stops and your rest starts. Unfinished jobs carry over.",
     onBoardTitle: "Freight is still on board",

@@ -1,14 +1,16 @@
-import { fatigueApi, type WorkRestEntry } from "@tjd/core/contracts/fatigue";
+import { fatigueApi, type RecordedPart, type WorkRestEntry } from "@tjd/core/contracts/fatigue";
 import { declaredEntries } from "@tjd/core/fatigue/declarations";
 import type { EntryKind } from "@tjd/core/fatigue/timeline";
 import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
+import { keepingBreaches } from "./amendments";
 
 type Essentials = "id" | "kind" | "startAt" | "source" | "madeAt";
 type QueuedEntry = Pick<WorkRestEntry, Essentials> & Partial<WorkRestEntry>;
 
 // A subject of their own, so that work and rest never wait behind an upload.
-const subject = (): string => "work-rest";
+export const WORK_REST = "work-rest";
+const subject = (): string => WORK_REST;
 
 function withEntries(workset: Workset, queued: QueuedEntry[]): Workset {
   if (workset.workRest.some(({ id }) => id === queued[0]?.id)) return workset;
@@ -49,14 +51,17 @@ interface Amendment {
   endAt: string | null;
   reason: string;
   madeAt: string;
+  original?: RecordedPart[];
 }
 
 export const amendWorkRest = defineOperation<Amendment>({
   name: "fatigue.amend.v1",
   request: (amendment) => callTo(fatigueApi.amend, { body: amendment }),
   subject,
-  apply: (workset, amendment) =>
-    withEntries(workset, [{ ...amendment, source: "amended", byName: workset.user.name }]),
+  apply(workset, amendment) {
+    const entry = { ...amendment, source: "amended" as const, byName: workset.user.name };
+    return keepingBreaches(workset, withEntries(workset, [entry]), amendment.madeAt);
+  },
 });
 
 interface DeclaredSpan {

@@ -5,6 +5,8 @@ import { odometerDoubt } from "@tjd/core/vehicles/odometer";
 import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
+import { keepingBreaches, withShiftAmendment } from "./amendments";
+import { WORK_REST } from "./fatigue";
 import { voidOffCombination } from "./loads";
 import type { ShiftCheck } from "./shift-check";
 
@@ -60,6 +62,7 @@ interface ShiftStart {
   trailerIds: string[];
   startAt: string;
   workStartAt: string;
+  enteredStart?: { openedAt: string; reason: string };
   startOdometer: number;
   replaces?: { shiftId: string; endOdometer: number | null } | undefined;
   check: ShiftCheck;
@@ -72,9 +75,21 @@ export const startShift = defineOperation<ShiftStart>({
   files: ({ check }) => check.photos,
   request: ({ check, ...start }) =>
     callTo(shiftsApi.start, { body: { ...start, checklist: check.checklist } }),
-  apply(before, { check, replaces, ...start }) {
+  apply(before, { check, replaces, enteredStart, ...start }) {
     if (before.shifts.some(({ id }) => id === start.id)) return before;
     let workset = before;
+    if (enteredStart) {
+      const { openedAt: fromAt, reason } = enteredStart;
+      const { id: shiftId, workStartAt: toAt, startAt: madeAt } = start;
+      workset = withShiftAmendment(workset, {
+        shiftId,
+        edge: "start",
+        fromAt,
+        toAt,
+        reason,
+        madeAt,
+      });
+    }
     const replaced = workset.shifts.find(({ id }) => id === replaces?.shiftId);
     if (replaced && replaced.status !== "closed") {
       workset = withClosed(workset, replaced.id, {
@@ -107,16 +122,24 @@ interface ShiftFinish {
   previousEndAt: string | null;
   endOdometer: number | null;
   reason?: string | undefined;
+  /** When the end was typed. */
+  madeAt?: string;
 }
 
 export const endShift = defineOperation<ShiftFinish>({
   name: "shift.end.v1",
   subject,
+  // A typed end amends the breaks that were logged before it.
+  after: ({ reason }) => (reason ? [WORK_REST] : []),
   request: ({ shiftId, ...body }) => callTo(shiftsApi.end, { params: { id: shiftId }, body }),
-  apply(workset, { shiftId, endAt, previousEndAt, endOdometer, reason }) {
+  apply(workset, { shiftId, endAt, previousEndAt, endOdometer, reason, madeAt = endAt }) {
     const shift = workset.shifts.find(({ id }) => id === shiftId);
     if (shift?.endAt !== previousEndAt) return workset;
-    return withClosed(workset, shiftId, { endAt, endOdometer, ending: closingOf(shift, reason) });
+    const end = { endAt, endOdometer, ending: closingOf(shift, reason) };
+    if (!reason || endAt === previousEndAt) return withClosed(workset, shiftId, end);
+    const change = { shiftId, edge: "end" as const, fromAt: previousEndAt, toAt: endAt, madeAt };
+    const amended = withShiftAmendment(workset, { ...change, reason });
+    return keepingBreaches(workset, withClosed(amended, shiftId, end), madeAt);
   },
 });
 

@@ -39,7 +39,7 @@ const KINDS = {
   shift_changed: { about: "news", urgency: "info" },
   job_changed: { about: "news", urgency: "info" },
   partner_changed: { about: "news", urgency: "info" },
-  work_amended: { about: "event", urgency: "info" },
+  work_amended: { about: "event", urgency: "attention" },
 } as const satisfies Record<string, { about: About; urgency: AlertUrgency }>;
 
 export type AlertKind = keyof typeof KINDS;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { RECORDED_KINDS, SHIFT_EDGES } from "../fatigue/amendments";
 import { LIMIT_RANGES } from "../fatigue/company-limits";
 import { MOST_DECLARED_SPANS } from "../fatigue/entry-checks";
 import { DUTY_STATES, GAUGE_LEVELS } from "../fatigue/gauge";
@@ -26,6 +27,28 @@ const Rule = z.enum(RULE_IDS);
 const Basis = z.enum(BASES);
 const BaseZone = z.enum(ZONES);
 
+const RecordedPart = z.object({ kind: z.enum(RECORDED_KINDS), startAt: IsoTime, endAt: IsoTime });
+export type RecordedPart = z.infer<typeof RecordedPart>;
+
+/** A shift's start or end that someone typed. The count follows the shift's own times. */
+const ShiftAmendment = z.object({
+  id: z.string(),
+  shiftId: z.string(),
+  edge: z.enum(SHIFT_EDGES),
+  /** When the checklist was opened, or the earlier end. Null for a shift that was still open. */
+  fromAt: IsoTime.nullable(),
+  toAt: IsoTime,
+  /** What the record said between the two, where that was stored. */
+  original: z.array(RecordedPart).nullable(),
+  /** The shift's switches to work that this end left outside it. */
+  replacedIds: z.array(z.string()),
+  reason: z.string(),
+  byName: z.string(),
+  madeAt: IsoTime,
+  selfApproved: z.boolean(),
+});
+export type ShiftAmendment = z.infer<typeof ShiftAmendment>;
+
 export const WorkRestEntry = z.object({
   id: z.string(),
   driverId: z.string(),
@@ -40,6 +63,8 @@ export const WorkRestEntry = z.object({
   reason: z.string().nullable(),
   byName: z.string().nullable(),
   selfApproved: z.boolean(),
+  /** What an amendment replaced, where that is known. */
+  original: z.array(RecordedPart).optional(),
   ...receiptFields,
 });
 export type WorkRestEntry = z.infer<typeof WorkRestEntry>;
@@ -54,6 +79,8 @@ export const NewWorkRestEntry = z.object({
 
 export const WorkRestQuery = PageQuery.extend({ driverId: Id.optional(), shiftId: Id.optional() });
 
+const MOST_ORIGINAL_PARTS = 2_000;
+
 /** Says what a stretch of time really was. With no `endAt`, it is still going. */
 export const NewAmendment = z.object({
   id: Id.optional(),
@@ -64,6 +91,11 @@ export const NewAmendment = z.object({
   endAt: Instant.nullish(),
   reason: Reason,
   madeAt: Instant.optional(),
+  /** What the driver's own device showed for this time. Left out, it is what the server holds. */
+  original: z
+    .array(RecordedPart.extend({ startAt: Instant, endAt: Instant }))
+    .max(MOST_ORIGINAL_PARTS, "An original has at most 2,000 parts")
+    .optional(),
 });
 
 /** "Between these times I rested, apart from this work and what is already on record." */
@@ -77,7 +109,7 @@ export const NewDeclaration = z.object({
     .default([]),
 });
 
-const BREACH_CLEARANCES = ["amendment", "late_entry"] as const;
+const BREACH_CLEARANCES = ["amendment", "late_entry", "misdated"] as const;
 export type BreachClearance = (typeof BREACH_CLEARANCES)[number];
 
 export const FatigueBreach = z.object({
@@ -154,9 +186,12 @@ export const FatigueFacts = z.object({
       id: z.string(),
       workStartAt: IsoTime,
       endAt: IsoTime.nullable(),
+      /** For an end dated too far ahead to be true: when it was received. */
+      countsUntil: IsoTime.optional(),
       lightVehicle: z.boolean(),
     }),
   ),
+  shiftAmendments: z.array(ShiftAmendment).optional(),
   breaches: z.array(FatigueBreach),
   /** Rests during which the truck was seen to move. GPS never edits them. */
   movedRests: z.array(z.object({ startAt: IsoTime, movedAt: IsoTime })),
@@ -241,6 +276,7 @@ export const fatigueApi = {
     path: "/work-rest-amendments",
     summary: "Amend work and rest with a reason, keeping the original",
     body: NewAmendment,
+    fieldsSince: { original: 2 },
     answer: WorkRestEntry,
   },
   listEntries: {

@@ -103,8 +103,10 @@ export const NewShift = z.object({
   vehicleId: Id,
   trailerIds: TrailerIds.default([]),
   startAt: Instant,
-  /** When the checklist was opened, or an earlier start that the driver gave. */
+  /** When the checklist was opened, or the start that the driver gave. */
   workStartAt: Instant.optional(),
+  /** Says that the driver gave `workStartAt`, which makes it an amendment. */
+  enteredStart: z.object({ openedAt: Instant, reason: Reason }).optional(),
   startOdometer: OdometerKm,
   checklist: ChecklistInput,
   /** The shift that this one takes over from, with no rest between. */
@@ -119,6 +121,8 @@ export const ShiftEnd = z.object({
   reason: Reason.optional(),
   /** The end that the caller saw, null for none, so that nobody corrects an end unawares. */
   previousEndAt: Instant.nullish(),
+  /** When the driver typed it, if it then waited for signal. */
+  madeAt: Instant.optional(),
 });
 export type ShiftEnd = z.input<typeof ShiftEnd>;
 
@@ -244,6 +248,7 @@ export const shiftsApi = {
     path: "/shifts",
     summary: "Submit the checklist, which opens a shift or blocks it",
     body: NewShift,
+    fieldsSince: { enteredStart: 2 },
     answer: Shift,
   },
   end: {
@@ -252,6 +257,7 @@ export const shiftsApi = {
     summary: "End a shift. With a reason, enter or correct its end afterwards",
     params: IdParams,
     body: ShiftEnd,
+    fieldsSince: { madeAt: 2 },
     answer: Shift,
   },
   override: {

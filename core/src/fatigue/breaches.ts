@@ -117,6 +117,11 @@ export function findBreaches(record: FatigueRecord, now: number, since = -Infini
   );
 }
 
+/** How far work is over its limit, or rest short of it. */
+export function extentOf({ allowed, measured }: Pick<Breach, "allowed" | "measured">): number {
+  return Math.abs(measured - allowed);
+}
+
 /** Stays the same however often, and wherever, the breach is found. */
 export function breachKey({
   basis,

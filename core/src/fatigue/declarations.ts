@@ -1,3 +1,4 @@
+import { FURTHEST_AHEAD } from "../time/device-clock";
 import { DAY, MINUTE } from "../time/units";
 import {
   HISTORY_NEEDED,
@@ -32,7 +33,7 @@ export function unconfirmedRest(
   const accountedUntil = Math.max(
     // Short of the longest span allowed, which leaves time to fill in the form.
     now - HISTORY_NEEDED + DAY,
-    ...record.shifts.map(({ end }) => end),
+    ...record.shifts.filter(({ start }) => start <= now + FURTHEST_AHEAD).map(({ end }) => end),
     ...declarations.map(({ endAt }) => endAt ?? -Infinity),
   );
   return now - accountedUntil >= LEGAL_RULEBOOK.restBlock

@@ -1,11 +1,13 @@
 import type { FatigueBreach, FatigueFacts, WorkRestEntry, WorkRestLog } from "../contracts/fatigue";
 import { parseIso } from "../time/iso";
+import { readAmendments, type Amendment } from "./amendments";
 import type { Breach } from "./breaches";
+import { withoutMisdated, type ReceivedEntry } from "./misdated";
 import { STANDARD_VERSION, type FatigueRecord, type LimitsVersion, type ShiftSpan } from "./record";
-import { clipSpans } from "./spans";
+import { clipSpans, covers } from "./spans";
 import { workFrom, type Entry } from "./timeline";
 
-export interface ReadEntry extends Entry {
+export interface ReadEntry extends ReceivedEntry {
   stored: WorkRestEntry;
 }
 
@@ -13,6 +15,7 @@ export interface ReadEntry extends Entry {
 export interface ReadLog {
   record: FatigueRecord;
   entries: ReadEntry[];
+  amendments: Amendment[];
 }
 
 export function readLimits(changes: FatigueFacts["limits"]): LimitsVersion[] {
@@ -24,23 +27,38 @@ export function readLimits(changes: FatigueFacts["limits"]): LimitsVersion[] {
 
 export function readLog({ workRest, fatigue }: WorkRestLog): ReadLog {
   const entries = workRest.map((stored) => ({
+    id: stored.id,
     kind: stored.kind,
     source: stored.source,
     startAt: Date.parse(stored.startAt),
     endAt: parseIso(stored.endAt),
     madeAt: Date.parse(stored.madeAt),
+    receivedAt: Date.parse(stored.receivedAt),
+    clockOffsetMs: stored.clockOffsetMs,
     stored,
   }));
-  return { entries, record: recordFrom(entries, fatigue) };
+  return {
+    entries: withoutMisdated(entries),
+    record: recordFrom(entries, fatigue),
+    amendments: readAmendments({ workRest, fatigue }),
+  };
 }
 
-/** `entries` are in order of arrival. */
-export function recordFrom(entries: readonly Entry[], fatigue: FatigueFacts): FatigueRecord {
-  const shifts: ShiftSpan[] = fatigue.shifts.map(({ workStartAt, endAt, lightVehicle }) => ({
-    start: Date.parse(workStartAt),
-    end: parseIso(endAt) ?? Infinity,
-    lightVehicle,
+/** `received` is in order of arrival. */
+export function recordFrom(
+  received: readonly ReceivedEntry[],
+  fatigue: FatigueFacts,
+): FatigueRecord {
+  const shifts: ShiftSpan[] = fatigue.shifts.map((shift) => ({
+    start: Date.parse(shift.workStartAt),
+    end: parseIso(shift.countsUntil ?? shift.endAt) ?? Infinity,
+    lightVehicle: shift.lightVehicle,
   }));
+  // A return to work that an entered end replaced counts again if the end is moved back past it.
+  const replaced = new Set(fatigue.shiftAmendments?.flatMap(({ replacedIds }) => replacedIds));
+  const entries = withoutMisdated(received).filter(
+    ({ id, startAt }) => !replaced.has(id) || shifts.some((shift) => covers(shift, startAt)),
+  );
   return {
     zone: fatigue.zone,
     work: clipSpans(workFrom(entries, shifts), Date.parse(fatigue.from), Infinity),

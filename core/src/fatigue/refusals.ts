@@ -19,6 +19,10 @@ export const fatigueRefusals = {
     status: 400,
     reason: "This work is outside the time being confirmed",
   },
+  original_misfits: {
+    status: 400,
+    reason: "The original must cover the amended time, in order and with no gaps",
+  },
   amendment_too_old: {
     status: 409,
     reason: (days: number) => `You can amend the last ${days} days. Ask the office to amend this`,

@@ -72,19 +72,3 @@ export function workFrom(entries: readonly Entry[], shifts: readonly Span[]): Sp
   const switched = subtractSpans(switchedWork(entries, shifts), mergeSpans(rests.map(restTaken)));
   return mergeSpans([...switched, ...enteredWork]);
 }
-
-/** What the record said before an amendment, over the time that the amendment covers. */
-export function originalOf(
-  amendment: Entry,
-  entries: readonly Entry[],
-  shifts: readonly Span[],
-): (Span & { kind: EntryKind })[] {
-  const position = entries.indexOf(amendment);
-  const before = entries.filter((entry, index) => entry.source !== "amended" || index < position);
-  const covered = [spanOf(amendment)];
-  const rest = subtractSpans(covered, workFrom(before, shifts));
-  return [
-    ...rest.map((span) => ({ ...span, kind: "rest" as const })),
-    ...subtractSpans(covered, rest).map((span) => ({ ...span, kind: "work" as const })),
-  ].sort((a, b) => a.start - b.start);
-}

@@ -126,6 +126,7 @@ const CATALOGUE = {
       unknownMin: number("Not recorded (min)"),
       legalBreaches: number("Standard hours breaches"),
       otherBreaches: number("Company or diary breaches"),
+      amendedBreaches: number("Breaches cleared by amendment"),
       amended: flag("Amended"),
     },
   },

@@ -3,11 +3,16 @@ import { atField, refuse, type Refusal } from "../refusals";
 import { CLOCK_TOLERANCE } from "../time/device-clock";
 import type { ShiftEnding } from "./states";
 
-/** `now` is given for a typed time. One that a device stamped is kept even if its clock is ahead. */
-export function checkEnd(endAt: number, startAt: number, now = Infinity): Refusal | null {
+/** An end that a device stamped gets more `leeway` than a typed one, as its clock may be ahead. */
+export function checkEnd(
+  endAt: number,
+  startAt: number,
+  now: number,
+  leeway = CLOCK_TOLERANCE,
+): Refusal | null {
   if (endAt < startAt) return atField("endAt", refuse("shift_ends_before_start"));
   // A shift stamped by a clock that ran ahead can always be closed at its own start.
-  return endAt > Math.max(now, startAt) + CLOCK_TOLERANCE
+  return endAt > Math.max(now, startAt) + leeway
     ? atField("endAt", refuse("shift_ends_in_future"))
     : null;
 }

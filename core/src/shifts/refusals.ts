@@ -15,6 +15,11 @@ export const shiftRefusals = {
   shift_already_ended: { status: 409, reason: "This shift has already been ended" },
   shift_ends_before_start: { status: 400, reason: "The end must be after the shift's start" },
   shift_ends_in_future: { status: 400, reason: "The end cannot be in the future" },
+  work_starts_too_early: {
+    status: 400,
+    reason: (hours: number) =>
+      `Work cannot start over ${hours} hours before its shift. Enter earlier work in the Rest log`,
+  },
   shift_too_old_to_correct: {
     status: 403,
     reason: "Only the office can correct a shift that ended over 7 days ago",

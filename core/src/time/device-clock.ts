@@ -1,9 +1,11 @@
-import { MINUTE } from "./units";
+import { DAY, MINUTE } from "./units";
 
 export const CLOCK_FLAGS = ["skew", "jump", "future"] as const;
 export type ClockFlag = (typeof CLOCK_FLAGS)[number];
 
 export const CLOCK_TOLERANCE = 2 * MINUTE;
+/** A wrong hour or zone puts a clock ahead by less than this. */
+export const FURTHEST_AHEAD = DAY;
 
 export interface DeviceClock {
   /** Device time less server time when the request was sent; null when it did not say. */

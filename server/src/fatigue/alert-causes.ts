@@ -21,6 +21,7 @@ import { isSilent } from "./statuses";
 const CLEARED = {
   amendment: "Cleared by amendment",
   late_entry: "Cleared: a rest had been recorded on the phone",
+  misdated: "Cleared: the work had been dated ahead of time",
 };
 
 const keyOf = ({ countdown, stage }: Notice): string => noticeKey(countdown.limitAt, stage);

@@ -1,3 +1,4 @@
+import type { BreachClearance } from "@tjd/core/contracts/fatigue";
 import type { Zone } from "@tjd/core/time/zones";
 import { isActiveDriver } from "../accounts/queries";
 import type { RecentWork } from "../db/tables/fatigue";
@@ -19,6 +20,7 @@ export interface FatigueDriver {
   knownSince: number | null;
   recent: RecentWork;
   checkFrom: number | null;
+  checkCause: BreachClearance | null;
 }
 
 type Which = { id: string } | { orgId: string };
@@ -30,7 +32,7 @@ export async function fatigueDrivers(db: Db, which: Which): Promise<FatigueDrive
     .leftJoin("fatigueDrivers", "fatigueDrivers.driverId", "users.id")
     .select(["users.id", "users.orgId", "users.name", "role", "extraRoles", "deactivatedAt"])
     .select(["lastContactAt", "timezone", "baseZone", "writtenDiary", "entryCount"])
-    .select(["knownSince", "recent", "checkFrom"]);
+    .select(["knownSince", "recent", "checkFrom", "checkCause"]);
   const chosen =
     "id" in which
       ? users.where("users.id", "=", which.id)

@@ -7,6 +7,7 @@ import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
+import { fromJson } from "../db/table";
 import { presentReceipt } from "../http/device-receipt";
 
 type EntryRow = Row<"workRestEntries"> & { byName: string | null };
@@ -21,6 +22,7 @@ export function presentEntry(row: EntryRow): WorkRestEntry {
     madeAt: iso(row.madeAt),
     byName: row.source === "amended" ? row.byName : null,
     selfApproved: row.selfApproved === 1,
+    original: row.original ? fromJson(row.original) : undefined,
   };
 }
 
@@ -58,6 +60,20 @@ export async function lastResumedAt(db: Db, shiftId: string): Promise<number | n
   return at;
 }
 
+/** A driver's entries that name this shift, earliest first. */
+export async function entriesOfShift(
+  db: Db,
+  shift: { id: string; driverId: string },
+): Promise<Row<"workRestEntries">[]> {
+  const rows = await db
+    .selectFrom("workRestEntries")
+    .selectAll()
+    .where("shiftId", "=", shift.id)
+    .orderBy("startAt")
+    .execute();
+  return rows.filter(({ driverId }) => driverId === shift.driverId);
+}
+
 /** With no `to`, everything from `from` on. */
 export interface Window {
   from: number;
@@ -90,7 +106,8 @@ export const entriesIn = windowReader(entries);
 export const bareEntriesIn = windowReader((db) =>
   db
     .selectFrom("workRestEntries")
-    .select(["kind", "source", "startAt", "endAt", "madeAt", "position"]),
+    .select(["id", "kind", "source", "startAt", "endAt", "madeAt", "position"])
+    .select(["receivedAt", "clockOffsetMs"]),
 );
 
 /** With the last shift to end before the window, as that end may be the switch in force. */
@@ -101,19 +118,22 @@ export async function shiftsIn(
 ): Promise<FatigueFacts["shifts"]> {
   const own = db
     .selectFrom("shifts")
-    .innerJoin("vehicles", "vehicles.id", "shifts.vehicleId")
-    .select(["shifts.id", "workStartAt", "endAt", "vehicles.type"])
+    .select(["id", "workStartAt", "endAt", "countsUntil", "lightVehicle"])
     .where("driverId", "=", driverId)
     .$if(to !== undefined, (found) => found.where("workStartAt", "<=", to!));
   const rows = [
     ...(await own.where("endAt", "<", from).orderBy("endAt", "desc").limit(1).execute()),
-    ...(await own.where("endAt", ">=", from).orderBy("endAt").execute()),
-    ...(await own.where("endAt", "is", null).execute()),
+    ...(await own
+      .where("endAt", ">=", from)
+      .unionAll(own.where("endAt", "is", null))
+      .orderBy("endAt", (order) => order.asc().nullsLast())
+      .execute()),
   ];
-  return rows.map(({ id, workStartAt, endAt, type }) => ({
+  return rows.map(({ id, workStartAt, endAt, countsUntil, lightVehicle }) => ({
     id,
     workStartAt: iso(workStartAt),
     endAt: iso(endAt),
-    lightVehicle: type === "light",
+    countsUntil: iso(countsUntil) ?? undefined,
+    lightVehicle: lightVehicle === 1,
   }));
 }

@@ -54,7 +54,7 @@ async function check(
     return saveFatigueDriver(db, driver, { ...stored, ...waiting });
   }
 
-  const look = { driver, record, since, cause: change.cause };
+  const look = { driver, record, since, cause: driver.checkCause ?? change.cause };
   const countdowns = countdownsSince(record, since, now);
   await reconcileBreaches(work, look);
   const { unconfirmedFrom, restingFrom, restedAt } = await reconcileAlerts(work, look, countdowns);
@@ -62,6 +62,7 @@ async function check(
   await saveFatigueDriver(db, driver, {
     ...stored,
     dueAt,
+    checkCause: null,
     checkFrom: unconfirmedFrom ?? (dueAt === null ? null : Math.min(restingFrom, now)),
     silentSince: unconfirmedFrom === null ? null : (driver.lastContactAt ?? 0),
   });

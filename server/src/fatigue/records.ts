@@ -5,6 +5,7 @@ import { clipSpans, type Span } from "@tjd/core/fatigue/spans";
 import { iso } from "@tjd/core/time/iso";
 import type { RecentWork, StoredSpan } from "../db/tables/fatigue";
 import type { Db } from "../db/schema";
+import { shiftAmendmentsIn } from "./amendment-queries";
 import { breachesIn, presentBreach } from "./breach-queries";
 import { fatigueDriver, fatigueDrivers, type FatigueDriver } from "./driver-queries";
 import { bareEntriesIn, entriesIn, presentEntry, shiftsIn, type Window } from "./entry-queries";
@@ -12,7 +13,14 @@ import { limitsChangesOf } from "./limit-queries";
 import { movedRests } from "./moved-rest-queries";
 
 /** Without what was found in the log. */
-async function factsOf(db: Db, driver: FatigueDriver, window: Window): Promise<FatigueFacts> {
+async function factsOf(
+  db: Db,
+  driver: FatigueDriver,
+  window: Window,
+  entries: readonly { startAt: number }[],
+): Promise<FatigueFacts> {
+  // The switch in force as the window opens may be one that an earlier amendment replaced.
+  const from = entries.reduce((first, { startAt }) => Math.min(first, startAt), window.from);
   return {
     from: iso(Math.max(0, window.from)),
     zone: driver.zone,
@@ -20,6 +28,7 @@ async function factsOf(db: Db, driver: FatigueDriver, window: Window): Promise<F
     knownSince: iso(driver.knownSince),
     limits: await limitsChangesOf(db, driver.orgId),
     shifts: await shiftsIn(db, driver.id, window),
+    shiftAmendments: await shiftAmendmentsIn(db, driver.id, { ...window, from }),
     breaches: [],
     movedRests: [],
   };
@@ -27,10 +36,11 @@ async function factsOf(db: Db, driver: FatigueDriver, window: Window): Promise<F
 
 export async function logOf(db: Db, driver: FatigueDriver, window: Window): Promise<WorkRestLog> {
   const moved = await movedRests(db, driver.id, window.from);
+  const entries = await entriesIn(db, driver.id, window);
   return {
-    workRest: (await entriesIn(db, driver.id, window)).map(presentEntry),
+    workRest: entries.map(presentEntry),
     fatigue: {
-      ...(await factsOf(db, driver, window)),
+      ...(await factsOf(db, driver, window, entries)),
       breaches: (await breachesIn(db, driver.id, window)).map(presentBreach),
       movedRests: moved.map((rest) => ({ startAt: iso(rest.startAt), movedAt: iso(rest.movedAt) })),
     },
@@ -43,7 +53,8 @@ export async function recordOf(
   driver: FatigueDriver,
   window: Window,
 ): Promise<FatigueRecord> {
-  return recordFrom(await bareEntriesIn(db, driver.id, window), await factsOf(db, driver, window));
+  const entries = await bareEntriesIn(db, driver.id, window);
+  return recordFrom(entries, await factsOf(db, driver, window, entries));
 }
 
 /** A record whose work is right between two instants. */

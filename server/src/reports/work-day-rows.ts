@@ -5,6 +5,7 @@ import { daysOf, type Report } from "@tjd/core/reports/definition";
 import type { CellValue } from "@tjd/core/reports/fields";
 import { passes, type Filter } from "@tjd/core/reports/filters";
 import { setImmediate as letOthersRun } from "node:timers/promises";
+import { namesOf, type Names } from "../db/names";
 import { fatigueDrivers, type FatigueDriver } from "../fatigue/driver-queries";
 import type { Read } from "../http/context";
 import type { ReportRow, RowKey, Rows } from "./rows";
@@ -16,11 +17,12 @@ function totalsOf(
   driver: FatigueDriver,
   diary: WorkDiary,
   day: DiaryDay,
+  nameAt: Names,
 ): Record<FieldName<"workDays">, CellValue> {
   const breaches = diary.breaches.filter(([{ at }]) => covers(day, at));
   const legalBreaches = breaches.filter(([{ basis }]) => basis === "law").length;
   return {
-    driver: driver.name,
+    driver: nameAt(driver.id, day.parts.find(({ kind }) => kind === "work")?.start ?? day.start),
     date: day.date,
     zone: driver.zone,
     workMin: day.workMin,
@@ -29,6 +31,7 @@ function totalsOf(
     unknownMin: minutesOf(day, "unknown"),
     legalBreaches,
     otherBreaches: breaches.length - legalBreaches,
+    amendedBreaches: diary.amendedAway.filter(([{ at }]) => covers(day, at)).length,
     amended: amendmentsIn(diary, day).length > 0,
   };
 }
@@ -40,11 +43,11 @@ const passesAll = (filters: Filter[], values: Values): boolean =>
 
 /** One row for each driver and day, from the first day on their record. */
 export function workDayRows(read: Read, report: Report): Rows {
-  async function rowsOf(driver: FatigueDriver): Promise<ReportRow[]> {
+  async function rowsOf(driver: FatigueDriver, nameAt: Names): Promise<ReportRow[]> {
     const diary = await workDiaryOf(read, driver, daysOf(report) as Days);
     return diary.days
       .filter(({ parts }) => parts.some(({ kind }) => kind !== "unknown"))
-      .map((day): Values => totalsOf(driver, diary, day))
+      .map((day): Values => totalsOf(driver, diary, day, nameAt))
       .filter((values) => passesAll(report.filters, values))
       .map((values) => ({
         key: [driver.id, String(values.date)],
@@ -53,13 +56,21 @@ export function workDayRows(read: Read, report: Report): Rows {
   }
 
   async function* batches(after?: RowKey): AsyncGenerator<ReportRow[]> {
-    const drivers = (await fatigueDrivers(read.db, { orgId: read.caller.orgId }))
-      .filter(({ name }) => passesAll(report.filters, { driver: name }))
+    const everyone = await fatigueDrivers(read.db, { orgId: read.caller.orgId });
+    const nameAt = await namesOf(
+      read.db,
+      everyone.map(({ id }) => id),
+    );
+    // Someone who has been renamed may pass the filter on some days only.
+    const drivers = everyone
+      .filter(
+        ({ id, name }) => nameAt(id, 0) !== name || passesAll(report.filters, { driver: name }),
+      )
       .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
     const [lastDriverId, lastDate = ""] = after ?? [];
     const resumeAt = drivers.findIndex(({ id }) => id === lastDriverId);
     for (const driver of drivers.slice(Math.max(0, resumeAt))) {
-      const rows = await rowsOf(driver);
+      const rows = await rowsOf(driver, nameAt);
       yield driver.id === lastDriverId ? rows.filter(({ key }) => key[1]! > lastDate) : rows;
       await letOthersRun();
     }

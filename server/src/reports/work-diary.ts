@@ -1,8 +1,8 @@
+import type { Amendment } from "@tjd/core/fatigue/amendments";
 import { diaryDays, groupBreaches, type DiaryDay, type PartKind } from "@tjd/core/fatigue/diary";
 import { readBreach, readLog, type ReadEntry } from "@tjd/core/fatigue/log";
 import type { FatigueRecord } from "@tjd/core/fatigue/record";
 import { covers, totalOf, type Span } from "@tjd/core/fatigue/spans";
-import { spanOf } from "@tjd/core/fatigue/timeline";
 import type { Range } from "@tjd/core/reports/filters";
 import {
   dateIn,
@@ -23,11 +23,14 @@ export type FiledBreach = ReturnType<typeof readBreach>;
 export interface WorkDiary extends Span {
   record: FatigueRecord;
   entries: ReadEntry[];
+  amendments: Amendment[];
   /** Up to today. */
   days: DiaryDay[];
   /** Those that stand, each leading the overlapping periods that failed with it. */
   breaches: [FiledBreach, ...FiledBreach[]][];
   cleared: FiledBreach[];
+  /** Those that an amendment cleared, grouped as the standing ones are. */
+  amendedAway: WorkDiary["breaches"];
   /** When the vehicle moved during a break. */
   movedAt: number[];
 }
@@ -40,7 +43,7 @@ export async function workDiaryOf(
   const [start, end] = [instantAt(driver.zone, from), instantAt(driver.zone, plusDays(to, 1))];
   // A stop across midnight is rest or a pause by its whole length.
   const log = await logOf(db, driver, { from: start - DAY, to: end + DAY });
-  const { record, entries } = readLog(log);
+  const { record, entries, amendments } = readLog(log);
   const dayCount = Math.min(daysBetween(from, to), daysBetween(from, dateIn(driver.zone, now))) + 1;
   const dates = Array.from({ length: dayCount }, (_, index) => plusDays(from, index));
   const isWithin = (at: number): boolean => covers({ start, end }, at);
@@ -50,9 +53,11 @@ export async function workDiaryOf(
     end,
     record,
     entries,
+    amendments,
     days: diaryDays(record, dates, now),
     breaches: groupBreaches(filed.filter(({ clearedBy }) => !clearedBy)),
     cleared: filed.filter(({ clearedBy }) => clearedBy),
+    amendedAway: groupBreaches(filed.filter(({ clearedBy }) => clearedBy === "amendment")),
     movedAt: log.fatigue.movedRests.map(({ movedAt }) => Date.parse(movedAt)).filter(isWithin),
   };
 }
@@ -61,8 +66,6 @@ export function minutesOf({ parts }: DiaryDay, kind: PartKind): number {
   return Math.floor(totalOf(parts.filter((part) => part.kind === kind)) / MINUTE);
 }
 
-export function amendmentsIn({ entries }: WorkDiary, { start, end }: Span): ReadEntry[] {
-  return entries.filter(
-    (entry) => entry.source === "amended" && entry.startAt < end && spanOf(entry).end > start,
-  );
+export function amendmentsIn({ amendments }: WorkDiary, { start, end }: Span): Amendment[] {
+  return amendments.filter((amendment) => amendment.start < end && amendment.end > start);
 }

@@ -62,10 +62,9 @@ const holdTypedEndAgainstLaterWork: Step = async (write, { shift, endAt, reason 
   if (workedAt > endAt) return contradictEnd(write, shift, workedAt);
 };
 
-const recheckHours: Step = async (write, { before, endAt, reason, isReplaced }) => {
-  if (isReplaced) return;
-  const since = Math.min(endAt, before.endAt ?? endAt);
-  await recheckFatigue(write, before.driverId, since, reason ? "amendment" : undefined);
+/** A typed end is rechecked as the amendment that it is. */
+const recheckHours: Step = async (write, { shift, endAt, reason, isReplaced }) => {
+  if (!isReplaced && !reason) await recheckFatigue(write, shift.driverId, endAt);
 };
 
 /** All that follows a shift's end, or a correction of it, in order. */

@@ -1,5 +1,6 @@
 import type { ShiftEnding } from "@tjd/core/shifts/states";
 import { formatDateTime } from "@tjd/core/time/format";
+import { amendShiftTime } from "../fatigue/amendments";
 import type { Write } from "../http/context";
 import { followEnd } from "./after-end";
 import { recordEvent } from "./event-queries";
@@ -9,7 +10,8 @@ interface Closing {
   endAt: number;
   ending: ShiftEnding;
   endOdometer?: number | null | undefined;
-  reason?: string | undefined;
+  /** Given with an end that was typed afterwards. */
+  typed?: { reason: string; madeAt: number; selfApproved?: boolean } | undefined;
   isReplaced?: boolean;
 }
 
@@ -24,16 +26,22 @@ const SUMMARIES: Record<ShiftEnding, string> = {
 export async function closeShift(
   write: Write,
   before: NamedShiftRow,
-  { endAt, ending, endOdometer, reason, isReplaced }: Closing,
+  { endAt, ending, endOdometer, typed, isReplaced }: Closing,
 ): Promise<NamedShiftRow> {
   const { caller, now } = write;
-  const shift = await updateShift(write.db, before, {
-    status: "closed",
-    endAt,
-    ending,
-    endEnteredAt: ending === "entered" ? now : null,
-    endOdometer: before.endOdometer ?? endOdometer ?? null,
-  });
+  const reason = typed?.reason;
+  const store = (): Promise<NamedShiftRow> =>
+    updateShift(write.db, before, {
+      status: "closed",
+      endAt,
+      ending,
+      endEnteredAt: ending === "entered" ? now : null,
+      countsUntil: null,
+      endOdometer: before.endOdometer ?? endOdometer ?? null,
+    });
+  const { id: shiftId, driverId, endAt: fromAt } = before;
+  const change = { shiftId, driverId, edge: "end" as const, fromAt, toAt: endAt };
+  const shift = await (typed ? amendShiftTime(write, { ...change, ...typed }, store) : store());
 
   const when = (at: number): string => formatDateTime(caller.timezone, at);
   const by = { byUserId: caller.id, note: reason };

@@ -4,16 +4,20 @@ import type { NewShift, Shift } from "@tjd/core/contracts/shifts";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { driverBlocks, withDriverHolds } from "@tjd/core/shifts/gate";
 import { endingWhenReplaced } from "@tjd/core/shifts/states";
+import { checkWorkStart } from "@tjd/core/shifts/work-start";
 import { dateIn } from "@tjd/core/time/calendar";
 import { formatDayTime } from "@tjd/core/time/format";
 import type { z } from "zod";
 import { documentsOf } from "../compliance/queries";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
-import { fromJson, toJson } from "../db/table";
+import type { NewRow } from "../db/schema";
+import { fromJson, toFlag, toJson } from "../db/table";
+import { amendShiftTime } from "../fatigue/amendments";
 import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
+import { findVehicle } from "../vehicles/queries";
 import { closeShift } from "./close";
 import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
@@ -45,9 +49,32 @@ function clashesWith({ startAt }: Start, other: NamedShiftRow): boolean {
   return other.endAt === null || other.startAt <= startAt || holdsDriver;
 }
 
+function checkTimes({ startAt, workStartAt = startAt, enteredStart }: Start): Refusal | null {
+  return (
+    checkWorkStart("workStartAt", workStartAt, startAt) ??
+    checkWorkStart("enteredStart.openedAt", enteredStart?.openedAt ?? startAt, startAt)
+  );
+}
+
+/** A start of work that the driver gave amends the one that opening the checklist made. */
+function storeShift(
+  write: Write,
+  { enteredStart }: Start,
+  row: NewRow<"shifts">,
+): Promise<NamedShiftRow> {
+  const store = (): Promise<NamedShiftRow> => insertShift(write.db, row);
+  if (!enteredStart) return store();
+  const { id: shiftId, driverId, workStartAt: toAt, startAt: madeAt } = row;
+  const { openedAt, reason } = enteredStart;
+  const change = { edge: "start" as const, fromAt: Math.min(openedAt, madeAt), toAt };
+  return amendShiftTime(write, { ...change, shiftId, driverId, reason, madeAt }, store);
+}
+
 export async function startShift(write: Write, start: Start): Promise<Shift | Refusal> {
   const { db, caller } = write;
   const { id = newId(), vehicleId, trailerIds, startAt, startOdometer, replaces } = start;
+  const misdated = checkTimes(start);
+  if (misdated) return misdated;
   await lockRow(write, "users", caller.id);
   if (await findShift(db, id)) return refuse("id_taken");
 
@@ -81,12 +108,14 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     });
   }
 
-  let shift = await insertShift(db, {
+  const vehicle = await findVehicle(db, caller.orgId, vehicleId);
+  let shift = await storeShift(write, start, {
     ...receiptOf(write, startAt),
     id,
     orgId: caller.orgId,
     driverId: caller.id,
     vehicleId,
+    lightVehicle: toFlag(vehicle?.type === "light"),
     trailerIds: toJson(trailerIds),
     startAt,
     workStartAt: Math.min(start.workStartAt ?? startAt, startAt),

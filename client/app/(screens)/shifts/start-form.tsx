@@ -33,6 +33,7 @@ import CheckQuestions from "./check-questions";
 import { blankStart, type StartValues } from "./start-values";
 import { useCheckDraft } from "./use-check-draft";
 import WorkStart from "./work-start";
+import { workStartFrom } from "./work-start-values";
 
 interface FormProps {
   form: UseFormReturn<StartValues>;
@@ -72,7 +73,7 @@ const Form = memo(function Form({ form, checklist, clearDraft }: FormProps): Rea
         vehicleId: plan.vehicleId,
         trailerIds,
         startAt,
-        workStartAt: values.workStartAt ?? values.openedAt,
+        ...workStartFrom(values),
         startOdometer,
         replaces: current ? { shiftId: current.id, endOdometer: previousOdometer } : undefined,
         check,
@@ -133,7 +134,7 @@ const Form = memo(function Form({ form, checklist, clearDraft }: FormProps): Rea
           vehicleId={vehicleId}
         />
         <TrailerPicker value={trailers.value} onChange={trailers.onChange} />
-        {!current && <WorkStart control={control} />}
+        <WorkStart control={control} onShift={current !== null} />
       </Section>
       {plan ? (
         <CheckQuestions control={control} plan={plan} />

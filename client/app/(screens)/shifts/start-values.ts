@@ -4,11 +4,9 @@ import { iso } from "@tjd/core/time/iso";
 import { isPowered } from "@tjd/core/vehicles/types";
 import type { Workset } from "@/sync/operation";
 import type { AnswersByVehicle } from "./check-answers";
+import type { WorkStartValues } from "./work-start-values";
 
-export interface StartValues {
-  openedAt: string;
-  /** Set only when work began before the checklist was opened. */
-  workStartAt: string | null;
+export interface StartValues extends WorkStartValues {
   vehicleId: string | null;
   trailerIds: string[];
   startOdometer: number | null;

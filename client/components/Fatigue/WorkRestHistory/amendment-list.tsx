@@ -1,6 +1,6 @@
-import type { ReadEntry, ReadLog } from "@tjd/core/fatigue/log";
+import type { Amendment } from "@tjd/core/fatigue/amendments";
 import type { Span } from "@tjd/core/fatigue/spans";
-import { originalOf, spanOf } from "@tjd/core/fatigue/timeline";
+import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import Pill from "@/components/Pill";
@@ -10,31 +10,44 @@ import { useWhen } from "@/hooks/fatigue/use-when";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/fatigue";
 
-function Amendment({ amendment, log }: { amendment: ReadEntry; log: ReadLog }): ReactNode {
+function AmendmentCard({ amendment, zone }: { amendment: Amendment; zone: Zone }): ReactNode {
   const t = useText();
-  const { zone, shifts } = log.record;
+  const { change, original, reason, byName, selfApproved } = amendment;
+  const at = "edge" in change ? change.toAt : amendment.start;
   const { day, dateTime } = useTimeText(zone);
-  const when = useWhen(zone, amendment.startAt);
+  const when = useWhen(zone, at);
   const range = ({ start, end }: Span): string =>
     t("diary.range", { start: when(start), end: when(end) });
-  const { reason, byName, selfApproved } = amendment.stored;
-  const parts = originalOf(amendment, log.entries, shifts)
-    .map((part) => t("amendments.part", { kind: t(`diary.kind.${part.kind}`), range: range(part) }))
-    .join("; ");
-  const title = t("amendments.changed", {
-    kind: t(`diary.kind.${amendment.kind}`),
-    day: day(amendment.startAt),
-    range: range(spanOf(amendment)),
-  });
+
+  const said = (original ?? []).map((part) =>
+    t("amendments.part", { kind: t(`diary.kind.${part.kind}`), range: range(part) }),
+  );
+  if ("edge" in change) {
+    const { edge, fromAt } = change;
+    said.unshift(
+      fromAt === null
+        ? t("amendments.stillOpen")
+        : t(`amendments.was.${edge}`, { time: when(fromAt) }),
+    );
+  }
+  const parts = said.join("; ") || t("amendments.notStored");
+  const title =
+    "edge" in change
+      ? t(`amendments.entered.${change.edge}`, { day: day(at), time: when(at) })
+      : t("amendments.changed", {
+          kind: t(`diary.kind.${change.kind}`),
+          day: day(at),
+          range: range(amendment),
+        });
   return (
     <Card
       title={title}
       right={selfApproved && <Pill label={t("amendments.selfApproved")} tone="warning" />}
     >
       <Text tone="neutral">{t("amendments.original", { parts })}</Text>
-      <Text tone="neutral">{t("amendments.reason", { reason: reason ?? "" })}</Text>
+      <Text tone="neutral">{t("amendments.reason", { reason })}</Text>
       <Text size="caption" tone="muted">
-        {t("amendments.by", { name: byName ?? "", time: dateTime(amendment.madeAt) })}
+        {t("amendments.by", { name: byName, time: dateTime(amendment.madeAt) })}
       </Text>
     </Card>
   );
@@ -42,17 +55,17 @@ function Amendment({ amendment, log }: { amendment: ReadEntry; log: ReadLog }): 
 
 export default function AmendmentList({
   amendments,
-  log,
+  zone,
 }: {
-  amendments: ReadEntry[];
-  log: ReadLog;
+  amendments: Amendment[];
+  zone: Zone;
 }): ReactNode {
   const t = useText();
   if (amendments.length === 0) return null;
   return (
     <Section title={t("amendments.title")}>
       {[...amendments].reverse().map((amendment) => (
-        <Amendment key={amendment.stored.id} amendment={amendment} log={log} />
+        <AmendmentCard key={amendment.id} amendment={amendment} zone={zone} />
       ))}
     </Section>
   );

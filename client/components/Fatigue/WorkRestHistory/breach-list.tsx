@@ -72,11 +72,14 @@ export default function BreachList({
   const uncleared = cardsOf(null);
   // These were only ever the server's guesses, so they stay on file but out of the way.
   const superseded = cardsOf("late_entry");
-  const none = text(historyConfirmed ? "breaches.none" : "breaches.noneUnknown");
+  const amended = cardsOf("amendment");
+  const noneKnown = amended.length > 0 ? "breaches.noneAsAmended" : "breaches.none";
+  const none = text(historyConfirmed ? noneKnown : "breaches.noneUnknown");
   return (
     <Section title={text("breaches.title")} hint={uncleared.length === 0 ? none : undefined}>
       {uncleared}
-      {cardsOf("amendment")}
+      {amended}
+      {cardsOf("misdated")}
       {superseded.length > 0 && (
         <Accordion icon="sync" title={text("breaches.superseded", { total: superseded.length })}>
           {superseded}

@@ -4,7 +4,6 @@ import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import type { ReadLog } from "@tjd/core/fatigue/log";
 import { isHistoryConfirmed } from "@tjd/core/fatigue/record";
 import type { Span } from "@tjd/core/fatigue/spans";
-import { spanOf } from "@tjd/core/fatigue/timeline";
 import { plusDays, type CalendarDate } from "@tjd/core/time/calendar";
 import { zoneCity } from "@tjd/core/time/zones";
 import { useState, type ReactNode } from "react";
@@ -38,7 +37,7 @@ export interface WorkRestHistoryProps {
 /** Seven days of a driver's work and rest, the same for the driver and for the office. */
 export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode {
   const { log, lastDate, now, movedRests, onAmend } = props;
-  const { record, entries } = log;
+  const { record } = log;
   const t = useText();
   const [chosen, setChosen] = useState<CalendarDate | null>(null);
 
@@ -54,15 +53,13 @@ export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode 
   const breaches = props.breaches.filter(({ period }) => touchesWeek(period));
   const uncleared = breaches.filter(({ clearedBy }) => !clearedBy);
   // One made this week is shown whatever it covers, so that a driver sees what the office changed.
-  const amendments = entries.filter(
-    (entry) =>
-      entry.source === "amended" &&
-      (touchesWeek(spanOf(entry)) || touchesWeek({ start: entry.madeAt, end: entry.madeAt })),
+  const amendments = log.amendments.filter(
+    (one) => touchesWeek(one) || touchesWeek({ start: one.madeAt, end: one.madeAt }),
   );
   const marks = {
     breachPeriods: uncleared.map(({ period }) => period),
     breachInstants: uncleared.map(({ at }) => at),
-    amended: amendments.map(spanOf),
+    amended: amendments,
   };
   const company = record.company.filter(({ from }) => from <= Math.min(now, lastDay.end)).pop()!;
 
@@ -90,7 +87,7 @@ export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode 
           zone={record.zone}
           historyConfirmed={isHistoryConfirmed(record, Math.min(now, lastDay.end))}
         />
-        <AmendmentList amendments={amendments} log={log} />
+        <AmendmentList amendments={amendments} zone={record.zone} />
         <LimitsChecked company={company.limits} />
         {props.children}
         <Notice message={NOT_A_WORK_DIARY} />

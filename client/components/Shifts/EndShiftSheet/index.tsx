@@ -11,7 +11,7 @@ import EnteredEndFields, { type EndValues } from "@/components/Shifts/EnteredEnd
 import OdometerField from "@/components/Shifts/OdometerField";
 import { standsByReading } from "@/components/Shifts/OdometerField/doubt";
 import Text from "@/components/Text";
-import { now } from "@/device/clock";
+import { now, nowIso } from "@/device/clock";
 import { useText } from "@/locales/en/shifts";
 import { enqueue } from "@/stores/outbox";
 import { toast } from "@/stores/toast";
@@ -42,7 +42,7 @@ export default function EndShiftSheet(props: EndShiftSheetProps): ReactElement {
   const submit = handleSubmit(async ({ endAt, reason, endOdometer }) => {
     if (!(await standsByReading(shift.vehicleId, endOdometer))) return;
     const stamped = iso(Math.max(now(), Date.parse(shift.startAt)));
-    const end = endAt && reason ? { endAt, reason } : { endAt: stamped };
+    const end = endAt && reason ? { endAt, reason, madeAt: nowIso() } : { endAt: stamped };
     const finish = { ...end, shiftId: shift.id, previousEndAt: shift.endAt, endOdometer };
     await enqueue(endShift, finish, t("end.queued"));
     toast.success(t(isCorrection ? "end.corrected" : "end.saved"));

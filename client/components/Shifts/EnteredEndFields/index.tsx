@@ -38,6 +38,7 @@ export default function EnteredEndFields(props: EnteredEndFieldsProps): ReactEle
         control={control}
         name="reason"
         label={t("end.reason")}
+        hint={t("end.amends")}
         kind="multiline"
         parse={parseReason}
       />

@@ -13,4 +13,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0007-audit-texts": () => import("./0007-audit-texts"),
   "0008-delivery-units": () => import("./0008-delivery-units"),
   "0009-alert-causes": () => import("./0009-alert-causes"),
+  "0010-amended-hours": () => import("./0010-amended-hours"),
 };

@@ -1,4 +1,5 @@
-import type { BreachClearance } from "@tjd/core/contracts/fatigue";
+import type { BreachClearance, RecordedPart } from "@tjd/core/contracts/fatigue";
+import type { ShiftEdge } from "@tjd/core/fatigue/amendments";
 import type { Risk } from "@tjd/core/fatigue/risk";
 import type { Basis, CompanyLimits, RuleId } from "@tjd/core/fatigue/rules";
 import type { EntryKind, EntrySource } from "@tjd/core/fatigue/timeline";
@@ -35,6 +36,8 @@ export const fatigueTables = {
     reason: nullable(text()),
     byUserId: ref("users"),
     selfApproved: flag(),
+    /** What an amendment replaced. */
+    original: nullable(json<RecordedPart[]>()),
     ...receiptColumns,
   })
     .appendOnly()
@@ -42,6 +45,26 @@ export const fatigueTables = {
     .index("byDriver", ["driverId", "startAt", "id"])
     .index("byTime", ["orgId", "startAt", "id"])
     .index("byShift", ["shiftId", "orgId", "startAt", "id"], '"shiftId" is not null'),
+  /** Each start or end of a shift that someone typed, with what it replaced. */
+  shiftAmendments: table({
+    id: text(),
+    driverId: ref("users"),
+    shiftId: ref("shifts"),
+    edge: text<ShiftEdge>(),
+    fromAt: nullable(instant()),
+    toAt: instant(),
+    original: nullable(json<RecordedPart[]>()),
+    replacedIds: json<string[]>(),
+    /** The latest of its times, and of its shift's entries. */
+    reachesTo: instant(),
+    reason: text(),
+    byUserId: ref("users"),
+    selfApproved: flag(),
+    madeAt: instant(),
+    receivedAt: instant(),
+  })
+    .appendOnly()
+    .index("byDriverReach", ["driverId", "reachesTo"]),
   /** A driver's settings, and what the last check of their hours left for the next. */
   fatigueDrivers: table({
     driverId: ref("users"),
@@ -54,6 +77,8 @@ export const fatigueTables = {
     /** When the sweep must look again, and from when. */
     dueAt: nullable(instant()),
     checkFrom: nullable(instant()),
+    /** Why that look will clear breaches, when it is not for entries that came late. */
+    checkCause: nullable(text<BreachClearance>()),
     /** The phone's last contact, while a breach waits for the next one to confirm it. */
     silentSince: nullable(instant()),
   })

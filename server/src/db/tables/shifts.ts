@@ -1,7 +1,7 @@
 import type { OwnShift } from "@tjd/core/contracts/shifts";
 import type { Block } from "@tjd/core/shifts/gate";
 import type { ShiftEnding, ShiftEventKind, ShiftFlag, ShiftStatus } from "@tjd/core/shifts/states";
-import { flag, instant, integer, json, nullable, ref, table, text } from "../table";
+import { flag, instant, integer, json, nullable, ref, table, text, withDefault } from "../table";
 import { receiptColumns } from "./columns";
 
 export const shiftsTables = {
@@ -21,6 +21,10 @@ export const shiftsTables = {
     ending: nullable(text<ShiftEnding>()),
     /** When `endAt` was typed in. Activity between the two contradicts it. */
     endEnteredAt: nullable(instant()),
+    /** For an end dated too far ahead to be true: when it was received. */
+    countsUntil: nullable(instant()),
+    /** As the vehicle then was. It decides whether a breach is of the law or of the firm's limits. */
+    lightVehicle: withDefault(flag(), 0),
     checkId: text(),
     blocks: json<Block[]>(),
     override: nullable(json<NonNullable<OwnShift["override"]>>()),

@@ -1,9 +1,8 @@
+import type { Amendment, ShiftTimeChange } from "@tjd/core/fatigue/amendments";
 import type { DiaryDay, PartKind } from "@tjd/core/fatigue/diary";
 import { explainBreach, NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
-import type { ReadEntry } from "@tjd/core/fatigue/log";
 import { isHistoryConfirmed } from "@tjd/core/fatigue/record";
 import { covers, type Span } from "@tjd/core/fatigue/spans";
-import { originalOf, spanOf } from "@tjd/core/fatigue/timeline";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { describeDays } from "@tjd/core/reports/filters";
 import { inWords } from "@tjd/core/reports/values";
@@ -17,6 +16,7 @@ import {
 import type { Zone } from "@tjd/core/time/zones";
 import type { FastifyReply } from "fastify";
 import { audit } from "../../audit/audit";
+import { namesOf } from "../../db/names";
 import { fatigueDriver, type FatigueDriver } from "../../fatigue/driver-queries";
 import type { Read } from "../../http/context";
 import type { Block } from "../pdf/content";
@@ -48,19 +48,32 @@ const PART_NAMES: Record<PartKind, string> = {
   pause: "Short stop",
   unknown: "Not recorded",
 };
+const EDGE_NAMES = {
+  start: { from: "Checklist opened", to: "Work started" },
+  end: { from: "Shift ended", to: "Shift ended" },
+};
 const BASIS_NAMES = { law: "Standard hours", company: "Company limit", diary: "Written diary" };
 const CLEARANCES = {
   amendment: "Cleared by amendment",
   late_entry: "Cleared by entries that synced later",
+  misdated: "Cleared, as the work had been dated ahead of time",
 };
 
 function finding(diary: WorkDiary): string {
   const legal = diary.breaches.filter(([{ basis }]) => basis === "law").length;
   const other = diary.breaches.length - legal;
-  if (legal + other > 0)
-    return `Apparent breaches: ${legal} of standard hours, and ${other} of company or diary limits.`;
+  const amendedAway = diary.amendedAway.length;
+  if (legal + other + amendedAway > 0) {
+    return lines(
+      legal + other > 0
+        ? `Apparent breaches: ${legal} of standard hours, and ${other} of company or diary limits.`
+        : "No apparent breach stands in the record as amended.",
+      amendedAway > 0 && `Apparent breaches cleared by amendment: ${amendedAway}.`,
+    );
+  }
   if (diary.days.every(({ workMin }) => workMin === 0)) return "No work is recorded in these days.";
-  return "The recorded work is within these limits.";
+  const isAmended = amendmentsIn(diary, diary).length > 0;
+  return `The recorded work${isAmended ? ", as amended," : ""} is within these limits.`;
 }
 
 function summaryBlocks(driver: FatigueDriver, diary: WorkDiary, days: Days): Block[] {
@@ -136,14 +149,24 @@ function dayRow(diary: WorkDiary, day: DiaryDay): string[] {
 const spanText = (zone: Zone, span: Span & { kind: PartKind }): string =>
   `${PART_NAMES[span.kind]}, ${formatDayTime(zone, span.start)} to ${formatDayTime(zone, span.end)}`;
 
-function amendmentRow({ record, entries }: WorkDiary, amendment: ReadEntry): string[] {
-  const { zone, shifts } = record;
-  const { byName, selfApproved, reason } = amendment.stored;
+function replacedTimeText(zone: Zone, { edge, fromAt }: ShiftTimeChange): string {
+  if (fromAt === null) return "Shift still open";
+  return `${EDGE_NAMES[edge].from} ${formatDayTime(zone, fromAt)}`;
+}
+
+function amendmentRow({ record: { zone } }: WorkDiary, amendment: Amendment): string[] {
+  const { change, original, byName, selfApproved, reason } = amendment;
+  const isShiftTime = "edge" in change;
   return [
     lines(formatDateTime(zone, amendment.madeAt), byName, selfApproved && "Self-approved"),
-    lines(...originalOf(amendment, entries, shifts).map((span) => spanText(zone, span))),
-    spanText(zone, { ...spanOf(amendment), kind: amendment.kind }),
-    reason ?? "",
+    lines(
+      isShiftTime ? replacedTimeText(zone, change) : !original && "Not stored at the time",
+      ...(original ?? []).map((part) => spanText(zone, part)),
+    ),
+    isShiftTime
+      ? `${EDGE_NAMES[change.edge].to} ${formatDayTime(zone, change.toAt)}`
+      : spanText(zone, { ...amendment, ...change }),
+    reason,
   ];
 }
 
@@ -159,8 +182,10 @@ export async function sendWorkAndRest(
   const after = { name: driver.name, file: "Work and rest PDF", ...days };
   await audit(read, { action: "exported", subjectKind: "user", subjectId: driverId, after });
   const breaches = [...diary.breaches, ...diary.cleared.map((breach): [FiledBreach] => [breach])];
+  const nameAt = await namesOf(read.db, [driverId]);
+  const names = new Set([diary.start, diary.end].map((at) => nameAt(driverId, at)));
   return sendPdf(read, reply, `work-and-rest-${days.from}-to-${days.to}.pdf`, {
-    title: `Work and rest: ${driver.name}`,
+    title: `Work and rest: ${[...names].join(", later ")}`,
     zone: driver.zone,
     notice: NOT_A_WORK_DIARY,
     blocks: [
