@@ -125,7 +125,7 @@ test("three drops with no signal: one clean, one short, one not delivered", asyn
   await office.getByLabel("Latest delivery date").first().fill("11/3/27");
   await button(office, "Save job").click();
   await expect(shown(office, "New window or drop set")).toBeVisible();
-  expect(await read(failed)).toMatchObject({ status: "at_drop", deliveryProblem: null });
+  expect(await read(failed)).toMatchObject({ status: "in_transit", deliveryProblem: null });
 });
 
 test("a proof survives a restart as a draft, and a cancellation as a conflict", async ({

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { activeJobOf } from "@tjd/core/jobs/run";
 import type { ReactElement } from "react";
 import JobScreen from "@/app/(screens)/jobs/driver/job-screen";
 import { useOwnOffice } from "@/components/Accounts/use-own-office";
 import EmptyState from "@/components/EmptyState";
 import FirstFew from "@/components/FirstFew";
+import FreightToHandOver from "@/components/Jobs/FreightToHandOver";
 import JobCard from "@/components/Jobs/JobCard";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
@@ -15,13 +15,13 @@ import { syncNow } from "@/stores/outbox";
 export default function ActiveJob(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const { current } = useRun();
-  const job = activeJobOf(current);
+  const { current, active: job } = useRun();
   const newJob = useOwnOffice("dispatch", t("run.newJob"), "/office/job-form");
 
   if (!job) {
     return (
       <Screen title={t("active.title")} onRefresh={syncNow}>
+        <FreightToHandOver />
         <EmptyState
           art="truck"
           title={t("active.none")}
@@ -34,7 +34,12 @@ export default function ActiveJob(): ReactElement {
   const others = current.filter((other) => other !== job);
   return (
     // Keyed, so that a half-confirmed step never carries over to the next job.
-    <JobScreen key={job.id} job={job} title={t("name", { number: job.number })}>
+    <JobScreen
+      key={job.id}
+      job={job}
+      title={t("name", { number: job.number })}
+      above={<FreightToHandOver />}
+    >
       {others.length > 0 && (
         <Section title={t("run.others")}>
           <FirstFew>

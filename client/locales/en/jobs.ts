@@ -79,6 +79,18 @@ export const { useText, t } = defineText("jobs", {
     conflictHint: "It could not complete the job, so a dispatcher will decide. Nothing is lost.",
     failed: "Marked as not delivered",
     failedHint: "The office will set a new time or drop. You can still deliver if things change.",
+    retry: "To be delivered again",
+    retryHint: "The last attempt failed. Check the drop and its time below.",
+  },
+  reassigned: {
+    summary: "Job {{number}} ({{customer}}) was taken off you with its freight on board.",
+    open: "What to do",
+    title: "This job is no longer yours",
+    handTo:
+      "The office gave it to {{driver}}. If the freight is still on your truck, keep it secured and ring the office to agree where to hand it over.",
+    ring: "If the freight is still on your truck, keep it secured and ring the office to ask where to take it.",
+    anyway:
+      "If you have delivered it, or the office asks you to, record the delivery. A dispatcher then decides.",
   },
   step: {
     accepted: "Accept job",

@@ -4,9 +4,10 @@ import {
   type DeliveryException,
   type FailedDeliveryReason,
 } from "@tjd/core/deliveries/outcomes";
+import { awaitsProof } from "@tjd/core/deliveries/rules";
 import { isUnderWay } from "@tjd/core/jobs/states";
 import { callTo } from "../api/call";
-import { defineOperation, type Operation } from "../operation";
+import { defineOperation, type Operation, type Workset } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
 import { jobSubject, withJob, type JobRecord } from "./jobs";
 
@@ -25,6 +26,15 @@ export interface FailureDetails {
   note: string | null;
 }
 
+/** The proof of a job that the driver has lost can only be a conflict. */
+function withReassignedProof(workset: Workset, jobId: string): Workset {
+  if (!workset.reassignedJobs?.some(({ id }) => id === jobId)) return workset;
+  const reassignedJobs = workset.reassignedJobs.map((job) =>
+    job.id === jobId ? { ...job, hasConflict: true } : job,
+  );
+  return { ...workset, reassignedJobs };
+}
+
 export const deliver = defineOperation<JobRecord & ProofDetails>({
   name: "delivery.proof.v1",
   request: ({ signature, photos, ...proof }) =>
@@ -34,9 +44,9 @@ export const deliver = defineOperation<JobRecord & ProofDetails>({
   subject: jobSubject,
   files: ({ signature, photos }) => (signature ? [signature, ...photos] : photos),
   apply: (workset, proof) =>
-    withJob(workset, proof.jobId, (job) => {
+    withJob(withReassignedProof(workset, proof.jobId), proof.jobId, (job) => {
       if (job.status === "delivered") return null;
-      if (job.status !== "at_drop") return { hasConflict: true };
+      if (!awaitsProof(job)) return { hasConflict: true };
       const deliveryProblem = exceptionOf(proof, job.expectedItemCount);
       return { status: "delivered", finishedAt: proof.at, deliveryProblem };
     }),
@@ -50,9 +60,9 @@ export const failDelivery = defineOperation<JobRecord & FailureDetails>({
     callTo(deliveriesApi.reportFailure, { body: { ...failure, photoKeys: keysOf(photos) } }),
   subject: jobSubject,
   files: ({ photos }) => photos,
-  apply: (workset, { jobId }) =>
+  apply: (workset, { jobId, at }) =>
     withJob(workset, jobId, (job) =>
-      isUnderWay(job.status) ? { deliveryProblem: "not_delivered" } : null,
+      isUnderWay(job.status) ? { deliveryProblem: "not_delivered", failedAt: at } : null,
     ),
 });
 

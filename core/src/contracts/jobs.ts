@@ -93,6 +93,8 @@ export const Job = JobSummary.extend({
   dangerousGoods: z.boolean(),
   /** Was ever scheduled or offered, so it can be cancelled but not deleted. */
   wasDispatched: z.boolean(),
+  /** When its last failed delivery was made. */
+  failedAt: IsoTime.nullable(),
   finishedAt: IsoTime.nullable(),
 });
 export type Job = z.infer<typeof Job>;
@@ -245,7 +247,27 @@ export type JobSightings = z.input<typeof JobSightings>;
 export const DriverJob = Job.omit({ pricingNotes: true });
 export type DriverJob = z.infer<typeof DriverJob>;
 
-export const jobsOwnWork = { jobs: z.array(DriverJob) };
+/** A job that a driver lost with its freight on board, as they last had it. */
+export const ReassignedJob = Job.pick({
+  id: true,
+  number: true,
+  version: true,
+  customer: true,
+  drop: true,
+  loadDesc: true,
+  expectedItemCount: true,
+}).extend({
+  /** Its driver now, if that is one of the firm's own. */
+  handTo: z.string().nullable(),
+  /** This driver's own proof of delivery waits for a dispatcher. */
+  hasConflict: z.boolean(),
+});
+export type ReassignedJob = z.infer<typeof ReassignedJob>;
+
+export const jobsOwnWork = {
+  jobs: z.array(DriverJob),
+  reassignedJobs: z.array(ReassignedJob).optional(),
+};
 
 export const jobsApi = {
   list: {

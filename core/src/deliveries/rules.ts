@@ -1,6 +1,6 @@
 import { checkMove, checkUnfinished, type MovingJob } from "../jobs/moves";
 import { checkCarrier, type JobRights } from "../jobs/rights";
-import { isUnderWay, type JobStatus } from "../jobs/states";
+import { isRetry, isUnderWay, type AttemptedJob, type JobStatus } from "../jobs/states";
 import { refuse, type Refusal } from "../refusals";
 import {
   stands,
@@ -9,9 +9,15 @@ import {
   type ProofState,
 } from "./outcomes";
 
+/** A phone that has not heard of a replan is still at the drop, and sends no second arrival. */
+export function awaitsProof(job: AttemptedJob): boolean {
+  return job.status === "at_drop" || isRetry(job);
+}
+
 /** Whether a proof of delivery completes the job. One that does not is still kept. */
-export function checkProof(job: MovingJob, rights: JobRights): Refusal | null {
-  return checkMove(job, { to: "delivered", withProof: true }, rights);
+export function checkProof(job: MovingJob & AttemptedJob, rights: JobRights): Refusal | null {
+  const status = awaitsProof(job) ? "at_drop" : job.status;
+  return checkMove({ ...job, status }, { to: "delivered", withProof: true }, rights);
 }
 
 /** What a receiver signs for. A new weight or truck puts the load's approval in question instead. */

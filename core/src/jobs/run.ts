@@ -1,6 +1,6 @@
 import { dateIn } from "../time/calendar";
 import type { Zone } from "../time/zones";
-import { hasReached, isFinished, type JobStatus } from "./states";
+import { hasReached, isFinished, isRetry, type AttemptedJob, type JobStatus } from "./states";
 
 interface RunJob {
   status: JobStatus;
@@ -45,11 +45,27 @@ const CLAIM_ON_ATTENTION: JobStatus[] = [
   "accepted",
 ];
 
-/** The job in hand: where the truck stands now, else the next in the run that can go on. */
-export function activeJobOf<Job extends RunJob & { deliveryProblem: string | null }>(
+interface DeliveryJob extends RunJob, AttemptedJob {
+  windowStart: string;
+  deliverFrom: string | null;
+  windowEnd: string;
+}
+
+/**
+ * The job in hand: where the truck stands now, else the next in the run that can go on. A failed
+ * delivery steps aside until it is replanned and due again, and then follows the others on board.
+ */
+export function activeJobOf<Job extends DeliveryJob>(
   current: readonly Job[],
+  zone: Zone,
+  now: number,
 ): Job | undefined {
-  const workable = current.filter((job) => job.deliveryProblem !== "not_delivered");
+  const isForLater = ({ windowStart, deliverFrom, windowEnd }: Job): boolean =>
+    Date.parse(deliverFrom ?? windowStart) > now ||
+    dateIn(zone, Date.parse(windowEnd)) > dateIn(zone, now);
+  const workable = current
+    .filter((job) => job.deliveryProblem !== "not_delivered" && !(isRetry(job) && isForLater(job)))
+    .sort((a, b) => Number(isRetry(a)) - Number(isRetry(b)));
   const begun = CLAIM_ON_ATTENTION.flatMap((status) =>
     workable.filter((job) => job.status === status),
   );

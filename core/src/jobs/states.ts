@@ -51,6 +51,18 @@ export function isUnderWay(status: JobStatus): boolean {
   return status === "in_transit" || status === "at_drop";
 }
 
+export interface AttemptedJob {
+  status: JobStatus;
+  deliveryProblem: string | null;
+  /** A pull that the first release cached has none. */
+  failedAt?: string | number | null;
+}
+
+/** A failed delivery that was replanned, and has not yet arrived again. */
+export function isRetry({ status, deliveryProblem, failedAt }: AttemptedJob): boolean {
+  return status === "in_transit" && !!failedAt && deliveryProblem === null;
+}
+
 export function stepAfter(status: JobStatus): JobStatus | undefined {
   return isFinished(status) ? undefined : steps[steps.indexOf(status) + 1];
 }

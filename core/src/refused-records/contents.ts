@@ -50,6 +50,9 @@ const CHOICES = "status kind result exception weightSource route subjectType".sp
 export const questionKey = (question: number, option?: number): string =>
   option === undefined ? `question ${question}` : `question ${question} option ${option}`;
 
+/** A request names its drop only by its job's version, so the wording holds the address. */
+export const DROP_KEY = "drop";
+
 export function refusedTitle({ kind, request }: Refused): string {
   if (kind !== "job_event") return TITLES[kind] ?? inWords(kind);
   return `Step: ${request.status === "draft" ? "Decline" : inWords(String(request.status))}`;
@@ -118,5 +121,5 @@ export function refusedContents({ kind, request, wording }: Refused, zone: Zone)
     });
   }
 
-  return contentsOf(request);
+  return contentsOf({ drop: words.get(DROP_KEY), ...request });
 }

@@ -184,7 +184,7 @@ test("a failed delivery leaves the status, and waits for a new window", async ()
   await dispatcher.patch(`/jobs/${job.id}`, { instructions: "Ring first" });
   expect(await read(job)).toMatchObject({ status: "at_drop", deliveryProblem: "not_delivered" });
   await dispatcher.patch(`/jobs/${job.id}`, { windowEnd: iso(NOW + DAY) });
-  expect(await read(job)).toMatchObject({ status: "at_drop", deliveryProblem: null });
+  expect(await read(job)).toMatchObject({ status: "in_transit", deliveryProblem: null });
   expect(await alertsOn(job, "delivery_failed")).toMatchObject([
     { resolution: "New window or drop set" },
   ]);

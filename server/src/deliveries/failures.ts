@@ -1,17 +1,20 @@
 import type { FailedDelivery, NewFailedDelivery } from "@tjd/core/contracts/deliveries";
+import { answerAmong } from "@tjd/core/deliveries/replans";
 import { checkFailedDelivery } from "@tjd/core/deliveries/rules";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
 import type { Write } from "../http/context";
 import { recordMove } from "../jobs/record-move";
+import { replanLate } from "../jobs/replan";
+import { versionsOf } from "../jobs/version-queries";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
 import { withConsignments } from "./consignment";
 import { presentCapture } from "./present";
 import { insertFailure } from "./queries";
 
-/** "Could not deliver" alerts the office and leaves the job's status alone. */
+/** "Could not deliver" alerts the office, and leaves the job's status alone until it is replanned. */
 export async function recordFailure(
   write: Write,
   request: z.output<typeof NewFailedDelivery>,
@@ -38,7 +41,7 @@ export async function recordFailure(
       after: failure,
     });
   }
-  await recordMove(
+  const failed = await recordMove(
     write,
     job,
     {
@@ -52,7 +55,13 @@ export async function recordFailure(
       madeOn: capture,
       enteredByOffice,
     },
-    { deliveryProblem: "not_delivered" },
+    { deliveryProblem: "not_delivered", failedAt: Math.max(at, job.failedAt ?? at) },
   );
+  const versions = (await versionsOf(write.db, job)).filter(
+    ({ version }) => version >= capture.jobVersion,
+  );
+  // An answer to this attempt is none to another that is still waiting.
+  const answer = job.deliveryProblem === "not_delivered" ? undefined : answerAmong(versions, at);
+  if (answer) await replanLate(write, failed.job, at, answer);
   return failure;
 }

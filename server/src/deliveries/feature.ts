@@ -4,12 +4,14 @@ import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
 import { listForJob } from "../jobs/access";
 import { fileReader } from "../media/access";
+import { refusedWording } from "../refused-records/wording";
 import { mayRead } from "./access";
 import { settleConflict } from "./conflicts";
 import { recordFailure } from "./failures";
 import { addProofNote } from "./notes";
 import { fileKeysOf, recordProof } from "./proofs";
 import { listFailures, listProofs, proofsBy } from "./queries";
+import { failureWording } from "./refused-wording";
 
 export const deliveries: Feature = {
   routes: [
@@ -61,6 +63,7 @@ export const deliveries: Feature = {
     }),
   ],
   hooks: [
+    refusedWording.register(failureWording),
     fileReader("proof", (read, id) => mayRead(read, "proofs", id)),
     fileReader("failed_delivery", (read, id) => mayRead(read, "failedDeliveries", id)),
   ],

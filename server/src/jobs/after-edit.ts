@@ -1,11 +1,14 @@
+import { isReplan } from "@tjd/core/deliveries/replans";
 import type { AssignmentOutcome } from "@tjd/core/jobs/assignment";
 import { isDeepStrictEqual } from "node:util";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
 import { placesOf } from "./fields";
+import { noteFormerDriver } from "./former-drivers";
 import { tellDrivers, tellOtherFirm } from "./alerts";
 import { jobRowById, type JobRow } from "./queries";
 import { recordMove } from "./record-move";
+import { replan } from "./replan";
 import { rememberPlaces } from "./search-queries";
 
 export interface JobEdited {
@@ -20,13 +23,8 @@ export const jobEdited = hook<[write: Write, edited: JobEdited]>();
 
 /** A new window or drop is the dispatcher's answer to a failed delivery. */
 async function followReplan(write: Write, before: JobRow, job: JobRow): Promise<JobRow> {
-  const differs = (column: keyof JobRow): boolean => job[column] !== before[column];
-  const isReplanned = (["windowStart", "windowEnd", "deliverFrom", "dropAddress"] as const).some(
-    differs,
-  );
-  if (!isReplanned || job.deliveryProblem !== "not_delivered") return job;
-  const replan = { status: job.status, kind: "replanned" } as const;
-  return (await recordMove(write, job, replan, { deliveryProblem: null })).job;
+  const answersFailure = job.deliveryProblem === "not_delivered" && isReplan(before, job);
+  return answersFailure ? replan(write, job) : job;
 }
 
 /** All that follows from a saved edit: moves, a voided load approval, and alerts. */
@@ -36,11 +34,13 @@ export async function followEdit(
   saved: JobRow,
   outcome: AssignmentOutcome | null,
 ): Promise<JobRow> {
-  let job = await followReplan(write, before, saved);
+  let job = saved;
   if (outcome) {
     const leaving = outcome.status === "draft" ? { ...job, driverId: before.driverId } : job;
     job = (await recordMove(write, leaving, outcome)).job;
   }
+  job = await followReplan(write, before, job);
+  await noteFormerDriver(write, { before, job });
   await jobEdited(write, { before, job, outcome });
   if (!isDeepStrictEqual(placesOf(before), placesOf(job))) {
     await rememberPlaces(write, placesOf(job));

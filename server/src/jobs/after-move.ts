@@ -3,6 +3,7 @@ import type { Row } from "../db/schema";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
 import { jobTitle, tellCarrier, tellDrivers, tellOtherFirm } from "./alerts";
+import { noteFormerDriver } from "./former-drivers";
 import type { JobRow } from "./queries";
 import { auditJobChange } from "./shared-audit";
 
@@ -52,7 +53,7 @@ export const loadAfterMove = hook<[write: Write, moved: JobMoved]>();
 export const offerAfterMove = hook<[write: Write, moved: JobMoved]>();
 
 /** All that follows a job's move, in order. */
-const AFTER_A_MOVE = [loadAfterMove, tellOfMove, offerAfterMove, auditMove];
+const AFTER_A_MOVE = [loadAfterMove, noteFormerDriver, tellOfMove, offerAfterMove, auditMove];
 
 export async function followMove(write: Write, moved: JobMoved): Promise<void> {
   for (const step of AFTER_A_MOVE) await step(write, moved);

@@ -1,3 +1,4 @@
+import { isOnBoard } from "@tjd/core/jobs/states";
 import { isSubcontracted } from "@tjd/core/partners/offers";
 import { dateIn } from "@tjd/core/time/calendar";
 import { raiseAlert, type NewAlert } from "../alerts/raise";
@@ -72,7 +73,8 @@ export async function tellDrivers(
     if (current && what) await tellDriver(write, after, current, what);
     return;
   }
-  if (previous) await tellDriver(write, after, previous, "is no longer yours");
+  const freight = isOnBoard(after.status) ? ". Ring the office to hand over its freight" : "";
+  if (previous) await tellDriver(write, after, previous, `is no longer yours${freight}`);
   const isDue = dateIn(after.timezone, after.plannedStart) <= dateIn(after.timezone, write.now);
   if (current && isDue) await tellDriver(write, after, current, "is yours today");
 }

@@ -58,6 +58,7 @@ export function blankJob(
     pricingNotes: "",
     searchText: "",
     deliveryProblem: null,
+    failedAt: null,
     hasConflict: 0,
     proofId: null,
     wasDispatched: 0,

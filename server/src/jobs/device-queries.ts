@@ -7,13 +7,31 @@ import type { JobRow } from "./queries";
 const DAYS_AHEAD = 7;
 const DAYS_OFFLINE = 14;
 
-/** Unfinished jobs up to a week ahead, those finished since yesterday, and unheard cancellations. */
-export function deviceJobs({ db, caller, now }: Read): Promise<JobRow[]> {
+/** `heldVersion` is set on a job that is no longer this driver's. */
+type DeviceJob = JobRow & { heldVersion: number | null };
+
+/**
+ * Unfinished jobs up to a week ahead, those finished since yesterday, unheard cancellations, and
+ * undelivered jobs that the driver lost with their freight on board.
+ */
+export function deviceJobs({ db, caller, now }: Read): Promise<DeviceJob[]> {
   const today = dateIn(caller.timezone, now);
   const day = (offset: number): number => instantAt(caller.timezone, plusDays(today, offset));
+  const lost = db
+    .selectFrom("formerDrivers")
+    .innerJoin("jobs", "jobs.id", "jobId")
+    .selectAll("jobs")
+    .select("jobVersion as heldVersion")
+    .where("formerDrivers.driverId", "=", caller.id)
+    .where("hadFreightAt", ">=", day(-DAYS_OFFLINE))
+    .where(({ eb }) =>
+      eb("jobs.driverId", "is distinct from", caller.id).or("status", "=", "draft"),
+    )
+    .where(({ eb }) => eb("finishedAt", "is", null).or("cancelledAt", ">=", day(-1)));
   return db
     .selectFrom("jobs")
     .selectAll()
+    .select(sql<number | null>`null`.as("heldVersion"))
     .where(({ and, or, eb, ref }) =>
       or([
         and([
@@ -31,6 +49,7 @@ export function deviceJobs({ db, caller, now }: Read): Promise<JobRow[]> {
         ]),
       ]),
     )
+    .unionAll(lost)
     .orderBy("plannedStart")
     .orderBy("id")
     .execute();

@@ -62,6 +62,18 @@ export function latestEvent(
     .executeTakeFirst();
 }
 
+export async function hasArrivedSince(db: Db, jobId: string, since: number): Promise<boolean> {
+  const arrival = await db
+    .selectFrom("jobEvents")
+    .select("id")
+    .where("jobId", "=", jobId)
+    .where("kind", "=", "step")
+    .where("status", "=", "at_drop")
+    .where("at", ">", since)
+    .executeTakeFirst();
+  return arrival !== undefined;
+}
+
 function presentEntry(row: HistoryRow, readerOrgId: string): JobHistoryEntry {
   const isOnTheJob = hasReached(row.status, "at_pickup");
   const isFieldStep = isOnTheJob && row.kind === "step" && row.byUserId === row.driverId;

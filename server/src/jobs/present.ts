@@ -96,6 +96,7 @@ function presentNamed(row: JobRow, names: Names, caller: Caller): Job {
     expectedItemCount: row.expectedItemCount,
     dangerousGoods: row.dangerousGoods === 1,
     wasDispatched: row.wasDispatched === 1,
+    failedAt: iso(row.failedAt),
     finishedAt: iso(row.finishedAt),
   });
 }

@@ -18,6 +18,8 @@ export interface JobMove {
   id?: string;
   /** Default: now. */
   at?: number;
+  /** Default: the caller. */
+  byUserId?: string | null;
   lat?: number | null;
   lng?: number | null;
   accuracyM?: number | null;
@@ -46,7 +48,7 @@ export async function recordEvent(
     status: move.status,
     at,
     ...positionOf(move),
-    byUserId: write.caller.id,
+    byUserId: move.byUserId ?? write.caller.id,
     driverId: job.driverId,
     reason: move.reason || null,
     enteredByOffice: toFlag(move.enteredByOffice ?? false),

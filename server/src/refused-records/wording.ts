@@ -8,11 +8,12 @@ import { findVehicles } from "../vehicles/queries";
 
 export interface RefusedRequest {
   kind: string;
+  userId: string;
   request: Record<string, unknown>;
 }
 
 /** A feature above this one words the ids in its own kinds of request. */
-export const refusedWording = hook<[read: Read, record: RefusedRequest], Wording>();
+export const refusedWording = hook<[read: Read, record: RefusedRequest, at: number], Wording>();
 
 /** A refused request may hold any id at all, so only the firm's own are named. */
 async function partyWording({ db, caller }: Read, request: unknown, at: number): Promise<Wording> {
@@ -40,6 +41,6 @@ export async function wordingOf(read: Read, record: RefusedRequest, at: number):
   return Object.assign(
     await partyWording(read, record.request, at),
     await checklistWording(read, record),
-    ...(await refusedWording(read, record)),
+    ...(await refusedWording(read, record, at)),
   );
 }

@@ -22,15 +22,22 @@ const shown = async (reader: Person) =>
     .flatMap((record) => refusedContents(record, "Australia/Brisbane"))
     .map(({ label, value }) => `${label} ${value}`);
 
-test("a failed delivery of a cancelled job shows its reason, note and position", async () => {
+test("a failed delivery of a cancelled job shows its drop, reason, note and position", async () => {
   const { driver, dispatcher, admin, jobAt } = await jobFirm(server);
   const job = await jobAt("at_drop");
+  await dispatcher.patch(`/jobs/${job.id}`, { drop: { address: "5 Depot Rd, Yatala QLD" } });
   await moveJob(dispatcher, job, "cancelled", { reason: "Customer rang" });
   const attempt = { reason: "no_access", note: "Crane in the lane", lat: -27.44, lng: 153.06 };
-  await driver.send("POST", "/failed-deliveries", { jobId: job.id, ...attempt });
+  await driver.send("POST", "/failed-deliveries", {
+    jobId: job.id,
+    jobVersion: job.version,
+    ...attempt,
+  });
 
   const facts = await shown(dispatcher);
   expect(facts).toEqual([
+    `Drop ${job.drop.address}`,
+    `Job version ${job.version}`,
     "Note Crane in the lane",
     expect.stringMatching(/^Position .27\.44/),
     "Reason No access",

@@ -3,17 +3,18 @@ import { checkProof } from "@tjd/core/deliveries/rules";
 import { rightsOver } from "@tjd/core/jobs/rights";
 import { refuse } from "@tjd/core/refusals";
 import { useRef, useState, type ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
+import EarlierVisit from "@/components/EarlierVisit";
 import EmptyState from "@/components/EmptyState";
+import DropSummary from "@/components/Jobs/DropSummary";
 import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
-import { useDraft } from "@/hooks/forms/use-draft";
 import { newJobRecord } from "@/hooks/jobs/job-record";
-import { useDriverJob } from "@/hooks/jobs/use-driver-job";
+import { useDriverJob, useReassignedJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
@@ -21,8 +22,8 @@ import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
 import { offerToEndBreak } from "@/stores/work-rest";
 import { deliver } from "@/sync/operations/deliveries";
-import DropSummary from "./drop-summary";
-import ProofFields, { BLANK_PROOF, exceptionIn, type ProofValues } from "./proof-fields";
+import { useAttemptDrafts } from "./drafts";
+import ProofFields, { exceptionIn, type ProofValues } from "./proof-fields";
 import SignatureField from "./signature-field";
 
 export default function Delivery({ route }: ScreenProps<"Delivery">): ReactElement {
@@ -30,14 +31,15 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   const t = useText();
   const navigation = useNavigation();
   const user = useUser();
-  const job = useDriverJob(jobId);
-  const form = useForm<ProofValues>({ defaultValues: BLANK_PROOF });
-  const draft = useDraft(`proof:${jobId}`, form);
+  const own = useDriverJob(jobId);
+  const job = useReassignedJob(jobId) ?? own;
+  const { proof, endAttempt } = useAttemptDrafts(jobId, job);
+  const { form, draft } = proof;
   const whileLeaving = useWhileLeaving();
   const [signing, setSigning] = useState(false);
   const signatureSaved = useRef<Promise<void>>(null);
   // A job delivered elsewhere while this form is open must not take the driver's entry away.
-  const [wasDelivered] = useState(job?.status === "delivered");
+  const [wasDelivered] = useState(own?.status === "delivered");
 
   if (wasDelivered && draft.ready && !draft.restored) {
     return (
@@ -53,7 +55,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   }
 
   const expected = job?.expectedItemCount ?? null;
-  const gate = job ? checkProof(job, rightsOver(job, user)) : refuse("job_reassigned");
+  const gate = own ? checkProof(own, rightsOver(own, user)) : refuse("job_reassigned");
   const isGated =
     gate !== null && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful;
 
@@ -67,7 +69,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       { ...record, receiverName, signature, photos, itemCount, exception, note },
       job ? t("proof.queued", { number: job.number }) : t("proof.title"),
     );
-    await draft.clear();
+    await endAttempt();
     // Job detail says so itself, where a toast would cover the pending count. Active job moves on.
     const returnsToJob = job && navigation.getState()?.routes.at(-2)?.name === "JobDetail";
     if (!returnsToJob) toast.success(t("proof.saved"));
@@ -95,8 +97,9 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       {job && <DropSummary job={job} />}
       {isGated && <Notice tone="warning" title={gate.reason} message={t("proof.kept")} />}
       {draft.restored && <Notice tone="info" message={t("proof.restored")} />}
+      <EarlierVisit draft={draft.earlier} />
       {draft.ready ? (
-        <ProofFields control={form.control} expected={expected}>
+        <ProofFields key={draft.fieldsKey} control={form.control} expected={expected}>
           <Controller
             control={form.control}
             name="signature"

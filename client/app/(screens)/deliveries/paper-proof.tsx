@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { deliveriesApi, type NewProof } from "@tjd/core/contracts/deliveries";
 import { jobsApi } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
@@ -9,6 +9,7 @@ import DateTimeField from "@/components/Form/DateTimeField";
 import FormError from "@/components/Form/FormError";
 import { mustBePast } from "@/components/Jobs/past-time";
 import PhotoField from "@/components/Media/PhotoField";
+import RestoredDraft from "@/components/RestoredDraft";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Text from "@/components/Text";
@@ -44,6 +45,11 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
     ifFocused(navigation.goBack);
   });
 
+  const startAgain = async (): Promise<void> => {
+    await draft.clear();
+    navigation.dispatch(StackActions.replace("PaperProof", { jobId }));
+  };
+
   return (
     <Screen
       title={t("paper.title")}
@@ -65,6 +71,7 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
         {(job) => (
           <>
             <Text tone="muted">{t("paper.hint", { number: job.number })}</Text>
+            {draft.restored && <RestoredDraft onDiscard={startAgain} />}
             <ProofFields control={control} expected={job.expectedItemCount}>
               <DateTimeField
                 control={control}

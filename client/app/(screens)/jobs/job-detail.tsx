@@ -1,22 +1,24 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { activeJobOf } from "@tjd/core/jobs/run";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import { useDriverJob } from "@/hooks/jobs/use-driver-job";
+import { useDriverJob, useReassignedJob } from "@/hooks/jobs/use-driver-job";
 import { useRun } from "@/hooks/jobs/use-run";
 import { useText } from "@/locales/en/jobs";
 import JobScreen from "./driver/job-screen";
+import ReassignedScreen from "./driver/reassigned-screen";
 
 export default function JobDetail({ route }: ScreenProps<"JobDetail">): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const job = useDriverJob(route.params.jobId);
-  const next = activeJobOf(useRun().current);
+  const reassigned = useReassignedJob(route.params.jobId);
+  const next = useRun().active;
   const home = { label: t("active.home"), onPress: () => navigation.navigate("Home") };
 
+  if (reassigned) return <ReassignedScreen job={reassigned} />;
   if (!job) {
     return (
       <Screen title={t("job")}>

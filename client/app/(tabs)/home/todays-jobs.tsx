@@ -4,6 +4,7 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { useOwnOffice } from "@/components/Accounts/use-own-office";
 import EmptyState from "@/components/EmptyState";
 import FirstFew from "@/components/FirstFew";
+import FreightToHandOver from "@/components/Jobs/FreightToHandOver";
 import JobCard, { type JobCardProps } from "@/components/Jobs/JobCard";
 import Section from "@/components/Section";
 import { useRun } from "@/hooks/jobs/use-run";
@@ -35,6 +36,7 @@ export default function TodaysJobs({ children }: { children?: ReactNode }): Reac
   return (
     <>
       <Section title={t("run.today")}>
+        <FreightToHandOver />
         <FirstFew atATime={DUE_AT_A_TIME}>{due}</FirstFew>
         {current.length === 0 && (
           <EmptyState

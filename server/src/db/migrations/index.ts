@@ -14,4 +14,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0008-delivery-units": () => import("./0008-delivery-units"),
   "0009-alert-causes": () => import("./0009-alert-causes"),
   "0010-amended-hours": () => import("./0010-amended-hours"),
+  "0011-freight-on-board": () => import("./0011-freight-on-board"),
 };

@@ -66,6 +66,8 @@ export const jobsTables = {
     /** Lower case, and never the pricing notes. */
     searchText: text(),
     deliveryProblem: nullable(text<DeliveryProblem>()),
+    /** When its last failed delivery was made. */
+    failedAt: nullable(instant()),
     hasConflict: withDefault(flag(), 0),
     /** The proof of delivery that completed the job. */
     proofId: nullable(text()),
@@ -155,6 +157,16 @@ export const jobsTables = {
     .unique("byJob", ["jobId", "sequence"])
     .index("byTime", ["orgId", "at", "id"])
     .index("byDriver", ["driverId", "at", "id"]),
+  /** Each driver who has lost a job, with the last version of it that was theirs. */
+  formerDrivers: table({
+    jobId: ref("jobs"),
+    driverId: ref("users"),
+    jobVersion: integer(),
+    /** When the server learnt that the freight was on their truck. Null if it was not. */
+    hadFreightAt: nullable(instant()),
+  })
+    .keyedBy("jobId", "driverId")
+    .index("byDriver", ["driverId", "hadFreightAt"]),
   /** Each address that an organisation's jobs have named, for the job form to offer again. */
   jobPlaces: table({
     orgId: ref("organisations"),

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
+import { isRetry } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
 import { useTimeText } from "@/hooks/time/use-time-text";
@@ -34,7 +35,10 @@ export default function JobNotices({ job }: { job: DriverJob }): ReactElement | 
       />
     );
   }
-  return job.deliveryProblem === "not_delivered" ? (
-    <Notice tone="warning" title={t("detail.failed")} message={t("detail.failedHint")} />
+  if (job.deliveryProblem === "not_delivered") {
+    return <Notice tone="warning" title={t("detail.failed")} message={t("detail.failedHint")} />;
+  }
+  return isRetry(job) ? (
+    <Notice tone="info" title={t("detail.retry")} message={t("detail.retryHint")} />
   ) : null;
 }

@@ -21,6 +21,7 @@ import StepButtons from "./step-buttons";
 interface JobScreenProps {
   job: DriverJob;
   title: string;
+  above?: ReactNode;
   /** Takes the place of the step buttons once the job is finished. */
   afterwards?: ReactNode;
   onDeclined?: () => void;
@@ -29,7 +30,7 @@ interface JobScreenProps {
 
 /** One job as its driver works it: Job detail, and the Active job tab. */
 export default function JobScreen(props: JobScreenProps): ReactElement {
-  const { job, title, afterwards, onDeclined, children } = props;
+  const { job, title, above, afterwards, onDeclined, children } = props;
   const t = useText();
   const navigation = useNavigation();
   const hasConcern = useLoadCheck(job.id).latest?.check.decisions.some(
@@ -47,6 +48,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
       onRefresh={syncNow}
       footer={isFinished(job.status) ? afterwards : <StepButtons job={job} />}
     >
+      {above}
       <JobHeading job={job} />
       <JobNotices job={job} />
       {!isLoadCleared && <LoadStatus jobId={job.id} />}

@@ -1,4 +1,4 @@
-import type { DriverJob } from "@tjd/core/contracts/jobs";
+import type { DriverJob, ReassignedJob } from "@tjd/core/contracts/jobs";
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
 import IconText from "@/components/IconText";
@@ -6,7 +6,7 @@ import Text from "@/components/Text";
 import { useText } from "@/locales/en/jobs";
 
 /** Which of the jobs on board a delivery form is for. */
-export default function DropSummary({ job }: { job: DriverJob }): ReactElement {
+export default function DropSummary({ job }: { job: DriverJob | ReassignedJob }): ReactElement {
   const t = useText();
   return (
     <Card

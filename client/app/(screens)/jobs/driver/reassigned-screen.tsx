@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReassignedJob } from "@tjd/core/contracts/jobs";
+import type { ReactElement } from "react";
+import Button from "@/components/Button";
+import DropSummary from "@/components/Jobs/DropSummary";
+import Notice from "@/components/Notice";
+import Screen from "@/components/Screen";
+import Text from "@/components/Text";
+import { useText } from "@/locales/en/jobs";
+import { syncNow } from "@/stores/outbox";
+
+/** A job that was taken off this driver with its freight on their truck. */
+export default function ReassignedScreen({ job }: { job: ReassignedJob }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const { id: jobId, number, handTo, hasConflict } = job;
+  const action = hasConflict
+    ? { label: t("active.home"), onPress: () => navigation.navigate("Home") }
+    : { label: t("step.anyway"), onPress: () => navigation.navigate("Delivery", { jobId }) };
+  return (
+    <Screen
+      title={t("name", { number })}
+      width="form"
+      onRefresh={syncNow}
+      footer={<Button {...action} variant={hasConflict ? "primary" : "secondary"} size="large" />}
+    >
+      {hasConflict ? (
+        <Notice tone="warning" title={t("detail.conflict")} message={t("detail.conflictHint")} />
+      ) : (
+        <Notice
+          tone="warning"
+          title={t("reassigned.title")}
+          message={handTo ? t("reassigned.handTo", { driver: handTo }) : t("reassigned.ring")}
+        />
+      )}
+      <DropSummary job={job} />
+      {!hasConflict && <Text tone="muted">{t("reassigned.anyway")}</Text>}
+    </Screen>
+  );
+}

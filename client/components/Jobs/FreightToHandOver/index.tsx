@@ -1,0 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import Notice from "@/components/Notice";
+import { useReassignedJobs } from "@/hooks/jobs/use-driver-job";
+import { useText } from "@/locales/en/jobs";
+
+/** Freight on this driver's truck whose job is no longer theirs. */
+export default function FreightToHandOver(): ReactNode {
+  const t = useText();
+  const navigation = useNavigation();
+  const waiting = useReassignedJobs().filter((job) => !job.hasConflict);
+  return waiting.map(({ id, number, customer }) => (
+    <Notice
+      key={id}
+      tone="warning"
+      message={t("reassigned.summary", { number, customer })}
+      action={{
+        label: t("reassigned.open"),
+        onPress: () => navigation.navigate("JobDetail", { jobId: id }),
+      }}
+    />
+  ));
+}
