@@ -41,6 +41,16 @@ test("an id reads as its name, once", () => {
   ).toEqual(["Driver: Dana → Sam", "Trailers: (none) → TRL001", "Note: d1"]);
 });
 
+test("an entry does not repeat whose it is, or what it is about", () => {
+  expect(
+    linesOf({
+      about: [{ kind: "job", id: "j1", name: "Job 1", isOwn: true }],
+      after: { jobId: "j1", ownerOrgId: "o1", assigneeOrgId: "o2" },
+      names: { j1: "Job 1", o1: "Test Freight", o2: "Bush Haulage" },
+    }),
+  ).toEqual(["Carrier: Bush Haulage"]);
+});
+
 test("what somebody typed is left as it is", () => {
   expect(
     linesOf({ after: { reason: "at_pickup", reference: "2027-09-26", note: "2027-09-26T00:00Z" } }),

@@ -16,7 +16,6 @@ const OWN_LABELS = new Map([
   ["assigneeOrgId", "Carrier"],
   ["byName", "By"],
   ["loadDesc", "Load description"],
-  ["ownerOrgId", "Owner"],
   ["workMinutes", "Work time"],
 ]);
 
@@ -87,7 +86,7 @@ function labelOf(field: string): string {
 
 /** Each field that the entry holds, as its value or as "before → after", with internal ones last. */
 export function changesOf(
-  { action, before, after, names = {} }: AuditEntry,
+  { action, before, after, names = {}, about = [] }: AuditEntry,
   writeTime: TimeWriter,
 ): Change[] {
   const holdsCode = (field: string): boolean =>
@@ -114,11 +113,11 @@ export function changesOf(
   const orBlank = (field: string, value: unknown): string => write(field, value) || "(none)";
 
   const values = { ...before, ...after };
+  const isChanged = (field: string): boolean => !!before && !!after && field in before;
   function changeOf(field: string): Change {
-    const value =
-      before && after && field in before
-        ? `${orBlank(field, before[field])} → ${orBlank(field, after[field])}`
-        : write(field, values[field]);
+    const value = isChanged(field)
+      ? `${orBlank(field, before![field])} → ${orBlank(field, after![field])}`
+      : write(field, values[field]);
     if (!ID_FIELD.test(field))
       return { label: labelOf(field), value, isInternal: INTERNAL_FIELD.test(field) };
     const isNamed = [before?.[field], after?.[field]].flat().some((id) => names[String(id)]);
@@ -127,8 +126,14 @@ export function changesOf(
     return { label, value, isInternal: !isNamed };
   }
 
+  const givenIds = [values.orgId, values.ownerOrgId, ...about.map(({ id }) => id)];
+  function isRepeat(field: string): boolean {
+    if ((ID_BEHIND.get(field) ?? "") in values) return true;
+    return !isChanged(field) && ID_FIELD.test(field) && givenIds.includes(values[field]);
+  }
+
   return Object.keys(values)
-    .filter((field) => !((ID_BEHIND.get(field) ?? "") in values))
+    .filter((field) => !isRepeat(field))
     .map(changeOf)
     .filter(({ value }) => value !== "")
     .sort((one, other) => Number(one.isInternal) - Number(other.isInternal));
