@@ -57,10 +57,12 @@ for (const savedBy of ["this app", "the first release"]) {
     await fillShiftChecklist(page, { failing: /Brakes/ });
     await draftHolds(page, '"pass"');
     if (savedBy === "the first release") {
-      await page.evaluate((key) => {
+      await page.evaluate((userId) => {
+        const key = `draft/${userId}/shift-checklist`;
         const { checklist: _checklist, ...values } = JSON.parse(localStorage[key]);
         localStorage[key] = JSON.stringify(values);
-      }, `draft/${driver.id}/shift-checklist`);
+        localStorage.removeItem(`drafts-upgraded/${userId}`);
+      }, driver.id);
     }
     await publishUnder(page, admin, "shift", [horn]);
     await expect(passes(page)).toHaveCount(1);

@@ -11,6 +11,7 @@ export const storageKeys = {
   outboxRevision: (userId: string): string => `revision/${userId}`,
   cache: (userId: string, part: string): string => `${CACHES}${CACHE_FORMAT}/${userId}/${part}`,
   draft: (userId: string, form: string): string => `${DRAFTS}${userId}/${form}`,
+  draftsUpgraded: (userId: string): string => `drafts-upgraded/${userId}`,
   profile: (userId: string): string => `profile/${userId}`,
   lastUser: "last-user",
   clock: "clock",

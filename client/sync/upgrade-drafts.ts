@@ -18,14 +18,17 @@ const CHECKLIST_OF_FORM: Record<string, ChecklistKind> = {
  * This gives each such draft that checklist, so it must run before a pull replaces the cache.
  */
 export async function upgradeDrafts(records: Records, userId: string): Promise<void> {
+  if (await records.read(storageKeys.draftsUpgraded(userId))) return;
   const prefix = storageKeys.draft(userId, "");
   for (const key of await records.keys(prefix)) {
     const kind = CHECKLIST_OF_FORM[key.slice(prefix.length).split(":")[0]!];
-    const draft = kind && (await records.read<object>(key));
+    // Its form reports a draft that cannot be read.
+    const draft = kind && (await records.read<object>(key).catch(() => undefined));
     if (!draft || "checklist" in draft) continue;
     const firm = await records.read<Tagged<Firm>>(storageKeys.cache(userId, "firm"));
-    if (!firm) return;
+    if (!firm) break;
     const checklist = currentChecklist(firm.body.checklistTemplates, kind);
     await records.write(key, { ...draft, checklist });
   }
+  await records.write(storageKeys.draftsUpgraded(userId), true);
 }
