@@ -20,8 +20,5 @@ async function ownJobs(read: Read): Promise<Pick<OwnWork, "jobs" | "reassignedJo
 
 export const jobs: Feature = {
   routes: jobRoutes,
-  hooks: [
-    ownWorkSlice.register(ownJobs),
-    evidenceRefused.register(noteFreight),
-  ],
+  hooks: [ownWorkSlice.register(ownJobs), evidenceRefused.register(noteFreight)],
 };
