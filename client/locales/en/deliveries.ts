@@ -22,6 +22,13 @@ export const { useText, t } = defineText("deliveries", {
     doneHint: "Ring the office if its proof of delivery needs a correction.",
     back: "Back to the job",
   },
+  changed: {
+    title: "The office changed this job",
+    hint: "What you enter here is recorded against the job as it was when you began.",
+    field: "{{label}} is now: {{to}}",
+    takeUp: "Use the new details",
+    signAgain: "Use the new details, and sign again",
+  },
   exception: { short: "Short", damaged: "Damaged", part_refused: "Part refused" },
   signature: {
     label: "Signature",

@@ -3,7 +3,7 @@ import { checkProof } from "@tjd/core/deliveries/rules";
 import { rightsOver } from "@tjd/core/jobs/rights";
 import { refuse } from "@tjd/core/refusals";
 import { useRef, useState, type ReactElement } from "react";
-import { Controller } from "react-hook-form";
+import { Controller, useWatch } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import EarlierVisit from "@/components/EarlierVisit";
@@ -23,6 +23,8 @@ import { toast } from "@/stores/toast";
 import { offerToEndBreak } from "@/stores/work-rest";
 import { deliver } from "@/sync/operations/deliveries";
 import { useAttemptDrafts } from "./drafts";
+import { heldJob } from "./held-job";
+import JobChanged from "./job-changed";
 import ProofFields, { exceptionIn, type ProofValues } from "./proof-fields";
 import SignatureField from "./signature-field";
 
@@ -32,9 +34,11 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   const navigation = useNavigation();
   const user = useUser();
   const own = useDriverJob(jobId);
-  const job = useReassignedJob(jobId) ?? own;
-  const { proof, endAttempt } = useAttemptDrafts(jobId, job);
+  const latest = useReassignedJob(jobId) ?? own;
+  const { proof, endAttempt } = useAttemptDrafts(jobId, latest);
   const { form, draft } = proof;
+  const [begunOn, signed] = useWatch({ control: form.control, name: ["begunOn", "signature"] });
+  const { job, changes } = heldJob(begunOn, latest);
   const whileLeaving = useWhileLeaving();
   const [signing, setSigning] = useState(false);
   const signatureSaved = useRef<Promise<void>>(null);
@@ -75,6 +79,11 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
     if (!returnsToJob) toast.success(t("proof.saved"));
     navigation.goBack();
   };
+  const takeUpChanges = async (): Promise<void> => {
+    await signatureSaved.current;
+    form.setValue("signature", null);
+    form.setValue("begunOn", latest);
+  };
   const submit = async (): Promise<void> => {
     await signatureSaved.current;
     await form.handleSubmit((values) => whileLeaving(() => save(values)))();
@@ -95,6 +104,14 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
       }
     >
       {job && <DropSummary job={job} />}
+      <JobChanged
+        changes={changes}
+        zone={job?.timezone}
+        action={{
+          label: t(signed ? "changed.signAgain" : "changed.takeUp"),
+          onPress: takeUpChanges,
+        }}
+      />
       {isGated && <Notice tone="warning" title={gate.reason} message={t("proof.kept")} />}
       {draft.restored && <Notice tone="info" message={t("proof.restored")} />}
       <EarlierVisit draft={draft.earlier} />
@@ -105,6 +122,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
             name="signature"
             render={({ field }) => (
               <SignatureField
+                key={begunOn?.version}
                 value={field.value}
                 onChange={field.onChange}
                 onTouch={setSigning}

@@ -1,10 +1,10 @@
-import type { DriverJob } from "@tjd/core/contracts/jobs";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useVisitDraft } from "@/hooks/forms/use-visit-draft";
 import type { FailureDetails } from "@/sync/operations/deliveries";
+import type { FormJob } from "./held-job";
 import { BLANK_PROOF, type ProofValues } from "./proof-fields";
 
-export interface FailureValues extends FailureDetails {
+export interface FailureValues extends FailureDetails, Pick<ProofValues, "begunOn"> {
   /** The proof's photos that were brought over, so that one taken out again stays out. */
   broughtOver: string[];
 }
@@ -22,15 +22,12 @@ interface AttemptDrafts {
 }
 
 /** An attempt to deliver ends as a proof or as a failure, and the drafts of both end with it. */
-export function useAttemptDrafts(
-  jobId: string,
-  job: Partial<DriverJob> | undefined,
-): AttemptDrafts {
+export function useAttemptDrafts(jobId: string, job: FormJob | undefined): AttemptDrafts {
   const visit = { about: job?.drop?.address, since: job?.failedAt };
-  const proofForm = useForm<ProofValues>({ defaultValues: BLANK_PROOF });
+  const proofForm = useForm<ProofValues>({ defaultValues: { ...BLANK_PROOF, begunOn: job } });
   const proofDraft = useVisitDraft(`proof:${jobId}`, proofForm, visit);
   const failureForm = useForm<FailureValues>({
-    defaultValues: { photos: [], note: null, broughtOver: [] },
+    defaultValues: { photos: [], note: null, broughtOver: [], begunOn: job },
   });
   const failureDraft = useVisitDraft(`failed-delivery:${jobId}`, failureForm, visit);
   return {

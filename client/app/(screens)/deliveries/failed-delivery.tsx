@@ -25,16 +25,22 @@ import { toast } from "@/stores/toast";
 import { failDelivery } from "@/sync/operations/deliveries";
 import { keysOf } from "@/sync/stored-file";
 import { useAttemptDrafts, type FailureValues } from "./drafts";
+import { heldJob } from "./held-job";
+import JobChanged from "./job-changed";
 import type { ProofValues } from "./proof-fields";
 
 /** The photos and note of a proof that was begun are about this attempt. */
-function bringOver({ photos, note }: ProofValues, form: UseFormReturn<FailureValues>): void {
+function bringOver(
+  { photos, note, begunOn }: ProofValues,
+  form: UseFormReturn<FailureValues>,
+): void {
   const failure = form.getValues();
   const added = photos
     .filter(({ key }) => !failure.broughtOver.includes(key))
     .slice(0, LIMITS.photosPerRecord - failure.photos.length);
   form.setValue("photos", [...failure.photos, ...added]);
   form.setValue("broughtOver", [...failure.broughtOver, ...keysOf(added)]);
+  if (added.length > 0) form.setValue("begunOn", begunOn);
   if (note && !failure.note) form.setValue("note", note);
 }
 
@@ -44,9 +50,10 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
   const navigation = useNavigation();
   const user = useUser();
   const own = useDriverJob(jobId);
-  const job = useReassignedJob(jobId) ?? own;
-  const { proof, failure, endAttempt } = useAttemptDrafts(jobId, job);
+  const latest = useReassignedJob(jobId) ?? own;
+  const { proof, failure, endAttempt } = useAttemptDrafts(jobId, latest);
   const { form, draft } = failure;
+  const { job, changes } = heldJob(useWatch({ control: form.control, name: "begunOn" }), latest);
   const ready = draft.ready && proof.draft.ready;
   useEffect(() => {
     if (ready) bringOver(proof.form.getValues(), form);
@@ -74,6 +81,11 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
       }
     >
       {job && <DropSummary job={job} />}
+      <JobChanged
+        changes={changes}
+        zone={job?.timezone}
+        action={{ label: t("changed.takeUp"), onPress: () => form.setValue("begunOn", latest) }}
+      />
       {refusal ? (
         <Notice tone="warning" title={refusal.reason} message={t("failure.kept")} />
       ) : (

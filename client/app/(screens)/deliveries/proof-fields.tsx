@@ -14,6 +14,7 @@ import Stepper from "@/components/Form/Stepper";
 import Notice from "@/components/Notice";
 import { useText } from "@/locales/en/deliveries";
 import type { StoredFile } from "@/sync/stored-file";
+import type { FormJob } from "./held-job";
 
 export interface ProofValues {
   receiverName: string;
@@ -24,6 +25,8 @@ export interface ProofValues {
   note: string | null;
   /** Only a paper proof has its time typed in. */
   at?: string;
+  /** The job as the driver had it when they began. */
+  begunOn?: FormJob;
 }
 
 export const BLANK_PROOF: ProofValues = {
