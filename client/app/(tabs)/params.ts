@@ -1,5 +1,3 @@
-import type { JobStatus } from "@tjd/core/jobs/states";
-
 export type TabsParams = {
   Home: undefined;
   ActiveJob: undefined;
@@ -7,7 +5,8 @@ export type TabsParams = {
   More: undefined;
   Dashboard: undefined;
   Scheduler: { date?: string; span?: string; by?: string } | undefined;
-  Jobs: { status?: JobStatus } | undefined;
+  Jobs:
+    Partial<Record<"view" | "status" | "search" | "driverId" | "from" | "to", string>> | undefined;
   Loads: { list?: "waiting" | "review" } | undefined;
   OfficeMore: undefined;
 };

@@ -158,7 +158,8 @@ export type JobEdit = z.input<typeof JobEdit>;
 
 export const JobsQuery = PageQuery.extend({
   status: Status.optional(),
-  view: z.enum(["unfinished", "needs_action"]).optional(),
+  /** "finished_today" is delivered or cancelled since the firm's midnight. */
+  view: z.enum(["unfinished", "needs_action", "finished_today"]).optional(),
   driverId: Id.optional(),
   vehicleId: Id.optional(),
   /** Bounds on `windowStart`: `from` is included and `to` is not. */

@@ -1,32 +1,17 @@
 import { dashboardApi, Dashboard } from "@tjd/core/contracts/dashboard";
-import { JOB_STATUSES, type JobStatus } from "@tjd/core/jobs/states";
-import { dateIn, instantAt } from "@tjd/core/time/calendar";
 import { listUsers } from "../accounts/queries";
 import type { Read } from "../http/context";
 import type { Feature } from "../http/feature";
 import { route } from "../http/route";
-import { countJobs, hasAny } from "./queries";
+import { countJobs } from "../jobs/count-queries";
+import { hasAny } from "./queries";
 
 async function readDashboard(read: Read): Promise<Dashboard> {
-  const {
-    db,
-    now,
-    caller: { orgId, timezone },
-  } = read;
-  const jobCounts = Object.fromEntries(JOB_STATUSES.map((status) => [status, 0])) as Record<
-    JobStatus,
-    number
-  >;
-  for (const { status, count } of await countJobs(
-    db,
-    orgId,
-    instantAt(timezone, dateIn(timezone, now)),
-  )) {
-    jobCounts[status] += count;
-  }
+  const { db } = read;
+  const { orgId } = read.caller;
   const drivers = await listUsers(read, { role: "driver", limit: 1 });
   return {
-    jobCounts,
+    jobCounts: await countJobs(read),
     has: {
       vehicle: await hasAny(db, "vehicles", orgId),
       driver: drivers.items.length > 0,

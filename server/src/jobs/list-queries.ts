@@ -9,11 +9,12 @@ import { keyset, pageFrom, type PageOrder } from "../db/paging";
 import { prepared } from "../db/prepared";
 import type { Db, Schema } from "../db/schema";
 import type { Read } from "../http/context";
+import { finishedJobs, startOfToday } from "./count-queries";
 import { presentSummary, SUMMARY_COLUMNS, type SummaryRow } from "./present";
 import { holdsWords } from "./search-queries";
 import { jobsWithWord, rareWordIn } from "./word-queries";
 
-type Query = z.output<typeof JobsQuery> & { rareWord?: string };
+type Query = z.output<typeof JobsQuery> & { rareWord?: string; finishedFrom?: number };
 type Jobs = SelectQueryBuilder<Schema, "jobs", Omit<SummaryRow, "driverName" | "vehicleRego">>;
 
 interface Reader {
@@ -39,6 +40,7 @@ function narrowed(jobs: Jobs, query: Query): Jobs {
   if (view === "unfinished" || (status && !isFinished(status))) {
     jobs = jobs.where("finishedAt", "is", null);
   }
+  if (query.finishedFrom !== undefined) jobs = jobs.where("finishedAt", ">=", query.finishedFrom);
   if (view === "needs_action") jobs = jobs.where(NEEDS_ACTION);
   if (query.driverId) jobs = jobs.where("driverId", "=", query.driverId);
   if (query.vehicleId) jobs = jobs.where("vehicleId", "=", query.vehicleId);
@@ -69,6 +71,16 @@ function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilab
     return keyset(jobs.where(visible).select(NAMES), order, query);
   }
 
+  if (query.finishedFrom !== undefined) {
+    const ids = finishedJobs(db, orgId, query.finishedFrom).map((side) => side.select("id"));
+    const finished = jobs.where(
+      "id",
+      "in",
+      ids.reduce((all, side) => all.unionAll(side)),
+    );
+    return keyset(finished.select(NAMES), order, query);
+  }
+
   // An "or" would make the database sort all of the firm's jobs; two index scans stop at a page.
   const onePage = (side: Jobs): Jobs =>
     db.selectFrom(keyset(side, order, query).as("jobs")).selectAll() as unknown as Jobs;
@@ -93,10 +105,12 @@ function selectPage(db: Db, { orgId, driverId }: Reader, query: Query): Compilab
 const jobsPage = prepared(selectPage);
 
 /** Its cost does not grow with the number of jobs stored. */
-export async function listJobs({ db, caller }: Read, query: Query): Promise<Page<JobSummary>> {
+export async function listJobs(read: Read, query: Query): Promise<Page<JobSummary>> {
+  const { db, caller } = read;
   const reader = { orgId: caller.orgId, driverId: can(caller, "watch") ? undefined : caller.id };
   const words = numberSought(query) ? undefined : query.search;
   const rareWord = words && (await rareWordIn(db, caller.orgId, words));
-  const rows = await jobsPage.rows(db, reader, { ...query, rareWord });
+  const finishedFrom = query.view === "finished_today" ? startOfToday(read) : undefined;
+  const rows = await jobsPage.rows(db, reader, { ...query, rareWord, finishedFrom });
   return pageFrom(rows, orderOf(query), query, (row) => presentSummary(row, caller));
 }

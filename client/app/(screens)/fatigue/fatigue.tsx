@@ -22,11 +22,9 @@ function DriverList({ all }: { all: FatigueStatus[] }): ReactNode {
   if (all.length === 0)
     return <EmptyState art="truck" title={t("list.emptyTitle")} message={t("list.emptyMessage")} />;
 
-  const onDuty = all.filter(({ state }) => state !== "off");
   const name = search.trim().toLowerCase();
-  const rows = (tab === "all" ? all : onDuty).filter((row) =>
-    row.driverName.toLowerCase().includes(name),
-  );
+  const found = all.filter(({ driverName }) => driverName.toLowerCase().includes(name));
+  const lists = { all: found, onDuty: found.filter(({ state }) => state !== "off") };
   return (
     <>
       <FilterTabs
@@ -34,12 +32,12 @@ function DriverList({ all }: { all: FatigueStatus[] }): ReactNode {
         value={tab}
         onChange={setTab}
         options={[
-          { value: "all", label: t("list.all"), count: all.length },
-          { value: "onDuty", label: t("list.onDuty"), count: onDuty.length },
+          { value: "all", label: t("list.all"), count: lists.all.length },
+          { value: "onDuty", label: t("list.onDuty"), count: lists.onDuty.length },
         ]}
       />
       <SearchInput label={t("list.search")} onChange={setSearch} />
-      <StatusTable rows={rows} empty={t(name ? "list.noMatch" : "list.noneOnDuty")} />
+      <StatusTable rows={lists[tab]} empty={t(name ? "list.noMatch" : "list.noneOnDuty")} />
       <Text size="caption" tone="muted">
         {NOT_A_WORK_DIARY}
       </Text>

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Dashboard } from "@tjd/core/contracts/dashboard";
 import { formatNumber } from "@tjd/core/fields/numbers";
-import { JOB_STEPS } from "@tjd/core/jobs/states";
+import { isFinished, JOB_STEPS, type JobStatus } from "@tjd/core/jobs/states";
 import type { ReactNode } from "react";
+import Button from "@/components/Button";
 import Grid from "@/components/Grid";
 import type { IconName } from "@/components/Icon";
 import Section from "@/components/Section";
-import Text from "@/components/Text";
 import Tile from "@/components/Tile";
 import { useText } from "@/locales/en/dashboard";
 import { useText as useJobText } from "@/locales/en/jobs";
@@ -26,8 +26,18 @@ export default function JobCounts({ jobCounts }: Pick<Dashboard, "jobCounts">): 
   const t = useText();
   const jobText = useJobText();
   const navigation = useNavigation();
+  const open = (status: JobStatus): void =>
+    navigation.navigate("Jobs", {
+      status,
+      view: isFinished(status) ? "finished_today" : undefined,
+    });
   const cancelled = jobCounts.cancelled > 0 && (
-    <Text tone="muted">{t("cancelledToday", { count: jobCounts.cancelled })}</Text>
+    <Button
+      label={t("cancelledToday", { count: jobCounts.cancelled })}
+      variant="quiet"
+      size="small"
+      onPress={() => open("cancelled")}
+    />
   );
   return (
     <Section title={t("jobs")} right={cancelled}>
@@ -38,7 +48,7 @@ export default function JobCounts({ jobCounts }: Pick<Dashboard, "jobCounts">): 
             icon={ICONS[status]}
             label={status === "delivered" ? t("deliveredToday") : jobText(`status.${status}`)}
             count={formatNumber(jobCounts[status])}
-            onPress={() => navigation.navigate("Jobs", { status })}
+            onPress={() => open(status)}
           />
         ))}
       </Grid>

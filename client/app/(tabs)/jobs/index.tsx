@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { jobsApi } from "@tjd/core/contracts/jobs";
 import { instantAt, plusDays } from "@tjd/core/time/calendar";
 import { SECOND } from "@tjd/core/time/units";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
 import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
@@ -11,7 +11,8 @@ import { moreOf, useServerList } from "@/hooks/server/use-server-list";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/jobs-office";
 import { useNewJob } from "../use-new-job";
-import JobFilters, { NO_FILTERS } from "./job-filters";
+import { filtersIn } from "./filters";
+import JobFilters from "./job-filters";
 import JobTable from "./job-table";
 import WaitingOffers from "./waiting-offers";
 
@@ -20,16 +21,14 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
   const navigation = useNavigation();
   const { zone } = useTimeText();
   const newJob = useNewJob();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  // The status lives in the address, so that the dashboard's counts can link to it.
-  const status = route.params?.status;
-  const { search, driverId, from, to } = filters;
+  const filters = filtersIn(route.params);
+  const { status, search, driverId, from, to } = filters;
 
   const startOf = (date: string): string => new Date(instantAt(zone, date)).toISOString();
   const narrowing = {
     status,
-    search: search.trim() || undefined,
-    driverId: driverId ?? undefined,
+    search,
+    driverId,
     from: from ? startOf(from) : undefined,
     to: to ? startOf(plusDays(to, 1)) : undefined,
   };
@@ -48,6 +47,11 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
     if (view === "needs_action") {
       return <EmptyState art="done" title={t("list.calm")} message={t("list.calmHint")} />;
     }
+    if (view === "finished_today") {
+      return (
+        <EmptyState art="truck" title={t("list.noneToday")} message={t("list.noneTodayHint")} />
+      );
+    }
     const hint = t(newJob ? "list.noneHint" : "list.noneToWatch");
     const title = t(view === "all" ? "list.none" : "list.noneOpen");
     return <EmptyState art="truck" title={title} message={hint} />;
@@ -58,9 +62,7 @@ export default function Jobs({ route }: ScreenProps<"Jobs">): ReactElement {
       <WaitingOffers />
       <JobFilters
         filters={{ ...filters, view }}
-        onChange={(change) => setFilters((current) => ({ ...current, ...change }))}
-        status={status}
-        onStatus={(next) => navigation.setParams({ status: next })}
+        onChange={(change) => navigation.setParams(change)}
       />
       <ServerData query={jobs}>
         {(rows) => <JobTable jobs={rows} empty={empty()} onMore={moreOf(jobs)} />}

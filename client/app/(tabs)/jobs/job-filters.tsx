@@ -1,6 +1,5 @@
 import { accountsApi } from "@tjd/core/contracts/accounts";
-import { JOB_STATUSES, type JobStatus } from "@tjd/core/jobs/states";
-import type { CalendarDate } from "@tjd/core/time/calendar";
+import { JOB_STATUSES } from "@tjd/core/jobs/states";
 import type { ReactElement } from "react";
 import Accordion from "@/components/Accordion";
 import FilterTabs from "@/components/FilterTabs";
@@ -9,38 +8,21 @@ import DateInput from "@/components/Inputs/DateInput";
 import { namedOption } from "@/components/Inputs/options";
 import SearchInput from "@/components/Inputs/SearchInput";
 import SelectInput from "@/components/Inputs/SelectInput";
+import JobStatusPill from "@/components/Jobs/JobStatusPill";
 import Stack from "@/components/Stack";
 import { useLayout } from "@/hooks/layout/use-layout";
 import { useServerList } from "@/hooks/server/use-server-list";
 import { useText as useJobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/jobs-office";
-
-const VIEWS = ["unfinished", "needs_action", "all"] as const;
-
-interface Filters {
-  view?: (typeof VIEWS)[number];
-  search: string;
-  driverId: string | null;
-  from: CalendarDate | null;
-  to: CalendarDate | null;
-}
-
-export const NO_FILTERS: Filters = {
-  search: "",
-  driverId: null,
-  from: null,
-  to: null,
-};
+import { VIEWS, type Filters, type View } from "./filters";
 
 interface JobFiltersProps {
-  filters: Required<Filters>;
-  onChange: (change: Partial<Filters>) => void;
-  status: JobStatus | undefined;
-  onStatus: (status: JobStatus | undefined) => void;
+  filters: Filters & { view: View };
+  onChange: (change: Filters) => void;
 }
 
-export default function JobFilters(props: JobFiltersProps): ReactElement {
-  const { filters, onChange, status, onStatus } = props;
+export default function JobFilters({ filters, onChange }: JobFiltersProps): ReactElement {
+  const { status, driverId, from, to } = filters;
   const t = useText();
   const jobText = useJobText();
   const { isWide } = useLayout();
@@ -53,7 +35,8 @@ export default function JobFilters(props: JobFiltersProps): ReactElement {
     <SearchInput
       key="search"
       label={t("list.search")}
-      onChange={(search) => onChange({ search })}
+      value={filters.search}
+      onChange={(search) => onChange({ search: search || undefined })}
     />
   );
   const pickers = [
@@ -63,24 +46,24 @@ export default function JobFilters(props: JobFiltersProps): ReactElement {
       placeholder={t("list.anyStatus")}
       options={JOB_STATUSES.map((value) => ({ value, label: jobText(`status.${value}`) }))}
       value={status}
-      onChange={onStatus}
-      onClear={() => onStatus(undefined)}
+      onChange={(next) => onChange({ status: next })}
+      onClear={() => onChange({ status: undefined })}
     />,
     <SelectInput
       key="driver"
       label={t("list.driver")}
       placeholder={t("list.anyDriver")}
       options={(drivers.data ?? []).map(namedOption)}
-      value={filters.driverId}
-      onChange={(driverId) => onChange({ driverId })}
-      onClear={() => onChange({ driverId: null })}
+      value={driverId}
+      onChange={(next) => onChange({ driverId: next })}
+      onClear={() => onChange({ driverId: undefined })}
     />,
     ...(["from", "to"] as const).map((end) => (
       <DateInput
         key={end}
         label={t(`list.${end}`)}
-        value={filters[end]}
-        onChange={(date) => onChange({ [end]: date })}
+        value={filters[end] ?? null}
+        onChange={(date) => onChange({ [end]: date ?? undefined })}
       />
     )),
   ];
@@ -97,7 +80,12 @@ export default function JobFilters(props: JobFiltersProps): ReactElement {
       {isWide ? (
         <Grid minWidth={200}>{pickers}</Grid>
       ) : (
-        <Accordion title={t("list.filters")} icon="filter-list" startOpen={status !== undefined}>
+        <Accordion
+          title={t("list.filters")}
+          icon="filter-list"
+          right={status && <JobStatusPill status={status} />}
+          startOpen={[status, driverId, from, to].some(Boolean)}
+        >
           {pickers}
         </Accordion>
       )}

@@ -11,14 +11,26 @@ const PAUSE_MS = 250;
 
 interface SearchInputProps {
   label: string;
+  /** The search in force, where something other than typing can change it. */
+  value?: string;
   /** Called with the trimmed text once typing pauses. */
   onChange: (text: string) => void;
 }
 
-export default function SearchInput({ label, onChange }: SearchInputProps): ReactNode {
+export default function SearchInput({ label, value = "", onChange }: SearchInputProps): ReactNode {
   const t = useText();
   const [typed, setTyped] = useState<string>();
-  const report = useEffectEvent(onChange);
+  const [reported, setReported] = useState<string>();
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    if (value !== reported) setTyped(undefined);
+  }
+  const text = typed ?? value;
+  const report = useEffectEvent((search: string) => {
+    setReported(search);
+    onChange(search);
+  });
 
   useEffect(() => {
     if (typed === undefined) return;
@@ -33,7 +45,7 @@ export default function SearchInput({ label, onChange }: SearchInputProps): Reac
       label={label}
       placeholder={label}
       hideLabel
-      value={typed ?? ""}
+      value={text}
       onChange={setTyped}
       left={
         <View style={styles.glass}>
@@ -41,7 +53,7 @@ export default function SearchInput({ label, onChange }: SearchInputProps): Reac
         </View>
       }
       right={
-        typed ? (
+        text ? (
           <IconButton
             icon="close"
             label={t("field.clear")}

@@ -34,7 +34,7 @@ export default function WaitingLoads(): ReactNode {
           variant="quiet"
           size="small"
           fit
-          onPress={() => navigation.navigate("Loads")}
+          onPress={() => navigation.navigate("Loads", { list: "waiting" })}
         />
       }
     >
