@@ -1,6 +1,11 @@
-import { HOUR, MINUTE } from "@tjd/core/time/units";
+import { iso } from "@tjd/core/time/iso";
+import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { raiseAlert } from "@tjd/server/alerts/raise";
+import { confirmHistory, startRest } from "@tjd/server/fatigue/testing";
 import { transact } from "@tjd/server/http/transact";
+import { withTruck } from "@tjd/server/jobs/test-firm";
+import { overrideShift, startShift } from "@tjd/server/shifts/testing";
+import { addVehicle } from "@tjd/server/vehicles/testing";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/look";
@@ -65,4 +70,69 @@ test("a driver's bell counts their own new alerts until they have looked", async
   await inspect(page, "driver-alerts");
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("button", { name: "Alerts", exact: true })).toBeVisible();
+});
+
+test("a load's approval leaves the bell once the driver has seen the job, or delivered it", async ({
+  server,
+  firm,
+  open,
+}) => {
+  const { jobAt } = await withTruck(firm);
+  // Booked for tomorrow, so that the approvals are the only news.
+  const details = { windowStart: iso(server.now() + DAY), windowEnd: iso(server.now() + 2 * DAY) };
+  await jobAt("delivered", details);
+  await jobAt("loaded", { ...details, customer: "Loaded Lines" });
+  const page = await open(firm.driver, "/home");
+  await expect(page.getByRole("button", { name: "Alerts, 1 new" })).toBeVisible();
+  await page.getByText("Loaded Lines").first().click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Alerts", exact: true }).click();
+  await expect(page.getByRole("main").getByText("Load approved")).toHaveCount(2);
+  await inspect(page, "driver-alerts-read");
+});
+
+test("opening the office's news reads it", async ({ server, firm, open }) => {
+  await raise(server, firm.admin, {
+    kind: "partner_changed",
+    message: "Coastal Freight accepted the link with you.",
+  });
+  const page = await open(firm.admin, "/office/alerts");
+  await page.getByText("Partner update").click();
+  await expect(page).toHaveURL(/partners/);
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByRole("main").getByText("No open alerts")).toBeVisible();
+});
+
+test("a cleared block, a corrected odometer and a limit that was only reached leave nothing open", async ({
+  firm,
+  open,
+  passTime,
+}) => {
+  const { admin, driver } = firm;
+  const truck = await addVehicle(admin, { odometerKm: 90_000 });
+  const service = { kind: "maintenance", title: "B service", dueOdometerKm: 100_000 };
+  await admin.post("/compliance-items", {
+    ...service,
+    subjectType: "vehicle",
+    subjectId: truck.id,
+  });
+  for (const odometerKm of [910_000, 91_000])
+    await admin.patch(`/vehicles/${truck.id}`, { odometerKm });
+  await confirmHistory(driver);
+  await startShift(driver, truck, { failing: ["fit-for-duty"] });
+  await passTime(MINUTE);
+  await overrideShift(admin, await startShift(driver, truck));
+  await passTime(314 * MINUTE);
+  await startRest(driver);
+
+  const page = await open(firm.dispatcher, "/office/alerts");
+  const feed = page.getByRole("main");
+  await expect(feed.getByRole("button", { name: /^Acknowledge/ })).toHaveCount(1);
+  await expect(feed).toContainText("Limit reached");
+  await passTime(15 * MINUTE);
+  await expect(feed).toContainText("No open alerts");
+  await page.getByRole("tab", { name: "All" }).click();
+  await expect(feed).toContainText("Rest taken");
+  await expect(feed).not.toContainText("Fatigue breach");
+  await inspect(page, "office-alerts-resolved");
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { AlertsRead } from "@tjd/core/alerts/status";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -6,12 +7,10 @@ export type Area = "driver" | "office";
 
 export type NoticeLevel = "all" | "urgent" | "none";
 
-interface Preferences {
+interface Preferences extends AlertsRead {
   /** Where someone who both drives and works in the office was last. */
   area?: Area;
   notices?: NoticeLevel;
-  /** The `createdAt` of the newest alert that a driver has seen. */
-  alertsSeenTo?: string;
 }
 
 const NONE_CHOSEN: Preferences = {};
@@ -35,4 +34,13 @@ export function usePreferences(userId: string): Preferences {
 
 export function setPreferences(userId: string, changes: Preferences): void {
   useStore.setState((byUser) => ({ [userId]: { ...byUser[userId], ...changes } }));
+}
+
+/** As many as a pull holds. */
+const MOST_IDS_KEPT = 100;
+
+export function markAlertRead(userId: string, alertId: string): void {
+  const { alertIdsRead = [] } = useStore.getState()[userId] ?? NONE_CHOSEN;
+  if (alertIdsRead.includes(alertId)) return;
+  setPreferences(userId, { alertIdsRead: [...alertIdsRead, alertId].slice(-MOST_IDS_KEPT) });
 }

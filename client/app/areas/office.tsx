@@ -42,7 +42,7 @@ export const screens = [
 ].flat();
 
 function AlertNotices(): null {
-  useAlertNotices(useOpenAlerts());
+  useAlertNotices(useOpenAlerts().data);
   return null;
 }
 

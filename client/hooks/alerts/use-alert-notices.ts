@@ -48,7 +48,9 @@ export function useAlertNotices(feed: Alert[] | undefined): void {
     if (level === "none") return;
     void notifier.register();
     const isWanted = (alert: Alert) =>
-      (level === "all" || isUrgent(alert)) && !isOwnBreakWarning(alert, userId);
+      alert.resolvedAt === null &&
+      (level === "all" || isUrgent(alert)) &&
+      !isOwnBreakWarning(alert, userId);
     return notifier.onMessage((alerts) => announce(alerts.filter(isWanted)));
   }, [notifier, level, userId]);
 

@@ -1,5 +1,6 @@
+import { isUnread } from "@tjd/core/alerts/status";
 import { alertsApi, type Alert } from "@tjd/core/contracts/alerts";
-import { useServerData } from "@/hooks/server/use-server-data";
+import { useServerList, type List } from "@/hooks/server/use-server-list";
 import { usePreferences } from "@/stores/preferences";
 import { useUser } from "@/stores/session";
 import { useWorkset } from "@/stores/workset";
@@ -9,14 +10,14 @@ export const ALERT_POLL_MS = 5_000;
 // The badge stops counting at 99.
 const OPEN = { open: true, limit: 100 };
 
-/** The office's newest open alerts; undefined until the server has answered. */
-export function useOpenAlerts(): Alert[] | undefined {
-  return useServerData(alertsApi.list, { query: OPEN, pollMs: ALERT_POLL_MS }).data?.items;
+/** The office's newest open alerts, which its bell counts. */
+export function useOpenAlerts(): List<Alert> {
+  return useServerList(alertsApi.list, { query: OPEN, pollMs: ALERT_POLL_MS });
 }
 
 /** The driver's own alerts, newest first, from the device's cache. */
 export function useOwnAlerts(): { alerts: Alert[]; unseen: Alert[] } {
   const alerts = useWorkset((workset) => workset.alerts);
-  const { alertsSeenTo = "" } = usePreferences(useUser().id);
-  return { alerts, unseen: alerts.filter(({ createdAt }) => createdAt > alertsSeenTo) };
+  const read = usePreferences(useUser().id);
+  return { alerts, unseen: alerts.filter((alert) => isUnread(alert, read)) };
 }

@@ -42,6 +42,7 @@ export const { useText, t } = defineText("alerts", {
   bell_one: "Alerts, {{count}} new",
   bell_other: "Alerts, {{count}} new",
   kind,
+  limitReached: "Limit reached",
   load: { approved: "Load approved", rejected: "Load rejected" },
   review: { approved: "Approved", rejected: "Sent back" },
   several: "{{count}} new alerts",

@@ -99,6 +99,62 @@ describe("unbroken work", () => {
   });
 });
 
+describe("a limit", () => {
+  it("that is only reached resolves once the rest after it is over", async () => {
+    const { reach, alerts, breaches, driver } = await onShift();
+    await reach(315);
+    await startRest(driver);
+    await reach(329);
+    expect(await alerts("fatigue_breach")).toMatchObject([
+      { detail: { state: "reached" }, resolution: null },
+    ]);
+    await reach(330);
+    expect(await alerts("fatigue_breach")).toMatchObject([{ resolution: "Rest taken" }]);
+    await startWork(driver);
+    await reach(340);
+    expect(await alerts("fatigue_breach")).toHaveLength(1);
+    expect(await breaches()).toEqual([]);
+  });
+
+  it("that is reached as the shift ends resolves too", async () => {
+    const { reach, alerts, driver, shift } = await onShift();
+    await reach(315);
+    await endShift(driver, shift);
+    await reach(400, "silent");
+    expect(await alerts("fatigue_breach")).toMatchObject([{ resolution: "Rest taken" }]);
+  });
+
+  it("whose rest is cut short gives way to a breach", async () => {
+    const { reach, alerts, driver } = await onShift();
+    await reach(315);
+    await startRest(driver);
+    await reach(320);
+    await startWork(driver);
+    await reach(325);
+    expect(await alerts("fatigue_breach")).toMatchObject([
+      { resolution: "Work began again before the rest was over" },
+      { detail: { state: "exceeded" }, resolution: null },
+    ]);
+  });
+
+  it("that is exceeded needs acknowledging as that, and stays open through the rest", async () => {
+    const { reach, alerts, dispatcher, driver } = await onShift();
+    const open = () => dispatcher.list("/alerts?open=true");
+    await reach(315);
+    const acknowledge = async () =>
+      dispatcher.patch(`/alerts/${(await alerts("fatigue_breach"))[0]!.id}`, {});
+    await acknowledge();
+    await reach(320);
+    await startRest(driver);
+    await reach(400);
+    await startWork(driver);
+    expect(await open()).toMatchObject([{ detail: { state: "exceeded" } }]);
+    await acknowledge();
+    await reach(405);
+    expect(await open()).toEqual([]);
+  });
+});
+
 describe("a silent phone's breach", () => {
   const fromApp = () => ({ "device-time": iso(server.now()) });
 

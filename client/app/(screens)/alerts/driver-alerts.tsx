@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { isUnread } from "@tjd/core/alerts/status";
 import type { Alert } from "@tjd/core/contracts/alerts";
 import { useEffect, useState, type ReactElement } from "react";
 import AlertRow from "@/components/Alerts/AlertRow";
@@ -21,10 +22,10 @@ export default function DriverAlerts(): ReactElement {
   const { alerts } = useOwnAlerts();
   const isFocused = useIsFocused();
   // Opening the list clears the bell, but what was new stays marked for this visit.
-  const [seenBefore] = useState(usePreferences(userId).alertsSeenTo ?? "");
-  const isUnread = ({ createdAt }: Alert): boolean => createdAt > seenBefore;
+  const [readBefore] = useState(usePreferences(userId));
+  const isNew = (alert: Alert): boolean => isUnread(alert, readBefore);
   // Every alert that this visit marks as seen is shown.
-  const unreadTo = alerts.findLastIndex(isUnread) + 1;
+  const unreadTo = alerts.findLastIndex(isNew) + 1;
   const { rows, onMore } = useFirstRows(alerts, Math.max(ALERTS_AT_A_TIME, unreadTo));
   const newest = alerts
     .map(({ createdAt }) => createdAt)
@@ -42,7 +43,7 @@ export default function DriverAlerts(): ReactElement {
       )}
       <Stack gap="none">
         {rows.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} unread={isUnread(alert)} />
+          <AlertRow key={alert.id} alert={alert} unread={isNew(alert)} />
         ))}
         <ShowMore label={t("older")} onMore={onMore} />
       </Stack>

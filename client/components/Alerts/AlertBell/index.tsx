@@ -19,7 +19,7 @@ function Bell({ count = 0 }: { count?: number }): ReactElement {
 }
 
 const DriverBell = (): ReactElement => <Bell count={useOwnAlerts().unseen.length} />;
-const OfficeBell = (): ReactElement => <Bell count={useOpenAlerts()?.length} />;
+const OfficeBell = (): ReactElement => <Bell count={useOpenAlerts().data?.length} />;
 
 /** For a header. It counts a driver's unseen alerts, or the office's open ones. */
 export default function AlertBell(): ReactElement {

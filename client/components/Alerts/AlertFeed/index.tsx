@@ -1,4 +1,5 @@
-import type { AlertKind } from "@tjd/core/alerts/kinds";
+import { isNews, type AlertKind } from "@tjd/core/alerts/kinds";
+import { isOpen } from "@tjd/core/alerts/status";
 import { alertsApi, type Alert } from "@tjd/core/contracts/alerts";
 import type { ReactElement } from "react";
 import AlertRow from "@/components/Alerts/AlertRow";
@@ -34,13 +35,12 @@ export function OfficeAlertRow({
   compact?: boolean;
 }): ReactElement {
   const t = useText();
-  const isOpen = !alert.acknowledgedAt && !alert.resolvedAt;
   const { isWide } = useLayout();
   const name = t("acknowledgeOne", { message: alert.message });
   const onPress = (): Promise<Alert> =>
     writeToServer(alertsApi.acknowledge, { params: { id: alert.id } });
   const button =
-    isOpen &&
+    isOpen(alert) &&
     (isWide && !compact ? (
       <Button
         label={t("acknowledge")}
@@ -52,7 +52,11 @@ export function OfficeAlertRow({
     ) : (
       <IconButton icon="done" label={name} outlined single onPress={onPress} />
     ));
-  return <AlertRow alert={alert} right={button} />;
+  // Opening news reads it. If that fails, it is still there to be read.
+  const onOpened = (): void => {
+    if (isOpen(alert) && isNews(alert.kind)) onPress().catch(() => undefined);
+  };
+  return <AlertRow alert={alert} right={button} onOpened={onOpened} />;
 }
 
 /** The office's alerts, newest first, kept fresh. */

@@ -6,7 +6,7 @@ import FeedRow from "@/components/FeedRow";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
-import { lookOfAlert, outcomeOf } from "@/hooks/alerts/alert-look";
+import { lookOfAlert, titleOfAlert } from "@/hooks/alerts/alert-look";
 import { useArea } from "@/hooks/navigation/use-area";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/alerts";
@@ -19,29 +19,30 @@ interface AlertRowProps {
   alert: Alert;
   unread?: boolean;
   right?: ReactNode;
+  onOpened?: () => void;
 }
 
-export default function AlertRow({ alert, unread, right }: AlertRowProps): ReactElement {
+export default function AlertRow({ alert, unread, right, onOpened }: AlertRowProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { area, canOpen } = useArea();
   const { dateTime } = useTimeText();
-  const { kind, occurredAt, createdAt, acknowledgedAt, acknowledgedByName, resolution } = alert;
+  const { occurredAt, createdAt, acknowledgedAt, acknowledgedByName, resolution } = alert;
   const subject = subjectOf(alert, area);
   const open =
     subject && canOpen(subject.name)
-      ? () => navigation.dispatch(CommonActions.navigate(subject.name, subject.params))
+      ? () => {
+          navigation.dispatch(CommonActions.navigate(subject.name, subject.params));
+          onOpened?.();
+        }
       : undefined;
-  const outcome = outcomeOf(alert);
   const happened = dateTime(occurredAt);
   const isLate = Date.parse(createdAt) - Date.parse(occurredAt) > LATE_MS;
 
   return (
     <FeedRow
       {...lookOfAlert(alert)}
-      title={
-        outcome ? t(`${kind === "load_decided" ? "load" : "review"}.${outcome}`) : t(`kind.${kind}`)
-      }
+      title={titleOfAlert(alert)}
       body={alert.message}
       time={isLate ? t("arrivedLate", { happened, arrived: dateTime(createdAt) }) : happened}
       unread={unread}

@@ -10,6 +10,7 @@ import JobStops from "@/components/Jobs/JobStops";
 import LoadStatus from "@/components/Loads/LoadStatus";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
+import { useReadLoadDecision } from "@/hooks/alerts/use-read-load-decision";
 import { useLoadCheck } from "@/hooks/loads/use-load-check";
 import { useText } from "@/locales/en/jobs";
 import { syncNow } from "@/stores/outbox";
@@ -33,6 +34,7 @@ export default function JobScreen(props: JobScreenProps): ReactElement {
   const { job, title, above, afterwards, onDeclined, children } = props;
   const t = useText();
   const navigation = useNavigation();
+  useReadLoadDecision(job.id);
   const hasConcern = useLoadCheck(job.id).latest?.check.decisions.some(
     ({ outcome }) => outcome === "concern",
   );
