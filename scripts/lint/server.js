@@ -20,6 +20,7 @@ const ORDER = [
   "jobs",
   ["dashboard", "deliveries", "loads"],
   "partners",
+  "late-trips",
   "reports",
   ["alert-causes.ts", "audit-log"],
   ["copy-aside.ts", "features.ts"],

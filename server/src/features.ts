@@ -12,6 +12,7 @@ import { fatigue } from "./fatigue/feature";
 import { gps } from "./gps/feature";
 import { inductions } from "./inductions/feature";
 import { jobs } from "./jobs/feature";
+import { lateTrips } from "./late-trips/feature";
 import { loads } from "./loads/feature";
 import { media } from "./media/feature";
 import { partners } from "./partners/feature";
@@ -36,6 +37,7 @@ export const FEATURES: Feature[] = [
   gps,
   inductions,
   jobs,
+  lateTrips,
   loads,
   media,
   partners,

@@ -59,6 +59,8 @@ export const RefusedRecord = z.object({
   ...receiptFields,
   code: z.string(),
   reason: z.string(),
+  /** A job's record that has applied since. */
+  applied: z.boolean(),
   /** The request as validated, with its times in epoch milliseconds. */
   request: z.record(z.string(), z.unknown()),
   /** The regos, names and questions that the request's ids stood for. */

@@ -84,6 +84,13 @@ test.each([{ drop: { address: NEW } }, { expectedItemCount: 4 }, { loadDesc: "St
   },
 );
 
+test("a new weight that the driver never heard of leaves their approval standing, for review", async () => {
+  const { admin, job, sync, read } = await deliveredBefore({ weightKg: 4_250 });
+  expect(await sync()).toMatchObject({ state: "applied", consignment: { weightKg: job.weightKg } });
+  expect(await read(job)).toMatchObject({ status: "delivered", loadApproval: "approved" });
+  expect(await admin.list("/load-queue?list=review")).toHaveLength(1);
+});
+
 test("a lower count does not hide a short delivery", async () => {
   const { admin, sync, path } = await deliveredBefore({ expectedItemCount: 4 });
   await expect(sync({ itemCount: 4 })).rejects.toThrow("409");

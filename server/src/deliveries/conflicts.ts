@@ -1,16 +1,34 @@
 import type { Proof, Settlement } from "@tjd/core/contracts/deliveries";
-import { checkProofBooking, checkSettlement } from "@tjd/core/deliveries/rules";
+import { checkSettlement } from "@tjd/core/deliveries/rules";
 import { checkAssignee, checkOwner, settlerOf } from "@tjd/core/jobs/rights";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { audit } from "../audit/audit";
+import { lockRow } from "../db/lock";
+import type { Row } from "../db/schema";
 import { toFlag } from "../db/table";
 import type { Write } from "../http/context";
+import { hook } from "../http/hook";
 import { tellDriver, tellDrivers, tellOtherFirm } from "../jobs/alerts";
-import { updateJob, type JobRow } from "../jobs/queries";
+import { lockJob, updateJob, type JobRow } from "../jobs/queries";
 import { jobAtVersion } from "../jobs/versions";
 import { completeJob } from "./complete";
 import { lockProof, noteOnProof } from "./notes";
-import { proofRowById, proofsBy } from "./queries";
+import { originOf, proofRowById, proofsBy } from "./queries";
+
+/** Fired ahead of the job's completion. A handler may move the job. */
+export const deliveryAccepted = hook<[write: Write, job: JobRow, proof: Row<"proofs">]>();
+
+async function acceptDelivery(
+  write: Write,
+  before: JobRow,
+  proofId: string,
+  reason: string,
+): Promise<void> {
+  const proof = await proofRowById(write.db, proofId);
+  await deliveryAccepted(write, before, proof);
+  const job = await completeJob(write, (await lockJob(write, before.id))!, proof, reason);
+  await tellOtherFirm(write, job, "was accepted as delivered");
+}
 
 /** Tells the driver who made the proof, and any other who had the job meanwhile. */
 async function tellOfDecision(
@@ -35,7 +53,7 @@ async function tellOfDecision(
   await tellDrivers(write, job, job, toHolder);
 }
 
-/** Accepting leaves the load approval as it stood, so that a missed one stays on the record. */
+/** Accepting approves no load, so a missed approval stays on the record. */
 export async function decideConflict(
   write: Write,
   before: JobRow,
@@ -52,10 +70,7 @@ export async function decideConflict(
   const hasConflict = toFlag(proofs.some(({ state }) => state === "conflict"));
   const job = await updateJob(write, before, { hasConflict, isNewVersion: true });
   await tellOfDecision(write, job, proof, { accept, reason });
-  if (accept) {
-    await completeJob(write, job, await proofRowById(write.db, proof.id), reason);
-    await tellOtherFirm(write, job, "was accepted as delivered");
-  }
+  if (accept) await acceptDelivery(write, job, proof.id, reason);
   return proofs.find(({ id }) => id === proof.id)!;
 }
 
@@ -64,6 +79,9 @@ export async function settleConflict(
   proofId: string,
   settlement: Settlement,
 ): Promise<Proof | Refusal> {
+  // Accepting applies the driver's other records, and a driver is locked ahead of a job.
+  const origin = await originOf(write.db, "proofs", proofId);
+  if (origin) await lockRow(write, "users", origin.byUserId);
   const held = await lockProof(write, proofId);
   if (isRefusal(held)) return held;
   const { job, rights, proof } = held;

@@ -8,6 +8,7 @@ import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import type { Write } from "../http/context";
 import { updateJob, type JobRow } from "../jobs/queries";
+import { departureRefused } from "../jobs/unheard";
 import { jobAtVersion } from "../jobs/versions";
 import { attachFiles } from "../media/attachments";
 import { beginCapture } from "./capture";
@@ -83,6 +84,8 @@ export async function recordProof(write: Write, request: Request): Promise<Proof
       after: proof,
     });
   }
+  // An approval that was voided on the road had no later departure to restore it.
+  if (!refusal && job.loadApproval === "none") await departureRefused(write, capture);
   await (refusal ? updateJob(write, job, { hasConflict: 1 }) : completeJob(write, job, filed));
   return refusal ?? proof;
 }

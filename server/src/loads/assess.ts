@@ -37,7 +37,7 @@ export interface Assessment {
 /** Judges a check by the server's records of the job that its driver `had`, whatever the device made of it. */
 export async function assessLoad(
   write: Write,
-  { job, had }: { job: JobRow; had: JobRow },
+  { job, had, arrivedAt = Infinity }: { job: JobRow; had: JobRow; arrivedAt?: number },
   check: Submission,
   items: ChecklistItem[],
 ): Promise<Assessment | Refusal> {
@@ -49,6 +49,12 @@ export async function assessLoad(
   const booked = loadFactsOf(had);
   const regoAt = await namesOf(db, unitIds);
   const jobs = await openJobsSharing(db, caller.orgId, caller.id, check.vehicleId);
+  const checks = await checkRowsOf(
+    db,
+    jobs.map(({ id }) => id),
+  );
+  const wasLoadedSince = ({ id }: JobRow): boolean =>
+    (checks.find(({ jobId }) => jobId === id)?.receivedAt ?? 0) > arrivedAt;
   const setting = loadSettingOf({
     job: { ...booked, id: job.id },
     driverId: caller.id,
@@ -56,11 +62,8 @@ export async function assessLoad(
     today: dateIn(caller.timezone, check.submittedAt),
     items,
     vehicles,
-    jobs,
-    checks: await checkRowsOf(
-      db,
-      jobs.map(({ id }) => id),
-    ),
+    jobs: jobs.filter((other) => !wasLoadedSince(other)),
+    checks,
     goodsLicences: check.goods?.largeReceptacle
       ? await goodsLicencesOf(db, caller.orgId, caller.id)
       : [],

@@ -116,9 +116,11 @@ async function storeCheck(
   });
 }
 
+/** `arrivedAt` is given for a check that was refused when it first reached the server. */
 export async function submitCheck(
   write: Write,
   request: z.output<typeof NewLoadCheck>,
+  arrivedAt?: number,
 ): Promise<LoadCheck | Refusal> {
   const { db, caller } = write;
   // Two of a driver's loads must not both pass a payload limit that they break together.
@@ -134,7 +136,12 @@ export async function submitCheck(
   if (isRefusal(changes)) return changes;
   const answers = await readAnswers(write, "load", check);
   if (isRefusal(answers)) return answers;
-  const assessment = await assessLoad(write, { job, had }, check, answers.checklist.items);
+  const assessment = await assessLoad(
+    write,
+    { job, had, arrivedAt },
+    check,
+    answers.checklist.items,
+  );
   if (isRefusal(assessment)) return assessment;
   const photos = await attachPhotos(write, check, earlier);
   if (isRefusal(photos)) return photos;

@@ -45,10 +45,21 @@ async function dropNewPlan(write: Write, job: JobRow): Promise<void> {
   const reason = "Another truck had already loaded it";
   const offer = await liveOfferOf(write.db, job.id);
   await dropLoadWork(write, job.id);
-  await tellDrivers(write, job, { ...job, driverId: null, version: job.version + 1 }, null);
   if (!offer) return;
   await recordAnswer(write, { offer, job }, "withdrawn", reason, null);
   await tellPartner(write, { offer, job }, "job_already_loaded", "was taken back by", reason);
+}
+
+async function resumeOffer(write: Write, offer: Deal["offer"]): Promise<void> {
+  await updateOffer(write, offer.id, { status: "accepted", reason: "", lastSeen: null });
+  await recordOfferEvent(write, offer, "resumed", WAS_LOADED, null);
+}
+
+/** Settles a job's offers in favour of the firm that turns out to have delivered it. */
+export async function giveBackToDeliverer(write: Write, job: JobRow, orgId: string): Promise<void> {
+  const offer = await lastReturnedBy(write.db, job.id, orgId);
+  await dropNewPlan(write, job);
+  if (offer) await resumeOffer(write, offer);
 }
 
 async function tellBothOffices(write: Write, { offer, job }: Deal, outcome: string): Promise<void> {
@@ -97,9 +108,9 @@ export async function resumeCarriage(write: Write, loading: Loading): Promise<bo
   const madeOn = await versionHad(write, held, loading);
   const had = await jobAtVersion(db, job, madeOn.jobVersion);
   const plan = Object.fromEntries(PLAN.map((term) => [term, had[term]]));
+  await tellDrivers(write, job, { ...job, driverId: null, version: job.version + 1 }, null);
   await dropNewPlan(write, job);
-  await updateOffer(write, offer.id, { status: "accepted", reason: "", lastSeen: null });
-  await recordOfferEvent(write, offer, "resumed", WAS_LOADED, null);
+  await resumeOffer(write, offer);
   const resumption = { status: way.from, kind: "resumed", reason: WAS_LOADED } as const;
   let moved = await recordMove(write, job, resumption, { ...plan, assigneeOrgId: caller.orgId });
   for (const step of way.steps) moved = await recordMove(write, moved.job, { ...step, madeOn });

@@ -9,6 +9,7 @@ import type { Db, NewRow, Row } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
+import { appliedAmong } from "./applied-queries";
 import { wordingOf } from "./wording";
 
 type Query = z.output<typeof RefusedRecordQuery>;
@@ -40,18 +41,20 @@ export async function listRefusedRecords(
     records,
     { by: "refusedRecords.at", direction: "desc" },
     query,
-    (row) => ({
-      ...row,
+    (row) => row,
+  );
+  const applied = await appliedAmong(db, page.items);
+  const items: RefusedRecord[] = [];
+  for (const row of page.items) {
+    const record = { ...row, request: fromJson(row.request) };
+    items.push({
+      ...record,
       ...presentReceipt(row),
       at: iso(row.at),
-      request: fromJson(row.request),
       fileKeys: fromJson(row.fileKeys),
-    }),
-  );
-  const items: RefusedRecord[] = [];
-  for (const record of page.items) {
-    const madeAt = Math.min(Date.parse(record.at), Date.parse(record.receivedAt));
-    items.push({ ...record, wording: await wordingOf(read, record, madeAt) });
+      applied: applied.has(row),
+      wording: await wordingOf(read, record, Math.min(row.at, row.receivedAt)),
+    });
   }
   return { ...page, items };
 }

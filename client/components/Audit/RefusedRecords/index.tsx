@@ -16,7 +16,9 @@ interface RefusedRecordsProps {
 /** What drivers sent for a job or a shift that could not be applied. A refused proof has its own card. */
 export default function RefusedRecords({ of, zone }: RefusedRecordsProps): ReactElement {
   const list = useWholeList(auditApi.listRefusedRecords, { query: of });
-  const records = (list.data ?? []).filter(({ kind }) => kind !== "proof_of_delivery");
+  const records = (list.data ?? []).filter(
+    ({ kind, applied }) => !applied && kind !== "proof_of_delivery",
+  );
   const notLoaded = <NotLoaded title={t("refused.title")} queries={[list]} />;
   if (records.length === 0) return notLoaded;
   return (

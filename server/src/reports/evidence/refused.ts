@@ -22,6 +22,21 @@ async function recordBlocks(read: Read, record: RefusedRecord): Promise<Block[]>
   ];
 }
 
+/** Only their refusal is told here, as the records themselves are in their usual places. */
+function appliedBlocks(read: Read, records: RefusedRecord[]): Block[] {
+  if (records.length === 0) return [];
+  const rows = records.map((record) => [
+    when(read, record.at),
+    refusedTitle(record),
+    record.userName,
+    record.reason,
+  ]);
+  return [
+    { heading: "Refused at first, applied later" },
+    { columns: ["Time", "Record", "By", "Refused because"], rows },
+  ];
+}
+
 /** Refused records in full, oldest first. With none and no `ifEmpty`, there is no section. */
 export async function refusedBlocks(
   read: Read,
@@ -30,7 +45,14 @@ export async function refusedBlocks(
 ): Promise<Block[]> {
   const records = await everyPage((page) => listRefusedRecords(read, { ...page, ...filter }));
   if (records.length === 0) return ifEmpty ? [{ heading }, { text: ifEmpty }] : [];
-  const blocks: Block[] = [{ heading }];
-  for (const record of records.reverse()) blocks.push(...(await recordBlocks(read, record)));
-  return blocks;
+  const unapplied = records.reverse().filter(({ applied }) => !applied);
+  const blocks: Block[] = unapplied.length > 0 ? [{ heading }] : [];
+  for (const record of unapplied) blocks.push(...(await recordBlocks(read, record)));
+  return [
+    ...blocks,
+    ...appliedBlocks(
+      read,
+      records.filter(({ applied }) => applied),
+    ),
+  ];
 }

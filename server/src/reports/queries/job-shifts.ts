@@ -15,6 +15,8 @@ export async function tripOf({ db, now }: Read, job: Row<"jobs">): Promise<Spell
     .selectFrom("jobEvents")
     .select(["driverId", "status", "at"])
     .where("jobId", "=", job.id)
+    // It is dated by the office's decision, which can come days after the trip.
+    .where("kind", "<>", "resumed")
     .orderBy("sequence")
     .execute();
   // A driver who lost the job while out of signal has checks, but no steps.

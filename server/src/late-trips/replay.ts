@@ -1,0 +1,43 @@
+import type { NewJobEvent } from "@tjd/core/contracts/jobs";
+import { hasReached } from "@tjd/core/jobs/states";
+import type { z } from "zod";
+import type { Row } from "../db/schema";
+import { fromJson } from "../db/table";
+import { recordFailure } from "../deliveries/failures";
+import type { Write } from "../http/context";
+import { requestMove } from "../jobs/unheard";
+import { approveByCode } from "../loads/decide";
+import { submitCheck } from "../loads/submit";
+import {
+  idOnceApplied,
+  isTripKind,
+  recordsHolding,
+  type TripKind,
+} from "../refused-records/applied-queries";
+
+const APPLIED_LATE = "Refused at first, and applied when the delivery was accepted";
+
+async function takeStep(write: Write, step: z.output<typeof NewJobEvent>): Promise<void> {
+  // A driver who went on to deliver no longer means to decline.
+  if (hasReached(step.status, "accepted"))
+    await requestMove(write, { ...step, reason: APPLIED_LATE });
+}
+
+type Handler = (write: Write, request: never, firstReceivedAt: number) => Promise<unknown>;
+
+const HANDLERS: Record<TripKind, Handler> = {
+  job_event: takeStep,
+  load_check: submitCheck,
+  load_code: approveByCode,
+  failed_delivery: recordFailure,
+};
+
+/** Puts a refused record through its usual rules again, as its driver. They may refuse it again. */
+export async function replay(asDriver: Write, record: Row<"refusedRecords">): Promise<void> {
+  const { kind, clockOffsetMs, clockFlag } = record;
+  const id = idOnceApplied(record);
+  if (!isTripKind(kind) || (await recordsHolding(asDriver.db, kind, [id])).length > 0) return;
+  const deviceClock = { offsetMs: clockOffsetMs, jumped: clockFlag === "jump" };
+  const request = { ...fromJson(record.request), id };
+  await HANDLERS[kind]({ ...asDriver, deviceClock }, request as never, record.receivedAt);
+}
