@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 import type { LoadHistory } from "@tjd/core/contracts/loads";
 import { checkLoad, firmAtPickup, jobAtPickup, type Dock } from "@tjd/server/loads/testing";
+import { startShift } from "@tjd/server/shifts/testing";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
+import { takeStep } from "./support/jobs";
 import {
   answerLoadCheck,
   generatedPhoto,
@@ -162,6 +164,39 @@ test("a read-back code, wrong and then right, approves a load with no signal", a
   await expect(office.getByText("Approved by read-back code from Des Dispatcher")).toBeVisible();
   await button(office, "Photos are fine").click();
   await expect(office.getByText("No photos to review")).toBeVisible();
+});
+
+test("a code and a departure with no signal stand when the weight changed meanwhile", async ({
+  open,
+  server,
+}) => {
+  const dock = await firmAtPickup(server, { weightKg: 3_000 });
+  const { dispatcher, driver, job } = dock;
+  await startShift(driver, dock.vehicle);
+  const phone = await open(driver, `/jobs/${job.id}`);
+  await openOffline(phone);
+  await dispatcher.patch(`/jobs/${job.id}`, { weightKg: 3_050 });
+  await photographLoad(phone);
+  await answerLoadCheck(phone, "3 t");
+  await submitLoadCheck(phone);
+  await button(phone, "Use a read-back code").click();
+  const { code } = await dispatcher.post<{ code: string }>("/codes", {
+    driverId: driver.id,
+    requestNumber: await phone.getByTestId("spoken-number").innerText(),
+    note: "Six pallets, two straps each",
+  });
+  await phone.getByLabel("Code from the office").fill(code);
+  await button(phone, "Check code").click();
+  await takeStep(phone, "Depart");
+  await phone.context().setOffline(false);
+  await expect.poll(async () => (await historyOf(dock)).job.status).toBe("in_transit");
+
+  const office = await open(dispatcher, "/office");
+  await office.getByText(/Its approval stands/).click();
+  await expect(office.getByText(/had not heard that the weight changed/)).toBeVisible();
+  await inspect(office, "load-changed-unheard");
+  await button(office, "Photos are fine").click();
+  await expect.poll(() => dispatcher.list("/alerts?open=true&kind=load_upheld")).toEqual([]);
 });
 
 test("a pre-authorised load of dangerous goods is approved on the device, and voided by a change", async ({

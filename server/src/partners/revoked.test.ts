@@ -1,5 +1,7 @@
-import { MINUTE } from "@tjd/core/time/units";
+import { iso } from "@tjd/core/time/iso";
+import { DAY, MINUTE } from "@tjd/core/time/units";
 import { describe, expect, test } from "vitest";
+import { signUpFirm } from "../accounts/testing";
 import { deliverJob } from "../deliveries/testing";
 import { jobFirm, workJob } from "../jobs/test-firm";
 import { arriveAtPickup, moveJob } from "../jobs/testing";
@@ -121,6 +123,7 @@ describe("a job that went back to its owner while its driver, offline, loaded an
       const deal = await carriedTo("at_pickup");
       const { owner, job, offline } = deal;
       const next = await jobFirm(server);
+      await next.admin.patch("/organisation", { name: "Next Carriers" });
       await deal.revoke();
       await linkFirms(owner.admin, next.admin);
       await (how === "offered to"
@@ -131,11 +134,45 @@ describe("a job that went back to its owner while its driver, offline, loaded an
       await expectItRunsToTheEnd(deal);
       expect(await next.admin.list("/job-offers")).toMatchObject([{ status: "withdrawn" }]);
       expect(await loadedAlerts(next)).toHaveLength(1);
+      const { bytes } = await deal.carrier.admin.send("GET", `${deal.path}/evidence`);
+      expect(pdfText(bytes)).not.toContain("Next Carriers");
       for (const path of ["/job-offers", "/alerts", "/audit-entries", "/job-events"]) {
         expect(JSON.stringify(await next.admin.list(path)), path).not.toContain("Coastal");
       }
     },
   );
+
+  test("returns to an owner-driver who approved their own load", async () => {
+    const owner = await jobFirm(server);
+    const driver = await signUpFirm(server, { drives: true });
+    const link = await linkFirms(owner.admin, driver);
+    const job = await owner.jobAt("draft");
+    await subcontractJob(owner.admin, job, {
+      dispatcher: driver,
+      driver,
+      truck: await addVehicle(driver),
+    });
+    await arriveAtPickup(driver, job);
+    const { id: checkId } = await checkLoad(driver, job);
+    server.clock.advance(MINUTE);
+    await answerLink(owner.admin, link, "revoked");
+    await driver.post("/load-decisions", {
+      jobId: job.id,
+      checkId,
+      approved: true,
+      at: iso(server.now()),
+    });
+    expect(await owner.read(job)).toMatchObject({ status: "loaded", driverId: driver.id });
+  });
+
+  test("stays with its owner when the record arrives after 14 days", async () => {
+    const { owner, job, offline, revoke } = await carriedTo("at_pickup");
+    await revoke();
+    const submittedAt = iso(server.now());
+    server.clock.advance(15 * DAY);
+    await expect(offline.check({ submittedAt })).rejects.toThrow("job_reassigned");
+    expect(await owner.read(job)).toMatchObject({ status: "draft" });
+  });
 
   test("stays with its owner's plan when the record that claims it is refused", async () => {
     const { owner, job, offline, revoke, path } = await carriedTo("at_pickup");
