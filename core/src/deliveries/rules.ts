@@ -20,6 +20,12 @@ export function checkProof(job: MovingJob & AttemptedJob, rights: JobRights): Re
   return checkMove({ ...job, status }, { to: "delivered", withProof: true }, rights);
 }
 
+/** What a refused proof's record says. A job that its driver lost could not take their approval either. */
+export function conflictReason(status: JobStatus, rights: JobRights, refusal: Refusal): string {
+  if (rights.drove) return "The job was no longer with this driver";
+  return (checkUnfinished(status) ?? refusal).reason;
+}
+
 /** What a receiver signs for. A new weight or truck puts the load's approval in question instead. */
 const SIGNED_FOR = {
   dropAddress: "the drop",

@@ -1,6 +1,6 @@
 import type { NewProof, Proof } from "@tjd/core/contracts/deliveries";
 import { exceptionOf } from "@tjd/core/deliveries/outcomes";
-import { checkProof, checkProofBooking } from "@tjd/core/deliveries/rules";
+import { checkProof, checkProofBooking, conflictReason } from "@tjd/core/deliveries/rules";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
@@ -60,7 +60,7 @@ export async function recordProof(write: Write, request: Request): Promise<Proof
     signatureKey: request.signatureKey ?? null,
     itemCount: request.itemCount ?? null,
     exception: exceptionOf(request, had.expectedItemCount),
-    refusedReason: refusal?.reason ?? null,
+    refusedReason: refusal && conflictReason(job.status, rights, refusal),
   };
   const [named] = await withConsignments(write.db, [row]);
   let proof = presentProof(named!, []);

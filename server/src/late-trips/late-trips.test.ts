@@ -112,7 +112,9 @@ test("an accepted delivery brings its driver, truck, shift, steps, check and app
   expect(evidence).toContain(crew);
   expect(evidence).toContain("Attempt 1: Approved");
   expect(evidence).not.toMatch(/No shift is on record|No load check/);
-  expect(await printed(admin, `/proofs-of-delivery/${proof.id}/pdf`)).not.toContain(spare.rego);
+  expect(await printed(admin, `/proofs-of-delivery/${proof.id}/pdf`)).not.toMatch(
+    new RegExp(`${spare.rego}|not approved`),
+  );
   expect(await toldTo(driver)).toContain("was accepted as delivered");
   expect(await toldTo(relief)).toContain("was delivered by Dana Driver");
   expect((await relief.get("/me/workset")).jobs).toEqual([]);
