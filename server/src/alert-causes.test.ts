@@ -31,6 +31,26 @@ describe("an alert about a state", () => {
     expect(await resolutionsOf(dispatcher, "job_late")).toEqual(["New window set", null]);
   });
 
+  test("whose check fails is reported and tried again, and holds up no other", async () => {
+    const { alertsOn, jobAt } = await jobFirm(server);
+    const [broken, sound] = [await jobAt("draft"), await jobAt("draft")];
+    const [cause] = CAUSES.job_late;
+    const find = cause.find.bind(cause);
+    const faulty = vi.spyOn(cause, "find").mockImplementation((job, scope) => {
+      if (job.id === broken.id) throw new Error("Unreadable job");
+      return find(job, scope);
+    });
+    onTestFinished(() => faulty.mockRestore());
+
+    server.clock.advance(9 * HOUR);
+    await expect(server.sweep()).rejects.toThrow("Unreadable job");
+    expect(await alertsOn(sound, "job_late")).toHaveLength(1);
+    faulty.mockRestore();
+    server.clock.advance(MINUTE);
+    await server.sweep();
+    expect(await alertsOn(broken, "job_late")).toHaveLength(1);
+  });
+
   test("fails a write whose rows it cannot tell", async () => {
     const { admin, jobAt, read } = await jobFirm(server);
     const job = await jobAt("draft");

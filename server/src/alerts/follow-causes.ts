@@ -1,4 +1,5 @@
 import { groupBy } from "@tjd/core/group-by";
+import { MINUTE } from "@tjd/core/time/units";
 import { idsOf, tableOf, touches, type Change } from "../db/changes";
 import { lockNames } from "../db/lock";
 import { fromJson } from "../db/table";
@@ -17,6 +18,7 @@ import {
 
 /** Checked with one read of their facts and one of their alerts. */
 const SUBJECTS_AT_A_TIME = 50;
+const RETRY_AFTER = MINUTE;
 
 interface Followed {
   subject: Subject;
@@ -99,20 +101,42 @@ async function checkChanged(work: Work, all: Followed[], changes: Change[]): Pro
   }
 }
 
+function recheck(scope: Scope, followed: Followed, ids: string[]): Promise<void> {
+  return transact(scope, async (work) => {
+    await lockNames(work, ids);
+    await deleteChecks(work.db, followed.subject.name, ids);
+    await checkSome(atPresent(work), followed, ids);
+  });
+}
+
+/** A subject whose check fails is put off, so that it holds up no other. Gives the faults. */
+async function recheckApart(scope: Scope, followed: Followed, ids: string[]): Promise<unknown[]> {
+  const faults: unknown[] = [];
+  for (const subjectId of ids) {
+    await recheck(scope, followed, [subjectId]).catch((fault) => {
+      faults.push(fault);
+      return scheduleChecks(scope.db, [
+        { subject: followed.subject.name, subjectId, dueAt: scope.now + RETRY_AFTER },
+      ]);
+    });
+  }
+  return faults;
+}
+
 async function checkDue(scope: Scope, all: Followed[]): Promise<void> {
-  for (;;) {
-    const due = await dueChecks(scope, SUBJECTS_AT_A_TIME);
+  const faults: unknown[] = [];
+  let due;
+  do {
+    due = await dueChecks(scope, SUBJECTS_AT_A_TIME);
     for (const [name, checks] of groupBy(due, (check) => check.subject)) {
       const ids = checks.map((check) => check.subjectId);
       const followed = all.find(({ subject }) => subject.name === name)!;
-      await transact(scope, async (work) => {
-        await lockNames(work, ids);
-        await deleteChecks(work.db, name, ids);
-        await checkSome(atPresent(work), followed, ids);
+      await recheck(scope, followed, ids).catch(async () => {
+        faults.push(...(await recheckApart(scope, followed, ids)));
       });
     }
-    if (due.length < SUBJECTS_AT_A_TIME) return;
-  }
+  } while (due.length === SUBJECTS_AT_A_TIME);
+  if (faults.length > 0) throw faults[0];
 }
 
 /** Keeps alerts in line with what is declared: after each write, and as time passes. */

@@ -64,6 +64,7 @@ export const deliveryFailed: Cause<"delivery_failed", JobFacts> = {
 export const exceptionReplaced: Ending<JobFacts> = {
   kind: "delivery_exception",
   subject: JOB,
+  // Release 0.1.0 named no proof, so its alerts stay until they are acknowledged.
   resolution: ({ proofId }, { occasion }) =>
-    occasion === proofId ? null : "Replaced by another proof",
+    occasion === proofId || occasion === "" ? null : "Replaced by another proof",
 };

@@ -26,16 +26,25 @@ function about({ id, orgId, driverId }: ShiftFacts, alert: Omit<TrueAlert, "orgI
   return { ...alert, orgId, shiftId: id, driverId };
 }
 
+async function blocksLeft(
+  db: Db,
+  closed: ShiftFacts,
+  nextUnitIds: string[] | null,
+): Promise<Block[]> {
+  const blocks = fromJson(closed.blocks);
+  const unitIds = blocks.flatMap((block) => block.vehicleId ?? []);
+  return standingBlocks(
+    blocks,
+    await defectsOpenAt(db, closed.orgId, unitIds, closed.endAt!),
+    nextUnitIds,
+  );
+}
+
 async function blocksOf(db: Db, shift: ShiftFacts): Promise<Block[]> {
   const blocks = fromJson(shift.blocks);
   if (shift.endAt === null || blocks.length === 0) return blocks;
   const next = await nextShift(db, shift);
-  const unitIds = blocks.flatMap((block) => block.vehicleId ?? []);
-  return standingBlocks(
-    blocks,
-    await defectsOpenAt(db, shift.orgId, unitIds, shift.endAt),
-    next ? [next.vehicleId, ...fromJson(next.trailerIds)] : null,
-  );
+  return blocksLeft(db, shift, next ? [next.vehicleId, ...fromJson(next.trailerIds)] : null);
 }
 
 async function blockedAlert(scope: Scope, shift: ShiftFacts, blocks: Block[]): Promise<TrueAlert> {
@@ -57,9 +66,12 @@ async function blockedAlert(scope: Scope, shift: ShiftFacts, blocks: Block[]): P
   });
 }
 
-function howUnblocked(shift: ShiftFacts, checkId: string): string {
+async function howUnblocked(db: Db, shift: ShiftFacts, checkId: string): Promise<string> {
   if (checkId !== shift.checkId) return "A later check follows";
-  if (fromJson(shift.blocks).length > 0) return "Cleared, or checked again since";
+  if (fromJson(shift.blocks).length > 0) {
+    const isTakenOver = (await blocksLeft(db, shift, null)).length > 0;
+    return isTakenOver ? "A later check follows" : "The shift has ended, with no defect open";
+  }
   return shift.override ? `Overridden: ${fromJson(shift.override).byName}` : "No longer blocked";
 }
 
@@ -71,7 +83,7 @@ export const shiftBlocked: Cause<"critical_fail", ShiftFacts> = {
     const blocks = await blocksOf(scope.db, shift);
     return {
       alerts: blocks.length > 0 ? [await blockedAlert(scope, shift, blocks)] : [],
-      otherwise: ({ occasion }) => howUnblocked(shift, occasion),
+      otherwise: ({ occasion }) => howUnblocked(scope.db, shift, occasion),
     };
   },
 };

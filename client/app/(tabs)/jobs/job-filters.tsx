@@ -84,7 +84,7 @@ export default function JobFilters({ filters, onChange }: JobFiltersProps): Reac
           title={t("list.filters")}
           icon="filter-list"
           right={status && <JobStatusPill status={status} />}
-          startOpen={[status, driverId, from, to].some(Boolean)}
+          startOpen={[driverId, from, to].some(Boolean)}
         >
           {pickers}
         </Accordion>

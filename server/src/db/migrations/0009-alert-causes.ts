@@ -2,16 +2,23 @@ import { sql } from "kysely";
 import type { SchemaEditor } from "../schema-editor";
 import { instant, integer, table, text, withDefault } from "../table";
 
+/** A driver is shown a week of alerts. */
+const IS_SHOWN = `(audience <> 'driver' or "createdAt" > (select max("createdAt") - 604800000 from alerts))`;
+
 const alerted = (column = "refId"): string =>
   `id in (select "${column}" from alerts where "resolvedAt" is null and "acknowledgedAt" is null
-    and audience <> 'driver')`;
+    and ${IS_SHOWN})`;
 
 /** For each subject, its table and the rows whose alerts may be wrong, or are still to come. */
 const TO_CHECK = [
   ["job", "jobs", `"finishedAt" is null or ${alerted("jobId")}`],
   ["shift", "shifts", alerted()],
   ["register item", "complianceItems", `status = 'current'`],
-  ["induction record", "inductionRecords", `stage = 'approved' and overtaken = 0`],
+  [
+    "induction record",
+    "inductionRecords",
+    `(stage = 'approved' and overtaken = 0) or ${alerted()}`,
+  ],
 ] as const;
 
 const OWN_DUE_TIMES = [
