@@ -18,7 +18,7 @@ const DEVICE = [
 const GENERAL_HOOKS = [["input", "layout", "navigation", "server", "time"], "forms"];
 const FEATURES = [
   ...["accounts", "sync", "media", "alerts", "audit", "read-back", "checklists", "vehicles"],
-  ...["compliance", "inductions", "shifts", "fatigue", "gps", "jobs", "loads", "deliveries"],
+  ...["inductions", "compliance", "shifts", "fatigue", "gps", "jobs", "loads", "deliveries"],
   ...["partners", "scheduler", "reports"],
 ];
 const APP = [["navigation", "shift-services"], "(screens)", "(tabs)", "areas"];

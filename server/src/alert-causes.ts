@@ -19,6 +19,7 @@ import {
   shiftStale,
 } from "./shifts/alert-causes";
 import { defectOpen, unitUnsafe } from "./shifts/defect-alert-causes";
+import { licenceWasMistaken } from "./shifts/mistaken-licence";
 
 export const CAUSES: EveryCause = {
   critical_fail: [shiftBlocked, unitUnsafe],
@@ -45,6 +46,7 @@ export const ENDINGS: Ending[] = [
   declineAnswered,
   exceptionReplaced,
   jobNewsOvertaken,
+  licenceWasMistaken,
   overrideOvertaken,
   reviewOvertaken,
   upheldLoadReviewed,

@@ -55,7 +55,8 @@ export const { useText, t } = defineText("inductions-office", {
     publish: "Publish",
     published: "Published",
     redoTitle: "Must current holders redo it?",
-    redoMessage: "Attempts already under way are marked against the version they started on.",
+    redoMessage:
+      "If so, their approvals stop counting now, and so do attempts that are under way or waiting for review.",
     redoYes: "Publish, and have holders redo it",
     redoNo: "Publish, and let approvals stand",
   },
@@ -88,7 +89,11 @@ export const { useText, t } = defineText("inductions-office", {
       accepted: "Accepted",
       rejected: "Rejected",
       replaced: "Replaced",
+      dropped: "Dropped",
     },
+    dropped: "The driver went on without it: {{reason}}",
+    redo: "Everyone was asked to do a later version, so this one does not count.",
+    withdrawnBy: "Withdrawn by {{name}}",
     approve: "Approve",
     sendBack: "Send back",
     rejectAll: "Reject the attempt",
@@ -100,6 +105,16 @@ export const { useText, t } = defineText("inductions-office", {
     approvedBy: "Approved by {{name}}",
     rejectedBy: "Sent back by {{name}}",
     attempts: "Every attempt",
+  },
+  withdraw: {
+    paper: "Entered by mistake",
+    approval: "Approved by mistake",
+    title: "Withdraw this induction?",
+    message:
+      "It stays on record and counts for nothing. Any earlier approval counts again, and the driver is told.",
+    wrongDriver: "Wrong driver",
+    wrongDate: "Wrong date",
+    confirm: "Withdraw",
   },
   grid: {
     title: "Induction status",
@@ -118,5 +133,6 @@ export const { useText, t } = defineText("inductions-office", {
     scan: "Scan of the paper",
     save: "Record induction",
     saved: "Recorded",
+    beforeRedo: "Recorded, but it is dated before the redo was ordered, so it does not count.",
   },
 });

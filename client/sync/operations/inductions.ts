@@ -3,7 +3,7 @@ import {
   type InductionFile,
   type InductionRecord,
 } from "@tjd/core/contracts/inductions";
-import { isReplacedBy, reopenedSlots, type Upload } from "@tjd/core/inductions/attempts";
+import { fileAfter, reopenedSlots, type Drop, type Upload } from "@tjd/core/inductions/attempts";
 import { callTo } from "../api/call";
 import { defineOperation, type Operation } from "../operation";
 import type { StoredFile } from "../stored-file";
@@ -27,6 +27,7 @@ interface ReplacementPayload extends Files {
   id: string;
   inductionId: string;
   recordId: string;
+  dropped?: Drop[];
   at: string;
 }
 
@@ -102,20 +103,18 @@ function withReplacement(
     return record;
 
   const files = [
-    ...record.files.map((file) =>
-      isReplacedBy(file, uploads) ? { ...file, status: "replaced" as const } : file,
-    ),
+    ...record.files.map((file) => fileAfter(file, replacement)),
     ...filesAwaitingReview(replacement, []),
   ];
-  return reopenedSlots(files).length > 0
+  return record.stage !== "files_rejected" || reopenedSlots(files).length > 0
     ? { ...record, files }
     : { ...record, files, stage: "pending", status: "pending", reason: "" };
 }
 
 export const replaceFiles = defineOperation<ReplacementPayload>({
   name: "induction.replace.v1",
-  request: ({ id, recordId, uploads, at }) =>
-    callTo(inductionsApi.replaceFiles, { body: { id, recordId, uploads, at } }),
+  request: ({ id, recordId, uploads, dropped, at }) =>
+    callTo(inductionsApi.replaceFiles, { body: { id, recordId, uploads, dropped, at } }),
   subject: inductionSubject,
   files: ({ files }) => files,
   apply: (workset, replacement) => ({

@@ -38,6 +38,16 @@ export function documentState(
   return EXPIRY_STATES.findLast((state) => states.includes(state)) ?? "current";
 }
 
+export const NO_DATE = "9999-12-31";
+
+/** An item's place in the register: its date, unless the odometer has made it due sooner. */
+export function dueOrder(item: Expiring, today: CalendarDate, odometerKm?: number | null): string {
+  const date = item.expiresAt ?? NO_DATE;
+  const byKm = item.dueOdometerKm !== null && odometerState(item.dueOdometerKm, odometerKm ?? 0);
+  if (byKm === "expired") return "";
+  return byKm === "due" && date > today ? today : date;
+}
+
 /** Days left at which an alert falls due; -1 is the morning after the last valid day. */
 export const ALERT_AT_DAYS_LEFT = [DUE_WITHIN_DAYS, 7, -1];
 

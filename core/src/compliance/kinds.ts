@@ -23,8 +23,17 @@ export const KIND_NAMES: Record<DocumentKind, string> = {
   other: "Document",
 };
 
-/** "pending" and "rejected" are a driver's renewal; "archived" has been deleted or replaced. */
-export const DOCUMENT_STATUSES = ["current", "pending", "rejected", "archived"] as const;
+/**
+ * "pending" and "rejected" are a driver's renewal; "archived" has been deleted or replaced;
+ * "withdrawn" was entered by mistake, and counts for nothing.
+ */
+export const DOCUMENT_STATUSES = [
+  "current",
+  "pending",
+  "rejected",
+  "archived",
+  "withdrawn",
+] as const;
 export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
 export const LICENCE_STATES = ["NSW", "VIC", "QLD", "SA", "WA", "TAS", "NT", "ACT"] as const;
@@ -32,4 +41,11 @@ export type LicenceState = (typeof LICENCE_STATES)[number];
 
 export function documentName(item: { kind: DocumentKind; title: string }): string {
   return item.title || KIND_NAMES[item.kind];
+}
+
+/** A person holds one of each, so a new one always takes the place of the one on file. */
+export function isPersonalLicence(item: { kind: DocumentKind; subjectType: SubjectType }): boolean {
+  return (
+    item.subjectType === "user" && (item.kind === "licence" || item.kind === "dangerous_goods")
+  );
 }

@@ -30,3 +30,8 @@ test.each([
 ])("a driver with %s", (_, documents, state) => {
   expect(licenceValidity(documents, "2027-03-10").state).toBe(state);
 });
+
+test("the licence on file governs over an archived one with a later date", () => {
+  const documents = [licence("2027-03-05", "archived"), licence("2027-03-01")];
+  expect(licenceValidity(documents, "2027-03-10").expiresAt).toBe("2027-03-01");
+});

@@ -22,13 +22,15 @@ export function licenceValidity(
   documents: readonly HeldDocument[],
   today: CalendarDate,
 ): LicenceValidity {
+  const licences = documents.filter(({ kind }) => kind === "licence");
+  const isOnFile = licences.some(({ status }) => status === "current");
   let validity: LicenceValidity = { state: "missing", expiresAt: null, licenceClass: null };
-  for (const { kind, status, expiresAt, licenceClass } of documents) {
-    if (kind !== "licence" || expiresAt === null) continue;
-    const counts = status === "current" || (status === "archived" && expiresAt < today);
-    if (counts && expiresAt > (validity.expiresAt ?? "")) {
-      validity = { state: expiryState(expiresAt, today), expiresAt, licenceClass };
-    }
+  for (const { status, expiresAt, licenceClass } of licences) {
+    if (expiresAt === null) continue;
+    const state = expiryState(expiresAt, today);
+    const counts = isOnFile ? status === "current" : status === "archived" && state === "expired";
+    if (counts && expiresAt > (validity.expiresAt ?? ""))
+      validity = { state, expiresAt, licenceClass };
   }
   return validity;
 }

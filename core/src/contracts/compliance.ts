@@ -17,6 +17,7 @@ import {
   Note,
   pageOf,
   PageQuery,
+  Reason,
   Version,
 } from "./common";
 import type { Endpoints } from "./endpoint";
@@ -42,7 +43,7 @@ export const HeldDocument = z.object({
   /** Empty for a reader who may not open them. */
   fileKeys: z.array(z.string()),
   status: Status,
-  /** Why it was rejected or archived. */
+  /** Why it was rejected, archived or withdrawn. */
   reason: z.string(),
   selfApproved: z.boolean(),
   version: z.number(),
@@ -55,6 +56,8 @@ export const ComplianceItem = HeldDocument.extend({
   /** The vehicle's reading now. */
   odometerKm: z.number().nullable(),
   state: z.enum(EXPIRY_STATES),
+  /** The renewal that took its place. */
+  replacedById: z.string().nullable(),
 });
 export type ComplianceItem = z.infer<typeof ComplianceItem>;
 
@@ -76,6 +79,8 @@ export const NewComplianceItem = details.extend({
   /** May be left out for the organisation itself. */
   subjectId: Id.optional(),
   kind: Kind,
+  /** The item that this one renews, which is archived. A person's licence needs none named. */
+  replacesId: Id.optional(),
   /** When a driver's device made it. */
   submittedAt: Instant.optional(),
 });
@@ -85,6 +90,8 @@ export const ComplianceItemPatch = details.extend({ version: Version.optional() 
 export type ComplianceItemPatch = z.input<typeof ComplianceItemPatch>;
 
 export const Archiving = z.object({ reason: Note.default("") });
+
+export const ItemWithdrawal = z.object({ itemId: Id, reason: Reason });
 
 export const RenewalDecision = z.object({
   itemId: Id,
@@ -124,6 +131,7 @@ export const complianceApi = {
     path: "/compliance-items",
     summary: "Add a register item, or submit one's own licence for review",
     body: NewComplianceItem,
+    fieldsSince: { replacesId: 2 },
     answer: ComplianceItem,
   },
   edit: {
@@ -140,6 +148,14 @@ export const complianceApi = {
     summary: "Take an item off the register, archiving it with a reason",
     params: IdParams,
     body: Archiving,
+    answer: ComplianceItem,
+  },
+  withdraw: {
+    method: "POST",
+    path: "/compliance-withdrawals",
+    summary: "Withdraw an item that was entered by mistake, which brings back what it replaced",
+    since: 2,
+    body: ItemWithdrawal,
     answer: ComplianceItem,
   },
   decideRenewal: {

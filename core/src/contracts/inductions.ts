@@ -115,8 +115,16 @@ export const InductionFile = FileFacts.extend({
   slotId: z.string(),
   status: z.enum(FILE_STATUSES),
   reason: z.string(),
+  /** Why its driver went on without it. */
+  droppedReason: z.string().optional(),
 });
 export type InductionFile = z.infer<typeof InductionFile>;
+
+const Progress = z.object({
+  validity: z.enum(VALIDITIES),
+  expiresAt: IsoDate.nullable(),
+  underWay: Stage.exclude(["approved"]).nullable(),
+});
 
 export const InductionRecord = z.object({
   id: z.string(),
@@ -129,7 +137,9 @@ export const InductionRecord = z.object({
   score: z.number().nullable(),
   status: z.enum(RECORD_STATUSES),
   stage: Stage,
-  /** Why it was rejected. */
+  /** In a `held` list: the driver's cell in the grid, which rests on this record. */
+  progress: Progress.optional(),
+  /** Why it was rejected or withdrawn. */
   reason: z.string(),
   /** The slots of the version that it was made on. */
   slots: z.array(Slot),
@@ -169,12 +179,24 @@ export const NewAttempt = z.object({
 });
 export type NewAttempt = z.input<typeof NewAttempt>;
 
-export const Replacement = z.object({
-  id: Id.optional(),
-  recordId: Id,
-  uploads: Uploads.min(1),
-  at: Instant.optional(),
-});
+export const Replacement = z
+  .object({
+    id: Id.optional(),
+    recordId: Id,
+    uploads: Uploads.default([]),
+    /** Rejected files to go on without. A required slot must keep at least one file. */
+    dropped: z
+      .array(z.object({ key: Id, reason: Reason }))
+      .max(MOST_UPLOADS)
+      .optional(),
+    at: Instant.optional(),
+  })
+  .refine(({ uploads, dropped = [] }) => uploads.length + dropped.length > 0, {
+    path: ["uploads"],
+    error: "Add a new file, or drop a rejected one",
+  });
+
+export const InductionWithdrawal = z.object({ recordId: Id, reason: Reason });
 
 export const InductionReview = z.object({
   status: z.enum(["approved", "rejected"]),
@@ -202,7 +224,10 @@ export const InductionRecordQuery = PageQuery.extend({
   userId: Id.optional(),
   /** "pending" is the review queue, oldest first. Other lists are newest first. */
   status: z.enum(RECORD_STATUSES).optional(),
-  /** Active drivers' latest approvals, soonest expiry first; "due" keeps only the amber and red. */
+  /**
+   * The record behind each cell of the grid, soonest expiry first. One to do again is due today.
+   * "due" keeps only the amber and red.
+   */
   held: z.enum(["all", "due"]).optional(),
 });
 
@@ -213,15 +238,7 @@ export const InductionGrid = z.object({
       id: z.string(),
       name: z.string(),
       /** In the order of `inductions`; null where it is not required. */
-      cells: z.array(
-        z
-          .object({
-            validity: z.enum(VALIDITIES),
-            expiresAt: IsoDate.nullable(),
-            underWay: Stage.exclude(["approved"]).nullable(),
-          })
-          .nullable(),
-      ),
+      cells: z.array(Progress.nullable()),
     }),
   ),
 });
@@ -299,8 +316,17 @@ export const inductionsApi = {
   replaceFiles: {
     method: "POST",
     path: "/induction-replacements",
-    summary: "Replace an attempt's rejected files",
+    summary: "Replace or drop an attempt's rejected files",
+    fieldsSince: { dropped: 2 },
     body: Replacement,
+    answer: InductionRecord,
+  },
+  withdraw: {
+    method: "POST",
+    path: "/induction-withdrawals",
+    summary: "Withdraw a paper induction or an approval that was a mistake",
+    since: 2,
+    body: InductionWithdrawal,
     answer: InductionRecord,
   },
   recordPaper: {

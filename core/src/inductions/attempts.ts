@@ -50,8 +50,13 @@ export function fillSlotsInOrder(slots: readonly Slot[], keys: readonly string[]
   return keys.map((key, place) => ({ key, slotId: (order[place] ?? order.at(-1))?.id ?? "" }));
 }
 
-export const FILE_STATUSES = ["pending", "accepted", "rejected", "replaced"] as const;
+export const FILE_STATUSES = ["pending", "accepted", "rejected", "replaced", "dropped"] as const;
 export type FileStatus = (typeof FILE_STATUSES)[number];
+
+/** A replaced or dropped file stays only in the history. */
+export function isInUse({ status }: { status: FileStatus }): boolean {
+  return status !== "replaced" && status !== "dropped";
+}
 
 /** The slots that a rejected file has reopened. */
 export function reopenedSlots(files: readonly { slotId: string; status: FileStatus }[]): string[] {
@@ -60,10 +65,20 @@ export function reopenedSlots(files: readonly { slotId: string; status: FileStat
   ];
 }
 
-/** A rejected file gives way to any new upload for its slot. */
-export function isReplacedBy(
-  file: { slotId: string; status: string },
-  uploads: readonly { slotId: string }[],
-): boolean {
-  return file.status === "rejected" && uploads.some(({ slotId }) => slotId === file.slotId);
+export interface Drop {
+  key: string;
+  reason: string;
+}
+
+/** A rejected file is dropped when it is named, and otherwise gives way to any new upload for its slot. */
+export function fileAfter<File extends Upload & { status: FileStatus; droppedReason?: string }>(
+  file: File,
+  { uploads, dropped = [] }: { uploads: readonly Upload[]; dropped?: readonly Drop[] },
+): File {
+  if (file.status !== "rejected") return file;
+  const drop = dropped.find(({ key }) => key === file.key);
+  if (drop) return { ...file, status: "dropped", droppedReason: drop.reason };
+  return uploads.some(({ slotId }) => slotId === file.slotId)
+    ? { ...file, status: "replaced" }
+    : file;
 }

@@ -22,5 +22,14 @@ export const inductionRefusals = {
     status: 400,
     reason: "An attempt with a rejected file cannot be approved",
   },
+  induction_outdated: {
+    status: 409,
+    reason: "This attempt is on a version that must be done again, so it can no longer count",
+  },
+  induction_not_approved: { status: 409, reason: "Only an approved induction can be withdrawn" },
+  induction_empty: {
+    status: 400,
+    reason: "Add a page to read, a question or an upload before you publish",
+  },
   induction_in_future: { status: 400, reason: "The date cannot be in the future" },
 } satisfies RefusalEntries;

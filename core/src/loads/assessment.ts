@@ -1,3 +1,4 @@
+import { expiryState } from "../compliance/expiry";
 import type { CalendarDate } from "../time/calendar";
 import type { LoadSetting } from "./failures";
 import type { Combination, LoadFacts } from "./voiding";
@@ -36,7 +37,9 @@ export function loadSettingOf(records: LoadRecords): LoadSetting {
     records.checks.map((check) => [check.jobId, check.state === "voided" ? undefined : check]),
   );
   const isLicensed = (subjectId: string): boolean =>
-    records.goodsLicences.some((one) => one.subjectId === subjectId && one.expiresAt >= today);
+    records.goodsLicences.some(
+      (one) => one.subjectId === subjectId && expiryState(one.expiresAt, today) !== "expired",
+    );
   const carriers = units.filter((unit) => unit.type !== "prime_mover");
   const holders = carriers.length > 0 ? carriers : units;
 

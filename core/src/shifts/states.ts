@@ -26,6 +26,7 @@ export const SHIFT_EVENT_KINDS = [
   "odometer_confirmed",
   "odometer_rejected",
   "licence_expired",
+  "licence_withdrawn",
   "conflict",
 ] as const;
 export type ShiftEventKind = (typeof SHIFT_EVENT_KINDS)[number];

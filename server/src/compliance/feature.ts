@@ -1,9 +1,9 @@
 import type { Feature } from "../http/feature";
 import { fileReader } from "../media/access";
 import { ownWorkSlice } from "../workset/slices";
+import { ITEM_SUBJECT } from "./changes";
 import { findItem, mayOpenFiles, ownDocuments } from "./queries";
 import { complianceRoutes } from "./routes";
-import { ITEM_SUBJECT } from "./service";
 
 export const compliance: Feature = {
   routes: complianceRoutes,

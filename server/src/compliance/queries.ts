@@ -45,17 +45,18 @@ function presentDocument(row: ItemRow): HeldDocument {
 
 export function mayOpenFiles(
   { caller }: Read,
-  item: Pick<ItemRow, "subjectId" | "subjectType">,
+  item: Pick<ItemRow, "subjectId" | "subjectType" | "status">,
 ): boolean {
   return (
     can(caller, "comply") ||
-    item.subjectId === caller.id ||
+    // A withdrawn item may hold somebody else's papers.
+    (item.subjectId === caller.id && item.status !== "withdrawn") ||
     (item.subjectType !== "user" && can(caller, "watch"))
   );
 }
 
 function presentItem(read: Read, row: NamedItemRow): ComplianceItem {
-  const { orgId, subjectName, odometerKm } = row;
+  const { orgId, subjectName, odometerKm, replacedById } = row;
   const state = documentState(row, dateIn(row.timezone, read.now), odometerKm);
   const document = presentDocument(row);
   return {
@@ -64,6 +65,7 @@ function presentItem(read: Read, row: NamedItemRow): ComplianceItem {
     subjectName,
     odometerKm,
     state,
+    replacedById,
     fileKeys: mayOpenFiles(read, row) ? document.fileKeys : [],
   };
 }
@@ -81,7 +83,58 @@ export async function findItem(read: Read, id: string): Promise<ComplianceItem |
   return row && presentItem(read, row);
 }
 
-/** An item's place in the register: its date, unless the odometer has made it due sooner. */
+/** The other current items of this one's kind and owner. */
+export async function othersInForce(read: Read, item: ComplianceItem): Promise<ComplianceItem[]> {
+  const rows = await visibleItems(read)
+    .where("subjectId", "=", item.subjectId)
+    .where("status", "=", "current")
+    .where("kind", "=", item.kind)
+    .where("id", "<>", item.id)
+    .execute();
+  return rows.map((row) => presentItem(read, row));
+}
+
+export async function itemsReplacedBy(read: Read, item: ComplianceItem): Promise<ComplianceItem[]> {
+  const rows = await visibleItems(read)
+    .where("subjectId", "=", item.subjectId)
+    .where("status", "=", "archived")
+    .where("replacedById", "=", item.id)
+    .execute();
+  return rows.map((row) => presentItem(read, row));
+}
+
+/** From when one licence was entered until the next was. */
+export interface LicenceSpell {
+  driverId: string;
+  from: number;
+  until: number;
+  /** What would have governed in that time, had it never been entered. */
+  licences: HeldDocument[];
+}
+
+export async function licencesButFor(db: Db, mistake: ComplianceItem): Promise<LicenceSpell> {
+  const rows = await db
+    .selectFrom("complianceItems")
+    .selectAll()
+    .where("subjectId", "=", mistake.subjectId)
+    .where("kind", "=", "licence")
+    .where((where) => where("status", "in", ["current", "archived"]).or("id", "=", mistake.id))
+    .orderBy("createdAt")
+    .orderBy("id")
+    .execute();
+  const place = rows.findIndex(({ id }) => id === mistake.id);
+  const displaced = rows
+    .filter(({ replacedById }) => replacedById === mistake.id)
+    .map((row): ItemRow => ({ ...row, status: "current" }));
+  return {
+    driverId: mistake.subjectId,
+    from: rows[place]!.createdAt,
+    until: rows[place + 1]?.createdAt ?? Infinity,
+    licences: [...displaced, ...rows.slice(0, place)].map(presentDocument),
+  };
+}
+
+/** Core's `dueOrder`, put to the database so that it can page by it. */
 const dueOrder = (today: CalendarDate) =>
   sql<string>`case when "dueOdometerKm" is null then "sortDate"
     when ${KM_LEFT} <= 0 then ''
@@ -136,6 +189,7 @@ export async function ownDocuments({ db, caller }: Read): Promise<HeldDocument[]
     .selectAll()
     .where("subjectId", "=", caller.id)
     .where((where) => where("status", "=", "current").or("kind", "=", "licence"))
+    .where("status", "<>", "withdrawn")
     .orderBy("createdAt", "desc")
     .orderBy("id", "desc")
     .execute();

@@ -2,6 +2,7 @@ import { complianceApi } from "@tjd/core/contracts/compliance";
 import { route, writeRoute, type Route } from "../http/route";
 import { findItem, listItems } from "./queries";
 import { addItem, changeItem, decideRenewal, deleteItem } from "./service";
+import { withdrawItem } from "./withdrawal";
 
 export const complianceRoutes: Route[] = [
   route(complianceApi.list, {
@@ -28,6 +29,10 @@ export const complianceRoutes: Route[] = [
   writeRoute(complianceApi.archive, {
     access: ["comply"],
     handle: (write, { params, body }) => deleteItem(write, params.id, body.reason),
+  }),
+  writeRoute(complianceApi.withdraw, {
+    access: ["comply", "drive"],
+    handle: (write, { body }) => withdrawItem(write, body),
   }),
   writeRoute(complianceApi.decideRenewal, {
     access: ["comply"],

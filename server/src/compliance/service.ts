@@ -1,10 +1,11 @@
 import { can } from "@tjd/core/access/roles";
+import { NO_DATE } from "@tjd/core/compliance/expiry";
 import { checkItem } from "@tjd/core/compliance/item-rules";
-import { documentName } from "@tjd/core/compliance/kinds";
+import { documentName, isPersonalLicence } from "@tjd/core/compliance/kinds";
+import { checkRenewal } from "@tjd/core/compliance/renewal";
 import type {
   ComplianceItem,
   ComplianceItemPatch,
-  HeldDocument,
   NewComplianceItem,
   RenewalDecision,
 } from "@tjd/core/contracts/compliance";
@@ -16,56 +17,26 @@ import { raiseAlert } from "../alerts/raise";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
-import type { RowChange } from "../db/schema";
 import { toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { attachFiles } from "../media/attachments";
-import { documentsOf, findItem, insertItem, subjectExists, updateItem } from "./queries";
-
-export const ITEM_SUBJECT = "compliance_item";
-const NO_DATE = "9999-12-31";
+import { ITEM_SUBJECT, lockItem, saveItem } from "./changes";
+import { findItem, insertItem, othersInForce, subjectExists } from "./queries";
 
 type Outcome = Promise<ComplianceItem | Refusal>;
 
-async function save(
+/** Archives what an item that has come into force takes the place of, whatever their dates. */
+async function replaceWith(
   write: Write,
-  action: string,
-  before: ComplianceItem,
-  change: RowChange<"complianceItems">,
-): Promise<ComplianceItem> {
-  await updateItem(write.db, before.id, change);
-  const after = (await findItem(write, before.id))!;
-  await audit(write, { action, subjectKind: ITEM_SUBJECT, subjectId: before.id, before, after });
-  return after;
+  item: ComplianceItem,
+  renewed?: ComplianceItem,
+): Promise<void> {
+  const isLicence = isPersonalLicence(item);
+  const reason = isLicence ? "Replaced by a newer licence" : "Renewed";
+  const replaced = isLicence ? await othersInForce(write, item) : renewed ? [renewed] : [];
+  for (const old of replaced)
+    await saveItem(write, "archived", old, { status: "archived", reason, replacedById: item.id });
 }
-
-async function lockItem(write: Write, id: string): Outcome {
-  await lockRow(write, "complianceItems", id);
-  return (await findItem(write, id)) ?? refuse("not_found", "Register item");
-}
-
-function archive(write: Write, item: ComplianceItem, reason: string): Promise<ComplianceItem> {
-  return save(write, "archived", item, { status: "archived", reason });
-}
-
-/** A driver holds one licence, so a new one takes the place of those that end no later. */
-async function replaceOlderLicences(write: Write, licence: ComplianceItem): Promise<void> {
-  if (licence.kind !== "licence") return;
-  for (const { id, kind, status, expiresAt } of await documentsOf(write.db, [licence.subjectId])) {
-    const isOlder =
-      id !== licence.id &&
-      kind === "licence" &&
-      status === "current" &&
-      expiresAt! <= licence.expiresAt!;
-    if (isOlder) await archive(write, (await findItem(write, id))!, "Replaced by a newer licence");
-  }
-}
-
-const isPersonalLicence = ({
-  kind,
-  subjectType,
-}: Pick<HeldDocument, "kind" | "subjectType">): boolean =>
-  subjectType === "user" && (kind === "licence" || kind === "dangerous_goods");
 
 /** The office enters anything; a driver submits their own licence, which then waits for review. */
 export async function addItem(write: Write, request: z.output<typeof NewComplianceItem>): Outcome {
@@ -76,6 +47,7 @@ export async function addItem(write: Write, request: z.output<typeof NewComplian
     fileKeys = [],
     expiresAt = null,
     dueOdometerKm = null,
+    replacesId,
     ...details
   } = request;
   const subjectId = request.subjectId ?? caller.orgId;
@@ -89,6 +61,11 @@ export async function addItem(write: Write, request: z.output<typeof NewComplian
       refuse("not_found", request.subjectType === "vehicle" ? "Vehicle" : "Person"),
     );
   }
+  if (isPersonalLicence(request)) await lockRow(write, "users", subjectId);
+  const renewed = replacesId === undefined ? undefined : await lockItem(write, replacesId);
+  if (isRefusal(renewed)) return atField("replacesId", renewed);
+  const unrelated = renewed && checkRenewal({ kind: request.kind, subjectId }, renewed);
+  if (unrelated) return unrelated;
   const needsReview =
     isOwnLicence && (!can(caller, "comply") || (await someoneElseHolds(write, "comply")));
   if (needsReview && fileKeys.length === 0)
@@ -118,7 +95,7 @@ export async function addItem(write: Write, request: z.output<typeof NewComplian
     subjectId: id,
     after: item,
   });
-  if (!needsReview) await replaceOlderLicences(write, item);
+  if (!needsReview) await replaceWith(write, item, renewed);
   return item;
 }
 
@@ -140,7 +117,7 @@ export async function changeItem(
   const unknown = await attachFiles(write, wanted.fileKeys, { kind: ITEM_SUBJECT, id });
   if (unknown) return unknown;
 
-  return save(write, "changed", before, {
+  return saveItem(write, "changed", before, {
     ...patch,
     sortDate: wanted.expiresAt ?? NO_DATE,
     fileKeys: toJson(wanted.fileKeys),
@@ -152,7 +129,8 @@ export async function deleteItem(write: Write, id: string, reason: string): Outc
   const item = await lockItem(write, id);
   if (isRefusal(item)) return item;
   if (item.status !== "current") return refuse("document_not_current");
-  return reason ? archive(write, item, reason) : atField("reason", refuse("reason_required"));
+  if (!reason) return atField("reason", refuse("reason_required"));
+  return saveItem(write, "archived", item, { status: "archived", reason });
 }
 
 export async function decideRenewal(
@@ -161,18 +139,19 @@ export async function decideRenewal(
 ): Outcome {
   const renewal = await lockItem(write, itemId);
   if (isRefusal(renewal)) return renewal;
+  if (renewal.status === "withdrawn") return refuse("renewal_withdrawn");
   if (renewal.status !== "pending") return refuse("renewal_decided");
   if (!accepted && !reason) return atField("reason", refuse("reason_required"));
   const approval = await checkCallerMayApprove(write, renewal.subjectId, "comply");
   if (isRefusal(approval)) return approval;
 
   const action = accepted ? "accepted" : "rejected";
-  const item = await save(write, action, renewal, {
+  const item = await saveItem(write, action, renewal, {
     status: accepted ? "current" : "rejected",
     reason,
     selfApproved: toFlag(approval.selfApproved),
   });
-  if (accepted) await replaceOlderLicences(write, item);
+  if (accepted) await replaceWith(write, item);
   await raiseAlert(write, {
     orgId: item.orgId,
     kind: "review_decided",

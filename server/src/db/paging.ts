@@ -63,6 +63,20 @@ export async function readPage<
   return pageFrom(await keyset(query, order, page).execute(), order, page, present);
 }
 
+/** One page of rows that were worked out in memory, by their text `order` and then their id. */
+export function pageAmong<Found extends { id: string; order: string }>(
+  rows: Found[],
+  page: PageAsked,
+): Page<Found> {
+  const by: PageOrder = { by: "rows.order", direction: "asc", isText: true };
+  const keyOf = ({ order, id }: Found): string => `${order} ${id}`;
+  const after = page.cursor ? readCursor(page.cursor, by).toReversed().join(" ") : "";
+  const rest = rows
+    .filter((row) => keyOf(row) > after)
+    .sort((one, other) => (keyOf(one) < keyOf(other) ? -1 : 1));
+  return pageFrom(rest, by, page, (row) => row);
+}
+
 /** The page among the rows that a `keyset` query found. */
 export function pageFrom<Found extends { id: string }, Item>(
   rows: Found[],

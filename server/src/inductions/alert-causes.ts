@@ -1,10 +1,11 @@
-import { inductionProgress, isRequiredOf } from "@tjd/core/inductions/progress";
-import { dateIn } from "@tjd/core/time/calendar";
+import { governingAttempt, isRequiredOf, stageNow } from "@tjd/core/inductions/progress";
 import { isActiveDriver } from "../accounts/queries";
 import type { Cause, Ending } from "../alerts/causes";
 import { LATER_REMINDER, reminderOfDate } from "../compliance/reminders";
 import { fromJson } from "../db/table";
 import { attemptsBeside, RECORD, type RecordFacts } from "./alert-queries";
+
+const TO_REDO = "To be done again";
 
 function isNeeded(record: RecordFacts): boolean {
   const driverIds = record.driverIds && fromJson(record.driverIds);
@@ -20,6 +21,8 @@ export const inductionExpiring: Cause<"expiry", RecordFacts> = {
     const { orgId, userId: driverId, expiresAt, timezone } = record;
     if (record.stage !== "approved") return { alerts: [], otherwise: "No longer approved" };
     if (record.overtaken) return { alerts: [], otherwise: "Renewed" };
+    if (record.inductionVersion < record.redoBeforeVersion)
+      return { alerts: [], otherwise: TO_REDO };
     if (!isNeeded(record)) return { alerts: [], otherwise: "No longer required" };
 
     const name = `"${record.title}" for ${record.name}`;
@@ -31,12 +34,8 @@ export const inductionExpiring: Cause<"expiry", RecordFacts> = {
     );
     if (due.alerts.length > 0) {
       const attempts = await attemptsBeside(db, record);
-      const progress = inductionProgress(record.redoBeforeVersion, attempts, dateIn(timezone, now));
-      if (progress.expiresAt !== expiresAt)
-        return {
-          alerts: [],
-          otherwise: progress.validity === "redo" ? "To be done again" : "Renewed",
-        };
+      if (governingAttempt(record.redoBeforeVersion, attempts)?.id !== record.id)
+        return { alerts: [], otherwise: "Renewed" };
     }
     return { ...due, otherwise: LATER_REMINDER };
   },
@@ -45,7 +44,10 @@ export const inductionExpiring: Cause<"expiry", RecordFacts> = {
 export const attemptWaiting: Cause<"review_waiting", RecordFacts> = {
   kind: "review_waiting",
   subject: RECORD,
-  find({ stage, orgId, userId: driverId, name, title }) {
+  find(record) {
+    const { orgId, userId: driverId, name, title } = record;
+    const stage = stageNow(record.redoBeforeVersion, record);
+    if (stage === "outdated") return { alerts: [], otherwise: TO_REDO };
     const message = `${name} sent "${title}" for review`;
     return {
       alerts:
@@ -59,8 +61,9 @@ export const reviewOvertaken: Ending<RecordFacts> = {
   kind: "review_decided",
   subject: RECORD,
   resolution(record) {
+    if (record.stage === "withdrawn") return null;
     if (record.stage === "pending") return "Sent again";
     if (record.overtaken) return "A later attempt was approved";
-    return record.inductionVersion < record.redoBeforeVersion ? "To be done again" : null;
+    return record.inductionVersion < record.redoBeforeVersion ? TO_REDO : null;
   },
 };

@@ -2,8 +2,9 @@ import type { InductionRecord, NewAttempt, Replacement } from "@tjd/core/contrac
 import {
   checkAnswers,
   checkUploads,
+  fileAfter,
   fillSlotsInOrder,
-  isReplacedBy,
+  isInUse,
   reopenedSlots,
   type Upload,
 } from "@tjd/core/inductions/attempts";
@@ -93,25 +94,29 @@ export async function submitAttempt(
 /** The score, the accepted files and `completedAt` stand, and the old file stays in the history. */
 export async function replaceFiles(
   write: Write,
-  { recordId, uploads }: z.output<typeof Replacement>,
+  { recordId, uploads, dropped = [] }: z.output<typeof Replacement>,
 ): Promise<InductionRecord | Refusal> {
-  await lockRow(write, "inductionRecords", recordId);
+  const stored = await lockRow(write, "inductionRecords", recordId);
   const record = await findRecord(write, recordId);
   if (record?.userId !== write.caller.id) return refuse("not_found", "Attempt");
-  const open = record.stage === "files_rejected" ? reopenedSlots(record.files) : [];
-  if (uploads.some(({ slotId }) => !open.includes(slotId))) return refuse("induction_slot_closed");
+  // By the stored stage, so that files sent before the phone heard of a redo are still kept.
+  const rejected = record.files.filter(
+    ({ status }) => status === "rejected" && stored?.stage === "files_rejected",
+  );
+  const isClosed =
+    uploads.some(({ slotId }) => !reopenedSlots(rejected).includes(slotId)) ||
+    dropped.some(({ key }) => !keysOf(rejected).includes(key));
+  if (isClosed) return refuse("induction_slot_closed");
   if (record.files.some(({ key }) => keysOf(uploads).includes(key)))
     return refuse("induction_file_repeated");
 
-  const replaced = record.files.filter((file) => isReplacedBy(file, uploads));
-  const kept = record.files.filter(
-    (file) => file.status !== "replaced" && !replaced.includes(file),
-  );
+  const files = record.files.map((file) => fileAfter(file, { uploads, dropped }));
   const refusal =
-    checkUploads(record.slots, [...kept, ...uploads]) ??
+    checkUploads(record.slots, [...files.filter(isInUse), ...uploads]) ??
     (await attachFiles(write, keysOf(uploads), { kind: RECORD_SUBJECT, id: recordId }));
   if (refusal) return refusal;
-  await updateFiles(write.db, recordId, keysOf(replaced), { status: "replaced" });
+  for (const { key, status, droppedReason } of files.filter((file) => !record.files.includes(file)))
+    await updateFiles(write.db, recordId, [key], { status, droppedReason });
   await addFiles(write, recordId, uploads);
   return sendForReview(write, recordId);
 }

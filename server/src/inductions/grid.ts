@@ -1,35 +1,73 @@
-import type { InductionGrid } from "@tjd/core/contracts/inductions";
+import { DUE_WITHIN_DAYS } from "@tjd/core/compliance/expiry";
+import type { Induction, InductionGrid } from "@tjd/core/contracts/inductions";
 import { groupBy } from "@tjd/core/group-by";
-import { inductionProgress, isInducted, isRequiredOf } from "@tjd/core/inductions/progress";
-import type { CalendarDate } from "@tjd/core/time/calendar";
+import {
+  governingAttempt,
+  inductionProgress,
+  isInducted,
+  isRequiredOf,
+  type InductionProgress,
+} from "@tjd/core/inductions/progress";
+import { plusDays, type CalendarDate } from "@tjd/core/time/calendar";
 import { holdersOf } from "../accounts/queries";
 import type { Read } from "../http/context";
-import { attemptsThatCount } from "./queries";
+import { attemptsThatCount, type CountedAttempt } from "./queries";
 import { activeInductions } from "./template-queries";
 
-export async function inductionGrid(
+interface Grid<Cell> {
+  inductions: Induction[];
+  drivers: { id: string; name: string; cells: (Cell | null)[] }[];
+}
+
+/** A cell for each induction in use that an active driver needs. */
+async function gridOf<Cell>(
   { db, caller }: Read,
-  date: CalendarDate,
-): Promise<InductionGrid> {
+  counted: CountedAttempt[],
+  cellOf: (redoBeforeVersion: number, attempts: CountedAttempt[]) => Cell,
+): Promise<Grid<Cell>> {
   const inductions = await activeInductions(db, caller.orgId);
-  const attempts = groupBy(
-    await attemptsThatCount(db, caller.orgId),
-    (attempt) => attempt.userId + attempt.inductionId,
-  );
+  const attempts = groupBy(counted, (attempt) => attempt.userId + attempt.inductionId);
   const drivers = (await holdersOf(db, caller.orgId, "drive")).map(({ id, name }) => ({
     id,
     name,
     cells: inductions.map((induction) =>
       isRequiredOf(induction, id)
-        ? inductionProgress(
-            induction.redoBeforeVersion,
-            attempts.get(id + induction.id) ?? [],
-            date,
-          )
+        ? cellOf(induction.redoBeforeVersion, attempts.get(id + induction.id) ?? [])
         : null,
     ),
   }));
   return { inductions, drivers };
+}
+
+export async function inductionGrid(read: Read, date: CalendarDate): Promise<InductionGrid> {
+  const counted = await attemptsThatCount(read.db, read.caller.orgId);
+  return gridOf(read, counted, (redoBefore, attempts) =>
+    inductionProgress(redoBefore, attempts, date),
+  );
+}
+
+interface Holding {
+  attempt: CountedAttempt;
+  redoBeforeVersion: number;
+  progress: InductionProgress;
+}
+
+/** The grid's cells that rest on a record, which are the register's inductions. */
+export async function holdings(
+  read: Read,
+  today: CalendarDate,
+  which: "all" | "due",
+): Promise<Holding[]> {
+  const lapsingBy = which === "due" ? plusDays(today, DUE_WITHIN_DAYS) : undefined;
+  const counted = await attemptsThatCount(read.db, read.caller.orgId, lapsingBy);
+  const { drivers } = await gridOf(read, counted, (redoBeforeVersion, attempts) => {
+    const attempt = governingAttempt(redoBeforeVersion, attempts);
+    const progress = inductionProgress(redoBeforeVersion, attempts, today);
+    return attempt && { attempt, redoBeforeVersion, progress };
+  });
+  return drivers
+    .flatMap(({ cells }) => cells.flatMap((cell) => cell ?? []))
+    .filter(({ progress }) => which === "all" || progress.validity !== "current");
 }
 
 /** By driver, the titles of the required inductions that they do not hold on a date. */

@@ -5,6 +5,7 @@ import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
 import { findUser } from "../accounts/queries";
 import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
 import { toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
@@ -13,7 +14,7 @@ import { RECORD_SUBJECT } from "./attempts";
 import { insertFiles, insertRecord } from "./queries";
 import { findRecord } from "./record-queries";
 import { decide } from "./reviews";
-import { findVersion } from "./template-queries";
+import { findVersion, versionOfPaper } from "./template-queries";
 
 export async function enterFromPaper(
   write: Write,
@@ -21,20 +22,22 @@ export async function enterFromPaper(
 ): Promise<InductionRecord | Refusal> {
   const { db, caller, now } = write;
   const { id = newId(), inductionId, userId, completedOn } = request;
-  const version = await findVersion(write, inductionId);
-  if (!version) return atField("inductionId", refuse("not_found", "Induction"));
+  const current = await findVersion(write, inductionId);
+  if (!current) return atField("inductionId", refuse("not_found", "Induction"));
   if (!(await findUser(db, caller.orgId, userId)))
     return atField("userId", refuse("not_found", "Driver"));
   if (completedOn > dateIn(caller.timezone, now))
     return atField("completedOn", refuse("induction_in_future"));
   const approval = await checkCallerMayApprove(write, userId, "comply");
   if (isRefusal(approval)) return approval;
+  await lockRow(write, "users", userId);
   const keys = [...new Set(request.uploadKeys)];
   const unknown = await attachFiles(write, keys, { kind: RECORD_SUBJECT, id });
   if (unknown) return unknown;
 
   // The paper gives only a date. Its last minute puts the record after that day's attempts.
   const completedAt = Math.min(now, instantAt(caller.timezone, completedOn, 24 * 60 - 1));
+  const version = await versionOfPaper(db, current, completedAt);
   await insertRecord(db, {
     id,
     orgId: caller.orgId,

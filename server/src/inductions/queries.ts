@@ -1,5 +1,6 @@
 import type { Upload } from "@tjd/core/inductions/attempts";
 import type { Attempt } from "@tjd/core/inductions/progress";
+import type { CalendarDate } from "@tjd/core/time/calendar";
 import { newId } from "../db/ids";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 
@@ -38,7 +39,7 @@ export async function updateFiles(
   db: Db,
   recordId: string,
   keys: string[],
-  change: FileChange,
+  change: RowChange<"inductionFiles">,
 ): Promise<void> {
   if (keys.length === 0) return;
   await db
@@ -77,16 +78,47 @@ export async function overtakeEarlier(
   return rows.map(({ id }) => id);
 }
 
-/** Oldest first. */
+/** Makes one driver's attempts at one induction count again, and gives them newest first. */
+export async function reviveAttempts(
+  db: Db,
+  { userId, inductionId }: Pick<Record, "userId" | "inductionId">,
+): Promise<Record[]> {
+  const rows = await db
+    .updateTable("inductionRecords")
+    .set({ overtaken: 0 })
+    .where("userId", "=", userId)
+    .where("inductionId", "=", inductionId)
+    .where("stage", "<>", "withdrawn")
+    .returningAll()
+    .execute();
+  return rows.sort(
+    (one, other) => other.completedAt - one.completedAt || other.id.localeCompare(one.id),
+  );
+}
+
+export type CountedAttempt = Attempt & Pick<Record, "id" | "userId" | "inductionId">;
+
+/** Oldest first. `lapsingBy` skips the drivers who have nothing that ends by then or must be redone. */
 export function attemptsThatCount(
   db: Db,
   orgId: string,
-): Promise<(Attempt & Pick<Record, "userId" | "inductionId">)[]> {
-  return db
+  lapsingBy?: CalendarDate,
+): Promise<CountedAttempt[]> {
+  const counted = db
     .selectFrom("inductionRecords")
-    .select(["userId", "inductionId", "stage", "inductionVersion", "expiresAt"])
-    .where("orgId", "=", orgId)
-    .where("overtaken", "=", 0)
+    .where("inductionRecords.orgId", "=", orgId)
+    .where("overtaken", "=", 0);
+  const inDoubt = (date: CalendarDate) =>
+    counted
+      .innerJoin("inductions", "inductions.id", "inductionId")
+      .select("userId")
+      .where((where) =>
+        where("expiresAt", "<=", date).or("inductionVersion", "<", where.ref("redoBeforeVersion")),
+      );
+  return counted
+    .select(["id", "userId", "inductionId", "stage", "inductionVersion", "expiresAt"])
+    .$if(!!lapsingBy, (attempts) => attempts.where("userId", "in", inDoubt(lapsingBy!)))
     .orderBy("completedAt")
+    .orderBy("id")
     .execute();
 }

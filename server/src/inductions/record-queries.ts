@@ -1,44 +1,51 @@
 import { can } from "@tjd/core/access/roles";
-import { DUE_WITHIN_DAYS } from "@tjd/core/compliance/expiry";
 import type { Page } from "@tjd/core/contracts/common";
 import type { InductionRecord, InductionRecordQuery } from "@tjd/core/contracts/inductions";
 import { groupBy } from "@tjd/core/group-by";
-import { recordStatus } from "@tjd/core/inductions/progress";
-import { dateIn, plusDays } from "@tjd/core/time/calendar";
+import { isInUse } from "@tjd/core/inductions/attempts";
+import { recordStatus, stageNow } from "@tjd/core/inductions/progress";
+import { dateIn } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { nameOf } from "../db/names";
-import { readPage, type PageOrder } from "../db/paging";
+import { pageAmong, readPage, type PageOrder } from "../db/paging";
 import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
 import { presentFile } from "../media/queries";
+import { holdings } from "./grid";
+import { recordStatusOf } from "./status-queries";
 
 type Found = Row<"inductionRecords"> &
-  Pick<Row<"inductionVersions">, "title" | "slots"> & { userName: string };
+  Pick<Row<"inductionVersions">, "title" | "slots"> & {
+    userName: string;
+    redoBeforeVersion: number;
+  };
 type Records = SelectQueryBuilder<
   Schema,
-  "inductionRecords" | "inductionVersions" | "users",
+  "inductionRecords" | "inductionVersions" | "inductions",
   Found
 >;
 
-export function mayOpenUploads({ caller }: Read, record: { userId: string }): boolean {
-  return record.userId === caller.id || can(caller, "comply");
+/** A withdrawn record may hold somebody else's papers. */
+export function mayOpenUploads({ caller }: Read, record: Pick<Found, "userId" | "stage">): boolean {
+  return (record.userId === caller.id && record.stage !== "withdrawn") || can(caller, "comply");
 }
 
 function namedRecords(db: Db): Records {
   return db
     .selectFrom("inductionRecords")
-    .innerJoin("users", "users.id", "userId")
+    .innerJoin("inductions", "inductions.id", "inductionRecords.inductionId")
     .innerJoin("inductionVersions", (join) =>
       join
         .onRef("inductionVersions.inductionId", "=", "inductionRecords.inductionId")
         .onRef("inductionVersions.version", "=", "inductionVersion"),
     )
     .selectAll("inductionRecords")
-    .select(["title", "slots", nameOf("userId", "completedAt", "receivedAt").as("userName")]);
+    .select(["title", "slots", "redoBeforeVersion"])
+    .select([nameOf("userId", "completedAt", "receivedAt").as("userName")]);
 }
 
 function visibleRecords({ db, caller }: Read): Records {
@@ -54,7 +61,7 @@ async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecor
     .selectFrom("inductionFiles")
     .innerJoin("media", "media.key", "inductionFiles.key")
     .selectAll("media")
-    .select(["recordId", "slotId", "status", "reason"])
+    .select(["recordId", "slotId", "status", "reason", "droppedReason"])
     .where("recordId", "in", ids)
     .orderBy("id")
     .execute();
@@ -73,9 +80,10 @@ async function presentRecords(read: Read, rows: Found[]): Promise<InductionRecor
     return {
       ...row,
       ...presentReceipt(row),
-      status: recordStatus(row, today),
+      stage: stageNow(row.redoBeforeVersion, row),
+      status: recordStatus(row.redoBeforeVersion, row, today),
       slots: fromJson(row.slots),
-      uploadKeys: own.filter(({ status }) => status !== "replaced").map(({ key }) => key),
+      uploadKeys: own.filter(isInUse).map(({ key }) => key),
       files: own.map((file) => ({ ...file, ...presentFile(file) })),
       completedAt: iso(row.completedAt),
       enteredByOffice: row.enteredByOffice === 1,
@@ -104,43 +112,49 @@ export async function ownRecords(read: Read): Promise<InductionRecord[]> {
   return presentRecords(read, rows);
 }
 
-function heldRecords({ db, caller, now }: Read, records: Records, which: "all" | "due"): Records {
-  const active = db
-    .selectFrom("inductions")
-    .select("id")
-    .where("orgId", "=", caller.orgId)
-    .where("active", "=", 1);
-  const held = records
-    .where("stage", "=", "approved")
-    .where("overtaken", "=", 0)
-    .where("deactivatedAt", "is", null)
-    .where("inductionRecords.inductionId", "in", active);
-  return which === "all"
-    ? held
-    : held.where("expiresAt", "<=", plusDays(dateIn(caller.timezone, now), DUE_WITHIN_DAYS));
+type Query = z.output<typeof InductionRecordQuery>;
+
+async function listHeld(
+  read: Read,
+  which: "all" | "due",
+  query: Query,
+): Promise<Page<InductionRecord>> {
+  const { caller } = read;
+  const today = dateIn(caller.timezone, read.now);
+  const wanted = (await holdings(read, today, which))
+    .filter(
+      ({ attempt, redoBeforeVersion }) =>
+        (can(caller, "watch") || attempt.userId === caller.id) &&
+        (!query.userId || attempt.userId === query.userId) &&
+        (!query.inductionId || attempt.inductionId === query.inductionId) &&
+        (!query.status || recordStatus(redoBeforeVersion, attempt, today) === query.status),
+    )
+    .map(({ attempt: { id }, progress }) => ({ id, order: progress.expiresAt ?? today, progress }));
+  const { items, nextCursor } = pageAmong(wanted, query);
+  if (items.length === 0) return { items: [], nextCursor };
+  const ids = items.map(({ id }) => id);
+  const rows = await visibleRecords(read).where("inductionRecords.id", "in", ids).execute();
+  const records = new Map((await presentRecords(read, rows)).map((record) => [record.id, record]));
+  return {
+    items: items.map(({ id, progress }) => ({ ...records.get(id)!, progress })),
+    nextCursor,
+  };
 }
 
-export async function listRecords(
-  read: Read,
-  query: z.output<typeof InductionRecordQuery>,
-): Promise<Page<InductionRecord>> {
+export async function listRecords(read: Read, query: Query): Promise<Page<InductionRecord>> {
   const { inductionId, userId, status, held } = query;
+  if (held) return listHeld(read, held, query);
+  const today = dateIn(read.caller.timezone, read.now);
   let records = visibleRecords(read);
   if (inductionId) records = records.where("inductionRecords.inductionId", "=", inductionId);
   if (userId) records = records.where("userId", "=", userId);
+  if (status) records = records.where(recordStatusOf("inductionRecords", today), "=", status);
+  // The queue is polled, and the stage has an index.
   if (status === "pending") records = records.where("stage", "=", "pending");
-  if (status === "rejected")
-    records = records.where("stage", "in", ["failed", "files_rejected", "rejected"]);
-  if (status === "approved" || status === "expired") {
-    const today = dateIn(read.caller.timezone, read.now);
-    records = records
-      .where("stage", "=", "approved")
-      .where("expiresAt", status === "expired" ? "<" : ">=", today);
-  }
-  if (held) records = heldRecords(read, records, held);
-  const order: PageOrder = held
-    ? { by: "inductionRecords.expiresAt", direction: "asc", isText: true }
-    : { by: "inductionRecords.completedAt", direction: status === "pending" ? "asc" : "desc" };
+  const order: PageOrder = {
+    by: "inductionRecords.completedAt",
+    direction: status === "pending" ? "asc" : "desc",
+  };
   const page = await readPage(records, order, query, (row) => row);
   return { ...page, items: await presentRecords(read, page.items) };
 }

@@ -15,11 +15,31 @@ import { findRecord } from "./record-queries";
 type Review = z.output<typeof InductionReview>;
 type Decision = Pick<InductionRecord, "stage" | "reason"> & { selfApproved: boolean };
 
+/** The driver is locked first, as a decision on one attempt changes which of their others count. */
+export async function lockRecord(write: Write, id: string): Promise<InductionRecord | undefined> {
+  const record = await findRecord(write, id);
+  if (!record) return undefined;
+  await lockRow(write, "users", record.userId);
+  await lockRow(write, "inductionRecords", id);
+  return findRecord(write, id);
+}
+
+function wordsFor(
+  { enteredByOffice }: InductionRecord,
+  { stage, reason }: Decision,
+): { action: string; news: string } {
+  if (stage === "withdrawn") return { action: "withdrawn", news: `was withdrawn: ${reason}` };
+  if (stage !== "approved") return { action: "rejected", news: `was sent back: ${reason}` };
+  return { action: enteredByOffice ? "entered from paper" : "approved", news: "is approved" };
+}
+
 export async function decide(
   write: Write,
   record: InductionRecord,
-  { stage, reason, selfApproved }: Decision,
+  decision: Decision,
 ): Promise<InductionRecord> {
+  const { stage, reason, selfApproved } = decision;
+  const { action, news } = wordsFor(record, decision);
   const { db, now, caller } = write;
   const { id, userId, title } = record;
   const approved = stage === "approved";
@@ -42,10 +62,9 @@ export async function decide(
     occasion: String(record.version),
     audience: "driver",
     driverId: userId,
-    message: approved ? `"${title}" is approved` : `"${title}" was sent back: ${reason}`,
+    message: `"${title}" ${news}`,
     detail: { subject: "induction", outcome: approved ? "approved" : "rejected" },
   });
-  const action = record.enteredByOffice ? "entered from paper" : approved ? "approved" : "rejected";
   await audit(write, {
     action,
     subjectKind: RECORD_SUBJECT,
@@ -57,6 +76,7 @@ export async function decide(
 
 function checkReview(record: InductionRecord, review: Review): Refusal | null {
   if (record.stage === "failed" && review.status === "approved") return refuse("induction_failed");
+  if (record.stage === "outdated") return refuse("induction_outdated");
   if (record.stage !== "pending") return refuse("induction_decided");
   if (review.files.some(({ key }) => !record.uploadKeys.includes(key)))
     return atField("files", refuse("not_found", "File"));
@@ -73,8 +93,7 @@ export async function reviewAttempt(
   id: string,
   review: Review,
 ): Promise<InductionRecord | Refusal> {
-  await lockRow(write, "inductionRecords", id);
-  const record = await findRecord(write, id);
+  const record = await lockRecord(write, id);
   if (!record) return refuse("not_found", "Attempt");
   const approval =
     checkReview(record, review) ?? (await checkCallerMayApprove(write, record.userId, "comply"));

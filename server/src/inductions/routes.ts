@@ -8,6 +8,7 @@ import { reviewAttempt } from "./reviews";
 import { inductionGrid } from "./grid";
 import { visibleInductions } from "./template-queries";
 import { addInduction, changeInduction } from "./templates";
+import { withdrawApproval } from "./withdrawal";
 
 export const inductionRoutes: Route[] = [
   route(inductionsApi.list, {
@@ -59,6 +60,10 @@ export const inductionRoutes: Route[] = [
       fileKeys: uploads.map(({ key }) => key),
     }),
     handle: (write, { body }) => replaceFiles(write, body),
+  }),
+  writeRoute(inductionsApi.withdraw, {
+    access: ["comply"],
+    handle: (write, { body }) => withdrawApproval(write, body),
   }),
   writeRoute(inductionsApi.recordPaper, {
     access: ["comply"],

@@ -92,6 +92,24 @@ export function findVersion(
     .executeTakeFirst();
 }
 
+/** The version that a paper counts as: the current one, unless a redo was ordered after it was done. */
+export async function versionOfPaper(
+  db: Db,
+  current: Row<"inductionVersions">,
+  completedAt: number,
+): Promise<Pick<Row<"inductionVersions">, "version" | "validMonths">> {
+  const [redo, ...earlier] = await db
+    .selectFrom("inductionVersions as published")
+    .innerJoin("inductions", "id", "inductionId")
+    .select(["published.version", "validMonths", "publishedAt"])
+    .where("id", "=", current.inductionId)
+    .whereRef("published.version", "<=", "redoBeforeVersion")
+    .orderBy("published.version", "desc")
+    .execute();
+  if (redo!.publishedAt <= completedAt) return current;
+  return earlier.find(({ publishedAt }) => publishedAt <= completedAt) ?? earlier.at(-1) ?? current;
+}
+
 export async function insertInduction(db: Db, induction: NewRow<"inductions">): Promise<void> {
   await db.insertInto("inductions").values(induction).execute();
 }

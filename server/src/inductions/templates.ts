@@ -1,4 +1,5 @@
 import type { Induction, InductionPatch, NewInduction } from "@tjd/core/contracts/inductions";
+import { checkContent } from "@tjd/core/inductions/content-rules";
 import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
@@ -122,6 +123,8 @@ export async function addInduction(
 ): Promise<Induction | Refusal> {
   const content = await contentAfter(write, id, BLANK, request);
   if (isRefusal(content)) return content;
+  const empty = checkContent(content);
+  if (empty) return empty;
   const driverIds = request.driverIds ? toJson(request.driverIds) : null;
   await insertInduction(write.db, {
     id,
@@ -150,6 +153,8 @@ export async function changeInduction(
   if (isRefusal(content)) return content;
 
   const isNewVersion = edit.mustRedo || !isDeepStrictEqual({ ...before, ...content }, before);
+  const empty = isNewVersion && checkContent(content);
+  if (empty) return empty;
   const version = before.version + (isNewVersion ? 1 : 0);
   if (isNewVersion) await publish(write, id, version, content);
   const { driverIds = before.driverIds, active = before.active } = edit;

@@ -1,3 +1,4 @@
+import { licenceWithdrawn } from "../compliance/withdrawal";
 import { loggingInShift } from "../fatigue/entries";
 import type { Feature } from "../http/feature";
 import { fileReader } from "../media/access";
@@ -5,6 +6,7 @@ import { firmSlice, ownWorkSlice } from "../workset/slices";
 import { shiftForActivity } from "./activity";
 import { findDefect, openDefects } from "./defect-queries";
 import { defectRoutes } from "./defect-routes";
+import { clearMistakenFlags } from "./mistaken-licence";
 import { findVisibleShift } from "./queries";
 import { ownShifts } from "./reading";
 import { shiftRoutes } from "./routes";
@@ -14,6 +16,7 @@ export const shifts: Feature = {
   routes: [...shiftRoutes, ...defectRoutes],
   sweep: sweepShifts,
   hooks: [
+    licenceWithdrawn.register(clearMistakenFlags),
     ownWorkSlice.register(async (read) => ({ shifts: await ownShifts(read) })),
     firmSlice.register(async ({ db, caller }) => ({
       defects: await openDefects(db, caller.orgId),

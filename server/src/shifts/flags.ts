@@ -2,7 +2,7 @@ import type { ShiftFlag } from "@tjd/core/shifts/states";
 import { raiseAlert, type NewAlert } from "../alerts/raise";
 import { fromJson, toJson } from "../db/table";
 import type { Work } from "../http/context";
-import { recordEvent } from "./event-queries";
+import { eventsOf, recordEvent } from "./event-queries";
 import { updateShift, type NamedShiftRow } from "./queries";
 
 export async function setFlag(
@@ -51,8 +51,11 @@ export async function flagUnlicensed(
   at: number,
 ): Promise<NamedShiftRow> {
   const message = `${shift.driverName} was on shift in ${shift.vehicleRego} with an expired licence`;
+  const events = await eventsOf(work.db, shift.id);
   await alertAbout(work, shift, {
     kind: "unlicensed_shift",
+    // A flag that was cleared as a mistake must not silence a true one.
+    occasion: events.findLast(({ kind }) => kind === "licence_withdrawn")?.at,
     audience: "both",
     message,
     occurredAt: at,

@@ -2,13 +2,10 @@ import {
   DOCUMENT_KINDS,
   KIND_NAMES,
   documentName,
+  isPersonalLicence,
   type DocumentKind,
 } from "@tjd/core/compliance/kinds";
-import {
-  complianceApi,
-  type ComplianceItem,
-  type ComplianceItemPatch,
-} from "@tjd/core/contracts/compliance";
+import { complianceApi, type ComplianceItem } from "@tjd/core/contracts/compliance";
 import { formatNumber, parseOdometerKm } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
 import { formatDate } from "@tjd/core/time/format";
@@ -20,11 +17,7 @@ import Field from "@/components/Form/Field";
 import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
 import AttachmentsField from "@/components/Media/AttachmentsField";
-import {
-  keysIn,
-  mergeAttachments,
-  type Attachments,
-} from "@/components/Media/AttachmentsField/attachments";
+import { mergeAttachments } from "@/components/Media/AttachmentsField/attachments";
 import NewerValues from "@/components/NewerValues";
 import Pill from "@/components/Pill";
 import Sheet from "@/components/Sheet";
@@ -37,54 +30,29 @@ import { t as shared } from "@/locales/en/compliance";
 import { useText } from "@/locales/en/compliance-office";
 import { askReason, closeOrAsk } from "@/stores/questions";
 import { toast } from "@/stores/toast";
-import LicenceFields, { type LicenceValues } from "./licence-fields";
+import { detailsOf, renewalOf, valuesOf, type ItemValues } from "./item-values";
+import LicenceEffects from "./licence-effects";
+import LicenceFields from "./licence-fields";
+import RenewalField, { renewedBy } from "./renewal-field";
+import { useOnFile } from "./use-on-file";
 import { useSubjects } from "./use-subjects";
-
-interface Values
-  extends
-    LicenceValues,
-    Pick<ComplianceItem, "kind" | "subjectId" | "expiresAt" | "dueOdometerKm"> {
-  title: string | null;
-  number: string | null;
-  fileKeys: Attachments;
-}
-
-const valuesOf = (item: ComplianceItem | undefined, kind: DocumentKind): Values => ({
-  kind: item?.kind ?? kind,
-  subjectId: item?.subjectId ?? "",
-  title: item?.title || null,
-  number: item?.number || null,
-  expiresAt: item?.expiresAt ?? null,
-  dueOdometerKm: item?.dueOdometerKm ?? null,
-  licenceState: item?.licenceState ?? null,
-  licenceClass: item?.licenceClass ?? null,
-  fileKeys: { kept: item?.fileKeys ?? [], added: [] },
-});
-
-/** Leaves out what was typed for another kind before the kind was changed. */
-function detailsOf(values: Values): Omit<ComplianceItemPatch, "version"> {
-  const isLicence = values.kind === "licence";
-  return {
-    title: isLicence ? "" : (values.title ?? ""),
-    number: values.number ?? "",
-    expiresAt: values.expiresAt || null,
-    dueOdometerKm: values.kind === "maintenance" ? values.dueOdometerKm : null,
-    licenceState: isLicence ? values.licenceState : null,
-    licenceClass: isLicence ? values.licenceClass : null,
-    fileKeys: keysIn(values.fileKeys),
-  };
-}
+import WithdrawButton from "./withdraw-button";
 
 interface ItemFormProps {
   /** Leave it out to add one. */
   item?: ComplianceItem;
+  /** The item that a new one starts from. */
+  renewing?: ComplianceItem;
   kind: DocumentKind;
+  onRenew(item: ComplianceItem): void;
   onClose(): void;
 }
 
 export default function ItemForm({
   item: opened,
+  renewing,
   kind: firstKind,
+  onRenew,
   onClose,
 }: ItemFormProps): ReactNode {
   const t = useText();
@@ -94,29 +62,46 @@ export default function ItemForm({
     base: item,
     overtaken,
     guard,
-  } = useEdit(opened, (each) => valuesOf(each, firstKind), {
-    merge: (typed, from, newer) => ({
-      fileKeys: mergeAttachments(typed.fileKeys, from.fileKeys, newer.fileKeys),
-    }),
-  });
+  } = useEdit(
+    opened,
+    (each) => (!each && renewing ? renewalOf(renewing) : valuesOf(each, firstKind)),
+    {
+      merge: (typed, from, newer) => ({
+        fileKeys: mergeAttachments(typed.fileKeys, from.fileKeys, newer.fileKeys),
+      }),
+    },
+  );
   const {
     control,
     formState: { isDirty },
   } = form;
-  const kind = useWatch({ control, name: "kind" });
+  const [kind, subjectId, expiresAt] = useWatch({
+    control,
+    name: ["kind", "subjectId", "expiresAt"],
+  });
   const subjects = useSubjects(kind);
-  const typeOf = (subjectId: string) => subjects.find(({ value }) => value === subjectId)?.type;
+  const typeOf = (chosen: string) => subjects.find(({ value }) => value === chosen)?.type;
+  const subjectType = typeOf(subjectId);
+  const isLicence = !!subjectType && isPersonalLicence({ kind, subjectType });
+  const { onFile, isLoading } = useOnFile(!item && subjectType ? { id, kind, subjectId } : null);
 
-  const save = async (values: Values): Promise<void> => {
+  const save = async (values: ItemValues): Promise<void> => {
     await uploadFiles(values.fileKeys.added);
-    const { subjectId } = values;
+    const replacesId = isLicence ? undefined : renewedBy(values, onFile)?.id;
     await (item
       ? writeToServer(complianceApi.edit, {
           params: { id: item.id },
           body: { ...detailsOf(values), version: item.version },
         })
       : writeToServer(complianceApi.create, {
-          body: { ...detailsOf(values), id, kind, subjectId, subjectType: typeOf(subjectId)! },
+          body: {
+            ...detailsOf(values),
+            id,
+            kind,
+            subjectId,
+            subjectType: subjectType!,
+            replacesId,
+          },
         }));
     toast.success(t("saved"));
     onClose();
@@ -146,7 +131,7 @@ export default function ItemForm({
       footer={
         <>
           <FormError error={error} />
-          <Button label={t("save")} busy={busy} onPress={submit} />
+          <Button label={t("save")} busy={busy} disabled={isLoading} onPress={submit} />
         </>
       }
     >
@@ -208,13 +193,26 @@ export default function ItemForm({
           optional
         />
       )}
+      {!item && isLicence && <LicenceEffects licence={{ kind, expiresAt }} onFile={onFile} />}
+      {!isLicence && onFile.length > 0 && <RenewalField control={control} onFile={onFile} />}
       <AttachmentsField
         control={control}
         name="fileKeys"
         label={t("field.files")}
         max={LIMITS.filesPerRegisterItem}
       />
-      {item && <Button label={t("delete")} icon="delete" variant="quiet" onPress={askToDelete} />}
+      {item && (
+        <>
+          <Button
+            label={t("renews.open")}
+            icon="autorenew"
+            variant="secondary"
+            onPress={() => closeOrAsk(isDirty, () => onRenew(item))}
+          />
+          <WithdrawButton item={item} onDone={onClose} />
+          <Button label={t("delete")} icon="delete" variant="quiet" onPress={askToDelete} />
+        </>
+      )}
     </Sheet>
   );
 }

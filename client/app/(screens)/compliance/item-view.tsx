@@ -14,16 +14,21 @@ import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/compliance-office";
 import { askReason } from "@/stores/questions";
 import DocumentFacts from "./document-facts";
+import LicenceEffects from "./licence-effects";
+import { useOnFile } from "./use-on-file";
+import WithdrawButton from "./withdraw-button";
 
 interface ItemViewProps {
   item: ComplianceItem;
-  /** Offers to accept or reject a driver's renewal. */
-  mayDecide: boolean;
+  /** Offers to decide on a driver's renewal, or to withdraw an archived item. */
+  mayEdit: boolean;
   onClose(): void;
 }
 
-export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): ReactNode {
+export default function ItemView({ item, mayEdit, onClose }: ItemViewProps): ReactNode {
   const t = useText();
+  const mayDecide = mayEdit && item.status === "pending";
+  const { onFile } = useOnFile(mayDecide ? item : null);
   const decide = (decision: Omit<RenewalDecision, "itemId">): Promise<void> =>
     writeToServer(complianceApi.decideRenewal, { body: { ...decision, itemId: item.id } }).then(
       onClose,
@@ -50,6 +55,7 @@ export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): R
       onClose={onClose}
       footer={mayDecide ? buttons : undefined}
     >
+      {mayDecide && <LicenceEffects licence={item} onFile={onFile} />}
       <Facts
         items={[
           { label: t("column.subject"), value: item.subjectName },
@@ -58,6 +64,7 @@ export default function ItemView({ item, mayDecide, onClose }: ItemViewProps): R
         ]}
       />
       <DocumentFacts document={item} label={t("field.files")} large={mayDecide} />
+      {mayEdit && item.status === "archived" && <WithdrawButton item={item} onDone={onClose} />}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
-import { documentState } from "@tjd/core/compliance/expiry";
+import { documentState, expiryState } from "@tjd/core/compliance/expiry";
 import { documentName } from "@tjd/core/compliance/kinds";
 import { licenceValidity } from "@tjd/core/compliance/licence";
+import { complianceApi } from "@tjd/core/contracts/compliance";
 import { LIMITS } from "@tjd/core/limits";
 import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
@@ -15,12 +16,14 @@ import Notice from "@/components/Notice";
 import Pill from "@/components/Pill";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
+import { api } from "@/config/api";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { useDraft } from "@/hooks/forms/use-draft";
 import { useToday } from "@/hooks/time/use-today";
 import { useText } from "@/locales/en/compliance";
 import { enqueue, syncNow } from "@/stores/outbox";
+import { askReason, confirm } from "@/stores/questions";
 import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
 import { useWorkset } from "@/stores/workset";
@@ -49,7 +52,27 @@ export default function MyLicence(): ReactNode {
   });
   const { control } = form;
   const draft = useDraft("licence", form);
+  const meansDate = async (date: string): Promise<boolean> =>
+    expiryState(date, today) !== "expired" ||
+    confirm({
+      title: t("mine.pastTitle", { date: formatDate(date) }),
+      message: t("mine.past"),
+      confirmLabel: t("mine.sendAnyway"),
+      cancelLabel: t("mine.changeDate"),
+      danger: true,
+    });
+  const takeBack = (itemId: string): void =>
+    void askReason({
+      title: t("mine.takeBackTitle"),
+      message: t("mine.takeBackMessage"),
+      choices: [t("mine.wrongDate"), t("mine.wrongPhoto")],
+      confirmLabel: t("mine.takeBack"),
+      async onSubmit(reason) {
+        await api.call(complianceApi.withdraw, { body: { itemId, reason } }).finally(syncNow);
+      },
+    });
   const send = form.handleSubmit(async (values) => {
+    if (!(await meansDate(values.expiresAt!))) return;
     await enqueue(
       submitRenewal,
       { ...values, id: newId(), subjectId: user.id, submittedAt: nowIso() },
@@ -103,6 +126,11 @@ export default function MyLicence(): ReactNode {
           tone="warning"
           title={t(latest.version === 0 ? "mine.unsentTitle" : "mine.pendingTitle")}
           message={t("mine.pending", { date: formatDate(latest.expiresAt!) })}
+          action={
+            latest.version === 0
+              ? undefined
+              : { label: t("mine.takeBack"), onPress: () => takeBack(latest.id) }
+          }
         />
       ) : (
         <Section

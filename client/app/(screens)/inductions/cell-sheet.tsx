@@ -36,10 +36,11 @@ export default function CellSheet({
   const form = useForm<Paper>({ defaultValues: { completedOn: "", scan: [] } });
   const { isDirty } = form.formState;
   const write = async ({ completedOn, scan }: Paper): Promise<void> => {
-    await writeToServer(inductionsApi.recordPaper, {
+    const { status } = await writeToServer(inductionsApi.recordPaper, {
       body: { id, ...pair, completedOn, uploadKeys: await uploadFiles(scan) },
     });
-    toast.success(t("paper.saved"));
+    if (status === "redo") toast.warning(t("paper.beforeRedo"));
+    else toast.success(t("paper.saved"));
     onClose();
   };
   const { submit, busy, error } = useSubmit(form, write);

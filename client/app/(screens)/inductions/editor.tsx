@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { inductionsApi, type Induction } from "@tjd/core/contracts/inductions";
+import { checkContent } from "@tjd/core/inductions/content-rules";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -99,7 +100,8 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
   };
   const { submit, busy, error } = useSubmit(form, async (values) => {
     const isNewVersion = base && differs(contentOf(editorValues(base)), contentOf(values));
-    if (isNewVersion) setShowing("redoQuestion");
+    // An empty one goes straight to its refusal, with no question about holders first.
+    if (isNewVersion && !checkContent(materialOf(values))) setShowing("redoQuestion");
     else await write(false);
   });
   const publish = (mustRedo: boolean) => () => write(mustRedo).finally(() => setShowing("form"));

@@ -19,7 +19,7 @@ import InductionSteps from "./induction-steps";
 import { startingValues, type AttemptValues } from "./induction-steps/attempt-values";
 import Overview from "./overview";
 
-/** The draft holds the version that was started, so that an edit by the office changes nothing under way. */
+/** The draft holds the version that was started, so that only a redo interrupts it. */
 type Values = AttemptValues & { started: DriverInduction | null };
 
 const NOT_STARTED: Values = { started: null, step: 0, answers: [], uploads: [] };
@@ -50,9 +50,10 @@ function InductionFlow({ inductionId }: { inductionId: string }): ReactNode {
   const started = useWatch({ control: form.control, name: "started" });
 
   function start(induction: DriverInduction): void {
+    const { stage, files } = own?.latest ?? {};
     const fresh = startingValues(
       induction,
-      own?.latest?.stage === "failed" ? own.latest.files : [],
+      stage === "failed" || stage === "outdated" ? files : [],
     );
     const picked = form.getValues("uploads");
     // Moving to a newer version keeps the files of the slots that it still has.
@@ -74,7 +75,8 @@ function InductionFlow({ inductionId }: { inductionId: string }): ReactNode {
     form.reset(NOT_STARTED);
   }
 
-  if (started) {
+  const isSetAside = !!started && !!own && started.version < own.induction.redoBeforeVersion;
+  if (started && !isSetAside) {
     const newer = own && own.induction.version > started.version && own.induction;
     return (
       <InductionSteps
@@ -86,9 +88,9 @@ function InductionFlow({ inductionId }: { inductionId: string }): ReactNode {
         notice={
           newer && (
             <Notice
-              tone={newer.redoBeforeVersion > started.version ? "warning" : "info"}
+              tone="info"
               title={t("newerTitle")}
-              message={t(newer.redoBeforeVersion > started.version ? "newerRedo" : "newer")}
+              message={t("newer")}
               action={{ label: t("startNewer"), onPress: () => start(newer) }}
             />
           )
@@ -96,7 +98,8 @@ function InductionFlow({ inductionId }: { inductionId: string }): ReactNode {
       />
     );
   }
-  if (own && draft.ready) return <Overview {...own} onStart={() => start(own.induction)} />;
+  if (own && draft.ready)
+    return <Overview {...own} isSetAside={isSetAside} onStart={() => start(own.induction)} />;
   return (
     <Screen title={t("one")} width="form">
       {draft.ready ? (

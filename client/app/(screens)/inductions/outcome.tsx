@@ -57,6 +57,8 @@ export default function Outcome({ record }: { record: InductionRecord }): ReactN
     case "rejected":
       return <Notice tone="danger" title={t("outcome.rejected")} message={record.reason} />;
     case "approved":
+    case "outdated":
+    case "withdrawn":
       return null;
   }
 }

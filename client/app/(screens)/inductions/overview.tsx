@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
 import InductionPill from "@/components/Inductions/InductionPill";
+import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
 import type { OwnInduction } from "@/hooks/inductions/use-own-inductions";
@@ -13,12 +14,19 @@ import Outcome from "./outcome";
 import OwnFiles from "./own-files";
 import ReplaceFiles from "./replace-files";
 
+interface OverviewProps extends OwnInduction {
+  /** A redo was ordered while the driver was part of the way through. */
+  isSetAside: boolean;
+  onStart(): void;
+}
+
 export default function Overview({
   induction,
   progress,
   latest,
+  isSetAside,
   onStart,
-}: OwnInduction & { onStart(): void }): ReactNode {
+}: OverviewProps): ReactNode {
   const t = useText();
   const { validity, underWay } = progress;
   if (latest && underWay === "files_rejected") return <ReplaceFiles record={latest} />;
@@ -45,6 +53,7 @@ export default function Overview({
         )
       }
     >
+      {isSetAside && <Notice tone="warning" title={t("newerTitle")} message={t("newerRedo")} />}
       <Card
         variant="outlined"
         title={induction.title}
@@ -55,7 +64,7 @@ export default function Overview({
             {dotted([validityText(progress), ...labels])}
           </Text>
         ) : null}
-        {validity === "redo" && <Text>{t("redo")}</Text>}
+        {validity === "redo" && !isSetAside && !underWay && <Text>{t("redo")}</Text>}
         <Text tone="neutral">{contentsText(induction)}</Text>
         {!latest && <Text tone="muted">{t("worksOffline")}</Text>}
       </Card>

@@ -1,4 +1,5 @@
 import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import { isInUse } from "@tjd/core/inductions/attempts";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import FileThumbs from "@/components/Media/FileThumbs";
@@ -19,7 +20,8 @@ export default function OwnFiles({ record, under }: OwnFilesProps): ReactNode {
   return (
     <Section title={t("files.title")}>
       {filesBySlot(record).map(({ slot, files }) => {
-        const kept = files.filter(({ status }) => status !== "replaced");
+        const kept = files.filter(isInUse);
+        if (kept.length === 0) return null;
         const reasons = new Set(
           files.filter(({ status }) => status === "rejected").map(({ reason }) => reason),
         );

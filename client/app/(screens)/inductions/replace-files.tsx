@@ -1,5 +1,5 @@
 import type { InductionRecord } from "@tjd/core/contracts/inductions";
-import { reopenedSlots } from "@tjd/core/inductions/attempts";
+import { checkSlot, reopenedSlots } from "@tjd/core/inductions/attempts";
 import { LIMITS } from "@tjd/core/limits";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -11,6 +11,7 @@ import { newId } from "@/device/ids";
 import { useDraft } from "@/hooks/forms/use-draft";
 import { useText } from "@/locales/en/inductions";
 import { enqueue } from "@/stores/outbox";
+import { askReason } from "@/stores/questions";
 import { replaceFiles } from "@/sync/operations/inductions";
 import type { StoredFile } from "@/sync/stored-file";
 import Outcome from "./outcome";
@@ -21,8 +22,7 @@ export default function ReplaceFiles({ record }: { record: InductionRecord }): R
   const form = useForm<{ bySlot: Record<string, StoredFile[]> }>({ defaultValues: { bySlot: {} } });
   const draft = useDraft(`induction-files:${record.id}`, form);
   const open = reopenedSlots(record.files);
-  const room = (slotId: string): number =>
-    LIMITS.filesPerSlot -
+  const standing = (slotId: string): number =>
     record.files.filter(
       (file) => file.slotId === slotId && (file.status === "accepted" || file.status === "pending"),
     ).length;
@@ -43,6 +43,26 @@ export default function ReplaceFiles({ record }: { record: InductionRecord }): R
     await draft.clear();
   });
 
+  function drop(slotId: string, reason: string): Promise<unknown> {
+    const { id: recordId, inductionId, title } = record;
+    const dropped = record.files
+      .filter((file) => file.slotId === slotId && file.status === "rejected")
+      .map(({ key }) => ({ key, reason }));
+    return enqueue(
+      replaceFiles,
+      { id: newId(), inductionId, recordId, uploads: [], files: [], dropped, at: nowIso() },
+      t("outbox.drop", { title }),
+    );
+  }
+  const askToDrop = (slotId: string, name: string): void =>
+    void askReason({
+      title: t("files.dropTitle", { name }),
+      message: t("files.dropMessage"),
+      choices: [t("files.notHeld"), t("files.mistake")],
+      confirmLabel: t("files.drop"),
+      onSubmit: (reason) => drop(slotId, reason),
+    });
+
   return (
     <Screen
       title={record.title}
@@ -54,16 +74,25 @@ export default function ReplaceFiles({ record }: { record: InductionRecord }): R
       <Outcome record={record} />
       <OwnFiles
         record={record}
-        under={({ id, name, instructions }) =>
-          open.includes(id) && (
-            <PhotoField
-              control={form.control}
-              name={`bySlot.${id}`}
-              label={t("files.replacement", { name })}
-              hint={instructions}
-              max={room(id)}
-              pdfs
-            />
+        under={(slot) =>
+          open.includes(slot.id) && (
+            <>
+              <PhotoField
+                control={form.control}
+                name={`bySlot.${slot.id}`}
+                label={t("files.replacement", { name: slot.name })}
+                hint={slot.instructions}
+                max={LIMITS.filesPerSlot - standing(slot.id)}
+                pdfs
+              />
+              {!checkSlot(slot, standing(slot.id)) && (
+                <Button
+                  label={t("files.drop")}
+                  variant="quiet"
+                  onPress={() => askToDrop(slot.id, slot.name)}
+                />
+              )}
+            </>
           )
         }
       />

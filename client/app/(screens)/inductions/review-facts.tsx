@@ -14,6 +14,11 @@ import { useText } from "@/locales/en/inductions-office";
 export default function ReviewFacts({ record }: { record: InductionRecord }): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
+  // A withdrawal is final, so it is always the last decision.
+  const undoneAs = (place: number) =>
+    record.stage === "withdrawn" && place === record.reviews.length - 1
+      ? "review.withdrawnBy"
+      : "review.rejectedBy";
   return (
     <Card variant="outlined" title={record.userName} right={<AttemptPill record={record} />}>
       <Facts
@@ -24,10 +29,14 @@ export default function ReviewFacts({ record }: { record: InductionRecord }): Re
           { label: t("reviews.completed"), value: dateTime(record.completedAt) },
           {
             label: t("reviews.expires"),
-            value: record.stage === "approved" ? formatDate(record.expiresAt) : null,
+            value:
+              record.stage === "approved" && record.status !== "redo"
+                ? formatDate(record.expiresAt)
+                : null,
           },
         ]}
       />
+      {record.status === "redo" && <Notice tone="warning" message={t("review.redo")} />}
       {record.clockFlag && (
         <Notice tone="warning" message={t("review.clock", { time: dateTime(record.receivedAt) })} />
       )}
@@ -36,7 +45,7 @@ export default function ReviewFacts({ record }: { record: InductionRecord }): Re
           key={place}
           icon={approved ? "check-circle" : "undo"}
           tone={approved ? "success" : "danger"}
-          title={t(approved ? "review.approvedBy" : "review.rejectedBy", { name: byName })}
+          title={t(approved ? "review.approvedBy" : undoneAs(place), { name: byName })}
           body={reason}
           time={dateTime(at)}
           right={selfApproved && <Pill tone="warning" label={driverText("selfApproved")} />}

@@ -23,6 +23,7 @@ const FILE_TONES = {
   accepted: "success",
   rejected: "danger",
   replaced: "neutral",
+  dropped: "neutral",
 } as const;
 
 interface VerdictProps {
@@ -88,6 +89,9 @@ export default function ReviewFiles({
             <Stack gap="sm" grow>
               <Pill label={t(`review.file.${file.status}`)} tone={FILE_TONES[file.status]} />
               {file.reason ? <Text tone="neutral">{file.reason}</Text> : null}
+              {file.droppedReason ? (
+                <Text tone="neutral">{t("review.dropped", { reason: file.droppedReason })}</Text>
+              ) : null}
             </Stack>
           </Row>
         );

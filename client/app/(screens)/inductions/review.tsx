@@ -28,7 +28,8 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
   const navigation = useNavigation();
   const ifFocused = useIfFocused();
   const query = useServerData(inductionsApi.getRecord, { params: { id: recordId } });
-  const mayDecide = can(useUser(), "comply") && query.data?.stage === "pending";
+  const mayReview = can(useUser(), "comply");
+  const mayDecide = mayReview && query.data?.stage === "pending";
   const form = useForm<Verdicts>({ defaultValues: { byKey: {} } });
   const files = Object.entries(useWatch({ control: form.control, name: "byKey" })).flatMap(
     ([key, file]) =>
@@ -59,6 +60,15 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
       danger: true,
       onSubmit: (reason) => decide({ status: "rejected", reason }),
     });
+  const withdraw = (): void =>
+    void askReason({
+      title: t("withdraw.title"),
+      message: t("withdraw.message"),
+      choices: [t("withdraw.wrongDriver"), t("withdraw.wrongDate")],
+      confirmLabel: t("withdraw.confirm"),
+      danger: true,
+      onSubmit: (reason) => writeToServer(inductionsApi.withdraw, { body: { recordId, reason } }),
+    });
 
   const footer = (
     <>
@@ -86,6 +96,14 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
                 <ReviewFiles record={record} control={mayDecide ? form.control : undefined} />
                 {mayDecide && (
                   <Button label={t("review.rejectAll")} variant="quiet" onPress={rejectAll} />
+                )}
+                {mayReview && record.stage === "approved" && (
+                  <Button
+                    label={t(record.enteredByOffice ? "withdraw.paper" : "withdraw.approval")}
+                    icon="undo"
+                    variant="quiet"
+                    onPress={withdraw}
+                  />
                 )}
               </Stack>
             </Columns>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { expiryState } from "@tjd/core/compliance/expiry";
+import { documentState } from "@tjd/core/compliance/expiry";
 import { documentName, KIND_NAMES } from "@tjd/core/compliance/kinds";
 import { licenceValidity } from "@tjd/core/compliance/licence";
 import { formatDate } from "@tjd/core/time/format";
@@ -45,7 +45,7 @@ export default function DocumentWarnings(): ReactNode {
       {documents.map((document) => {
         if (document.kind === "licence" || document.status !== "current" || !document.expiresAt)
           return null;
-        const lapse = expiryState(document.expiresAt, today);
+        const lapse = documentState(document, today);
         if (lapse === "current") return null;
         const title = t(`warning.${lapse}`, {
           name: documentName(document),

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { inductionsApi, type InductionRecord } from "@tjd/core/contracts/inductions";
-import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
 import { expiryState } from "@tjd/core/compliance/expiry";
-import ExpiryPill from "@/components/Compliance/ExpiryPill";
-import { stageLook } from "@/components/Inductions/InductionPill";
+import { stageLook, validityLook } from "@/components/Inductions/InductionPill";
 import Pill from "@/components/Pill";
 import ServerData from "@/components/ServerData";
 import Table, { type Column } from "@/components/Table";
@@ -23,11 +21,9 @@ export function scoreText({ score, enteredByOffice }: InductionRecord): string {
 
 export function AttemptPill({ record }: { record: InductionRecord }): ReactNode {
   const today = useToday();
-  return record.stage === "approved" ? (
-    <ExpiryPill state={expiryState(record.expiresAt, today)} />
-  ) : (
-    <Pill {...stageLook(record.stage)} />
-  );
+  if (record.stage !== "approved") return <Pill {...stageLook(record.stage)} />;
+  const validity = record.status === "redo" ? "redo" : expiryState(record.expiresAt, today);
+  return <Pill {...validityLook(validity)} />;
 }
 
 interface AttemptsTableProps {
@@ -45,13 +41,7 @@ export default function AttemptsTable({ filter, empty, onLeave }: AttemptsTableP
     { title: t("reviews.driver"), cell: (record) => record.userName, weight: 1.3 },
     { title: t("reviews.induction"), cell: (record) => record.title, weight: 1.5 },
     { title: t("reviews.score"), cell: scoreText, weight: 0.8 },
-    filter.held
-      ? { title: t("reviews.expires"), cell: (record) => formatDate(record.expiresAt) }
-      : {
-          title: t("reviews.completed"),
-          cell: (record) => dateTime(record.completedAt),
-          weight: 1.3,
-        },
+    { title: t("reviews.completed"), cell: (record) => dateTime(record.completedAt), weight: 1.3 },
     { title: t("reviews.status"), cell: (record) => <AttemptPill record={record} />, corner: true },
   ];
   return (

@@ -18,6 +18,8 @@ const STAGE_TONES: Record<AttemptStage, Tone> = {
   files_rejected: "danger",
   rejected: "danger",
   approved: "success",
+  outdated: "warning",
+  withdrawn: "neutral",
 };
 
 export const stageLook = (stage: AttemptStage): PillProps => ({
@@ -25,10 +27,15 @@ export const stageLook = (stage: AttemptStage): PillProps => ({
   tone: STAGE_TONES[stage],
 });
 
+export const validityLook = (validity: Validity): PillProps => ({
+  label: t(`validity.${validity}`),
+  tone: VALIDITY_TONES[validity],
+});
+
 /** While an approval holds it leads; otherwise the attempt under way says more. */
 export function progressLook({ validity, underWay }: InductionProgress): PillProps {
   if (underWay && (validity === "missing" || validity === "redo")) return stageLook(underWay);
-  return { label: t(`validity.${validity}`), tone: VALIDITY_TONES[validity] };
+  return validityLook(validity);
 }
 
 export default function InductionPill({ progress }: { progress: InductionProgress }): ReactNode {

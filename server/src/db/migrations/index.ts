@@ -15,4 +15,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0009-alert-causes": () => import("./0009-alert-causes"),
   "0010-amended-hours": () => import("./0010-amended-hours"),
   "0011-freight-on-board": () => import("./0011-freight-on-board"),
+  "0012-withdrawals": () => import("./0012-withdrawals"),
 };

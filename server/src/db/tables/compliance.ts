@@ -25,6 +25,8 @@ export const complianceTables = {
     fileKeys: json<string[]>(),
     status: text<DocumentStatus>(),
     reason: withDefault(text(), ""),
+    /** The item that took its place. Withdrawing that one brings this one back. */
+    replacedById: nullable(text()),
     selfApproved: withDefault(flag(), 0),
     createdAt: instant(),
     version: withDefault(integer(), 1),

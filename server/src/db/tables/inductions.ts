@@ -40,7 +40,7 @@ export const inductionsTables = {
     completedAt: instant(),
     expiresAt: text(),
     enteredByOffice: withDefault(flag(), 0),
-    /** A later approval outlasts it, so it no longer bears on the driver's progress. */
+    /** A later approval outlasts it, or it is withdrawn, so it has no bearing on the driver's progress. */
     overtaken: withDefault(flag(), 0),
     ...receiptColumns,
     version: withDefault(integer(), 1),
@@ -57,6 +57,7 @@ export const inductionsTables = {
     key: ref("media"),
     status: text<FileStatus>(),
     reason: text(),
+    droppedReason: withDefault(text(), ""),
   }).unique("byRecord", ["recordId", "key"]),
   inductionReviews: table({
     id: text(),

@@ -5,6 +5,7 @@ import { MINUTE } from "@tjd/core/time/units";
 import { sql } from "kysely";
 import { firmOf, nameOf, regoOf } from "../../db/names";
 import type { Read } from "../../http/context";
+import { recordStatusOf } from "../../inductions/status-queries";
 import { column, columnsOf, whether, type Source } from "./source";
 
 export function shifts({ caller }: Read): Source<"shifts"> {
@@ -55,7 +56,6 @@ export function defects({ caller }: Read): Source<"defects"> {
   };
 }
 
-/** `status` is `recordStatus`, put to the database so that it can filter by it. */
 export function inductions({ caller, now }: Read): Source<"inductions"> {
   const today = dateIn(caller.timezone, now);
   return {
@@ -68,8 +68,7 @@ export function inductions({ caller, now }: Read): Source<"inductions"> {
       induction: sql`(select title from "inductionVersions" v
         where v."inductionId" = r."inductionId" and v.version = r."inductionVersion")`,
       version: column("r.inductionVersion"),
-      status: sql`(case when r.stage = 'approved' and r."expiresAt" < ${today} then 'expired'
-        when r.stage in ('approved', 'pending') then r.stage else 'rejected' end)`,
+      status: recordStatusOf("r", today),
       expiresAt: sql`(case when r.stage = 'approved' then r."expiresAt" end)`,
       selfApproved: whether(sql`exists (select 1 from "inductionReviews" v
         where v."recordId" = r.id and v.approved = 1 and v."selfApproved" = 1)`),
@@ -77,7 +76,7 @@ export function inductions({ caller, now }: Read): Source<"inductions"> {
   };
 }
 
-/** `expiry` is `documentState` in the same way, for the items that are in force. */
+/** `expiry` is `documentState` for the items in force, put to the database so that it can filter. */
 export function complianceItems({ caller, now }: Read): Source<"complianceItems"> {
   const today = dateIn(caller.timezone, now);
   const kmLeft = sql`(i."dueOdometerKm"

@@ -114,6 +114,9 @@ export const OFFICE_WRITES: Record<string, Writing> = {
           expiresAt: "2040-01-01",
         },
         ...{ fileKeys: [await uploadPhoto(stage.by)], submittedAt: nowOf(stage) },
+        replacesId: (
+          await addLicence(stage.admin, stage.driver.id, "2039-01-01", { kind: "dangerous_goods" })
+        ).id,
       },
     }),
   },
@@ -125,6 +128,15 @@ export const OFFICE_WRITES: Record<string, Writing> = {
     }),
   },
   "DELETE /compliance-items/:id": onNew(OWN_COMPLY, newLicence, { reason: "Wrong" }),
+  "POST /compliance-withdrawals": {
+    writers: at("own", "driver", ...COMPLY),
+    async prepare({ driver }) {
+      const { id } = await addLicence(driver, driver.id, "2041-01-01", {
+        fileKeys: [await uploadPhoto(driver)],
+      });
+      return { body: { itemId: id, reason: "Wrong date" } };
+    },
+  },
   "POST /renewal-decisions": {
     writers: OWN_COMPLY,
     async prepare({ driver }) {
@@ -186,6 +198,14 @@ export const OFFICE_WRITES: Record<string, Writing> = {
           at: nowOf(stage),
         },
       };
+    },
+  },
+  "POST /induction-withdrawals": {
+    writers: OWN_COMPLY,
+    async prepare(stage) {
+      const { id } = await attemptWithFile(stage);
+      await stage.admin.patch(`/induction-records/${id}`, { status: "approved" });
+      return { body: { recordId: id, reason: "Wrong driver" } };
     },
   },
   "POST /paper-inductions": {

@@ -21,6 +21,7 @@ const LOOK: Record<ShiftEventKind, { icon: IconName; tone?: Tone }> = {
   odometer_confirmed: { icon: "speed" },
   odometer_rejected: { icon: "speed" },
   licence_expired: { icon: "badge", tone: "danger" },
+  licence_withdrawn: { icon: "undo" },
   conflict: { icon: "warning", tone: "warning" },
 };
 
