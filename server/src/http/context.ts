@@ -50,6 +50,8 @@ export interface Read extends Scope {
 /** A transaction: `db` is the transaction itself. Wait for no file or network inside one. */
 export interface Work extends Scope {
   afterCommit(run: () => void): void;
+  /** Locked rows by id, as they now stand, so that a change need not be read back. */
+  heldRows: Map<string, object>;
 }
 
 /** A signed-in request's transaction. */

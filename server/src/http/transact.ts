@@ -14,8 +14,9 @@ export async function transact<Outer extends Scope, Result>(
   const afterCommit = (step: () => void): void => void onceCommitted.push(step);
   const result = await scope.db.transaction().execute(async (db) => {
     const changes: Change[] = [];
-    const outcome = await run({ ...scope, db: recordingInto(changes, db), afterCommit });
-    await beforeCommit({ ...scope, db, afterCommit }, changes);
+    const work = { ...scope, db, afterCommit, heldRows: new Map() };
+    const outcome = await run({ ...work, db: recordingInto(changes, db) });
+    await beforeCommit(work, changes);
     return outcome;
   });
   for (const step of onceCommitted) step();
@@ -38,7 +39,10 @@ export function readConsistently<Outer extends Scope, Result>(
  * Marks a point in a transaction, and gives the means to undo all that is written after it.
  * Rows read in between are stale once it is undone: lock them again before changing them.
  */
-export async function savepoint({ db }: Work): Promise<() => Promise<unknown>> {
+export async function savepoint({ db, heldRows }: Work): Promise<() => Promise<unknown>> {
   await sql`savepoint attempt`.execute(db);
-  return () => sql`rollback to savepoint attempt`.execute(db);
+  return () => {
+    heldRows.clear();
+    return sql`rollback to savepoint attempt`.execute(db);
+  };
 }

@@ -13,18 +13,15 @@ export function jobRowById(db: Db, id: string): Promise<JobRow | undefined> {
   return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
-/** Each transaction's locked jobs as they now stand, so that a change need not be read back. */
-const lockedJobs = new WeakMap<Db, Map<string, JobRow>>();
-
-function keepLocked(db: Db, job: JobRow): JobRow {
-  lockedJobs.set(db, (lockedJobs.get(db) ?? new Map()).set(job.id, job));
+function hold(work: Work, job: JobRow): JobRow {
+  work.heldRows.set(job.id, job);
   return job;
 }
 
 /** Any firm's job: check the caller's rights over it next. */
 export async function lockJob(work: Work, id: string): Promise<JobRow | undefined> {
   const job = await lockRow(work, "jobs", id);
-  return job && keepLocked(work.db, job);
+  return job && hold(work, job);
 }
 
 /** Also locks the organisation's counter until the transaction ends. */
@@ -67,12 +64,12 @@ export async function updateJob(
   { isNewVersion = false, ...change }: JobChange,
 ): Promise<JobRow> {
   const addsVersion = isNewVersion || JOB_TERMS.some((term) => change[term] !== undefined);
-  const before = lockedJobs.get(work.db)?.get(job.id) ?? (await lockJob(work, job.id))!;
+  const before = (work.heldRows.get(job.id) ?? (await lockJob(work, job.id))) as JobRow;
   const columns = { ...change, id: job.id, version: before.version + Number(addsVersion) };
   if (addsVersion) columns.versionAt = work.now;
   await update.send(work.db, columns);
   const changed = Object.entries(columns).filter(([, value]) => value !== undefined);
-  const updated = keepLocked(work.db, { ...before, ...Object.fromEntries(changed) });
+  const updated = hold(work, { ...before, ...Object.fromEntries(changed) });
   if (addsVersion) await insertVersion(work, updated);
   if (change.searchText || change.assigneeOrgId) await indexWords(work.db, updated);
   return updated;

@@ -1,8 +1,9 @@
 import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
 import { expect, test } from "vitest";
+import { savepoint, transact } from "../http/transact";
 import { serverForFile } from "../testing/server-for-file";
-import { jobRowById } from "./queries";
+import { jobRowById, updateJob } from "./queries";
 import { jobFirm } from "./test-firm";
 import { moveJob } from "./testing";
 import { versionsOf } from "./version-queries";
@@ -48,4 +49,17 @@ test.each([1, 99])("version %i, which the driver never had, counts as left out",
     jobVersion: 2,
     jobVersionInferred: true,
   });
+});
+
+test("a change that was rolled back leaves no trace in the next version", async () => {
+  const { jobAt } = await jobFirm(server);
+  const job = await jobAt("scheduled", { expectedItemCount: 6 });
+  const changed = await transact({ ...server, now: server.now() }, async (work) => {
+    const rollBack = await savepoint(work);
+    await updateJob(work, job, { expectedItemCount: 8 });
+    await rollBack();
+    return updateJob(work, job, { weightKg: 900 });
+  });
+  expect(changed).toMatchObject({ version: 2, expectedItemCount: 6, weightKg: 900 });
+  expect(changed).toEqual(await jobRowById(server.db, job.id));
 });
