@@ -83,6 +83,8 @@ export const { useText, t } = defineText("partners", {
     to: "Offered to {{name}}",
     when: "Offered",
     note: "Note to partner",
+    acceptedNote: "Note when accepted",
+    noNote: "None",
     theirNote: "Their note",
     reason: "Reason",
     ended: "This offer has ended. The job is shown as it was then.",
@@ -116,6 +118,10 @@ export const { useText, t } = defineText("partners", {
     partner: "Offer to a partner",
     hint: "They pick the driver and vehicle, and never see your pricing notes",
     notOffered: "Job {{number}} is saved as a draft, but was not offered: {{problem}}",
+    maybeOffered:
+      "Job {{number}} is saved, but no answer came about its offer. Save again to find out: it will not be offered twice",
+    alreadyOffered:
+      "Job {{number}} is saved, and your earlier offer to {{name}} went through. Open the job to see where it stands",
     onOffer: "This job is on offer. Withdraw the offer to give it to your own driver.",
   },
   position: {

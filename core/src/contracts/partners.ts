@@ -90,6 +90,8 @@ export const JobOfferPatch = z
     reason: Note,
     /** The job's version that the partner read, so that nobody accepts a change unawares. */
     jobVersion: Version,
+    /** The same for the owner's note: the text that the partner read. */
+    seenNote: Note,
     note: Note,
   })
   .partial()
@@ -161,6 +163,7 @@ export const partnersApi = {
     summary: "Accept, decline or withdraw an offer, hand its job back, or change its note",
     params: IdParams,
     body: JobOfferPatch,
+    fieldsSince: { seenNote: 2 },
     answer: JobOffer,
   },
   jobPosition: {

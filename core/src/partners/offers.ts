@@ -58,6 +58,18 @@ export function checkOfferAnswer(
   return to === "returned" ? refuse("offer_not_accepted") : null;
 }
 
+/** The note that stood when the partner accepted, whatever the owner has written since. */
+export function acceptedNote(
+  history: readonly { kind: OfferEventKind; text: string }[],
+): string | undefined {
+  let note: string | undefined;
+  for (const { kind, text } of history) {
+    if (kind === "accepted") return note;
+    if (kind === "offered" || kind === "note_changed") note = text;
+  }
+  return undefined;
+}
+
 /** The owner learns where a partner's truck is only from the pickup until the job ends. */
 export function sharesPosition(status: JobStatus): boolean {
   return hasReached(status, "at_pickup") && !isFinished(status);

@@ -1,3 +1,4 @@
+import { acceptedNote } from "@tjd/core/partners/offers";
 import { MINUTE } from "@tjd/core/time/units";
 import { expect, test } from "vitest";
 import { jobFirm } from "../jobs/test-firm";
@@ -115,4 +116,19 @@ test("the carrier's log shows what the owner changed, and never the pricing", as
     { userName: "Olive Owner", before: { weightKg: 4_200 }, after: { weightKg: 3_050 } },
   ]);
   expect(JSON.stringify(log)).not.toMatch(/pricing|\$9/);
+});
+
+test("an offer is accepted only on the note that the partner read, and keeps that note", async () => {
+  const [owner, carrier] = [await jobFirm(server), await jobFirm(server)];
+  await linkFirms(owner.admin, carrier.admin);
+  const { id } = await offerJob(owner.admin, await owner.jobAt("draft"), carrier.admin);
+  const path = `/job-offers/${id}`;
+  const accept = (seenNote) => carrier.admin.send("PATCH", path, { status: "accepted", seenNote });
+  await owner.admin.patch(path, { note: "$400" });
+  expect((await accept("")).body).toMatchObject({
+    code: "stale_edit",
+    current: { status: "offered", note: "$400" },
+  });
+  expect((await accept("$400")).status).toBe(200);
+  expect(acceptedNote((await owner.admin.patch(path, { note: "$100" })).history)).toBe("$400");
 });

@@ -46,10 +46,14 @@ export async function offerJob(
   return findOffer(write, id);
 }
 
-async function acceptOffer(write: Write, deal: Deal, jobVersion?: number): Promise<Refusal | null> {
+async function acceptOffer(
+  write: Write,
+  deal: Deal,
+  { jobVersion, seenNote = deal.offer.note }: JobOfferPatch,
+): Promise<Refusal | null> {
   const { offer, job } = deal;
   const assigneeOrgId = offer.toOrgId;
-  if (checkVersion(jobVersion, job)) {
+  if (checkVersion(jobVersion, job) || seenNote !== offer.note) {
     return { ...refuse("stale_edit"), current: await findOffer(write, offer.id) };
   }
   const full = await checkDailyLimits(write, { ...job, assigneeOrgId });
@@ -64,11 +68,11 @@ async function answerOffer(
   write: Write,
   deal: Deal,
   status: OfferAnswer,
-  { reason, jobVersion }: JobOfferPatch,
+  { reason, ...seen }: JobOfferPatch,
 ): Promise<Refusal | null> {
   const refusal = checkOfferAnswer(deal.offer, deal.job.status, write.caller.orgId, status);
   if (refusal) return refusal;
-  if (status === "accepted") return acceptOffer(write, deal, jobVersion);
+  if (status === "accepted") return acceptOffer(write, deal, seen);
   if (status !== "returned") await closeOffer(write, deal, status, reason);
   else if (reason) await returnJob(write, deal, reason);
   else return atField("reason", refuse("reason_required"));

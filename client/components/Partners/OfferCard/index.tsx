@@ -1,6 +1,7 @@
 import type { JobOffer } from "@tjd/core/contracts/partners";
 import { formatAbn } from "@tjd/core/fields/identifiers";
 import { isFinished } from "@tjd/core/jobs/states";
+import { acceptedNote } from "@tjd/core/partners/offers";
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -21,6 +22,8 @@ export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement 
   const actions = useOfferActions(offer);
   const { partner, status } = offer;
   const isOwn = offer.toOrgId === partner.id;
+  // An older server sends no history.
+  const agreed = acceptedNote(offer.history ?? []) ?? offer.note;
   return (
     <Card
       variant="outlined"
@@ -32,6 +35,10 @@ export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement 
           { label: t("firm.abn"), value: formatAbn(partner.abn) },
           { label: t("offer.when"), value: dateTime(offer.createdAt) },
           { label: t(isOwn ? "offer.note" : "offer.theirNote"), value: offer.note },
+          {
+            label: t("offer.acceptedNote"),
+            value: agreed === offer.note ? "" : agreed || t("offer.noNote"),
+          },
           { label: t("offer.reason"), value: offer.reason },
         ]}
       />

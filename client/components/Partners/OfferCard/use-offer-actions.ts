@@ -27,7 +27,7 @@ export function useOfferActions(offer: JobOffer): OfferAction[] {
     !checkOfferAnswer(offer, job.status, user.orgId, status);
 
   async function accept(): Promise<void> {
-    await change({ status: "accepted", jobVersion: job.version });
+    await change({ status: "accepted", jobVersion: job.version, seenNote: offer.note });
     toast.success(t("offer.accepted", { number: job.number }));
     ifFocused(() => navigation.dispatch(StackActions.replace("OfficeJob", { jobId })));
   }
