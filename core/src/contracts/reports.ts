@@ -84,6 +84,8 @@ export const ExportQuery = z.object({
 });
 export type ExportFormat = z.output<typeof ExportQuery>["format"];
 
+export const ReportExport = Definition.extend({ name: Name, ...ExportQuery.shape });
+
 /** Days at the driver's base, both included. */
 export const WorkDaysQuery = z
   .object({ from: DateInput, to: DateInput })
@@ -99,6 +101,13 @@ export const reportsApi = {
     summary: "One page of a report's rows, saved or not",
     body: ReportRun,
     answer: ReportPage,
+  },
+  exportRun: {
+    method: "POST",
+    path: "/reports/export",
+    summary: "A report as CSV or PDF, without saving it",
+    body: ReportExport,
+    since: 2,
   },
   create: {
     method: "POST",

@@ -1,14 +1,20 @@
-import type { ExportFormat, SavedReport } from "@tjd/core/contracts/reports";
+import type { ExportFormat } from "@tjd/core/contracts/reports";
 import { NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import { formatNumber } from "@tjd/core/fields/numbers";
 import { LIMITS } from "@tjd/core/limits";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { entityOf } from "@tjd/core/reports/catalogue";
-import { isAboutFatigue, readReport, type Report } from "@tjd/core/reports/definition";
+import {
+  isAboutFatigue,
+  readReport,
+  type Definition,
+  type Report,
+} from "@tjd/core/reports/definition";
 import { cellText, describeFilter, spreadsheetCell } from "@tjd/core/reports/values";
 import type { Zone } from "@tjd/core/time/zones";
 import type { FastifyReply } from "fastify";
 import { audit } from "../audit/audit";
+import { newId } from "../db/ids";
 import type { Read } from "../http/context";
 import { sendCsv, type CsvRow } from "../http/csv";
 import { STANDARD_HOURS_CHECKED } from "./evidence/fatigue-limits";
@@ -47,12 +53,7 @@ function paperFor(columnCount: number): PdfContent["paper"] {
   return PAPER_COLUMNS.find(([, most]) => columnCount <= most)?.[0] ?? "widest";
 }
 
-function pdfContent(
-  { name }: SavedReport,
-  report: Report,
-  rows: ReportRow[],
-  zone: Zone,
-): PdfContent {
+function pdfContent(name: string, report: Report, rows: ReportRow[], zone: Zone): PdfContent {
   const { columns, filters, entity } = report;
   return {
     title: name,
@@ -82,15 +83,14 @@ function pdfContent(
   };
 }
 
+/** `id` is the saved report's. One that is not saved gets its own, for the audit log. */
 export async function exportReport(
   read: Read,
-  id: string,
+  { id = newId(), name, entity, fields, filters }: Definition & { id?: string; name: string },
   format: ExportFormat,
   reply: FastifyReply,
 ): Promise<Refusal | undefined> {
-  const saved = await findReport(read, id);
-  if (!saved) return refuse("not_found", "Report");
-  const report = readReport(saved, read.caller);
+  const report = readReport({ entity, fields, filters }, read.caller);
   if (isRefusal(report)) return report;
 
   const send = async (rows: Rows): Promise<FastifyReply | Refusal> => {
@@ -98,7 +98,6 @@ export async function exportReport(
     const rowCount = await rows.count(most + 1);
     if (rowCount > most) return refuse("too_many_rows", format.toUpperCase(), most);
 
-    const { name, entity, fields, filters } = saved;
     const after = { name, format, rowCount, entity, fields, filters };
     await audit(read, { action: "exported", subjectKind: "report", subjectId: id, after });
     const zone = read.caller.timezone;
@@ -106,7 +105,17 @@ export async function exportReport(
     if (format === "csv")
       return sendCsv(reply, fileName, csvTitles(report, zone), csvRows(report, rows, zone));
     const allRows = await firstRows(rows.batches(), Infinity);
-    return sendPdf(read, reply, fileName, pdfContent(saved, report, allRows, zone));
+    return sendPdf(read, reply, fileName, pdfContent(name, report, allRows, zone));
   };
   return fromOneMoment(read, reply, (moment) => send(rowsOf(moment, report)));
+}
+
+export async function exportSavedReport(
+  read: Read,
+  id: string,
+  format: ExportFormat,
+  reply: FastifyReply,
+): Promise<Refusal | undefined> {
+  const saved = await findReport(read, id);
+  return saved ? exportReport(read, saved, format, reply) : refuse("not_found", "Report");
 }

@@ -4,7 +4,7 @@ import { route, writeRoute } from "../http/route";
 import { sendJobEvidence } from "./evidence/job";
 import { sendProof } from "./evidence/proof";
 import { sendWorkAndRest } from "./evidence/work-and-rest";
-import { exportReport } from "./export";
+import { exportReport, exportSavedReport } from "./export";
 import { findReport, listReports } from "./queries/saved";
 import { runReport } from "./run";
 import { archiveReport, editReport, saveReport } from "./saved";
@@ -14,6 +14,10 @@ export const reports: Feature = {
     route(reportsApi.run, {
       access: ["watch"],
       handle: (read, { body }) => runReport(read, body),
+    }),
+    route(reportsApi.exportRun, {
+      access: ["watch"],
+      handle: (read, { body, reply }) => exportReport(read, body, body.format, reply),
     }),
     writeRoute(reportsApi.create, {
       access: ["watch"],
@@ -38,7 +42,7 @@ export const reports: Feature = {
     route(reportsApi.export, {
       access: ["watch"],
       handle: (read, { params, query, reply }) =>
-        exportReport(read, params.id, query.format, reply),
+        exportSavedReport(read, params.id, query.format, reply),
     }),
     route(reportsApi.jobEvidence, {
       access: ["watch"],

@@ -166,6 +166,10 @@ export const READS: Record<string, Readings> = {
     ...definitions.map((body) => ({ body, readers: OFFICES })),
     { body: PRICING_REPORT, readers: every(...DISPATCH) },
   ],
+  "POST /reports/export": ({ definitions }) => [
+    ...definitions.map((body) => ({ body: { ...body, name: "Unsaved" }, readers: OFFICES })),
+    { body: { ...PRICING_REPORT, name: "Unsaved" }, readers: every(...DISPATCH) },
+  ],
   "GET /reports/:id/export": ({ reports }) => [
     ...reports.map(({ id, readers }) => ({ id, readers, query: "format=csv" })),
     ...reports
