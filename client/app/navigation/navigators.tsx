@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import type { ScreenDefinition } from "./screen-definition";
-import { screenLayout } from "./screen-layout";
+import { screenLayoutFor, type ScreenLayout } from "./screen-layout";
 
 export const Stack = createNativeStackNavigator();
 
@@ -15,7 +15,7 @@ interface NavigatorScreenProps {
   name: string;
   component: ComponentType;
   options: { title: string };
-  layout: typeof screenLayout;
+  layout: ScreenLayout;
 }
 
 /** A screen list as the children of a navigator. */
@@ -23,13 +23,13 @@ export function screensOf(
   NavigatorScreen: (props: NavigatorScreenProps) => null,
   screens: ScreenDefinition[],
 ): ReactElement[] {
-  return screens.map(({ name, component, title }) => (
+  return screens.map(({ name, path, component, title }) => (
     <NavigatorScreen
       key={name}
       name={name}
       component={component as ComponentType}
       options={{ title }}
-      layout={screenLayout}
+      layout={screenLayoutFor(path)}
     />
   ));
 }

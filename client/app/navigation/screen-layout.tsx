@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
 import { createScreenSync, ShownSyncContext } from "@/stores/screen-sync";
 
+/** Without it, each saved record would at once draw every open tab and covered screen again. */
 function WithOwnSync({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -14,7 +15,19 @@ function WithOwnSync({ children }: { children: ReactNode }): ReactElement {
   return <ShownSyncContext value={sync}>{children}</ShownSyncContext>;
 }
 
-/** Without it, each saved record would at once draw every open tab and covered screen again. */
-export function screenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <WithOwnSync>{children}</WithOwnSync>;
+export type ScreenLayout = (props: {
+  route: { params?: object };
+  children: ReactNode;
+}) => ReactElement;
+
+/**
+ * A navigator keeps a screen mounted when only its params change. Those in its `path` name the
+ * record, so the screen starts afresh with them, and nothing typed for one is saved to another.
+ */
+export function screenLayoutFor(path: string): ScreenLayout {
+  const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => name!);
+  return function layout({ route, children }) {
+    const params: Record<string, unknown> = { ...route.params };
+    return <WithOwnSync key={names.map((name) => params[name]).join("/")}>{children}</WithOwnSync>;
+  };
 }

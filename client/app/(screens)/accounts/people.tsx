@@ -101,6 +101,7 @@ export default function People({ route }: ScreenProps<"People">): ReactElement {
           <HandOverSheet handOver={sheet.handOver} onClose={close} />
         ) : (
           <PersonSheet
+            key={sheet.person?.id}
             person={sheet.person}
             onClose={close}
             onCode={(person, invite) => setSheet({ handOver: handOverFor(person, invite) })}

@@ -20,7 +20,7 @@ import { join } from "./join";
 import SignInInstead from "./sign-in-instead";
 import WayIn from "./way-in";
 
-export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {
+function SignUpForm({ code }: { code: string }): ReactElement {
   const t = useText();
   const mode = useSignUpMode();
   const form = useForm<RegisterRequest>({
@@ -31,7 +31,7 @@ export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {
       password: "",
       drives: false,
       keepSignedIn: false,
-      signUpCode: route.params?.code ?? "",
+      signUpCode: code,
     },
   });
   const { control } = form;
@@ -115,4 +115,9 @@ export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {
       </Stack>
     </WayIn>
   );
+}
+
+export default function SignUp({ route }: ScreenProps<"SignUp">): ReactElement {
+  const code = route.params?.code ?? "";
+  return <SignUpForm key={code} code={code} />;
 }

@@ -71,7 +71,13 @@ export default function Vehicles({ route }: ScreenProps<"Vehicles">): ReactEleme
           )
         }
       </ServerData>
-      {editing && <VehicleSheet vehicle={editing === "new" ? null : editing} onClose={close} />}
+      {editing && (
+        <VehicleSheet
+          key={editing === "new" ? editing : editing.id}
+          vehicle={editing === "new" ? null : editing}
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }
