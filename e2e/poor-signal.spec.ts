@@ -6,6 +6,7 @@ import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { button, mainOf, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
+import { holdCalls, loseAnswers } from "./support/lost-calls";
 import { workDone } from "./support/page-work";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });
@@ -29,19 +30,12 @@ async function fillNewJob(page: Page): Promise<void> {
 
 async function loseAnswerAndReload(page: Page): Promise<void> {
   await fillNewJob(page);
-  await page.route("**/api/jobs", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const restore = await loseAnswers(page, "**/api/jobs");
   await button(page, "Save job").click();
   await expect(page.getByRole("alert")).toContainText("Can't reach server");
+  restore();
   await page.reload();
   await expect(textbox(page, "Customer")).toHaveValue("Once Co");
-}
-
-/** Calls hang until the returned function is called. */
-async function holdCalls(page: Page, url: string): Promise<() => void> {
-  let release!: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(url, (route) => released.then(() => route.fallback()));
-  return release;
 }
 
 test("old data shows its age while its refetch hangs", async ({ open, firm }) => {

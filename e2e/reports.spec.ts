@@ -4,8 +4,9 @@ import { withTruck } from "@tjd/server/jobs/test-firm";
 import { addReport, pdfText } from "@tjd/server/reports/testing";
 import { parse } from "csv-parse/sync";
 import { readFile } from "node:fs/promises";
+import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
-import { button } from "./support/locators";
+import { button, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 
 test.use({ now: "2027-03-10T09:00:00+10:00" });
@@ -50,7 +51,7 @@ test("acceptance 10: a report on three delivered jobs exports as three rows of i
     customers.map((customer) => ["Delivered", customer, expect.stringMatching(/^2027-03-10 09:0/)]),
   );
   expect(pdfText((await download(page, "Export PDF")).bytes)).toContain("Rows 3");
-  expect(await firm.dispatcher.list("/reports")).toHaveLength(1);
+  expect(await firm.dispatcher.list("/reports")).toEqual([]);
   await page.getByRole("row").last().scrollIntoViewIfNeeded();
   await inspect(page, "report-results");
 });
@@ -71,9 +72,11 @@ test("a shared report opens within the reader's rights, and a change is saved on
   await inspect(page, "report-saved");
 
   await page.getByLabel("Weight (kg) from").fill("5,000");
-  await button(page, "Export CSV").click();
-  await download(page, "Save and export");
+  expect(parse((await download(page, "Export CSV")).bytes, { bom: true })).toHaveLength(1);
   await expect(page.getByText("No rows match")).toBeVisible();
+  expect(await firm.admin.get(`/reports/${heavy.id}`)).toEqual(heavy);
+  await button(page, "Save changes").click();
+  await expect(page.getByText("Saved as “Heavy”")).toBeVisible();
   expect((await firm.admin.get(`/reports/${heavy.id}`)).filters.weightKg).toEqual({ from: 5_000 });
 
   await page.getByLabel("Report on").selectOption({ label: "Shifts" });
@@ -82,6 +85,39 @@ test("a shared report opens within the reader's rights, and a change is saved on
   await button(page, "Delete").click();
   await button(page.getByRole("dialog"), "Delete").click();
   await expect(page.getByText("Nothing run yet")).toBeVisible();
+});
+
+test("the menu leaves a colleague's report, so the next save is a new one", async ({
+  open,
+  firm,
+}) => {
+  const theirs = await addReport(firm.dispatcher, { name: "Theirs" });
+  const page = await open(firm.compliance, `/office/reports?reportId=${theirs.id}`);
+  await expect(textbox(page, "Name")).toHaveValue("Theirs");
+  await goTo(page, "Reports");
+  await expect(textbox(page, "Name")).toHaveValue("");
+  await textbox(page, "Name").fill("Mine");
+  await button(page, "Save").click();
+  await expect(page).toHaveURL(/reportId=/);
+  await expect(textbox(page, "Name")).toHaveValue("Mine");
+  expect(await firm.admin.list("/reports")).toMatchObject([{ name: "Mine" }, theirs]);
+  await goTo(page, "Reports");
+  await expect(textbox(page, "Name")).toHaveValue("");
+});
+
+test("an export holds the rows on screen, though a colleague has changed the report", async ({
+  open,
+  firm,
+}) => {
+  const depot = await withTruck(firm);
+  for (const customer of ["Harbour", "Moreton"]) await depot.jobAt("draft", { customer });
+  const filters = { customer: "Harbour" };
+  const { id } = await addReport(firm.dispatcher, { fields: ["customer"], filters });
+  const page = await open(firm.compliance, `/office/reports?reportId=${id}`);
+  await expect(page.getByText("1 row.")).toBeVisible();
+  await firm.dispatcher.patch(`/reports/${id}`, { filters: { customer: "Moreton" } });
+  const { bytes } = await download(page, "Export CSV");
+  expect(parse(bytes, { bom: true })).toEqual([["Customer"], ["Harbour"]]);
 });
 
 test("compliance downloads a proof and a driver's hours, and the audit log shows both", async ({

@@ -18,6 +18,7 @@ import type { ClockMemory } from "@/sync/steady-clock";
 import { OUTBOXES, storageKeys } from "@/sync/storage-keys";
 import { closeEngine, openEngine, reportFault } from "./engine";
 import { waitAtMost } from "./wait-at-most";
+import { clearLastingToasts } from "./toast";
 
 export { useSession };
 
@@ -59,6 +60,7 @@ export async function openSession(call: SigningIn, keepSignedIn = false): Promis
   await credentials.begin(session, keepSignedIn);
   await records.write(storageKeys.lastUser, user.id).catch(reportFault);
   queryClient.clear();
+  clearLastingToasts();
   await openEngine(user.id);
   useSession.setState({ status: "signedIn", user });
   return user;
@@ -80,6 +82,7 @@ export async function signOut(): Promise<void> {
   useSession.setState({ status: "signedOut", user: null });
   closeEngine();
   queryClient.clear();
+  clearLastingToasts();
 }
 
 async function lastUser(): Promise<User | undefined> {

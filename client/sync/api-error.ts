@@ -5,11 +5,13 @@ import { t } from "@/locales/en/sync";
 /**
  * - `refused`: the server understood and said no.
  * - `unreachable`: no answer came, or one that is not our server's.
+ * - `unanswered`: the same for an office write, which the server may therefore have stored.
  * - `signedOut`: the request needs a new sign-in.
  * - `fault`: the server broke while answering.
  * - `serverBehind`: the server is too old to store all of the request.
  */
-type ApiErrorKind = "refused" | "unreachable" | "signedOut" | "fault" | "serverBehind";
+type ApiErrorKind =
+  "refused" | "unreachable" | "unanswered" | "signedOut" | "fault" | "serverBehind";
 
 /** Why a call failed. Its message is fit to show. */
 export class ApiError extends Error {
@@ -33,6 +35,9 @@ export class ApiError extends Error {
     this.current = refusal?.current;
   }
 }
+
+/** The code for a changed write whose earlier try was stored. `current` is that try's answer, if known. */
+export const ALREADY_SAVED = "already_saved";
 
 const TOO_MANY_REQUESTS = 429;
 

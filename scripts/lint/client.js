@@ -15,7 +15,7 @@ const DEVICE = [
   ["files", "location", "storage"],
   ["notifications", "picking"],
 ];
-const GENERAL_HOOKS = [["input", "layout", "navigation", "server", "time"], "forms"];
+const GENERAL_HOOKS = [["input", "layout", "navigation", "time"], "server", "forms"];
 const FEATURES = [
   ...["accounts", "sync", "media", "alerts", "audit", "read-back", "checklists", "vehicles"],
   ...["inductions", "compliance", "shifts", "fatigue", "gps", "jobs", "loads", "deliveries"],

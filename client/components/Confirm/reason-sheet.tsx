@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from "react";
 import { plainOption } from "@/components/Inputs/options";
 import RadioInput from "@/components/Inputs/RadioInput";
 import TextInput from "@/components/Inputs/TextInput";
+import { useLateFailure } from "@/hooks/navigation/use-late-failure";
 import { useText } from "@/locales/en/kit";
 import { closeOrAsk } from "@/stores/questions";
 import type { ReasonQuestion } from "@/stores/questions";
@@ -19,6 +20,7 @@ export default function ReasonSheet({ question, answer }: ReasonSheetProps): Rea
   const [text, setText] = useState(initial);
   const [problem, setProblem] = useState<string>();
   const [failure, setFailure] = useState<unknown>();
+  const tellIfLeft = useLateFailure(question.title);
   const field = useRef<{ focus: () => void } | null>(null);
 
   const change = (next: string): void => {
@@ -38,6 +40,7 @@ export default function ReasonSheet({ question, answer }: ReasonSheetProps): Rea
       answer(true);
     } catch (error) {
       setFailure(error);
+      tellIfLeft(error);
     }
   };
   const cancel = (): void =>

@@ -21,18 +21,18 @@ export default function NewerValues<Values>({
 }: NewerValuesProps<Values>): ReactNode {
   const t = useText();
   if (!overtaken) return null;
-  const { fields, saveAsNew } = overtaken;
+  const { fields, isOwn, saveAsNew } = overtaken;
   const items = fields.flatMap((field) => {
     if (!saved[field]) return [];
     const [label, value] = saved[field];
     const text = typeof value === "boolean" ? t(value ? "yes" : "no") : value;
     return { label, value: text || t("blank") };
   });
-  const hint = saveAsNew ? "alreadySavedHint" : "staleHint";
+  const hint = isOwn ? "alreadySavedHint" : "staleHint";
   return (
     <Notice
       tone="danger"
-      title={saveAsNew ? t("alreadySaved") : (title ?? t("stale"))}
+      title={isOwn ? t("alreadySaved") : (title ?? t("stale"))}
       message={t(items.length > 0 ? hint : "noClash")}
       action={saveAsNew && { label: t("saveAsNew"), onPress: saveAsNew }}
     >

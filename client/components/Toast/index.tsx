@@ -4,15 +4,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Box from "@/components/Box";
 import { motionMs, size, space } from "@/constants/theme";
 import { useLayout } from "@/hooks/layout/use-layout";
-import { useToast } from "@/stores/toast";
+import { hideToast, useToast } from "@/stores/toast";
 import ToastBody from "./body";
-
-const hide = (): void => useToast.setState({ message: undefined });
 
 /** A browser's dialog covers the page, so each holds an outlet, and only the newest shows. */
 export default function ToastOutlet(): ReactNode {
   const id = useId();
-  const message = useToast((state) => (state.outlets.at(-1) === id ? state.message : undefined));
+  const message = useToast((state) =>
+    state.outlets.at(-1) === id ? (state.message ?? state.lasting[0]) : undefined,
+  );
   // A narrow header has no room for it, and Back must stay in reach.
   const { isWide } = useLayout();
   const { top } = useSafeAreaInsets();
@@ -27,7 +27,8 @@ export default function ToastOutlet(): ReactNode {
     if (!message) return;
     // A browser announces the region below by itself; phones must be told.
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(hide, motionMs.toast);
+    if (useToast.getState().lasting.includes(message)) return;
+    const timer = setTimeout(hideToast, motionMs.toast);
     return () => clearTimeout(timer);
   }, [message]);
 
@@ -36,7 +37,7 @@ export default function ToastOutlet(): ReactNode {
       role="status"
       style={[styles.region, { top: top + space.sm + (isWide ? 0 : size.header) }]}
     >
-      {message && <ToastBody {...message} onClose={hide} />}
+      {message && <ToastBody {...message} onClose={hideToast} />}
     </Box>
   );
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { newId } from "@/device/ids";
 import { differs } from "@/utils/differences";
-import { isRefusedAs } from "@/sync/api-error";
+import { ALREADY_SAVED, isRefusedAs } from "@/sync/api-error";
 import { useDraft } from "./use-draft";
 import { useEdit, type Edit } from "./use-edit";
 
@@ -36,7 +36,7 @@ export function useDraftedEdit<
   opened: Item | undefined,
   valuesOf: (item: Item | undefined) => Values,
 ): DraftedEdit<Item, Values> {
-  const { form, base, overtaken, restart, rebase, guard } = useEdit(opened, valuesOf);
+  const { form, base, overtaken, restart, rebase, adopt, guard } = useEdit(opened, valuesOf);
   const [named, setNamed] = useState(opened);
   const [discarded, setDiscarded] = useState(false);
   const sentId = useRef<string>(undefined);
@@ -68,15 +68,15 @@ export function useDraftedEdit<
     const id = base?.id ?? (sentId.current ??= newId());
     if (!base) await draft.save();
     try {
-      const answer = await guard(() => write(id));
+      const answer = await (base ? guard(() => write(id)) : write(id));
       // A repeat gets the first answer, even if the record has been deleted since.
       const saved = isRepeat ? await fetchSaved(id) : answer;
       await draft.clear();
       return saved;
     } catch (error) {
-      if (isRepeat && isRefusedAs(error, "key_reused"))
-        rebase(await fetchSaved(id), form.getValues(), undefined, saveAsNew);
-      else if (!isRefusedAs(error, "stale_edit")) throw error;
+      const wasSaved = isRefusedAs(error, ALREADY_SAVED);
+      if (isRepeat && wasSaved) adopt(await fetchSaved(id), saveAsNew);
+      else if (!wasSaved && !isRefusedAs(error, "stale_edit")) throw error;
       return undefined;
     }
   }

@@ -1,7 +1,6 @@
-import { NavigationContext } from "@react-navigation/native";
 import type { Endpoint } from "@tjd/core/contracts/endpoint";
 import { MINUTE } from "@tjd/core/time/units";
-import { useCallback, useContext, useSyncExternalStore } from "react";
+import { useInView } from "@/hooks/navigation/use-in-view";
 import type { Call, Exactly, RequestOf } from "@/sync/api/call";
 
 interface Timing {
@@ -22,22 +21,6 @@ interface Polling<Of extends Endpoint> {
   enabled: boolean;
   refetchInterval: number | false;
   staleTime: number;
-}
-
-/** Sheets are drawn outside any screen, and count as in view. */
-function useInView(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        navigation?.addListener("focus", onChange),
-        navigation?.addListener("blur", onChange),
-      ];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 /** Query options that poll only while the screen is in view, and fetch again when it returns. */

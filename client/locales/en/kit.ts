@@ -17,6 +17,12 @@ export const { useText, t } = defineText("kit", {
     confirm: "Discard",
     cancel: "Keep editing",
   },
+  late: {
+    named: "“{{title}}” did not finish. {{problem}}",
+    unnamed: "What you sent before leaving did not finish. {{problem}}",
+    kept: "{{failure}}. Open it again for what you typed",
+    restored: "What you typed last time is back. {{problem}}",
+  },
   ago: { now: "just now", span: "{{span}} ago", days: "{{days}} days ago" },
   fileWait: { title: "Preparing the file…", giveUp: "Leave it out" },
   data: {

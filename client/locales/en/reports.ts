@@ -22,10 +22,6 @@ export const { t } = defineText("reports", {
     delete: "Delete",
     deleteTitle: "Delete “{{name}}”?",
     deleteHint: "It leaves the list for everyone in the office. No records are deleted.",
-    replaceTitle: "Save your changes to “{{name}}”?",
-    replaceHint:
-      "An export is made from the saved report, which the office shares. To keep it as it was, choose Save as new first.",
-    replace: "Save and export",
   },
   filter: {
     dateField: "Date range of",

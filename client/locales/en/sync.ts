@@ -4,6 +4,10 @@ export const { useText, t } = defineText("sync", {
   error: {
     refused: "The server refused this",
     unreachable: "Can't reach server",
+    unanswered:
+      "Can't reach server, so this may or may not be saved. Try again: it will not be saved twice",
+    alreadySaved:
+      "Your earlier try was saved, without the changes that you made since. Check it before you send these",
     slow: "Still waiting for the server",
     signedOut: "Sign in to continue",
     fault: "The server had a problem. Try again",

@@ -33,12 +33,28 @@ function storedExtraRoles(
   return toJson([...new Set(extraRoles)].filter((extra) => extra !== role));
 }
 
+/** An invite keeps no receipt, as its answer holds a secret, so the person's row stands for one. */
+function isRepeatOf(row: Row<"users">, request: z.output<typeof NewUser>): boolean {
+  const { name, email, phone = "", role } = request;
+  const asked = {
+    name,
+    email,
+    phone,
+    role,
+    extraRoles: storedExtraRoles(role, request.extraRoles),
+  };
+  return Object.entries(asked).every(
+    ([field, value]) => row[field as keyof typeof asked] === value,
+  );
+}
+
 export async function addUser(
   write: Write,
   request: z.output<typeof NewUser>,
 ): Promise<InvitedUser | Refusal> {
   const earlier = request.id && (await userRowBy(write.db, "id", request.id));
-  if (earlier && earlier.orgId === write.caller.orgId && earlier.email === request.email) {
+  if (earlier && earlier.orgId === write.caller.orgId) {
+    if (!isRepeatOf(earlier, request)) return refuse("key_reused");
     return { ...presentUser(earlier), ...(await issuePasswordCode(write, earlier)) };
   }
   if (request.id && (await isPartyIdTaken(write.db, request.id))) return refuse("id_taken");

@@ -25,12 +25,17 @@ export default function OrganisationForm({
   // A colleague's newer values come in, and what is being typed stays.
   const form = useForm({ values: organisation, resetOptions: { keepDirtyValues: true } });
   const { control } = form;
-  const { submit, busy, error } = useSubmit(form, async ({ id, code, phone, ...fields }) => {
-    const body = { ...fields, phone: phone ?? "" };
-    const saved = await writeToServer(accountsApi.editOrganisation, { body });
-    form.reset(saved, { keepDirtyValues: false });
-    toast.success(t("organisation.saved"));
-  });
+  const formName = { title: t("organisation.title"), key: "organisation" };
+  const { submit, busy, error } = useSubmit(
+    form,
+    async ({ id, code, phone, ...fields }) => {
+      const body = { ...fields, phone: phone ?? "" };
+      const saved = await writeToServer(accountsApi.editOrganisation, { body });
+      form.reset(saved, { keepDirtyValues: false });
+      toast.success(t("organisation.saved"));
+    },
+    formName,
+  );
   return (
     <Section title={t("organisation.details")}>
       <Field control={control} name="name" label={account("field.firmName")} parse={parseName} />

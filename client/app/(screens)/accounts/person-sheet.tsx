@@ -2,7 +2,7 @@ import { ROLES, type Role } from "@tjd/core/access/roles";
 import { accountsApi, type NewUser, type User } from "@tjd/core/contracts/accounts";
 import { formatPhone, parseEmail, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import Button from "@/components/Button";
 import CheckboxGroup from "@/components/Form/CheckboxGroup";
@@ -11,7 +11,7 @@ import FormError from "@/components/Form/FormError";
 import Select from "@/components/Form/Select";
 import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
-import { newId } from "@/device/ids";
+import { api } from "@/config/api";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { writeToServer } from "@/hooks/server/writes";
@@ -43,7 +43,6 @@ export default function PersonSheet({
   const t = useText();
   const account = useAccountText();
   const me = useUser();
-  const [id] = useState(newId);
   const { form, base: person, overtaken, guard } = useEdit(opened, valuesOf);
   const {
     control,
@@ -52,9 +51,11 @@ export default function PersonSheet({
   const mainRole = useWatch({ control, name: "role" });
   const option = (role: Role) => ({ value: role, label: account(`role.${role}`) });
 
-  const write = async (fields: Omit<NewUser, "id">): Promise<void> => {
+  const write = async (fields: Omit<NewUser, "id">, id: string): Promise<void> => {
     if (!person) {
-      const invited = await writeToServer(accountsApi.inviteUser, { body: { ...fields, id } });
+      const invited = await guard(() =>
+        writeToServer(accountsApi.inviteUser, { body: { ...fields, id } }),
+      );
       return onCode(invited, invited);
     }
     const saved = await guard(() =>
@@ -63,24 +64,34 @@ export default function PersonSheet({
         body: { ...fields, version: person.version },
       }),
     );
+    // The answer that held their first code was lost.
+    if (!opened)
+      return onCode(saved, await api.call(accountsApi.reissueInvite, { params: { id: saved.id } }));
     if (saved.id === me.id) updateUser(saved);
     toast.success(t("person.saved", { name: saved.name }));
     onClose();
   };
-  const { submit, busy, error } = useSubmit(form, ({ name, email, phone, role, extraRoles }) =>
-    write({
-      name,
-      email,
-      phone: phone ?? "",
-      role,
-      extraRoles: extraRoles.filter((extra) => extra !== role),
-    }),
+  const title = person?.name ?? t("people.add");
+  const { submit, busy, error } = useSubmit(
+    form,
+    ({ name, email, phone, role, extraRoles }, id) =>
+      write(
+        {
+          name,
+          email,
+          phone: phone ?? "",
+          role,
+          extraRoles: extraRoles.filter((extra) => extra !== role),
+        },
+        id,
+      ),
+    { title, key: `person:${opened?.id ?? "new"}` },
   );
 
   return (
     <Sheet
       open
-      title={person?.name ?? t("people.add")}
+      title={title}
       onClose={() => closeOrAsk(isDirty, onClose)}
       footer={
         <>

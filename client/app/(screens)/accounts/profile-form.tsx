@@ -19,11 +19,16 @@ export default function ProfileForm(): ReactElement {
   const user = useUser();
   const form = useForm({ defaultValues: { name: user.name, phone: user.phone } });
   const { control } = form;
-  const { submit, busy, error } = useSubmit(form, async ({ name, phone }) => {
-    const body = { name, phone: phone ?? "" };
-    updateUser(await writeToServer(accountsApi.editProfile, { body }));
-    toast.success(t("settings.profileSaved"));
-  });
+  const formName = { title: t("settings.title"), key: "profile" };
+  const { submit, busy, error } = useSubmit(
+    form,
+    async ({ name, phone }) => {
+      const body = { name, phone: phone ?? "" };
+      updateUser(await writeToServer(accountsApi.editProfile, { body }));
+      toast.success(t("settings.profileSaved"));
+    },
+    formName,
+  );
   return (
     <Stack>
       <Field control={control} name="name" label={t("field.name")} kind="name" parse={parseName} />

@@ -62,20 +62,20 @@ function Editor({ kind, current }: EditorProps): ReactElement {
   const basedOnVersion = useWatch({ control, name: "basedOnVersion" });
   const isFull = items.fields.length >= LIMITS.checklistItems;
 
-  const publish = useWriteState((body: NewChecklistTemplate) =>
-    writeToServer(checklistsApi.publishTemplate, { body }),
+  const publish = useWriteState(
+    async (body: NewChecklistTemplate) => {
+      const { version } = await writeToServer(checklistsApi.publishTemplate, { body });
+      await draft.clear();
+      toast.success(t("publishedToast", { version }));
+      ifFocused(navigation.goBack);
+    },
+    t(`editing.${kind}`),
   );
   const submit = form.handleSubmit((values) => {
     const edited = values.items.map((item) => ({ ...item, help: item.help ?? undefined }));
     // Names the newest version on screen: a notice has said so if it is not the one edited.
     const body = { kind, items: edited, basedOnVersion: published.basedOnVersion };
-    publish.mutate(body, {
-      onSuccess: async ({ version }) => {
-        await draft.clear();
-        toast.success(t("publishedToast", { version }));
-        ifFocused(navigation.goBack);
-      },
-    });
+    publish.mutate(body);
   });
 
   async function discard(): Promise<void> {

@@ -21,7 +21,6 @@ import { mergeAttachments } from "@/components/Media/AttachmentsField/attachment
 import NewerValues from "@/components/NewerValues";
 import Pill from "@/components/Pill";
 import Sheet from "@/components/Sheet";
-import { newId } from "@/device/ids";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { uploadFiles } from "@/hooks/media/transfers";
@@ -56,7 +55,6 @@ export default function ItemForm({
   onClose,
 }: ItemFormProps): ReactNode {
   const t = useText();
-  const [id] = useState(newId);
   const {
     form,
     base: item,
@@ -66,6 +64,7 @@ export default function ItemForm({
     opened,
     (each) => (!each && renewing ? renewalOf(renewing) : valuesOf(each, firstKind)),
     {
+      fixed: ["kind", "subjectId"],
       merge: (typed, from, newer) => ({
         fileKeys: mergeAttachments(typed.fileKeys, from.fileKeys, newer.fileKeys),
       }),
@@ -83,9 +82,14 @@ export default function ItemForm({
   const typeOf = (chosen: string) => subjects.find(({ value }) => value === chosen)?.type;
   const subjectType = typeOf(subjectId);
   const isLicence = !!subjectType && isPersonalLicence({ kind, subjectType });
-  const { onFile, isLoading } = useOnFile(!item && subjectType ? { id, kind, subjectId } : null);
+  // Its own earlier try may be on file by now, and is nothing to renew.
+  const [sentId, setSentId] = useState("");
+  const { onFile, isLoading } = useOnFile(
+    !item && subjectType ? { id: sentId, kind, subjectId } : null,
+  );
 
-  const save = async (values: ItemValues): Promise<void> => {
+  const save = async (values: ItemValues, id: string): Promise<void> => {
+    setSentId(id);
     await uploadFiles(values.fileKeys.added);
     const replacesId = isLicence ? undefined : renewedBy(values, onFile)?.id;
     await (item
@@ -106,7 +110,15 @@ export default function ItemForm({
     toast.success(t("saved"));
     onClose();
   };
-  const { submit, busy, error } = useSubmit(form, (values) => guard(() => save(values)));
+  const formName = {
+    title: item ? documentName(item) : t("add"),
+    key: `register-item:${opened?.id ?? "new"}:${renewing?.id ?? firstKind}`,
+  };
+  const { submit, busy, error } = useSubmit(
+    form,
+    (values, id) => guard(() => save(values, id)),
+    formName,
+  );
   const archive = (reason: string): Promise<void> =>
     writeToServer(complianceApi.archive, { params: { id: item!.id }, body: { reason } }).then(
       onClose,

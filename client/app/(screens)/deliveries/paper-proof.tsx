@@ -43,7 +43,7 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
     });
     await draft.clear();
     ifFocused(navigation.goBack);
-  });
+  }, t("paper.title"));
 
   const startAgain = async (): Promise<void> => {
     await draft.clear();

@@ -36,12 +36,17 @@ export default function LimitsForm({ limits }: { limits: FatigueLimits }): React
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const { submit, busy, error } = useSubmit(form, async (values) => {
-    const body = { ...values, reason: values.reason ?? "" };
-    const saved = await writeToServer(fatigueApi.editLimits, { body });
-    form.reset(valuesOf(saved), { keepDirtyValues: false });
-    toast.success(t("limits.saved"));
-  });
+  const formName = { title: t("limits.save"), key: "fatigue-limits" };
+  const { submit, busy, error } = useSubmit(
+    form,
+    async (values) => {
+      const body = { ...values, reason: values.reason ?? "" };
+      const saved = await writeToServer(fatigueApi.editLimits, { body });
+      form.reset(valuesOf(saved), { keepDirtyValues: false });
+      toast.success(t("limits.saved"));
+    },
+    formName,
+  );
   const isLooser = useWatch({
     control,
     compute: (values: Values) => areLooserThanStandard(values),

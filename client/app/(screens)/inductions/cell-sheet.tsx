@@ -1,7 +1,7 @@
 import { can } from "@tjd/core/access/roles";
 import { inductionsApi } from "@tjd/core/contracts/inductions";
 import { LIMITS } from "@tjd/core/limits";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import Accordion from "@/components/Accordion";
 import Button from "@/components/Button";
@@ -11,7 +11,6 @@ import AttemptsTable from "@/components/Inductions/AttemptsTable";
 import PhotoField from "@/components/Media/PhotoField";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
-import { newId } from "@/device/ids";
 import { useSubmit } from "@/hooks/forms/use-submit";
 import { uploadFiles } from "@/hooks/media/transfers";
 import { writeToServer } from "@/hooks/server/writes";
@@ -31,11 +30,10 @@ export default function CellSheet({
   onClose,
 }: GridCell & { onClose(): void }): ReactNode {
   const t = useText();
-  const [id] = useState(newId);
   const pair = { userId: driver.id, inductionId: induction.id };
   const form = useForm<Paper>({ defaultValues: { completedOn: "", scan: [] } });
   const { isDirty } = form.formState;
-  const write = async ({ completedOn, scan }: Paper): Promise<void> => {
+  const write = async ({ completedOn, scan }: Paper, id: string): Promise<void> => {
     const { status } = await writeToServer(inductionsApi.recordPaper, {
       body: { id, ...pair, completedOn, uploadKeys: await uploadFiles(scan) },
     });
@@ -43,7 +41,8 @@ export default function CellSheet({
     else toast.success(t("paper.saved"));
     onClose();
   };
-  const { submit, busy, error } = useSubmit(form, write);
+  const formName = { title: t("paper.title"), key: `paper-induction:${driver.id}:${induction.id}` };
+  const { submit, busy, error } = useSubmit(form, write, formName);
 
   return (
     <Sheet

@@ -98,12 +98,17 @@ function Editor({ induction }: { induction?: Induction }): ReactNode {
     toast.success(t("editor.published"));
     ifFocused(navigation.goBack);
   };
-  const { submit, busy, error } = useSubmit(form, async (values) => {
-    const isNewVersion = base && differs(contentOf(editorValues(base)), contentOf(values));
-    // An empty one goes straight to its refusal, with no question about holders first.
-    if (isNewVersion && !checkContent(materialOf(values))) setShowing("redoQuestion");
-    else await write(false);
-  });
+  const formName = { title: t(base ? "editor.edit" : "templates.add") };
+  const { submit, busy, error } = useSubmit(
+    form,
+    async (values) => {
+      const isNewVersion = base && differs(contentOf(editorValues(base)), contentOf(values));
+      // An empty one goes straight to its refusal, with no question about holders first.
+      if (isNewVersion && !checkContent(materialOf(values))) setShowing("redoQuestion");
+      else await write(false);
+    },
+    formName,
+  );
   const publish = (mustRedo: boolean) => () => write(mustRedo).finally(() => setShowing("form"));
 
   if (showing === "preview")

@@ -51,7 +51,11 @@ function ReviewScreen({ recordId }: { recordId: string }): ReactNode {
     );
     ifFocused(navigation.goBack);
   };
-  const { submit, busy, error } = useSubmit(form, () => decide({ status, files }));
+  const formName = {
+    title: t("review.title"),
+    key: `induction-review:${recordId}:${query.data?.version}`,
+  };
+  const { submit, busy, error } = useSubmit(form, () => decide({ status, files }), formName);
   const rejectAll = (): void =>
     void askReason({
       title: t("review.rejectTitle"),

@@ -15,11 +15,16 @@ import { toast } from "@/stores/toast";
 export default function LinkRequestForm(): ReactElement {
   const t = useText();
   const form = useForm<NewPartnerLink>({ defaultValues: { code: "" } });
-  const { submit, busy, error } = useSubmit(form, async (values) => {
-    const { partner } = await writeToServer(partnersApi.requestLink, { body: values });
-    toast.success(t("links.sent", { name: partner.name }));
-    form.reset();
-  });
+  const formName = { title: t("links.ask"), key: "link-request" };
+  const { submit, busy, error } = useSubmit(
+    form,
+    async (values) => {
+      const { partner } = await writeToServer(partnersApi.requestLink, { body: values });
+      toast.success(t("links.sent", { name: partner.name }));
+      form.reset();
+    },
+    formName,
+  );
   return (
     <Card variant="outlined" title={t("links.ask")}>
       <Text tone="muted">{t("links.askHint")}</Text>

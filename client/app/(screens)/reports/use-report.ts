@@ -3,12 +3,13 @@ import { entityOf } from "@tjd/core/reports/catalogue";
 import type { Definition } from "@tjd/core/reports/definition";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { useSaving } from "@/hooks/forms/use-saving";
 import { saveDownload } from "@/hooks/media/transfers";
-import { useWriteState, writeToServer } from "@/hooks/server/writes";
+import { writeToServer } from "@/hooks/server/writes";
 import { t } from "@/locales/en/reports";
-import { confirm } from "@/stores/questions";
 import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
+import { ALREADY_SAVED, isRefusedAs } from "@/sync/api-error";
 import { callTo } from "@/sync/api/call";
 import type { Run } from "./results";
 import { blankReport, definitionFrom, valuesOf, withheldFrom, type ReportValues } from "./values";
@@ -27,6 +28,11 @@ export interface ReportState {
   exportAs(format: ExportFormat): Promise<void>;
 }
 
+const namedDefinition = (values: ReportValues): Definition & { name: string } => ({
+  ...definitionFrom(values),
+  name: values.name || t("form.usualName", { entity: entityOf(values.entity).label }),
+});
+
 export function useReport(
   opened: SavedReport | undefined,
   onSaved: (id: string) => void,
@@ -39,44 +45,38 @@ export function useReport(
   );
   const [shown, setShown] = useState(opened && { definition: definitionFrom(start), turn: 0 });
   const [receivedBytes, setReceivedBytes] = useState<number | null>(null);
-  const { isDirty } = form.formState;
-  const write = useWriteState(
-    ({ body, over }: { body: Definition & { name: string }; over?: SavedReport }) =>
+  const { isSubmitting } = form.formState;
+  const formName = { title: opened?.name ?? t("newReport"), key: `report:${opened?.id ?? "new"}` };
+  const send = useSaving(form, formName, toast.error);
+
+  function follow(stored: SavedReport): void {
+    setSaved(stored);
+    onSaved(stored.id);
+  }
+
+  async function store(values: ReportValues, over?: SavedReport): Promise<void> {
+    const body = namedDefinition(values);
+    const stored = await send((id) =>
       over
         ? writeToServer(reportsApi.edit, {
             params: { id: over.id },
             body: { ...body, version: over.version },
           })
-        : writeToServer(reportsApi.create, { body }),
-  );
-
-  async function store(values: ReportValues, over?: SavedReport): Promise<SavedReport> {
-    const name = values.name || t("form.usualName", { entity: entityOf(values.entity).label });
-    const stored = await write.mutateAsync({ body: { ...definitionFrom(values), name }, over });
-    form.reset({ ...values, name });
-    setSaved(stored);
-    onSaved(stored.id);
-    toast.success(t("form.savedAs", { name }));
-    return stored;
-  }
-
-  async function savedForExport(values: ReportValues): Promise<SavedReport | undefined> {
-    if (!saved) return store(values);
-    if (!isDirty) return saved;
-    const agreed = await confirm({
-      title: t("form.replaceTitle", { name: saved.name }),
-      message: t("form.replaceHint"),
-      confirmLabel: t("form.replace"),
+        : writeToServer(reportsApi.create, { body: { ...body, id } }),
+    ).catch((error: unknown) => {
+      if (isRefusedAs(error, ALREADY_SAVED) && error.current) follow(error.current as SavedReport);
+      throw error;
     });
-    return agreed ? store(values, saved) : undefined;
+    form.reset({ ...values, name: body.name });
+    follow(stored);
+    toast.success(t("form.savedAs", { name: body.name }));
   }
 
   async function download(values: ReportValues, format: ExportFormat): Promise<void> {
-    const report = await savedForExport(values);
-    if (!report) return;
-    const call = callTo(reportsApi.export, { params: { id: report.id }, query: { format } });
+    const body = { ...namedDefinition(values), format };
+    const call = callTo(reportsApi.exportRun, { body });
     setReceivedBytes(0);
-    await saveDownload(call, `${report.name}.${format}`, setReceivedBytes).finally(() =>
+    await saveDownload(call, `${body.name}.${format}`, setReceivedBytes).finally(() =>
       setReceivedBytes(null),
     );
   }
@@ -91,7 +91,7 @@ export function useReport(
     form,
     saved,
     isOutOfDate:
-      !!saved && opened?.id === saved.id && opened.version > saved.version && !write.isPending,
+      !!saved && opened?.id === saved.id && opened.version > saved.version && !isSubmitting,
     shown,
     receivedBytes,
     run: () => runThen(),

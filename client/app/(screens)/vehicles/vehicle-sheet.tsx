@@ -68,18 +68,25 @@ export default function VehicleSheet({
     onClose();
   }
 
-  const { submit, busy, error } = useSubmit(form, ({ description, odometerKm, ...values }) => {
-    const reading = odometerKm ?? 0;
-    const body = {
-      ...values,
-      description: description ?? "",
-      // Drivers move the odometer all day, so an untouched one must not be written back.
-      odometerKm: reading === vehicle?.odometerKm ? undefined : reading,
-    };
-    return send(() =>
-      vehicle ? edit(vehicle, body) : writeToServer(vehiclesApi.create, { body }),
-    );
-  });
+  const title = vehicle ? t("edit", { rego: vehicle.rego }) : t("add");
+  const { submit, busy, error } = useSubmit(
+    form,
+    ({ description, odometerKm, ...values }, id) => {
+      const reading = odometerKm ?? 0;
+      const body = {
+        ...values,
+        description: description ?? "",
+        // Drivers move the odometer all day, so an untouched one must not be written back.
+        odometerKm: reading === vehicle?.odometerKm ? undefined : reading,
+      };
+      return send(() =>
+        vehicle
+          ? edit(vehicle, body)
+          : writeToServer(vehiclesApi.create, { body: { ...body, id } }),
+      );
+    },
+    { title, key: `vehicle:${opened?.id ?? "new"}` },
+  );
 
   async function toggleService(unit: Vehicle): Promise<void> {
     const { rego, active } = unit;
@@ -92,7 +99,7 @@ export default function VehicleSheet({
   return (
     <Sheet
       open
-      title={vehicle ? t("edit", { rego: vehicle.rego }) : t("add")}
+      title={title}
       onClose={() => closeOrAsk(isDirty, onClose)}
       footer={
         <>

@@ -63,8 +63,11 @@ export default function PlanSheet({
     control,
     formState: { isDirty },
   } = form;
-  const { submit, busy, error } = useSubmit(form, (plan) =>
-    guard(() => moves.save(job, plan)).then(onClose),
+  const formName = { title: t("job.name", { number, customer }), key: `plan:${id}` };
+  const { submit, busy, error } = useSubmit(
+    form,
+    (plan) => guard(() => moves.save(job, plan)).then(onClose),
+    formName,
   );
 
   const optionsOf = (rows: BoardRow[], chosen: string | null) =>

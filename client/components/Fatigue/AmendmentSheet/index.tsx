@@ -67,7 +67,8 @@ export default function AmendmentSheet({
     onClose();
   }
 
-  const { submit, busy, error } = useSubmit(form, save);
+  const formName = { title: t("amendments.sheetTitle") };
+  const { submit, busy, error } = useSubmit(form, save, formName);
 
   const kinds = ENTRY_KINDS.map((value) => ({ value, label: t(`diary.kind.${value}`) }));
   return (

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { jobsApi, type Job } from "@tjd/core/contracts/jobs";
-import { partnersApi } from "@tjd/core/contracts/partners";
 import { api } from "@/config/api";
 import { useDraftedEdit, type DraftedEdit } from "@/hooks/forms/use-drafted-edit";
 import { useSubmit, type Submission } from "@/hooks/forms/use-submit";
@@ -8,10 +7,9 @@ import { useIfFocused } from "@/hooks/navigation/use-if-focused";
 import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { t } from "@/locales/en/jobs-office";
-import { t as partnerText } from "@/locales/en/partners";
 import { toast } from "@/stores/toast";
-import { differences } from "@/utils/differences";
-import { errorText } from "@/utils/error-text";
+import { differences, differs } from "@/utils/differences";
+import { jobFormKey, useOffering } from "./use-offering";
 import { useLateCrew, useOwnCrew } from "./use-own-crew";
 import { requestOf, valuesOf, type JobValues } from "./values";
 
@@ -26,41 +24,37 @@ export function useJobForm(opened: Job | undefined): DraftedEdit<Job, JobValues>
     ...(!job && ownCrew),
   }));
   const { form, base } = edit;
+  const requestFor = (job: Job): ReturnType<typeof requestOf> => requestOf(valuesOf(job, zone));
   useLateCrew(form, base ? {} : ownCrew);
 
-  const write = (values: JobValues): Promise<Job | undefined> =>
-    edit.save((id) => {
+  const offer = useOffering(edit.carryOn);
+
+  /** An offer gives its job a new version, which is nobody else's change. */
+  async function versionAfterOffer(job: Job): Promise<number> {
+    const current = await fetchSaved(job.id);
+    return (differs(requestFor(job), requestFor(current)) ? job : current).version;
+  }
+
+  const write = (values: JobValues, wasOffered: boolean): Promise<Job | undefined> =>
+    edit.save(async (id) => {
       if (!base) return writeToServer(jobsApi.create, { body: { ...requestOf(values), id } });
-      const changes = differences(requestOf(valuesOf(base, zone)), requestOf(values));
-      return writeToServer(jobsApi.edit, {
-        params: { id },
-        body: { ...changes, version: base.version },
-      });
+      const changes = differences(requestFor(base), requestOf(values));
+      const version = wasOffered ? await versionAfterOffer(base) : base.version;
+      return writeToServer(jobsApi.edit, { params: { id }, body: { ...changes, version } });
     });
 
-  /** The job is saved by now, so after a refusal the form stays open as an edit of it. */
-  const offer = async (job: Job, toOrgId: string, partnerNote: string | null): Promise<void> => {
-    try {
-      await writeToServer(partnersApi.offer, {
-        body: { jobId: job.id, toOrgId, note: partnerNote ?? "" },
-      });
-    } catch (cause) {
-      edit.carryOn(job, { partnerNote });
-      const problem = errorText(cause);
-      throw new Error(partnerText("form.notOffered", { number: job.number, problem }), { cause });
-    }
-  };
-
-  const submission = useSubmit(form, async (values) => {
-    const job = await write(values);
+  async function save(values: JobValues): Promise<void> {
+    const made = base && (await offer.findUnanswered(base));
+    const job = await write(values, made !== undefined);
     if (!job) return;
-    if (values.partnerOrgId) await offer(job, values.partnerOrgId, values.partnerNote);
+    await offer.send(job, values, made);
     toast.success(t("form.saved", { number: job.number }));
     ifFocused(() => {
       if (opened) navigation.goBack();
       else navigation.dispatch(StackActions.replace("OfficeJob", { jobId: job.id }));
     });
-  });
+  }
 
-  return { ...edit, ...submission };
+  const title = base ? t("form.edit", { number: base.number }) : t("form.create");
+  return { ...edit, ...useSubmit(form, save, { title, key: opened && jobFormKey(opened) }) };
 }

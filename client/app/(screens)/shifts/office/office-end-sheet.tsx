@@ -1,4 +1,4 @@
-import { shiftsApi, type ShiftDetail, type ShiftEnd } from "@tjd/core/contracts/shifts";
+import { shiftsApi, type ShiftDetail } from "@tjd/core/contracts/shifts";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import Button from "@/components/Button";
@@ -6,7 +6,8 @@ import FormError from "@/components/Form/FormError";
 import Sheet from "@/components/Sheet";
 import EnteredEndFields, { type EndValues } from "@/components/Shifts/EnteredEndFields";
 import Text from "@/components/Text";
-import { useWriteState, writeToServer } from "@/hooks/server/writes";
+import { useSubmit } from "@/hooks/forms/use-submit";
+import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
 import { closeOrAsk } from "@/stores/questions";
@@ -21,32 +22,31 @@ export default function OfficeEndSheet({ shift, onClose }: OfficeEndSheetProps):
   const t = useText();
   const { dateTime } = useTimeText();
   const [previousEndAt] = useState(shift.endAt);
-  const { control, handleSubmit, formState } = useForm<EndValues>({
+  const form = useForm<EndValues>({
     defaultValues: { endAt: shift.endAt, reason: null },
   });
-  const { isDirty } = formState;
-  const save = useWriteState((body: ShiftEnd) =>
-    writeToServer(shiftsApi.end, { params: { id: shift.id }, body }),
-  );
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const title = t(previousEndAt ? "shift.correct" : "shift.end");
 
-  const submit = handleSubmit(({ endAt, reason }) => {
+  async function save({ endAt, reason }: EndValues): Promise<void> {
     if (!endAt || !reason) return;
-    const onSuccess = (): void => {
-      toast.success(t("shift.endSaved"));
-      onClose();
-    };
-    save.mutate({ endAt, reason, previousEndAt }, { onSuccess });
-  });
+    const body = { endAt, reason, previousEndAt };
+    await writeToServer(shiftsApi.end, { params: { id: shift.id }, body });
+    toast.success(t("shift.endSaved"));
+    onClose();
+  }
+  const { submit, busy, error } = useSubmit(form, save, { title, key: `shift-end:${shift.id}` });
 
   return (
     <Sheet
       open
-      title={t(previousEndAt ? "shift.correct" : "shift.end")}
+      title={title}
       onClose={() => closeOrAsk(isDirty, onClose)}
       footer={
         <>
-          <FormError error={save.error} />
-          <Button label={t("shift.save")} busy={save.isPending} onPress={submit} />
+          <FormError error={error} />
+          <Button label={t("shift.save")} busy={busy} onPress={submit} />
         </>
       }
     >
