@@ -1,4 +1,5 @@
 import type { Firm, OwnWork } from "@tjd/core/contracts/workset";
+import { failedTrailers } from "@tjd/core/shifts/blocks";
 import { currentShift } from "@tjd/core/shifts/states";
 import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
@@ -88,8 +89,15 @@ function itemFor(tap: Tap, workset: Workset, at: string): Queued | null {
   const shiftId = shift.id;
   if (tap.kind === "end")
     return queued(endShift, { shiftId, endAt: at, previousEndAt: null, endOdometer: km });
+  const [failed] = failedTrailers(shift);
+  if (failed && tap.kind === "swap") {
+    const rest = shift.trailerIds.filter((other) => other !== failed);
+    const drop = { id, shiftId, at, trailerIds: rest, reason: "Left in the yard" };
+    return queued(swapTrailers, { ...drop, check: check(planSwap(workset, shift, rest)) });
+  }
+  const { checkId, blocks } = shift;
   if (shift.status === "blocked")
-    return queued(overrideShift, { id, shiftId, checkId: shift.checkId, at, note: "Safe" });
+    return queued(overrideShift, { id, shiftId, checkId, at, note: "Safe", blocks });
   return queued(swapTrailers, {
     id,
     shiftId,

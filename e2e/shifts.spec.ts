@@ -118,6 +118,9 @@ test("a critical defect is overridden for one shift, and blocks the next driver 
   await button(next, "Submit checklist").click();
   await expect(next.getByText("XQ12AB: open defect “Brakes")).toBeVisible();
 
+  await endShiftInApp(next);
+  await expect.poll(() => firm.admin.list("/shifts?status=closed")).toHaveLength(2);
+
   await office.goto("/office/defects");
   await button(office, /^Clear defect on XQ12AB/).waitFor();
   await inspect(office, "defects");
@@ -125,7 +128,7 @@ test("a critical defect is overridden for one shift, and blocks the next driver 
   await giveReason(office, "Relined and road tested", "Clear defect");
   await expect(office.getByText("No open defects")).toBeVisible();
 
-  await button(next, "Check another vehicle").click();
+  await button(next, "Start shift").click();
   await fillShiftChecklist(next, { rego: "XQ12AB" });
   await button(next, "Submit checklist").click();
   await expect(next.getByText("Shift started")).toBeVisible();

@@ -31,6 +31,11 @@ export const { useText, t } = defineText("accounts-office", {
     deactivateTitle: "Deactivate {{name}}?",
     deactivateMessage:
       "They lose access at once, and their unfinished jobs are flagged. Their records are kept.",
+    onShift:
+      "{{name}} is on shift in {{rego}}, since {{since}}. The shift will end now, with its fatigue warnings and location logging. Make sure that they have stopped driving.",
+    endAndDeactivate: "End shift and deactivate",
+    stopDrivingTitle: "Take away the driver role?",
+    endAndSave: "End shift and save",
     deactivated: "{{name}} deactivated",
     reactivate: "Reactivate",
     reactivated: "{{name}} reactivated",

@@ -4,7 +4,7 @@ export const { useText, t } = defineText("readBack", {
   sheet: {
     title: "Read-back code",
     read: "Phone or radio the office. Give your name and this request number.",
-    readFailures: "Tell them what failed, too.",
+    readFailures: "Tell them your regos and what failed, too.",
     request: "Request number",
     call: "Call {{phone}}",
     code: "Code from the office",
@@ -27,6 +27,29 @@ export const { useText, t } = defineText("readBack", {
     another: "Issue another",
     noDrivers: "No drivers yet",
     noDriversHint: "An admin adds drivers under People.",
+    retry: "Try again",
+    vehicle: "Vehicle",
+    vehicleHint: "This check has not arrived. Ask which vehicle and trailers it is for.",
+    lifts: "Your code lets them drive despite:",
+    alsoLifts: "Besides what the driver found, your code lets them drive despite:",
+    defects: "Open defects",
+    noDefects: "The office knows of no open defect.",
+    critical: "Critical",
+    settled: {
+      approved: "This has already been approved",
+      rejected: "This load check was rejected",
+      replaced: "The driver has sent a newer load check",
+      voided: "This load check was voided by a change",
+      ended: "This shift has been ended",
+    },
+    codeMeans: {
+      approved: "A code tells the driver's phone so.",
+      voided:
+        "Tell the driver what changed. A code approves the load as they checked it, and sends it for review.",
+    },
+    noCode: "No code can be issued. Tell the driver, who must do a new check.",
+    missesFailure:
+      "This load check has a failure that the driver's phone does not show. Decide it under Loads first. If you approve it there, a code will tell their phone.",
     purpose: {
       load: "This request is for a load check with no failed item.",
       load_with_failures:

@@ -130,6 +130,13 @@ export const { useText, t } = defineText("shifts", {
     saved: "Trailers changed",
     queued: "Trailer change",
   },
+  drop: {
+    title: "Drop trailer {{rego}}",
+    means: "Uncouple it first. Its defect stays open, and the office is told.",
+    reason: "Why, and where have you left it?",
+    confirm: "It is uncoupled",
+    queued: "Dropped trailer {{rego}}",
+  },
   defect: {
     title: "Report defect",
     unit: "Vehicle or trailer",

@@ -1,5 +1,7 @@
 import type { ReadBackProof } from "@tjd/core/contracts/read-back";
 import { shiftsApi, type OpenDefect, type OwnShift } from "@tjd/core/contracts/shifts";
+import { blocksAfterDropping, blocksUnseen, shiftStatus } from "@tjd/core/shifts/blocks";
+import type { Block } from "@tjd/core/shifts/gate";
 import { closingOf, endingWhenReplaced } from "@tjd/core/shifts/states";
 import { odometerDoubt } from "@tjd/core/vehicles/odometer";
 import { callTo } from "../api/call";
@@ -103,7 +105,7 @@ export const startShift = defineOperation<ShiftStart>({
       driverId: workset.user.id,
       endAt: null,
       endOdometer: null,
-      status: check.blocks.length > 0 ? "blocked" : "open",
+      status: shiftStatus({ endAt: null, blocks: check.blocks }),
       ending: null,
       checkId: start.id,
       blocks: check.blocks,
@@ -144,7 +146,7 @@ export const endShift = defineOperation<ShiftFinish>({
 });
 
 type ShiftOverride = { id: string; shiftId: string; checkId: string; at: string } & (
-  { proof: ReadBackProof } | { note: string }
+  { proof: ReadBackProof } | { note: string; blocks?: Block[] }
 );
 
 export const overrideShift = defineOperation<ShiftOverride>({
@@ -155,15 +157,18 @@ export const overrideShift = defineOperation<ShiftOverride>({
     const { shiftId, checkId, at } = override;
     const shift = workset.shifts.find(({ id }) => id === shiftId);
     if (shift?.status !== "blocked" || shift.checkId !== checkId) return workset;
-    const opened = withShift(workset, shiftId, () => ({
-      status: "open",
-      blocks: [],
+    const seen = ("note" in override && override.blocks) || shift.blocks;
+    const blocks = blocksUnseen(shift.blocks, seen);
+    const status = shiftStatus({ ...shift, blocks });
+    const lifted = withShift(workset, shiftId, () => ({
+      status,
+      blocks,
       override:
         "note" in override
           ? { route: "self", byName: workset.user.name, note: override.note, at }
           : { route: "code", byName: null, note: "", at },
     }));
-    return voidOffCombination(opened, shift, at);
+    return status === "open" ? voidOffCombination(lifted, shift, at) : lifted;
   },
 });
 
@@ -172,6 +177,8 @@ interface TrailerSwap {
   shiftId: string;
   at: string;
   trailerIds: string[];
+  /** Why a trailer that blocks the shift was dropped. */
+  reason?: string;
   check: ShiftCheck;
 }
 
@@ -182,11 +189,11 @@ export const swapTrailers = defineOperation<TrailerSwap>({
   files: ({ check }) => check.photos,
   request: ({ check, ...swap }) =>
     callTo(shiftsApi.swapTrailers, { body: { ...swap, checklist: check.checklist } }),
-  apply(workset, { id: checkId, shiftId, at, trailerIds, check }) {
+  apply(workset, { id: checkId, shiftId, at, trailerIds, reason, check }) {
     const shift = workset.shifts.find(({ id }) => id === shiftId);
     if (!shift || shift.status === "closed" || shift.checkId === checkId) return workset;
-    const blocks = [...shift.blocks, ...check.blocks];
-    const status = blocks.length > 0 ? "blocked" : "open";
+    const blocks = [...blocksAfterDropping(shift, { trailerIds, reason }), ...check.blocks];
+    const status = shiftStatus({ ...shift, blocks });
     const changed = withShift(workset, shiftId, () => ({ trailerIds, checkId, blocks, status }));
     const swapped = withDefects(changed, check.defects);
     const { vehicleId } = shift;

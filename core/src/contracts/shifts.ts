@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { BLOCK_CAUSES } from "../shifts/gate";
 import {
   MAX_TRAILERS,
   ODOMETER_FLAGS,
@@ -11,7 +10,7 @@ import {
   SHIFT_STATUSES,
 } from "../shifts/states";
 import { ChecklistInput, ChecklistResponse } from "./checklists";
-import { ReadBackProof } from "./read-back";
+import { ReadBackProof, ShiftBlock } from "./read-back";
 import {
   Id,
   IdParams,
@@ -51,9 +50,7 @@ export const OwnShift = z.object({
   /** The last check made: the shift's own id at first, then that of each trailer swap. */
   checkId: z.string(),
   /** What has not been overridden. It stays on a shift that was closed while blocked. */
-  blocks: z.array(
-    z.object({ cause: z.enum(BLOCK_CAUSES), text: z.string(), vehicleId: z.string().nullable() }),
-  ),
+  blocks: z.array(ShiftBlock),
   /** The latest override. */
   override: z
     .object({
@@ -72,6 +69,8 @@ export const Shift = OwnShift.extend({
   vehicleRego: z.string(),
   /** The rego that each unit then had, by its id. Only a read says. */
   regos: z.record(z.string(), z.string()).optional(),
+  /** Readings that the office called wrong and has not corrected. Read with `odometerInForce`. */
+  wrongReadings: z.array(z.enum(ODOMETER_FLAGS)).optional(),
   /** Location was off or not agreed to for some of it. Only the list says. */
   noGps: z.boolean().optional(),
   ...receiptFields,
@@ -138,6 +137,8 @@ export const NewShiftOverride = z.object({
   shiftId: Id,
   /** The check whose blocks the approver saw. */
   checkId: Id.optional(),
+  /** The blocks that they saw, as a phone with no signal may know of fewer. Only these are lifted. */
+  blocks: z.array(ShiftBlock).optional(),
   note: Note.optional(),
   proof: ReadBackProof.optional(),
   at: Instant.optional(),
@@ -149,6 +150,8 @@ export const NewTrailerSwap = z.object({
   shiftId: Id,
   at: Instant,
   trailerIds: TrailerIds,
+  /** Why a trailer that blocks the shift was dropped. With it, that trailer's blocks are lifted. */
+  reason: Reason.optional(),
   checklist: ChecklistInput,
 });
 
@@ -156,6 +159,11 @@ export const NewOdometerReview = z.object({
   shiftId: Id,
   reading: z.enum(ODOMETER_FLAGS),
   confirmed: z.boolean(),
+  /** Replaces any reading, queried or not. It needs a `reason`. */
+  correctedKm: OdometerKm.optional(),
+  reason: Reason.optional(),
+  /** The reading that the caller saw. */
+  previousKm: OdometerKm.optional(),
 });
 export type NewOdometerReview = z.input<typeof NewOdometerReview>;
 
@@ -224,7 +232,7 @@ export const shiftsApi = {
   clearDefect: {
     method: "PATCH",
     path: "/defects/:id",
-    summary: "Clear a defect, with a note",
+    summary: "Clear a defect with a note, which lifts its block from each waiting shift",
     params: IdParams,
     body: DefectClearance,
     answer: Defect,
@@ -265,6 +273,7 @@ export const shiftsApi = {
     path: "/shift-overrides",
     summary: "Open a blocked shift, with an approver's note or a code that one read back",
     body: NewShiftOverride,
+    fieldsSince: { blocks: 2 },
     answer: Shift,
   },
   swapTrailers: {
@@ -272,13 +281,15 @@ export const shiftsApi = {
     path: "/trailer-swaps",
     summary: "Change a shift's trailers, checking those just coupled",
     body: NewTrailerSwap,
+    fieldsSince: { reason: 2 },
     answer: Shift,
   },
   reviewOdometer: {
     method: "POST",
     path: "/odometer-reviews",
-    summary: "Confirm a queried odometer reading, which updates the vehicle, or reject it",
+    summary: "Confirm or reject a queried odometer reading, or correct any reading",
     body: NewOdometerReview,
+    fieldsSince: { correctedKm: 2, reason: 2, previousKm: 2 },
     answer: Shift,
   },
 } as const satisfies Endpoints;

@@ -24,7 +24,7 @@ interface CodeRequest {
   purpose: ReadBackPurpose;
   /** The load check or shift that the code is for. */
   subjectId: string;
-  /** Counts from 0; each run of wrong tries starts a new request. */
+  /** Counts from 0; a used code, or a run of wrong tries, starts a new request. */
   round: number;
 }
 
@@ -48,6 +48,20 @@ export function purposeOfRequest(key: string, requestNumber: string): ReadBackPu
   const body = requestNumber.slice(0, -CHECK_DIGITS);
   if (requestNumber !== body + checkDigits(key, body)) return null;
   return READ_BACK_PURPOSES[Number(body[0]) - 1] ?? null;
+}
+
+/** A round ends only on a used code or five wrong ones, so nobody gets further than this. */
+const ROUNDS_SEARCHED = 10;
+
+/** Whether a request number was made for this check. */
+export function isRequestFor(
+  key: string,
+  requestNumber: string,
+  request: Omit<CodeRequest, "round">,
+): boolean {
+  return Array.from({ length: ROUNDS_SEARCHED }).some(
+    (_, round) => requestNumberFor(key, { ...request, round }) === requestNumber,
+  );
 }
 
 export function codeFor(key: string, requestNumber: string): string {

@@ -6,6 +6,14 @@ export const readBackRefusals = {
     reason: "That is not this driver's request number. Ask them to read it again",
   },
   code_already_used: { status: 409, reason: "The code for this request has been used" },
+  code_check_settled: {
+    status: 409,
+    reason: (how: string) => `No code can be issued, as it was already ${how}`,
+  },
+  code_request_changed: {
+    status: 409,
+    reason: "More has come in about this check. Read it again before you issue a code",
+  },
   code_not_issued: {
     status: 409,
     reason: "No approver issued this code. The office has been told",

@@ -1,7 +1,7 @@
 import { can, type RoleHolder } from "../access/roles";
 import { atField, refuse, type Refusal } from "../refusals";
 import { CLOCK_TOLERANCE } from "../time/device-clock";
-import type { ShiftEnding } from "./states";
+import { awaitsOwnEnd, type ShiftEnding } from "./states";
 
 /** An end that a device stamped gets more `leeway` than a typed one, as its clock may be ahead. */
 export function checkEnd(
@@ -22,5 +22,5 @@ export function officeMayEnterEnd(
   person: RoleHolder,
   shift: { ending: ShiftEnding | null },
 ): boolean {
-  return can(person, shift.ending === null || shift.ending === "entered" ? "decide" : "comply");
+  return can(person, awaitsOwnEnd(shift) || shift.ending === "entered" ? "decide" : "comply");
 }

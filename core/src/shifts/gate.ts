@@ -56,15 +56,17 @@ export function prefilledFails(
     .map(({ id, trailerId }) => ({ itemId: id, trailerId, result: "fail", prefilled: true }));
 }
 
+export function defectBlocks(openDefects: readonly Fault[]): Block[] {
+  return openDefects
+    .filter((defect) => defect.critical)
+    .map(({ text, vehicleId }) => ({ cause: "open_defect", text, vehicleId }));
+}
+
 /** What blocks the shift after a check, and which defects the check opens. */
 export function judgeInspection(inspection: Inspection): { blocks: Block[]; found: NewFault[] } {
   const known = inspection.openDefects.filter((one) => inspection.unitIds.includes(one.vehicleId));
   const grounding = known.filter((defect) => defect.critical);
-  const blocks = grounding.map(({ text, vehicleId }): Block => ({
-    cause: "open_defect",
-    text,
-    vehicleId,
-  }));
+  const blocks = defectBlocks(known);
   const found: NewFault[] = [];
 
   for (const { question, answer } of inspection.answered) {

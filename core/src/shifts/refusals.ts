@@ -12,6 +12,10 @@ export const shiftRefusals = {
     status: 409,
     reason: "Nobody in the office issued this code, so the shift is still blocked",
   },
+  shift_block_unseen: {
+    status: 409,
+    reason: "The shift is still blocked, by something that the approver was not shown",
+  },
   shift_already_ended: { status: 409, reason: "This shift has already been ended" },
   shift_ends_before_start: { status: 400, reason: "The end must be after the shift's start" },
   shift_ends_in_future: { status: 400, reason: "The end cannot be in the future" },
@@ -25,5 +29,9 @@ export const shiftRefusals = {
     reason: "Only the office can correct a shift that ended over 7 days ago",
   },
   odometer_not_queried: { status: 409, reason: "This reading is not waiting to be confirmed" },
+  odometer_runs_backwards: {
+    status: 400,
+    reason: (start: string, end: string) => `The shift cannot start at ${start} and end at ${end}`,
+  },
   defect_already_cleared: { status: 409, reason: "This defect has already been cleared" },
 } satisfies RefusalEntries;

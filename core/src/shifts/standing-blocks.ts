@@ -1,3 +1,4 @@
+import { isSameFault } from "./blocks";
 import type { Block, Fault } from "./gate";
 
 /**
@@ -12,8 +13,6 @@ export function standingBlocks(
   return blocks.filter(({ vehicleId, text }) => {
     if (vehicleId === null) return nextUnitIds === null;
     if (nextUnitIds?.includes(vehicleId)) return false;
-    return openDefects.some(
-      (one) => one.critical && one.vehicleId === vehicleId && one.text === text,
-    );
+    return openDefects.some((one) => one.critical && isSameFault(one, { vehicleId, text }));
   });
 }

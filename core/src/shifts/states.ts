@@ -3,8 +3,17 @@ import { DAY, HOUR } from "../time/units";
 export const SHIFT_STATUSES = ["open", "blocked", "closed"] as const;
 export type ShiftStatus = (typeof SHIFT_STATUSES)[number];
 
-/** How a shift closed. "entered" is a time that someone typed afterwards, with a reason. */
-export const SHIFT_ENDINGS = ["ended", "entered", "abandoned", "vehicle_changed"] as const;
+/**
+ * How a shift closed. "entered" is a time that someone typed afterwards, with a reason, and
+ * "access_ended" the time that its driver was deactivated or lost the role.
+ */
+export const SHIFT_ENDINGS = [
+  "ended",
+  "entered",
+  "abandoned",
+  "vehicle_changed",
+  "access_ended",
+] as const;
 export type ShiftEnding = (typeof SHIFT_ENDINGS)[number];
 
 export const ODOMETER_FLAGS = ["start_odometer", "end_odometer"] as const;
@@ -20,11 +29,14 @@ export const SHIFT_EVENT_KINDS = [
   "started",
   "blocked",
   "overridden",
+  "partly_overridden",
+  "unblocked",
   "trailers_changed",
   "closed",
   "end_corrected",
   "odometer_confirmed",
   "odometer_rejected",
+  "odometer_corrected",
   "licence_expired",
   "licence_withdrawn",
   "conflict",
@@ -48,6 +60,11 @@ export function latestShift<Shift extends Started>(shifts: readonly Shift[]): Sh
 /** The shift that a driver is on, open or blocked. */
 export function currentShift<Shift extends Started>(shifts: readonly Shift[]): Shift | null {
   return latestShift(shifts.filter((shift) => shift.status !== "closed"));
+}
+
+/** The end of a driver's access only stands in for their own, which may still be on their phone. */
+export function awaitsOwnEnd({ ending }: { ending: ShiftEnding | null }): boolean {
+  return ending === null || ending === "access_ended";
 }
 
 /** How a shift closes when the driver goes straight on to check another vehicle. */

@@ -15,9 +15,19 @@ import { hook } from "../http/hook";
 import { deleteCodesOf } from "./credential-queries";
 import { issuePasswordCode } from "./invites";
 import { isPartyIdTaken } from "./party-id-queries";
-import { countUsers, holdersOf, insertUser, presentUser, updateUser, userRowBy } from "./queries";
+import {
+  countUsers,
+  holdersOf,
+  insertUser,
+  isActiveDriver,
+  presentUser,
+  updateUser,
+  userRowBy,
+} from "./queries";
 
 export const userDeactivated = hook<[write: Write, userId: string]>();
+/** A driver was deactivated, or lost that role. */
+export const stoppedDriving = hook<[write: Write, userId: string]>();
 
 const EMAIL_TAKEN = atField("email", refuse("email_taken"));
 
@@ -114,5 +124,7 @@ export async function changeUser(
     await deleteCodesOf(write.db, id);
     await userDeactivated(write, id);
   }
+  if (isActiveDriver(row) && !isActiveDriver({ role, extraRoles, deactivatedAt }))
+    await stoppedDriving(write, id);
   return after;
 }

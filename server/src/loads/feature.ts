@@ -4,10 +4,12 @@ import { jobEdited } from "../jobs/after-edit";
 import { loadAfterMove } from "../jobs/after-move";
 import { departureRefused } from "../jobs/unheard";
 import { fileReader } from "../media/access";
+import { codeAskedFor } from "../read-back/service";
 import { combinationTaken } from "../shifts/combination";
 import { ownWorkSlice } from "../workset/slices";
 import { LOAD_PHOTOS, mayReadLoadPhotos } from "./access";
 import { withdrawAuthoritiesBy } from "./authorities";
+import { describeLoadRequest } from "./code-requests";
 import { ownLoads } from "./records";
 import { loadRoutes } from "./routes";
 import { upholdForDeparture } from "./standing";
@@ -23,5 +25,6 @@ export const loads: Feature = {
     departureRefused.register(upholdForDeparture),
     jobEdited.register(followJobEdit),
     combinationTaken.register(voidLoadsOffCombination),
+    codeAskedFor.register(describeLoadRequest),
   ],
 };

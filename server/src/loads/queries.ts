@@ -20,6 +20,25 @@ export async function checkRowsOf(db: Db, jobIds: readonly string[]): Promise<Ch
     .execute();
 }
 
+const LAST_CHECKS = 20;
+
+/** Newest first. */
+export function lastChecksBy(
+  db: Db,
+  { orgId, driverId }: { orgId: string; driverId: string },
+  since: number,
+): Promise<Row<"loadChecks">[]> {
+  return db
+    .selectFrom("loadChecks")
+    .selectAll()
+    .where("orgId", "=", orgId)
+    .where("submittedAt", ">=", since)
+    .where("driverId", "=", driverId)
+    .orderBy("submittedAt", "desc")
+    .limit(LAST_CHECKS)
+    .execute();
+}
+
 export type QueuedCheck = Pick<CheckRow, "id" | "queue">;
 
 export function queuesOf(db: Db, checkIds: string[]): Promise<QueuedCheck[]> {

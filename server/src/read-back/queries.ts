@@ -1,8 +1,7 @@
-import { insertIfNew } from "../db/insert";
 import { nameOf } from "../db/names";
 import type { Db, NewRow, Row } from "../db/schema";
 
-type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
+export type IssuedCodeRow = Row<"issuedCodes"> & { issuedByName: string };
 
 export function findIssuedCode(
   db: Db,
@@ -18,9 +17,12 @@ export function findIssuedCode(
     .executeTakeFirst();
 }
 
-/** False when a code was already issued for this request. */
-export function insertIssuedCode(db: Db, code: NewRow<"issuedCodes">): Promise<boolean> {
-  return insertIfNew(db, "issuedCodes", [code]);
+export async function saveIssuedCode(db: Db, code: NewRow<"issuedCodes">): Promise<void> {
+  await db
+    .insertInto("issuedCodes")
+    .values(code)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(code))
+    .execute();
 }
 
 /** False when it was already spent on something else. */

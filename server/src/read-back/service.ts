@@ -1,24 +1,43 @@
 import {
   codeFor,
+  isRequestFor,
   purposeOfRequest,
   requestNumberFor,
   type ReadBackPurpose,
 } from "@tjd/core/read-back/code";
 import type {
+  CheckFacts,
   ReadBackRequestFacts,
+  ReadBackRequestQuery,
   IssuedReadBackCode,
   NewReadBackCode,
   ReadBackProof,
 } from "@tjd/core/contracts/read-back";
+import { checkNotSettled, showsAllOf, type Shown } from "@tjd/core/read-back/cover";
 import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { iso } from "@tjd/core/time/iso";
 import { createHmac } from "node:crypto";
+import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
 import { findUser } from "../accounts/queries";
 import { audit } from "../audit/audit";
 import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
+import { fromJson, toJson } from "../db/table";
 import type { Env, Read, Write } from "../http/context";
-import { findIssuedCode, insertIssuedCode, spendCode } from "./queries";
+import { hook } from "../http/hook";
+import { findIssuedCode, saveIssuedCode, spendCode, type IssuedCodeRow } from "./queries";
+
+export interface AskedAbout {
+  driverId: string;
+  purpose: ReadBackPurpose;
+  /** The units that the driver named on the call. */
+  unitIds: string[];
+  isAbout(checkId: string): boolean;
+}
+
+/** A handler says what is known of the check, or gives null when it is not of its kind. */
+export const codeAskedFor = hook<[read: Read, asked: AskedAbout], CheckFacts | Refusal | null>();
 
 interface Redemption {
   driverId: string;
@@ -28,62 +47,76 @@ interface Redemption {
   proof: ReadBackProof;
 }
 
-interface RedeemedCode {
-  issuedBy: string;
-  issuedByName: string;
-  note: string;
-  purpose: ReadBackPurpose;
-}
-
 export function readBackKeyOf({ secret }: Env, driverId: string): string {
   return createHmac("sha256", secret).update(`read-back ${driverId}`).digest("hex");
 }
 
 export async function readRequest(
   read: Read,
-  { driverId, requestNumber }: Omit<NewReadBackCode, "note">,
+  { driverId, requestNumber, unitIds = [] }: z.output<typeof ReadBackRequestQuery>,
 ): Promise<ReadBackRequestFacts | Refusal> {
   if (!(await findUser(read.db, read.caller.orgId, driverId))) return refuse("not_found", "Driver");
-  const purpose = purposeOfRequest(readBackKeyOf(read.env, driverId), requestNumber);
-  return purpose ? { purpose } : atField("requestNumber", refuse("request_number_wrong"));
+  const key = readBackKeyOf(read.env, driverId);
+  const purpose = purposeOfRequest(key, requestNumber);
+  if (!purpose) return atField("requestNumber", refuse("request_number_wrong"));
+  const isAbout = (subjectId: string): boolean =>
+    isRequestFor(key, requestNumber, { purpose, subjectId });
+  const known = (await codeAskedFor(read, { driverId, purpose, unitIds, isAbout })).find(Boolean);
+  return isRefusal(known) ? known : { ...known, purpose };
 }
 
-/** Asking again for an unused request gives the same code, in the first approver's name. */
+function alreadyCovers(issued: IssuedCodeRow, shown: Shown | undefined): boolean {
+  return !shown || (issued.shown !== null && showsAllOf(fromJson(issued.shown), shown));
+}
+
+/**
+ * Asking again for an unused request gives the same code, in the first approver's name. One who
+ * was shown more than the first takes it over.
+ */
 export async function issueCode(
   write: Write,
-  request: NewReadBackCode,
+  { shown: onScreen, ...request }: z.output<typeof NewReadBackCode>,
 ): Promise<IssuedReadBackCode | Refusal> {
   const { db, env, caller, now } = write;
   const { driverId, requestNumber } = request;
-  const facts = await readRequest(write, request);
+  await lockRow(write, "users", driverId);
+  const facts = await readRequest(write, { ...request, unitIds: onScreen?.unitIds });
   if (isRefusal(facts)) return facts;
   const approver = await checkCallerMayApprove(write, driverId, "decide");
   if (isRefusal(approver)) return approver;
+  const earlier = await findIssuedCode(db, driverId, requestNumber);
+  if (earlier?.usedFor) return atField("requestNumber", refuse("code_already_used"));
+  const { purpose, settled, shift } = facts;
+  const tooLate = checkNotSettled(settled);
+  if (tooLate) return tooLate;
+  const shown = onScreen && shift && { unitIds: shift.unitIds, blocks: shift.blocks };
+  if (shown && !showsAllOf(onScreen, shown)) return refuse("code_request_changed");
 
-  const id = newId();
-  const after = { ...request, ...facts };
-  if (
-    await insertIssuedCode(db, {
-      ...after,
+  if (!earlier || !alreadyCovers(earlier, shown)) {
+    const id = earlier?.id ?? newId();
+    await saveIssuedCode(db, {
+      ...request,
       id,
+      purpose,
+      shown: shown ? toJson(shown) : null,
       orgId: caller.orgId,
       issuedBy: caller.id,
       issuedAt: now,
-    })
-  ) {
+    });
+    const blocks = shown?.blocks.map(({ text }) => text);
+    const after = { ...request, purpose, vehicleIds: shown?.unitIds, blocks };
     await audit(write, { action: "issued", subjectKind: "read_back_code", subjectId: id, after });
   }
-  const { usedFor, issuedByName, issuedAt } = (await findIssuedCode(db, driverId, requestNumber))!;
-  if (usedFor !== null) return atField("requestNumber", refuse("code_already_used"));
+  const { issuedByName, issuedAt } = (await findIssuedCode(db, driverId, requestNumber))!;
   const code = codeFor(readBackKeyOf(env, driverId), requestNumber);
-  return { ...facts, code, issuedByName, issuedAt: iso(issuedAt) };
+  return { purpose, code, issuedByName, issuedAt: iso(issuedAt) };
 }
 
 /** Spends a code. Null when no approver issued it for this subject, which is a conflict. */
 export async function redeemCode(
   { db, env }: Write,
   { driverId, subjectId, purposes, proof }: Redemption,
-): Promise<RedeemedCode | null> {
+): Promise<IssuedCodeRow | null> {
   const key = readBackKeyOf(env, driverId);
   for (const purpose of purposes) {
     const requestNumber = requestNumberFor(key, { purpose, subjectId, round: proof.round });

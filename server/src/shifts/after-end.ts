@@ -15,8 +15,8 @@ interface ShiftEnded {
   endAt: number;
   /** Given with an end that was typed afterwards. */
   reason?: string | undefined;
-  /** The driver's next shift is starting, and rechecks their hours once it is stored. */
-  isReplaced?: boolean;
+  /** A shift is starting, and rechecks the driver's hours once it is stored. */
+  isPartOfStart?: boolean;
 }
 
 /** Gives the shift if it changed it. */
@@ -42,7 +42,7 @@ const auditTypedEnd: Step = async (write, { before, shift, endAt, reason }) => {
 /** The office's end closes earlier disputes, and is told to the driver. */
 const followOfficeEnd: Step = async (write, { shift, endAt, reason }) => {
   const { id, name, timezone } = write.caller;
-  if (shift.driverId === id) return;
+  if (shift.driverId === id || !reason) return;
   const undisputed = await setFlag(write, shift, "conflict", false);
   await alertAbout(write, shift, {
     kind: "shift_changed",
@@ -63,8 +63,9 @@ const holdTypedEndAgainstLaterWork: Step = async (write, { shift, endAt, reason 
 };
 
 /** A typed end is rechecked as the amendment that it is. */
-const recheckHours: Step = async (write, { shift, endAt, reason, isReplaced }) => {
-  if (!isReplaced && !reason) await recheckFatigue(write, shift.driverId, endAt);
+const recheckHours: Step = async (write, { before, shift, endAt, reason, isPartOfStart }) => {
+  if (isPartOfStart || reason) return;
+  await recheckFatigue(write, shift.driverId, Math.min(endAt, before.endAt ?? endAt));
 };
 
 /** All that follows a shift's end, or a correction of it, in order. */

@@ -83,7 +83,7 @@ const CHECKS_BLOCKED = sql<number>`(select count(*) from "shiftEvents"
 export const DEFECT: Subject<DefectFacts> = {
   name: "defect",
   owns: ({ defectId }) => !!defectId,
-  watches: { defects: { columns: ["clearedAt"] } },
+  watches: { defects: { columns: ["clearedAt", "droppedNote"] } },
   load: (db, ids) =>
     db
       .selectFrom("defects")

@@ -1,3 +1,4 @@
+import { isBlockedAt } from "@tjd/core/shifts/blocks";
 import type { Db } from "../db/schema";
 import { fromJson } from "../db/table";
 import { eventsOf } from "./event-queries";
@@ -9,9 +10,8 @@ import { shiftAt } from "./queries";
  */
 export async function wasBlockedAt(db: Db, driverId: string, at: number): Promise<boolean> {
   const shift = await shiftAt(db, driverId, at);
-  if (!shift || fromJson(shift.blocks).length === 0) return false;
-  const events = await eventsOf(db, shift.id);
-  return events
-    .slice(events.findLastIndex(({ kind }) => kind === "overridden") + 1)
-    .some((event) => event.kind === "blocked" && Date.parse(event.at) <= at);
+  if (!shift) return false;
+  const hasSwapped = shift.checkId !== shift.id;
+  if (!hasSwapped && fromJson(shift.blocks).length === 0) return false;
+  return isBlockedAt(await eventsOf(db, shift.id), at);
 }

@@ -5,12 +5,18 @@ import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { describe, expect, it } from "vitest";
 import { addPerson, signUpFirm } from "../accounts/testing";
-import { answerChecklist } from "../checklists/testing";
 import { readBack } from "../read-back/testing";
 import type { Person } from "../testing/person";
 import { serverForFile } from "../testing/server-for-file";
 import { addTrailer, addVehicle } from "../vehicles/testing";
-import { endShift, firmWithTruck, overrideShift, reportDefect, startShift } from "./testing";
+import {
+  endShift,
+  firmWithTruck,
+  overrideShift,
+  reportDefect,
+  startShift,
+  swapTrailers,
+} from "./testing";
 
 const server = await serverForFile();
 const later = (): void => server.clock.advance(MINUTE);
@@ -128,19 +134,9 @@ describe("an override", () => {
 });
 
 describe("a trailer swap", () => {
-  async function swap(driver: Person, shift: Shift, trailerIds: string[], failing: string[] = []) {
-    const all = await answerChecklist(driver, "shift", { trailerIds, failing });
-    const answers = all.answers.filter(
-      ({ trailerId }) => trailerId && !shift.trailerIds.includes(trailerId),
-    );
+  function swap(driver: Person, shift: Shift, trailerIds: string[], failing: string[] = []) {
     later();
-    const body = {
-      shiftId: shift.id,
-      at: iso(server.now()),
-      trailerIds,
-      checklist: { ...all, answers },
-    };
-    return driver.post<Shift>("/trailer-swaps", body);
+    return swapTrailers(driver, shift, trailerIds, { failing });
   }
 
   it("asks only about the trailer just coupled, and its fail blocks the shift", async () => {

@@ -12,7 +12,7 @@ interface Closing {
   endOdometer?: number | null | undefined;
   /** Given with an end that was typed afterwards. */
   typed?: { reason: string; madeAt: number; selfApproved?: boolean } | undefined;
-  isReplaced?: boolean;
+  isPartOfStart?: boolean;
 }
 
 const SUMMARIES: Record<ShiftEnding, string> = {
@@ -20,19 +20,19 @@ const SUMMARIES: Record<ShiftEnding, string> = {
   entered: "End time entered afterwards",
   abandoned: "Abandoned while blocked",
   vehicle_changed: "Ended to change vehicle",
+  access_ended: "Ended with the driver's access",
 };
 
 /** Closes a shift, or moves the end of a closed one. The earlier end stays in its history. */
 export async function closeShift(
   write: Write,
   before: NamedShiftRow,
-  { endAt, ending, endOdometer, typed, isReplaced }: Closing,
+  { endAt, ending, endOdometer, typed, isPartOfStart }: Closing,
 ): Promise<NamedShiftRow> {
   const { caller, now } = write;
   const reason = typed?.reason;
   const store = (): Promise<NamedShiftRow> =>
     updateShift(write.db, before, {
-      status: "closed",
       endAt,
       ending,
       endEnteredAt: ending === "entered" ? now : null,
@@ -57,5 +57,5 @@ export async function closeShift(
           summary: `End moved from ${when(before.endAt)} to ${when(endAt)}`,
         },
   );
-  return followEnd(write, { before, shift, endAt, reason, isReplaced });
+  return followEnd(write, { before, shift, endAt, reason, isPartOfStart });
 }

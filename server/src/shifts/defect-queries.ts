@@ -1,6 +1,7 @@
 import { can } from "@tjd/core/access/roles";
 import type { Page } from "@tjd/core/contracts/common";
 import type { Defect, DefectQuery } from "@tjd/core/contracts/shifts";
+import type { FaultName } from "@tjd/core/shifts/blocks";
 import { iso } from "@tjd/core/time/iso";
 import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
@@ -119,4 +120,67 @@ export async function markCleared(
     .where("clearedAt", "is", null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows === 1n;
+}
+
+export interface Clearance extends FaultName {
+  byUserId: string;
+  byName: string;
+  note: string;
+  at: number;
+}
+
+export function lastClearance(
+  db: Db,
+  vehicleId: string,
+  text: string,
+): Promise<Clearance | undefined> {
+  return db
+    .selectFrom("defects")
+    .select([
+      "vehicleId",
+      "text",
+      "clearedBy as byUserId",
+      "clearedNote as note",
+      "clearedAt as at",
+    ])
+    .select(nameOf("clearedBy", "clearedAt").as("byName"))
+    .where("vehicleId", "=", vehicleId)
+    .where("text", "=", text)
+    .where("critical", "=", 1)
+    .where("clearedAt", "is not", null)
+    .orderBy("clearedAt", "desc")
+    .limit(1)
+    .$castTo<Clearance>()
+    .executeTakeFirst();
+}
+
+/** The driver's own open defects that the server had not received by then. */
+export function defectsSentSince(
+  db: Db,
+  { orgId, driverId }: { orgId: string; driverId: string },
+  at: number,
+): Promise<FaultName[]> {
+  return db
+    .selectFrom("defects")
+    .select(["vehicleId", "text"])
+    .where("orgId", "=", orgId)
+    .where("clearedAt", "is", null)
+    .where("openedBy", "=", driverId)
+    .where("receivedAt", ">", at)
+    .execute();
+}
+
+export async function markDropped(
+  db: Db,
+  trailerIds: string[],
+  droppedNote: string,
+): Promise<void> {
+  await db
+    .updateTable("defects")
+    .set({ droppedNote })
+    .where("vehicleId", "in", trailerIds)
+    .where("critical", "=", 1)
+    .where("clearedAt", "is", null)
+    .returning("id")
+    .execute();
 }

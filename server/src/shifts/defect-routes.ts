@@ -1,7 +1,8 @@
 import { shiftsApi } from "@tjd/core/contracts/shifts";
 import { route, writeRoute, type Route } from "../http/route";
+import { clearDefect } from "./clearing";
 import { listDefects } from "./defect-queries";
-import { clearDefect, reportDefect } from "./defects";
+import { reportDefect } from "./defects";
 
 export const defectRoutes: Route[] = [
   route(shiftsApi.listDefects, {

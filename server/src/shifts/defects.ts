@@ -10,7 +10,7 @@ import { toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { attachFiles } from "../media/attachments";
-import { findDefect, insertDefect, markCleared } from "./defect-queries";
+import { findDefect, insertDefect } from "./defect-queries";
 import { shiftAt } from "./queries";
 import { regosAt } from "./regos";
 
@@ -50,23 +50,5 @@ export async function reportDefect(
     const after = { rego, text: fault.text, critical: fault.critical };
     await audit(write, { action: "reported", subjectKind: "defect", subjectId: id, after });
   }
-  return findDefect(write, id);
-}
-
-export async function clearDefect(
-  write: Write,
-  id: string,
-  note: string,
-): Promise<Defect | Refusal | undefined> {
-  const defect = await findDefect(write, id);
-  if (!defect) return refuse("not_found", "Defect");
-  if (!(await markCleared(write, id, note))) return refuse("defect_already_cleared");
-
-  await audit(write, {
-    action: "cleared",
-    subjectKind: "defect",
-    subjectId: id,
-    after: { rego: defect.vehicleRego, text: defect.text, note },
-  });
   return findDefect(write, id);
 }

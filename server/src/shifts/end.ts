@@ -2,7 +2,7 @@ import type { Shift, ShiftEnd } from "@tjd/core/contracts/shifts";
 import { resumptionsFrom } from "@tjd/core/fatigue/amendments";
 import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { checkEnd, officeMayEnterEnd } from "@tjd/core/shifts/ending";
-import { DRIVER_CORRECTS_WITHIN, closingOf } from "@tjd/core/shifts/states";
+import { DRIVER_CORRECTS_WITHIN, awaitsOwnEnd, closingOf } from "@tjd/core/shifts/states";
 import { CLOCK_TOLERANCE, FURTHEST_AHEAD } from "@tjd/core/time/device-clock";
 import { formatDayTime } from "@tjd/core/time/format";
 import type { z } from "zod";
@@ -88,7 +88,9 @@ export async function endShift(write: Write, id: string, end: End): Promise<Shif
   if (refusal) return refusal;
 
   const isCorrection = reason && (previousEndAt === undefined || previousEndAt === before.endAt);
-  if (before.endAt === endAt || (before.endAt !== null && !isCorrection)) {
+  const isFirstEnd =
+    before.driverId === write.caller.id ? awaitsOwnEnd(before) : before.endAt === null;
+  if (!isFirstEnd && (before.endAt === endAt || !isCorrection)) {
     await stopResumedWork(write, before, end);
     return before.endAt === endAt ? presentShift(before) : refuseSecondEnd(write, before, endAt);
   }

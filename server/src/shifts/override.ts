@@ -1,29 +1,22 @@
 import { can } from "@tjd/core/access/roles";
 import type { NewShiftOverride, Shift } from "@tjd/core/contracts/shifts";
+import { coveredByCode } from "@tjd/core/read-back/cover";
 import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { blocksUnseen, type FaultName } from "@tjd/core/shifts/blocks";
 import { canBeOverridden } from "@tjd/core/shifts/gate";
 import type { OverrideRoute } from "@tjd/core/shifts/states";
-import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
-import { audit } from "../audit/audit";
 import { redeemCode } from "../read-back/service";
-import { toJson } from "../db/table";
+import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
-import { combinationTaken } from "./combination";
-import { recordEvent } from "./event-queries";
-import { alertAbout, raiseConflict } from "./flags";
+import { toldByDriver } from "./code-requests";
+import { raiseConflict } from "./flags";
+import { liftBlocks, type Authority } from "./lifting";
 import { lockShift } from "./locks";
-import { presentShift, updateShift, type NamedShiftRow } from "./queries";
+import { presentShift, type NamedShiftRow } from "./queries";
 
 type Request = z.output<typeof NewShiftOverride>;
-
-interface Authority {
-  route: OverrideRoute;
-  byUserId: string;
-  byName: string;
-  note: string;
-}
 
 const SUMMARIES: Record<OverrideRoute, string> = {
   person: "Overridden",
@@ -34,8 +27,8 @@ const SUMMARIES: Record<OverrideRoute, string> = {
 async function authorityFor(
   write: Write,
   shift: NamedShiftRow,
-  { proof, note }: Request,
-): Promise<Authority | Refusal> {
+  { proof, note, blocks }: Request,
+): Promise<(Authority & { covers: FaultName[] }) | Refusal> {
   const { caller, now } = write;
   const { driverId, checkId } = shift;
   if (proof && driverId === caller.id) {
@@ -45,8 +38,12 @@ async function authorityFor(
       purposes: ["shift"],
       proof,
     });
-    if (code)
-      return { route: "code", byUserId: code.issuedBy, byName: code.issuedByName, note: code.note };
+    if (code) {
+      const told = await toldByDriver(write, shift, code.issuedAt);
+      const covers = coveredByCode(code.shown && fromJson(code.shown), told);
+      const { issuedBy: byUserId, issuedByName: byName } = code;
+      return { route: "code", byUserId, byName, note: code.note, covers };
+    }
     const message = `${caller.name} entered an override code for ${shift.vehicleRego} that nobody issued`;
     await raiseConflict(write, shift, { occasion: `code ${checkId}`, at: now, message });
     return refuse("shift_code_not_issued");
@@ -60,10 +57,11 @@ async function authorityFor(
     byUserId: caller.id,
     byName: caller.name,
     note,
+    covers: blocks ?? fromJson(shift.blocks),
   };
 }
 
-/** Opens this one shift. Its defects stay open, and so block the next. */
+/** Lifts what its approver saw from this one shift. Its defects stay open, and so block the next. */
 export async function overrideShift(write: Write, request: Request): Promise<Shift | Refusal> {
   const { caller, now } = write;
   const before = await lockShift(write, request.shiftId);
@@ -78,37 +76,15 @@ export async function overrideShift(write: Write, request: Request): Promise<Shi
 
   const authority = await authorityFor(write, before, request);
   if (isRefusal(authority)) return authority;
-  const { route, byUserId, byName, note } = authority;
-  const at = isOwn ? (request.at ?? now) : now;
-  const shift = await updateShift(write.db, before, {
-    status: before.status === "closed" ? "closed" : "open",
-    blocks: toJson([]),
-    override: toJson({ route, byName, note, at: iso(at) }),
+  const { covers, ...approver } = authority;
+  if (blocksUnseen(seen.blocks, covers).length === seen.blocks.length)
+    return refuse("shift_block_unseen");
+  const shift = await liftBlocks(write, before, {
+    ...approver,
+    at: isOwn ? (request.at ?? now) : now,
+    summary: SUMMARIES[approver.route],
+    deed: isOwn ? null : "overrode the block on your shift",
+    leaves: (blocks) => blocksUnseen(blocks, covers),
   });
-
-  await recordEvent(write, shift, {
-    kind: "overridden",
-    at,
-    byUserId,
-    summary: SUMMARIES[route],
-    note,
-  });
-  await audit(write, {
-    action: "overridden",
-    subjectKind: "shift",
-    subjectId: shift.id,
-    before: { blocks: seen.blocks.map((block) => block.text) },
-    after: { route, by: byName, note },
-  });
-  if (!isOwn) {
-    const message = `${byName} overrode the block on your shift: ${note}`;
-    await alertAbout(write, shift, {
-      kind: "shift_changed",
-      occasion: shift.checkId,
-      audience: "driver",
-      message,
-    });
-  }
-  if (shift.status === "open") await combinationTaken(write, shift.driverId, seen, at);
   return presentShift(shift);
 }

@@ -2,6 +2,8 @@ import { can } from "@tjd/core/access/roles";
 import type { Page } from "@tjd/core/contracts/common";
 import type { Shift, ShiftQuery } from "@tjd/core/contracts/shifts";
 import { JOB_STATUSES, hasReached } from "@tjd/core/jobs/states";
+import { shiftStatus } from "@tjd/core/shifts/blocks";
+import { odometerInForce, type OdometerInForce } from "@tjd/core/shifts/readings";
 import type { ShiftFlag } from "@tjd/core/shifts/states";
 import type { CalendarDate } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
@@ -11,8 +13,8 @@ import type { z } from "zod";
 import { nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
 import { prepared } from "../db/prepared";
-import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
-import { fromJson } from "../db/table";
+import type { Db, NewRow, Row, Schema } from "../db/schema";
+import { fromJson, toJson } from "../db/table";
 import type { Read } from "../http/context";
 import { presentReceipt } from "../http/device-receipt";
 
@@ -32,6 +34,7 @@ export function presentShift(row: NamedShiftRow): Shift {
     blocks: fromJson(row.blocks),
     override: row.override === null ? null : fromJson(row.override),
     flags: fromJson(row.flags),
+    wrongReadings: fromJson(row.wrongReadings),
   };
 }
 
@@ -178,8 +181,37 @@ export function unflaggedShiftsInDoubt(db: Db, date: CalendarDate): Promise<Runn
     .execute();
 }
 
-export async function insertShift(db: Db, values: NewRow<"shifts">): Promise<NamedShiftRow> {
-  await db.insertInto("shifts").values(values).execute();
+/** In the order in which their drivers are locked. */
+export function blockedShifts(db: Db, orgId: string): Promise<NamedShiftRow[]> {
+  return namedShifts(db)
+    .where("orgId", "=", orgId)
+    .where("status", "=", "blocked")
+    .orderBy("driverId")
+    .execute();
+}
+
+type Derived = OdometerInForce & Pick<ShiftRow, "status">;
+type Source = Pick<
+  ShiftRow,
+  "endAt" | "blocks" | "startOdometer" | "endOdometer" | "flags" | "wrongReadings"
+>;
+export type NewShiftRow = Omit<NewRow<"shifts">, keyof Derived>;
+
+/** Stored so that lists and reports can filter and sort by what core says. */
+function derivedFrom(row: Source): Derived {
+  const [flags, wrongReadings] = [fromJson(row.flags), fromJson(row.wrongReadings)];
+  return {
+    ...odometerInForce({ ...row, flags, wrongReadings }),
+    status: shiftStatus({ endAt: row.endAt, blocks: fromJson(row.blocks) }),
+  };
+}
+
+export async function insertShift(db: Db, values: NewShiftRow): Promise<NamedShiftRow> {
+  const row = { ...values, endAt: null, endOdometer: null, wrongReadings: toJson([]) };
+  await db
+    .insertInto("shifts")
+    .values({ ...row, ...derivedFrom(row) })
+    .execute();
   return (await findShift(db, values.id))!;
 }
 
@@ -187,11 +219,11 @@ export async function insertShift(db: Db, values: NewRow<"shifts">): Promise<Nam
 export async function updateShift<Held extends ShiftRow>(
   db: Db,
   shift: Held,
-  change: RowChange<"shifts">,
+  change: Partial<Omit<ShiftRow, keyof Derived>>,
 ): Promise<Held> {
   const row = await db
     .updateTable("shifts")
-    .set(change)
+    .set({ ...change, ...derivedFrom({ ...shift, ...change }) })
     .where("id", "=", shift.id)
     .returningAll()
     .executeTakeFirstOrThrow();

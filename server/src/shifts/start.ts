@@ -3,7 +3,7 @@ import { licenceValidity } from "@tjd/core/compliance/licence";
 import type { NewShift, Shift } from "@tjd/core/contracts/shifts";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { driverBlocks, withDriverHolds } from "@tjd/core/shifts/gate";
-import { endingWhenReplaced } from "@tjd/core/shifts/states";
+import { awaitsOwnEnd, endingWhenReplaced } from "@tjd/core/shifts/states";
 import { checkWorkStart } from "@tjd/core/shifts/work-start";
 import { dateIn } from "@tjd/core/time/calendar";
 import { formatDayTime } from "@tjd/core/time/format";
@@ -11,13 +11,13 @@ import type { z } from "zod";
 import { documentsOf } from "../compliance/queries";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
-import type { NewRow } from "../db/schema";
 import { fromJson, toFlag, toJson } from "../db/table";
 import { amendShiftTime } from "../fatigue/amendments";
 import { recheckFatigue } from "../fatigue/recheck";
 import type { Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import { findVehicle } from "../vehicles/queries";
+import { liftClearedUnheard } from "./clearing";
 import { closeShift } from "./close";
 import { combinationTaken } from "./combination";
 import { recordEvent } from "./event-queries";
@@ -32,6 +32,7 @@ import {
   shiftsEndingAfter,
   shiftsStartedBy,
   type NamedShiftRow,
+  type NewShiftRow,
 } from "./queries";
 import { regosAt } from "./regos";
 
@@ -40,7 +41,7 @@ type Start = z.output<typeof NewShift>;
 /** A new check takes over from the shift that it names, and from any that is still blocked. */
 function isReplacedBy({ startAt, replaces }: Start, other: NamedShiftRow): boolean {
   const givesWay = other.id === replaces?.shiftId || other.status === "blocked";
-  return givesWay && other.endAt === null && other.startAt <= startAt;
+  return givesWay && awaitsOwnEnd(other) && other.startAt <= startAt;
 }
 
 /** An earlier shift may arrive after a later one, but must not slip in ahead of a fail about the driver. */
@@ -60,7 +61,7 @@ function checkTimes({ startAt, workStartAt = startAt, enteredStart }: Start): Re
 function storeShift(
   write: Write,
   { enteredStart }: Start,
-  row: NewRow<"shifts">,
+  row: NewShiftRow,
 ): Promise<NamedShiftRow> {
   const store = (): Promise<NamedShiftRow> => insertShift(write.db, row);
   if (!enteredStart) return store();
@@ -104,7 +105,7 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
       endAt: startAt,
       ending: endingWhenReplaced(other),
       endOdometer,
-      isReplaced: true,
+      isPartOfStart: true,
     });
   }
 
@@ -120,7 +121,6 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     startAt,
     workStartAt: Math.min(start.workStartAt ?? startAt, startAt),
     startOdometer,
-    status: blocks.length > 0 ? "blocked" : "open",
     checkId: id,
     blocks: toJson(blocks),
     flags: toJson([]),
@@ -140,8 +140,13 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
     const message = `${caller.name} has two shifts at once: in ${shift.vehicleRego}, and in ${other.vehicleRego} from ${began}`;
     shift = await raiseConflict(write, shift, { occasion: other.id, at: startAt, message });
   }
+  shift = await liftClearedUnheard(write, shift, startAt);
+  if (caller.deactivatedAt !== null) {
+    const endAt = caller.deactivatedAt;
+    shift = await closeShift(write, shift, { endAt, ending: "access_ended", isPartOfStart: true });
+  }
   await recheckFatigue(write, caller.id, shift.workStartAt);
-  if (shift.status === "open") await combinationTaken(write, caller.id, start, startAt);
+  if (blocks.length === 0) await combinationTaken(write, caller.id, start, startAt);
 
   // The device may have started from an older copy of the register, so the shift is kept and flagged.
   const licence = licenceValidity(

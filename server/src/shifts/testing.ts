@@ -71,3 +71,18 @@ export async function firmWithTruck(
   const firm = await staffedFirm(site);
   return { ...firm, truck: await addVehicle(firm.admin) };
 }
+
+/** Changes the shift's trailers now, answering for those just coupled. */
+export async function swapTrailers(
+  driver: Person,
+  shift: Shift,
+  trailerIds: string[],
+  { failing, reason }: Pick<Answering, "failing"> & { reason?: string } = {},
+): Promise<Shift> {
+  const all = await answerChecklist(driver, "shift", { trailerIds, failing });
+  const answers = all.answers.filter(
+    ({ trailerId }) => trailerId && !shift.trailerIds.includes(trailerId),
+  );
+  const swap = { shiftId: shift.id, at: iso(driver.site.now()), trailerIds, reason };
+  return driver.post("/trailer-swaps", { ...swap, checklist: { ...all, answers } });
+}

@@ -7,6 +7,7 @@ import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/accounts-office";
 import { confirm } from "@/stores/questions";
 import { toast } from "@/stores/toast";
+import { useShiftWarning } from "./shift-warning";
 
 export interface PersonAccessProps {
   person: User;
@@ -17,6 +18,7 @@ export interface PersonAccessProps {
 /** What an admin can do to a person's way in: a new code, or ending and restoring access. */
 export default function PersonAccess({ person, onCode, onClose }: PersonAccessProps): ReactElement {
   const t = useText();
+  const shiftWarningFor = useShiftWarning();
   const { id, name } = person;
 
   async function setActive(active: boolean): Promise<void> {
@@ -26,10 +28,11 @@ export default function PersonAccess({ person, onCode, onClose }: PersonAccessPr
   }
 
   async function deactivate(): Promise<void> {
+    const warning = await shiftWarningFor(person);
     const isSure = await confirm({
       title: t("person.deactivateTitle", { name }),
-      message: t("person.deactivateMessage"),
-      confirmLabel: t("person.deactivate"),
+      message: [warning, t("person.deactivateMessage")].filter(Boolean).join("\n\n"),
+      confirmLabel: t(warning ? "person.endAndDeactivate" : "person.deactivate"),
       danger: true,
     });
     if (isSure) await setActive(false);

@@ -1,4 +1,4 @@
-import { ROLES, type Role } from "@tjd/core/access/roles";
+import { can, ROLES, type Role } from "@tjd/core/access/roles";
 import { accountsApi, type NewUser, type User } from "@tjd/core/contracts/accounts";
 import { formatPhone, parseEmail, parsePhone } from "@tjd/core/fields/identifiers";
 import { parseName } from "@tjd/core/fields/text";
@@ -17,10 +17,11 @@ import { useSubmit } from "@/hooks/forms/use-submit";
 import { writeToServer } from "@/hooks/server/writes";
 import { useText as useAccountText } from "@/locales/en/accounts";
 import { useText } from "@/locales/en/accounts-office";
-import { closeOrAsk } from "@/stores/questions";
+import { closeOrAsk, confirm } from "@/stores/questions";
 import { updateUser, useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
 import PersonAccess, { type PersonAccessProps } from "./person-access";
+import { useShiftWarning } from "./shift-warning";
 
 type Values = Pick<User, "name" | "email" | "role" | "extraRoles"> & { phone: string | null };
 
@@ -51,6 +52,16 @@ export default function PersonSheet({
   const mainRole = useWatch({ control, name: "role" });
   const option = (role: Role) => ({ value: role, label: account(`role.${role}`) });
 
+  const shiftWarningFor = useShiftWarning();
+
+  async function mayStopDriving(driver: User): Promise<boolean> {
+    const message = await shiftWarningFor(driver);
+    const title = t("person.stopDrivingTitle");
+    return (
+      !message || confirm({ title, message, confirmLabel: t("person.endAndSave"), danger: true })
+    );
+  }
+
   const write = async (fields: Omit<NewUser, "id">, id: string): Promise<void> => {
     if (!person) {
       const invited = await guard(() =>
@@ -58,6 +69,7 @@ export default function PersonSheet({
       );
       return onCode(invited, invited);
     }
+    if (!can({ ...person, ...fields }, "drive") && !(await mayStopDriving(person))) return;
     const saved = await guard(() =>
       writeToServer(accountsApi.editUser, {
         params: { id: person.id },

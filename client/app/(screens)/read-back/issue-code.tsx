@@ -2,8 +2,10 @@ import { accountsApi } from "@tjd/core/contracts/accounts";
 import { readBackApi, type NewReadBackCode } from "@tjd/core/contracts/read-back";
 import { parseRequestNumber } from "@tjd/core/read-back/code";
 import { parseReason } from "@tjd/core/fields/text";
+import { checkNotSettled } from "@tjd/core/read-back/cover";
+import { isPowered } from "@tjd/core/vehicles/types";
 import type { ReactNode } from "react";
-import { useForm, useWatch, type Control } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import Field from "@/components/Form/Field";
@@ -16,37 +18,52 @@ import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
+import TrailerPicker from "@/components/Vehicles/TrailerPicker";
 import { useServerData } from "@/hooks/server/use-server-data";
 import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
+import { useUnitOptions } from "@/hooks/vehicles/use-unit-options";
 import { useText } from "@/locales/en/read-back";
+import { RequestPurpose, ShiftFacts } from "./request-facts";
 
-/** Says what the request is for as soon as its last digit is typed, while the driver is on the line. */
-function RequestPurpose({ control }: { control: Control<NewReadBackCode> }): ReactNode {
-  const t = useText();
-  const [driverId, requestNumber] = useWatch({ control, name: ["driverId", "requestNumber"] });
-  const isWhole = Boolean(driverId) && parseRequestNumber(requestNumber ?? "").ok;
-  const { data, error } = useServerData(
-    readBackApi.getRequest,
-    isWhole ? { query: { driverId, requestNumber } } : null,
-  );
-  if (!isWhole) return null;
-  if (error) return <Notice tone="danger" message={error.message} />;
-  return data ? (
-    <Notice
-      tone={data.purpose === "load" ? "info" : "warning"}
-      message={t(`issue.purpose.${data.purpose}`)}
-    />
-  ) : null;
-}
+type Values = Omit<NewReadBackCode, "shown"> & { vehicleId?: string; trailerIds: string[] };
 
 export default function IssueCode(): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
   const drivers = useServerData(accountsApi.listUsers, { query: { role: "driver", active: true } });
-  const { control, handleSubmit, reset } = useForm<NewReadBackCode>();
-  const issue = useWriteState((request: NewReadBackCode) =>
-    writeToServer(readBackApi.issueCode, { body: request }),
+  const trucks = useUnitOptions(isPowered);
+  const { control, handleSubmit, reset, setValue } = useForm<Values>({
+    defaultValues: { trailerIds: [] },
+  });
+  const [driverId, requestNumber, vehicleId, trailerIds] = useWatch({
+    control,
+    name: ["driverId", "requestNumber", "vehicleId", "trailerIds"],
+  });
+
+  // Neither read polls, as a code would cover whatever slipped onto the screen just before the press.
+  const isWhole = Boolean(driverId) && parseRequestNumber(requestNumber ?? "").ok;
+  const query = { driverId, requestNumber };
+  const request = useServerData(readBackApi.getRequest, isWhole ? { query, pollMs: false } : null);
+  const facts = request.data;
+  const isBarred = !!facts?.missesFailure || !!checkNotSettled(facts?.settled);
+  const needsUnits = facts?.shift?.hasArrived === false;
+  const unitIds = needsUnits && vehicleId ? [vehicleId, ...trailerIds].join() : null;
+  const named = useServerData(
+    readBackApi.getRequest,
+    unitIds ? { query: { ...query, unitIds }, pollMs: false } : null,
+  );
+  const shift = (needsUnits ? named.data : facts)?.shift;
+
+  const issue = useWriteState((body: NewReadBackCode) =>
+    writeToServer(readBackApi.issueCode, { body }),
+  );
+  const submit = handleSubmit(({ note }) =>
+    issue.mutate({
+      ...query,
+      note,
+      shown: shift && { unitIds: shift.unitIds, blocks: shift.blocks },
+    }),
   );
 
   if (issue.data) {
@@ -78,7 +95,8 @@ export default function IssueCode(): ReactNode {
         <Button
           label={t("issue.submit")}
           busy={issue.isPending}
-          onPress={handleSubmit((values) => issue.mutate(values))}
+          disabled={isBarred || (isWhole && !facts) || (!!unitIds && !shift)}
+          onPress={submit}
         />
       }
     >
@@ -106,15 +124,44 @@ export default function IssueCode(): ReactNode {
                 kind="integer"
                 parse={parseRequestNumber}
               />
-              <RequestPurpose control={control} />
-              <Field
-                control={control}
-                name="note"
-                label={t("issue.note")}
-                hint={t("issue.noteHint")}
-                kind="multiline"
-                parse={parseReason}
-              />
+              {request.error && (
+                <Notice
+                  tone="danger"
+                  message={request.error.message}
+                  action={{ label: t("issue.retry"), onPress: () => request.refetch() }}
+                />
+              )}
+              {facts && <RequestPurpose facts={facts} />}
+              {needsUnits && (
+                <>
+                  <Select
+                    control={control}
+                    name="vehicleId"
+                    label={t("issue.vehicle")}
+                    hint={t("issue.vehicleHint")}
+                    options={trucks}
+                  />
+                  <TrailerPicker
+                    value={trailerIds}
+                    onChange={(ids) => setValue("trailerIds", ids)}
+                  />
+                </>
+              )}
+              {unitIds ? (
+                <ServerData query={named}>{() => shift && <ShiftFacts shift={shift} />}</ServerData>
+              ) : (
+                shift && !isBarred && <ShiftFacts shift={shift} />
+              )}
+              {!isBarred && (
+                <Field
+                  control={control}
+                  name="note"
+                  label={t("issue.note")}
+                  hint={t("issue.noteHint")}
+                  kind="multiline"
+                  parse={parseReason}
+                />
+              )}
               <FormError error={issue.error} />
             </Stack>
           )

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReadBackProof } from "@tjd/core/contracts/read-back";
 import type { OwnShift } from "@tjd/core/contracts/shifts";
 import { formatPhone } from "@tjd/core/fields/identifiers";
+import { failedTrailers } from "@tjd/core/shifts/blocks";
+import type { Block } from "@tjd/core/shifts/gate";
 import { openURL } from "expo-linking";
 import { useState, type ReactElement } from "react";
 import Button from "@/components/Button";
@@ -19,6 +21,7 @@ import { enqueue, useQueued } from "@/stores/outbox";
 import { askReason } from "@/stores/questions";
 import { useWorkset } from "@/stores/workset";
 import { overrideShift, startShift, swapTrailers } from "@/sync/operations/shifts";
+import DropTrailer from "./drop-trailer";
 
 export default function BlockedNotice({ shift }: { shift: OwnShift }): ReactElement {
   const t = useText();
@@ -33,7 +36,9 @@ export default function BlockedNotice({ shift }: { shift: OwnShift }): ReactElem
   const isUnsent = checks.some(
     ({ payload, state }) => payload.id === checkId && (state === "waiting" || state === "failed"),
   );
-  const override = (grounds: { note: string } | { proof: ReadBackProof }): Promise<unknown> =>
+  const override = (
+    grounds: { note: string; blocks: Block[] } | { proof: ReadBackProof },
+  ): Promise<unknown> =>
     enqueue(
       overrideShift,
       { id: newId(), shiftId, checkId, at: nowIso(), ...grounds },
@@ -46,7 +51,7 @@ export default function BlockedNotice({ shift }: { shift: OwnShift }): ReactElem
       label: t("override.note"),
       confirmLabel: t("blocked.selfConfirm"),
       danger: true,
-      onSubmit: (note) => override({ note }),
+      onSubmit: (note) => override({ note, blocks: shift.blocks }),
     });
 
   return (
@@ -84,6 +89,9 @@ export default function BlockedNotice({ shift }: { shift: OwnShift }): ReactElem
           />
         </>
       )}
+      {failedTrailers(shift).map((id) => (
+        <DropTrailer key={id} shift={shift} trailerId={id} />
+      ))}
       <Button
         variant="secondary"
         icon="swap-horiz"

@@ -48,6 +48,8 @@ export default function ReadBackSheet({
   async function verify(code: string, tries: number): Promise<void> {
     if (code === codeFor(key, requestNumber)) {
       await onAccepted({ round, code });
+      // A code works once. If the server finds that it covers too little, a new request is needed.
+      await saveWrongTries(tries + roundAfter(tries).triesLeft);
       return onClose();
     }
     await saveWrongTries(tries + 1);

@@ -16,4 +16,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0010-amended-hours": () => import("./0010-amended-hours"),
   "0011-freight-on-board": () => import("./0011-freight-on-board"),
   "0012-withdrawals": () => import("./0012-withdrawals"),
+  "0013-shift-gates": () => import("./0013-shift-gates"),
 };

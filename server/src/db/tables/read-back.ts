@@ -1,5 +1,6 @@
 import type { ReadBackPurpose } from "@tjd/core/read-back/code";
-import { instant, nullable, ref, table, text } from "../table";
+import type { Shown } from "@tjd/core/read-back/cover";
+import { instant, json, nullable, ref, table, text } from "../table";
 
 export const readBackTables = {
   /** The code itself is not stored, as it follows from the driver's key and the request number. */
@@ -12,6 +13,7 @@ export const readBackTables = {
     issuedBy: ref("users"),
     note: text(),
     issuedAt: instant(),
+    shown: nullable(json<Shown>()),
     /** The load check or shift check that it was spent on. */
     usedFor: nullable(text()),
   }).unique("byRequest", ["driverId", "requestNumber"]),

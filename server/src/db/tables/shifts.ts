@@ -1,7 +1,24 @@
 import type { OwnShift } from "@tjd/core/contracts/shifts";
 import type { Block } from "@tjd/core/shifts/gate";
-import type { ShiftEnding, ShiftEventKind, ShiftFlag, ShiftStatus } from "@tjd/core/shifts/states";
-import { flag, instant, integer, json, nullable, ref, table, text, withDefault } from "../table";
+import type {
+  OdometerFlag,
+  ShiftEnding,
+  ShiftEventKind,
+  ShiftFlag,
+  ShiftStatus,
+} from "@tjd/core/shifts/states";
+import {
+  flag,
+  instant,
+  integer,
+  json,
+  nullable,
+  ref,
+  table,
+  text,
+  toJson,
+  withDefault,
+} from "../table";
 import { receiptColumns } from "./columns";
 
 export const shiftsTables = {
@@ -17,6 +34,11 @@ export const shiftsTables = {
     endAt: nullable(instant()),
     startOdometer: integer(),
     endOdometer: nullable(integer()),
+    wrongReadings: withDefault(json<OdometerFlag[]>(), toJson<OdometerFlag[]>([])),
+    /** These four follow from the rest, by `odometerInForce` and `shiftStatus`, at every write. */
+    startKm: nullable(integer()),
+    endKm: nullable(integer()),
+    distanceKm: nullable(integer()),
     status: text<ShiftStatus>(),
     ending: nullable(text<ShiftEnding>()),
     /** When `endAt` was typed in. Activity between the two contradicts it. */
@@ -63,6 +85,8 @@ export const shiftsTables = {
     photoKeys: json<string[]>(),
     openedAt: instant(),
     openedBy: ref("users"),
+    /** Why a driver whom it blocked last dropped its trailer. */
+    droppedNote: nullable(text()),
     clearedAt: nullable(instant()),
     clearedBy: nullable(ref("users")),
     clearedNote: nullable(text()),

@@ -37,7 +37,7 @@ export default function DefectCard({ defect, onViewShift }: DefectCardProps): Re
   const askToClear = (): void =>
     void askReason({
       title: t("defects.clearTitle", { rego }),
-      message: text,
+      message: defect.critical ? t("defects.clearMeans", { text }) : text,
       label: t("defects.clearNote"),
       confirmLabel: t("defects.clear"),
       async onSubmit(clearedNote) {

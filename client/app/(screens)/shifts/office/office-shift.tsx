@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { versionText } from "@tjd/core/checklists/built-in";
 import { shiftsApi, type ShiftDetail } from "@tjd/core/contracts/shifts";
 import { officeMayEnterEnd } from "@tjd/core/shifts/ending";
+import { odometerInForce } from "@tjd/core/shifts/readings";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { useState, type ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -26,9 +27,10 @@ import { useRego } from "@/hooks/vehicles/use-rego";
 import { useText } from "@/locales/en/shifts-office";
 import { useUser } from "@/stores/session";
 import DefectCard from "./defect-card";
+import OdometerSheet from "./odometer-sheet";
 import OfficeEndSheet from "./office-end-sheet";
 import ShiftHistory from "./shift-history";
-import { ShiftPills, distanceText, kmText, lengthText } from "./shift-measures";
+import { ShiftPills, distanceText, lengthText, readingText } from "./shift-measures";
 import ShiftNotices from "./shift-notices";
 
 export default function OfficeShift({ route }: ScreenProps<"OfficeShift">): ReactElement {
@@ -86,6 +88,8 @@ function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
   const { dateTime } = useTimeText();
   const mayEnterEnd = officeMayEnterEnd(useUser(), shift);
   const [isEnding, setEnding] = useState(false);
+  const [isCorrecting, setCorrecting] = useState(false);
+  const { startKm, endKm } = odometerInForce(shift);
 
   return (
     <Card
@@ -100,8 +104,8 @@ function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
           { label: t("list.started"), value: dateTime(shift.startAt) },
           { label: t("shift.ended"), value: shift.endAt && dateTime(shift.endAt) },
           { label: t("list.length"), value: lengthText(shift, now) },
-          { label: t("shift.startOdometer"), value: kmText(shift.startOdometer) },
-          { label: t("shift.endOdometer"), value: kmText(shift.endOdometer) },
+          { label: t("shift.startOdometer"), value: readingText(shift.startOdometer, startKm) },
+          { label: t("shift.endOdometer"), value: readingText(shift.endOdometer, endKm) },
           { label: t("list.distance"), value: distanceText(shift) },
         ]}
       />
@@ -116,6 +120,13 @@ function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
           />
         )}
         <Button
+          variant="secondary"
+          size="small"
+          label={t("odometer.correct")}
+          onPress={() => setCorrecting(true)}
+          fit
+        />
+        <Button
           variant="quiet"
           size="small"
           label={t("shift.fatigue")}
@@ -124,6 +135,13 @@ function Summary({ shift }: { shift: ShiftDetail }): ReactElement {
         />
       </Row>
       {isEnding && <OfficeEndSheet shift={shift} onClose={() => setEnding(false)} />}
+      {isCorrecting && (
+        <OdometerSheet
+          shift={shift}
+          reading="start_odometer"
+          onClose={() => setCorrecting(false)}
+        />
+      )}
     </Card>
   );
 }
