@@ -128,6 +128,7 @@ test("a critical defect is overridden for one shift, and blocks the next driver 
   await giveReason(office, "Relined and road tested", "Clear defect");
   await expect(office.getByText("No open defects")).toBeVisible();
 
+  await next.reload();
   await button(next, "Start shift").click();
   await fillShiftChecklist(next, { rego: "XQ12AB" });
   await button(next, "Submit checklist").click();
