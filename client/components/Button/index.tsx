@@ -7,6 +7,7 @@ import Touchable from "@/components/Touchable";
 import { color, gradient, radius, size as sizes, space } from "@/constants/theme";
 import { useTextScale } from "@/device/display/text-scale";
 import { useBusyAction } from "@/hooks/input/use-busy-action";
+import { useQueuePause } from "@/hooks/input/use-queue-pause";
 
 const LARGEST_WITH_ICON = 1.4;
 
@@ -34,6 +35,8 @@ export interface ButtonProps extends Action {
   grow?: boolean;
   /** Takes the keyboard's focus as it appears, in place of a control that has just gone. */
   takesFocus?: boolean;
+  /** Names the queue or list whose item it decides. It takes no press just after that has moved. */
+  queue?: string;
   accessibilityLabel?: string;
   testID?: string;
 }
@@ -51,10 +54,12 @@ export default function Button({
   fit,
   grow,
   takesFocus,
+  queue,
   accessibilityLabel,
   testID,
 }: ButtonProps): ReactNode {
   const [running, run] = useBusyAction(onPress);
+  const isPaused = useQueuePause(queue);
   // Large text needs all of a shared row's width.
   const isTight = useTextScale() > LARGEST_WITH_ICON && grow;
   const isBusy = busy || running;
@@ -68,7 +73,8 @@ export default function Button({
       aria-label={accessibilityLabel}
       testID={testID}
       ref={takesFocus ? focus : undefined}
-      onPress={run}
+      aria-disabled={isPaused || undefined}
+      onPress={isPaused ? undefined : run}
       single
       feedback={isOff || variant === "primary" || variant === "danger" ? "fade" : "wash"}
       style={[

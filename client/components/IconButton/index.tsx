@@ -6,6 +6,7 @@ import type { InkTone } from "@/components/Text/ink";
 import Touchable from "@/components/Touchable";
 import { color, radius, size } from "@/constants/theme";
 import { useBusyAction } from "@/hooks/input/use-busy-action";
+import { useQueuePause } from "@/hooks/input/use-queue-pause";
 
 interface IconButtonProps {
   icon: IconName;
@@ -30,11 +31,14 @@ export default function IconButton({
   tone,
 }: IconButtonProps): ReactNode {
   const [, run] = useBusyAction(onPress);
+  // Those with one icon are the rows of a list, which close up when one goes.
+  const isPaused = useQueuePause(single ? icon : undefined);
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={run}
+      aria-disabled={isPaused || undefined}
+      onPress={isPaused ? undefined : run}
       single={single}
       feedback={tone === "onDark" ? "fade" : "wash"}
       style={[styles.button, outlined && styles.outlined, disabled && styles.disabled]}

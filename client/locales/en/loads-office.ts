@@ -35,10 +35,10 @@ export const { useText, t } = defineText("loads-office", {
     noneHint: "The driver checks the load at the pickup.",
     openJob: "Open the job",
     approve: "Approve",
-    approveTitle: "Approve this load?",
-    despiteTitle: "Approve with a failed item?",
+    approveTitle: "Approve the load of job {{number}}?",
+    despiteTitle: "Approve job {{number}} with a failed item?",
     reject: "Reject",
-    rejectTitle: "Reject this load?",
+    rejectTitle: "Reject the load of job {{number}}?",
     driverSees: "The driver sees your reason.",
     reasons: {
       restraint: "Add more restraint",

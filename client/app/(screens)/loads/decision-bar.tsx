@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Row from "@/components/Row";
 import { api } from "@/config/api";
+import { useQueuePause } from "@/hooks/input/use-queue-pause";
 import { useShortcuts } from "@/hooks/input/use-shortcuts";
 import type { LoadList } from "@/hooks/loads/use-load-queue";
 import { useIfFocused } from "@/hooks/navigation/use-if-focused";
@@ -18,6 +19,7 @@ interface BarProps {
   jobNumber: number;
 }
 
+const QUEUE = "loads";
 const REJECTION_REASONS = ["restraint", "photos", "weight"] as const;
 
 /** Saves a verdict on a check, then opens the list's next load, so a queue is worked in one run. */
@@ -49,7 +51,7 @@ export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
 
   const reject = (): void =>
     void askReason({
-      title: t("review.rejectTitle"),
+      title: t("review.rejectTitle", { number }),
       message: t("review.driverSees"),
       confirmLabel: t("review.reject"),
       choices: REJECTION_REASONS.map((reason) => t(`review.reasons.${reason}`)),
@@ -59,7 +61,7 @@ export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
 
   const approveDespite = (): void =>
     void askReason({
-      title: t("review.despiteTitle"),
+      title: t("review.despiteTitle", { number }),
       message: t("review.driverSees"),
       confirmLabel: t("review.approve"),
       onSubmit: (reason) => decide(true, reason),
@@ -67,20 +69,31 @@ export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
 
   // A stray key press must not send a truck on its way.
   const approveByKey = (): void =>
-    void confirm({ title: t("review.approveTitle"), confirmLabel: t("review.approve") })
+    void confirm({ title: t("review.approveTitle", { number }), confirmLabel: t("review.approve") })
       .then((agreed) => (agreed ? decide(true) : undefined))
       .catch(toast.error);
 
   const hasFailures = needsReason(check, true);
+  const isPaused = useQueuePause(QUEUE);
   useShortcuts(
-    useIsFocused() ? { a: hasFailures ? approveDespite : approveByKey, r: reject } : {},
+    useIsFocused() && !isPaused
+      ? { a: hasFailures ? approveDespite : approveByKey, r: reject }
+      : {},
     "page",
   );
 
   return (
     <Row gap="md">
-      <Button label={t("review.reject")} icon="close" variant="danger" grow onPress={reject} />
       <Button
+        queue={QUEUE}
+        label={t("review.reject")}
+        icon="close"
+        variant="danger"
+        grow
+        onPress={reject}
+      />
+      <Button
+        queue={QUEUE}
         label={t("review.approve")}
         icon="check"
         grow
@@ -111,8 +124,14 @@ export function PhotoReviewBar({ check, jobNumber: number }: BarProps): ReactNod
 
   return (
     <Row gap="md">
-      <Button label={t("review.concern")} variant="secondary" grow onPress={raiseConcern} />
-      <Button label={t("review.fine")} grow onPress={() => review()} />
+      <Button
+        queue={QUEUE}
+        label={t("review.concern")}
+        variant="secondary"
+        grow
+        onPress={raiseConcern}
+      />
+      <Button queue={QUEUE} label={t("review.fine")} grow onPress={() => review()} />
     </Row>
   );
 }

@@ -57,6 +57,7 @@ export default function LinkTable({ links, onMore }: LinkTableProps): ReactEleme
     return (
       <Button
         key={choice}
+        queue="links"
         label={label}
         accessibilityLabel={t("links.named", { action: label, name: partner.name })}
         variant={choice === "accept" ? "primary" : "secondary"}

@@ -89,9 +89,21 @@ export default function ItemCard({ item, heldBy }: ItemCardProps): ReactNode {
       {needsAttention(item) && (
         <Row gap="md">
           {item.state === "refused" && (
-            <Button label={t("sendAgain")} variant="secondary" grow onPress={retry} />
+            <Button
+              label={t("sendAgain")}
+              queue="outbox"
+              variant="secondary"
+              grow
+              onPress={retry}
+            />
           )}
-          <Button label={t("dismiss.action")} variant="secondary" grow onPress={dismiss} />
+          <Button
+            label={t("dismiss.action")}
+            queue="outbox"
+            variant="secondary"
+            grow
+            onPress={dismiss}
+          />
         </Row>
       )}
     </Card>

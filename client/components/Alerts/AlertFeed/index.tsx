@@ -45,6 +45,7 @@ export function OfficeAlertRow({
       <Button
         label={t("acknowledge")}
         accessibilityLabel={name}
+        queue="alerts"
         variant="secondary"
         size="small"
         onPress={onPress}

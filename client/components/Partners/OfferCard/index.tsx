@@ -50,7 +50,13 @@ export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement 
       {actions.length > 0 && (
         <Row gap="sm" wrap>
           {actions.map((action) => (
-            <Button key={action.label} variant="secondary" grow={!isWide} {...action} />
+            <Button
+              key={action.label}
+              queue="offers"
+              variant="secondary"
+              grow={!isWide}
+              {...action}
+            />
           ))}
         </Row>
       )}

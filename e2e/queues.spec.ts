@@ -1,0 +1,93 @@
+import type { Locator, Page } from "@playwright/test";
+import { checkLoad, firmAtPickup, jobAtPickup } from "@tjd/server/loads/testing";
+import { reportDefect } from "@tjd/server/shifts/testing";
+import { expect, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
+import { workDone } from "./support/page-work";
+
+/**
+ * Acts in the first frame in which `text` has come or gone, and so well within a double click of
+ * the queue moving, however slow the machine is.
+ */
+function onceMoved(page: Page, text: string, act: { x: number; y: number } | { key: string }) {
+  return page.evaluate(
+    async ([text, act]) => {
+      const isShown = () => document.body.innerText.includes(text);
+      const before = isShown();
+      while (isShown() === before) await new Promise(requestAnimationFrame);
+      if ("key" in act) document.dispatchEvent(new KeyboardEvent("keydown", act));
+      else document.elementFromPoint(act.x, act.y)!.closest("button")!.click();
+    },
+    [text, act] as const,
+  );
+}
+
+/** Two clicks that the system does not count as a double click. */
+async function clickTwice(control: Locator, movingText: string): Promise<void> {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const second = onceMoved(page, movingText, { x: x + width - 12, y: y + height / 2 });
+  await control.click();
+  await second;
+  await workDone(page.context());
+}
+
+async function twoLoads(server, preauthorised = false) {
+  const dock = await firmAtPickup(server);
+  for (const job of [dock.job, await jobAtPickup(dock, dock.vehicle, { customer: "Unseen Co" })]) {
+    if (preauthorised)
+      await dock.admin.post("/load-authorities", { jobId: job.id, note: "Remote" });
+    await checkLoad(dock.driver, job);
+  }
+  return dock;
+}
+
+for (const [list, label] of [
+  ["waiting", "Approve"],
+  ["review", "Photos are fine"],
+]) {
+  test(`a double click on ${label} decides one load, and the next once it is seen`, async ({
+    open,
+    server,
+  }) => {
+    const { dispatcher } = await twoLoads(server, list === "review");
+    const left = () => dispatcher.list(`/load-queue?list=${list}`);
+    const page = await open(dispatcher, `/office/loads?list=${list}`);
+    await shown(page, "Job 1 · Harbour Hardware").click();
+    await clickTwice(button(page, label), "Unseen Co");
+    expect(await left()).toMatchObject([{ jobNumber: 2 }]);
+    await button(page, label).click();
+    await expect.poll(left).toEqual([]);
+  });
+}
+
+test("a key pressed as the next load appears does nothing, and its question names the job", async ({
+  open,
+  server,
+}) => {
+  const { dispatcher } = await twoLoads(server);
+  const page = await open(dispatcher, "/office/loads");
+  await shown(page, "Job 1 · Harbour Hardware").click();
+  await expect(button(page, "Approve")).toBeEnabled();
+  const second = onceMoved(page, "Unseen Co", { key: "a" });
+  await page.keyboard.press("a");
+  await button(page.getByRole("dialog"), "Approve").press("Enter");
+  await second;
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await expect(button(page, "Approve")).toBeEnabled();
+  await page.keyboard.press("a");
+  await expect(page.getByRole("dialog")).toContainText("job 2");
+});
+
+test("a double click on Acknowledge leaves the alert that slides up", async ({ open, server }) => {
+  const { dispatcher, driver, vehicle } = await firmAtPickup(server);
+  for (const text of ["Horn is weak", "Mirror is loose"])
+    await reportDefect(driver, vehicle, { text });
+  const page = await open(dispatcher, "/office/alerts");
+  const first = button(page, /^Acknowledge/).first();
+  const [topmost] = /Horn is weak|Mirror is loose/.exec(await first.getAttribute("aria-label"));
+  await clickTwice(first, topmost);
+  expect(await dispatcher.list("/alerts?open=true")).toHaveLength(1);
+});
