@@ -17,7 +17,8 @@ export function failureText(failure: LoadFailure): string {
         limit: formatKg(failure.limitKg),
       });
     case "over_booked":
-      return t("failure.over_booked", {
+    case "under_booked":
+      return t(`failure.${failure.kind}`, {
         weight: formatKg(failure.weightKg),
         booked: formatKg(failure.bookedKg),
       });

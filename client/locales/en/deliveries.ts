@@ -10,6 +10,12 @@ export const { useText, t } = defineText("deliveries", {
     condition: "Condition",
     clean: "In good order",
     isShort: "This is fewer than the {{expected}} booked, so it is recorded as short.",
+    query: {
+      title: "Is a count of {{itemCount}} right?",
+      message: "The booking is for {{expected}}.",
+      confirm: "Yes, it is right",
+      change: "Change the count",
+    },
     photos: "Photos",
     note: "Note",
     submit: "Complete delivery",

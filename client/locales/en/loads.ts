@@ -42,6 +42,7 @@ export const { useText, t } = defineText("loads", {
     item: "Failed: {{text}}",
     over_payload: "{{onBoard}} on board is over the payload limit of {{limit}}",
     over_booked: "{{weight}} is more than 10% above the {{booked}} booked",
+    under_booked: "{{weight}} is less than half of the {{booked}} booked",
     goods_undeclared: "Dangerous goods are not declared on the job",
     goods_not_found: "The job declares dangerous goods, but the check reports none",
     goods_details_missing: "The dangerous goods have no UN number, class or checks",
@@ -60,6 +61,13 @@ export const { useText, t } = defineText("loads", {
     ofLimit: "{{weight}} of {{limit}}",
     noLimit: "Limit not recorded",
     others: "Includes {{weight}} of other jobs.",
+    query: {
+      title: "Is {{weight}} right?",
+      message:
+        "The booking is for {{booked}}, so a person must decide a load this light. The weight is in kilograms: 1 tonne is 1,000 kg.",
+      confirm: "Yes, it is right",
+      change: "Change the weight",
+    },
   },
   goods: {
     title: "Dangerous goods",

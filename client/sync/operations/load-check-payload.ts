@@ -8,7 +8,7 @@ import { unattendedApproval } from "@tjd/core/loads/approval";
 import { loadSettingOf, unitIdsOf } from "@tjd/core/loads/assessment";
 import { findFailures, type LoadFindings, type LoadSetting } from "@tjd/core/loads/failures";
 import { photosOf } from "@tjd/core/loads/submission";
-import type { WeightSource } from "@tjd/core/loads/weight";
+import { freightKg, type WeightSource } from "@tjd/core/loads/weight";
 import { currentShift } from "@tjd/core/shifts/states";
 import { dateIn } from "@tjd/core/time/calendar";
 import { iso } from "@tjd/core/time/iso";
@@ -83,7 +83,7 @@ function subjectsWeighedWith(
     ({ id, loadApproval }) => id !== job.id && loadApproval !== "none",
   );
   const totalKg = others.reduce(
-    (sum, other) => sum + (checksOf(workset, other.id).at(-1) ?? other).weightKg,
+    (sum, other) => sum + freightKg(other, checksOf(workset, other.id).at(-1)),
     weightKg,
   );
   return totalKg > (payloadLimitKg ?? Infinity)

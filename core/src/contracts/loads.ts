@@ -53,7 +53,11 @@ const Goods = z.object({
 const Failure = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("item"), itemId: z.string(), text: z.string() }),
   z.object({ kind: z.literal("over_payload"), onBoardKg: z.number(), limitKg: z.number() }),
-  z.object({ kind: z.literal("over_booked"), weightKg: z.number(), bookedKg: z.number() }),
+  z.object({
+    kind: z.enum(["over_booked", "under_booked"]),
+    weightKg: z.number(),
+    bookedKg: z.number(),
+  }),
   z.object({
     kind: z.enum(["goods_undeclared", "goods_not_found", "goods_details_missing", "photo_missing"]),
   }),

@@ -35,6 +35,11 @@ export function exceptionOf(
   return isShort ? "short" : null;
 }
 
+/** Over twice the booked count is likely a slip of the thumb. It is queried, and never refused. */
+export function isCountDoubtful(itemCount: number, expectedItemCount: number): boolean {
+  return itemCount > expectedItemCount * 2;
+}
+
 /** How each outcome reads inside a sentence. */
 export const EXCEPTION_PHRASES: Record<DeliveryException, string> = {
   short: "short",

@@ -24,7 +24,7 @@ interface LoadRecords {
   vehicles: readonly (Unit & { id: string })[];
   jobs: readonly Freight[];
   /** Oldest first. */
-  checks: readonly (WeighedLoad & { jobId: string; state: string })[];
+  checks: readonly (WeighedLoad & { jobId: string })[];
   goodsLicences: readonly { subjectId: string; expiresAt: CalendarDate }[];
 }
 

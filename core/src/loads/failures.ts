@@ -1,12 +1,12 @@
 import { GOODS_CHECKS, type GoodsCheck, type GoodsDetails } from "./dangerous-goods";
 import type { LoadChange } from "./voiding";
-import { isOverBooked } from "./weight";
+import { isOverBooked, isUnderBooked } from "./weight";
 
 /** Anything that sends a load to a person, whatever the setting or authority. */
 export type LoadFailure =
   | { kind: "item"; itemId: string; text: string }
   | { kind: "over_payload"; onBoardKg: number; limitKg: number }
-  | { kind: "over_booked"; weightKg: number; bookedKg: number }
+  | { kind: "over_booked" | "under_booked"; weightKg: number; bookedKg: number }
   | { kind: "goods_undeclared" | "goods_not_found" | "goods_details_missing" | "photo_missing" }
   | { kind: "goods_check"; check: GoodsCheck }
   | { kind: "goods_licence"; holder: "driver" | "vehicle" }
@@ -45,6 +45,8 @@ function weightFailures(weightKg: number, setting: LoadSetting): LoadFailure[] {
     failures.push({ kind: "over_payload", onBoardKg, limitKg });
   }
   if (isOverBooked(weightKg, bookedKg)) failures.push({ kind: "over_booked", weightKg, bookedKg });
+  if (isUnderBooked(weightKg, bookedKg))
+    failures.push({ kind: "under_booked", weightKg, bookedKg });
   return failures;
 }
 

@@ -47,3 +47,8 @@ export function jobStateAfter(
 export function canBeVoided(state: CheckState): boolean {
   return state === "waiting" || state === "approved";
 }
+
+/** The load waits on a check by its driver, and not on the office. */
+export function awaitsCheck({ loadApproval }: Pick<JobLoadState, "loadApproval">): boolean {
+  return loadApproval === "none" || loadApproval === "rejected";
+}

@@ -23,6 +23,7 @@ export interface Freight {
 export interface WeighedLoad {
   vehicleId: string | null;
   weightKg: number;
+  state: string;
 }
 
 function totalPayloadKg(units: readonly Unit[]): number | null {
@@ -45,7 +46,14 @@ function isOnTruck({ status, loadApproval }: Freight): boolean {
   return status === "at_pickup" ? loadApproval === "pending" : isOnBoard(status);
 }
 
-/** The other jobs' weight on a vehicle: as last checked, or else as booked. */
+/** A job's weight as last checked. One far below the booking counts only once it is approved. */
+export function freightKg(booked: { weightKg: number }, check: WeighedLoad | undefined): number {
+  const isBelieved =
+    check && (check.state === "approved" || !isUnderBooked(check.weightKg, booked.weightKg));
+  return (isBelieved ? check : booked).weightKg;
+}
+
+/** The other jobs' weight on a vehicle. */
 export function otherFreightKg(
   load: { jobId: string; vehicleId: string | null },
   jobs: readonly Freight[],
@@ -53,11 +61,15 @@ export function otherFreightKg(
 ): number {
   return jobs
     .filter((job) => job.id !== load.jobId && isOnTruck(job))
-    .map((job): WeighedLoad => lastCheckOf(job.id) ?? job)
-    .filter((other) => other.vehicleId === load.vehicleId)
-    .reduce((sum, other) => sum + other.weightKg, 0);
+    .filter((job) => (lastCheckOf(job.id) ?? job).vehicleId === load.vehicleId)
+    .reduce((sum, job) => sum + freightKg(job, lastCheckOf(job.id)), 0);
 }
 
 export function isOverBooked(weightKg: number, bookedKg: number): boolean {
   return weightKg * 100 > bookedKg * (100 + BOOKED_WEIGHT_TOLERANCE_PERCENT);
+}
+
+/** Under half of the booking is more often a slip, such as tonnes typed as kilograms, than a light load. */
+export function isUnderBooked(weightKg: number, bookedKg: number): boolean {
+  return weightKg * 2 < bookedKg;
 }

@@ -25,7 +25,7 @@ import { deliver } from "@/sync/operations/deliveries";
 import { useAttemptDrafts } from "./drafts";
 import { heldJob } from "./held-job";
 import JobChanged from "./job-changed";
-import ProofFields, { exceptionIn, type ProofValues } from "./proof-fields";
+import ProofFields, { confirmCount, exceptionIn, type ProofValues } from "./proof-fields";
 import SignatureField from "./signature-field";
 
 export default function Delivery({ route }: ScreenProps<"Delivery">): ReactElement {
@@ -41,6 +41,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   const { job, changes } = heldJob(begunOn, latest);
   const whileLeaving = useWhileLeaving();
   const [signing, setSigning] = useState(false);
+  const [isSaving, setSaving] = useState(false);
   const signatureSaved = useRef<Promise<void>>(null);
   // A job delivered elsewhere while this form is open must not take the driver's entry away.
   const [wasDelivered] = useState(own?.status === "delivered");
@@ -60,8 +61,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
 
   const expected = job?.expectedItemCount ?? null;
   const gate = own ? checkProof(own, rightsOver(own, user)) : refuse("job_reassigned");
-  const isGated =
-    gate !== null && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful;
+  const isGated = gate !== null && !isSaving;
 
   const save = async (values: ProofValues): Promise<void> => {
     const { receiverName, signature, photos, itemCount, note } = values;
@@ -86,7 +86,14 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
   };
   const submit = async (): Promise<void> => {
     await signatureSaved.current;
-    await form.handleSubmit((values) => whileLeaving(() => save(values)))();
+    await form.handleSubmit(async (values) => {
+      if (!(await confirmCount(values, expected))) return;
+      setSaving(true);
+      await whileLeaving(() => save(values)).catch((failure: unknown) => {
+        setSaving(false);
+        throw failure;
+      });
+    })();
   };
 
   return (

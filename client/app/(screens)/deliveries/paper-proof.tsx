@@ -21,7 +21,12 @@ import { useServerData } from "@/hooks/server/use-server-data";
 import { useWriteState, writeToServer } from "@/hooks/server/writes";
 import { t as driverText } from "@/locales/en/deliveries";
 import { useText } from "@/locales/en/deliveries-office";
-import ProofFields, { BLANK_PROOF, exceptionIn, type ProofValues } from "./proof-fields";
+import ProofFields, {
+  BLANK_PROOF,
+  confirmCount,
+  exceptionIn,
+  type ProofValues,
+} from "./proof-fields";
 
 export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactElement {
   const { jobId } = route.params;
@@ -35,7 +40,9 @@ export default function PaperProof({ route }: ScreenProps<"PaperProof">): ReactE
 
   const entry = useWriteState(async (values: ProofValues) => {
     const { receiverName, itemCount, note, at } = values;
-    const exception = exceptionIn(values, query.data?.expectedItemCount ?? null);
+    const expected = query.data?.expectedItemCount ?? null;
+    if (!(await confirmCount(values, expected))) return;
+    const exception = exceptionIn(values, expected);
     const photoKeys = await uploadFiles(values.photos);
     const proof: NewProof = { jobId, receiverName, itemCount, exception, note, at, photoKeys };
     await writeToServer(deliveriesApi.submitProof, {

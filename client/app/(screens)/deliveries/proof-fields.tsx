@@ -1,6 +1,7 @@
 import {
   DELIVERY_EXCEPTIONS,
   exceptionOf,
+  isCountDoubtful,
   type DeliveryException,
 } from "@tjd/core/deliveries/outcomes";
 import { exceptionNoteProblem } from "@tjd/core/deliveries/rules";
@@ -12,7 +13,8 @@ import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
 import Stepper from "@/components/Form/Stepper";
 import Notice from "@/components/Notice";
-import { useText } from "@/locales/en/deliveries";
+import { t as text, useText } from "@/locales/en/deliveries";
+import { confirm } from "@/stores/questions";
 import type { StoredFile } from "@/sync/stored-file";
 import type { FormJob } from "./held-job";
 
@@ -43,6 +45,20 @@ export function exceptionIn(
   expected: number | null,
 ): DeliveryException | null {
   return exceptionOf({ exception: condition === "clean" ? null : condition, itemCount }, expected);
+}
+
+/** Queries a count that looks like a slip, and says whether to go on with it. */
+export async function confirmCount(
+  { itemCount }: ProofValues,
+  expected: number | null,
+): Promise<boolean> {
+  if (itemCount === null || expected === null || !isCountDoubtful(itemCount, expected)) return true;
+  return confirm({
+    title: text("proof.query.title", { itemCount }),
+    message: text("proof.query.message", { expected }),
+    confirmLabel: text("proof.query.confirm"),
+    cancelLabel: text("proof.query.change"),
+  });
 }
 
 interface ProofFieldsProps {

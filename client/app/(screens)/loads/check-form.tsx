@@ -37,7 +37,7 @@ import { keysOf } from "@/sync/stored-file";
 import { findingsOf, photosIn, startingValues, type CheckValues } from "./check-values";
 import GoodsFields from "./goods-fields";
 import JobHeading from "./job-heading";
-import WeightFields from "./weight-fields";
+import WeightFields, { confirmWeight } from "./weight-fields";
 
 interface CheckFormProps {
   job: DriverJob;
@@ -54,9 +54,12 @@ interface FailuresSoFarProps {
 
 function FailuresSoFar({ control, questions, setting }: FailuresSoFarProps): ReactNode {
   const t = useText();
-  const failures = findFailures(
-    findingsOf(useWatch({ control }) as CheckValues, questions),
-    setting,
+  const values = useWatch({ control }) as CheckValues;
+  const findings = findingsOf(values, questions);
+  // Every weight is too light until it has been typed, and its source is asked next.
+  const isWeighed = findings.weightKg > 0 && values.weightSource;
+  const failures = findFailures(findings, setting).filter(
+    ({ kind }) => isWeighed || kind !== "under_booked",
   );
   return <LoadFailures failures={failures} message={t("form.toPerson")} />;
 }
@@ -76,6 +79,7 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
   const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
 
   const submit = form.handleSubmit(async (values) => {
+    if (!(await confirmWeight(values.weightKg, setting))) return;
     const payload = loadCheckPayload(workset, job, {
       ...findingsOf(values, questions),
       ...photosIn(values, questions),

@@ -2,7 +2,7 @@ import type { Question } from "@tjd/core/checklists/answers";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
 import type { OwnLoadCheck } from "@tjd/core/contracts/loads";
 import { GOODS_CHECKS, type GoodsDetails } from "@tjd/core/loads/dangerous-goods";
-import type { LoadFindings } from "@tjd/core/loads/failures";
+import type { LoadFailure, LoadFindings } from "@tjd/core/loads/failures";
 import type { WeightSource } from "@tjd/core/loads/weight";
 import type { DefaultValues } from "react-hook-form";
 import {
@@ -24,6 +24,8 @@ export interface CheckValues {
   photos: StoredFile[];
 }
 
+const WEIGHT_FAILURES: LoadFailure["kind"][] = ["over_payload", "over_booked", "under_booked"];
+
 /** A new attempt keeps what passed last time, but none of its photos. */
 export function startingValues(
   job: DriverJob,
@@ -38,7 +40,7 @@ export function startingValues(
   ]);
   const weightHolds =
     previous?.bookedKg === job.weightKg &&
-    !previous.failures.some(({ kind }) => kind.startsWith("over_"));
+    !previous.failures.some(({ kind }) => WEIGHT_FAILURES.includes(kind));
   return {
     answers: draftsFrom(questions, passed),
     weightKg: weightHolds ? previous.weightKg : undefined,

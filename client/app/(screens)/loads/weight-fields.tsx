@@ -1,6 +1,6 @@
 import { formatKg, parseWeightKg } from "@tjd/core/fields/numbers";
 import type { LoadSetting } from "@tjd/core/loads/failures";
-import { WEIGHT_SOURCES } from "@tjd/core/loads/weight";
+import { isUnderBooked, WEIGHT_SOURCES } from "@tjd/core/loads/weight";
 import type { ReactNode } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import Field from "@/components/Form/Field";
@@ -9,12 +9,24 @@ import Segmented from "@/components/Form/Segmented";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
 import { useTextScale } from "@/device/display/text-scale";
-import { useText } from "@/locales/en/loads";
+import { t as text, useText } from "@/locales/en/loads";
+import { confirm } from "@/stores/questions";
 import type { CheckValues } from "./check-values";
 import PayloadMeter from "./payload-meter";
 
 /** Above this text size the three sources do not fit across a phone. */
 const LARGEST_SIDE_BY_SIDE = 1.25;
+
+/** Queries a weight that looks like a slip, and says whether to go on with it. */
+export async function confirmWeight(weightKg: number, { booked }: LoadSetting): Promise<boolean> {
+  if (!isUnderBooked(weightKg, booked.weightKg)) return true;
+  return confirm({
+    title: text("weight.query.title", { weight: formatKg(weightKg) }),
+    message: text("weight.query.message", { booked: formatKg(booked.weightKg) }),
+    confirmLabel: text("weight.query.confirm"),
+    cancelLabel: text("weight.query.change"),
+  });
+}
 
 interface WeightFieldsProps {
   control: Control<CheckValues>;

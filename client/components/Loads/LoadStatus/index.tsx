@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { awaitsCheck } from "@tjd/core/loads/states";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import type { ReactNode } from "react";
 import Notice from "@/components/Notice";
@@ -16,7 +17,7 @@ export default function LoadStatus({ jobId }: { jobId: string }): ReactNode {
   const authority = useWorkset((workset) => authorityOf(workset, jobId));
   if (!job) return null;
 
-  const isOpen = job.loadApproval === "none" || job.loadApproval === "rejected";
+  const isOpen = awaitsCheck(job);
   const action = {
     label: t(isOpen ? "status.again" : "status.open"),
     onPress: () => navigation.navigate("LoadCheck", { jobId }),

@@ -15,6 +15,7 @@ import { clockDoubt, lines, positionText, when } from "./wording";
 const PLAIN_FAILURES = {
   over_payload: "Over the payload limit",
   over_booked: `More than ${BOOKED_WEIGHT_TOLERANCE_PERCENT}% above the booked weight`,
+  under_booked: "Less than half of the booked weight",
   goods_undeclared: "Dangerous goods not declared on the job",
   goods_not_found: "Declared dangerous goods not reported",
   goods_details_missing: "Dangerous goods details missing",
