@@ -17,10 +17,11 @@ const breachIn = (outlook: Outlook | undefined): Flag | undefined =>
  */
 export function assess(job: PlannedJob, plan: readonly PlannedJob[], facts: Facts): Assessment {
   const others = plan.filter((other) => other.id !== job.id);
-  const before = new Map(outlooksOf(plan, facts));
+  const isOwn = (other: PlannedJob): boolean => other.driverId === job.driverId;
+  const before = new Map(outlooksOf(plan.filter(isOwn), facts));
   const after = new Map(outlooksOf([...others, job], facts));
   const outlook = after.get(job.id)!;
-  const knockOn = others.flatMap((other): Flag[] => {
+  const knockOn = others.filter(isOwn).flatMap((other): Flag[] => {
     const breach = breachIn(after.get(other.id));
     return breach && !breachIn(before.get(other.id))
       ? [{ ...breach, text: `${breach.text}, during ${nameOf(other)}` }]

@@ -1,38 +1,24 @@
 import { describeLimit } from "../fatigue/explain";
-import { projectPlan, type JobProjection, type PlannedWork } from "../fatigue/plan";
+import type { JobProjection } from "../fatigue/plan";
 import { isHistoryConfirmed } from "../fatigue/record";
-import { clipSpans, totalOf, type Span } from "../fatigue/spans";
+import type { Span } from "../fatigue/spans";
 import { formatKg } from "../fields/numbers";
 import { groupBy } from "../group-by";
-import { hasReached } from "../jobs/states";
 import { payloadLimitKg } from "../loads/weight";
 import { dateIn } from "../time/calendar";
 import { formatDayTime } from "../time/format";
-import { DAY, MINUTE } from "../time/units";
+import { DAY } from "../time/units";
 import { classFlags, driverFlags, unitFlags } from "./crew-flags";
 import { nameOf, type DriverFacts, type Facts, type PlannedJob, type UnitFacts } from "./facts";
 import { worstFirst, type Flag } from "./flags";
 import { overlapFlags } from "./overlaps";
+import { projectionsOf, type Projections } from "./projections";
 
 export interface Outlook {
   endAt: number | null;
   breaks: Span[];
   flags: Flag[];
   earliestStart: number | null;
-}
-
-/** A job under way has only the rest of its duration still to do. */
-function workToDo(job: PlannedJob, { fatigue }: DriverFacts, now: number): PlannedWork[] {
-  const { id, plannedStart, workMinutes } = job;
-  if (workMinutes === null) return [];
-  if (!hasReached(job.status, "at_pickup"))
-    return [{ id, startAt: plannedStart, workMin: workMinutes }];
-  const doneMin = Math.floor(
-    totalOf(clipSpans(fatigue.work, Math.min(plannedStart, now), now)) / MINUTE,
-  );
-  return [
-    { id, startAt: Math.min(plannedStart, now), workMin: Math.max(0, workMinutes - doneMin) },
-  ];
 }
 
 function fatigueFlags(
@@ -120,17 +106,12 @@ function outlookOf(
 export function* outlooksOf(
   jobs: readonly PlannedJob[],
   facts: Facts,
+  projections: Projections = new Map(projectionsOf(jobs, facts)),
 ): Generator<[string, Outlook]> {
-  const overlaps = overlapFlags(jobs);
+  const overlaps = overlapFlags(jobs, projections, facts);
   for (const [driverId, own] of groupBy(jobs, (job) => job.driverId)) {
     const driver = facts.drivers.get(driverId);
     if (!driver) continue;
-    const plan = projectPlan(
-      driver.fatigue,
-      own.flatMap((job) => workToDo(job, driver, facts.now)),
-      facts.now,
-    );
-    const projections = new Map(plan.map((projection) => [projection.id, projection]));
     const untimed = own.filter((job) => job.workMinutes === null);
     for (const job of own) {
       const projection = projections.get(job.id);

@@ -1,4 +1,5 @@
 import type { AssignmentOutlook, AssignmentQuery } from "@tjd/core/contracts/scheduler";
+import { unitIdsOf } from "@tjd/core/loads/assessment";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { assess, checkAssessment, type Assessment } from "@tjd/core/scheduler/assignment";
 import type { PlannedJob } from "@tjd/core/scheduler/facts";
@@ -11,22 +12,45 @@ import { presentOutlook } from "./present";
 import { findBoardJob, peopleOf, plannedJobs, unitsOf } from "./queries";
 import { DESPITE_RED_FLAGS } from "./red-flag-queries";
 
+/** The jobs that bear on one, and the drivers whose hours decide when those end. */
+async function planAround(
+  { db, now, caller: { orgId } }: Read,
+  job: PlannedJob,
+): Promise<{ plan: PlannedJob[]; driverIds: string[] }> {
+  const from = planBegins(now, job.plannedStart);
+  const sharing = await plannedJobs(
+    db,
+    orgId,
+    { from, to: Math.max(now, job.plannedStart) + FATIGUE_REACH },
+    { driverIds: [job.driverId], unitIds: unitIdsOf(job) },
+  );
+  // Whoever has a unit beforehand keeps it for as long as their own breaks and earlier jobs take.
+  const holders = sharing.filter(
+    ({ id, driverId, plannedStart }) =>
+      id !== job.id && driverId !== job.driverId && plannedStart <= job.plannedStart,
+  );
+  const holderIds = [...new Set(holders.map(({ driverId }) => driverId!))];
+  const theirs =
+    holderIds.length === 0
+      ? []
+      : await plannedJobs(
+          db,
+          orgId,
+          { from, to: job.plannedStart + 1 },
+          { driverIds: holderIds, unitIds: [] },
+        );
+  const rows = new Map([...sharing, ...theirs].map((row) => [row.id, row]));
+  return { plan: [...rows.values()].map(plannedJobOf), driverIds: [job.driverId, ...holderIds] };
+}
+
 /** Undefined when the driver is not the organisation's. */
 async function assessJob(read: Read, job: PlannedJob): Promise<Assessment | undefined> {
-  const {
-    db,
-    now,
-    caller: { orgId },
-  } = read;
-  const drivers = await peopleOf(db, orgId, [job.driverId]);
-  if (drivers.length === 0) return undefined;
-  const units = await unitsOf(db, orgId, [job.vehicleId ?? "", ...job.trailerIds]);
-  const range = {
-    from: planBegins(now, job.plannedStart),
-    to: Math.max(now, job.plannedStart) + FATIGUE_REACH,
-  };
-  const plan = await plannedJobs(db, orgId, range, job);
-  return assess(job, plan.map(plannedJobOf), await factsAbout(read, drivers, units));
+  const { db, caller } = read;
+  const { plan, driverIds } = await planAround(read, job);
+  const drivers = await peopleOf(db, caller.orgId, driverIds);
+  if (!drivers.some(({ id }) => id === job.driverId)) return undefined;
+  const units = await unitsOf(db, caller.orgId, [job.vehicleId ?? "", ...job.trailerIds]);
+  return assess(job, plan, await factsAbout(read, drivers, units));
 }
 
 export async function previewAssignment(

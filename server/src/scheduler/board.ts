@@ -1,8 +1,10 @@
 import type { Board, BoardQuery } from "@tjd/core/contracts/scheduler";
 import { LIMITS } from "@tjd/core/limits";
 import { driverFlags, inductionFlags, unitFlags } from "@tjd/core/scheduler/crew-flags";
+import type { Facts, PlannedJob } from "@tjd/core/scheduler/facts";
 import { worstFirst } from "@tjd/core/scheduler/flags";
 import { outlooksOf, type Outlook } from "@tjd/core/scheduler/outlook";
+import { endOf, projectionsOf } from "@tjd/core/scheduler/projections";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { setImmediate as nextTurn } from "node:timers/promises";
@@ -17,12 +19,25 @@ import { deliveredJobs, earliestDrafts, peopleOf, plannedJobs, unitsOf } from ".
 const JOBS_PER_TURN = 25;
 
 /** Projecting a large fleet's week takes long enough that other requests must not wait for it. */
-async function inTurns(pending: Iterable<[string, Outlook]>): Promise<Map<string, Outlook>> {
-  const outlooks = new Map<string, Outlook>();
-  for (const [id, outlook] of pending) {
-    if (outlooks.set(id, outlook).size % JOBS_PER_TURN === 0) await nextTurn();
+async function inTurns<Value>(pending: Iterable<[string, Value]>): Promise<Map<string, Value>> {
+  const byJob = new Map<string, Value>();
+  for (const [id, value] of pending) {
+    if (byJob.set(id, value).size % JOBS_PER_TURN === 0) await nextTurn();
   }
-  return outlooks;
+  return byJob;
+}
+
+/** A job that runs past the period's end, `to`, may overlap one that starts after it. */
+async function outlooksUntil(
+  { db, caller }: Read,
+  to: number,
+  jobs: PlannedJob[],
+  facts: Facts,
+): Promise<Map<string, Outlook>> {
+  const projections = await inTurns(projectionsOf(jobs, facts));
+  const lastEnd = jobs.reduce((last, job) => Math.max(last, endOf(job, projections)), to);
+  const next = lastEnd > to ? await plannedJobs(db, caller.orgId, { from: to, to: lastEnd }) : [];
+  return inTurns(outlooksOf([...jobs, ...next.map(plannedJobOf)], facts, projections));
 }
 
 export async function readBoard(read: Read, query: z.output<typeof BoardQuery>): Promise<Board> {
@@ -44,7 +59,7 @@ export async function readBoard(read: Read, query: z.output<typeof BoardQuery>):
   );
   const units = await unitsOf(db, orgId);
   const facts = await factsAbout(read, drivers, units);
-  const outlooks = await inTurns(outlooksOf(planned.map(plannedJobOf), facts));
+  const outlooks = await outlooksUntil(read, to, planned.map(plannedJobOf), facts);
   const today = dateIn(timezone, now);
   const gaps = await inductionGaps(read, today);
   const days = { today, lastDay: today };

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { Db, Row, Schema } from "../db/schema";
 
 const JOB_COLUMNS = [
@@ -30,12 +30,12 @@ interface Range {
   to: number;
 }
 
-/** Scheduled and unfinished. With a crew, only the jobs of that driver or that vehicle. */
+/** Scheduled and unfinished. With a crew, only the jobs of any of those drivers, trucks or trailers. */
 export function plannedJobs(
   db: Db,
   orgId: string,
   { from, to }: Range,
-  crew?: { driverId: string; vehicleId: string | null },
+  crew?: { driverIds: string[]; unitIds: string[] },
 ): Promise<BoardJobRow[]> {
   return jobsOf(db, orgId)
     .where("finishedAt", "is", null)
@@ -44,7 +44,12 @@ export function plannedJobs(
     .where("plannedStart", "<", to)
     .$if(crew !== undefined, (jobs) =>
       jobs.where((where) =>
-        where("driverId", "=", crew!.driverId).or("vehicleId", "=", crew!.vehicleId ?? ""),
+        where.or([
+          where("driverId", "in", crew!.driverIds),
+          ...crew!.unitIds.map((id) =>
+            where("vehicleId", "=", id).or(sql.ref("trailerIds"), "like", `%"${id}"%`),
+          ),
+        ]),
       ),
     )
     .orderBy("plannedStart")

@@ -100,7 +100,7 @@ test("a drop finds its row through the scroll, and only a scheduled job can go b
   ]);
 });
 
-test("a job dropped on a driver takes that driver's truck, unless it is loaded or was given one", () => {
+test("a job dropped on a driver keeps its truck, and takes that driver's only if it has none", () => {
   const board = boardOf(
     job(1, "10T08:00", null, { driverId: "raj", vehicleId: "near" }),
     job(2, "12T08:00", null, { driverId: "raj", vehicleId: "far" }),
@@ -114,5 +114,14 @@ test("a job dropped on a driver takes that driver's truck, unless it is loaded o
     [{}, { status: "draft", vehicleId: null }, { status: "draft" }, { status: "loaded" }].map(
       truckOf,
     ),
-  ).toEqual(["near", "near", "truck", "truck"]);
+  ).toEqual(["truck", "near", "truck", "truck"]);
+});
+
+test("a job dropped on a truck keeps its driver", () => {
+  const board = boardOf(job(1, "10T08:00", null, { driverId: "raj", vehicleId: "spare" }));
+  const slot = { row: { id: "spare" }, startAt: at("10T10:00") };
+  expect(crewAfterDrop(board, job(2, "10T10:00", null), "vehicles", slot)).toEqual({
+    driverId: "mei",
+    vehicleId: "spare",
+  });
 });

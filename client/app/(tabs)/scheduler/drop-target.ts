@@ -1,4 +1,5 @@
 import type { BoardJob, BoardRow } from "@tjd/core/contracts/scheduler";
+import { startOf } from "@tjd/core/jobs/start";
 import { MINUTE } from "@tjd/core/time/units";
 import type { LayoutRectangle } from "react-native";
 import { rowAt, type Metrics, type PlacedRow } from "./lanes";
@@ -46,7 +47,7 @@ export function dropTargetAt(
 
   const axisX = grid.x + metrics.nameWidth;
   const fractionOf = ({ x }: Point): number => (x - axisX) / metrics.width;
-  const plannedAt = Date.parse(job.plannedStart);
+  const plannedAt = startOf(job);
   const top = Math.max(grid.y, grid.y + placed.top - scrollTop);
   const bottom = Math.min(grid.y + grid.height, grid.y + placed.top + placed.height - scrollTop);
   const inRow = (x: number, width: number, startAt: number): DropTarget => ({

@@ -1,4 +1,5 @@
 import type { BoardJob } from "@tjd/core/contracts/scheduler";
+import { startOf } from "@tjd/core/jobs/start";
 import { formatKg } from "@tjd/core/fields/numbers";
 import { FLAG_LEVEL } from "@tjd/core/scheduler/flags";
 import { formatDayTime, formatTime } from "@tjd/core/time/format";
@@ -54,7 +55,7 @@ function stateLookOf(job: BoardJob): { word: string; tone: keyof typeof tones } 
 function JobChip({ job, zone, left, top, width, height }: JobChipProps): ReactNode {
   const actions = use(ChipContext)!;
   const { word, tone } = stateLookOf(job);
-  const startAt = Date.parse(job.plannedStart);
+  const startAt = startOf(job);
   const isPlaced = left !== undefined;
   const isNarrow = width !== undefined && width < NARROW;
   // A week on a phone has no room for larger text.

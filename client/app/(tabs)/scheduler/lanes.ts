@@ -1,4 +1,5 @@
 import type { Board, BoardJob, BoardRow } from "@tjd/core/contracts/scheduler";
+import { byStart, startOf } from "@tjd/core/jobs/start";
 import { space } from "@/constants/theme";
 import { fractionAt, type Period } from "./period";
 
@@ -38,7 +39,7 @@ function extentOf(
   period: Period,
   { width, minChipWidth }: Metrics,
 ): { left: number; width: number } | undefined {
-  const startAt = Date.parse(job.plannedStart);
+  const startAt = startOf(job);
   const endAt = job.endAt ? Date.parse(job.endAt) : startAt + 1;
   if (startAt >= period.endAt || endAt <= period.startAt) return undefined;
   if (period.span === "week") {
@@ -59,22 +60,14 @@ function placeJobs(
 ): { jobs: PlacedJob[]; height: number } {
   const laneEnds: number[] = [];
   const laneHeight = metrics.chipHeight + GAP;
-  const placed = jobs
-    .sort((a, b) =>
-      a.plannedStart === b.plannedStart
-        ? a.number - b.number
-        : a.plannedStart < b.plannedStart
-          ? -1
-          : 1,
-    )
-    .flatMap((job) => {
-      const extent = extentOf(job, period, metrics);
-      if (!extent) return [];
-      const free = laneEnds.findIndex((end) => end <= extent.left);
-      const lane = free < 0 ? laneEnds.length : free;
-      laneEnds[lane] = extent.left + extent.width;
-      return { job, ...extent, top: GAP + lane * laneHeight };
-    });
+  const placed = jobs.sort(byStart).flatMap((job) => {
+    const extent = extentOf(job, period, metrics);
+    if (!extent) return [];
+    const free = laneEnds.findIndex((end) => end <= extent.left);
+    const lane = free < 0 ? laneEnds.length : free;
+    laneEnds[lane] = extent.left + extent.width;
+    return { job, ...extent, top: GAP + lane * laneHeight };
+  });
   return {
     jobs: placed,
     height: metrics.nameHeight + GAP + Math.max(1, laneEnds.length) * laneHeight + 1,
