@@ -15,8 +15,8 @@ export const { useText, t } = defineText("jobs-office", {
     anyStatus: "Any status",
     driver: "Driver",
     anyDriver: "Any driver",
-    from: "From",
-    to: "To",
+    from: "Window opens from",
+    to: "Window opens to",
     job: "Job",
     name: "#{{number}} {{customer}}",
     route: "Route",
@@ -131,6 +131,12 @@ export const { useText, t } = defineText("jobs-office", {
     openJob: "Open the job",
     none: "Nothing was refused",
     noneHint: "What a driver records is kept here when it cannot be applied.",
+  },
+  pricing: {
+    edit: "Edit pricing notes",
+    reason: "Reason",
+    reasonHint: "Kept in the audit log, with the old notes",
+    save: "Save pricing notes",
   },
   changes: {
     title: "Changes",

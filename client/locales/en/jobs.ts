@@ -31,7 +31,8 @@ export const { useText, t } = defineText("jobs", {
   card: {
     placed: "{{place}}. {{customer}}",
     span: "{{from}} to {{to}}",
-    summary: "Job {{number}} · {{window}} · {{weight}}",
+    start: "Start {{at}}",
+    summary: "Job {{number}} · Window {{window}} · {{weight}}",
   },
   stop: {
     pickup: "Pickup",
@@ -98,6 +99,7 @@ export const { useText, t } = defineText("jobs", {
     in_transit: "Depart",
     at_drop: "Arrived at drop",
     load: "Check the load",
+    toCheck: "Start the load check",
     deliver: "Deliver",
     failed: "Could not deliver",
     anyway: "Record delivery anyway",

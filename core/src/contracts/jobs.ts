@@ -54,6 +54,8 @@ export const JobSummary = z.object({
   drop: Place,
   windowStart: IsoTime,
   windowEnd: IsoTime,
+  plannedStart: IsoTime,
+  finishedAt: IsoTime.nullable(),
   loadDesc: z.string(),
   weightKg: z.number(),
   status: Status,
@@ -85,7 +87,6 @@ export const Job = JobSummary.extend({
   timezone: TimeZone,
   pickupBy: IsoTime.nullable(),
   deliverFrom: IsoTime.nullable(),
-  plannedStart: IsoTime,
   workMinutes: z.number().nullable(),
   trailerIds: z.array(z.string()),
   trailerRegos: z.array(z.string()),
@@ -95,7 +96,6 @@ export const Job = JobSummary.extend({
   wasDispatched: z.boolean(),
   /** When its last failed delivery was made. */
   failedAt: IsoTime.nullable(),
-  finishedAt: IsoTime.nullable(),
 });
 export type Job = z.infer<typeof Job>;
 
@@ -152,6 +152,7 @@ export const JobEdit = OptionalFields.extend({
   version: Version,
   /** Moves the job as `POST /job-events` does, with `reason` where that needs one. */
   status: Status,
+  /** Also kept in the audit log with a change to the pricing notes alone. */
   reason: Note,
 }).partial();
 export type JobEdit = z.input<typeof JobEdit>;

@@ -1,6 +1,7 @@
 import { dateIn } from "../time/calendar";
 import type { Zone } from "../time/zones";
-import { hasReached, isFinished, isRetry, type AttemptedJob, type JobStatus } from "./states";
+import { byStart, dayOf, isForToday } from "./start";
+import { isFinished, isRetry, type AttemptedJob, type JobStatus } from "./states";
 
 interface RunJob {
   status: JobStatus;
@@ -18,18 +19,15 @@ export interface Run<Job> {
   finishedToday: Job[];
 }
 
-const startOf = (job: RunJob): number => Date.parse(job.plannedStart);
-
 /** A driver's jobs in the order that they are to be done. */
 export function runOf<Job extends RunJob>(jobs: readonly Job[], zone: Zone, now: number): Run<Job> {
   const today = dateIn(zone, now);
-  const ordered = [...jobs].sort((a, b) => startOf(a) - startOf(b) || a.number - b.number);
+  const ordered = [...jobs].sort(byStart);
   const unfinished = ordered.filter((job) => !isFinished(job.status));
-  const isDue = (job: Job): boolean =>
-    hasReached(job.status, "at_pickup") || dateIn(zone, startOf(job)) <= today;
+  const isDue = (job: Job): boolean => isForToday(job, zone, now);
   return {
     current: unfinished.filter(isDue),
-    carriedOver: unfinished.filter((job) => dateIn(zone, startOf(job)) < today).length,
+    carriedOver: unfinished.filter((job) => dayOf(job, zone) < today).length,
     later: unfinished.filter((job) => !isDue(job)),
     finishedToday: ordered.filter(
       (job) => job.finishedAt !== null && dateIn(zone, Date.parse(job.finishedAt)) >= today,

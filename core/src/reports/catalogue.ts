@@ -36,6 +36,7 @@ const CATALOGUE = {
       drop: text("Drop"),
       windowStart: time("Window start"),
       windowEnd: time("Window end"),
+      plannedStart: time("Planned start"),
       loadDesc: text("Load"),
       weightKg: number("Weight (kg)"),
       dangerousGoods: flag("Dangerous goods"),

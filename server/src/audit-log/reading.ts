@@ -19,8 +19,10 @@ const SIFTED_AT_ONCE = 4_000;
 /** Compliance reads the log, but pricing is for dispatchers and admins alone. */
 function present({ db, caller }: Read, entries: StoredEntry[]): Promise<AuditEntry[]> {
   if (!can(caller, "dispatch")) {
-    for (const values of entries.flatMap(({ before, after }) => [before, after]))
+    for (const values of entries.flatMap(({ before, after }) => [before, after])) {
       delete values?.pricingNotes;
+      delete values?.pricingReason;
+    }
   }
   return withNames(db, caller.orgId, entries);
 }

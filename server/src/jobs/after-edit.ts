@@ -1,11 +1,12 @@
 import { isReplan } from "@tjd/core/deliveries/replans";
 import type { AssignmentOutcome } from "@tjd/core/jobs/assignment";
+import { startOf } from "@tjd/core/jobs/start";
 import { isDeepStrictEqual } from "node:util";
 import type { Write } from "../http/context";
 import { hook } from "../http/hook";
 import { placesOf } from "./fields";
 import { noteFormerDriver } from "./former-drivers";
-import { tellDrivers, tellOtherFirm } from "./alerts";
+import { jobTimeText, tellDrivers, tellOtherFirm } from "./alerts";
 import { jobRowById, type JobRow } from "./queries";
 import { recordMove } from "./record-move";
 import { replan } from "./replan";
@@ -45,7 +46,9 @@ export async function followEdit(
   if (!isDeepStrictEqual(placesOf(before), placesOf(job))) {
     await rememberPlaces(write, placesOf(job));
   }
-  await tellDrivers(write, before, job, "was changed by the office");
+  const moved =
+    startOf(job) === startOf(before) ? "" : `, and now starts ${jobTimeText(job, startOf(job))}`;
+  await tellDrivers(write, before, job, `was changed by the office${moved}`);
   await tellOtherFirm(write, job, "was changed");
   return (await jobRowById(write.db, job.id))!;
 }

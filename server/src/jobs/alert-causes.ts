@@ -1,11 +1,9 @@
 import { isLate } from "@tjd/core/jobs/lateness";
 import { isFinished } from "@tjd/core/jobs/states";
-import { formatDayTime } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
-import { zoneAbbreviation } from "@tjd/core/time/zones";
 import type { Cause, Ending, StoredAlert, TrueAlert } from "../alerts/causes";
 import { JOB, type JobFacts } from "./alert-queries";
-import { forCarrier, forOwner, jobTitle } from "./alerts";
+import { forCarrier, forOwner, jobTimeText, jobTitle } from "./alerts";
 
 /** Why an alert no longer concerns its firm at all, if that is so. */
 export function outOfHand(job: JobFacts, { orgId }: StoredAlert): string | null {
@@ -19,13 +17,11 @@ export function doneWith(job: JobFacts, alert: StoredAlert): string | null {
 }
 
 function lateAlerts(job: JobFacts): TrueAlert[] {
-  const { timezone, windowEnd, driverName, driverLastContactAt: lastContactAt } = job;
-  const timeText = (at: number): string =>
-    `${formatDayTime(timezone, at)} ${zoneAbbreviation(timezone, at)}`;
-  const message = `${jobTitle(job)} was not delivered by ${timeText(windowEnd)}.`;
+  const { windowEnd, driverName, driverLastContactAt: lastContactAt } = job;
+  const message = `${jobTitle(job)} was not delivered by ${jobTimeText(job, windowEnd)}.`;
   const alert = { occasion: String(windowEnd), occurredAt: windowEnd, message };
   const heard = lastContactAt
-    ? `was last heard from ${timeText(lastContactAt)}`
+    ? `was last heard from ${jobTimeText(job, lastContactAt)}`
     : "has not been heard from";
   const withDriver = {
     ...alert,

@@ -1,6 +1,8 @@
+import { isForToday } from "@tjd/core/jobs/start";
 import { isOnBoard } from "@tjd/core/jobs/states";
 import { isSubcontracted } from "@tjd/core/partners/offers";
-import { dateIn } from "@tjd/core/time/calendar";
+import { formatDayTime } from "@tjd/core/time/format";
+import { zoneAbbreviation } from "@tjd/core/time/zones";
 import { raiseAlert, type NewAlert } from "../alerts/raise";
 import type { Work, Write } from "../http/context";
 import type { JobRow } from "./queries";
@@ -8,6 +10,11 @@ import type { JobRow } from "./queries";
 /** "Job 12 (Acme)", to open an alert's sentence. */
 export function jobTitle({ number, customer }: Pick<JobRow, "number" | "customer">): string {
   return `Job ${number} (${customer})`;
+}
+
+/** One of a job's times, in the zone that it was booked in. */
+export function jobTimeText({ timezone }: Pick<JobRow, "timezone">, at: number): string {
+  return `${formatDayTime(timezone, at)} ${zoneAbbreviation(timezone, at)}`;
 }
 
 type JobAlert = Pick<NewAlert, "kind" | "message" | "occasion" | "occurredAt" | "detail">;
@@ -75,7 +82,7 @@ export async function tellDrivers(
   }
   const freight = isOnBoard(after.status) ? ". Ring the office to hand over its freight" : "";
   if (previous) await tellDriver(write, after, previous, `is no longer yours${freight}`);
-  const isDue = dateIn(after.timezone, after.plannedStart) <= dateIn(after.timezone, write.now);
+  const isDue = isForToday(after, write.caller.timezone, write.now);
   if (current && isDue) await tellDriver(write, after, current, "is yours today");
 }
 

@@ -41,7 +41,7 @@ type Edit = z.output<typeof JobEdit>;
 async function changeFields(
   write: Write,
   seen: JobRow,
-  { version, assignmentReason, ...fields }: Omit<Edit, "status" | "reason">,
+  { version, assignmentReason, reason, ...fields }: Omit<Edit, "status">,
 ): Promise<Job | Refusal> {
   const { id } = seen;
   await lockCrew(write, { ...seen, ...fields });
@@ -89,7 +89,8 @@ async function changeFields(
   const final = isPricingOnly ? saved : await followEdit(write, job, saved, outcome);
   const after = await presentJob(write, final);
   const entry = { action: "changed", subjectKind: "job", subjectId: id, before, after } as const;
-  await (isPricingOnly ? audit(write, entry) : auditJobChange(write, job, entry));
+  if (isPricingOnly) await audit(write, { ...entry, after: { ...after, pricingReason: reason } });
+  else await auditJobChange(write, job, entry);
   return after;
 }
 
@@ -97,13 +98,13 @@ async function changeFields(
 export async function editJob(
   write: Write,
   id: string,
-  { status, reason, ...edit }: Edit,
+  { status, ...edit }: Edit,
 ): Promise<Job | Refusal> {
   const seen = await findVisibleJob(write, id);
   if (!seen) return refuse("not_found", "Job");
   const job = await changeFields(write, seen, edit);
   if (isRefusal(job) || !status || status === seen.status || status === job.status) return job;
-  const moved = await moveJob(write, { jobId: id, status, reason });
+  const moved = await moveJob(write, { jobId: id, status, reason: edit.reason });
   if (isRefusal(moved)) throw new RefusalError(moved);
   return presentJob(write, (await jobRowById(write.db, id))!);
 }

@@ -1,8 +1,9 @@
 import { can } from "@tjd/core/access/roles";
 import { formatNumber } from "@tjd/core/fields/numbers";
+import { dayOf } from "@tjd/core/jobs/start";
 import { LIMITS } from "@tjd/core/limits";
 import { atField, refuse, type Refusal } from "@tjd/core/refusals";
-import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
+import { instantAt, plusDays } from "@tjd/core/time/calendar";
 import { isPowered } from "@tjd/core/vehicles/types";
 import { findUser } from "../accounts/queries";
 import { lockRow } from "../db/lock";
@@ -49,13 +50,13 @@ export async function checkDailyLimits(
   before?: JobRow,
 ): Promise<Refusal | null> {
   const { timezone } = write.caller;
-  const date = dateIn(timezone, job.windowStart);
+  const date = dayOf(job, timezone);
   const day = {
     from: instantAt(timezone, date),
     to: instantAt(timezone, plusDays(date, 1)),
     exceptId: job.id,
   };
-  const isNewDay = !before || dateIn(timezone, before.windowStart) !== date;
+  const isNewDay = !before || dayOf(before, timezone) !== date;
   const { assigneeOrgId, driverId } = job;
   if (
     isNewDay &&
@@ -64,7 +65,8 @@ export async function checkDailyLimits(
     return refuse("limit_reached", `${formatNumber(LIMITS.jobsPerDay)} jobs a day`);
   }
   if (!driverId || (!isNewDay && driverId === before.driverId)) return null;
-  return (await countJobsStarting(write.db, { driverId }, day)) >= LIMITS.jobsPerDriverPerDay
+  return (await countJobsStarting(write.db, { assigneeOrgId, driverId }, day)) >=
+    LIMITS.jobsPerDriverPerDay
     ? refuse("limit_reached", `${LIMITS.jobsPerDriverPerDay} jobs per driver a day`)
     : null;
 }

@@ -27,6 +27,7 @@ export const SUMMARY_COLUMNS = [
   "dropLng",
   "windowStart",
   "windowEnd",
+  "plannedStart",
   "loadDesc",
   "weightKg",
   "status",
@@ -58,6 +59,8 @@ export function presentSummary(row: SummaryRow, caller: Caller): JobSummary {
     drop: { address: row.dropAddress, lat: row.dropLat, lng: row.dropLng },
     windowStart: iso(row.windowStart),
     windowEnd: iso(row.windowEnd),
+    plannedStart: iso(row.plannedStart),
+    finishedAt: iso(row.finishedAt),
     loadDesc: row.loadDesc,
     weightKg: row.weightKg,
     status: row.status,
@@ -89,7 +92,6 @@ function presentNamed(row: JobRow, names: Names, caller: Caller): Job {
     timezone: row.timezone,
     pickupBy: iso(row.pickupBy),
     deliverFrom: iso(row.deliverFrom),
-    plannedStart: iso(row.plannedStart),
     workMinutes: row.workMinutes,
     trailerIds,
     trailerRegos: trailerIds.map((id) => nameOf(id)!),
@@ -97,7 +99,6 @@ function presentNamed(row: JobRow, names: Names, caller: Caller): Job {
     dangerousGoods: row.dangerousGoods === 1,
     wasDispatched: row.wasDispatched === 1,
     failedAt: iso(row.failedAt),
-    finishedAt: iso(row.finishedAt),
   });
 }
 

@@ -98,15 +98,15 @@ export async function everHeld(db: Db, jobId: string, driverId: string): Promise
 
 export async function countJobsStarting(
   db: Db,
-  holder: { assigneeOrgId: string } | { driverId: string },
+  holder: { assigneeOrgId: string; driverId?: string },
   day: { from: number; to: number; exceptId: string },
 ): Promise<number> {
   const { count } = await db
     .selectFrom("jobs")
     .select((rows) => rows.fn.countAll<number>().as("count"))
     .where((where) => where.and(holder))
-    .where("windowStart", ">=", day.from)
-    .where("windowStart", "<", day.to)
+    .where("plannedStart", ">=", day.from)
+    .where("plannedStart", "<", day.to)
     .where("id", "<>", day.exceptId)
     .executeTakeFirstOrThrow();
   return count;

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Box from "@/components/Box";
 import JobFlags from "@/components/Jobs/JobFlags";
+import JobStart from "@/components/Jobs/JobStart";
 import JobStatusPill from "@/components/Jobs/JobStatusPill";
 import Row from "@/components/Row";
 import Stack from "@/components/Stack";
@@ -33,6 +34,7 @@ export default function JobHeading({ job, forOffice }: JobHeadingProps): ReactEl
           <Box key={step} style={[styles.step, hasReached(job.status, step) && reached]} />
         ))}
       </Box>
+      {!forOffice && <JobStart job={job} />}
       <JobFlags job={job} forOffice={forOffice} />
     </Stack>
   );

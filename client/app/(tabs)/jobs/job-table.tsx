@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import JobCard from "@/components/Jobs/JobCard";
 import JobFlags from "@/components/Jobs/JobFlags";
 import JobRoute from "@/components/Jobs/JobRoute";
+import JobStart from "@/components/Jobs/JobStart";
 import JobStatusPill from "@/components/Jobs/JobStatusPill";
 import Row from "@/components/Row";
 import ShowMore from "@/components/ShowMore";
@@ -48,7 +49,16 @@ export default function JobTable({ jobs, empty, onMore }: JobTableProps): ReactE
       weight: 4,
       cell: (job) => <JobRoute job={job} />,
     },
-    { title: t("list.window"), weight: 3, cell: (job) => span(job.windowStart, job.windowEnd) },
+    {
+      title: t("list.window"),
+      weight: 3,
+      cell: (job) => (
+        <Stack gap="none">
+          <Text>{span(job.windowStart, job.windowEnd)}</Text>
+          <JobStart job={job} ifMoved />
+        </Stack>
+      ),
+    },
     {
       title: t("list.driver"),
       weight: 2.5,

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import Card from "@/components/Card";
 import IconText from "@/components/IconText";
 import JobFlags from "@/components/Jobs/JobFlags";
+import JobStart from "@/components/Jobs/JobStart";
 import JobStatusPill from "@/components/Jobs/JobStatusPill";
 import Stack from "@/components/Stack";
 import Text from "@/components/Text";
@@ -39,6 +40,7 @@ export default function JobCard({
       onPress={onPress}
     >
       <Stack gap="xs">
+        <JobStart job={job} ifMoved={forOffice} />
         <IconText icon="trip-origin" weight="semibold">
           {job.pickup.address}
         </IconText>

@@ -1,6 +1,5 @@
 import type { JobSummary } from "@tjd/core/contracts/jobs";
 import { isLate } from "@tjd/core/jobs/lateness";
-import { isFinished } from "@tjd/core/jobs/states";
 import { needsFreshCheck } from "@tjd/core/loads/voiding";
 import { isSubcontracted } from "@tjd/core/partners/offers";
 import { MINUTE } from "@tjd/core/time/units";
@@ -46,9 +45,7 @@ export default function JobFlags({
   const candidates: (keyof typeof TONES | false | null | undefined)[] = [
     job.hasConflict && "conflict",
     job.deliveryProblem,
-    !isFinished(job.status) &&
-      isLate({ status: job.status, windowEnd: Date.parse(job.windowEnd) }, now) &&
-      "late",
+    isLate(job, now) && "late",
     needsFreshCheck(job) && "freshCheck",
     job.dangerousGoods && "dangerousGoods",
     carriedOver && "carriedOver",

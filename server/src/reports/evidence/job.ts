@@ -61,6 +61,7 @@ async function summaryBlocks(read: Read, row: JobRow, job: Job): Promise<Block[]
         ["Status", inWords(job.status)],
         ...consignmentFacts(consignmentOf(job)),
         ["Window", `${when(read, job.windowStart)} to ${when(read, job.windowEnd)}`],
+        ["Planned start", when(read, job.plannedStart)],
         ["Load approval", inWords(job.loadApproval)],
       ],
     },

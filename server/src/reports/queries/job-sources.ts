@@ -30,7 +30,7 @@ export function jobs({ caller: { orgId } }: Read): Source<"jobs"> {
     fields: {
       ...columnsOf("j", "number", "status", "customer", "reference", "windowStart", "windowEnd"),
       ...columnsOf("j", "loadDesc", "weightKg", "dangerousGoods", "loadApproval"),
-      ...columnsOf("j", "deliveryProblem", "createdAt"),
+      ...columnsOf("j", "plannedStart", "deliveryProblem", "createdAt"),
       pickup: column("j.pickupAddress"),
       drop: column("j.dropAddress"),
       driver: nameOf("j.driverId", "j.finishedAt"),

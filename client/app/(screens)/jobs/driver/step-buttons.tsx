@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
+import { awaitsCheck } from "@tjd/core/loads/states";
 import type { ReactElement } from "react";
-import Button from "@/components/Button";
+import Button, { type Action } from "@/components/Button";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
 import SwipeButton from "@/components/SwipeButton";
@@ -66,19 +67,19 @@ export default function StepButtons({ job }: { job: DriverJob }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const step = useJobStep(job);
-  const deliverAnyway = {
-    label: t("step.anyway"),
-    onPress: () => navigation.navigate("Delivery", { jobId: job.id }),
+  const jobId = job.id;
+  const wayOn = (): Action | undefined => {
+    if (step.refusal?.code === "load_not_approved" && awaitsCheck(job))
+      return {
+        label: t("step.toCheck"),
+        onPress: () => navigation.navigate("LoadCheck", { jobId }),
+      };
+    if (job.hasConflict) return undefined;
+    return { label: t("step.anyway"), onPress: () => navigation.navigate("Delivery", { jobId }) };
   };
   return (
     <>
-      {step.refusal && (
-        <Notice
-          tone="danger"
-          message={step.refusal.reason}
-          action={job.hasConflict ? undefined : deliverAnyway}
-        />
-      )}
+      {step.refusal && <Notice tone="danger" message={step.refusal.reason} action={wayOn()} />}
       <NextStep job={job} step={step} />
       <NoShiftSheet step={step.unshifted} />
     </>
