@@ -19,7 +19,7 @@ async function pressTwice(
   const devTools = await page.context().newCDPSession(page);
   const startedAt = Date.now() / 1000;
   for (const clickCount of [1, 2]) {
-    const timestamp = startedAt + clickCount / 5;
+    const timestamp = startedAt + clickCount * 0.4;
     if (by === "mouse") {
       await page.mouse.move(x, y);
       await page.mouse.down({ clickCount });

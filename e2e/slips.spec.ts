@@ -31,7 +31,7 @@ test("with no signal, tonnes typed as kilograms are queried and never auto-appro
   await submitLoadCheck(phone);
   await expect(phone.getByRole("dialog")).toContainText("Is 24.5 kg right?");
   await inspect(phone, "load-weight-query");
-  await button(phone, "Change the weight").click();
+  await button(phone, "Change it").click();
   await expect(phone.getByLabel("Actual weight")).toHaveValue("24.5");
 
   await submitLoadCheck(phone);
@@ -64,7 +64,7 @@ test("a paper proof's count is queried too, and can be put right", async ({ open
   await textbox(page, "Receiver name").fill("Rita Receiver");
   await page.getByLabel(/^Item count/).fill("60");
   await button(page, "Complete delivery").click();
-  await button(page, "Change the count").click();
+  await button(page, "Change it").click();
   await page.getByLabel(/^Item count/).fill("6");
   await button(page, "Complete delivery").click();
   await expect.poll(() => dispatcher.list("/proofs-of-delivery")).toMatchObject([{ itemCount: 6 }]);

@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from "react-native";
 import { hasMouse } from "@/device/display/pointer";
 import type { TouchableProps } from "./props";
 
-const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP_MS = 450;
 const DOUBLE_TAP_POINTS = 32;
 
 let last = { at: -Infinity, x: 0, y: 0 };

@@ -14,7 +14,7 @@ export const { useText, t } = defineText("deliveries", {
       title: "Is a count of {{itemCount}} right?",
       message: "The booking is for {{expected}}.",
       confirm: "Yes, it is right",
-      change: "Change the count",
+      change: "Change it",
     },
     photos: "Photos",
     note: "Note",

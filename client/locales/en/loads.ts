@@ -66,7 +66,7 @@ export const { useText, t } = defineText("loads", {
       message:
         "The booking is for {{booked}}, so a person must decide a load this light. The weight is in kilograms: 1 tonne is 1,000 kg.",
       confirm: "Yes, it is right",
-      change: "Change the weight",
+      change: "Change it",
     },
   },
   goods: {

@@ -73,7 +73,10 @@ export default function DragArea({
   };
   const finish = (at: Point, completed: boolean): void => {
     const last = follow(at);
-    touch.current.active = false;
+    const ended = touch.current;
+    ended.active = false;
+    // Any click that ends the drag comes first. A key pressed later must open its job.
+    setTimeout(() => (ended.dragged = false));
     setDrag(undefined);
     if (completed && last?.target) onDrop(last.job, last.target);
   };
@@ -122,7 +125,6 @@ export default function DragArea({
       open(job) {
         // A browser ends a mouse drag with a click on what was dragged.
         if (!touch.current.dragged) onOpen(job);
-        touch.current.dragged = false;
       },
     }),
     [onOpen],
