@@ -42,6 +42,7 @@ export default function OdometerNotice({ shift, reading }: OdometerNoticeProps):
             {[true, false].map((confirmed) => (
               <Button
                 key={String(confirmed)}
+                queue="odometer"
                 variant="secondary"
                 size="small"
                 label={t(confirmed ? "shift.odometerRight" : "shift.odometerWrong")}
