@@ -115,6 +115,27 @@ describe.each(await bothDatabases())("released hours on $database", ({ emptyData
     expect(record.work).toEqual([span(0, 1), span(3, 4)]);
   });
 
+  test("earlier bases and diary settings come back from the audit log", async () => {
+    const { record } = await upgraded(async ({ add, entry }) => {
+      const change = (at, subjectKind, subjectId, before) =>
+        add("auditEntries", {
+          ...{ orgId, at: hour(at), action: "changed", subjectKind, subjectId },
+          before: JSON.stringify(before),
+        });
+      await change(1, "fatigue settings", driverId, { baseZone: "Australia/Hobart" });
+      await entry("logged", "work", 0, 2, 2);
+      await change(20, "organisation", orgId, { timezone: "Australia/Darwin" });
+      await change(21, "organisation", orgId, { phone: "07 3000 0000" });
+      await change(30, "fatigue settings", driverId, { writtenDiary: true });
+      await change(10, "fatigue settings", driverId, { baseZone: "Australia/Perth" });
+    });
+    expect(record.formerSettings).toEqual([
+      { until: hour(10), zone: "Australia/Perth", writtenDiary: true },
+      { until: hour(20), zone: "Australia/Darwin", writtenDiary: true },
+      { until: hour(30), zone: record.zone, writtenDiary: true },
+    ]);
+  });
+
   test("an original that depends on an unknown order is left unknown", async () => {
     const { amendments } = await upgraded(async ({ start, end, entry }) => {
       await start(0);

@@ -31,7 +31,8 @@ export const { useText, t } = defineText("fatigueOffice", {
     neverHeard: "This driver's phone has not been heard from, so these figures are unconfirmed.",
     settings: "How this driver is counted",
     base: "Base time zone",
-    baseHint: "Days and night rests follow the base, wherever the truck is.",
+    baseHint:
+      "Days and night rests follow the base, wherever the truck is. Earlier days keep the base that they had.",
     firmZone: "The organisation's",
     diary: "Keeps a written work diary",
   },

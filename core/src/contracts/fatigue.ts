@@ -178,6 +178,10 @@ export const FatigueFacts = z.object({
   from: IsoTime,
   zone: BaseZone,
   writtenDiary: z.boolean(),
+  /** What those two were before each change, oldest first. */
+  formerSettings: z
+    .array(z.object({ until: IsoTime, zone: BaseZone, writtenDiary: z.boolean() }))
+    .optional(),
   knownSince: IsoTime.nullable(),
   /** The firm's changes to its limits, oldest first. Standard hours apply before them. */
   limits: z.array(LimitsChange.pick({ from: true, limits: true })),

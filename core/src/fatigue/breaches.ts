@@ -14,6 +14,7 @@ import {
   type Rule,
   type RuleId,
 } from "./rules";
+import { settingsAt } from "./settings";
 import { firstEndingAfter, type Span } from "./spans";
 import { totalBetween } from "./tally";
 
@@ -56,7 +57,7 @@ function measure(ledger: Ledger, { rule, period }: Failure): { measured: number;
   if (rule.test === "night-rests") {
     const stoppedAt = ledger.work.spans[ledger.work.spans.length - 1]!.end;
     const taken = nightRestsBetween(ledger.nightRests, period.start, period.end);
-    const ahead = nightRestsIn(ledger.zone, stoppedAt, period.end);
+    const ahead = nightRestsIn(settingsAt(ledger.settings, stoppedAt).zone, stoppedAt, period.end);
     return { measured: taken.length + ahead.length, excess: 0 };
   }
   if (rule.test === "unbroken-rest") {
@@ -75,7 +76,7 @@ function breachesUnder(
   rulebook: Rulebook,
   since: number,
 ): Breach[] {
-  const ledger = ledgerOf(work, rulebook, record.zone);
+  const ledger = ledgerOf(work, rulebook, record);
   const failuresOf = (rule: Rule): Failure[] =>
     periodStarts(ledger, rule, since - rulebook.restBlock - rule.period).flatMap(
       (start) => breachOf(ledger, rulebook, rule, start) ?? [],

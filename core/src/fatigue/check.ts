@@ -34,7 +34,7 @@ function firstBreaches(record: FatigueRecord, now: number): RosterResult["breach
   const work = workUntil(record, now);
   const firsts = new Map(RULE_IDS.map((id) => [id, Infinity]));
   for (const rulebook of rulebooksAt(record, now)) {
-    const ledger = ledgerOf(work, rulebook, record.zone);
+    const ledger = ledgerOf(work, rulebook, record);
     for (const rule of rulebook.rules) {
       for (const start of periodStarts(ledger, rule, -Infinity)) {
         const first = firsts.get(rule.id)!;

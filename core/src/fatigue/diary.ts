@@ -1,8 +1,10 @@
-import { instantAt, plusDays, type CalendarDate } from "../time/calendar";
+import { plusDays, type CalendarDate } from "../time/calendar";
 import { MINUTE } from "../time/units";
+import type { Zone } from "../time/zones";
 import type { Breach } from "./breaches";
 import { workUntil, type FatigueRecord } from "./record";
 import { LEGAL_RULEBOOK } from "./rules";
+import { dayBegins } from "./settings";
 import { clipSpans, joinSpans, subtractSpans, totalOf, type Span } from "./spans";
 
 /** A pause is a stop too short to earn rest. Time before the record begins is unknown. */
@@ -15,6 +17,7 @@ export interface DiaryPart extends Span {
 /** One day at the driver's base, midnight to midnight: 23 or 25 hours when the clocks change. */
 export interface DiaryDay extends Span {
   date: CalendarDate;
+  zone: Zone;
   parts: DiaryPart[];
   workMin: number;
   restMin: number;
@@ -35,8 +38,8 @@ export function diaryDays(
     unknown: [{ start: -Infinity, end: Math.min(knownSince, now) }],
   };
   return dates.map((date) => {
-    const start = instantAt(record.zone, date);
-    const end = instantAt(record.zone, plusDays(date, 1));
+    const { zone, start } = dayBegins(record, date);
+    const end = dayBegins(record, plusDays(date, 1)).start;
     const within = (kind: PartKind): DiaryPart[] =>
       clipSpans(spans[kind], start, end).map((span) => ({ ...span, kind }));
     const parts = (Object.keys(spans) as PartKind[])
@@ -45,6 +48,7 @@ export function diaryDays(
     const workMin = Math.floor(totalOf(within("work")) / MINUTE);
     return {
       date,
+      zone,
       start,
       end,
       parts,

@@ -2,7 +2,8 @@ import { MINUTE } from "../time/units";
 import type { Ledger } from "./ledger";
 import { nightRestsLostAt } from "./night-rests";
 import type { Rulebook, Rule } from "./rules";
-import { firstCovered, firstEndingAfter, type Span } from "./spans";
+import { settingsOver } from "./settings";
+import { clipSpans, firstCovered, firstEndingAfter, type Span } from "./spans";
 import { instantPast, totalBetween, totalUntil } from "./tally";
 
 /** A period that cannot pass, and the first worked instant that made it so. */
@@ -11,6 +12,16 @@ export interface Failure {
   rule: Rule;
   period: Span;
   at: number;
+}
+
+/** Work is judged by the nights still to come at the base that the driver then had. */
+function nightRestsFailFrom({ settings, work, nightRests }: Ledger, period: Span): number {
+  if (settings.formerSettings.length === 0)
+    return nightRestsLostAt(settings.zone, work.spans, nightRests, period);
+  const atEachBase = settingsOver(settings, period).map(({ zone, start, end }) =>
+    nightRestsLostAt(zone, clipSpans(work.spans, start, end), nightRests, period),
+  );
+  return Math.min(...atEachBase);
 }
 
 /** From when any more work fails the period. Infinity, or past its end, when it passes. */
@@ -28,7 +39,7 @@ function failsFrom(ledger: Ledger, rule: Rule, period: Span): number {
       return restStart <= lastChance ? Infinity : firstCovered(ledger.work.spans, lastChance);
     }
     case "night-rests":
-      return nightRestsLostAt(ledger.zone, ledger.work.spans, ledger.nightRests, period);
+      return nightRestsFailFrom(ledger, period);
   }
 }
 

@@ -41,7 +41,7 @@ export function workedBy(record: FatigueRecord, now: number): Worked {
   const work = workUntil(record, now);
   // No limit outlasts a rest this long, and leaving it out spares counting its nights.
   const isRested = now - (work[work.length - 1]?.end ?? now) > HISTORY_NEEDED;
-  return { zone: record.zone, work: isRested ? [] : work, rulebooks: rulebooksAt(record, now) };
+  return { settings: record, work: isRested ? [] : work, rulebooks: rulebooksAt(record, now) };
 }
 
 export function dutyStateAt(record: FatigueRecord, now: number): DutyState {

@@ -1,12 +1,12 @@
-import type { Zone } from "../time/zones";
 import { nightRestsIn, type NightRest } from "./night-rests";
 import type { Rulebook, RestKind, Rule } from "./rules";
+import { settingsAt, type SettingsHistory } from "./settings";
 import { firstEndingAfter, firstIndex, joinSpans, type Span } from "./spans";
 import { tallyOf, type Tally } from "./tally";
 
 /** A driver's work, indexed for one rulebook. */
 export interface Ledger {
-  zone: Zone;
+  settings: SettingsHistory;
   work: Tally;
   /** Work with its pauses: what lies between one rest block and the next. */
   stretches: Tally;
@@ -15,7 +15,11 @@ export interface Ledger {
   restsOf(kind: RestKind): Span[];
 }
 
-export function ledgerOf(work: readonly Span[], rulebook: Rulebook, zone: Zone): Ledger {
+export function ledgerOf(
+  work: readonly Span[],
+  rulebook: Rulebook,
+  settings: SettingsHistory,
+): Ledger {
   const stretches = joinSpans(work, rulebook.restBlock);
   const blocks = stretches.map((stretch, index) => ({
     start: stretches[index - 1]?.end ?? -Infinity,
@@ -27,7 +31,7 @@ export function ledgerOf(work: readonly Span[], rulebook: Rulebook, zone: Zone):
   if (rulebook.rules.some((rule) => rule.rest === "night")) {
     const holdsNightRest = (block: Span): boolean => {
       if (block.start === -Infinity) return true;
-      const held = nightRestsIn(zone, block.start, block.end);
+      const held = nightRestsIn(settingsAt(settings, block.start).zone, block.start, block.end);
       for (const rest of held) nightRests.push(rest);
       return held.length > 0;
     };
@@ -35,7 +39,7 @@ export function ledgerOf(work: readonly Span[], rulebook: Rulebook, zone: Zone):
   }
 
   return {
-    zone,
+    settings,
     work: tallyOf(work),
     stretches: tallyOf(stretches),
     nightRests,

@@ -64,6 +64,10 @@ export function recordFrom(
     work: clipSpans(workFrom(entries, shifts), Date.parse(fatigue.from), Infinity),
     company: readLimits(fatigue.limits),
     writtenDiary: fatigue.writtenDiary,
+    formerSettings: (fatigue.formerSettings ?? []).map((former) => ({
+      ...former,
+      until: Date.parse(former.until),
+    })),
     knownSince: earliestKnown(parseIso(fatigue.knownSince), entries, shifts),
     shifts,
   };

@@ -1,15 +1,15 @@
 import { HOUR, MINUTE } from "../time/units";
-import type { Zone } from "../time/zones";
 import { failureOf, type Failure } from "./failures";
 import { ledgerOf, periodStarts, type Ledger } from "./ledger";
 import { nightRestsIn } from "./night-rests";
 import type { Rulebook, Rule } from "./rules";
+import { settingsAt, type SettingsHistory } from "./settings";
 import { joinSpans, widenToQuarterHours, type Span } from "./spans";
 import { instantPast, totalUntil } from "./tally";
 
 /** Work done, and how it is counted. */
 export interface Worked {
-  zone: Zone;
+  settings: SettingsHistory;
   work: readonly Span[];
   rulebooks: readonly Rulebook[];
 }
@@ -47,11 +47,11 @@ function limitsOfRule(ledger: Ledger, rulebook: Rulebook, rule: Rule, at: number
  * Every limit that unbroken work from `at` would pass, soonest first. One dated before `at` has
  * been passed already, and either its period is still open or its rest is still owed.
  */
-export function limitsAhead({ zone, work, rulebooks }: Worked, at: number): Failure[] {
+export function limitsAhead({ settings, work, rulebooks }: Worked, at: number): Failure[] {
   const imagined = joinSpans([...work, { start: at, end: at + LOOK_AHEAD }]);
   return rulebooks
     .flatMap((rulebook) => {
-      const ledger = ledgerOf(asRecorded(imagined, rulebook), rulebook, zone);
+      const ledger = ledgerOf(asRecorded(imagined, rulebook), rulebook, settings);
       return rulebook.rules.flatMap((rule) => limitsOfRule(ledger, rulebook, rule, at));
     })
     .sort((a, b) => Math.max(a.at, at) - Math.max(b.at, at));
@@ -62,9 +62,10 @@ export function timeLeft(limit: Failure, at: number): number {
 }
 
 /** When each rest that could lift this limit is complete, for a driver who stays stopped. */
-export function restMilestones({ zone, work }: Worked, { rulebook, rule }: Failure): number[] {
+export function restMilestones({ settings, work }: Worked, { rulebook, rule }: Failure): number[] {
   const stoppedAt = asRecorded(work.slice(-1), rulebook)[0]?.end;
   if (stoppedAt === undefined) return [];
+  const { zone } = settingsAt(settings, stoppedAt);
   const longRests =
     rule.rest === "night"
       ? nightRestsIn(zone, stoppedAt, stoppedAt + NIGHT_REST_HORIZON).map((rest) => rest.at)

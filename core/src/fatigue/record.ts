@@ -9,6 +9,7 @@ import {
   type CompanyLimits,
   type Rulebook,
 } from "./rules";
+import { settingsAt, type SettingsHistory } from "./settings";
 import { clipSpans, joinSpans, mergeSpans, type Span } from "./spans";
 
 /** Enough to know every open period and the rest that started it. */
@@ -23,14 +24,11 @@ export interface LimitsVersion {
 export const STANDARD_VERSION: LimitsVersion = { from: -Infinity, limits: STANDARD_LIMITS };
 
 /** All that the engine knows about one driver. */
-export interface FatigueRecord {
-  /** The driver's base, wherever the truck is. */
-  zone: Zone;
+export interface FatigueRecord extends SettingsHistory {
   /** Merged. */
   work: readonly Span[];
   /** The firm's limits, oldest first. With none, only the legal rulebook runs. */
   company: readonly LimitsVersion[];
-  writtenDiary: boolean;
   /** Since when all work is on record; null when none is. */
   knownSince: number | null;
   shifts: readonly ShiftSpan[];
@@ -51,6 +49,7 @@ export function rosterRecord(
     work: mergeSpans(work),
     company,
     writtenDiary: false,
+    formerSettings: [],
     knownSince: -Infinity,
     shifts: [],
   };
@@ -72,7 +71,7 @@ export function rulebooksAt(record: FatigueRecord, at: number): Rulebook[] {
   return [
     LEGAL_RULEBOOK,
     ...(version ? [companyRulebook(version.limits, version.from)] : []),
-    ...(record.writtenDiary ? [DIARY_RULEBOOK] : []),
+    ...(settingsAt(record, at).writtenDiary ? [DIARY_RULEBOOK] : []),
   ];
 }
 
@@ -91,5 +90,5 @@ export function basisAt(record: FatigueRecord, rulebook: Rulebook, at: number): 
   if (rulebook.basis !== "law") return rulebook.basis;
   const shifts = record.shifts.filter(({ start, end }) => start <= at && at <= end);
   const isLight = shifts.length > 0 && shifts.every((shift) => shift.lightVehicle);
-  return isLight || ZONES_OUTSIDE_THE_LAW.includes(record.zone) ? "company" : "law";
+  return isLight || ZONES_OUTSIDE_THE_LAW.includes(settingsAt(record, at).zone) ? "company" : "law";
 }

@@ -49,7 +49,7 @@ function countdownsOfWork(record: FatigueRecord, done: Span[], piece: Span): Cou
     const work = { start, end: starts[index + 1] ?? piece.end };
     const before = clipSpans(done, start - HISTORY_NEEDED, start);
     const limits = limitsAhead(
-      { zone: record.zone, work: before, rulebooks: rulebooksAt(record, start) },
+      { settings: record, work: before, rulebooks: rulebooksAt(record, start) },
       start,
     );
     const first = limits[0]!;
@@ -110,7 +110,7 @@ export function restAfter(record: FatigueRecord, { work: { end } }: Countdown): 
   if (end === Infinity) return { endAt: Infinity, isCutShort: false };
   const work = clipSpans(record.work, end - HISTORY_NEEDED, end);
   const rulebooks = rulebooksAt(record, end);
-  const restedAt = earliestRestart({ zone: record.zone, work, rulebooks }, end).at;
+  const restedAt = earliestRestart({ settings: record, work, rulebooks }, end).at;
   const resumedAt = firstCovered(record.work, end) ?? Infinity;
   return { endAt: Math.min(restedAt, resumedAt), isCutShort: resumedAt < restedAt };
 }

@@ -4,7 +4,7 @@ import type { z } from "zod";
 import { audit } from "../audit/audit";
 import { lockRow } from "../db/lock";
 import { keepFormerName } from "../db/names";
-import { toFlag } from "../db/table";
+import { fromJson, toFlag, toJson } from "../db/table";
 import type { Write } from "../http/context";
 import { presentOrganisation, updateOrganisation } from "./organisation-queries";
 
@@ -13,14 +13,22 @@ export async function changeOrganisation(
   patch: z.output<typeof OrganisationPatch>,
 ): Promise<Organisation | Refusal> {
   const { orgId } = write.caller;
-  const before = presentOrganisation((await lockRow(write, "organisations", orgId))!);
+  const stored = (await lockRow(write, "organisations", orgId))!;
+  const before = presentOrganisation(stored);
   const { version, loadAutoApprove = before.loadAutoApprove, ...details } = patch;
   const stale = checkVersion(version, before);
   if (stale) return stale;
 
   const switchedOff = before.loadAutoApprove &&
     !loadAutoApprove && { loadAutoApproveOffAt: write.now };
-  const change = { ...details, ...switchedOff, loadAutoApprove: toFlag(loadAutoApprove) };
+  const { timezone, formerZones } = stored;
+  const moved = (details.timezone ?? timezone) !== timezone && {
+    formerZones: toJson([
+      ...(formerZones ? fromJson(formerZones) : []),
+      { timezone, until: write.now },
+    ]),
+  };
+  const change = { ...details, ...switchedOff, ...moved, loadAutoApprove: toFlag(loadAutoApprove) };
   const after = presentOrganisation(await updateOrganisation(write, orgId, change));
   await keepFormerName(write, orgId, before.name, after.name);
   await audit(write, {

@@ -25,6 +25,9 @@ async function factsOf(
     from: iso(Math.max(0, window.from)),
     zone: driver.zone,
     writtenDiary: driver.writtenDiary,
+    formerSettings: driver.formerSettings
+      .filter(({ until }) => until > window.from)
+      .map((former) => ({ ...former, until: iso(former.until) })),
     knownSince: iso(driver.knownSince),
     limits: await limitsChangesOf(db, driver.orgId),
     shifts: await shiftsIn(db, driver.id, window),
@@ -80,14 +83,14 @@ export function recentWorkOf({ work, shifts }: FatigueRecord, now: number): Rece
 
 /** From what the last check stored, which serves for the present and the future with no query. */
 export function recentRecordOf(driver: FatigueDriver, company: LimitsVersion[]): FatigueRecord {
-  const { zone, writtenDiary, knownSince, recent } = driver;
+  const { zone, writtenDiary, formerSettings, knownSince, recent } = driver;
   const work = recent.work.map(([start, end]) => ({ start, end: end ?? Infinity }));
   const shifts = recent.shifts.map(([start, end, lightVehicle]) => ({
     start,
     end: end ?? Infinity,
     lightVehicle,
   }));
-  return { zone, writtenDiary, knownSince, company, work, shifts };
+  return { zone, writtenDiary, formerSettings, knownSince, company, work, shifts };
 }
 
 export async function companyLimitsOf(db: Db, orgId: string): Promise<LimitsVersion[]> {

@@ -4,9 +4,10 @@ import { readLimits } from "@tjd/core/fatigue/log";
 import { HISTORY_NEEDED } from "@tjd/core/fatigue/record";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { DAY } from "@tjd/core/time/units";
+import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
-import { toFlag } from "../db/table";
+import { toFlag, toJson } from "../db/table";
 import type { Read, Write } from "../http/context";
 import { fatigueDriver, saveFatigueDriver, type FatigueDriver } from "./driver-queries";
 import { lockDriver, recheckFatigue } from "./recheck";
@@ -46,7 +47,16 @@ export async function changeDriverSettings(
 
   const before = { baseZone: driver.baseZone, writtenDiary: driver.writtenDiary };
   const after = { ...before, ...patch };
-  await saveFatigueDriver(write.db, driver, { ...after, writtenDiary: toFlag(after.writtenDiary) });
+  // With nothing on record, this sets a new driver up, and covers the history that they will enter.
+  const isChange = driver.knownSince !== null && !isDeepStrictEqual(before, after);
+  const former = isChange && {
+    formerChoices: toJson([...driver.formerChoices, { ...before, until: write.now }]),
+  };
+  await saveFatigueDriver(write.db, driver, {
+    ...after,
+    ...former,
+    writtenDiary: toFlag(after.writtenDiary),
+  });
   await recheckFatigue(write, driverId, write.now);
   await audit(write, {
     action: "changed",

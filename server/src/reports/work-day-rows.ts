@@ -24,7 +24,7 @@ function totalsOf(
   return {
     driver: nameAt(driver.id, day.parts.find(({ kind }) => kind === "work")?.start ?? day.start),
     date: day.date,
-    zone: driver.zone,
+    zone: day.zone,
     workMin: day.workMin,
     restMin: day.restMin,
     pauseMin: minutesOf(day, "pause"),

@@ -2,16 +2,12 @@ import type { Amendment } from "@tjd/core/fatigue/amendments";
 import { diaryDays, groupBreaches, type DiaryDay, type PartKind } from "@tjd/core/fatigue/diary";
 import { readBreach, readLog, type ReadEntry } from "@tjd/core/fatigue/log";
 import type { FatigueRecord } from "@tjd/core/fatigue/record";
+import { dayBegins } from "@tjd/core/fatigue/settings";
 import { covers, totalOf, type Span } from "@tjd/core/fatigue/spans";
 import type { Range } from "@tjd/core/reports/filters";
-import {
-  dateIn,
-  daysBetween,
-  instantAt,
-  plusDays,
-  type CalendarDate,
-} from "@tjd/core/time/calendar";
+import { dateIn, daysBetween, plusDays, type CalendarDate } from "@tjd/core/time/calendar";
 import { DAY, MINUTE } from "@tjd/core/time/units";
+import type { Zone } from "@tjd/core/time/zones";
 import type { FatigueDriver } from "../fatigue/driver-queries";
 import { logOf } from "../fatigue/records";
 import type { Scope } from "../http/context";
@@ -21,6 +17,8 @@ export type FiledBreach = ReturnType<typeof readBreach>;
 
 /** One driver's work and rest over some days at their base. */
 export interface WorkDiary extends Span {
+  /** The base on the last of the days. */
+  zone: Zone;
   record: FatigueRecord;
   entries: ReadEntry[];
   amendments: Amendment[];
@@ -40,7 +38,8 @@ export async function workDiaryOf(
   driver: FatigueDriver,
   { from, to }: Days,
 ): Promise<WorkDiary> {
-  const [start, end] = [instantAt(driver.zone, from), instantAt(driver.zone, plusDays(to, 1))];
+  const { start } = dayBegins(driver, from);
+  const end = dayBegins(driver, plusDays(to, 1)).start;
   // A stop across midnight is rest or a pause by its whole length.
   const log = await logOf(db, driver, { from: start - DAY, to: end + DAY });
   const { record, entries, amendments } = readLog(log);
@@ -51,6 +50,7 @@ export async function workDiaryOf(
   return {
     start,
     end,
+    zone: dayBegins(driver, to).zone,
     record,
     entries,
     amendments,

@@ -24,7 +24,10 @@ export interface AmendmentValues {
   reason: string;
 }
 
-export type AmendmentStart = Omit<AmendmentValues, "reason">;
+export interface AmendmentStart extends Omit<AmendmentValues, "reason"> {
+  /** The base on the day being amended. */
+  zone?: Zone;
+}
 
 export const BLANK_AMENDMENT: AmendmentStart = { kind: "rest", startAt: "", endAt: null };
 
@@ -40,8 +43,8 @@ interface AmendmentSheetProps {
 
 export default function AmendmentSheet({
   driverId,
-  zone,
-  start,
+  zone: baseToday,
+  start: { zone = baseToday, ...start },
   anyPeriod = false,
   onSave,
   onClose,

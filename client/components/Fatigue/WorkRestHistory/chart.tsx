@@ -1,7 +1,6 @@
 import type { DiaryDay } from "@tjd/core/fatigue/diary";
 import type { CalendarDate } from "@tjd/core/time/calendar";
 import { formatDay, formatDuration } from "@tjd/core/time/format";
-import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Box from "@/components/Box";
@@ -15,7 +14,6 @@ import Lanes, { HOUR_MARKS, MARK_COLOR, type Marks } from "./lanes";
 
 interface ChartProps {
   days: DiaryDay[];
-  zone: Zone;
   marks: Marks;
   selected: CalendarDate;
   onSelect: (date: CalendarDate) => void;
@@ -45,7 +43,7 @@ function Legend(): ReactNode {
   );
 }
 
-export default function Chart({ days, zone, marks, selected, onSelect }: ChartProps): ReactNode {
+export default function Chart({ days, marks, selected, onSelect }: ChartProps): ReactNode {
   const t = useText();
   return (
     <Stack gap="none">
@@ -76,7 +74,7 @@ export default function Chart({ days, zone, marks, selected, onSelect }: ChartPr
                 {summary}
               </Text>
             </Row>
-            <Lanes day={day} zone={zone} marks={marks} />
+            <Lanes day={day} marks={marks} />
           </Touchable>
         );
       })}

@@ -32,7 +32,7 @@ interface DayPartsProps {
 
 export default function DayParts({ day, log, movedRests, now, onAmend }: DayPartsProps): ReactNode {
   const t = useText();
-  const { time } = useTimeText(log.record.zone);
+  const { time } = useTimeText(day.zone);
 
   function doubtsAbout({ kind, start, end }: DiaryPart): string[] {
     const moved = movedRests
@@ -61,6 +61,7 @@ export default function DayParts({ day, log, movedRests, now, onAmend }: DayPart
             kind: kind === "work" ? "rest" : "work",
             startAt: iso(start),
             endAt: end === now ? null : iso(end),
+            zone: day.zone,
           };
           return (
             <FeedRow

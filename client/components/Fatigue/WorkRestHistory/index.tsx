@@ -68,26 +68,20 @@ export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode 
       <Stack gap="xl">
         <Section
           title={props.title}
-          hint={t("diary.zone", { city: zoneCity(record.zone) })}
+          hint={t("diary.zone", { city: zoneCity(day.zone) })}
           right={props.controls}
         >
-          <Chart
-            days={days}
-            zone={record.zone}
-            marks={marks}
-            selected={day.date}
-            onSelect={setChosen}
-          />
+          <Chart days={days} marks={marks} selected={day.date} onSelect={setChosen} />
         </Section>
         <DayParts day={day} log={log} movedRests={movedRests} now={now} onAmend={onAmend} />
       </Stack>
       <Stack gap="xl">
         <BreachList
           breaches={breaches}
-          zone={record.zone}
+          zone={day.zone}
           historyConfirmed={isHistoryConfirmed(record, Math.min(now, lastDay.end))}
         />
-        <AmendmentList amendments={amendments} zone={record.zone} />
+        <AmendmentList amendments={amendments} zone={day.zone} />
         <LimitsChecked company={company.limits} />
         {props.children}
         <Notice message={NOT_A_WORK_DIARY} />

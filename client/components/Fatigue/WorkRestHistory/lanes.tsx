@@ -2,7 +2,6 @@ import type { DiaryDay, PartKind } from "@tjd/core/fatigue/diary";
 import { clipSpans, mergeSpans, type Span } from "@tjd/core/fatigue/spans";
 import { instantAt } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
-import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Box from "@/components/Box";
@@ -38,15 +37,7 @@ export interface Marks {
 }
 
 /** A day as a work diary rules it: work on the upper line, rest on the lower. */
-export default function Lanes({
-  day,
-  zone,
-  marks,
-}: {
-  day: DiaryDay;
-  zone: Zone;
-  marks: Marks;
-}): ReactNode {
+export default function Lanes({ day, marks }: { day: DiaryDay; marks: Marks }): ReactNode {
   // The drawing's unit across is a minute, stretched to fit.
   const x = (instant: number): number => (instant - day.start) / MINUTE;
   const across = ({ start, end }: Span): { x: number; width: number } => ({
@@ -66,7 +57,7 @@ export default function Lanes({
       />
     );
   const today = (spans: Span[]): Span[] => clipSpans(mergeSpans(spans), day.start, day.end);
-  const hours = HOUR_MARKS.map((hour) => instantAt(zone, day.date, hour * 60));
+  const hours = HOUR_MARKS.map((hour) => instantAt(day.zone, day.date, hour * 60));
   const breaches = marks.breachInstants.filter((at) => day.start <= at && at < day.end);
   return (
     <Box aria-hidden style={styles.grid}>

@@ -17,4 +17,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0011-freight-on-board": () => import("./0011-freight-on-board"),
   "0012-withdrawals": () => import("./0012-withdrawals"),
   "0013-shift-gates": () => import("./0013-shift-gates"),
+  "0014-former-settings": () => import("./0014-former-settings"),
 };

@@ -1,4 +1,5 @@
 import type { Role } from "@tjd/core/access/roles";
+import type { Former } from "@tjd/core/fatigue/settings";
 import type { Zone } from "@tjd/core/time/zones";
 import { flag, instant, integer, json, nullable, ref, table, text, withDefault } from "../table";
 
@@ -9,6 +10,8 @@ export const accountsTables = {
     abn: text(),
     code: text(),
     timezone: text<Zone>(),
+    /** Oldest first. Drivers' hours stay in the zone in which they were worked. */
+    formerZones: nullable(json<Former<{ timezone: Zone }>[]>()),
     phone: text(),
     loadAutoApprove: withDefault(flag(), 0),
     /** When auto-approval was last switched off: a device may not have heard yet. */

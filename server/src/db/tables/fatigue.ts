@@ -2,6 +2,7 @@ import type { BreachClearance, RecordedPart } from "@tjd/core/contracts/fatigue"
 import type { ShiftEdge } from "@tjd/core/fatigue/amendments";
 import type { Risk } from "@tjd/core/fatigue/risk";
 import type { Basis, CompanyLimits, RuleId } from "@tjd/core/fatigue/rules";
+import type { Former } from "@tjd/core/fatigue/settings";
 import type { EntryKind, EntrySource } from "@tjd/core/fatigue/timeline";
 import type { Zone } from "@tjd/core/time/zones";
 import { flag, instant, integer, json, nullable, ref, table, text, withDefault } from "../table";
@@ -15,6 +16,12 @@ export interface RecentWork {
   work: StoredSpan[];
   /** Only those that bear on the present. */
   shifts: [...StoredSpan, lightVehicle: boolean][];
+}
+
+export interface DriverChoices {
+  /** Null for the firm's zone. */
+  baseZone: Zone | null;
+  writtenDiary: boolean;
 }
 
 export const fatigueTables = {
@@ -71,6 +78,8 @@ export const fatigueTables = {
     orgId: ref("organisations"),
     baseZone: nullable(text<Zone>()),
     writtenDiary: withDefault(flag(), 0),
+    /** What those two were before each change, oldest first. */
+    formerChoices: nullable(json<Former<DriverChoices>[]>()),
     entryCount: withDefault(integer(), 0),
     knownSince: nullable(instant()),
     recent: nullable(json<RecentWork>()),

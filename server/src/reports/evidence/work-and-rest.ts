@@ -13,7 +13,7 @@ import {
   formatDuration,
   formatTime,
 } from "@tjd/core/time/format";
-import type { Zone } from "@tjd/core/time/zones";
+import { zoneCity, type Zone } from "@tjd/core/time/zones";
 import type { FastifyReply } from "fastify";
 import { audit } from "../../audit/audit";
 import { namesOf } from "../../db/names";
@@ -77,7 +77,7 @@ function finding(diary: WorkDiary): string {
 }
 
 function summaryBlocks(driver: FatigueDriver, diary: WorkDiary, days: Days): Block[] {
-  const { zone, lastContactAt } = driver;
+  const { lastContactAt } = driver;
   const workMin = diary.days.reduce((sum, day) => sum + day.workMin, 0);
   const incomplete =
     "History incomplete: not all work in the 14 days before these is on record, so the longer limits may be understated.";
@@ -93,7 +93,7 @@ function summaryBlocks(driver: FatigueDriver, diary: WorkDiary, days: Days): Blo
         ],
         [
           "Device last heard from",
-          lastContactAt === null ? "Never" : formatDateTime(zone, lastContactAt),
+          lastContactAt === null ? "Never" : formatDateTime(diary.zone, lastContactAt),
         ],
       ],
     },
@@ -103,7 +103,8 @@ function summaryBlocks(driver: FatigueDriver, diary: WorkDiary, days: Days): Blo
 }
 
 function breachRow(
-  { zone, lastContactAt }: FatigueDriver,
+  { lastContactAt }: FatigueDriver,
+  zone: Zone,
   [breach, ...overlapping]: [FiledBreach, ...FiledBreach[]],
 ): string[] {
   const { at, basis, risk, clearedBy } = breach;
@@ -121,7 +122,7 @@ function breachRow(
 }
 
 function dayRow(diary: WorkDiary, day: DiaryDay): string[] {
-  const { zone } = diary.record;
+  const { zone } = day;
   const clock = (at: number): string => (at === day.end ? "24:00" : formatTime(zone, at));
   const isInDay = (at: number): boolean => covers(day, at);
   const starting = diary.entries.filter(({ startAt }) => isInDay(startAt));
@@ -136,6 +137,7 @@ function dayRow(diary: WorkDiary, day: DiaryDay): string[] {
       ),
     ),
     lines(
+      zone !== diary.zone && `Base time: ${zoneCity(zone)}`,
       unknownMin > 0 && `${formatDuration(unknownMin)} not recorded`,
       amendmentsIn(diary, day).length > 0 && "Amended",
       starting.some(({ source, kind }) => source === "declared" && kind === "work") &&
@@ -154,7 +156,7 @@ function replacedTimeText(zone: Zone, { edge, fromAt }: ShiftTimeChange): string
   return `${EDGE_NAMES[edge].from} ${formatDayTime(zone, fromAt)}`;
 }
 
-function amendmentRow({ record: { zone } }: WorkDiary, amendment: Amendment): string[] {
+function amendmentRow({ zone }: WorkDiary, amendment: Amendment): string[] {
   const { change, original, byName, selfApproved, reason } = amendment;
   const isShiftTime = "edge" in change;
   return [
@@ -186,14 +188,16 @@ export async function sendWorkAndRest(
   const names = new Set([diary.start, diary.end].map((at) => nameAt(driverId, at)));
   return sendPdf(read, reply, `work-and-rest-${days.from}-to-${days.to}.pdf`, {
     title: `Work and rest: ${[...names].join(", later ")}`,
-    zone: driver.zone,
+    zone: diary.zone,
     notice: NOT_A_WORK_DIARY,
     blocks: [
       ...summaryBlocks(driver, diary, days),
       { heading: "Apparent breaches" },
       {
         columns: ["Time", "Limit", "What happened"],
-        rows: breaches.sort(([a], [b]) => a.at - b.at).map((group) => breachRow(driver, group)),
+        rows: breaches
+          .sort(([a], [b]) => a.at - b.at)
+          .map((group) => breachRow(driver, diary.zone, group)),
         ifEmpty: "None in the recorded work.",
       },
       { heading: "Amendments" },
