@@ -141,6 +141,23 @@ describe.each(["before", "after"])("a search %s the sweep", (when) => {
     );
   });
 
+  test("for any name that a person or truck has had finds all their entries", async () => {
+    const { admin, driver, vehicle: truck, job } = await firmAtPickup(server);
+    await loadJob(driver, admin, job);
+    server.clock.advance(MINUTE);
+    await admin.patch(`/users/${driver.id}`, { name: "Dana Singh" });
+    await admin.patch(`/vehicles/${truck.id}`, { rego: "NEW001" });
+    server.clock.advance(MINUTE);
+    await admin.patch(`/vehicles/${truck.id}`, { description: "Repainted" });
+    await addPerson(admin, "driver", { name: "Dana Driver" });
+
+    expect(await find(admin, "singh new001 approved")).toEqual([
+      `Load check: approved | Job ${job.number} · Dana Driver · ${truck.rego}`,
+    ]);
+    expect(await find(admin, `${truck.rego} repainted`)).toEqual(["Vehicle: changed | NEW001"]);
+    expect(await find(admin, "singh user created")).toHaveLength(1);
+  });
+
   test("finds pricing only for those who may see it", async () => {
     const { admin, compliance } = await firmWithTruck(server);
     await addJob(admin, { pricingNotes: "Mates rates" });

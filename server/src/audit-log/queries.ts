@@ -40,14 +40,21 @@ export function storedEntries(read: Read, query: AuditQuery): Promise<Page<Store
   return readPage(filtered(read, query).selectAll(), NEWEST_FIRST, query, parsed);
 }
 
-/** The ids, within one page of the log, of entries whose text holds every phrase or is not stored yet. */
+/** The ids, within one page of the log, of entries whose text holds a phrase of each list or is not stored yet. */
 export async function candidateIds(
   read: Read,
   query: AuditQuery,
-  phrases: string[],
+  phrases: string[][],
 ): Promise<Page<string>> {
+  const holdsEach = phrases.map(
+    (anyOf) =>
+      sql`(${sql.join(
+        anyOf.map((phrase) => holdsPhrases([phrase])),
+        sql` or `,
+      )})`,
+  );
   const isRuledOut = sql<1 | null>`(select 1 from "auditTexts"
-    where "auditTexts".id = "auditEntries".id and not ${holdsPhrases(phrases)})`;
+    where "auditTexts".id = "auditEntries".id and not (${sql.join(holdsEach, sql` and `)}))`;
   const entries = filtered(read, query).select(["id", "at", isRuledOut.as("isRuledOut")]);
   const page = await readPage(entries, NEWEST_FIRST, query, (row) => row);
   return { ...page, items: page.items.filter((row) => !row.isRuledOut).map(({ id }) => id) };

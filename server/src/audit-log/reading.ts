@@ -13,6 +13,7 @@ import {
   type StoredEntry,
 } from "./queries";
 import { BATCH_ENTRIES, parseSearch } from "./search";
+import { namesOfRenamed } from "./subject-queries";
 
 const SIFTED_AT_ONCE = 4_000;
 
@@ -52,7 +53,8 @@ export async function* matchingEntries(
     for await (const stored of pages) yield present(read, stored);
     return;
   }
-  const { phrases, matches } = parseSearch(query.search);
+  const renamed = await namesOfRenamed(read.db, read.caller.orgId);
+  const { phrases, matches } = parseSearch(query.search, renamed);
   const pages = pagesFrom(query.cursor, (cursor) =>
     candidateIds(read, { ...query, cursor, limit: SIFTED_AT_ONCE }, phrases),
   );

@@ -6,6 +6,7 @@ import type { Scope } from "../http/context";
 import { searchable } from "../jobs/search-queries";
 import { withNames } from "./naming";
 import { entriesAfterLastText, insertTexts } from "./queries";
+import type { PartyName } from "./subject-queries";
 
 /** As many as can be named without holding up other requests. */
 export const BATCH_ENTRIES = 200;
@@ -22,24 +23,43 @@ function searchTextOf(entry: AuditEntry): string {
   return wholeWords([titleOf(entry), authorOf(entry), aboutText(entry), ...values].join(" "));
 }
 
+function partiesIn({ userId, about, names }: AuditEntry): (string | null)[] {
+  return [userId, ...about.map(({ id }) => id), ...Object.keys(names)];
+}
+
 export interface Search {
-  /** A match's text holds each of these. */
-  phrases: string[];
+  /** A match's text holds a phrase from each of these lists. */
+  phrases: string[][];
   matches: (entry: AuditEntry) => boolean;
 }
 
-/** Each word must begin a word that the entry shows. "job 12" and "#12" mean that job alone. */
-export function parseSearch(typed: string): Search {
+/**
+ * Each word must begin a word that the entry shows, or one in another name of a person or vehicle
+ * that it shows. "job 12" and "#12" mean that job alone.
+ */
+export function parseSearch(typed: string, renamed: PartyName[]): Search {
   const number = JOB_NUMBER.exec(typed)?.[1];
   const jobs = number ? [jobName(Number(number))] : [];
   const words = typed.replace(JOB_NUMBER, "").split(/\s+/);
-  const phrases = [...jobs.map(wholeWords), ...words.map(searchable)];
+  const names = renamed.map(({ id, name }) => ({ id, text: searchable(name) }));
+  const terms = [...jobs.map(wholeWords), ...words.map(searchable)].map((phrase) => ({
+    phrase,
+    partyIds: new Set<string | null>(
+      names.filter(({ text }) => text.includes(phrase)).map(({ id }) => id),
+    ),
+  }));
   return {
-    phrases,
+    phrases: terms.map(({ phrase, partyIds }) => {
+      const others = names.filter(({ id, text }) => partyIds.has(id) && !text.includes(phrase));
+      return [phrase, ...new Set(others.map(({ text }) => text))];
+    }),
     matches(entry) {
       if (!jobs.every((job) => entry.about.some(({ name }) => name === job))) return false;
       const text = searchTextOf(entry);
-      return phrases.every((phrase) => text.includes(phrase));
+      return terms.every(
+        ({ phrase, partyIds }) =>
+          text.includes(phrase) || partiesIn(entry).some((id) => partyIds.has(id)),
+      );
     },
   };
 }

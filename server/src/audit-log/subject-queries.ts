@@ -52,3 +52,21 @@ export async function editsOf(db: Db, orgId: string, subjectIds: string[]): Prom
     .map((row) => ({ ...row, after: row.after ? fromJson(row.after) : {} }))
     .sort((one, other) => one.at - other.at);
 }
+
+export interface PartyName {
+  id: string;
+  name: string;
+}
+
+/** Every name, today's too, of the firm's own people and vehicles that have had more than one. */
+export async function namesOfRenamed(db: Db, orgId: string): Promise<PartyName[]> {
+  const { rows } = await sql<PartyName & { formerName: string }>`
+    select own.id, own.name, "formerName" from (
+      select id, name from users where "orgId" = ${orgId}
+      union all select id, rego from vehicles where "orgId" = ${orgId}
+    ) own join "formerNames" on "partyId" = own.id`.execute(db);
+  return rows.flatMap(({ id, name, formerName }) => [
+    { id, name },
+    { id, name: formerName },
+  ]);
+}
