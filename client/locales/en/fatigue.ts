@@ -126,6 +126,7 @@ export const { useText, t } = defineText("fatigue", {
     part: "{{kind}} {{range}}",
     reason: "Reason: {{reason}}",
     by: "{{name}}, {{time}}",
+    received: "Received {{time}}",
     selfApproved: "Self-approved",
     sheetTitle: "Amend work and rest",
     intro: "Say what this time really was. The original stays on file, with your reason.",

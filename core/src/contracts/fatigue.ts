@@ -45,6 +45,8 @@ const ShiftAmendment = z.object({
   reason: z.string(),
   byName: z.string(),
   madeAt: IsoTime,
+  /** Absent while it waits on a device. */
+  receivedAt: IsoTime.optional(),
   selfApproved: z.boolean(),
 });
 export type ShiftAmendment = z.infer<typeof ShiftAmendment>;

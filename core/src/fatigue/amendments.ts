@@ -1,8 +1,12 @@
 import type { RecordedPart, ShiftAmendment, WorkRestLog } from "../contracts/fatigue";
 import { iso, parseIso } from "../time/iso";
+import { HOUR } from "../time/units";
 import type { FatigueRecord } from "./record";
 import { clipSpans, subtractSpans, type Span } from "./spans";
 import type { Entry, EntryKind } from "./timeline";
+
+/** An amendment that took longer than this to arrive says so. */
+export const LATE_AFTER = HOUR;
 
 export const RECORDED_KINDS = ["work", "rest", "unknown"] as const;
 
@@ -25,6 +29,8 @@ export interface Amendment extends Span {
   reason: string;
   byName: string;
   madeAt: number;
+  /** When the server got it, if that was long after: only its maker's device vouches for `madeAt`. */
+  receivedLateAt: number | null;
   selfApproved: boolean;
 }
 
@@ -88,6 +94,11 @@ function readOriginal(parts: RecordedPart[] | null | undefined): Amendment["orig
   }));
 }
 
+function receivedLateAt(stored: Pick<ShiftAmendment, "madeAt" | "receivedAt">): number | null {
+  const receivedAt = Date.parse(stored.receivedAt ?? stored.madeAt);
+  return receivedAt - Date.parse(stored.madeAt) > LATE_AFTER ? receivedAt : null;
+}
+
 function readShiftAmendment(stored: ShiftAmendment): Amendment {
   const { id, edge, reason, byName, selfApproved } = stored;
   const change = { edge, fromAt: parseIso(stored.fromAt), toAt: Date.parse(stored.toAt) };
@@ -101,6 +112,7 @@ function readShiftAmendment(stored: ShiftAmendment): Amendment {
     reason,
     byName,
     madeAt,
+    receivedLateAt: receivedLateAt(stored),
     selfApproved,
   };
 }
@@ -118,6 +130,7 @@ export function readAmendments({ workRest, fatigue }: WorkRestLog): Amendment[] 
       reason: entry.reason ?? "",
       byName: entry.byName ?? "",
       madeAt: Date.parse(entry.madeAt),
+      receivedLateAt: receivedLateAt(entry),
       selfApproved: entry.selfApproved,
     }));
   const ofShifts = (fatigue.shiftAmendments ?? []).map(readShiftAmendment);

@@ -48,17 +48,19 @@ function checkTypedSpan({ startAt, endAt }: TypedSpan, madeAt: number): Refusal 
   return checkLength(startAt, end);
 }
 
+export function checkDriverMayAmend({ startAt }: TypedSpan, at: number): Refusal | null {
+  return startAt < at - DRIVER_AMENDS_DAYS * DAY
+    ? atField("startAt", refuse("amendment_too_old", DRIVER_AMENDS_DAYS))
+    : null;
+}
+
 /** A driver may amend their last seven days; compliance may amend any. */
 export function checkAmendment(
   span: TypedSpan,
   madeAt: number,
   anyPeriod: boolean,
 ): Refusal | null {
-  const tooOld = !anyPeriod && span.startAt < madeAt - DRIVER_AMENDS_DAYS * DAY;
-  return (
-    checkTypedSpan(span, madeAt) ??
-    (tooOld ? atField("startAt", refuse("amendment_too_old", DRIVER_AMENDS_DAYS)) : null)
-  );
+  return checkTypedSpan(span, madeAt) ?? (anyPeriod ? null : checkDriverMayAmend(span, madeAt));
 }
 
 type PastSpan = TypedSpan & { endAt: number };

@@ -13,6 +13,12 @@ export interface DeviceClock {
   jumped: boolean;
 }
 
+/** A device's time, moved on by as much as its clock is behind, so that a deadline cannot be put back. */
+export function allowingForSlowClock(at: number, { offsetMs }: DeviceClock): number {
+  const lag = -(offsetMs ?? 0);
+  return lag > CLOCK_TOLERANCE ? at + lag : at;
+}
+
 /** Why a record's original time is in doubt. The time itself is never rewritten. */
 export function clockFlagFor(at: number, receivedAt: number, clock: DeviceClock): ClockFlag | null {
   if (clock.jumped) return "jump";

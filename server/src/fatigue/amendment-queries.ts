@@ -18,7 +18,7 @@ export async function shiftAmendmentsIn(
   const rows = await db
     .selectFrom("shiftAmendments")
     .select(["id", "shiftId", "edge", "fromAt", "toAt", "original", "replacedIds"])
-    .select(["reason", "madeAt", "selfApproved"])
+    .select(["reason", "madeAt", "receivedAt", "selfApproved"])
     .select(nameOf("byUserId", "madeAt", "receivedAt").as("byName"))
     .where("driverId", "=", driverId)
     .where("reachesTo", ">=", from)
@@ -35,6 +35,7 @@ export async function shiftAmendmentsIn(
     original: row.original && fromJson(row.original),
     replacedIds: fromJson(row.replacedIds),
     madeAt: iso(row.madeAt),
+    receivedAt: iso(row.receivedAt),
     selfApproved: row.selfApproved === 1,
   }));
 }

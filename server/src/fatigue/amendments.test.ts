@@ -171,6 +171,34 @@ it.each([
   },
 );
 
+describe.each([
+  ["an end", (shift) => ["PATCH", `/shifts/${shift.id}`, { endAt: hour(5) }]],
+  ["a span", () => ["POST", "/work-rest-amendments", part("rest", 1, 2)]],
+])("an amendment of %s that arrives after 7 days", (_, request) => {
+  async function sentWithClockAt(deviceTime) {
+    const firm = await rested();
+    const shift = await startShift(firm.driver, firm.truck);
+    await passTo(4);
+    await endShift(firm.driver, shift);
+    await passTo(9 * 24);
+    const [method, path, change] = request(shift);
+    const body = { ...change, reason, madeAt: hour(24) };
+    const { status } = await firm.driver.send(method, path, body, { "device-time": deviceTime });
+    return { ...firm, status };
+  }
+
+  it("is refused from a phone whose date was turned back", async () => {
+    const { log } = await sentWithClockAt(hour(24));
+    expect(readLog(await log()).amendments).toEqual([]);
+  });
+
+  it("says when it was received, in an alert and in the PDF", async () => {
+    const { told, pdf } = await sentWithClockAt(hour(9 * 24));
+    expect(await told()).toEqual([expect.stringMatching(/device dates it Thu 11 Mar/)]);
+    expect(await pdf()).toMatch(/Received \D*19 Mar/);
+  });
+});
+
 it("says no work is removed by a later start that the shift before it covers", async () => {
   const { driver, truck, told, work } = await rested();
   const { id: shiftId } = await startShift(driver, truck);

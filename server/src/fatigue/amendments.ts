@@ -2,16 +2,24 @@ import { can } from "@tjd/core/access/roles";
 import type { AlertAudience } from "@tjd/core/alerts/kinds";
 import type { NewAmendment, WorkRestEntry } from "@tjd/core/contracts/fatigue";
 import {
+  LATE_AFTER,
   recordedOver,
   replacedBy,
   spanOfChange,
   type ShiftTimeChange,
 } from "@tjd/core/fatigue/amendments";
-import { checkAmendment, checkNotFarAhead, checkOriginal } from "@tjd/core/fatigue/entry-checks";
+import {
+  checkAmendment,
+  checkDriverMayAmend,
+  checkNotFarAhead,
+  checkOriginal,
+} from "@tjd/core/fatigue/entry-checks";
 import { HISTORY_NEEDED, type FatigueRecord } from "@tjd/core/fatigue/record";
 import { clipSpans, subtractSpans, totalOf, type Span } from "@tjd/core/fatigue/spans";
 import { spanOf } from "@tjd/core/fatigue/timeline";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { DRIVER_CORRECTS_WITHIN } from "@tjd/core/shifts/states";
+import { allowingForSlowClock } from "@tjd/core/time/device-clock";
 import { formatDayTime, formatDuration } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
@@ -66,6 +74,11 @@ function workDisowned({ record, span }: Unamended, workStartAt: number): number 
   return totalOf(subtractSpans([{ start: span.start, end: workStartAt }], record.work));
 }
 
+/** Too old to change by the time that it arrived, and taken on its device's word. */
+function isBackdated({ now }: Write, { span, madeAt }: Unamended): boolean {
+  return now - madeAt > LATE_AFTER && now - span.start > DRIVER_CORRECTS_WITHIN;
+}
+
 interface News {
   refId: string;
   audience: AlertAudience;
@@ -77,10 +90,11 @@ interface News {
 
 async function announce(
   write: Write,
-  { driver, span }: Unamended,
+  before: Unamended,
   { what, removed, reason, ...alert }: News,
 ): Promise<void> {
   const { db, caller, now } = write;
+  const { driver, span, madeAt } = before;
   const breaches = await breachesIn(db, driver.id, { from: span.start });
   const clearsBreach = breaches.some(
     (one) => one.clearedAt === now && one.clearedBy === "amendment",
@@ -91,6 +105,8 @@ async function announce(
     `${caller.name} amended ${whose} ${what}.`,
     removed > 0 && `That removes ${formatDuration(removedMin)} of work.`,
     clearsBreach && "It changes an apparent breach, which stays on file.",
+    isBackdated(write, before) &&
+      `It arrived late: their device dates it ${formatDayTime(driver.zone, madeAt)}.`,
     `Reason: ${reason}`,
   ];
   await raiseAlert(write, {
@@ -117,13 +133,15 @@ export async function amend(
   const madeAt = isOwn ? (body.madeAt ?? now) : now;
   const onDevice = isOwn ? seen : undefined;
   const entry = { ...body, endAt: body.endAt ?? null, source: "amended" as const, madeAt };
+  const judgedAt = allowingForSlowClock(madeAt, write.deviceClock);
+  const tooOld = checkDriverMayAmend(entry, Math.min(judgedAt, now));
   const refusal =
     checkNotFarAhead("madeAt", madeAt, now) ??
     checkAmendment(entry, madeAt, complies) ??
+    (complies ? null : tooOld) ??
     (onDevice && checkOriginal(onDevice, spanOf(entry)));
   if (refusal) return refusal;
-  const needsApproval = checkAmendment(entry, madeAt, false) !== null;
-  const approval = needsApproval ? await checkCallerMayApprove(write, driverId, "comply") : {};
+  const approval = tooOld ? await checkCallerMayApprove(write, driverId, "comply") : {};
   if (isRefusal(approval)) return approval;
 
   const before = await beforeAmending(write, driver, spanOf(entry), madeAt);
@@ -200,7 +218,7 @@ export async function amendShiftTime<Stored>(
   if (edge === "end") await recheckFatigue(write, driverId, span.start, "amendment");
 
   const removed = edge === "end" ? await workRemoved(write, before) : workDisowned(before, toAt);
-  if (removed > 0) {
+  if (removed > 0 || (edge === "end" && isBackdated(write, before))) {
     const what = describeChange(driver, entered);
     await announce(write, before, { refId: id, audience: "office", what, removed, reason });
   }

@@ -3,7 +3,7 @@ import { resumptionsFrom } from "@tjd/core/fatigue/amendments";
 import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { checkEnd, officeMayEnterEnd } from "@tjd/core/shifts/ending";
 import { DRIVER_CORRECTS_WITHIN, awaitsOwnEnd, closingOf } from "@tjd/core/shifts/states";
-import { CLOCK_TOLERANCE, FURTHEST_AHEAD } from "@tjd/core/time/device-clock";
+import { allowingForSlowClock, CLOCK_TOLERANCE, FURTHEST_AHEAD } from "@tjd/core/time/device-clock";
 import { formatDayTime } from "@tjd/core/time/format";
 import type { z } from "zod";
 import { checkCallerMayApprove } from "../accounts/approver";
@@ -35,7 +35,10 @@ async function checkMayEnd(
 ): Promise<Refusal | { selfApproved?: boolean }> {
   const { caller } = write;
   const { reason } = end;
-  const madeAt = enteredAt(write, shift, end);
+  const madeAt = Math.min(
+    allowingForSlowClock(enteredAt(write, shift, end), write.deviceClock),
+    write.now,
+  );
   const isOffice = officeMayEnterEnd(caller, shift);
   if (shift.driverId !== caller.id) {
     if (!isOffice) return refuse("not_allowed");

@@ -12,7 +12,7 @@ import { useText } from "@/locales/en/fatigue";
 
 function AmendmentCard({ amendment, zone }: { amendment: Amendment; zone: Zone }): ReactNode {
   const t = useText();
-  const { change, original, reason, byName, selfApproved } = amendment;
+  const { change, original, reason, byName, selfApproved, receivedLateAt } = amendment;
   const at = "edge" in change ? change.toAt : amendment.start;
   const { day, dateTime } = useTimeText(zone);
   const when = useWhen(zone, at);
@@ -49,6 +49,11 @@ function AmendmentCard({ amendment, zone }: { amendment: Amendment; zone: Zone }
       <Text size="caption" tone="muted">
         {t("amendments.by", { name: byName, time: dateTime(amendment.madeAt) })}
       </Text>
+      {receivedLateAt !== null && (
+        <Text size="caption" tone="muted">
+          {t("amendments.received", { time: dateTime(receivedLateAt) })}
+        </Text>
+      )}
     </Card>
   );
 }

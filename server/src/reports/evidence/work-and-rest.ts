@@ -157,10 +157,15 @@ function replacedTimeText(zone: Zone, { edge, fromAt }: ShiftTimeChange): string
 }
 
 function amendmentRow({ zone }: WorkDiary, amendment: Amendment): string[] {
-  const { change, original, byName, selfApproved, reason } = amendment;
+  const { change, original, byName, selfApproved, reason, receivedLateAt } = amendment;
   const isShiftTime = "edge" in change;
   return [
-    lines(formatDateTime(zone, amendment.madeAt), byName, selfApproved && "Self-approved"),
+    lines(
+      formatDateTime(zone, amendment.madeAt),
+      byName,
+      selfApproved && "Self-approved",
+      receivedLateAt !== null && `Received ${formatDateTime(zone, receivedLateAt)}`,
+    ),
     lines(
       isShiftTime ? replacedTimeText(zone, change) : !original && "Not stored at the time",
       ...(original ?? []).map((part) => spanText(zone, part)),
