@@ -1,4 +1,4 @@
-import { instantAt, type CalendarDate } from "../time/calendar";
+import { dateIn, instantAt, type CalendarDate } from "../time/calendar";
 import type { Zone } from "../time/zones";
 import type { Span } from "./spans";
 
@@ -47,4 +47,9 @@ export function dayBegins(
   const { zone } =
     history.formerSettings.find(({ zone, until }) => instantAt(zone, date) < until) ?? history;
   return { zone, start: instantAt(zone, date) };
+}
+
+/** The zone in which an instant is written: that of its day. */
+export function zoneOnDayOf(history: SettingsHistory, at: number): Zone {
+  return dayBegins(history, dateIn(settingsAt(history, at).zone, at)).zone;
 }

@@ -53,7 +53,9 @@ describe.each([
     server.clock.set(hour(80));
     expect(await pdf(firm, 10)).toContain("01:00–07:30 Work");
     expect(await pdf(firm, 10)).not.toMatch(/Perth|AWST/);
-    expect(await pdf(firm, 10, 12)).toMatch(/01:00–07:30 Work.*Base time: Brisbane/);
+    expect(await pdf(firm, 10, 12)).toMatch(
+      /10 Mar 2027, 06:15.*01:00–07:30 Work.*Base time: Brisbane/,
+    );
     const { items } = await firm.admin.post("/reports/run", {
       entity: "workDays",
       fields: ["zone", "workMin", "restMin"],

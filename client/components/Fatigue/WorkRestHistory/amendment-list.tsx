@@ -1,4 +1,5 @@
 import type { Amendment } from "@tjd/core/fatigue/amendments";
+import { zoneOnDayOf, type SettingsHistory } from "@tjd/core/fatigue/settings";
 import type { Span } from "@tjd/core/fatigue/spans";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
@@ -60,17 +61,21 @@ function AmendmentCard({ amendment, zone }: { amendment: Amendment; zone: Zone }
 
 export default function AmendmentList({
   amendments,
-  zone,
+  settings,
 }: {
   amendments: Amendment[];
-  zone: Zone;
+  settings: SettingsHistory;
 }): ReactNode {
   const t = useText();
   if (amendments.length === 0) return null;
   return (
     <Section title={t("amendments.title")}>
       {[...amendments].reverse().map((amendment) => (
-        <AmendmentCard key={amendment.id} amendment={amendment} zone={zone} />
+        <AmendmentCard
+          key={amendment.id}
+          amendment={amendment}
+          zone={zoneOnDayOf(settings, amendment.start)}
+        />
       ))}
     </Section>
   );

@@ -2,6 +2,7 @@ import type { FatigueBreach } from "@tjd/core/contracts/fatigue";
 import type { Breach } from "@tjd/core/fatigue/breaches";
 import { groupBreaches } from "@tjd/core/fatigue/diary";
 import { explainBreach, limitName } from "@tjd/core/fatigue/explain";
+import { zoneOnDayOf, type SettingsHistory } from "@tjd/core/fatigue/settings";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactNode } from "react";
 import Accordion from "@/components/Accordion";
@@ -32,7 +33,7 @@ function pillsOf({ clearedBy, basis, risk, provisional, unconfirmed }: ShownBrea
 
 interface BreachListProps {
   breaches: ShownBreach[];
-  zone: Zone;
+  settings: SettingsHistory;
   historyConfirmed: boolean;
 }
 
@@ -61,13 +62,15 @@ function Group({
 
 export default function BreachList({
   breaches,
-  zone,
+  settings,
   historyConfirmed,
 }: BreachListProps): ReactNode {
   const text = useText();
   const cardsOf = (clearedBy: FatigueBreach["clearedBy"]): ReactNode[] =>
     groupBreaches(breaches.filter((breach) => (breach.clearedBy ?? null) === clearedBy))
-      .map((group, index) => <Group key={index} group={group} zone={zone} />)
+      .map((group, index) => (
+        <Group key={index} group={group} zone={zoneOnDayOf(settings, group[0].at)} />
+      ))
       .reverse();
   const uncleared = cardsOf(null);
   // These were only ever the server's guesses, so they stay on file but out of the way.

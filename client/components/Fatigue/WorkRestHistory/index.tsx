@@ -78,10 +78,10 @@ export default function WorkRestHistory(props: WorkRestHistoryProps): ReactNode 
       <Stack gap="xl">
         <BreachList
           breaches={breaches}
-          zone={day.zone}
+          settings={record}
           historyConfirmed={isHistoryConfirmed(record, Math.min(now, lastDay.end))}
         />
-        <AmendmentList amendments={amendments} zone={day.zone} />
+        <AmendmentList amendments={amendments} settings={record} />
         <LimitsChecked company={company.limits} />
         {props.children}
         <Notice message={NOT_A_WORK_DIARY} />

@@ -35,6 +35,7 @@ async function recoverFirmZones(db: Db): Promise<void> {
     );
     if (former.length === 0) continue;
     const formerZones = JSON.stringify(former);
+    // eslint-disable-next-line no-restricted-syntax -- no caller holds this column
     await db.updateTable("organisations").set({ formerZones }).where("id", "=", id).execute();
   }
 }

@@ -2,6 +2,7 @@ import type { Amendment, ShiftTimeChange } from "@tjd/core/fatigue/amendments";
 import type { DiaryDay, PartKind } from "@tjd/core/fatigue/diary";
 import { explainBreach, NOT_A_WORK_DIARY } from "@tjd/core/fatigue/explain";
 import { isHistoryConfirmed } from "@tjd/core/fatigue/record";
+import { zoneOnDayOf } from "@tjd/core/fatigue/settings";
 import { covers, type Span } from "@tjd/core/fatigue/spans";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { describeDays } from "@tjd/core/reports/filters";
@@ -102,15 +103,19 @@ function summaryBlocks(driver: FatigueDriver, diary: WorkDiary, days: Days): Blo
   ];
 }
 
+const earlierBase = (diary: WorkDiary, zone: Zone): string | false =>
+  zone !== diary.zone && `Base time: ${zoneCity(zone)}`;
+
 function breachRow(
   { lastContactAt }: FatigueDriver,
-  zone: Zone,
+  diary: WorkDiary,
   [breach, ...overlapping]: [FiledBreach, ...FiledBreach[]],
 ): string[] {
   const { at, basis, risk, clearedBy } = breach;
+  const zone = zoneOnDayOf(diary.record, at);
   const isUnconfirmed = !clearedBy && (lastContactAt ?? 0) < at;
   return [
-    formatDateTime(zone, at),
+    lines(formatDateTime(zone, at), earlierBase(diary, zone)),
     lines(BASIS_NAMES[basis], risk && `${inWords(risk)} risk`),
     lines(
       explainBreach(breach, zone),
@@ -137,7 +142,7 @@ function dayRow(diary: WorkDiary, day: DiaryDay): string[] {
       ),
     ),
     lines(
-      zone !== diary.zone && `Base time: ${zoneCity(zone)}`,
+      earlierBase(diary, zone),
       unknownMin > 0 && `${formatDuration(unknownMin)} not recorded`,
       amendmentsIn(diary, day).length > 0 && "Amended",
       starting.some(({ source, kind }) => source === "declared" && kind === "work") &&
@@ -156,7 +161,8 @@ function replacedTimeText(zone: Zone, { edge, fromAt }: ShiftTimeChange): string
   return `${EDGE_NAMES[edge].from} ${formatDayTime(zone, fromAt)}`;
 }
 
-function amendmentRow({ zone }: WorkDiary, amendment: Amendment): string[] {
+function amendmentRow(diary: WorkDiary, amendment: Amendment): string[] {
+  const zone = zoneOnDayOf(diary.record, amendment.start);
   const { change, original, byName, selfApproved, reason, receivedLateAt } = amendment;
   const isShiftTime = "edge" in change;
   return [
@@ -165,6 +171,7 @@ function amendmentRow({ zone }: WorkDiary, amendment: Amendment): string[] {
       byName,
       selfApproved && "Self-approved",
       receivedLateAt !== null && `Received ${formatDateTime(zone, receivedLateAt)}`,
+      earlierBase(diary, zone),
     ),
     lines(
       isShiftTime ? replacedTimeText(zone, change) : !original && "Not stored at the time",
@@ -202,7 +209,7 @@ export async function sendWorkAndRest(
         columns: ["Time", "Limit", "What happened"],
         rows: breaches
           .sort(([a], [b]) => a.at - b.at)
-          .map((group) => breachRow(driver, diary.zone, group)),
+          .map((group) => breachRow(driver, diary, group)),
         ifEmpty: "None in the recorded work.",
       },
       { heading: "Amendments" },
