@@ -180,3 +180,18 @@ test("a save that fails after Back says so until it is seen, and its form comes 
   await expect(notice(page, /What you typed last time is back/)).toBeVisible();
   await expect(told).toBeHidden();
 });
+
+test("a slow save does not close the sheet that was opened since", async ({ open, firm }) => {
+  const page = await open(firm.admin, "/office/vehicles");
+  await button(page, "Add vehicle").first().click();
+  await textbox(page, "Rego").fill("AAA111");
+  const release = await holdCalls(page, "**/api/vehicles");
+  await Promise.all([page.waitForRequest("**/api/vehicles"), button(page, "Save").click()]);
+  await button(page, "Close").click();
+  await button(page, "Discard").click();
+  await button(page, "Add vehicle").first().click();
+  await textbox(page, "Rego").fill("BBB222");
+  release();
+  await expect(page.getByText("AAA111 saved")).toBeVisible();
+  await expect(textbox(page, "Rego")).toHaveValue("BBB222");
+});

@@ -25,6 +25,7 @@ export const { useText, t } = defineText("accounts-office", {
     invite: "Add and invite",
     save: "Save",
     saved: "{{name}} saved",
+    addedUnseen: "{{name}} is added. Open them under People for an invite code",
     newInvite: "New invite",
     reset: "Reset password",
     deactivate: "Deactivate",

@@ -14,6 +14,7 @@ import Sheet from "@/components/Sheet";
 import { api } from "@/config/api";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { writeToServer } from "@/hooks/server/writes";
 import { useText as useAccountText } from "@/locales/en/accounts";
 import { useText } from "@/locales/en/accounts-office";
@@ -42,6 +43,7 @@ export default function PersonSheet({
   onClose,
 }: PersonSheetProps): ReactElement {
   const t = useText();
+  const hasLeft = useHasLeft();
   const account = useAccountText();
   const me = useUser();
   const { form, base: person, overtaken, guard } = useEdit(opened, valuesOf);
@@ -67,6 +69,7 @@ export default function PersonSheet({
       const invited = await guard(() =>
         writeToServer(accountsApi.inviteUser, { body: { ...fields, id } }),
       );
+      if (hasLeft()) return toast.success(t("person.addedUnseen", { name: invited.name }));
       return onCode(invited, invited);
     }
     if (!can({ ...person, ...fields }, "drive") && !(await mayStopDriving(person))) return;
@@ -77,11 +80,11 @@ export default function PersonSheet({
       }),
     );
     // The answer that held their first code was lost.
-    if (!opened)
+    if (!opened && !hasLeft())
       return onCode(saved, await api.call(accountsApi.reissueInvite, { params: { id: saved.id } }));
     if (saved.id === me.id) updateUser(saved);
     toast.success(t("person.saved", { name: saved.name }));
-    onClose();
+    if (!hasLeft()) onClose();
   };
   const title = person?.name ?? t("people.add");
   const { submit, busy, error } = useSubmit(

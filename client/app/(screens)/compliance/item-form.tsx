@@ -23,6 +23,7 @@ import Pill from "@/components/Pill";
 import Sheet from "@/components/Sheet";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { uploadFiles } from "@/hooks/media/transfers";
 import { writeToServer } from "@/hooks/server/writes";
 import { t as shared } from "@/locales/en/compliance";
@@ -55,6 +56,7 @@ export default function ItemForm({
   onClose,
 }: ItemFormProps): ReactNode {
   const t = useText();
+  const hasLeft = useHasLeft();
   const {
     form,
     base: item,
@@ -108,7 +110,7 @@ export default function ItemForm({
           },
         }));
     toast.success(t("saved"));
-    onClose();
+    if (!hasLeft()) onClose();
   };
   const formName = {
     title: item ? documentName(item) : t("add"),

@@ -12,6 +12,7 @@ import PhotoField from "@/components/Media/PhotoField";
 import Sheet from "@/components/Sheet";
 import Text from "@/components/Text";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { uploadFiles } from "@/hooks/media/transfers";
 import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/inductions-office";
@@ -30,6 +31,7 @@ export default function CellSheet({
   onClose,
 }: GridCell & { onClose(): void }): ReactNode {
   const t = useText();
+  const hasLeft = useHasLeft();
   const pair = { userId: driver.id, inductionId: induction.id };
   const form = useForm<Paper>({ defaultValues: { completedOn: "", scan: [] } });
   const { isDirty } = form.formState;
@@ -39,7 +41,7 @@ export default function CellSheet({
     });
     if (status === "redo") toast.warning(t("paper.beforeRedo"));
     else toast.success(t("paper.saved"));
-    onClose();
+    if (!hasLeft()) onClose();
   };
   const formName = { title: t("paper.title"), key: `paper-induction:${driver.id}:${induction.id}` };
   const { submit, busy, error } = useSubmit(form, write, formName);

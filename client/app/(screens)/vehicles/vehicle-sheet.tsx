@@ -15,6 +15,7 @@ import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/vehicles";
 import { closeOrAsk, confirm } from "@/stores/questions";
@@ -49,6 +50,7 @@ export default function VehicleSheet({
   onClose,
 }: VehicleSheetProps): ReactElement {
   const t = useText();
+  const hasLeft = useHasLeft();
   const { form, base: vehicle, overtaken, guard } = useEdit(opened, valuesOf);
   const { control, formState } = form;
   const { isDirty } = formState;
@@ -65,7 +67,7 @@ export default function VehicleSheet({
   ): Promise<void> {
     const { rego } = await guard(write);
     toast.success(t(done, { rego }));
-    onClose();
+    if (!hasLeft()) onClose();
   }
 
   const title = vehicle ? t("edit", { rego: vehicle.rego }) : t("add");

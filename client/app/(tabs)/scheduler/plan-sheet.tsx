@@ -20,6 +20,7 @@ import AssignmentFlags from "@/components/Scheduler/AssignmentFlags";
 import Sheet from "@/components/Sheet";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { t as jobText } from "@/locales/en/jobs";
 import { useText } from "@/locales/en/scheduler";
@@ -55,6 +56,7 @@ export default function PlanSheet({
   onClose,
 }: PlanSheetProps): ReactNode {
   const t = useText();
+  const hasLeft = useHasLeft();
   const navigation = useNavigation();
   const { dateTime } = useTimeText();
   const { form, base: job, overtaken, guard } = useEdit(opened, planOf, { proposed });
@@ -66,7 +68,7 @@ export default function PlanSheet({
   const formName = { title: t("job.name", { number, customer }), key: `plan:${id}` };
   const { submit, busy, error } = useSubmit(
     form,
-    (plan) => guard(() => moves.save(job, plan)).then(onClose),
+    (plan) => guard(() => moves.save(job, plan)).then(() => hasLeft() || onClose()),
     formName,
   );
 

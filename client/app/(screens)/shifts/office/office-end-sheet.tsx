@@ -7,6 +7,7 @@ import Sheet from "@/components/Sheet";
 import EnteredEndFields, { type EndValues } from "@/components/Shifts/EnteredEndFields";
 import Text from "@/components/Text";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/shifts-office";
@@ -20,6 +21,7 @@ interface OfficeEndSheetProps {
 
 export default function OfficeEndSheet({ shift, onClose }: OfficeEndSheetProps): ReactElement {
   const t = useText();
+  const hasLeft = useHasLeft();
   const { dateTime } = useTimeText();
   const [previousEndAt] = useState(shift.endAt);
   const form = useForm<EndValues>({
@@ -34,7 +36,7 @@ export default function OfficeEndSheet({ shift, onClose }: OfficeEndSheetProps):
     const body = { endAt, reason, previousEndAt };
     await writeToServer(shiftsApi.end, { params: { id: shift.id }, body });
     toast.success(t("shift.endSaved"));
-    onClose();
+    if (!hasLeft()) onClose();
   }
   const { submit, busy, error } = useSubmit(form, save, { title, key: `shift-end:${shift.id}` });
 
