@@ -1,4 +1,5 @@
 import { deliveriesApi } from "@tjd/core/contracts/deliveries";
+import type { OwnShift } from "@tjd/core/contracts/shifts";
 import {
   exceptionOf,
   type DeliveryException,
@@ -6,10 +7,21 @@ import {
 } from "@tjd/core/deliveries/outcomes";
 import { awaitsProof } from "@tjd/core/deliveries/rules";
 import { isUnderWay } from "@tjd/core/jobs/states";
+import { currentShift } from "@tjd/core/shifts/states";
 import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 import { keysOf, type StoredFile } from "../stored-file";
 import { jobSubject, withJob, type JobRecord } from "./jobs";
+
+export interface DropRecord extends JobRecord {
+  /** Left out with no shift, and by the first release. */
+  units?: Pick<OwnShift, "vehicleId" | "trailerIds">;
+}
+
+export function unitsIn({ shifts }: Workset): DropRecord["units"] {
+  const shift = currentShift(shifts);
+  return shift ? { vehicleId: shift.vehicleId, trailerIds: shift.trailerIds } : undefined;
+}
 
 interface ProofDetails {
   receiverName: string;
@@ -35,7 +47,7 @@ function withReassignedProof(workset: Workset, jobId: string): Workset {
   return { ...workset, reassignedJobs };
 }
 
-export const deliver = defineOperation<JobRecord & ProofDetails>({
+export const deliver = defineOperation<DropRecord & ProofDetails>({
   name: "delivery.proof.v1",
   request: ({ signature, photos, ...proof }) =>
     callTo(deliveriesApi.submitProof, {
@@ -54,7 +66,7 @@ export const deliver = defineOperation<JobRecord & ProofDetails>({
     (await api.call(deliveriesApi.getProof, { params: { id } })).state !== "conflict",
 });
 
-export const failDelivery = defineOperation<JobRecord & FailureDetails>({
+export const failDelivery = defineOperation<DropRecord & FailureDetails>({
   name: "delivery.failure.v1",
   request: ({ photos, ...failure }) =>
     callTo(deliveriesApi.reportFailure, { body: { ...failure, photoKeys: keysOf(photos) } }),

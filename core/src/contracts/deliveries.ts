@@ -19,11 +19,14 @@ import {
 } from "./common";
 import type { Endpoints } from "./endpoint";
 import { JobRecordsQuery, madeOnFields, SentJobVersion } from "./jobs";
+import { TrailerIds } from "./shifts";
 
 const captureFields = {
   id: Id.optional(),
   jobId: Id,
   jobVersion: SentJobVersion,
+  /** What the driver was in. Left out, it is their shift's as the server holds it, or else the job's. */
+  units: z.object({ vehicleId: Id, trailerIds: TrailerIds }).optional(),
   photoKeys: z
     .array(Id)
     .max(LIMITS.photosPerRecord, `Add at most ${LIMITS.photosPerRecord} photos`)
@@ -131,7 +134,7 @@ export const deliveriesApi = {
     path: "/proofs-of-delivery",
     summary: "Complete a job. A proof that is refused with a 409 is kept as a conflict",
     body: NewProof,
-    fieldsSince: { jobVersion: 2 },
+    fieldsSince: { jobVersion: 2, units: 2 },
     answer: Proof,
   },
   listProofs: {
@@ -169,7 +172,7 @@ export const deliveriesApi = {
     path: "/failed-deliveries",
     summary: "Record that a job could not be delivered",
     body: NewFailedDelivery,
-    fieldsSince: { jobVersion: 2 },
+    fieldsSince: { jobVersion: 2, units: 2 },
     answer: FailedDelivery,
   },
   listFailures: {

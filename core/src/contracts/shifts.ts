@@ -28,7 +28,7 @@ import type { Endpoints } from "./endpoint";
 import { OdometerKm } from "./vehicles";
 
 const Status = z.enum(SHIFT_STATUSES);
-const TrailerIds = z
+export const TrailerIds = z
   .array(Id)
   .max(MAX_TRAILERS, `A shift has at most ${MAX_TRAILERS} trailers`)
   .refine((ids) => new Set(ids).size === ids.length, "A trailer is named twice");

@@ -6,7 +6,7 @@ import { jobFirm } from "../jobs/test-firm";
 import { pdfText } from "../reports/testing";
 import { startShift } from "../shifts/testing";
 import { serverForFile } from "../testing/server-for-file";
-import { addVehicle } from "../vehicles/testing";
+import { addTrailer, addVehicle } from "../vehicles/testing";
 import { deliverJob, settleProof } from "./testing";
 
 const server = await serverForFile({ now: "2027-03-10T06:00:00+10:00" });
@@ -129,6 +129,24 @@ test("a delivery names the units that its driver was in, whatever was planned", 
   const { consignment } = await deliverJob(driver, job);
   expect(consignment.regos).toEqual([spare.rego]);
   expect(await read(job)).toMatchObject({ vehicleRego: spare.rego, loadApproval: "approved" });
+});
+
+test("a record from the drop names the units on its device, though their shift has not synced", async () => {
+  const { admin, driver, jobAt } = await jobFirm(server);
+  const job = await jobAt("at_drop");
+  const [truck, trailer] = [await addVehicle(admin), await addTrailer(admin)];
+  const units = { vehicleId: truck.id, trailerIds: [trailer.id] };
+  const consignment = { regos: [truck.rego, trailer.rego] };
+  const failure = { jobId: job.id, reason: "site_closed", units };
+  expect(await driver.post("/failed-deliveries", failure)).toMatchObject({ consignment });
+  expect(await deliverJob(driver, job, { units })).toMatchObject({ consignment });
+});
+
+test("a proof cannot name another firm's truck", async () => {
+  const { driver, jobAt } = await jobFirm(server);
+  const { id: vehicleId } = await addVehicle((await jobFirm(server)).admin);
+  const units = { vehicleId, trailerIds: [] };
+  await expect(deliverJob(driver, await jobAt("at_drop"), { units })).rejects.toThrow("not_found");
 });
 
 test("a paper proof names the job's driver and truck", async () => {

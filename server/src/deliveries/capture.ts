@@ -2,7 +2,7 @@ import { can } from "@tjd/core/access/roles";
 import { positionOf } from "@tjd/core/contracts/common";
 import type { NewFailedDelivery } from "@tjd/core/contracts/deliveries";
 import { checkAssignee } from "@tjd/core/jobs/rights";
-import { isRefusal, type Refusal } from "@tjd/core/refusals";
+import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
 import { newId } from "../db/ids";
 import { toFlag, toJson } from "../db/table";
@@ -11,9 +11,21 @@ import { receiptOf } from "../http/device-receipt";
 import { lockOwnJob, type HeldJob } from "../jobs/access";
 import { versionHad } from "../jobs/versions";
 import { shiftForActivity } from "../shifts/activity";
+import { findVehicles } from "../vehicles/queries";
 import type { CaptureRow } from "./present";
 
 type CaptureRequest = Omit<z.output<typeof NewFailedDelivery>, "reason">;
+
+/** A device says which, as its shift's start, swaps and end can arrive on either side of a record. */
+async function ownUnits(
+  { db, caller }: Write,
+  { vehicleId, trailerIds }: NonNullable<CaptureRequest["units"]>,
+): Promise<Pick<CaptureRow, "vehicleId" | "trailerIds"> | Refusal> {
+  const unitIds = [vehicleId, ...trailerIds];
+  const found = await findVehicles(db, caller.orgId, unitIds);
+  if (found.length < unitIds.length) return refuse("not_found", "Vehicle");
+  return { vehicleId, trailerIds: toJson(trailerIds) };
+}
 
 /** Locks the job that a record from its drop is about, and fills the columns that all such have. */
 export async function beginCapture(
@@ -28,7 +40,9 @@ export async function beginCapture(
   const isDriver = held.rights.drives || held.rights.drove;
   const refusal = isDriver ? null : checkAssignee(held.rights);
   if (refusal) return refusal;
-  const units = isDriver ? shift : undefined;
+  const sent = request.units && (await ownUnits(write, request.units));
+  if (isRefusal(sent)) return sent;
+  const units = sent ?? (isDriver ? shift : undefined);
   const capture = {
     id: request.id ?? newId(),
     jobId: request.jobId,

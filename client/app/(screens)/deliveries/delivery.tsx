@@ -13,7 +13,6 @@ import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
-import { newJobRecord } from "@/hooks/jobs/job-record";
 import { useDriverJob, useReassignedJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
@@ -23,6 +22,7 @@ import { toast } from "@/stores/toast";
 import { offerToEndBreak } from "@/stores/work-rest";
 import { deliver } from "@/sync/operations/deliveries";
 import { useAttemptDrafts } from "./drafts";
+import { newDropRecord } from "./drop-record";
 import { heldJob } from "./held-job";
 import JobChanged from "./job-changed";
 import ProofFields, { confirmCount, exceptionIn, type ProofValues } from "./proof-fields";
@@ -67,7 +67,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
     const { receiverName, signature, photos, itemCount, note } = values;
     const exception = exceptionIn(values, expected);
     await offerToEndBreak();
-    const record = newJobRecord({ id: jobId, version: job?.version });
+    const record = newDropRecord(jobId, job?.version);
     await enqueue(
       deliver,
       { ...record, receiverName, signature, photos, itemCount, exception, note },

@@ -16,7 +16,6 @@ import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
-import { newJobRecord } from "@/hooks/jobs/job-record";
 import { useDriverJob, useReassignedJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
@@ -25,6 +24,7 @@ import { toast } from "@/stores/toast";
 import { failDelivery } from "@/sync/operations/deliveries";
 import { keysOf } from "@/sync/stored-file";
 import { useAttemptDrafts, type FailureValues } from "./drafts";
+import { newDropRecord } from "./drop-record";
 import { heldJob } from "./held-job";
 import JobChanged from "./job-changed";
 import type { ProofValues } from "./proof-fields";
@@ -65,7 +65,7 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
 
   const submit = form.handleSubmit(async ({ reason, photos, note }) => {
     const label = job ? t("failure.queued", { number: job.number }) : t("failure.title");
-    const record = newJobRecord({ id: jobId, version: job?.version });
+    const record = newDropRecord(jobId, job?.version);
     await enqueue(failDelivery, { ...record, reason, photos, note }, label);
     await endAttempt();
     if (refusal) toast.success(t("failure.saved"));
