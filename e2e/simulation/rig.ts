@@ -34,8 +34,8 @@ export class Rig {
     this.phone = new Phone((request) => this.carry(request), server.now, new Dice(randomUUID()));
   }
 
-  static async start(server: TestServer, jobCount = 0): Promise<Rig> {
-    const rig = new Rig(server, await openDepot(server, jobCount));
+  static async start(server: TestServer, jobCount = 0, open = openDepot): Promise<Rig> {
+    const rig = new Rig(server, await open(server, jobCount));
     await rig.phone.signIn(rig.depot.driver.session);
     await rig.sync();
     rig.sent.length = 0;

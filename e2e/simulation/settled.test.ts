@@ -1,8 +1,9 @@
 import { settleProof } from "@tjd/server/deliveries/testing";
 import { moveJob } from "@tjd/server/jobs/testing";
+import { answerLink } from "@tjd/server/partners/testing";
 import { afterAll, expect, test } from "vitest";
 import * as act from "./actions";
-import { logIn, PHOTO, startServer } from "./depot";
+import { logIn, openCarrier, PHOTO, startServer } from "./depot";
 import { Rig } from "./rig";
 
 const server = await startServer();
@@ -41,3 +42,42 @@ test.each([true, false])(
     expect(rig.phone.files.size).toBe(0);
   },
 );
+
+test("refused steps leave the outbox, and read as applied, once a load takes the job back to its carrier", async () => {
+  const rig = await Rig.start(server, 1, openCarrier);
+  const { admin, owner, link } = rig.depot;
+  rig.online = false;
+  await answerLink(owner, link, "revoked");
+  await rig.tap(act.startingShift);
+  while (rig.job(0).status !== "in_transit")
+    await rig.tap((now) => act.advancing(now, rig.job(0), () => [rig.phone.keep(PHOTO)]));
+  rig.online = true;
+  await rig.sync(5);
+
+  admin.session = await logIn(admin);
+  expect(await admin.list("/refused-records")).toMatchObject([
+    { applied: true },
+    { applied: true },
+  ]);
+  expect(rig.phone.app.state.items).toEqual([]);
+  expect(rig.job(0).status).toBe("in_transit");
+});
+
+test("a settled proof that lacks a photo stays in the outbox, but its trip leaves", async () => {
+  const rig = await Rig.start(server, 1);
+  const { admin, jobs } = rig.depot;
+  rig.online = false;
+  await moveJob(admin, jobs[0], "cancelled", { reason: "Customer rang" });
+  await rig.tap(act.startingShift);
+  while (rig.job(0).status !== "at_drop")
+    await rig.tap((now) => act.advancing(now, rig.job(0), () => [rig.phone.keep(PHOTO)]));
+  const photos = [rig.phone.keep(new TextEncoder().encode("not an image"))];
+  await rig.tap((now) => act.delivering(now, rig.job(0), { photos }));
+  rig.online = true;
+  await rig.sync(5);
+
+  admin.session = await logIn(admin);
+  await settleProof(admin, (await admin.list("/proofs-of-delivery"))[0], true);
+  await rig.sync();
+  expect(rig.phone.app.state.items).toMatchObject([{ op: "delivery.proof.v1" }]);
+});

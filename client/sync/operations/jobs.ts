@@ -1,7 +1,7 @@
 import { jobsApi, type DriverJob, type JobSightings } from "@tjd/core/contracts/jobs";
 import type { Position } from "@tjd/core/fields/position";
 import { mayDecline } from "@tjd/core/jobs/moves";
-import { stepAfter, type JobStatus } from "@tjd/core/jobs/states";
+import { hasReached, stepAfter, type JobStatus } from "@tjd/core/jobs/states";
 import { callTo } from "../api/call";
 import { defineOperation, type Operation, type Workset } from "../operation";
 
@@ -36,6 +36,13 @@ export const takeStep = defineOperation<JobRecord & { status: JobStatus }>({
   after: ({ status }) => (status === "in_transit" ? ["shift"] : []),
   apply: (workset, { jobId, status }) =>
     withJob(workset, jobId, (job) => (stepAfter(job.status) === status ? { status } : null)),
+  // Steps to the pickup are applied after all when the load that follows wins the job back.
+  async isSettled(api, { id, jobId, status }, pulled) {
+    const job = pulled?.jobs.find((held) => held.id === jobId);
+    if (!job || hasReached(status, "loaded") || !hasReached(job.status, status)) return false;
+    const { items } = await api.call(jobsApi.listEvents, { query: { jobId } });
+    return items.some((event) => event.id === id);
+  },
 });
 
 export const declineJob = defineOperation<JobRecord & { reason: string }>({

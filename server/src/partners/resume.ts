@@ -14,6 +14,7 @@ import { recordMove, type JobMove } from "../jobs/record-move";
 import type { Loading } from "../jobs/unheard";
 import { jobAtVersion, versionHad } from "../jobs/versions";
 import { dropLoadWork } from "../loads/voiding";
+import { idOnceApplied } from "../refused-records/applied-queries";
 import { tellPartner, type Deal } from "./alerts";
 import { recordAnswer } from "./endings";
 import { recordOfferEvent } from "./history";
@@ -31,10 +32,11 @@ async function wayToPickup(
   const last = await lastStatusWith(db, job.id, caller.id);
   if (hasReached(last, "at_pickup")) return { from: "at_pickup", steps: [] };
   const steps: JobMove[] = [];
-  for (const { at, request } of await stepsRefusedSince(db, offer, caller.id)) {
-    const { status, lat, lng, accuracyM } = fromJson(request) as Partial<JobMove>;
+  for (const record of await stepsRefusedSince(db, offer, caller.id)) {
+    const { status, lat, lng, accuracyM } = fromJson(record.request) as Partial<JobMove>;
     if (!status || status !== stepAfter(steps.at(-1)?.status ?? last)) continue;
-    steps.push({ at, status, lat, lng, accuracyM, reason: APPLIED_LATE });
+    const made = { id: idOnceApplied(record), at: record.at };
+    steps.push({ ...made, status, lat, lng, accuracyM, reason: APPLIED_LATE });
     if (status === "at_pickup") return { from: last, steps };
   }
   return null;
