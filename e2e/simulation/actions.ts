@@ -1,28 +1,36 @@
 import type { Answer, Question } from "@tjd/core/checklists/answers";
 import { currentChecklist } from "@tjd/core/checklists/built-in";
 import type { DriverJob } from "@tjd/core/contracts/jobs";
+import type { ReadBackProof } from "@tjd/core/contracts/read-back";
+import { recordedOver } from "@tjd/core/fatigue/amendments";
+import type { Span } from "@tjd/core/fatigue/spans";
 import { stepAfter } from "@tjd/core/jobs/states";
 import { currentShift } from "@tjd/core/shifts/states";
 import { iso } from "@tjd/core/time/iso";
+import { fatigueLogOf } from "@/sync/fatigue-log";
 import type { Operation, Workset } from "@/sync/operation";
-import { deliver, failDelivery } from "@/sync/operations/deliveries";
-import { switchWorkRest } from "@/sync/operations/fatigue";
+import { deliver, failDelivery, unitsIn } from "@/sync/operations/deliveries";
+import { amendWorkRest, switchWorkRest } from "@/sync/operations/fatigue";
 import { declineJob, takeStep } from "@/sync/operations/jobs";
 import { loadCheckPayload } from "@/sync/operations/load-check-payload";
-import { submitLoadCheck } from "@/sync/operations/loads";
+import { approveByCode, checksOf, submitLoadCheck } from "@/sync/operations/loads";
 import { finishCheck, planStart, planSwap } from "@/sync/operations/shift-check";
 import { endShift, reportDefect, startShift, swapTrailers } from "@/sync/operations/shifts";
 import { keysOf, type StoredFile } from "@/sync/stored-file";
 
 export type ActionKind =
   | "start shift"
+  | "entered start"
   | "end shift"
+  | "corrected end"
+  | "amendment"
   | "trailer swap"
   | "work or rest"
   | "defect"
   | "job step"
   | "decline"
   | "load check"
+  | "read-back code"
   | "delivery"
   | "short delivery"
   | "could not deliver";
@@ -58,6 +66,7 @@ function action<Payload>(
 const recordOf = ({ id, at }: Moment, job: DriverJob) => ({
   id,
   jobId: job.id,
+  jobVersion: job.version,
   at: iso(at),
   ...position,
 });
@@ -73,7 +82,8 @@ function allPass(questions: Question[], photos: StoredFile[] = []): Answer[] {
   }));
 }
 
-export function startingShift(moment: Moment, photos: StoredFile[] = []): Action {
+/** `beganAt` is when the driver says that work began, if that was before the checklist. */
+export function startingShift(moment: Moment, photos: StoredFile[] = [], beganAt?: number): Action {
   const { workset, id } = moment;
   const at = iso(moment.at);
   const { id: vehicleId, odometerKm } = truckIn(workset);
@@ -86,8 +96,14 @@ export function startingShift(moment: Moment, photos: StoredFile[] = []): Action
     startAt: at,
     workStartAt: at,
     startOdometer: odometerKm,
+    check,
   };
-  return action("start shift", moment, startShift, { ...start, check });
+  if (beganAt === undefined) return action("start shift", moment, startShift, start);
+  return action("entered start", moment, startShift, {
+    ...start,
+    workStartAt: iso(beganAt),
+    enteredStart: { openedAt: at, reason: "Loaded in the yard first" },
+  });
 }
 
 export function endingShift(moment: Moment): Action {
@@ -97,6 +113,31 @@ export function endingShift(moment: Moment): Action {
     endAt: iso(moment.at),
     previousEndAt: null,
     endOdometer: null,
+  });
+}
+
+/** Types an end for the last shift, whether or not it has one. */
+export function correctingEnd(moment: Moment, endAt: number): Action {
+  const shift = moment.workset.shifts.at(-1)!;
+  return action("corrected end", moment, endShift, {
+    shiftId: shift.id,
+    endAt: iso(endAt),
+    previousEndAt: shift.endAt,
+    endOdometer: null,
+    reason: "Ended it at the wrong time",
+    madeAt: iso(moment.at),
+  });
+}
+
+export function amending(moment: Moment, kind: "work" | "rest", span: Span): Action {
+  return action("amendment", moment, amendWorkRest, {
+    id: moment.id,
+    kind,
+    startAt: iso(span.start),
+    endAt: iso(span.end),
+    original: recordedOver(fatigueLogOf(moment.workset).record, span),
+    reason: "Forgot to tap",
+    madeAt: iso(moment.at),
   });
 }
 
@@ -165,6 +206,13 @@ export function checkingLoad(moment: Moment, job: DriverJob, files: StoredFile[]
   return action("load check", moment, submitLoadCheck, loadCheckPayload(workset, job, entry), job);
 }
 
+export function enteringCode(moment: Moment, job: DriverJob, proof: ReadBackProof): Action {
+  const { workset, id, at } = moment;
+  const checkId = checksOf(workset, job.id).at(-1)!.id;
+  const approval = { id, jobId: job.id, checkId, at: iso(at), proof };
+  return action("read-back code", moment, approveByCode, approval, job);
+}
+
 export function delivering(
   moment: Moment,
   job: DriverJob,
@@ -176,10 +224,11 @@ export function delivering(
 ): Action {
   const outcome = short
     ? ({ itemCount: 3, exception: "short", note: "One pallet left behind" } as const)
-    : { itemCount: 4, exception: null, note: null };
+    : { itemCount: job.expectedItemCount ?? 4, exception: null, note: null };
   const proof = {
     ...recordOf(moment, job),
     ...outcome,
+    units: unitsIn(moment.workset),
     receiverName: "Trần Thị Ánh",
     signature,
     photos,
@@ -188,7 +237,13 @@ export function delivering(
 }
 
 export function failingDelivery(moment: Moment, job: DriverJob, photos: StoredFile[]): Action {
-  const failure = { ...recordOf(moment, job), reason: "site_closed", photos, note: null } as const;
+  const failure = {
+    ...recordOf(moment, job),
+    units: unitsIn(moment.workset),
+    reason: "site_closed",
+    photos,
+    note: null,
+  } as const;
   return action("could not deliver", moment, failDelivery, failure, job);
 }
 

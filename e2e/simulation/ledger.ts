@@ -13,7 +13,8 @@ const jobEvent: Place = {
   table: "jobEvents",
   user: "byUserId",
   time: "at",
-  where: "kind in ('step', 'declined')",
+  // Nobody taps "loaded", which follows from an approval.
+  where: "kind in ('step', 'declined') and status <> 'loaded'",
 };
 const proof: Place = {
   table: "proofs",
@@ -24,18 +25,32 @@ const proof: Place = {
 
 const PLACES: Record<ActionKind, Place> = {
   "start shift": { table: "shifts", user: "driverId", time: "startAt" },
-  "end shift": { table: "shifts", user: "driverId", time: "endAt" },
+  "entered start": { table: "shiftAmendments", user: "driverId", time: "madeAt" },
+  "end shift": { table: "shiftEvents", user: "byUserId", time: "at", where: "kind = 'closed'" },
+  "corrected end": { table: "shiftAmendments", user: "driverId", time: "madeAt" },
+  amendment: {
+    table: "workRestEntries",
+    user: "driverId",
+    time: "madeAt",
+    where: "source = 'amended'",
+  },
   "trailer swap": {
     table: "shiftEvents",
     user: "byUserId",
     time: "at",
     where: "kind = 'trailers_changed'",
   },
-  "work or rest": { table: "workRestEntries", user: "driverId", time: "startAt" },
+  "work or rest": {
+    table: "workRestEntries",
+    user: "driverId",
+    time: "startAt",
+    where: "source = 'logged'",
+  },
   defect: { table: "defects", user: "openedBy", time: "openedAt" },
   "job step": jobEvent,
   decline: jobEvent,
   "load check": { table: "loadChecks", user: "driverId", time: "submittedAt" },
+  "read-back code": { table: "codeApprovals", user: "driverId", time: "at" },
   delivery: proof,
   "short delivery": proof,
   "could not deliver": { table: "failedDeliveries", user: "byUserId", time: "at" },
@@ -90,6 +105,9 @@ export class Ledger {
     const times =
       this.read.get(place) ??
       sql<{ at: number }>`
+        with "codeApprovals" as (
+          select "driverId", at from "loadDecisions"
+          join "loadChecks" on "loadChecks".id = "checkId" where route = 'code')
         select ${sql.id(time)} as "at" from ${sql.id(table)}
         where ${sql.id(user)} = ${this.driverId} and ${sql.raw(where)}`
         .execute(this.db)

@@ -26,6 +26,7 @@ export class Network {
   faultRate = 0;
   /** This many more writes are answered with a server error. */
   writesToBreak = 0;
+  writesServed = 0;
   private readonly moves: (() => Promise<void>)[] = [];
 
   constructor(
@@ -52,6 +53,7 @@ export class Network {
 
   private async reachServer(request: Request): Promise<AxiosResponse> {
     const reply = await deliver(this.site.transport, request);
+    if (request.headers.has("Idempotency-Key")) this.writesServed++;
     await this.afterServer();
     const refusal = reply.status >= 400 ? reply.bytes : "";
     this.note("request served", `${lineOf(request)} ${reply.status} ${refusal}`);

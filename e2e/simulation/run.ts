@@ -1,15 +1,16 @@
 import type { JobStatus } from "@tjd/core/jobs/states";
 import { HOUR, MINUTE, SECOND } from "@tjd/core/time/units";
-import { addPerson } from "@tjd/server/accounts/testing";
 import type { TestServer } from "@tjd/server/testing/test-server";
 import { deepStrictEqual, equal, ok } from "node:assert/strict";
 import { setImmediate as quiet } from "node:timers/promises";
 import { needsAttention } from "@/sync/outbox/item";
 import type { Action } from "./actions";
+import { Auditor } from "./auditor";
 import type { Depot } from "./depot";
 import type { Dice } from "./dice";
 import { Driver } from "./driver";
 import { Network } from "./network";
+import { Office } from "./office";
 import { Phone } from "./phone";
 import { judge, labelOf } from "./verdict";
 
@@ -17,7 +18,7 @@ const MOST_TURNS = 5_000;
 
 interface RunOptions {
   note(event: string, detail?: string): void;
-  /** Runs after each request that reaches the server. */
+  /** Runs after each request that reaches the server, and each move by the office. */
   afterServer(): Promise<void>;
 }
 
@@ -27,7 +28,9 @@ export class Run {
   private readonly phone: Phone;
   private readonly driver: Driver;
   private readonly saved: Action[] = [];
-  private readonly changedJobs = new Set<string>();
+  private readonly office: Office;
+  private readonly auditor: Auditor;
+  private writesRead = 0;
   private afterLastTap = new Map<string, JobStatus>();
 
   constructor(
@@ -38,16 +41,19 @@ export class Run {
   ) {
     this.network = new Network(server, dice, options.note, options.afterServer);
     this.phone = new Phone(this.network.adapter, server.now, dice);
-    this.driver = new Driver(this.phone, dice);
+    this.office = new Office(depot, dice);
+    this.driver = new Driver(this.phone, dice, this.office.readBack);
+    this.auditor = new Auditor(depot, this.office, dice, options.note);
   }
 
   async play(): Promise<void> {
-    const { dice, network, phone, depot, saved, changedJobs } = this;
+    const { dice, network, phone, depot, saved, office } = this;
     await phone.signIn(depot.driver.session);
     await this.drain();
 
     network.faultRate = dice.pick([0.05, 0.15, 0.3]);
     network.up = dice.chance(0.4);
+    if (dice.chance(0.3)) await this.officeMove(() => office.act());
     while (await this.tap()) await this.liveThrough(dice.between(0, 5));
     network.up = true;
     await this.liveThrough(dice.between(10, 80));
@@ -56,6 +62,7 @@ export class Run {
     network.writesToBreak = 0;
     network.up = true;
     await this.drain();
+    if (office.changedJobs.size > 0 && (await this.officeMove(office.settle))) await this.drain();
     this.checkScreen();
     // What counts is what survives a restart.
     const shown = phone.app.state.workset;
@@ -68,10 +75,18 @@ export class Run {
       ...depot,
       phone,
       saved,
-      changedJobs,
+      changedJobs: office.changedJobs,
+      settledJobs: office.settledJobs,
+      appliedLate: await this.auditor.appliedLate(),
       badFiles,
     });
     for (let item = 0; item < parked; item++) this.options.note("action parked in view");
+
+    if (dice.chance(0.3)) {
+      await this.officeMove(office.rename);
+      await this.officeMove(() => office.act());
+    }
+    await this.auditor.conclude();
   }
 
   /** Ends the requests that a failed run left out. */
@@ -85,10 +100,8 @@ export class Run {
     const { phone, dice } = this;
     this.passTime();
     const { engine, state, clock } = phone.app;
-    const action = this.driver.choose(
-      { workset: state.workset!, at: clock.now(), id: dice.uuid() },
-      this.saved,
-    );
+    const moment = { workset: state.workset!, at: clock.now(), id: dice.uuid() };
+    const action = await this.driver.choose(moment, this.saved);
     if (!action) return false;
 
     const label = labelOf(action);
@@ -102,6 +115,7 @@ export class Run {
     ok(stored || !confirmed, `${label} was said to be saved, and is gone`);
     if (stored) {
       this.saved.push(action);
+      this.auditor.witness(moment, action);
       this.options.note(`action: ${action.kind}`, label);
     }
     this.afterLastTap = this.statusesShown();
@@ -140,29 +154,21 @@ export class Run {
     } else if (roll < 0.105) {
       network.writesToBreak = 12;
       options.note("server broken for a while");
-    } else if (roll > 0.994) {
-      await this.changePlan();
+    } else if (roll > (network.up ? 0.98 : 0.92)) {
+      await this.officeMove(() => this.office.act());
     }
   }
 
-  private async changePlan(): Promise<void> {
-    const { admin, jobs } = this.depot;
-    const { id: jobId } = this.dice.pick(jobs);
-    if (this.changedJobs.has(jobId)) return;
-    const cancels = this.dice.chance(0.5);
-    const { status } = cancels
-      ? await admin.send("POST", "/job-events", {
-          jobId,
-          status: "cancelled",
-          reason: "Customer rang",
-        })
-      : await admin.send("PATCH", `/jobs/${jobId}`, {
-          driverId: (await addPerson(admin, "driver")).id,
-          assignmentReason: "Closer to the pickup",
-        });
-    if (status !== 200) return;
-    this.changedJobs.add(jobId);
-    this.options.note(cancels ? "job cancelled" : "job reassigned");
+  private async officeMove(move: () => Promise<string | null>): Promise<boolean> {
+    const { network, options } = this;
+    if (network.writesServed > this.writesRead) await this.auditor.read();
+    this.writesRead = network.writesServed;
+    this.server.clock.advance(SECOND);
+    const done = await move();
+    await options.afterServer();
+    if (done) options.note(`office: ${done}`, `at ${this.server.now()}`);
+    if (done && !network.up) options.note("office acted while the phone had no signal");
+    return done !== null;
   }
 
   /** Moves one message or, when there is none, waits for the engine's timer. */
@@ -196,7 +202,7 @@ export class Run {
   private checkScreen(): void {
     ok(!this.phone.app.expired, "The driver was signed out");
     const shown = this.statusesShown();
-    for (const { id } of this.depot.jobs.filter((job) => !this.changedJobs.has(job.id))) {
+    for (const { id } of this.depot.jobs.filter((job) => !this.office.changedJobs.has(job.id))) {
       equal(shown.get(id), this.afterLastTap.get(id));
     }
   }

@@ -1,16 +1,16 @@
 import { messageOf } from "@/sync/api-error";
-import { DAWN, openDepot, startServer } from "./depot";
+import { DAWN, openCarrier, openDepot, startServer } from "./depot";
 import { Dice } from "./dice";
 import { Run } from "./run";
+import { spoil, unguard, type Sabotage } from "./sabotage";
 
 /** Each seed has a firm of its own. A new server now and then keeps memory level. */
 const SEEDS_PER_SERVER = 250;
 
-interface Simulation {
+export interface Simulation {
   firstSeed: number;
   seeds: number;
-  /** Forgets each receipt as soon as it is written, to show that the checks can fail. */
-  withoutReceipts?: boolean;
+  sabotage?: Sabotage;
 }
 
 export interface Failure {
@@ -20,23 +20,20 @@ export interface Failure {
   story: string[];
 }
 
-interface Findings {
+export interface Findings {
   failures: Failure[];
   /** How often each action and each fault came up. */
   tally: Record<string, number>;
 }
 
-export async function simulate({
-  firstSeed,
-  seeds,
-  withoutReceipts,
-}: Simulation): Promise<Findings> {
+export async function simulate({ firstSeed, seeds, sabotage }: Simulation): Promise<Findings> {
   const findings: Findings = { failures: [], tally: {} };
   const end = firstSeed + seeds;
   for (let from = firstSeed; from < end; from += SEEDS_PER_SERVER) {
     const server = await startServer();
+    if (sabotage) await unguard(server.db);
     const afterServer = async (): Promise<void> => {
-      if (withoutReceipts) await server.db.deleteFrom("receipts").execute();
+      if (sabotage) await spoil(server.db, sabotage);
     };
     for (let seed = from; seed < Math.min(from + SEEDS_PER_SERVER, end); seed++) {
       const story: string[] = [];
@@ -46,7 +43,9 @@ export async function simulate({
       };
       server.clock.set(DAWN);
       const dice = new Dice(String(seed));
-      const depot = await openDepot(server, dice.pick([1, 1, 2]));
+      const open = dice.chance(0.25) ? openCarrier : openDepot;
+      const depot = await open(server, dice.pick([1, 1, 2]));
+      if (dice.chance(0.3)) await depot.admin.patch("/organisation", { loadAutoApprove: false });
       const run = new Run(server, depot, dice, { note, afterServer });
       await run.play().catch((error: unknown) => {
         findings.failures.push({ seed, message: messageOf(error), story });

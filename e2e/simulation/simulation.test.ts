@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { simulate } from "./simulate";
 
-test("through every kind of fault, each action is applied exactly once or parked in view", async () => {
+test("through every kind of fault, each action is applied exactly once or parked in view, and reads as it was made", async () => {
   const { failures, tally } = await simulate({ firstSeed: 1, seeds: 60 });
   expect(failures.map(({ seed, message }) => `Seed ${seed}: ${message}`)).toEqual([]);
   expect(Object.keys(tally)).toEqual(
@@ -13,8 +13,24 @@ test("through every kind of fault, each action is applied exactly once or parked
       "app killed",
       "token left to expire",
       "clock moved",
-      "job cancelled",
-      "job reassigned",
+      "office: job cancelled",
+      "office: job reassigned",
+      "office: drop edited",
+      "office: weight edited",
+      "office: driver renamed",
+      "office: unit renamed",
+      "office: firm renamed",
+      "office: shift checklist published",
+      "office: load checklist published",
+      "office: link revoked",
+      "office: conflict accepted",
+      "office: conflict set aside",
+      "proof read as a PDF",
+      "office acted while the phone had no signal",
+      "action: read-back code",
+      "action: entered start",
+      "action: amendment",
+      "action: corrected end",
       "action parked in view",
       "action: defect",
       "action: decline",
@@ -26,9 +42,23 @@ test("through every kind of fault, each action is applied exactly once or parked
 }, 180_000);
 
 test("the same runs fail when the server keeps no receipts", async () => {
-  const { failures } = await simulate({ firstSeed: 1, seeds: 10, withoutReceipts: true });
+  const { failures } = await simulate({ firstSeed: 1, seeds: 10, sabotage: "no receipts" });
   expect(failures.map(({ message }) => message).join("\n")).toMatch(/the server has {"applied":/);
 });
+
+test.each([
+  ["today's names", /(Name|Rego|regos\.\d) reads "NEW\d+", but its maker saw/],
+  ["today's bookings", /consignment\.\w+ reads .*, but its maker saw/],
+  ["today's questions", /text reads ".*, wording \d+", but its maker saw/],
+  ["today's shift times", /(fromAt|endAt) reads .*, but its maker saw/],
+])(
+  "the same runs fail when records read %s",
+  async (sabotage, complaint) => {
+    const { failures } = await simulate({ firstSeed: 1, seeds: 12, sabotage });
+    expect(failures.map(({ message }) => message).join("\n")).toMatch(complaint);
+  },
+  60_000,
+);
 
 test("a seed plays out the same way every time", async () => {
   const [first, second] = [

@@ -17,8 +17,12 @@ export interface Ending {
   phone: Phone;
   /** Every action that the device said it had saved. */
   saved: Action[];
-  /** The jobs that the office cancelled or reassigned. Nothing else may be refused. */
+  /** The jobs that the office changed under the driver. Nothing else may be refused. */
   changedJobs?: ReadonlySet<string>;
+  /** Those with a conflict that it has settled, whose refused items leave the outbox. */
+  settledJobs?: ReadonlySet<string>;
+  /** The times of refused records that the evidence lists as applied since. */
+  appliedLate?: ReadonlySet<number>;
   /** The keys of files that the server cannot take. */
   badFiles?: ReadonlySet<string>;
 }
@@ -30,6 +34,8 @@ export async function judge({
   phone,
   saved,
   changedJobs,
+  settledJobs,
+  appliedLate,
   badFiles,
 }: Ending): Promise<number> {
   const { items, workset, unreadable } = phone.app.state;
@@ -41,24 +47,31 @@ export async function judge({
     const label = labelOf(action);
     const item = inView.get(label);
     ok(!item || needsAttention(item), `${label} is stuck: ${item?.state}, ${item?.reason}`);
-    const parked = item?.state === "refused";
     const copies = await ledger.copiesOf(action.kind, action.at);
+    const isApplied = appliedLate?.has(action.at) ?? false;
+    const settled =
+      !item && copies.refused > 0 && (isApplied || settledJobs?.has(action.jobId ?? ""));
+    const parked = settled || item?.state === "refused";
     const conflicts = action.operation === deliver ? 1 : 0;
     const wanted = parked
-      ? { applied: 0, refused: 1, conflicts }
+      ? { applied: isApplied ? 1 - conflicts : 0, refused: 1, conflicts }
       : { applied: 1, refused: 0, conflicts: 0 };
-    const outcome = parked ? `parked (${item.reason})` : "sent";
+    const outcome = parked ? `parked (${item?.reason ?? "since settled"})` : "sent";
     deepStrictEqual(
       copies,
       wanted,
       `${label} was ${outcome}, but the server has ${JSON.stringify(copies)}`,
     );
     ok(!parked || changedJobs?.has(action.jobId ?? ""), `${label} was ${outcome} for no cause`);
+    ok(!isApplied || !item || hasMissingFile(item), `${label} has applied, but shows as refused`);
 
     for (const { key } of action.operation.files?.(action.payload) ?? []) {
       const bad = badFiles?.has(key);
       equal(attached.get(key), bad ? "missing" : "stored", `${label} lacks a file on the server`);
-      ok(!bad || (item && hasMissingFile(item)), `${label} does not show its missing file`);
+      ok(
+        !bad || settled || (item && hasMissingFile(item)),
+        `${label} does not show its missing file`,
+      );
       ok(!item || phone.files.has(key), `${label} is parked without its file`);
     }
     inView.delete(label);
