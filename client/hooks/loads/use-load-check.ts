@@ -2,7 +2,12 @@ import type { OwnLoadCheck } from "@tjd/core/contracts/loads";
 import type { CheckState } from "@tjd/core/loads/states";
 import { useQueued } from "@/stores/outbox";
 import { useWorkset } from "@/stores/workset";
-import { approveByCode, approveOwnLoad, checksOf, submitLoadCheck } from "@/sync/operations/loads";
+import {
+  approveByCode,
+  approveOwnLoad,
+  currentCheckOf,
+  submitLoadCheck,
+} from "@/sync/operations/loads";
 
 /** "unsent" is a waiting check that is still in the outbox. */
 export type ShownState = CheckState | "unsent";
@@ -15,7 +20,7 @@ interface LatestLoadCheck {
 }
 
 export function useLoadCheck(jobId: string): LatestLoadCheck {
-  const check = useWorkset((workset) => checksOf(workset, jobId).at(-1));
+  const check = useWorkset((workset) => currentCheckOf(workset, jobId));
   const submitted = useQueued(submitLoadCheck).findLast(
     ({ payload }) => payload.check.jobId === jobId,
   );

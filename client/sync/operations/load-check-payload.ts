@@ -15,7 +15,7 @@ import { iso } from "@tjd/core/time/iso";
 import type { Workset } from "../operation";
 import type { StoredFile } from "../stored-file";
 import { jobSubject } from "./jobs";
-import { checksOf, decisionOn, type LoadCheckPayload } from "./loads";
+import { checksOf, currentCheckOf, decisionOn, type LoadCheckPayload } from "./loads";
 
 export interface LoadCheckEntry extends LoadFindings {
   id: string;
@@ -83,7 +83,7 @@ function subjectsWeighedWith(
     ({ id, loadApproval }) => id !== job.id && loadApproval !== "none",
   );
   const totalKg = others.reduce(
-    (sum, other) => sum + freightKg(other, checksOf(workset, other.id).at(-1)),
+    (sum, other) => sum + freightKg(other, currentCheckOf(workset, other.id)),
     weightKg,
   );
   return totalKg > (payloadLimitKg ?? Infinity)

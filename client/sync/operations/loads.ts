@@ -6,7 +6,7 @@ import {
   type OwnLoadCheck,
 } from "@tjd/core/contracts/loads";
 import { isFinished } from "@tjd/core/jobs/states";
-import { canBeVoided, jobStateAfter, type CheckState } from "@tjd/core/loads/states";
+import { canBeVoided, currentCheck, jobStateAfter, type CheckState } from "@tjd/core/loads/states";
 import { changesReported, checkLoadIsDue } from "@tjd/core/loads/submission";
 import { combinationChanges, type Combination, type LoadChange } from "@tjd/core/loads/voiding";
 import { isRefusal } from "@tjd/core/refusals";
@@ -33,6 +33,10 @@ export interface DeviceApproval {
 
 export function checksOf(workset: Workset, jobId: string): OwnLoadCheck[] {
   return workset.loadChecks.filter((check) => check.jobId === jobId);
+}
+
+export function currentCheckOf(workset: Workset, jobId: string): OwnLoadCheck | undefined {
+  return currentCheck(checksOf(workset, jobId));
 }
 
 export function decisionOn(
@@ -103,7 +107,7 @@ export const submitLoadCheck = defineOperation<LoadCheckPayload>({
   apply(workset, { check }) {
     const job = workset.jobs.find(({ id }) => id === check.jobId);
     const earlier = checksOf(workset, check.jobId);
-    const latest = earlier.at(-1);
+    const latest = currentCheck(earlier);
     const changes = changesReported(latest, check);
     if (!job || checkLoadIsDue(job.status) || isRefusal(changes)) return workset;
     if (earlier.some(({ id }) => id === check.id)) return workset;

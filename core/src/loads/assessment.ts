@@ -1,6 +1,7 @@
 import { expiryState } from "../compliance/expiry";
 import type { CalendarDate } from "../time/calendar";
 import type { LoadSetting } from "./failures";
+import { currentCheck, type CheckState } from "./states";
 import type { Combination, LoadFacts } from "./voiding";
 import {
   otherFreightKg,
@@ -24,7 +25,7 @@ interface LoadRecords {
   vehicles: readonly (Unit & { id: string })[];
   jobs: readonly Freight[];
   /** Oldest first. */
-  checks: readonly (WeighedLoad & { jobId: string })[];
+  checks: readonly (WeighedLoad & { jobId: string; state: CheckState })[];
   goodsLicences: readonly { subjectId: string; expiresAt: CalendarDate }[];
 }
 
@@ -33,9 +34,10 @@ export function loadSettingOf(records: LoadRecords): LoadSetting {
   const unitIds = unitIdsOf(combination);
   const units = records.vehicles.filter((vehicle) => unitIds.includes(vehicle.id));
   // A voided check says nothing of the load as it is now.
-  const lastChecks = new Map(
-    records.checks.map((check) => [check.jobId, check.state === "voided" ? undefined : check]),
-  );
+  const weighedBy = (id: string): WeighedLoad | undefined => {
+    const check = currentCheck(records.checks.filter(({ jobId }) => jobId === id));
+    return check?.state === "voided" ? undefined : check;
+  };
   const isLicensed = (subjectId: string): boolean =>
     records.goodsLicences.some(
       (one) => one.subjectId === subjectId && expiryState(one.expiresAt, today) !== "expired",
@@ -49,7 +51,7 @@ export function loadSettingOf(records: LoadRecords): LoadSetting {
     otherFreightKg: otherFreightKg(
       { jobId: job.id, vehicleId: combination.vehicleId },
       records.jobs,
-      (jobId) => lastChecks.get(jobId),
+      weighedBy,
     ),
     payloadLimitKg: payloadLimitKg(units),
     goodsLicences: {

@@ -52,3 +52,13 @@ export function canBeVoided(state: CheckState): boolean {
 export function awaitsCheck({ loadApproval }: Pick<JobLoadState, "loadApproval">): boolean {
   return loadApproval === "none" || loadApproval === "rejected";
 }
+
+/**
+ * Of a job's checks, oldest first, the one that speaks for its load. That is the last, unless an
+ * earlier approval was upheld after it.
+ */
+export function currentCheck<Check extends { state: CheckState }>(
+  checks: readonly Check[],
+): Check | undefined {
+  return checks.filter(({ state }) => canBeVoided(state)).at(-1) ?? checks.at(-1);
+}

@@ -23,6 +23,7 @@ export interface Content {
 const TITLES: Wording = {
   failed_delivery: "Could not deliver",
   load_code: "Load approval by read-back code",
+  load_self_approval: "Load approval by its own driver",
   shift_end: "End of shift",
   shift_override: "Override",
   trailer_swap: "Change of trailers",

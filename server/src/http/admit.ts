@@ -17,7 +17,7 @@ type CaptureTime = (body: unknown, params: unknown) => number;
 function captureTimeOf(route: GuardedRoute): CaptureTime | undefined {
   if (route.kind === "plain") return route.capturedAt;
   const { evidence } = route;
-  return evidence && ((body, params) => evidence(body, params).at ?? Infinity);
+  return evidence && ((body, params) => evidence(body, params)?.at ?? Infinity);
 }
 
 /** Runs before the body is read, so that a stranger cannot make the server parse anything. */

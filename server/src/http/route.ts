@@ -50,7 +50,7 @@ interface SignedInHandling<Of extends Endpoint> {
 interface WriteHandling<Of extends Endpoint> {
   access: Access;
   /** Also opens the route to a deactivated user, as `capturedAt` does. */
-  evidence?(body: Parsed<Of, "body">, params: Parsed<Of, "params">): Evidence;
+  evidence?(body: Parsed<Of, "body">, params: Parsed<Of, "params">): Evidence | null;
   /** Refusals after which the handler has stored the evidence itself. */
   keepsOwnEvidence?: Refusal["code"][];
   handle(write: Write, input: Input<Of>): Outcome<Of>;

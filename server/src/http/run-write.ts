@@ -37,7 +37,8 @@ async function apply(route: AnyWriteRoute, write: Write, input: Input): Promise<
     isRefusal(outcome) && outcome.status === 409 && !route.keepsOwnEvidence?.includes(outcome.code);
   if (isUnkept && route.evidence && can(write.caller, "drive")) {
     const evidence = route.evidence(input.body, input.params);
-    await evidenceRefused(write, evidence, input.body as Record<string, unknown>, outcome);
+    if (evidence)
+      await evidenceRefused(write, evidence, input.body as Record<string, unknown>, outcome);
   }
   return answerFor(outcome, route.answer);
 }

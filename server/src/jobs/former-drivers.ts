@@ -20,7 +20,13 @@ export async function noteFormerDriver(
   await saveFormerDriver(db, { jobId, driverId, jobVersion, hadFreightAt });
 }
 
-const MADE_WITH_FREIGHT = ["load_check", "load_code", "failed_delivery", "proof_of_delivery"];
+const MADE_WITH_FREIGHT = [
+  "load_check",
+  "load_code",
+  "load_self_approval",
+  "failed_delivery",
+  "proof_of_delivery",
+];
 
 /** A driver with no signal may load a job that is no longer theirs. What they send shows it. */
 export async function noteFreight(

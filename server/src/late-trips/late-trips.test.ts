@@ -2,11 +2,11 @@ import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { addPerson } from "../accounts/testing";
+import { addPerson, signUpFirm } from "../accounts/testing";
 import { deliverJob, settleProof } from "../deliveries/testing";
 import { jobFirm, workJob } from "../jobs/test-firm";
 import { moveJob } from "../jobs/testing";
-import { checkLoad } from "../loads/testing";
+import { approveLoad, checkLoad } from "../loads/testing";
 import { answerOffer, linkFirms, subcontractJob } from "../partners/testing";
 import { readBack } from "../read-back/testing";
 import { pdfText } from "../reports/testing";
@@ -42,6 +42,8 @@ function offlineOn(job, { driver, dispatcher }) {
       const proof = await readBack(dispatcher, driver, "load", checkId);
       await refused((record) => driver.post("/load-code-approvals", { ...record, checkId, proof }));
     },
+    approve: ({ id: checkId }) =>
+      refused((record) => driver.post("/load-decisions", { ...record, checkId, approved: true })),
     fail: () =>
       refused((record) => driver.post("/failed-deliveries", { ...record, reason: "site_closed" })),
     proof: () => refused((record) => deliverJob(driver, job, record)),
@@ -54,7 +56,11 @@ function offlineOn(job, { driver, dispatcher }) {
 }
 
 /** Dana loses signal with the job at that status, and the office gives it to Bea and another truck. */
-async function reassignedAt(status, beforehand = async (_firm, _job) => undefined) {
+async function reassignedAt(
+  status,
+  beforehand = async (_firm, _job) => undefined,
+  isSwapped = true,
+) {
   const firm = await jobFirm(server);
   const { admin, driver, truck } = firm;
   const [relief, spare] = [await addPerson(admin, "driver"), await addVehicle(admin)];
@@ -63,7 +69,10 @@ async function reassignedAt(status, beforehand = async (_firm, _job) => undefine
   const job = await firm.jobAt(status);
   const earlier = await beforehand(firm, job);
   server.clock.advance(MINUTE);
-  await admin.patch(`/jobs/${job.id}`, { driverId: relief.id, vehicleId: spare.id });
+  await admin.patch(`/jobs/${job.id}`, {
+    driverId: relief.id,
+    vehicleId: (isSwapped ? spare : truck).id,
+  });
   async function accept(proof) {
     server.clock.advance(MINUTE);
     await settleProof(admin, proof, true);
@@ -171,6 +180,37 @@ describe("the approval of an accepted delivery", () => {
     expect(await accept(await offline.proof())).toBe(approval);
     const { checks } = await admin.get(`/jobs/${job.id}/load-history`);
     expect(checks[0]).toMatchObject({ driverName: "Bea Relief", state: "voided" });
+  });
+
+  test.each([
+    ["the office changed the truck", true],
+    ["only the driver changed", false],
+  ])("is restored though the other driver has checked another truck (%s)", async (_, isSwapped) => {
+    const trip = await reassignedAt("loaded", undefined, isSwapped);
+    const { admin, relief, spare, job, offline } = trip;
+    server.clock.advance(MINUTE);
+    await checkLoad(relief, job, { vehicleId: spare.id });
+    await approveLoad(admin, job);
+    expect(await trip.accept(await offline.deliver())).toBe("approved");
+    expect(await trip.inReview()).toMatchObject([{ driverName: "Dana Driver", state: "approved" }]);
+    const refused = await admin.list(`/refused-records?jobId=${job.id}`);
+    expect(refused.filter(({ applied }) => !applied)).toEqual([]);
+  });
+
+  test("can be an owner-driver's own", async () => {
+    const owner = await jobFirm(server);
+    const driver = await signUpFirm(server, { drives: true });
+    await linkFirms(owner.admin, driver);
+    const job = await owner.jobAt("draft");
+    const carrier = { dispatcher: driver, driver, truck: await addVehicle(driver) };
+    await subcontractJob(owner.admin, job, carrier);
+    await workJob(carrier, job, "at_pickup");
+    const offline = offlineOn(await owner.read(job), carrier);
+    await moveJob(owner.admin, job, "cancelled", { reason: "Customer rang" });
+    await offline.approve(await offline.check());
+    await settleProof(driver, await offline.deliver(), true);
+    expect(await owner.read(job)).toMatchObject({ status: "delivered", loadApproval: "approved" });
+    expect(await driver.list(`/load-decisions?jobId=${job.id}`)).toMatchObject([{ route: "self" }]);
   });
 
   test("is not made up for a check that nobody approved, whose photos are still reviewed", async () => {

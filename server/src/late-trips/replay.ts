@@ -1,4 +1,5 @@
 import type { NewJobEvent } from "@tjd/core/contracts/jobs";
+import type { NewLoadDecision } from "@tjd/core/contracts/loads";
 import { hasReached } from "@tjd/core/jobs/states";
 import type { z } from "zod";
 import type { Row } from "../db/schema";
@@ -6,7 +7,7 @@ import { fromJson } from "../db/table";
 import { recordFailure } from "../deliveries/failures";
 import type { Write } from "../http/context";
 import { requestMove } from "../jobs/unheard";
-import { approveByCode } from "../loads/decide";
+import { approveByCode, decideLoad } from "../loads/decide";
 import { submitCheck } from "../loads/submit";
 import {
   idOnceApplied,
@@ -15,12 +16,20 @@ import {
   type TripKind,
 } from "../refused-records/applied-queries";
 
-const APPLIED_LATE = "Refused at first, and applied when the delivery was accepted";
+const APPLIED_LATE = "Refused at first, and applied once the job was back with its driver";
 
 async function takeStep(write: Write, step: z.output<typeof NewJobEvent>): Promise<void> {
   // A driver who went on to deliver no longer means to decline.
   if (hasReached(step.status, "accepted"))
     await requestMove(write, { ...step, reason: APPLIED_LATE });
+}
+
+/** Only an approver's decision is ever kept, so its driver had that right when it arrived. */
+async function approveOwnLoad(
+  write: Write,
+  approval: z.output<typeof NewLoadDecision>,
+): Promise<void> {
+  await decideLoad({ ...write, caller: { ...write.caller, extraRoles: ["compliance"] } }, approval);
 }
 
 type Handler = (write: Write, request: never, firstReceivedAt: number) => Promise<unknown>;
@@ -29,6 +38,7 @@ const HANDLERS: Record<TripKind, Handler> = {
   job_event: takeStep,
   load_check: submitCheck,
   load_code: approveByCode,
+  load_self_approval: approveOwnLoad,
   failed_delivery: recordFailure,
 };
 

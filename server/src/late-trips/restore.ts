@@ -9,7 +9,7 @@ import { recordMove } from "../jobs/record-move";
 import { applyDecision } from "../loads/apply-decision";
 import { checkRowsOf, updateCheck } from "../loads/queries";
 import { upholdForDeparture } from "../loads/standing";
-import { giveBackToDeliverer } from "../partners/resume";
+import { giveBackTo } from "../partners/resume";
 import { appliedAmong, isTripKind } from "../refused-records/applied-queries";
 import { progressBefore, refusedSince } from "./queries";
 import { replay } from "./replay";
@@ -68,7 +68,7 @@ async function replayForReview(
  */
 export async function restoreTrip(write: Write, job: JobRow, proof: ProofRow): Promise<void> {
   const { db } = write;
-  if (proof.orgId !== job.assigneeOrgId) await giveBackToDeliverer(write, job, proof.orgId);
+  if (proof.orgId !== job.assigneeOrgId) await giveBackTo(write, job, proof.orgId);
   const isStillTheirs = job.driverId === proof.byUserId;
   // Before its paper proof, the office had entered every step itself.
   if (proof.enteredByOffice || (isStillTheirs && job.status === "delivered")) return;

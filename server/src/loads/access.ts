@@ -15,7 +15,8 @@ export function decidesLoadOf({ caller }: Read, job: JobRow): boolean {
 export async function lockJobToDecide(write: Write, jobId: string): Promise<JobRow | Refusal> {
   const held = await lockOwnJob(write, jobId);
   if (isRefusal(held)) return held;
-  return decidesLoadOf(write, held.job) ? held.job : refuse("load_partner_decides");
+  if (decidesLoadOf(write, held.job)) return held.job;
+  return refuse(held.rights.watches ? "load_partner_decides" : "job_reassigned");
 }
 
 /** Locks a job whose load the caller, as its driver, may check now. */

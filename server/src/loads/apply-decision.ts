@@ -95,7 +95,7 @@ async function tellOfMissedChanges(work: Work, job: JobRow, approval: LoadDecisi
 
 /**
  * The only way that a job's load becomes approved, rejected or void. The job is locked, and
- * `check` is its latest. `move` adds to the job's event, when the job moves.
+ * `check` is its current one. `move` adds to the job's event, when the job moves.
  */
 export async function applyDecision(
   write: Write,

@@ -4,8 +4,10 @@ import type {
   NewLoadDecision,
   NewPhotoReview,
 } from "@tjd/core/contracts/loads";
+import { checkUnfinished } from "@tjd/core/jobs/moves";
 import { checkDecision } from "@tjd/core/loads/approval";
 import { failuresAtDock } from "@tjd/core/loads/failures";
+import { currentCheck } from "@tjd/core/loads/states";
 import { checkLoadIsDue } from "@tjd/core/loads/submission";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
@@ -22,14 +24,14 @@ import { recordDecision, applyDecision } from "./apply-decision";
 import { approvalOf, changesUnheard } from "./standing";
 import { loadLapsed } from "./voiding";
 
-/** The check that was named, or else the job's latest. */
+/** The check that was named, or else the job's current one. */
 async function checkOf(
   { db, caller }: Write,
   jobId: string,
   checkId: string | undefined,
 ): Promise<CheckRow | Refusal> {
   const checks = (await checkRowsOf(db, [jobId])).filter(({ orgId }) => orgId === caller.orgId);
-  if (checkId === undefined) return checks.at(-1) ?? refuse("load_not_waiting");
+  if (checkId === undefined) return currentCheck(checks) ?? refuse("load_not_waiting");
   return checks.find(({ id }) => id === checkId) ?? refuse("not_found", "Load check");
 }
 
@@ -52,7 +54,8 @@ export async function decideLoad(
   const job = await lockJobToDecide(write, jobId);
   if (isRefusal(job)) return job;
   const check = await checkOf(write, jobId, checkId);
-  if (isRefusal(check)) return check;
+  // A job that has ended will have refused the check too.
+  if (isRefusal(check)) return checkUnfinished(job.status) ?? check;
 
   // After a handover the load is the new driver's own as well.
   const driverId = job.driverId === caller.id ? caller.id : check.driverId;

@@ -11,6 +11,10 @@ import { listResponses } from "./responses";
 import { recordLoading } from "./standing";
 import { submitCheck } from "./submit";
 
+/** Of all decisions, only a driver's approval of their own load is queued, and so has a time. */
+const isFromOutbox = ({ approved, at }: { approved: boolean; at?: number }): boolean =>
+  approved && at !== undefined;
+
 export const loadRoutes: Route[] = [
   writeRoute(loadsApi.submitCheck, {
     access: ["drive"],
@@ -29,8 +33,10 @@ export const loadRoutes: Route[] = [
   }),
   writeRoute(loadsApi.decide, {
     access: ["decide"],
+    evidence: (body) =>
+      isFromOutbox(body) ? { kind: "load_self_approval", at: body.at, jobId: body.jobId } : null,
     handle: (write, { body }) =>
-      body.approved && body.at
+      isFromOutbox(body)
         ? recordLoading(write, body, () => decideLoad(write, body))
         : decideLoad(write, body),
   }),

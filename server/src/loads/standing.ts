@@ -2,6 +2,7 @@ import { can } from "@tjd/core/access/roles";
 import type { LoadDecision } from "@tjd/core/contracts/loads";
 import { checkIsWaiting, couldBeUnheard } from "@tjd/core/loads/approval";
 import { changesMissed } from "@tjd/core/loads/failures";
+import { canBeVoided } from "@tjd/core/loads/states";
 import type { LoadChange } from "@tjd/core/loads/voiding";
 import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { fromJson } from "../db/table";
@@ -30,8 +31,11 @@ export function recordLoading<Answer>(
   return despiteUnheard(write, record, () => loadingRefused(write, loading));
 }
 
-async function latestOfFirm({ db, caller }: Write, jobId: string): Promise<CheckRow | undefined> {
-  return (await checkRowsOf(db, [jobId])).findLast(({ orgId }) => orgId === caller.orgId);
+/** The caller's last check of a job, unless one that stands has taken its place. */
+async function lapsedCheckOf({ db, caller }: Write, jobId: string): Promise<CheckRow | undefined> {
+  const checks = (await checkRowsOf(db, [jobId])).filter(({ orgId }) => orgId === caller.orgId);
+  if (checks.some(({ state }) => canBeVoided(state))) return undefined;
+  return checks.findLast(({ driverId }) => driverId === caller.id);
 }
 
 export async function approvalOf(
@@ -49,13 +53,17 @@ async function unheardVoiding(
   check: CheckRow,
   acted: { jobVersion: number; at?: number },
 ): Promise<LoadChange[] | null> {
-  if (check.state !== "voided" || check.driverId !== write.caller.id) return null;
-  if ((await latestOfFirm(write, job.id))?.id !== check.id) return null;
+  if (check.state !== "voided") return null;
+  if ((await lapsedCheckOf(write, job.id))?.id !== check.id) return null;
   const voiding = await lastVoidingOf(write.db, check);
-  // The office voids by making a version. A driver's own change of units makes none.
+  // The office voids by making a version, or by giving the job to a driver who then does. A
+  // driver's own change of units makes no version.
+  const isByAnotherDriver = (driverId: string | null): boolean =>
+    driverId === voiding.byUserId && driverId !== check.driverId;
   const isByLaterVersion = (await versionsOf(write.db, job)).some(
-    ({ version, at, byUserId }) =>
-      version > acted.jobVersion && at === voiding.receivedAt && byUserId === voiding.byUserId,
+    ({ version, at, byUserId, driverId }) =>
+      version > acted.jobVersion &&
+      ((at === voiding.receivedAt && byUserId === voiding.byUserId) || isByAnotherDriver(driverId)),
   );
   const isUnheard = isByLaterVersion && couldBeUnheard(voiding.receivedAt, acted.at ?? write.now);
   return isUnheard ? fromJson(voiding.changes) : null;
@@ -78,7 +86,7 @@ export async function upholdForDeparture(write: Write, departure: Loading): Prom
   const { jobId, at } = departure;
   const held = await lockOwnJob(write, jobId);
   if (isRefusal(held) || !can(write.caller, "drive")) return false;
-  const check = await latestOfFirm(write, jobId);
+  const check = await lapsedCheckOf(write, jobId);
   if (!check) return false;
   const madeOn = await versionHad(write, held, departure);
   const changes = await unheardVoiding(write, held.job, check, { ...madeOn, at });

@@ -1,5 +1,6 @@
 import { positionOf } from "@tjd/core/contracts/common";
 import type { LoadCheck, NewLoadCheck } from "@tjd/core/contracts/loads";
+import { currentCheck } from "@tjd/core/loads/states";
 import { changesReported, checkLoadPhotos, photosOf } from "@tjd/core/loads/submission";
 import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import type { z } from "zod";
@@ -131,7 +132,7 @@ export async function submitCheck(
   const had = await jobAsChecked(write, job, request);
   const check = await filledIn(write, had, request);
   const earlier = await checkRowsOf(db, [job.id]);
-  const latest = earlier.findLast(({ orgId }) => orgId === caller.orgId);
+  const latest = currentCheck(earlier.filter(({ orgId }) => orgId === caller.orgId));
   const changes = changesReported(latest && { ...loadFactsOf(latest), state: latest.state }, check);
   if (isRefusal(changes)) return changes;
   const answers = await readAnswers(write, "load", check);

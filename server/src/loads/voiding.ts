@@ -1,5 +1,5 @@
 import { hasReached, isFinished } from "@tjd/core/jobs/states";
-import { canBeVoided } from "@tjd/core/loads/states";
+import { canBeVoided, currentCheck } from "@tjd/core/loads/states";
 import {
   combinationChanges,
   loadChanges,
@@ -45,7 +45,7 @@ async function checkInForce(
   const job = await lockJob(write, jobId);
   if (!job || isFinished(job.status)) return null;
   const checks = await checkRowsOf(write.db, [jobId]);
-  const check = checks.findLast(({ orgId }) => orgId === job.assigneeOrgId);
+  const check = currentCheck(checks.filter(({ orgId }) => orgId === job.assigneeOrgId));
   return check && canBeVoided(check.state) ? { job, check } : null;
 }
 

@@ -2,7 +2,6 @@ import { partnersApi } from "@tjd/core/contracts/partners";
 import type { Feature } from "../http/feature";
 import { route, writeRoute } from "../http/route";
 import { offerAfterMove } from "../jobs/after-move";
-import { loadingRefused } from "../loads/standing";
 import { loadLapsed } from "../loads/voiding";
 import { returnIfUnlinked, withdrawOfferOfFinished } from "./endings";
 import { listLinks } from "./link-queries";
@@ -10,7 +9,6 @@ import { answerLink, requestLink } from "./links";
 import { findOffer, listOffers } from "./offer-queries";
 import { changeOffer, offerJob } from "./offers";
 import { positionOfJob } from "./position";
-import { resumeCarriage } from "./resume";
 
 export const partners: Feature = {
   routes: [
@@ -47,9 +45,5 @@ export const partners: Feature = {
       handle: (read, { params }) => positionOfJob(read, params.id),
     }),
   ],
-  hooks: [
-    offerAfterMove.register(withdrawOfferOfFinished),
-    loadLapsed.register(returnIfUnlinked),
-    loadingRefused.register(resumeCarriage),
-  ],
+  hooks: [offerAfterMove.register(withdrawOfferOfFinished), loadLapsed.register(returnIfUnlinked)],
 };

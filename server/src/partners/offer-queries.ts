@@ -156,3 +156,21 @@ export async function inHandSince(db: Db, job: JobRow): Promise<number | undefin
     .executeTakeFirst();
   return event?.at;
 }
+
+/** The last offer of a job that a firm had accepted, and that went back to its owner. */
+export function lastReturnedBy(
+  db: Db,
+  jobId: string,
+  carrierId: string,
+): Promise<OfferRow | undefined> {
+  return db
+    .selectFrom("jobOffers")
+    .selectAll()
+    .where("jobId", "=", jobId)
+    .where("toOrgId", "=", carrierId)
+    .where("status", "=", "returned")
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+}

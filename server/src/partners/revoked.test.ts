@@ -95,6 +95,8 @@ describe("a job that went back to its owner while its driver, offline, loaded an
       "loaded",
     ]);
     expect(await carrier.admin.list("/load-queue?list=review")).toHaveLength(1);
+    const refused = await carrier.admin.list(`/refused-records?jobId=${job.id}`);
+    expect(refused.map(({ applied }) => applied)).toEqual([true, true]);
   });
 
   test("leaves the owner's own driver, even one whose check is waiting", async () => {

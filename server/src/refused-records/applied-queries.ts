@@ -10,6 +10,7 @@ const TABLES = {
   job_event: "jobEvents",
   load_check: "checklistResponses",
   load_code: "loadDecisions",
+  load_self_approval: "loadDecisions",
   failed_delivery: "failedDeliveries",
 } as const;
 export type TripKind = keyof typeof TABLES;

@@ -8,7 +8,7 @@ import Screen from "@/components/Screen";
 import { useDriverJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/loads";
 import { useWorkset } from "@/stores/workset";
-import { checksOf } from "@/sync/operations/loads";
+import { currentCheckOf } from "@/sync/operations/loads";
 import CheckForm from "./check-form";
 import CheckOutcome from "./check-outcome";
 import { useLeaveOnApproval } from "./use-leave-on-approval";
@@ -18,7 +18,7 @@ export default function LoadCheck({ route }: ScreenProps<"LoadCheck">): ReactNod
   const t = useText();
   const navigation = useNavigation();
   const job = useDriverJob(jobId);
-  const latest = useWorkset((workset) => checksOf(workset, jobId).at(-1));
+  const latest = useWorkset((workset) => currentCheckOf(workset, jobId));
   const [redoneId, setRedoneId] = useState<string>();
   useLeaveOnApproval(jobId);
 

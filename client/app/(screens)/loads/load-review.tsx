@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { LoadHistory } from "@tjd/core/contracts/loads";
 import { isFinished } from "@tjd/core/jobs/states";
+import { currentCheck } from "@tjd/core/loads/states";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
@@ -29,12 +30,13 @@ function Attempts({ history }: { history: LoadHistory }): ReactNode {
   const [photoIndex, setPhotoIndex] = useState<number | null>(null);
   useShortcuts(useIsFocused() ? { p: () => setPhotoIndex(0) } : {}, "page");
 
-  const latest = history.checks.at(-1);
+  const latest = currentCheck(history.checks);
   if (!latest)
     return <EmptyState art="checklist" title={t("review.none")} message={t("review.noneHint")} />;
-  const cards = [...history.checks]
-    .reverse()
-    .map((check) => <AttemptCard key={check.id} history={history} check={check} />);
+  const others = history.checks.filter((check) => check !== latest).reverse();
+  const cards = [latest, ...others].map((check) => (
+    <AttemptCard key={check.id} history={history} check={check} />
+  ));
   return (
     <>
       <Grid minWidth={ATTEMPT_MIN_WIDTH} even={cards.length === 1}>

@@ -4,11 +4,11 @@ import { useEffect } from "react";
 import { t } from "@/locales/en/loads";
 import { toast } from "@/stores/toast";
 import { getWorkset, onWorksetChange } from "@/stores/workset";
-import { checksOf } from "@/sync/operations/loads";
+import { currentCheckOf } from "@/sync/operations/loads";
 
 function approvedCheck(jobId: string): OwnLoadCheck | undefined {
   const workset = getWorkset();
-  const latest = workset ? checksOf(workset, jobId).at(-1) : undefined;
+  const latest = workset ? currentCheckOf(workset, jobId) : undefined;
   return latest?.state === "approved" ? latest : undefined;
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { isFinished } from "@tjd/core/jobs/states";
+import { currentCheck } from "@tjd/core/loads/states";
 import { needsFreshCheck } from "@tjd/core/loads/voiding";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
@@ -30,7 +31,7 @@ export default function LoadHistory({ jobId }: { jobId: string }): ReactNode {
       <ServerData query={query}>
         {(history) => {
           const { job, checks, authorities, mayDecide } = history;
-          const latest = checks.findLast(({ state }) => state !== "replaced") ?? checks.at(-1);
+          const latest = currentCheck(checks);
           const isOpen = mayDecide && !isFinished(job.status) && job.loadApproval !== "approved";
           const isWaiting = isOpen && latest?.state === "waiting";
           return (
