@@ -7,6 +7,9 @@ import { t } from "@/locales/en/loads";
 export const changesText = (changes: readonly LoadChange[]): string =>
   changes.map((change) => t(`change.${change}`)).join(", ");
 
+export const missedText = (changes: readonly LoadChange[]): string =>
+  t("failure.booking_changed", { changes: changesText(changes) });
+
 export function failureText(failure: LoadFailure): string {
   switch (failure.kind) {
     case "item":
@@ -27,7 +30,7 @@ export function failureText(failure: LoadFailure): string {
     case "goods_licence":
       return t(`failure.${failure.holder}Licence`);
     case "booking_changed":
-      return t("failure.booking_changed", { changes: changesText(failure.changes) });
+      return missedText(failure.changes);
     default:
       return t(`failure.${failure.kind}`);
   }

@@ -78,9 +78,11 @@ export function findFailures(findings: LoadFindings, setting: LoadSetting): Load
   ];
 }
 
-/** Those that were there to be found, unlike a change that the device had not heard of. */
-export function failuresAtDock(failures: readonly LoadFailure[]): LoadFailure[] {
-  return failures.filter(({ kind }) => kind !== "booking_changed");
+/** One that was there to be found, unlike a change that the device had not heard of. */
+export type DockFailure = Exclude<LoadFailure, { kind: "booking_changed" }>;
+
+export function failuresAtDock(failures: readonly LoadFailure[]): DockFailure[] {
+  return failures.filter((failure) => failure.kind !== "booking_changed");
 }
 
 /** What the office had changed by the time that a check arrived. */

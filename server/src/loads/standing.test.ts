@@ -34,6 +34,13 @@ async function expectItStands({ admin, job }, changes = ["weight"]) {
   expect(check).toMatchObject({ state: "approved", bookedKg: 3_000, weightKg: 3_000 });
   expect(check.decisions.at(-1)).toMatchObject({ changes });
   expect(await admin.list("/load-queue?list=review")).toMatchObject([{ id: check.id }]);
+  const report = await admin.post("/reports/run", {
+    entity: "loadChecks",
+    fields: ["hasFailures"],
+  });
+  expect(report.items).toMatchObject([{ hasFailures: false }]);
+  const { bytes } = await admin.send("GET", `/jobs/${job.id}/evidence`);
+  expect(pdfText(bytes)).toContain("Failed items None");
 
   const open = () => admin.list("/alerts?open=true&kind=load_upheld");
   expect(await open()).toMatchObject([{ message: expect.stringContaining("approval stands") }]);

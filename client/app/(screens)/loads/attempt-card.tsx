@@ -1,5 +1,6 @@
 import { versionText } from "@tjd/core/checklists/built-in";
 import type { BookedLoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
+import { failuresAtDock } from "@tjd/core/loads/failures";
 import type { ReactNode } from "react";
 import Accordion from "@/components/Accordion";
 import Card from "@/components/Card";
@@ -45,7 +46,7 @@ export default function AttemptCard({
       }
     >
       <LoadFailures failures={check.failures} answers={check.answers} />
-      {check.failures.length === 0 ? (
+      {failuresAtDock(check.failures).length === 0 ? (
         <IconText icon="check-circle" tone="success">
           {t("allPassed")}
         </IconText>

@@ -1,6 +1,6 @@
-import type { LoadFailure } from "@tjd/core/loads/failures";
+import { changesMissed, failuresAtDock, type LoadFailure } from "@tjd/core/loads/failures";
 import type { ReactNode } from "react";
-import { failureText } from "@/components/Loads/load-text";
+import { failureText, missedText } from "@/components/Loads/load-text";
 import Notice from "@/components/Notice";
 import Text from "@/components/Text";
 import { useText } from "@/locales/en/loads";
@@ -18,19 +18,26 @@ export default function LoadFailures({
   message,
 }: LoadFailuresProps): ReactNode {
   const t = useText();
-  if (failures.length === 0) return null;
+  const failed = failuresAtDock(failures);
+  const missed = changesMissed(failures);
   return (
-    <Notice tone="danger" title={t("failed", { count: failures.length })} message={message}>
-      {failures.map((failure, index) => {
-        const note =
-          failure.kind === "item" && answers.find(({ itemId }) => itemId === failure.itemId)?.note;
-        return (
-          <Text key={index} weight="medium">
-            {failureText(failure)}
-            {note ? <Text tone="neutral">{`\n“${note}”`}</Text> : null}
-          </Text>
-        );
-      })}
-    </Notice>
+    <>
+      {failed.length > 0 && (
+        <Notice tone="danger" title={t("failed", { count: failed.length })} message={message}>
+          {failed.map((failure, index) => {
+            const note =
+              failure.kind === "item" &&
+              answers.find(({ itemId }) => itemId === failure.itemId)?.note;
+            return (
+              <Text key={index} weight="medium">
+                {failureText(failure)}
+                {note ? <Text tone="neutral">{`\n“${note}”`}</Text> : null}
+              </Text>
+            );
+          })}
+        </Notice>
+      )}
+      {missed.length > 0 && <Notice tone="warning" message={missedText(missed)} />}
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { QueuedLoad } from "@tjd/core/contracts/loads";
 import { formatKg } from "@tjd/core/fields/numbers";
+import { changesMissed, failuresAtDock } from "@tjd/core/loads/failures";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
 import IconText from "@/components/IconText";
-import { failureText } from "@/components/Loads/load-text";
+import { failureText, missedText } from "@/components/Loads/load-text";
 import FileThumbs from "@/components/Media/FileThumbs";
 import Row from "@/components/Row";
 import Text from "@/components/Text";
@@ -22,7 +23,9 @@ export default function QueuedLoadCard({ load }: { load: QueuedLoad }): ReactNod
   const loadText = useLoadText();
   const navigation = useNavigation();
   const { dateTime } = useTimeText();
-  const { failures, photoKeys } = load;
+  const { photoKeys } = load;
+  const failures = failuresAtDock(load.failures);
+  const missed = changesMissed(load.failures);
   const attempt = load.attempt > 1 && loadText("attempt", { number: load.attempt });
 
   return (
@@ -54,6 +57,11 @@ export default function QueuedLoadCard({ load }: { load: QueuedLoad }): ReactNod
       {failures.length > MOST_FAILURES ? (
         <Text tone="danger">{t("andMore", { count: failures.length - MOST_FAILURES })}</Text>
       ) : null}
+      {missed.length > 0 && (
+        <IconText icon="edit" tone="warning">
+          {missedText(missed)}
+        </IconText>
+      )}
       <IconText icon="local-shipping">
         {dotted([load.driverName, load.regos.join(" + "), formatKg(load.weightKg), attempt])}
       </IconText>

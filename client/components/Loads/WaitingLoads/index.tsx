@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { failuresAtDock } from "@tjd/core/loads/failures";
 import type { ReactNode } from "react";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -42,6 +43,7 @@ export default function WaitingLoads(): ReactNode {
       <Stack gap="none">
         {loads
           .slice(0, MOST_ROWS)
+          .map((load) => ({ ...load, failures: failuresAtDock(load.failures) }))
           .map(({ id, jobId, jobNumber, customer, driverName, failures, receivedAt }) => (
             <FeedRow
               key={id}

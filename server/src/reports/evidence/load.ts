@@ -2,7 +2,7 @@ import { versionText } from "@tjd/core/checklists/built-in";
 import type { BookedLoadCheck, LoadCheck, LoadDecision } from "@tjd/core/contracts/loads";
 import { formatKg } from "@tjd/core/fields/numbers";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
-import type { LoadFailure } from "@tjd/core/loads/failures";
+import { changesMissed, failuresAtDock, type DockFailure } from "@tjd/core/loads/failures";
 import { BOOKED_WEIGHT_TOLERANCE_PERCENT } from "@tjd/core/loads/weight";
 import { inWords } from "@tjd/core/reports/values";
 import type { Read } from "../../http/context";
@@ -20,10 +20,9 @@ const PLAIN_FAILURES = {
   goods_not_found: "Declared dangerous goods not reported",
   goods_details_missing: "Dangerous goods details missing",
   photo_missing: "A photo could not be uploaded",
-  booking_changed: "The booking changed during the check",
 };
 
-function failureLine(failure: LoadFailure): string {
+function failureLine(failure: DockFailure): string {
   if (failure.kind === "item") return failure.text;
   if (failure.kind === "goods_check") return `Dangerous goods: ${failure.check}`;
   if (failure.kind === "goods_licence")
@@ -84,7 +83,8 @@ async function checkBlocks(read: Read, check: BookedLoadCheck): Promise<Block[]>
         ],
         ["On board", `${formatKg(check.onBoardKg)}. ${limit}`],
         ["Dangerous goods", goodsText(check)],
-        ["Failed items", lines(...check.failures.map(failureLine)) || "None"],
+        ["Failed items", lines(...failuresAtDock(check.failures).map(failureLine)) || "None"],
+        ["Changed meanwhile", changesMissed(check.failures).map(inWords).join(", ") || null],
         ["Photo review", check.awaitsReview ? "Nobody has reviewed these photos yet" : null],
         ["Checklist", versionText(check)],
       ],

@@ -47,6 +47,9 @@ export function jobs({ caller: { orgId } }: Read): Source<"jobs"> {
   };
 }
 
+/** Of all failures, only a missed change ends in a list. It is no failed item. */
+const ONLY_A_MISSED_CHANGE = sql.lit('[{"kind":"booking_changed"%]}]');
+
 export function loadChecks(read: Read): Source<"loadChecks"> {
   return {
     from: sql`"loadChecks" c`,
@@ -59,7 +62,7 @@ export function loadChecks(read: Read): Source<"loadChecks"> {
       customer: sql`(select ${asChecked("customer", "c.jobVersion")} from jobs where jobs.id = c."jobId")`,
       driver: nameOf("c.driverId", "c.submittedAt", "c.receivedAt"),
       vehicle: regoOf("c.vehicleId", "c.submittedAt", "c.receivedAt"),
-      hasFailures: whether(sql`c.failures <> '[]'`),
+      hasFailures: whether(sql`c.failures <> '[]' and c.failures not like ${ONLY_A_MISSED_CHANGE}`),
       route: ofDecision(column("d.route")),
       decidedBy: ofDecision(nameOf("d.byUserId", "d.at", "d.receivedAt")),
       decidedAt: ofDecision(column("d.at")),
