@@ -3,6 +3,7 @@ import { startShift } from "@tjd/server/shifts/testing";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
 import { sign, takeStep } from "./support/jobs";
+import { answerLoadCheck, openLoadCheck, photographLoad, submitLoadCheck } from "./support/loads";
 import { button, shown, textbox } from "./support/locators";
 import { inspect } from "./support/look";
 import { draftHolds } from "./support/page-work";
@@ -86,4 +87,31 @@ test("a wrong address that the office corrects while the form is open is reporte
   await button(page, "Tell the office").click();
   await expect.poll(() => dispatcher.list("/failed-deliveries")).toMatchObject([{ jobVersion: 1 }]);
   expect(await read(job)).toMatchObject({ deliveryProblem: null });
+});
+
+test("a load check is sent only once its driver has seen a change that came meanwhile", async ({
+  open,
+  firm,
+}) => {
+  const { driver, dispatcher, jobAt } = await withTruck(firm);
+  const job = await jobAt("at_pickup", { weightKg: 3_000 });
+  const checks = async () =>
+    (await dispatcher.get<{ checks: unknown[] }>(`/jobs/${job.id}/load-history`)).checks;
+  const page = await open(driver, `/jobs/${job.id}`);
+  await openLoadCheck(page);
+  await page.context().setOffline(true);
+  await answerLoadCheck(page, "3000");
+  await photographLoad(page);
+  await dispatcher.patch(`/jobs/${job.id}`, { weightKg: 3_500 });
+  await page.context().setOffline(false);
+  await expect(shown(page, /is now: 3,500/)).toBeVisible();
+  await page.reload();
+  await submitLoadCheck(page);
+  await expect(page.getByText(/Read the change at the top/).first()).toBeVisible();
+  await inspect(page, "load-job-changed");
+  expect(await checks()).toEqual([]);
+
+  await button(page, "Use the new details").click();
+  await submitLoadCheck(page);
+  await expect.poll(checks).toMatchObject([{ jobVersion: 2, bookedKg: 3_500, weightKg: 3_000 }]);
 });

@@ -29,9 +29,7 @@ export const { useText, t } = defineText("deliveries", {
     back: "Back to the job",
   },
   changed: {
-    title: "The office changed this job",
     hint: "What you enter here is recorded against the job as it was when you began.",
-    field: "{{label}} is now: {{to}}",
     takeUp: "Use the new details",
     signAgain: "Use the new details, and sign again",
   },

@@ -83,6 +83,10 @@ export const { useText, t } = defineText("jobs", {
     retry: "To be delivered again",
     retryHint: "The last attempt failed. Check the drop and its time below.",
   },
+  formChanged: {
+    title: "The office changed this job",
+    field: "{{label}} is now: {{to}}",
+  },
   reassigned: {
     summary: "Job {{number}} ({{customer}}) was taken off you with its freight on board.",
     open: "What to do",

@@ -90,6 +90,9 @@ export const { useText, t } = defineText("loads", {
     results: { pass: "Pass", fail: "Fail", na: "N/A" },
   },
   form: {
+    changed: "Make sure that the load matches before you send this check. Your answers are kept.",
+    takeUp: "Use the new details",
+    takeUpFirst: "The office changed this job. Read the change at the top of this check first.",
     checklist: "Checklist",
     standardsTitle: "Loading performance standards",
     standards:

@@ -9,10 +9,12 @@ import Button from "@/components/Button";
 import EarlierVisit from "@/components/EarlierVisit";
 import EmptyState from "@/components/EmptyState";
 import DropSummary from "@/components/Jobs/DropSummary";
+import JobChanged from "@/components/Jobs/JobChanged";
 import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
+import { heldJob } from "@/hooks/jobs/held-job";
 import { useDriverJob, useReassignedJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
@@ -23,8 +25,6 @@ import { offerToEndBreak } from "@/stores/work-rest";
 import { deliver } from "@/sync/operations/deliveries";
 import { useAttemptDrafts } from "./drafts";
 import { newDropRecord } from "./drop-record";
-import { heldJob } from "./held-job";
-import JobChanged from "./job-changed";
 import ProofFields, { confirmCount, exceptionIn, type ProofValues } from "./proof-fields";
 import SignatureField from "./signature-field";
 
@@ -112,6 +112,7 @@ export default function Delivery({ route }: ScreenProps<"Delivery">): ReactEleme
     >
       {job && <DropSummary job={job} />}
       <JobChanged
+        hint={t("changed.hint")}
         changes={changes}
         zone={job?.timezone}
         action={{

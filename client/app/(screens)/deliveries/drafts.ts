@@ -1,7 +1,7 @@
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useVisitDraft } from "@/hooks/forms/use-visit-draft";
+import type { FormJob } from "@/hooks/jobs/held-job";
 import type { FailureDetails } from "@/sync/operations/deliveries";
-import type { FormJob } from "./held-job";
 import { BLANK_PROOF, type ProofValues } from "./proof-fields";
 
 export interface FailureValues extends FailureDetails, Pick<ProofValues, "begunOn"> {

@@ -12,10 +12,12 @@ import EarlierVisit from "@/components/EarlierVisit";
 import Field from "@/components/Form/Field";
 import RadioGroup from "@/components/Form/RadioGroup";
 import DropSummary from "@/components/Jobs/DropSummary";
+import JobChanged from "@/components/Jobs/JobChanged";
 import PhotoField from "@/components/Media/PhotoField";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
+import { heldJob } from "@/hooks/jobs/held-job";
 import { useDriverJob, useReassignedJob } from "@/hooks/jobs/use-driver-job";
 import { useText } from "@/locales/en/deliveries";
 import { enqueue } from "@/stores/outbox";
@@ -25,8 +27,6 @@ import { failDelivery } from "@/sync/operations/deliveries";
 import { keysOf } from "@/sync/stored-file";
 import { useAttemptDrafts, type FailureValues } from "./drafts";
 import { newDropRecord } from "./drop-record";
-import { heldJob } from "./held-job";
-import JobChanged from "./job-changed";
 import type { ProofValues } from "./proof-fields";
 
 /** The photos and note of a proof that was begun are about this attempt. */
@@ -82,6 +82,7 @@ export default function FailedDelivery({ route }: ScreenProps<"FailedDelivery">)
     >
       {job && <DropSummary job={job} />}
       <JobChanged
+        hint={t("changed.hint")}
         changes={changes}
         zone={job?.timezone}
         action={{ label: t("changed.takeUp"), onPress: () => form.setValue("begunOn", latest) }}

@@ -13,10 +13,10 @@ import Field from "@/components/Form/Field";
 import Select from "@/components/Form/Select";
 import Stepper from "@/components/Form/Stepper";
 import Notice from "@/components/Notice";
+import type { FormJob } from "@/hooks/jobs/held-job";
 import { t as text, useText } from "@/locales/en/deliveries";
 import { confirm } from "@/stores/questions";
 import type { StoredFile } from "@/sync/stored-file";
-import type { FormJob } from "./held-job";
 
 export interface ProofValues {
   receiverName: string;

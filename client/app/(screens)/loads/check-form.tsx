@@ -11,6 +11,7 @@ import Accordion from "@/components/Accordion";
 import Button from "@/components/Button";
 import ChecklistItems from "@/components/Checklists/ChecklistItems";
 import { hasAnswer } from "@/components/Checklists/ChecklistItems/drafts";
+import JobChanged from "@/components/Jobs/JobChanged";
 import LoadFailures from "@/components/Loads/LoadFailures";
 import StateNotice from "@/components/Loads/LoadStatus/StateNotice";
 import PhotoField from "@/components/Media/PhotoField";
@@ -22,6 +23,7 @@ import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { lastPosition } from "@/device/location/last-position";
 import { useChecklistDraft } from "@/hooks/checklists/use-checklist-draft";
+import { heldJob } from "@/hooks/jobs/held-job";
 import { useText } from "@/locales/en/loads";
 import { enqueue } from "@/stores/outbox";
 import { useWhileLeaving } from "@/stores/screen-sync";
@@ -77,8 +79,11 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
   const whileLeaving = useWhileLeaving();
   const setting = settingOf(workset, job, checklist, now());
   const isUnattended = workset.organisation.loadAutoApprove || authorityOf(workset, job.id);
+  const unseen = heldJob(useWatch({ control, name: "jobSeen" }), job).changes;
 
   const submit = form.handleSubmit(async (values) => {
+    // A check on the old booking could be approved on the device, against a change that it knows of.
+    if (unseen.length > 0) throw new Error(t("form.takeUpFirst"));
     if (!(await confirmWeight(values.weightKg, setting))) return;
     const payload = loadCheckPayload(workset, job, {
       ...findingsOf(values, questions),
@@ -110,6 +115,12 @@ export default function CheckForm({ job, previous, onKeep }: CheckFormProps): Re
       }
     >
       <JobHeading job={job} detail={regosOf(workset, job).join(" + ")} />
+      <JobChanged
+        hint={t("form.changed")}
+        changes={unseen}
+        zone={job.timezone}
+        action={{ label: t("form.takeUp"), onPress: () => form.setValue("jobSeen", job) }}
+      />
       <StateNotice job={job} action={onKeep && { label: t("form.keep"), onPress: onKeep }} />
       {draft.ready ? (
         <>

@@ -11,10 +11,13 @@ import {
   toAnswers,
   type AnswerDrafts,
 } from "@/components/Checklists/ChecklistItems/drafts";
+import type { FormJob } from "@/hooks/jobs/held-job";
 import type { LoadCheckEntry } from "@/sync/operations/load-check-payload";
 import { keysOf, type StoredFile } from "@/sync/stored-file";
 
 export interface CheckValues {
+  /** The job as the driver last took it in. */
+  jobSeen: FormJob;
   answers: AnswerDrafts;
   weightKg: number;
   weightSource: WeightSource;
@@ -42,6 +45,7 @@ export function startingValues(
     previous?.bookedKg === job.weightKg &&
     !previous.failures.some(({ kind }) => WEIGHT_FAILURES.includes(kind));
   return {
+    jobSeen: job,
     answers: draftsFrom(questions, passed),
     weightKg: weightHolds ? previous.weightKg : undefined,
     weightSource: previous?.weightSource ?? undefined,

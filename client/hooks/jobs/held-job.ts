@@ -15,7 +15,7 @@ interface HeldJob {
   changes: FieldChange[];
 }
 
-function deliveryTermsOf(job: FormJob): Partial<Record<ChangedField, FieldValue>> {
+function shownTermsOf(job: FormJob): Partial<Record<ChangedField, FieldValue>> {
   const { customer, windowStart, deliverFrom, windowEnd, vehicleRego } = job;
   const { loadDesc, weightKg, expectedItemCount, dangerousGoods } = job;
   return {
@@ -31,7 +31,7 @@ function deliveryTermsOf(job: FormJob): Partial<Record<ChangedField, FieldValue>
 export function heldJob(begunOn: FormJob | undefined, latest: FormJob | undefined): HeldJob {
   if (!begunOn || !latest) return { job: latest ?? begunOn, changes: [] };
   if (begunOn.version === latest.version) return { job: latest, changes: [] };
-  const [was, is] = [deliveryTermsOf(begunOn), deliveryTermsOf(latest)];
+  const [was, is] = [shownTermsOf(begunOn), shownTermsOf(latest)];
   const changes = CHANGED_FIELDS.flatMap((field) => {
     const [from, to] = [was[field], is[field]];
     return from === undefined || to === undefined || from === to ? [] : { field, from, to };
