@@ -139,3 +139,43 @@ test("a driver who loses a loaded job is told what to do, and can still record i
     .poll(() => dispatcher.list("/proofs-of-delivery"))
     .toMatchObject([{ state: "conflict", jobVersion: job.version, jobVersionInferred: false }]);
 });
+
+test("a driver who has handed freight over removes its reminder, and no other", async ({
+  open,
+  firm,
+}) => {
+  const { admin, driver, jobAt } = await withTruck(firm);
+  const other = await addPerson(admin, "driver");
+  for (const job of [await jobAt("in_transit"), await jobAt("in_transit")])
+    await admin.patch(`/jobs/${job.id}`, { driverId: other.id });
+  const page = await open(driver);
+  await button(page, "What to do").first().click();
+  await button(page, "I have handed it over").click();
+  await button(page, "Remove reminder").click();
+  await expect(button(page, "What to do")).toHaveCount(1);
+  await page.reload();
+  await expect(button(page, "What to do")).toHaveCount(1);
+});
+
+test("a failed attempt that syncs after its replan reads as replanned", async ({
+  open,
+  firm,
+  server,
+}) => {
+  const { driver, dispatcher, jobAt } = await withTruck(firm);
+  const job = await jobAt("at_drop");
+  const page = await open(driver, `/jobs/${job.id}`);
+  await page.context().setOffline(true);
+  await button(page, "Could not deliver").click();
+  await page.getByRole("radio", { name: "Site closed" }).click();
+  await button(page, "Tell the office").click();
+  await expect(shown(page, /1 pending/)).toBeVisible();
+  await dispatcher.patch(`/jobs/${job.id}`, { drop: NEW_DROP, windowEnd: iso(server.now() + DAY) });
+  await page.context().setOffline(false);
+  await expect(shown(page, "To be delivered again")).toBeVisible();
+
+  const office = await open(dispatcher, `/office/jobs/${job.id}`);
+  await expect(shown(office, "Site closed")).toBeVisible();
+  await inspect(office, "office-job-late-failure");
+  expect(await dispatcher.list("/alerts?open=true&kind=delivery_failed")).toEqual([]);
+});

@@ -11,6 +11,8 @@ interface Preferences extends AlertsRead {
   /** Where someone who both drives and works in the office was last. */
   area?: Area;
   notices?: NoticeLevel;
+  /** Reassigned jobs whose freight is off this driver's truck, at the versions that they had. */
+  handedOver?: { id: string; version: number }[];
 }
 
 const NONE_CHOSEN: Preferences = {};

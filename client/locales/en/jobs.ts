@@ -90,6 +90,10 @@ export const { useText, t } = defineText("jobs", {
   reassigned: {
     summary: "Job {{number}} ({{customer}}) was taken off you with its freight on board.",
     open: "What to do",
+    off: "I have handed it over",
+    offTitle: "Is the freight off your truck?",
+    offHint: "This only removes your reminder. If you delivered it, record the delivery instead.",
+    offConfirm: "Remove reminder",
     title: "This job is no longer yours",
     handTo:
       "The office gave it to {{driver}}. If the freight is still on your truck, keep it secured and ring the office to agree where to hand it over.",

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import Notice from "@/components/Notice";
-import { useReassignedJobs } from "@/hooks/jobs/use-driver-job";
+import { useHandovers } from "@/hooks/jobs/use-handovers";
 import { useText } from "@/locales/en/jobs";
 
 /** Freight on this driver's truck whose job is no longer theirs. */
 export default function FreightToHandOver(): ReactNode {
   const t = useText();
   const navigation = useNavigation();
-  const waiting = useReassignedJobs().filter((job) => !job.hasConflict);
+  const { waiting } = useHandovers();
   return waiting.map(({ id, number, customer }) => (
     <Notice
       key={id}

@@ -6,8 +6,10 @@ import DropSummary from "@/components/Jobs/DropSummary";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
+import { useHandovers } from "@/hooks/jobs/use-handovers";
 import { useText } from "@/locales/en/jobs";
 import { syncNow } from "@/stores/outbox";
+import { confirm } from "@/stores/questions";
 
 /** A job that was taken off this driver with its freight on their truck. */
 export default function ReassignedScreen({ job }: { job: ReassignedJob }): ReactElement {
@@ -17,6 +19,17 @@ export default function ReassignedScreen({ job }: { job: ReassignedJob }): React
   const action = hasConflict
     ? { label: t("active.home"), onPress: () => navigation.navigate("Home") }
     : { label: t("step.anyway"), onPress: () => navigation.navigate("Delivery", { jobId }) };
+  const { waiting, markDone } = useHandovers();
+  const endReminder = async (): Promise<void> => {
+    const question = {
+      title: t("reassigned.offTitle"),
+      message: t("reassigned.offHint"),
+      confirmLabel: t("reassigned.offConfirm"),
+    };
+    if (!(await confirm(question))) return;
+    markDone(job);
+    navigation.navigate("Home");
+  };
   return (
     <Screen
       title={t("name", { number })}
@@ -35,6 +48,9 @@ export default function ReassignedScreen({ job }: { job: ReassignedJob }): React
       )}
       <DropSummary job={job} />
       {!hasConflict && <Text tone="muted">{t("reassigned.anyway")}</Text>}
+      {waiting.some(({ id }) => id === jobId) && (
+        <Button label={t("reassigned.off")} variant="secondary" onPress={endReminder} />
+      )}
     </Screen>
   );
 }
