@@ -138,6 +138,7 @@ export const { useText, t } = defineText("jobs-office", {
     reasonHint: "Kept in the audit log, with the old notes",
     save: "Save pricing notes",
   },
+  tripDefects: "Defects on the trip",
   changes: {
     title: "Changes",
     none: "No changes to the booking or plan.",

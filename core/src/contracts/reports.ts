@@ -17,6 +17,7 @@ import {
   Version,
 } from "./common";
 import type { Endpoints } from "./endpoint";
+import { Defect } from "./shifts";
 
 const Key = z.string().max(LIMITS.nameChars);
 const MOST_FIELDS = 100;
@@ -157,6 +158,14 @@ export const reportsApi = {
     path: "/jobs/:id/evidence",
     summary: "All that the caller may see of one job, as a PDF",
     params: IdParams,
+  },
+  tripDefects: {
+    method: "GET",
+    path: "/jobs/:id/defects",
+    summary: "The defects that the caller's own units had on a job's trip, on one page",
+    params: IdParams,
+    since: 2,
+    answer: pageOf(Defect),
   },
   proofPdf: {
     method: "GET",

@@ -8,6 +8,7 @@ import { exportReport, exportSavedReport } from "./export";
 import { findReport, listReports } from "./queries/saved";
 import { runReport } from "./run";
 import { archiveReport, editReport, saveReport } from "./saved";
+import { listTripDefects } from "./trip-defects";
 
 export const reports: Feature = {
   routes: [
@@ -47,6 +48,10 @@ export const reports: Feature = {
     route(reportsApi.jobEvidence, {
       access: ["watch"],
       handle: (read, { params, reply }) => sendJobEvidence(read, params.id, reply),
+    }),
+    route(reportsApi.tripDefects, {
+      access: ["watch"],
+      handle: (read, { params }) => listTripDefects(read, params.id),
     }),
     route(reportsApi.proofPdf, {
       access: ["watch"],

@@ -40,4 +40,10 @@ test("a job's evidence lists the defects that its units had on the trip, for the
   expect(carriers).toMatch(/Defects on the trip.*Cracked mirror.*Torn mudflap.*New part/s);
   expect(carriers).not.toMatch(/beforehand|Another truck|afterwards/);
   expect(owners).not.toMatch(/Defects|mirror|mudflap/);
+  const path = `/jobs/${job.id}/defects`;
+  expect(await admin.list(path)).toMatchObject([
+    { text: "Cracked mirror" },
+    { text: "Torn mudflap" },
+  ]);
+  expect(await owner.admin.list(path)).toEqual([]);
 });

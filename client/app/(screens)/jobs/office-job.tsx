@@ -29,6 +29,7 @@ import JobChanges from "./office/job-changes";
 import JobHistory from "./office/job-history";
 import JobPlan from "./office/job-plan";
 import { JOB_POLLING } from "@/hooks/jobs/polling";
+import TripDefects from "./office/trip-defects";
 import WhatNext from "./office/what-next";
 
 export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactElement {
@@ -74,6 +75,7 @@ export default function OfficeJob({ route }: ScreenProps<"OfficeJob">): ReactEle
                 <TrackedJobMap job={job} />
                 <JobFacts job={job} />
                 <LoadHistory jobId={job.id} />
+                <TripDefects jobId={job.id} />
                 <JobChanges job={job} />
               </Stack>
               <Stack gap="xl">

@@ -7,6 +7,7 @@ import ChecklistItems from "@/components/Checklists/ChecklistItems";
 import Notice from "@/components/Notice";
 import Pill from "@/components/Pill";
 import Section from "@/components/Section";
+import { defectText } from "@/components/Shifts/defect-text";
 import Text from "@/components/Text";
 import { useRego } from "@/hooks/vehicles/use-rego";
 import { useText as useChecklistText } from "@/locales/en/checklists";
@@ -14,7 +15,6 @@ import { useText } from "@/locales/en/shifts";
 import { dotted } from "@/utils/dotted";
 import type { CheckPlan } from "@/sync/operations/shift-check";
 import { openQuestions } from "./check-answers";
-import { defectText } from "./defect-text";
 
 interface CheckQuestionsProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -1,11 +1,6 @@
 import type { Defect } from "@tjd/core/contracts/shifts";
-import { unitIdsOf } from "@tjd/core/loads/assessment";
-import type { Row } from "../../db/schema";
-import { fromJson } from "../../db/table";
 import type { Read } from "../../http/context";
-import { defectsDuring } from "../../shifts/defect-queries";
 import type { Block } from "../pdf/content";
-import type { Spell } from "../queries/job-shifts";
 import { photoBlock, type Labelled } from "./photos";
 import { lines, when } from "./wording";
 
@@ -19,20 +14,7 @@ function defectRow(read: Read, defect: Defect): string[] {
   ];
 }
 
-/** What was wrong with the reader's own units while they were on the trip. */
-export async function defectBlocks(
-  read: Read,
-  trip: Spell[],
-  combinations: Pick<Row<"jobs">, "vehicleId" | "trailerIds">[],
-): Promise<Block[]> {
-  if (trip.length === 0) return [];
-  const unitIds = combinations.flatMap(({ vehicleId, trailerIds }) =>
-    unitIdsOf({ vehicleId, trailerIds: fromJson(trailerIds) }),
-  );
-  const defects = await defectsDuring(read.db, read.caller.orgId, unitIds, {
-    from: Math.min(...trip.map(({ at }) => at)),
-    to: Math.max(...trip.map(({ until }) => until)),
-  });
+export async function defectBlocks(read: Read, defects: Defect[]): Promise<Block[]> {
   const photos = defects.flatMap(({ photoKeys, vehicleRego, text }) =>
     photoKeys.map((key): Labelled => [key, `${vehicleRego}: ${text}`]),
   );

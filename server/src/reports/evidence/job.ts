@@ -13,7 +13,7 @@ import type { JobRow } from "../../jobs/queries";
 import { listOffers } from "../../partners/offer-queries";
 import type { Block } from "../pdf/content";
 import { sendPdf } from "../pdf/send";
-import { shiftsOfTrip, tripOf } from "../queries/job-shifts";
+import { defectsOfTrip, shiftsOfTrip, tripOf } from "../queries/job-shifts";
 import { changeBlocks, redFlagBlocks } from "./changes";
 import { defectBlocks } from "./defects";
 import {
@@ -99,7 +99,9 @@ async function carrierBlocks(read: Read, row: JobRow): Promise<Block[]> {
   }
   const text = "No shift is on record for this job, so it has no shift checklist or GPS coverage.";
   if (shifts.length === 0) blocks.push({ heading: "Shifts" }, { text });
-  return [...blocks, ...(await defectBlocks(read, trip, [row, ...shifts]))];
+  if (trip.length === 0) return blocks;
+  const defects = await defectsOfTrip(read, trip, [row, ...shifts]);
+  return [...blocks, ...(await defectBlocks(read, defects))];
 }
 
 export async function sendJobEvidence(

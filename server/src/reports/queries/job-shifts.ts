@@ -1,6 +1,10 @@
+import type { Defect } from "@tjd/core/contracts/shifts";
 import { hasReached } from "@tjd/core/jobs/states";
+import { unitIdsOf } from "@tjd/core/loads/assessment";
 import type { Row } from "../../db/schema";
+import { fromJson } from "../../db/table";
 import type { Read } from "../../http/context";
+import { defectsDuring } from "../../shifts/defect-queries";
 
 /** A time for which one driver held the job. */
 export interface Spell {
@@ -55,4 +59,20 @@ export async function shiftsOfTrip({ db, caller }: Read, held: Spell[]): Promise
         driverId === shift.driverId && shift.startAt <= until && (shift.endAt ?? Infinity) >= at,
     ),
   );
+}
+
+/** What was wrong with the reader's own units while they were on the trip. */
+export async function defectsOfTrip(
+  read: Read,
+  trip: Spell[],
+  combinations: Pick<Row<"jobs">, "vehicleId" | "trailerIds">[],
+): Promise<Defect[]> {
+  if (trip.length === 0) return [];
+  const unitIds = combinations.flatMap(({ vehicleId, trailerIds }) =>
+    unitIdsOf({ vehicleId, trailerIds: fromJson(trailerIds) }),
+  );
+  return defectsDuring(read.db, read.caller.orgId, unitIds, {
+    from: Math.min(...trip.map(({ at }) => at)),
+    to: Math.max(...trip.map(({ until }) => until)),
+  });
 }

@@ -177,6 +177,7 @@ export const READS: Record<string, Readings> = {
       .map(({ id, readers }) => ({ id, readers, query: "format=pdf" })),
   ],
   "GET /jobs/:id/evidence": ({ jobs }) => officesOnly(jobs),
+  "GET /jobs/:id/defects": ({ jobs }) => officesOnly(jobs),
   // The PDF describes the job too, so a firm that has lost the job keeps only the proof itself.
   "GET /proofs-of-delivery/:id/pdf": ({ proofs }) => [
     ...officesOnly(proofs.slice(0, -1)),

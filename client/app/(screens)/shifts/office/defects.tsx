@@ -6,10 +6,10 @@ import FilterTabs from "@/components/FilterTabs";
 import Grid from "@/components/Grid";
 import Screen from "@/components/Screen";
 import ServerData from "@/components/ServerData";
+import DefectCard from "@/components/Shifts/DefectCard";
 import ShowMore from "@/components/ShowMore";
 import { moreOf, useServerList } from "@/hooks/server/use-server-list";
 import { useText } from "@/locales/en/shifts-office";
-import DefectCard from "./defect-card";
 
 const TABS = ["open", "cleared"] as const;
 

@@ -6,6 +6,7 @@ import Card from "@/components/Card";
 import FileThumbs from "@/components/Media/FileThumbs";
 import Pill from "@/components/Pill";
 import Row from "@/components/Row";
+import { defectText } from "@/components/Shifts/defect-text";
 import Text from "@/components/Text";
 import { writeToServer } from "@/hooks/server/writes";
 import { useTimeText } from "@/hooks/time/use-time-text";
@@ -14,7 +15,6 @@ import { askReason } from "@/stores/questions";
 import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
 import { useFirm } from "@/stores/workset";
-import { defectText } from "../defect-text";
 
 const TONES = { cleared: "success", critical: "danger", minor: "warning" } as const;
 
