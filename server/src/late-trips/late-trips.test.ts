@@ -193,6 +193,8 @@ describe("the approval of an accepted delivery", () => {
     await approveLoad(admin, job);
     expect(await trip.accept(await offline.deliver())).toBe("approved");
     expect(await trip.inReview()).toMatchObject([{ driverName: "Dana Driver", state: "approved" }]);
+    const loaded = (await trip.historyOf(job)).findLast(({ status }) => status === "loaded");
+    expect(loaded.reason).toContain("upheld");
     const refused = await admin.list(`/refused-records?jobId=${job.id}`);
     expect(refused.filter(({ applied }) => !applied)).toEqual([]);
   });

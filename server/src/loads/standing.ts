@@ -95,6 +95,7 @@ export async function upholdForDeparture(write: Write, departure: Loading): Prom
   await loadingRefused(write, departure);
   const job = await lockJobToDrive(write, jobId);
   if (isRefusal(job)) return false;
-  await applyDecision(write, job, check, { outcome: "upheld", by: null, changes, at }, { madeOn });
+  const move = { madeOn, reason: "The approval that the driver left on was upheld" };
+  await applyDecision(write, job, check, { outcome: "upheld", by: null, changes, at }, move);
   return true;
 }
