@@ -27,6 +27,7 @@ export class Office {
   readonly names: Map<string, string>;
   /** Jobs changed in a way that may get a driver's record refused. */
   readonly changedJobs = new Set<string>();
+  readonly retimedJobs = new Set<string>();
   readonly settledJobs = new Set<string>();
   /** What was decided on each conflict. */
   readonly settlements = new Map<string, Proof["state"]>();
@@ -124,6 +125,7 @@ export class Office {
     const { id } = this.dice.pick(this.depot.jobs);
     if (!(await this.attempt(this.depot.owner, "PATCH", `/jobs/${id}`, edit[1]))) return null;
     if (edits.includes(edit)) this.changedJobs.add(id);
+    if (edit[1].windowEnd) this.retimedJobs.add(id);
     return `${edit[0]} edited`;
   };
 

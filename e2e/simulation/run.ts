@@ -203,8 +203,17 @@ export class Run {
     ok(!this.phone.app.expired, "The driver was signed out");
     const shown = this.statusesShown();
     for (const { id } of this.depot.jobs.filter((job) => !this.office.changedJobs.has(job.id))) {
+      if (shown.get(id) === "in_transit" && this.mayBeReplanned(id)) continue;
       equal(shown.get(id), this.afterLastTap.get(id));
     }
+  }
+
+  /** A new window answers a failed delivery, and puts its job back in transit. */
+  private mayBeReplanned(id: string): boolean {
+    return (
+      this.office.retimedJobs.has(id) &&
+      this.saved.some(({ kind, jobId }) => kind === "could not deliver" && jobId === id)
+    );
   }
 
   /** Runs with no faults until nothing is left, tapping "retry" where the app asks for it. */
