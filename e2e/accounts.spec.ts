@@ -1,3 +1,4 @@
+import { setupCode } from "@tjd/server/accounts/sign-up";
 import { PASSWORD } from "@tjd/server/testing/person";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
@@ -31,9 +32,18 @@ test("sign-in names a wrong password and a lost server, and keeps what was typed
 test.describe("on a new server", () => {
   test.use({ settings: { SIGN_UP: "link" } });
 
-  test("the first firm signs up freely, and the next needs its link", async ({ open }) => {
-    const page = await open(null);
-    await button(page, "Set up an organisation").click();
+  test("the first firm needs the printed address, and the next its link", async ({
+    open,
+    server,
+  }) => {
+    const stranger = await open(null);
+    await button(stranger, "Set up an organisation").click();
+    await fillSignUp(stranger, "Squatter", "squatter@example.com", "51824753556");
+    await stranger.getByLabel("Sign-up code").fill("AGUESS");
+    await button(stranger, "Create organisation").click();
+    await expect(stranger.getByText("Use the code in the address")).toBeVisible();
+
+    const page = await open(null, `/sign-up?code=${await setupCode(server)}`);
     await fillSignUp(page, "Ngũ & Sons <Haulage>", "owner@example.com", "51 824 753 557");
     await page.getByRole("checkbox", { name: "I also drive" }).click();
     await button(page, "Create organisation").click();
@@ -106,11 +116,14 @@ test("an admin invites a person, resets their password and deactivates them", as
   await office.reload();
   await button(office, "Tama O'Brien").click();
   await button(sheet, "Reset password").click();
+  await button(
+    office.getByRole("dialog", { name: "Reset the password" }),
+    "Reset password",
+  ).click();
   const code = await office.getByTestId("code").innerText();
   await button(sheet, "Done").click();
-  await button(phone, "Sign out").click();
-  await button(phone.getByRole("dialog"), "Sign out").click();
-  await expect(phone).toHaveURL("/sign-in");
+  await phone.reload();
+  await expect(phone.getByText("Your sign-in has ended")).toBeVisible();
   await button(phone, "Use an invite or reset code").click();
   await phone.getByLabel("Code", { exact: true }).fill(code.toLowerCase());
   await phone.getByLabel("New password").fill("a different password");

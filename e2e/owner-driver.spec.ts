@@ -1,3 +1,4 @@
+import { setupCode } from "@tjd/server/accounts/sign-up";
 import { MINUTE } from "@tjd/core/time/units";
 import { signUpFirm } from "@tjd/server/accounts/testing";
 import { PASSWORD } from "@tjd/server/testing/person";
@@ -31,6 +32,7 @@ test("a truck that arrives after the job form has opened is still offered, and n
 
 test("a new owner-driver gets from sign-up to a delivered job by following the screens", async ({
   open,
+  server,
 }) => {
   const geolocation = { latitude: -27.54, longitude: 153 };
   const page = await open(null, "/", { size: "phone", geolocation });
@@ -43,6 +45,7 @@ test("a new owner-driver gets from sign-up to a delivered job by following the s
   await press("Continue");
   await page.getByRole("button", { name: /^Set up/ }).click();
   await fill({
+    "Sign-up code": await setupCode(server),
     "Organisation name": "Tanner Haulage",
     ABN: "51 824 753 556",
     "Your name": "Mick Tanner",

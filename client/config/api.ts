@@ -1,12 +1,15 @@
 import type { AxiosInstance } from "axios";
 import { clock } from "@/device/clock";
 import { fileStore } from "@/device/files/file-store";
+import { records } from "@/device/storage";
 import { withLock } from "@/device/storage/locks";
 import { tokens } from "@/device/storage/tokens";
 import { createApi, type Api } from "@/sync/api/api";
 import { createCredentials } from "@/sync/api/credentials";
 import { createHttp } from "@/sync/api/http";
+import { createSignInNotes } from "@/sync/api/sign-in-notes";
 import { createSignedInHttp } from "@/sync/api/signed-in-http";
+import { reportFault } from "@/utils/report-fault";
 import { apiUrl } from "./api-url";
 import { useSession } from "./session-state";
 
@@ -17,6 +20,7 @@ const byUser = new Map<string, AxiosInstance>();
 export const credentials = createCredentials({
   http: anonymous,
   tokens,
+  notes: createSignInNotes(records, reportFault),
   withLock,
   onRefreshed: (user) => useSession.setState({ user }),
   onExpired: () => useSession.setState({ status: "expired" }),

@@ -13,6 +13,7 @@ import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine
 import { NO_ITEMS } from "@/sync/outbox/item";
 import { allOperations } from "@/sync/registry";
 import { upgradeDrafts } from "@/sync/upgrade-drafts";
+import { reportFault } from "@/utils/report-fault";
 
 const NOBODY: SyncState = {
   items: [],
@@ -36,10 +37,7 @@ export const useUploads = create<Record<string, number>>(() => ({}));
 let open: { userId: string; engine: SyncEngine } | null = null;
 let alarm: { at: number; timer: ReturnType<typeof setTimeout> } | null = null;
 
-/** For faults that the app carries on through, which would otherwise leave no trace. */
-export function reportFault(error: unknown): undefined {
-  console.error(error);
-}
+export { reportFault };
 
 export function currentEngine(): SyncEngine {
   if (!open) throw new ApiError("signedOut");
@@ -72,8 +70,13 @@ export function closeEngine(): void {
   useSyncState.setState(NOBODY);
 }
 
+/** Takes up what was stored from outside the engine, such as word of a deactivation. */
+export async function reloadEngine(): Promise<void> {
+  await open?.engine.load().catch(reportFault);
+}
+
 export async function openEngine(userId: string): Promise<void> {
-  if (open?.userId === userId) return;
+  if (open?.userId === userId) return reloadEngine();
   closeEngine();
   const engine: SyncEngine = createSyncEngine({
     userId,

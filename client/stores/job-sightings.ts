@@ -1,16 +1,15 @@
 import { LIMITS } from "@tjd/core/limits";
 import { t } from "@/locales/en/jobs";
-import type { Workset } from "@/sync/operation";
 import { reportSightings } from "@/sync/operations/jobs";
 import { reportFault } from "./engine";
 import { enqueue } from "./outbox";
-import { getWorkset, onWorksetChange } from "./workset";
+import { getActiveWorkset, onWorksetChange } from "./workset";
 
 /** Tells the office as each new, changed or cancelled job reaches this device. */
 export function startJobSightings(): () => void {
   const reported = new Map<string, number>();
-  const report = (workset: Workset | null): void => {
-    const jobs = (workset?.jobs ?? [])
+  const report = (): void => {
+    const jobs = (getActiveWorkset()?.jobs ?? [])
       .filter((job) => !job.onDriverPhone && reported.get(job.id) !== job.version)
       .slice(0, LIMITS.pageItems)
       .map(({ id, version }) => ({ id, version }));
@@ -18,6 +17,6 @@ export function startJobSightings(): () => void {
     for (const { id, version } of jobs) reported.set(id, version);
     enqueue(reportSightings, { jobs }, t("sightings")).catch(reportFault);
   };
-  report(getWorkset());
+  report();
   return onWorksetChange(report);
 }

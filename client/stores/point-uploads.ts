@@ -1,12 +1,13 @@
 import { gpsApi } from "@tjd/core/contracts/gps";
 import { SECOND } from "@tjd/core/time/units";
-import { apiFor } from "@/config/api";
+import { apiFor, credentials } from "@/config/api";
 import { now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { pointStore } from "@/device/location/point-store";
 import { PointQueue } from "@/sync/gps/point-queue";
-import { useSyncState } from "./engine";
+import { reloadEngine, useSyncState } from "./engine";
 import { useSession } from "./session";
+import { useTracking } from "./tracking-state";
 
 export const pointQueue = new PointQueue(pointStore, newId);
 
@@ -19,6 +20,12 @@ let following: Promise<void> | null = null;
 
 async function upload(): Promise<void> {
   const { status, user } = useSession.getState();
+  if (status === "expired" && user && useTracking.getState().state !== null) {
+    // Nothing can be sent, but logging must stop if the driver has been deactivated since.
+    lastTriedAt = now();
+    await credentials.checkDeactivation(user.id);
+    await reloadEngine();
+  }
   if (status !== "signedIn" || !user) return;
   await pointQueue
     .upload(user.id, (batch) => {

@@ -106,8 +106,9 @@ async function restore(): Promise<void> {
   if (memory) clock.restore(memory);
   const user = await lastUser().catch(reportFault);
   if (!user) return useSession.setState({ status: "signedOut" });
-  credentials.resume(user.id);
   await openEngine(user.id);
+  if (await credentials.wasEnded(user.id)) return useSession.setState({ status: "expired", user });
+  credentials.resume(user.id);
   useSession.setState({ user });
   const opens = !tokens.hasCookies || (await mayOpenBrowser(user));
   useSession.setState({ status: opens ? "signedIn" : "expired" });

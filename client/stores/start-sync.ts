@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { currentShift } from "@tjd/core/shifts/states";
 import { MINUTE } from "@tjd/core/time/units";
 import { AppState } from "react-native";
+import { credentials } from "@/config/api";
 import { queryClient } from "@/config/query-client";
 import { clock, now } from "@/device/clock";
 import { fileStore } from "@/device/files/file-store";
@@ -11,7 +12,7 @@ import { onOtherTabWrite } from "@/device/storage/other-tabs";
 import { coalesce } from "@/sync/coalesce";
 import { storageKeys } from "@/sync/storage-keys";
 import { sweepFiles } from "@/sync/sweep";
-import { currentEngine, reportFault, useSyncState } from "./engine";
+import { currentEngine, reloadEngine, reportFault, useSyncState } from "./engine";
 import { syncNow } from "./outbox";
 import { rememberUser, restoreSession, signOut, updateUser, useSession } from "./session";
 
@@ -30,6 +31,7 @@ function saveClock(): void {
 function followSession(): void {
   useSession.subscribe(({ status, user }, before) => {
     if (user && user !== before.user) void rememberUser(user);
+    if (status === "expired" && before.status !== status) void reloadEngine();
     if (status === "signedIn" && (before.status !== status || user?.id !== before.user?.id)) {
       void syncNow();
     }
@@ -62,6 +64,13 @@ function followOtherTabs(): void {
   });
 }
 
+function keepReportingSignOuts(): void {
+  const report = (): void => void credentials.reportSignOuts();
+  onNetworkChange(report);
+  setInterval(report, PULL_EVERY_MS);
+  report();
+}
+
 /** Restores the session, then keeps the outbox moving for as long as the app runs. */
 export function startSync(): void {
   queryClient.mount();
@@ -69,6 +78,7 @@ export function startSync(): void {
   followOtherTabs();
   protectUnsentItems();
   void restoreSession().then(() => {
+    keepReportingSignOuts();
     onNetworkChange(() => void syncNow());
     AppState.addEventListener("change", (state) => {
       focusManager.setFocused(state === "active");

@@ -140,6 +140,24 @@ test.each([
   expect(app.Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ["ended", "sign-in", { ended: true }, "expired", 1],
+  ["deactivated", "deactivated", true, "signedIn", 0],
+])(
+  "once access is %s, a restart keeps break warnings, and GPS unless deactivated",
+  async (_, note, value, status, points) => {
+    const disk = diskWith({ shifts: [shift] });
+    disk.values[`${note}/${own.user.id}`] = JSON.stringify(value);
+    const app = await launch("active", disk);
+    await app.deliver([fixAt(0)]);
+    await require("@/stores/break-warnings").checkBreakWarnings();
+    expect(await app.kill()).toHaveLength(points);
+    expect(app.Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1 - points);
+    expect(require("expo-notifications").scheduleNotificationAsync).toHaveBeenCalled();
+    expect(require("@/stores/session").useSession.getState().status).toBe(status);
+  },
+);
+
 test("driving during a break sounds one reminder", async () => {
   const rest = {
     id: "rest",

@@ -14,7 +14,7 @@ import { t } from "@/locales/en/tracking";
 import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
 import { checkBreakWarnings } from "./break-warnings";
-import { reportFault } from "./engine";
+import { reportFault, useSyncState } from "./engine";
 import {
   pointQueue,
   uploadPoints,
@@ -25,7 +25,7 @@ import { restoreSession, useSession } from "./session";
 import { toast } from "./toast";
 import { refreshPermission, useTracking } from "./tracking-state";
 import { waitAtMost } from "./wait-at-most";
-import { getWorkset, onWorksetChange } from "./workset";
+import { getActiveWorkset, onWorksetChange } from "./workset";
 
 export { useTracking };
 
@@ -57,8 +57,9 @@ async function setStream(wanted: "on" | "off"): Promise<void> {
 
 /** Records that could not be read are not proof that the shift is over. */
 function isOffDuty(): boolean {
-  const workset = getWorkset();
-  return workset ? dutyOf(workset) === null : useSession.getState().user === null;
+  const workset = getActiveWorkset();
+  if (workset) return dutyOf(workset) === null;
+  return useSession.getState().user === null || useSyncState.getState().shutOut;
 }
 
 function noteFault(error: unknown): void {
@@ -68,7 +69,7 @@ function noteFault(error: unknown): void {
 
 async function reconcile(takeOver: boolean): Promise<DeviceState | null> {
   const permission = await refreshPermission();
-  const workset = getWorkset();
+  const workset = getActiveWorkset();
   const duty = dutyOf(workset);
   if (!workset || !duty) return null;
   // Android refuses to start logging from the background, and a hidden tab gets no fixes.
@@ -105,7 +106,7 @@ function remindOfBreak(): Promise<void> {
 async function logFixes(fixes: GpsPoint[]): Promise<void> {
   await restoreSession();
   const logged = await withLock(LOCK, async () => {
-    const duty = dutyOf(getWorkset());
+    const duty = dutyOf(getActiveWorkset());
     if (!duty) return null;
     rememberFixes(fixes);
     return tracker.record(duty, fixes);
@@ -125,7 +126,7 @@ async function logFixes(fixes: GpsPoint[]): Promise<void> {
 
 /** Tells the office, while there is still a token, that the open shift is losing its GPS. */
 export async function flagSignOut(): Promise<void> {
-  const duty = dutyOf(getWorkset());
+  const duty = dutyOf(getActiveWorkset());
   if (!duty) return;
   await waitAtMost(
     SIGN_OUT_WAIT_MS,

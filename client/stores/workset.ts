@@ -41,8 +41,13 @@ export function getWorkset(): Workset | null {
   return useSyncState.getState().workset;
 }
 
+/** Null too for a deactivated driver, whose open shift keeps its break warnings and nothing else. */
+export function getActiveWorkset(): Workset | null {
+  return useSyncState.getState().shutOut ? null : getWorkset();
+}
+
 export function onWorksetChange(listener: (workset: Workset | null) => void): () => void {
-  return useSyncState.subscribe(({ workset }, before) => {
-    if (workset !== before.workset) listener(workset);
+  return useSyncState.subscribe(({ workset, shutOut }, before) => {
+    if (workset !== before.workset || shutOut !== before.shutOut) listener(workset);
   });
 }

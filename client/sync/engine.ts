@@ -1,6 +1,8 @@
 import type { Firm } from "@tjd/core/contracts/workset";
+import { currentShift } from "@tjd/core/shifts/states";
 import { t } from "@/locales/en/sync";
 import type { Api } from "./api/api";
+import { noteDeactivation } from "./api/sign-in-notes";
 import { ApiError, messageOf } from "./api-error";
 import { coalesce } from "./coalesce";
 import type { Operation, Workset } from "./operation";
@@ -25,6 +27,7 @@ import type { Records } from "./records";
 import type { OperationRegistry } from "./registry";
 import { createReplay, type KeepUnchanged } from "./replay";
 import { createSnapshot } from "./snapshot";
+import { storageKeys } from "./storage-keys";
 import type { StoredFile } from "./stored-file";
 
 export interface SyncState {
@@ -35,7 +38,7 @@ export interface SyncState {
   /** Stored items that could not be read. They are left in place. */
   unreadable: number;
   firm: Firm | null;
-  /** Null before the first pull, and for someone who does not drive. */
+  /** Null before the first pull, for someone who does not drive, and when shut out off duty. */
   workset: Workset | null;
   pulledAt: number | null;
   online: boolean;
@@ -89,6 +92,7 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
   let pullWanted = false;
   let problem: string | null = null;
   let shutOut = false;
+  let isShutOutOnShift = false;
   let counts = NO_ITEMS;
   let awaitingUpgrade: string[] = [];
 
@@ -100,13 +104,14 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
     if (!added)
       awaitingUpgrade = items.filter((item) => awaitsUpgrade(item, ports)).map(({ id }) => id);
     const view = own && firm && replay(own.body, firm.body, items, added);
+    isShutOutOnShift = shutOut && !!view && currentShift(view.shifts) !== null;
     ports.onState({
       items,
       counts,
       awaitingUpgrade,
       unreadable: queue.unreadable(),
       firm: firm?.body ?? null,
-      workset: view && !shutOut ? view : null,
+      workset: view && (!shutOut || isShutOutOnShift) ? view : null,
       pulledAt,
       online: retries.online(),
       problem,
@@ -116,10 +121,18 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
 
   async function pull(): Promise<void> {
     const answered = queue.items().filter(awaitsPull);
-    shutOut = await snapshot.pull(ports.drives()).then(
+    const isRefused = await snapshot.pull(ports.drives()).then(
       () => false,
       (error: ApiError) => error.code === "account_deactivated" || Promise.reject(error),
     );
+    if (isRefused !== shutOut) {
+      await noteDeactivation(ports.records, ports.userId, isRefused).catch(ports.onFault);
+      shutOut = isRefused;
+      publish();
+    }
+    // No pull will come to show these items, and break warnings must still count them.
+    if (shutOut && (isShutOutOnShift || currentShift(snapshot.current().own?.body.shifts ?? [])))
+      return;
     await saveAndRetire(parts, answered).catch(ports.onFault);
     await removeSettled(parts);
   }
@@ -156,6 +169,7 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
 
   return {
     async load() {
+      shutOut = (await ports.records.read(storageKeys.deactivated(ports.userId))) === true;
       await queue.refresh();
       await snapshot.load();
       publish();

@@ -2,6 +2,7 @@
 const CACHE_FORMAT = 1;
 
 export const OUTBOXES = "outbox/";
+export const SIGN_OUTS = "sign-out/";
 export const DRAFTS = "draft/";
 export const CACHES = "cache/";
 
@@ -13,6 +14,8 @@ export const storageKeys = {
   draft: (userId: string, form: string): string => `${DRAFTS}${userId}/${form}`,
   draftsUpgraded: (userId: string): string => `drafts-upgraded/${userId}`,
   profile: (userId: string): string => `profile/${userId}`,
+  signIn: (userId: string): string => `sign-in/${userId}`,
+  deactivated: (userId: string): string => `deactivated/${userId}`,
   lastUser: "last-user",
   clock: "clock",
   unusedFiles: "unused-files",

@@ -4,6 +4,7 @@ import { readBackRefusals } from "./read-back/refusals";
 import { complianceRefusals } from "./compliance/refusals";
 import { deliveryRefusals } from "./deliveries/refusals";
 import { fatigueRefusals } from "./fatigue/refusals";
+import { heldWorkRefusals } from "./held-work/refusals";
 import { inductionRefusals } from "./inductions/refusals";
 import { jobRefusals } from "./jobs/refusals";
 import { loadRefusals } from "./loads/refusals";
@@ -40,6 +41,7 @@ const catalogue = {
   ...complianceRefusals,
   ...deliveryRefusals,
   ...fatigueRefusals,
+  ...heldWorkRefusals,
   ...inductionRefusals,
   ...jobRefusals,
   ...loadRefusals,

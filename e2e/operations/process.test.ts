@@ -113,3 +113,23 @@ test("a wrong setting is named, and its value is not printed", async () => {
   expect(stderr).toContain("S3_URL");
   expect(stderr).not.toContain("hunter2");
 });
+
+test("a new server prints the address that claims it, until it is claimed", () =>
+  withCleanUp(async (keep) => {
+    let log = "";
+    const onOutput = (text) => (log += text);
+    const server = await keep(startServerProcess("sqlite", { SIGN_UP: "link" }, { onOutput }));
+    const printed = async (start) => {
+      const address = () => [...log.matchAll(/is running at (\S+)/g)][start]?.[1];
+      await waitUntil("the address is printed", () => address() !== undefined);
+      return address();
+    };
+    const address = await printed(0);
+    await server.restart();
+    expect(await printed(1)).toBe(address);
+
+    await expect(signUpFirm(siteAt(server.url))).rejects.toThrow("setup_code_needed");
+    await signUpFirm(siteAt(server.url), { signUpCode: new URL(address).searchParams.get("code") });
+    await server.restart();
+    expect(await printed(2)).toBe(server.url);
+  }));

@@ -4,6 +4,7 @@ import type { AxiosAdapter } from "axios";
 import { createApi, type Api } from "@/sync/api/api";
 import { createCredentials, type Credentials } from "@/sync/api/credentials";
 import { createHttp } from "@/sync/api/http";
+import { createSignInNotes } from "@/sync/api/sign-in-notes";
 import { createSignedInHttp } from "@/sync/api/signed-in-http";
 import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine";
 import { createLocalLocks } from "@/sync/local-locks";
@@ -100,9 +101,12 @@ export class Phone {
 
     const adapter: AxiosAdapter = (request) => (app.alive ? this.adapter(request) : stopped());
     const settings = { baseURL: "", clock: app.clock, adapter };
+    const records = createRecords(storage, this.dice.uuid);
+    const onFault = (fault: unknown) => app.alive && this.faults.push(fault);
     app.credentials = createCredentials({
       http: createHttp(settings),
       tokens,
+      notes: createSignInNotes(records, onFault),
       withLock,
       onRefreshed() {},
       onExpired: () => (app.expired = true),
@@ -114,7 +118,7 @@ export class Phone {
       userId,
       drives: () => true,
       api: app.api,
-      records: createRecords(storage, this.dice.uuid),
+      records,
       files,
       operations: allOperations,
       withLock,
@@ -125,7 +129,7 @@ export class Phone {
       wakeIn: (delayMs) => (app.wakeAt = Math.min(app.wakeAt, this.trueTime() + delayMs)),
       onState: (state) => (app.state = state),
       onProgress() {},
-      onFault: (fault) => app.alive && this.faults.push(fault),
+      onFault,
     });
     await app.engine.load();
     return app;

@@ -1,6 +1,7 @@
 import { accountsApi } from "@tjd/core/contracts/accounts";
 import { MINUTE } from "@tjd/core/time/units";
 import { addPerson } from "@tjd/server/accounts/testing";
+import { acceptHeldWork } from "@tjd/server/held-work/testing";
 import { afterAll, expect, test } from "vitest";
 import * as act from "./actions";
 import { logIn, PHOTO, startServer } from "./depot";
@@ -84,6 +85,46 @@ test("a refused refresh ends the sign-in, but keeps the shift and the outbox for
   expect(await rig.judge()).toBe(0);
 });
 
+test("a phone remembers that its sign-in was ended, until the next one", async () => {
+  const rig = await Rig.start(server);
+  const { admin, driver } = rig.depot;
+  await admin.post(`/users/${driver.id}/sign-out`);
+  await rig.phone.app.engine.sync({ pull: true });
+  await rig.restart();
+  expect(await rig.phone.app.credentials.wasEnded(driver.id)).toBe(true);
+  expect(rig.phone.app.state.shutOut).toBe(false);
+
+  await admin.patch(`/users/${driver.id}`, { active: false });
+  await rig.phone.app.credentials.checkDeactivation(driver.id);
+  await rig.restart();
+  expect(rig.phone.app.state).toMatchObject({ shutOut: true, workset: null });
+
+  await admin.patch(`/users/${driver.id}`, { active: true });
+  await rig.phone.signIn(await logIn(driver));
+  await rig.restart();
+  expect(await rig.phone.app.credentials.wasEnded(driver.id)).toBe(false);
+  expect(rig.phone.app.state.shutOut).toBe(false);
+});
+
+test("a deactivated driver's phone does not reopen a shift whose end is held", async () => {
+  const rig = await Rig.start(server);
+  const { admin, driver } = rig.depot;
+  await rig.tap(act.startingShift);
+  await rig.sync();
+  server.clock.advance(MINUTE);
+  await rig.tap(act.endingShift);
+  server.clock.advance(MINUTE);
+  await admin.patch(`/users/${driver.id}`, { active: false });
+  await rig.sync();
+  await rig.restart();
+  expect(rig.phone.app.state).toMatchObject({
+    shutOut: true,
+    workset: null,
+    counts: { pending: 0 },
+  });
+  expect(await admin.list("/held-records")).toMatchObject([{ kind: "shift_end" }]);
+});
+
 test("on a shared phone, one driver's items never show to another or go under their token", async () => {
   const rig = await Rig.start(server);
   const { phone, depot } = rig;
@@ -107,7 +148,7 @@ test("on a shared phone, one driver's items never show to another or go under th
   expect(await rig.judge()).toBe(0);
 });
 
-test("a deactivated driver sees nothing, but what they recorded beforehand still arrives", async () => {
+test("a deactivated driver sees nothing, but what they recorded beforehand reaches the office", async () => {
   const rig = await Rig.start(server);
   const { admin, driver } = rig.depot;
   await rig.tap((moment) => act.reportingDefect(moment, [rig.phone.keep(PHOTO)]));
@@ -116,5 +157,6 @@ test("a deactivated driver sees nothing, but what they recorded beforehand still
   expireToken();
   await rig.sync();
   expect(rig.phone.app.state).toMatchObject({ shutOut: true, workset: null, items: [] });
+  await acceptHeldWork(admin);
   expect(await admin.list("/defects")).toMatchObject([{ photoKeys: [expect.any(String)] }]);
 });

@@ -19,7 +19,7 @@ const GENERAL_HOOKS = [["input", "layout", "navigation", "time"], "server", "for
 const FEATURES = [
   ...["accounts", "sync", "media", "alerts", "audit", "read-back", "checklists", "vehicles"],
   ...["inductions", "compliance", "shifts", "fatigue", "gps", "jobs", "loads", "deliveries"],
-  ...["partners", "scheduler", "reports"],
+  ...["partners", "scheduler", "held-work", "reports"],
 ];
 const APP = [["navigation", "shift-services"], "(screens)", "(tabs)", "areas"];
 
@@ -80,7 +80,7 @@ export default [
     ignores: TESTS,
     rules: { ...restrictImports(...CLIENT_IMPORTS), "no-console": "error" },
   },
-  { files: ["client/stores/engine.ts"], rules: { "no-console": "off" } },
+  { files: ["client/utils/report-fault.ts"], rules: { "no-console": "off" } },
   {
     files: ["client/sync/**"],
     ignores: TESTS,

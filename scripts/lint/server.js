@@ -20,7 +20,7 @@ const ORDER = [
   "jobs",
   ["dashboard", "deliveries", "loads"],
   "partners",
-  "late-trips",
+  ["held-work", "late-trips"],
   "reports",
   ["alert-causes.ts", "audit-log"],
   ["copy-aside.ts", "features.ts"],

@@ -2,6 +2,7 @@ import type { Ending, EveryCause } from "./alerts/causes";
 import { itemExpiring, renewalWaiting } from "./compliance/alert-causes";
 import { deliveryFailed, exceptionReplaced, proofInConflict } from "./deliveries/alert-causes";
 import { breakDue, limitMet } from "./fatigue/alert-causes";
+import { workHeld } from "./held-work/alert-causes";
 import { attemptWaiting, inductionExpiring, reviewOvertaken } from "./inductions/alert-causes";
 import { declineAnswered, driverInactive, jobLate, jobNewsOvertaken } from "./jobs/alert-causes";
 import {
@@ -38,6 +39,7 @@ export const CAUSES: EveryCause = {
   partner_request: [linkRequested],
   review_waiting: [renewalWaiting, attemptWaiting],
   shift_stale: [shiftStale],
+  work_held: [workHeld],
 };
 
 export const ENDINGS: Ending[] = [

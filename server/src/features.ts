@@ -10,6 +10,7 @@ import { dashboard } from "./dashboard/feature";
 import { deliveries } from "./deliveries/feature";
 import { fatigue } from "./fatigue/feature";
 import { gps } from "./gps/feature";
+import { heldWork } from "./held-work/feature";
 import { inductions } from "./inductions/feature";
 import { jobs } from "./jobs/feature";
 import { lateTrips } from "./late-trips/feature";
@@ -35,6 +36,7 @@ export const FEATURES: Feature[] = [
   deliveries,
   fatigue,
   gps,
+  heldWork(() => ROUTES),
   inductions,
   jobs,
   lateTrips,

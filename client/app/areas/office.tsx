@@ -7,6 +7,7 @@ import { screens as compliance } from "@/app/(screens)/compliance/office-screens
 import { screens as deliveries } from "@/app/(screens)/deliveries/office-screens";
 import { screens as fatigue } from "@/app/(screens)/fatigue/office-screens";
 import { screens as gps } from "@/app/(screens)/gps/office-screens";
+import { screens as heldWork } from "@/app/(screens)/held-work/office-screens";
 import { screens as inductions } from "@/app/(screens)/inductions/office-screens";
 import { screens as jobs } from "@/app/(screens)/jobs/office-screens";
 import { screens as loads } from "@/app/(screens)/loads/office-screens";
@@ -37,6 +38,7 @@ export const screens = [
   partners,
   reports,
   audit,
+  heldWork,
   alerts,
   accounts,
 ].flat();

@@ -6,6 +6,7 @@ import type { ComplianceParams } from "@/app/(screens)/compliance/params";
 import type { DeliveriesParams } from "@/app/(screens)/deliveries/params";
 import type { FatigueParams } from "@/app/(screens)/fatigue/params";
 import type { GpsParams } from "@/app/(screens)/gps/params";
+import type { HeldWorkParams } from "@/app/(screens)/held-work/params";
 import type { InductionsParams } from "@/app/(screens)/inductions/params";
 import type { JobsParams } from "@/app/(screens)/jobs/params";
 import type { LoadsParams } from "@/app/(screens)/loads/params";
@@ -31,6 +32,7 @@ declare global {
         DeliveriesParams,
         FatigueParams,
         GpsParams,
+        HeldWorkParams,
         InductionsParams,
         JobsParams,
         LoadsParams,

@@ -9,12 +9,19 @@ import { useText } from "@/locales/en/sync";
 import { useSyncState } from "@/stores/engine";
 import { syncNow, useSyncStatus } from "@/stores/outbox";
 import { signOut, useUser } from "@/stores/session";
+import BreakWarningStrip from "./break-warning-strip";
 
 function Deactivated(): ReactNode {
   const t = useText();
-  const { pending } = useSyncStatus();
-  const message = pending > 0 ? t("gate.stillSending", { count: pending }) : t("gate.allSent");
-  return <EmptyState icon="person-off" title={t("gate.deactivated")} message={message} />;
+  const { pending, attention } = useSyncStatus();
+  const settled = attention > 0 ? t("gate.notTaken", { count: attention }) : t("gate.allSent");
+  const message = pending > 0 ? t("gate.stillSending", { count: pending }) : settled;
+  return (
+    <>
+      <BreakWarningStrip />
+      <EmptyState icon="person-off" title={t("gate.deactivated")} message={message} />
+    </>
+  );
 }
 
 /** Holds back the signed-in screens until there are records to show, cached or freshly pulled. */

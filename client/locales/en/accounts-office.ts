@@ -28,6 +28,18 @@ export const { useText, t } = defineText("accounts-office", {
     addedUnseen: "{{name}} is added. Open them under People for an invite code",
     newInvite: "New invite",
     reset: "Reset password",
+    resetTitle: "Reset the password of {{name}}?",
+    resetMessage: "They are signed out on every device, and you get a code to give them.",
+    signOut: "Sign out everywhere",
+    signOutConfirm: "Sign out",
+    signOutTitle: "Sign {{name}} out everywhere?",
+    signOutMessage:
+      "Each of their devices shuts as soon as it has signal, and keeps any unsent work. They can sign in again with their password.",
+    signOutLeaver:
+      "They can no longer sign in, so work that is still on their devices will not arrive.",
+    signedOut: "{{name}} signed out",
+    uploadsUntil:
+      "Until {{until}}, they can sign in to send earlier work. It waits under Held work.",
     deactivate: "Deactivate",
     deactivateTitle: "Deactivate {{name}}?",
     deactivateMessage:

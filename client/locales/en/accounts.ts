@@ -40,6 +40,7 @@ export const { useText, t } = defineText("accounts", {
     drivesHint: "Gives you a Drive / Office switch",
     code: "Sign-up code",
     codeHint: "From an admin who already uses this server",
+    firstCodeHint: "At the end of the address that the server printed when it started",
     closed: "This server is not taking new organisations. Ask whoever runs it.",
     submit: "Create organisation",
   },

@@ -22,6 +22,7 @@ const kind = {
   job_already_loaded: "Job already loaded",
   job_declined: "Job declined",
   job_driver_inactive: "Job needs another driver",
+  work_held: "Held work",
   step_review: "Driver missed a change",
   delivery_exception: "Delivery exception",
   delivery_failed: "Could not deliver",

@@ -41,6 +41,8 @@ export const { useText, t } = defineText("sync", {
     deactivated: "This account is deactivated",
     stillSending_one: "{{count}} item from before then is still being sent. Keep the app open.",
     stillSending_other: "{{count}} items from before then are still being sent. Keep the app open.",
+    notTaken_one: "{{count}} item was not taken, and stays on this device. Tell your office.",
+    notTaken_other: "{{count}} items were not taken, and stay on this device. Tell your office.",
     allSent: "Nothing of yours is waiting on this device. Ask your admin if you need access.",
   },
   signOut: {

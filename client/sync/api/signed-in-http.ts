@@ -45,8 +45,8 @@ export function createSignedInHttp(
     credentials.discard(String(request.headers.getAuthorization()).slice(BEARER.length));
     return replay.request(request);
   });
-  onUnauthorised(replay, () => {
-    credentials.expire(userId);
+  onUnauthorised(replay, async () => {
+    await credentials.expire(userId);
     throw new ApiError("signedOut");
   });
   return first;

@@ -5,12 +5,19 @@ const UPLOAD_GRACE = 30 * DAY;
 
 interface Member extends RoleHolder {
   deactivatedAt: number | null;
+  /** When an admin signed them out while deactivated. That voids their tokens too. */
+  graceEndedAt?: number | null;
 }
 
-/** For 30 days a deactivated driver may still send what they captured before. */
+/** For 30 days a deactivated driver may still send what they captured before. Null for anyone else. */
+export function uploadsUntil(member: Member): number | null {
+  const { deactivatedAt, graceEndedAt } = member;
+  if (deactivatedAt === null || graceEndedAt || !can(member, "drive")) return null;
+  return deactivatedAt + UPLOAD_GRACE;
+}
+
 export function mayStillUpload(member: Member, now: number): boolean {
-  const { deactivatedAt } = member;
-  return deactivatedAt === null || (can(member, "drive") && now < deactivatedAt + UPLOAD_GRACE);
+  return member.deactivatedAt === null || now < (uploadsUntil(member) ?? -Infinity);
 }
 
 /** Office rights end at once: a request says when it was made, so it could be back-dated. */

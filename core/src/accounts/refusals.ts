@@ -8,6 +8,11 @@ export const accountRefusals = {
     reason: (minutes: number) => `Too many wrong passwords. Try again in ${minutes} min`,
   },
   account_deactivated: { status: 403, reason: "This account is deactivated. Ask your admin" },
+  password_needed: { status: 401, reason: "Enter your password to continue" },
+  setup_code_needed: {
+    status: 403,
+    reason: "Use the code in the address that the server printed when it started",
+  },
   sign_up_closed: { status: 403, reason: "Signing up needs a link from an admin on this server" },
   invite_invalid: {
     status: 400,

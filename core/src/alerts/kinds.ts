@@ -28,6 +28,7 @@ const KINDS = {
   job_conflict: { about: "state", urgency: "attention" },
   job_declined: { about: "event", urgency: "attention" },
   job_driver_inactive: { about: "state", urgency: "attention" },
+  work_held: { about: "state", urgency: "attention" },
   step_review: { about: "event", urgency: "attention" },
   delivery_exception: { about: "event", urgency: "attention" },
   delivery_failed: { about: "state", urgency: "attention" },

@@ -51,11 +51,19 @@ export const User = z.object({
   active: z.boolean(),
   /** Has not chosen a password yet. */
   invited: z.boolean(),
+  /** Until when a deactivated driver may sign in to upload. */
+  uploadsUntil: IsoTime.optional(),
   version: z.number(),
 });
 export type User = z.infer<typeof User>;
 
-export const Session = z.object({ accessToken: z.string(), refreshToken: z.string(), user: User });
+export const Session = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Names the sign-in and opens nothing, so a device may store it where it would store no token. */
+  signInRef: z.string().optional(),
+  user: User,
+});
 export type Session = z.infer<typeof Session>;
 
 export const Invite = z.object({ inviteCode: z.string(), inviteExpiresAt: IsoTime });
@@ -71,6 +79,8 @@ export const PublicConfig = z.object({
   googleMapsKey: z.string().nullable(),
   /** "first" while the server has no organisation; "link" when one needs a sign-up link. */
   signUp: z.enum(["first", "open", "link", "closed"]),
+  /** A link's code, or for the first sign-up the one that the server prints. */
+  signUpNeedsCode: z.boolean().optional(),
 });
 export type PublicConfig = z.infer<typeof PublicConfig>;
 
@@ -97,7 +107,10 @@ export type LoginRequest = z.input<typeof LoginRequest>;
 
 export const AcceptInviteRequest = z.object({ code: Code, password: NewPassword, keepSignedIn });
 
-export const RefreshRequest = z.object({ refreshToken: z.string().max(200).optional() });
+export const RefreshRequest = z.object({
+  refreshToken: z.string().max(200).optional(),
+  signInRef: z.string().max(200).optional(),
+});
 
 export const PasswordChange = z.object({ currentPassword: TypedPassword, password: NewPassword });
 
@@ -183,13 +196,15 @@ export const accountsApi = {
     path: "/auth/refresh",
     summary: "Get new tokens with a refresh token, or with the browser's cookie",
     body: RefreshRequest,
+    fieldsSince: { signInRef: 2 },
     answer: Session,
   },
   logout: {
     method: "POST",
     path: "/auth/logout",
-    summary: "End the sign-in that a refresh token or the cookie belongs to",
+    summary: "End the sign-in that a refresh token, a reference or the cookie belongs to",
     body: RefreshRequest,
+    fieldsSince: { signInRef: 2 },
     answer: Done,
   },
   changePassword: {
@@ -260,10 +275,18 @@ export const accountsApi = {
     body: UserPatch,
     answer: User,
   },
+  signOutUser: {
+    method: "POST",
+    path: "/users/:id/sign-out",
+    summary: "End every sign-in of a person, and a deactivated driver's time to upload",
+    params: IdParams,
+    answer: User,
+    since: 2,
+  },
   reissueInvite: {
     method: "POST",
     path: "/users/:id/invite",
-    summary: "Make a new invite (7 days) or password reset (24 hours)",
+    summary: "Make a new invite (7 days) or a password reset (24 hours), which ends every sign-in",
     params: IdParams,
     answer: Invite,
   },

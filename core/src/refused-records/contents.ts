@@ -22,6 +22,7 @@ export interface Content {
 
 const TITLES: Wording = {
   failed_delivery: "Could not deliver",
+  gps_points: "GPS points",
   load_code: "Load approval by read-back code",
   load_self_approval: "Load approval by its own driver",
   shift_end: "End of shift",

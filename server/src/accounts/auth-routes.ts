@@ -1,5 +1,5 @@
 import { accountsApi, Session } from "@tjd/core/contracts/accounts";
-import { isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { SECOND } from "@tjd/core/time/units";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { publicRoute, route, type Route } from "../http/route";
@@ -7,6 +7,7 @@ import { deleteSignInsOf } from "./credential-queries";
 import { hashOfSecret } from "./secrets";
 import { REFRESH_LIFETIME, refreshSession, type SignIn } from "./sessions";
 import { acceptInvite, changePassword, signIn } from "./sign-in";
+import { endSignInByRef, whySignedOut } from "./sign-in-refs";
 import { publicConfig, register } from "./sign-up";
 
 const COOKIE = "tjd_session";
@@ -46,19 +47,22 @@ export const authRoutes: Route[] = [
   }),
   publicRoute(accountsApi.refresh, {
     async handle(scope, { body, request, reply }) {
-      if (body.refreshToken) return refreshSession(scope, body.refreshToken, false);
-      const cookieToken = cookieTokenOf(request);
-      return cookieToken
-        ? withCookie(reply, await refreshSession(scope, cookieToken, true))
-        : refuse("not_signed_in");
+      const isCookie = !body.refreshToken;
+      const token = body.refreshToken || cookieTokenOf(request);
+      const outcome = token && (await refreshSession(scope, token, isCookie));
+      if (!outcome || isRefusal(outcome)) return whySignedOut(scope, body.signInRef);
+      return isCookie ? withCookie(reply, outcome) : outcome;
     },
   }),
   publicRoute(accountsApi.logout, {
-    async handle({ db }, { body, request, reply }) {
+    async handle(scope, { body, request, reply }) {
+      if (body.signInRef) await endSignInByRef(scope, body.signInRef);
+      // A reference alone is a sign-out that comes late, when the cookie may be the next person's.
+      if (body.signInRef && !body.refreshToken) return { ok: true as const };
       const tokens = [body.refreshToken, cookieTokenOf(request)].filter(
         (token) => token !== undefined,
       );
-      await deleteSignInsOf(db, tokens.map(hashOfSecret));
+      await deleteSignInsOf(scope.db, tokens.map(hashOfSecret));
       setCookie(reply, undefined);
       return { ok: true as const };
     },

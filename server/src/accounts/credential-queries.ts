@@ -74,6 +74,30 @@ export async function deleteSignInsOf(db: Db, hashes: string[]): Promise<void> {
   await db.deleteFrom("refreshTokens").where("signInId", "in", signIns).execute();
 }
 
+export async function deleteSignIn(db: Db, signInId: string): Promise<void> {
+  await db.deleteFrom("refreshTokens").where("signInId", "=", signInId).execute();
+}
+
+export async function isSignInLive({ db, now }: Scope, signInId: string): Promise<boolean> {
+  const token = await db
+    .selectFrom("refreshTokens")
+    .select("hash")
+    .where("signInId", "=", signInId)
+    .where("expiresAt", ">", now)
+    .limit(1)
+    .executeTakeFirst();
+  return token !== undefined;
+}
+
+export async function holderOfRefreshToken(db: Db, hash: string): Promise<string | undefined> {
+  const token = await db
+    .selectFrom("refreshTokens")
+    .select("userId")
+    .where("hash", "=", hash)
+    .executeTakeFirst();
+  return token?.userId;
+}
+
 export async function deleteRefreshTokensOf(db: Db, userId: string): Promise<void> {
   await db.deleteFrom("refreshTokens").where("userId", "=", userId).execute();
 }

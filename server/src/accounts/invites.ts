@@ -4,21 +4,22 @@ import { iso } from "@tjd/core/time/iso";
 import { DAY } from "@tjd/core/time/units";
 import { audit, type Actor } from "../audit/audit";
 import type { Row } from "../db/schema";
-import type { Read, Scope } from "../http/context";
+import type { Read, Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
 import { deletePasswordCodes, insertCode } from "./credential-queries";
 import { userRowBy } from "./queries";
-import { hashOfSecret, randomCode } from "./secrets";
+import { CODE_LENGTH, hashOfSecret, randomCode } from "./secrets";
+import { endSignIns } from "./sign-out";
 
-const CODE_LENGTH = 12;
 const INVITE_LIFETIME = 7 * DAY;
 const RESET_LIFETIME = DAY;
 
 /** An invite for someone with no password yet, otherwise a reset. It replaces any earlier code. */
-export async function issuePasswordCode(actor: Actor, user: Row<"users">): Promise<Invite> {
+export async function issuePasswordCode(actor: Actor & Work, user: Row<"users">): Promise<Invite> {
   const isReset = user.passwordHash !== null;
   const inviteCode = randomCode(CODE_LENGTH);
   const expiresAt = actor.now + (isReset ? RESET_LIFETIME : INVITE_LIFETIME);
+  if (isReset) await endSignIns(actor, user.id);
   await deletePasswordCodes(actor.db, user.id);
   await insertCode(actor.db, {
     hash: hashOfSecret(inviteCode),

@@ -2,15 +2,26 @@ import { DAY } from "@tjd/core/time/units";
 import { describe, expect, test } from "vitest";
 import { PASSWORD } from "../testing/person";
 import { serverForFile } from "../testing/server-for-file";
+import { setupCode } from "./sign-up";
 import { addPerson, signUpFirm, staffedFirm } from "./testing";
 
 const server = await serverForFile();
 const guarded = await serverForFile({ settings: { SIGN_UP: "link" } });
 
 describe("signing up", () => {
-  test("the first firm signs up freely, and later ones need a link that works once", async () => {
+  test("the first firm needs the server's code, and later ones a link, each of which works once", async () => {
     expect((await guarded.anonymous.get("/config")).signUp).toBe("first");
-    const admin = await signUpFirm(guarded);
+    const first = { signUpCode: await setupCode(guarded) };
+    const ofAnother = await setupCode({
+      ...guarded,
+      env: { ...guarded.env, secret: server.env.secret },
+    });
+    for (const signUpCode of [undefined, ofAnother])
+      await expect(signUpFirm(guarded, { signUpCode })).rejects.toThrow("setup_code_needed");
+    const racing = [signUpFirm(guarded, first), signUpFirm(guarded, first)];
+    await expect(Promise.all(racing)).rejects.toThrow("invite_invalid");
+    const admin = await Promise.any(racing);
+    expect(await setupCode(guarded)).toBeNull();
     await expect(signUpFirm(guarded)).rejects.toThrow("sign_up_closed");
     const { signUpCode } = await admin.post("/sign-up-links");
     await expect(signUpFirm(guarded, { signUpCode, email: admin.user.email })).rejects.toThrow(

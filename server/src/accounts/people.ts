@@ -24,10 +24,12 @@ import {
   updateUser,
   userRowBy,
 } from "./queries";
+import { endSignIns } from "./sign-out";
 
 export const userDeactivated = hook<[write: Write, userId: string]>();
 /** A driver was deactivated, or lost that role. */
 export const stoppedDriving = hook<[write: Write, userId: string]>();
+export const checkReactivation = hook<[write: Write, userId: string], Refusal | null>();
 
 const EMAIL_TAKEN = atField("email", refuse("email_taken"));
 
@@ -109,14 +111,21 @@ export async function changeUser(
     return refuse("last_admin");
   if (wanted.email !== before.email && (await userRowBy(write.db, "email", wanted.email)))
     return EMAIL_TAKEN;
-  const full = wanted.active && !before.active && (await checkRoomForUser(write));
-  if (full) return full;
+  const isReturning = wanted.active && !before.active;
+  const refusal =
+    isReturning &&
+    ((await checkRoomForUser(write)) ?? (await checkReactivation(write, id)).find(Boolean));
+  if (refusal) return refusal;
 
   const { name, phone, email, role, active } = wanted;
   const extraRoles = storedExtraRoles(role, wanted.extraRoles);
   const deactivatedAt = active ? null : (row.deactivatedAt ?? write.now);
+  const change = { name, phone, email, role, extraRoles, deactivatedAt };
+  // Their old tokens were left alive only to upload, and to be told of the deactivation.
   const after = presentUser(
-    await updateUser(write, id, { name, phone, email, role, extraRoles, deactivatedAt }),
+    isReturning
+      ? await endSignIns(write, id, { ...change, graceEndedAt: null })
+      : await updateUser(write, id, change),
   );
   await keepFormerName(write, id, before.name, after.name);
   await audit(write, { action: "changed", subjectKind: "user", subjectId: id, before, after });

@@ -1,7 +1,8 @@
-import { withRemainingRoles } from "@tjd/core/access/deactivation";
+import { uploadsUntil, withRemainingRoles } from "@tjd/core/access/deactivation";
 import { can, type Right } from "@tjd/core/access/roles";
 import type { User, UserQuery } from "@tjd/core/contracts/accounts";
 import type { Page } from "@tjd/core/contracts/common";
+import { iso } from "@tjd/core/time/iso";
 import type { z } from "zod";
 import { readPage } from "../db/paging";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
@@ -25,6 +26,7 @@ export function isActiveDriver(
 export function presentUser(row: Row<"users">): User {
   const { id, orgId, name, phone, email, role, version } = row;
   const [active, invited] = [row.deactivatedAt === null, row.passwordHash === null];
+  const graceEnd = uploadsUntil(withRoles(row));
   return {
     id,
     orgId,
@@ -35,6 +37,7 @@ export function presentUser(row: Row<"users">): User {
     extraRoles: fromJson(row.extraRoles),
     active,
     invited,
+    ...(graceEnd !== null && { uploadsUntil: iso(graceEnd) }),
     version,
   };
 }

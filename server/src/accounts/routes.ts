@@ -8,6 +8,7 @@ import { changeOrganisation } from "./organisation";
 import { organisationOf } from "./organisation-queries";
 import { addUser, changeUser } from "./people";
 import { findUser, listUsers } from "./queries";
+import { signOutEverywhere } from "./sign-out";
 
 // Routes that answer with a code take no receipt, as a receipt would store the code unhashed.
 export const accountRoutes: Route[] = [
@@ -46,6 +47,10 @@ export const accountRoutes: Route[] = [
   writeRoute(accountsApi.editUser, {
     access: ["administer"],
     handle: (write, { params, body }) => changeUser(write, params.id, body),
+  }),
+  writeRoute(accountsApi.signOutUser, {
+    access: ["administer"],
+    handle: (write, { params }) => signOutEverywhere(write, params.id),
   }),
   route(accountsApi.reissueInvite, {
     access: ["administer"],

@@ -4,12 +4,19 @@ import { refuse, type Refusal } from "@tjd/core/refusals";
 import { DAY } from "@tjd/core/time/units";
 import { randomBytes } from "node:crypto";
 import { newId } from "../db/ids";
+import { lockRow } from "../db/lock";
 import type { Row } from "../db/schema";
 import type { Scope } from "../http/context";
 import { transact } from "../http/transact";
-import { extendRefreshToken, insertRefreshToken, retireRefreshToken } from "./credential-queries";
-import { presentUser, userRowBy, withRoles } from "./queries";
+import {
+  extendRefreshToken,
+  holderOfRefreshToken,
+  insertRefreshToken,
+  retireRefreshToken,
+} from "./credential-queries";
+import { presentUser, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
+import { refOfSignIn } from "./sign-in-refs";
 
 export const REFRESH_LIFETIME = 60 * DAY;
 
@@ -34,6 +41,7 @@ async function sessionFor(scope: Scope, user: Row<"users">, lineage: Lineage): P
   return {
     accessToken: await scope.env.accessTokens.issue(user),
     refreshToken: await issueRefreshToken(scope, lineage),
+    signInRef: refOfSignIn(scope.env, lineage),
     user: presentUser(user),
   };
 }
@@ -55,9 +63,12 @@ export function refreshSession(
   isCookie: boolean,
 ): Promise<SignIn | Refusal> {
   return transact(scope, async (work) => {
-    const used = await extendRefreshToken(work, hashOfSecret(token), work.now + REFRESH_LIFETIME);
-    const user = used && (await userRowBy(work.db, "id", used.userId));
+    const hash = hashOfSecret(token);
+    const userId = await holderOfRefreshToken(work.db, hash);
+    const user = userId && (await lockRow(work, "users", userId));
     if (!user || !mayStillUpload(withRoles(user), work.now)) return refuse("not_signed_in");
+    const used = await extendRefreshToken(work, hash, work.now + REFRESH_LIFETIME);
+    if (!used) return refuse("not_signed_in");
     if (used.parentHash) await retireRefreshToken(work.db, used, used.parentHash);
     const lineage = {
       userId: user.id,

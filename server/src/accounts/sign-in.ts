@@ -12,20 +12,26 @@ import type { Row } from "../db/schema";
 import type { Read, Scope, Work } from "../http/context";
 import { forgiveTries, spendTry } from "../db/throttle";
 import { transact } from "../http/transact";
-import { deletePasswordCodes, deleteRefreshTokensOf, takeCode } from "./credential-queries";
-import { updateUser, userRowBy, withRoles } from "./queries";
+import { deletePasswordCodes, takeCode } from "./credential-queries";
+import { userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 import { startSession, type SignIn } from "./sessions";
+import { endSignIns } from "./sign-out";
 
-const throttleId = (email: string): string => `sign-in ${email}`;
+/** Each counts its own tries, so that a stranger's guesses stop nothing for someone signed in. */
+const USES = ["sign-in", "password change"] as const;
+type Use = (typeof USES)[number];
+
+const throttleId = (use: Use, email: string): string => `${use} ${email}`;
 
 /** An unknown email is counted, and takes as long, as a known one, so that neither can be told apart. */
 async function checkPassword(
   scope: Scope,
+  use: Use,
   email: string,
   password: string,
 ): Promise<Row<"users"> | Refusal> {
-  const waitMin = await spendTry(scope, throttleId(email), {
+  const { waitMin, isLast } = await spendTry(scope, throttleId(use, email), {
     tries: scope.env.settings.SIGN_IN_TRIES,
     withinMs: 15 * MINUTE,
   });
@@ -33,16 +39,24 @@ async function checkPassword(
   const { passwords } = scope.env;
   const user = await userRowBy(scope.db, "email", email);
   if (!user?.passwordHash) return passwords.hash(password).then(() => refuse("wrong_password"));
-  if (!(await passwords.verify(user.passwordHash, password))) return refuse("wrong_password");
-  await forgiveTries(scope, throttleId(email));
-  return user;
+  if (await passwords.verify(user.passwordHash, password)) {
+    await forgiveTries(scope, throttleId(use, email));
+    return user;
+  }
+  if (isLast) {
+    await audit(
+      { ...scope, caller: { id: null, orgId: user.orgId } },
+      { action: `${use} paused by wrong passwords`, subjectKind: "user", subjectId: user.id },
+    );
+  }
+  return refuse("wrong_password");
 }
 
 export async function signIn(
   scope: Scope,
   request: z.output<typeof LoginRequest>,
 ): Promise<SignIn | Refusal> {
-  const user = await checkPassword(scope, request.email, request.password);
+  const user = await checkPassword(scope, "sign-in", request.email, request.password);
   if (isRefusal(user)) return user;
   const isAdmitted =
     user.deactivatedAt === null ||
@@ -58,14 +72,14 @@ async function setPassword(
   user: Row<"users">,
   passwordHash: string,
 ): Promise<Row<"users">> {
-  await deleteRefreshTokensOf(work.db, user.id);
+  const changed = await endSignIns(work, user.id, { passwordHash });
   await deletePasswordCodes(work.db, user.id);
-  await forgiveTries(work, throttleId(user.email));
+  for (const use of USES) await forgiveTries(work, throttleId(use, user.email));
   await audit(
     { ...work, caller: user },
     { action: "set a password", subjectKind: "user", subjectId: user.id },
   );
-  return updateUser(work, user.id, { passwordHash, passwordNumber: user.passwordNumber + 1 });
+  return changed;
 }
 
 export async function acceptInvite(
@@ -86,7 +100,7 @@ export async function changePassword(
   request: z.output<typeof PasswordChange>,
 ): Promise<SignIn | Refusal> {
   const { email } = (await userRowBy(read.db, "id", read.caller.id))!;
-  const user = await checkPassword(read, email, request.currentPassword);
+  const user = await checkPassword(read, "password change", email, request.currentPassword);
   if (isRefusal(user)) {
     return user.code === "wrong_password"
       ? atField("currentPassword", refuse("wrong_current_password"))

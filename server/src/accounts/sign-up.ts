@@ -7,21 +7,32 @@ import { newId } from "../db/ids";
 import type { Row } from "../db/schema";
 import { readServerFact, claimServerFact } from "../db/server-facts";
 import { toJson } from "../db/table";
-import type { Scope, Work } from "../http/context";
+import type { Scope, Server, Work } from "../http/context";
 import { RefusalError } from "../http/refusal-error";
 import { transact } from "../http/transact";
 import { takeCode } from "./credential-queries";
 import { insertOrganisation, presentOrganisation } from "./organisation-queries";
 import { insertUser } from "./queries";
-import { hashOfSecret, randomCode } from "./secrets";
+import { derivedCode, hashOfSecret, randomCode } from "./secrets";
 import { startSession, type SignIn } from "./sessions";
 
 const FIRST_ORGANISATION = "firstOrganisation";
 
+/** What the first sign-up must give, so that only the operator can claim a new server. */
+export async function setupCode({ db, env }: Server): Promise<string | null> {
+  const isNeeded =
+    env.settings.SIGN_UP === "link" && !(await readServerFact(db, FIRST_ORGANISATION));
+  return isNeeded ? derivedCode(env, "first sign-up") : null;
+}
+
 export async function publicConfig({ db, env }: Scope): Promise<PublicConfig> {
   const { SIGN_UP, GOOGLE_MAPS_KEY } = env.settings;
   const isFirst = SIGN_UP !== "closed" && !(await readServerFact(db, FIRST_ORGANISATION));
-  return { googleMapsKey: GOOGLE_MAPS_KEY ?? null, signUp: isFirst ? "first" : SIGN_UP };
+  return {
+    googleMapsKey: GOOGLE_MAPS_KEY ?? null,
+    signUp: isFirst ? "first" : SIGN_UP,
+    signUpNeedsCode: SIGN_UP === "link",
+  };
 }
 
 async function checkAdmission(
@@ -31,6 +42,9 @@ async function checkAdmission(
 ): Promise<Refusal | null> {
   const { SIGN_UP } = work.env.settings;
   if (SIGN_UP === "closed") return refuse("sign_up_closed");
+  const needed = await setupCode(work);
+  if (needed && hashOfSecret(signUpCode ?? "") !== hashOfSecret(needed))
+    return atField("signUpCode", refuse("setup_code_needed"));
   const isFirst = (await claimServerFact(work.db, FIRST_ORGANISATION, orgId)) === orgId;
   if (isFirst || SIGN_UP === "open") return null;
   if (!signUpCode) return refuse("sign_up_closed");

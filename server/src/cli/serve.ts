@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from "@tjd/core/time/units";
 import type { FastifyInstance } from "fastify";
 import { fileURLToPath } from "node:url";
 import { setFlagsFromString } from "node:v8";
+import { setupCode } from "../accounts/sign-up";
 import { buildApp } from "../app";
 import type { Server } from "../http/context";
 import { keepSweeping } from "../sweep/sweep";
@@ -36,11 +37,13 @@ export async function serve(server: Server): Promise<void> {
   const app = await buildApp(server, { webRoot, logger: openLog(LOG_LEVEL) });
   app.server.setTimeout(LONGEST_SILENCE);
   const stopped = stopSignal();
+  const code = await setupCode(server);
+  const firstPage = code ? `/sign-up?code=${code}` : "";
   const address = await app.listen({ host, port });
   const stopSweeping = keepSweeping(server, (fault) =>
     app.log.error({ stack: fault.stack }, "sweep failed"),
   );
-  console.log(`Transport Job Dispatch is running at ${address}`);
+  console.log(`Transport Job Dispatch is running at ${address}${firstPage}`);
 
   await stopped;
   await Promise.all([drain(app), stopSweeping()]);

@@ -8,6 +8,7 @@ import { complianceTables } from "./tables/compliance";
 import { deliveriesTables } from "./tables/deliveries";
 import { fatigueTables } from "./tables/fatigue";
 import { gpsTables } from "./tables/gps";
+import { heldWorkTables } from "./tables/held-work";
 import { inductionsTables } from "./tables/inductions";
 import { jobsTables } from "./tables/jobs";
 import { loadsTables } from "./tables/loads";
@@ -30,6 +31,7 @@ export const TABLES = {
   ...deliveriesTables,
   ...fatigueTables,
   ...gpsTables,
+  ...heldWorkTables,
   ...inductionsTables,
   ...jobsTables,
   ...loadsTables,

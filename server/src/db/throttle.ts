@@ -8,12 +8,15 @@ interface Allowance {
   withinMs: number;
 }
 
-/** Counts one try, across every process. Gives the minutes to wait, or 0 to go ahead. */
-export async function spendTry(
-  { db, now }: Scope,
-  id: string,
-  allowance: Allowance,
-): Promise<number> {
+interface Try {
+  /** The minutes to wait, or 0 to go ahead. */
+  waitMin: number;
+  /** It may go ahead, and starts the pause. */
+  isLast: boolean;
+}
+
+/** Counts one try, across every process. */
+export async function spendTry({ db, now }: Scope, id: string, allowance: Allowance): Promise<Try> {
   const freshReset = now + allowance.withinMs;
   const hasLapsed = sql`"throttles"."resetsAt" <= ${now}`;
   const isLastTry = sql`"throttles"."tries" + 1 = ${allowance.tries}`;
@@ -28,7 +31,8 @@ export async function spendTry(
     )
     .returning(["tries", "resetsAt"])
     .executeTakeFirstOrThrow();
-  return tries > allowance.tries ? Math.ceil((resetsAt - now) / MINUTE) : 0;
+  const waitMin = tries > allowance.tries ? Math.ceil((resetsAt - now) / MINUTE) : 0;
+  return { waitMin, isLast: tries === allowance.tries };
 }
 
 export async function forgiveTries({ db }: Scope, id: string): Promise<void> {

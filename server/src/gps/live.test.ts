@@ -4,6 +4,7 @@ import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { beforeEach, expect, test } from "vitest";
 import { addPerson, signUpFirm, staffedFirm } from "../accounts/testing";
+import { acceptHeldWork } from "../held-work/testing";
 import { serverForFile } from "../testing/server-for-file";
 import { latestPositionOf } from "./live";
 import { acceptTrackingNotice, sendPoints, startTrackedShift, trailOf } from "./testing";
@@ -110,5 +111,6 @@ test("a deactivated driver can still send what was logged before, and nothing la
   server.clock.advance(HOUR);
   await expect(sendPoints(driver, id, [fixAt(600)])).resolves.toEqual({ received: 1 });
   await sendPoints(driver, id, [fixAt(4000), fixAt(1200)]);
+  await acceptHeldWork(admin);
   expect((await trailOf(admin, id)).points).toHaveLength(2);
 });

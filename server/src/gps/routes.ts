@@ -3,7 +3,7 @@ import { refuse, type Refusal } from "@tjd/core/refusals";
 import type { Read } from "../http/context";
 import { route, writeRoute, type Route } from "../http/route";
 import { findVisibleShift } from "../shifts/queries";
-import { storeBatch } from "./batches";
+import { receiveBatch } from "./batches";
 import { livePositions } from "./live";
 import { answerNotice } from "./notice";
 import type { TrackedShift } from "./shift-queries";
@@ -21,9 +21,9 @@ async function withShift<Result>(
 export const gpsRoutes: Route[] = [
   route(gpsApi.sendBatch, {
     access: ["drive"],
-    // `storeBatch` judges each point by its own time.
+    // `receiveBatch` judges each point by its own time.
     capturedAt: () => 0,
-    handle: (read, { body }) => storeBatch(read, body),
+    handle: (read, { body }) => receiveBatch(read, body),
   }),
   route(gpsApi.livePositions, {
     access: "signedIn",

@@ -5,6 +5,7 @@ import { admit, admitBody } from "./admit";
 import { answerFor, sendAnswer } from "./answer";
 import type { Caller, Server } from "./context";
 import { deviceClockOf } from "./device-receipt";
+import { HELD } from "./hold";
 import type { CountRequest } from "./rate-limit";
 import type { Route } from "./route";
 import { runWrite } from "./run-write";
@@ -25,7 +26,11 @@ function schemaOf(route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
-    response: { ...(route.answer && { 200: route.answer }), "4xx": RefusalAnswer },
+    response: {
+      ...(route.answer && { 200: route.answer }),
+      ...(route.kind === "write" && route.evidence && { [HELD.status]: RefusalAnswer }),
+      "4xx": RefusalAnswer,
+    },
   };
 }
 

@@ -24,7 +24,7 @@ export async function transactOnce(
   try {
     return await transact(read, async (write) => {
       const { status, json } = await run(write);
-      if (status === 200 || keepsRefusals) {
+      if (status < 300 || keepsRefusals) {
         const receipt = { userId, key, requestHash, status, answer: json, at: read.now };
         await insertReceipt(write.db, receipt);
       } else if (await findReceipt(write.db, userId, key)) {

@@ -49,7 +49,10 @@ interface SignedInHandling<Of extends Endpoint> {
 
 interface WriteHandling<Of extends Endpoint> {
   access: Access;
-  /** Also opens the route to a deactivated user, as `capturedAt` does. */
+  /**
+   * Also opens the route to a deactivated driver. Their request is held, and once accepted is given
+   * to `handle` with its `params` and `body` alone.
+   */
   evidence?(body: Parsed<Of, "body">, params: Parsed<Of, "params">): Evidence | null;
   /** Refusals after which the handler has stored the evidence itself. */
   keepsOwnEvidence?: Refusal["code"][];

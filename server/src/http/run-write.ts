@@ -4,6 +4,7 @@ import type { FastifyRequest } from "fastify";
 import { hash } from "node:crypto";
 import { answerFor, type Answer } from "./answer";
 import type { Read, Write } from "./context";
+import { HELD, holdForOffice } from "./hold";
 import { hook } from "./hook";
 import { transactOnce, type Receipt } from "./receipts";
 import { RefusalError } from "./refusal-error";
@@ -29,7 +30,11 @@ function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | n
   return { key, requestHash, keepsRefusals: header !== undefined };
 }
 
-async function apply(route: AnyWriteRoute, write: Write, input: Input): Promise<Answer> {
+export async function applyWrite(
+  route: AnyWriteRoute,
+  write: Write,
+  input: Input,
+): Promise<Answer> {
   const outcome = await route.handle(write, input);
   // Undone with its receipt, so that the device can upload the file again and send the same write.
   if (isRefusal(outcome) && outcome.code === "unknown_file") throw new RefusalError(outcome);
@@ -43,8 +48,15 @@ async function apply(route: AnyWriteRoute, write: Write, input: Input): Promise<
   return answerFor(outcome, route.answer);
 }
 
+/** `admit` lets a deactivated driver reach only the routes that declare their evidence. */
+async function holdWrite(route: AnyWriteRoute, write: Write, input: Input): Promise<Answer> {
+  await holdForOffice(write, route, route.evidence!(input.body, input.params)!, input);
+  return HELD;
+}
+
 export function runWrite(route: AnyWriteRoute, read: Read, input: Input): Promise<Answer> {
   const receipt = receiptFor(input.request);
-  const run = (write: Write): Promise<Answer> => apply(route, write, input);
+  const take = read.caller.deactivatedAt === null ? applyWrite : holdWrite;
+  const run = (write: Write): Promise<Answer> => take(route, write, input);
   return receipt ? transactOnce(read, receipt, run) : transact(read, run);
 }

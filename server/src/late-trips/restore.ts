@@ -1,9 +1,8 @@
 import { canBeVoided } from "@tjd/core/loads/states";
-import { organisationOf } from "../accounts/organisation-queries";
-import { findUser } from "../accounts/queries";
+import { actingDriver } from "../accounts/acting-driver";
 import type { Row } from "../db/schema";
 import { changeToDelivered } from "../deliveries/complete";
-import type { Caller, Write } from "../http/context";
+import type { Write } from "../http/context";
 import { lockJob, type JobRow } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import { applyDecision } from "../loads/apply-decision";
@@ -17,22 +16,6 @@ import { replay } from "./replay";
 type ProofRow = Row<"proofs">;
 
 const REOPENED = { finishedAt: null, cancelledAt: null };
-
-/** With a driver's rights alone, even if they have since left or changed roles. */
-async function driverOf({ db }: Write, { byUserId: id, orgId }: ProofRow): Promise<Caller> {
-  const { name } = (await findUser(db, orgId, id))!;
-  const { timezone } = await organisationOf(db, orgId);
-  return {
-    id,
-    orgId,
-    name,
-    timezone,
-    role: "driver",
-    extraRoles: [],
-    deactivatedAt: null,
-    lastContactAt: null,
-  };
-}
 
 /** A later driver's check is of another truck's load, and must not pass for this one's. */
 async function voidLaterChecks(write: Write, proof: ProofRow): Promise<void> {
@@ -87,7 +70,7 @@ export async function restoreTrip(write: Write, job: JobRow, proof: ProofRow): P
     await recordMove(write, job, resumption, { ...change, ...REOPENED });
     await voidLaterChecks(write, proof);
   }
-  const asDriver = { ...write, caller: await driverOf(write, proof) };
+  const asDriver = { ...write, caller: await actingDriver(write.db, proof.orgId, proof.byUserId) };
   await replayForReview(asDriver, job.id, refused);
   // A truck that had already left has no departure among its refused records.
   await upholdForDeparture(asDriver, proof);

@@ -11,7 +11,7 @@ import type { NewRow } from "../db/schema";
 import { toFlag } from "../db/table";
 import type { Read } from "../http/context";
 import { inspectFile } from "./inspect";
-import { saveFile } from "./queries";
+import { filesByKey, saveFile } from "./queries";
 import type { Received } from "./receive";
 import { storedName } from "./stored-names";
 
@@ -59,8 +59,11 @@ export async function storeUpload(
 ): Promise<UploadedFile | Refusal> {
   const { name = "", takenAt = null, position, source } = facts;
   const { id, deactivatedAt } = read.caller;
-  if (deactivatedAt !== null && (takenAt ?? 0) > deactivatedAt)
-    return refuse("account_deactivated");
+  if (deactivatedAt !== null) {
+    // Filling a "File missing" placeholder would change a record with no word to the office.
+    const isPlaceholder = (await filesByKey(read.db, [key]))[0]?.sha256 === null;
+    if (isPlaceholder || (takenAt ?? 0) > deactivatedAt) return refuse("account_deactivated");
+  }
 
   const lane = bytes > LARGE_FILE_BYTES ? largeFiles : smallFiles;
   const content = await lane(() => storeContent(read, path));

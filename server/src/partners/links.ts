@@ -39,7 +39,7 @@ async function checkRoom({ db }: Write, orgIds: string[]): Promise<Refusal | nul
 /** Every code counts, right or wrong, so that nobody can list the server's firms by guessing. */
 async function checkTries(write: Write): Promise<Refusal | null> {
   const tries = write.env.settings.PARTNER_CODE_TRIES;
-  const waitMin = await spendTry(write, `partner codes ${write.caller.orgId}`, {
+  const { waitMin } = await spendTry(write, `partner codes ${write.caller.orgId}`, {
     tries,
     withinMs: HOUR,
   });

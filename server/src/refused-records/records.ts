@@ -1,8 +1,9 @@
 import { can } from "@tjd/core/access/roles";
-import type { Refusal } from "@tjd/core/refusals";
+import type { RefusalAnswer } from "@tjd/core/contracts/common";
 import { newId } from "../db/ids";
+import type { Row } from "../db/schema";
 import { toJson } from "../db/table";
-import type { Read, Write } from "../http/context";
+import type { Caller, Read, Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import type { Evidence } from "../http/route";
 import type { FileAccess } from "../media/access";
@@ -14,7 +15,7 @@ export async function keepRefusedRecord(
   write: Write,
   evidence: Evidence,
   request: Record<string, unknown>,
-  { code, reason }: Refusal,
+  { code, reason }: RefusalAnswer,
 ): Promise<void> {
   const at = evidence.at ?? write.now;
   const subject = { kind: "refused_record", id: newId() };
@@ -35,10 +36,16 @@ export async function keepRefusedRecord(
 }
 
 /** Files sent for a job or shift are the office's to see; any others are personal documents. */
-export async function mayReadRefusedFiles({ db, caller }: Read, id: string): Promise<FileAccess> {
-  const record = await findRefusedRecord(db, caller.orgId, id);
+export function accessToUnapplied(
+  caller: Caller,
+  record: Pick<Row<"refusedRecords">, "userId" | "jobId" | "shiftId"> | undefined,
+): FileAccess {
   if (!record) return false;
   const isOwn = record.userId === caller.id;
   if (record.jobId ?? record.shiftId) return isOwn || can(caller, "watch");
   return (isOwn || can(caller, "comply")) && "personal";
+}
+
+export async function mayReadRefusedFiles({ db, caller }: Read, id: string): Promise<FileAccess> {
+  return accessToUnapplied(caller, await findRefusedRecord(db, caller.orgId, id));
 }

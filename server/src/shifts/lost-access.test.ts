@@ -1,6 +1,8 @@
 import { iso } from "@tjd/core/time/iso";
 import { HOUR } from "@tjd/core/time/units";
+import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { acceptHeldWork } from "../held-work/testing";
 import { serverForFile } from "../testing/server-for-file";
 import { addVehicle } from "../vehicles/testing";
 import { endShift, firmWithTruck, shiftRequest, startShift } from "./testing";
@@ -39,8 +41,10 @@ test("a shift that arrives after its driver was deactivated ends when they were"
   const endAt = iso(server.now());
   await admin.patch(`/users/${driver.id}`, { active: false });
   server.clock.advance(9 * HOUR);
-  expect(await driver.post("/shifts", start)).toMatchObject({ status: "closed", endAt });
-  expect(await alertsNextDay(admin)).toEqual([]);
+  await driver.post("/shifts", start);
+  await acceptHeldWork(admin);
+  expect(await admin.list("/shifts")).toMatchObject([{ status: "closed", endAt }]);
+  expect(await alertsNextDay(admin)).toEqual(["work_held"]);
 });
 
 test("a change of truck and an end that were waiting on the phone stand, with no conflict", async () => {
@@ -48,12 +52,15 @@ test("a change of truck and an end that were waiting on the phone stand, with no
   const first = await startShift(driver, truck);
   server.clock.advance(HOUR);
   const change = await shiftRequest(driver, await addVehicle(admin), {
+    id: randomUUID(),
     replaces: { shiftId: first.id },
   });
   const endAt = iso(server.now() + HOUR);
   server.clock.advance(3 * HOUR);
   await admin.patch(`/users/${driver.id}`, { active: false });
-  await endShift(driver, await driver.post("/shifts", change), { endAt, previousEndAt: null });
+  await driver.post("/shifts", change);
+  await endShift(driver, change, { endAt, previousEndAt: null });
+  await acceptHeldWork(admin);
   expect(await admin.list("/shifts")).toMatchObject([
     { ending: "ended", endAt, flags: [] },
     { ending: "vehicle_changed", endAt: change.startAt, flags: [] },

@@ -2,10 +2,15 @@ import { accountsApi, type Invite, type User } from "@tjd/core/contracts/account
 import type { ReactElement } from "react";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
+import Stack from "@/components/Stack";
+import Text from "@/components/Text";
 import { api } from "@/config/api";
-import { writeToServer } from "@/hooks/server/writes";
+import { now } from "@/device/clock";
+import { refreshServerData, writeToServer } from "@/hooks/server/writes";
+import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/accounts-office";
 import { confirm } from "@/stores/questions";
+import { useUser } from "@/stores/session";
 import { toast } from "@/stores/toast";
 import { useShiftWarning } from "./shift-warning";
 
@@ -19,7 +24,9 @@ export interface PersonAccessProps {
 export default function PersonAccess({ person, onCode, onClose }: PersonAccessProps): ReactElement {
   const t = useText();
   const shiftWarningFor = useShiftWarning();
-  const { id, name } = person;
+  const { dateTime } = useTimeText();
+  const { id, name, invited, uploadsUntil } = person;
+  const isSelf = useUser().id === id;
 
   async function setActive(active: boolean): Promise<void> {
     await writeToServer(accountsApi.editUser, { params: { id }, body: { active } });
@@ -38,21 +45,64 @@ export default function PersonAccess({ person, onCode, onClose }: PersonAccessPr
     if (isSure) await setActive(false);
   }
 
+  async function signOut(): Promise<void> {
+    const isSure = await confirm({
+      title: t("person.signOutTitle", { name }),
+      message: t(person.active ? "person.signOutMessage" : "person.signOutLeaver"),
+      confirmLabel: t("person.signOutConfirm"),
+      danger: true,
+    });
+    if (!isSure) return;
+    await writeToServer(accountsApi.signOutUser, { params: { id } });
+    toast.success(t("person.signedOut", { name }));
+    onClose();
+  }
+
+  async function issueCode(): Promise<void> {
+    const question = {
+      title: t("person.resetTitle", { name }),
+      message: t("person.resetMessage"),
+      confirmLabel: t("person.reset"),
+    };
+    if (!invited && !(await confirm(question))) return;
+    onCode(person, await api.call(accountsApi.reissueInvite, { params: { id } }));
+    refreshServerData();
+  }
+
+  const signOutButton = (
+    <Button label={t("person.signOut")} variant="secondary" onPress={signOut} />
+  );
   if (!person.active) {
     return (
-      <Button label={t("person.reactivate")} variant="secondary" onPress={() => setActive(true)} />
+      <Stack>
+        {!invited && uploadsUntil && Date.parse(uploadsUntil) > now() ? (
+          <>
+            <Text tone="muted">{t("person.uploadsUntil", { until: dateTime(uploadsUntil) })}</Text>
+            {signOutButton}
+          </>
+        ) : null}
+        <Button
+          label={t("person.reactivate")}
+          variant="secondary"
+          onPress={() => setActive(true)}
+        />
+      </Stack>
     );
   }
   return (
-    <ButtonPair>
-      <Button
-        label={t(person.invited ? "person.newInvite" : "person.reset")}
-        variant="secondary"
-        onPress={async () =>
-          onCode(person, await api.call(accountsApi.reissueInvite, { params: { id } }))
-        }
-      />
-      <Button label={t("person.deactivate")} variant="secondary" onPress={deactivate} />
-    </ButtonPair>
+    <Stack>
+      {!invited && signOutButton}
+      <ButtonPair>
+        {/* One's own reset would sign one out before the code could be read. */}
+        {!isSelf && (
+          <Button
+            label={t(invited ? "person.newInvite" : "person.reset")}
+            variant="secondary"
+            onPress={issueCode}
+          />
+        )}
+        <Button label={t("person.deactivate")} variant="secondary" onPress={deactivate} />
+      </ButtonPair>
+    </Stack>
   );
 }

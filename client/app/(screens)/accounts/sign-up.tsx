@@ -11,8 +11,8 @@ import FormError from "@/components/Form/FormError";
 import Notice from "@/components/Notice";
 import Section from "@/components/Section";
 import Stack from "@/components/Stack";
-import { useSignUpMode } from "@/hooks/accounts/use-sign-up-mode";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useServerData } from "@/hooks/server/use-server-data";
 import { useText } from "@/locales/en/accounts";
 import { callTo } from "@/sync/api/call";
 import { KeepSignedInField, NewPasswordField, ZoneField } from "./fields";
@@ -22,7 +22,8 @@ import WayIn from "./way-in";
 
 function SignUpForm({ code }: { code: string }): ReactElement {
   const t = useText();
-  const mode = useSignUpMode();
+  const { signUp: mode, signUpNeedsCode = mode === "link" } =
+    useServerData(accountsApi.config).data ?? {};
   const form = useForm<RegisterRequest>({
     defaultValues: {
       organisation: { name: "", abn: "" },
@@ -47,12 +48,12 @@ function SignUpForm({ code }: { code: string }): ReactElement {
   return (
     <WayIn title={t("signUp.title")} heading={t("signUp.heading")} line={t("signUp.line")}>
       {mode === "closed" && <Notice tone="warning" message={t("signUp.closed")} />}
-      {mode === "link" && (
+      {signUpNeedsCode && (
         <Field
           control={control}
           name="signUpCode"
           label={t("signUp.code")}
-          hint={t("signUp.codeHint")}
+          hint={t(mode === "first" ? "signUp.firstCodeHint" : "signUp.codeHint")}
           kind="code"
           parse={parseCode}
         />

@@ -17,6 +17,7 @@ function forOffice({
   detail,
 }: Alert): Destination | undefined {
   if (driverId && FATIGUE.includes(kind)) return { name: "DriverFatigue", params: { driverId } };
+  if (kind === "work_held") return { name: "HeldWork" };
   if (detail.offerId) return { name: "Offer", params: { offerId: String(detail.offerId) } };
   if (jobId && kind.startsWith("load_")) return { name: "LoadReview", params: { jobId } };
   if (kind.startsWith("partner_") && !jobId) return { name: "Partners" };

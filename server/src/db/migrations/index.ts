@@ -18,4 +18,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0012-withdrawals": () => import("./0012-withdrawals"),
   "0013-shift-gates": () => import("./0013-shift-gates"),
   "0014-former-settings": () => import("./0014-former-settings"),
+  "0015-held-work": () => import("./0015-held-work"),
 };

@@ -28,10 +28,12 @@ export const accountsTables = {
     role: text<Role>(),
     extraRoles: json<Role[]>(),
     deactivatedAt: nullable(instant()),
+    /** When an admin cut short a deactivated driver's time to upload. */
+    graceEndedAt: nullable(instant()),
     /** When the driver's device was last heard from, to within half a minute. */
     lastContactAt: nullable(instant()),
     passwordHash: nullable(text()),
-    /** Rises with each new password, which ends the access tokens issued before it. */
+    /** Rises whenever all sign-ins end, as on a new password, and voids older access tokens. */
     passwordNumber: withDefault(integer(), 0),
     createdAt: instant(),
     version: withDefault(integer(), 1),

@@ -5,6 +5,7 @@ import type { ChecklistTemplate } from "@tjd/core/contracts/checklists";
 import { dateIn } from "@tjd/core/time/calendar";
 import { addPerson, signUpFirm } from "../../accounts/testing";
 import { addLicence } from "../../compliance/testing";
+import { addHeldRecord } from "../../held-work/testing";
 import { addInduction, attempt } from "../../inductions/testing";
 import { fileForm, makePhoto, uploadPhoto } from "../../media/testing";
 import { offerJob, requestLink } from "../../partners/testing";
@@ -70,6 +71,13 @@ export const OFFICE_WRITES: Record<string, Writing> = {
   },
   "PATCH /users/:id": onNew(["own admin"], newPerson, { role: "dispatcher" }),
   "POST /users/:id/invite": onNew(["own admin"], newPerson),
+  "POST /users/:id/sign-out": onNew(["own admin"], newPerson),
+  "POST /held-record-decisions": {
+    writers: OWN_COMPLY,
+    prepare: async ({ admin }) => ({
+      body: { ids: [(await addHeldRecord(admin)).id], decision: "accepted" },
+    }),
+  },
   "PATCH /alerts/:id": onNew(
     OWN_OFFICE,
     async ({ admin }) => (await admin.list<Alert>("/alerts?open=true&limit=1"))[0]!,

@@ -81,6 +81,7 @@ export const READS: Record<string, Readings> = {
   "GET /alerts/:id": one(({ alert }) => alert, OWN_OFFICE),
   "GET /audit-entries": list(every(...COMPLY), "subjectId", "userId"),
   "GET /audit-entries.csv": list(every(...COMPLY), "subjectId"),
+  "GET /held-records": list(every(...COMPLY), "userId"),
   "GET /refused-records": list(ALL_SIGNED_IN, "jobId", "userId"),
   "GET /backup-status": plain(every("admin")),
   "GET /dashboard": plain(OFFICES),

@@ -1,0 +1,3 @@
+export type HeldWorkParams = {
+  HeldWork: undefined;
+};

@@ -1,0 +1,26 @@
+import { defineText } from "@/locales/i18n";
+
+export const { useText, t } = defineText("held-work", {
+  title: "Held work",
+  show: "Which records",
+  tabs: { waiting: "Waiting", decided: "Decided" },
+  empty: { waiting: "Nothing is held", decided: "Nothing has been decided" },
+  emptyMessage: "What a driver sends after being deactivated waits here for you to check.",
+  why: "Sent after deactivation, with times that are the driver's own word. None of it counts until you accept it.",
+  times: "Dated {{at}} · arrived {{arrived}}",
+  openJob: "Open the job",
+  accept: "Accept",
+  setAside: "Set aside",
+  acceptThese: "Accept these {{count}}",
+  setTheseAside: "Set these {{count}} aside",
+  acceptTitle_one: "Accept this record of {{name}}'s?",
+  acceptTitle_other: "Accept {{count}} records of {{name}}'s?",
+  acceptMessage: "Accepted work meets the usual rules, and then counts like any other record.",
+  setAsideTitle_one: "Set aside this record of {{name}}'s?",
+  setAsideTitle_other: "Set aside {{count}} records of {{name}}'s?",
+  setAsideMessage: "Work that is set aside never counts. It is kept under Refused records.",
+  accepted: "{{count}} accepted",
+  wasSetAside: "{{count}} set aside",
+  someRefused: "{{count}} could not be applied. The reason is under Decided",
+  outcome: { accepted: "Accepted", set_aside: "Set aside", refused: "Could not be applied" },
+});
