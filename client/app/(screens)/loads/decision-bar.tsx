@@ -76,10 +76,9 @@ export function DecisionBar({ check, jobNumber: number }: BarProps): ReactNode {
   const hasFailures = needsReason(check, true);
   const isPaused = useQueuePause(QUEUE);
   useShortcuts(
-    useIsFocused() && !isPaused
-      ? { a: hasFailures ? approveDespite : approveByKey, r: reject }
-      : {},
+    useIsFocused() ? { a: hasFailures ? approveDespite : approveByKey, r: reject } : {},
     "page",
+    isPaused,
   );
 
   return (
