@@ -6,6 +6,14 @@ import {
 import type { Endpoint } from "@tjd/core/contracts/endpoint";
 import { mediaApi, type CaptureFactsInput } from "@tjd/core/contracts/media";
 import { serverApi } from "@tjd/core/contracts/server";
+import {
+  assemble,
+  digestsOf,
+  HELD_PIECES_HEADER,
+  IN_PIECES,
+  type Assembled,
+  type PiecesAnswer,
+} from "@tjd/core/pieces";
 import { SECOND } from "@tjd/core/time/units";
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
 import { t } from "@/locales/en/sync";
@@ -25,9 +33,8 @@ import {
 const STALL_TIMEOUT_MS = 90 * SECOND;
 const NOT_MODIFIED = 304;
 
-export interface Tagged<Body> {
+export interface Tagged<Body> extends Assembled<Body> {
   etag: string | undefined;
-  body: Body;
 }
 
 interface UploadOptions {
@@ -46,7 +53,7 @@ export interface Api {
     call: Call<Of>,
     headers?: Record<string, string>,
   ): Promise<AnswerOf<Of>>;
-  /** Gives back `held` itself when the server's copy is the same. */
+  /** Gives back `held` itself when the server's copy is the same, and else fetches what differs. */
   revalidate<Of extends Endpoint>(
     call: Call<Of>,
     held?: Tagged<AnswerOf<Of>>,
@@ -118,11 +125,14 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
     call: (endpoint, ...request) => send(callTo(endpoint, ...request)),
 
     async revalidate(call, held) {
-      const answer = await exchange(call, { headers: { "If-None-Match": held?.etag } });
+      const headers = { "If-None-Match": held?.etag, [HELD_PIECES_HEADER]: digestsOf(held) };
+      const answer = await exchange(call, { headers });
       if (held && answer.status === NOT_MODIFIED) return held;
       // A body cut short by the network is not JSON, and axios then hands over the raw text.
       if (typeof answer.data !== "object" || !answer.data) throw new ApiError("unreachable");
-      return { etag: answer.headers.etag, body: answer.data };
+      const { etag } = answer.headers;
+      if (answer.status !== IN_PIECES) return { etag, body: answer.data };
+      return { etag, ...assemble(answer.data as PiecesAnswer, held) };
     },
 
     bytes: (call, onProgress) =>

@@ -1,8 +1,10 @@
+import { HELD_PIECES_HEADER, IN_PIECES } from "@tjd/core/pieces";
 import { isRefusal, refuse } from "@tjd/core/refusals";
 import type { FastifyReply } from "fastify";
 import { hash } from "node:crypto";
 import type { z } from "zod";
 import { compiled } from "./compiled-schemas";
+import { inPieces } from "./pieces";
 
 export interface Answer {
   status: number;
@@ -31,5 +33,10 @@ export function sendAnswer(reply: FastifyReply, { status, json }: Answer): Fasti
   // Encoded once, where the hash, the length and the socket would each do so again.
   const body = wantsEtag ? Buffer.from(json) : json;
   if (wantsEtag && callerHolds(reply, body)) return reply.code(304).send();
-  return reply.code(status).type("application/json; charset=utf-8").send(body);
+  reply.type("application/json; charset=utf-8");
+  const held = reply.request.headers[HELD_PIECES_HEADER];
+  if (!wantsEtag || !held) return reply.code(status).send(body);
+  // Pieces mean something only to the request that they answer.
+  reply.code(IN_PIECES).header("cache-control", "no-store");
+  return reply.send(JSON.stringify(inPieces(json, String(held))));
 }
