@@ -18,6 +18,7 @@ const OFFICE_GROUPS = {
     "Reports",
     "AuditLog",
     "RefusedList",
+    "HeldWork",
   ],
 } satisfies Record<string, ScreenName[]>;
 
