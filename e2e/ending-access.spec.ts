@@ -113,9 +113,9 @@ test("a sign-out with no signal reaches the server later, even after a restart",
   await button(phone, "Sign out").click();
   await button(phone.getByRole("dialog"), "Sign out").click();
   await expect(phone).toHaveURL("/sign-in");
+  expect(await withCookie()).toBe(200);
   await phone.reload();
   await expect(button(phone, "Sign in")).toBeVisible();
-  expect(await withCookie()).toBe(200);
   await phone.context().setOffline(false);
   await expect.poll(withCookie).toBe(401);
 });

@@ -1,4 +1,4 @@
-import { signUpFirm } from "@tjd/server/accounts/testing";
+import { addPerson, signUpFirm } from "@tjd/server/accounts/testing";
 import { makePdf } from "@tjd/server/media/testing";
 import { ApiClient, PASSWORD, siteAt } from "@tjd/server/testing/person";
 import { sql } from "kysely";
@@ -21,7 +21,8 @@ test("the log is JSON, and holds no token, password, code, search or position", 
     const admin = await signUpFirm(siteAt(server.url));
     const crew = await hireCrew(admin);
     await workShift(crew, 0);
-    const { inviteCode } = await admin.post(`/users/${crew.driver.id}/invite`);
+    const forgetful = await addPerson(admin, "dispatcher");
+    const { inviteCode } = await admin.post(`/users/${forgetful.id}/invite`);
     await fetch(`${server.url}/invite/${inviteCode}`);
     await admin.get("/jobs?search=Harbour");
     await admin.send("GET", `/nowhere/${inviteCode}`);
