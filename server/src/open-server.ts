@@ -11,6 +11,7 @@ import { claimServerFact } from "./db/server-facts";
 import { openSqlite } from "./db/sqlite";
 import { HOOKS } from "./features";
 import type { Env, Server } from "./http/context";
+import { SweepRecord } from "./http/sweep-record";
 import { diskStore } from "./media/disk-store";
 import type { Settings } from "./settings";
 
@@ -60,6 +61,7 @@ export async function assembleServer(
       connectApart,
       files,
       clock,
+      sweeps: new SweepRecord(clock()),
       secret,
       accessTokens,
       passwords: argonPasswords,

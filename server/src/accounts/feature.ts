@@ -1,5 +1,6 @@
 import { can } from "@tjd/core/access/roles";
 import { heardFromField, whoHoldsToken } from "../http/admit";
+import { stepsApart } from "../http/apart";
 import type { Feature } from "../http/feature";
 import { dropLapsedTries } from "../db/throttle";
 import { firmSlice, ownWorkSlice } from "../workset/slices";
@@ -12,10 +13,7 @@ import { accountRoutes } from "./routes";
 
 export const accounts: Feature = {
   routes: [...authRoutes, ...accountRoutes],
-  async sweep(scope) {
-    await deleteExpiredRefreshTokens(scope);
-    await dropLapsedTries(scope);
-  },
+  sweep: stepsApart(deleteExpiredRefreshTokens, dropLapsedTries),
   hooks: [
     whoHoldsToken.register(findCaller),
     heardFromField.register(noteContact),

@@ -1,8 +1,11 @@
 import { groupBy } from "@tjd/core/group-by";
 import { MINUTE } from "@tjd/core/time/units";
+import { isDeepStrictEqual } from "node:util";
 import { idsOf, tableOf, touches, type Change } from "../db/changes";
 import { lockNames } from "../db/lock";
+import type { Row } from "../db/schema";
 import { fromJson } from "../db/table";
+import { eachApart } from "../http/apart";
 import type { Scope, Work } from "../http/context";
 import type { Feature } from "../http/feature";
 import { beforeCommit, transact } from "../http/transact";
@@ -101,42 +104,40 @@ async function checkChanged(work: Work, all: Followed[], changes: Change[]): Pro
   }
 }
 
-function recheck(scope: Scope, followed: Followed, ids: string[]): Promise<void> {
-  return transact(scope, async (work) => {
+async function recheck(scope: Scope, all: Followed[], name: string, ids: string[]): Promise<void> {
+  const followed = all.find(({ subject }) => subject.name === name);
+  if (!followed) throw new Error(`No alert is about "${name}"`);
+  await transact(scope, async (work) => {
     await lockNames(work, ids);
-    await deleteChecks(work.db, followed.subject.name, ids);
+    await deleteChecks(work.db, name, ids);
     await checkSome(atPresent(work), followed, ids);
   });
 }
 
-/** A subject whose check fails is put off, so that it holds up no other. Gives the faults. */
-async function recheckApart(scope: Scope, followed: Followed, ids: string[]): Promise<unknown[]> {
-  const faults: unknown[] = [];
-  for (const subjectId of ids) {
-    await recheck(scope, followed, [subjectId]).catch((fault) => {
-      faults.push(fault);
-      return scheduleChecks(scope.db, [
-        { subject: followed.subject.name, subjectId, dueAt: scope.now + RETRY_AFTER },
-      ]);
-    });
-  }
-  return faults;
+/** It ends if a whole batch comes round again, as when nothing can be written. */
+async function* dueBatches(scope: Scope): AsyncGenerator<[subject: string, ids: string[]]> {
+  let due: Row<"alertChecks">[] = [];
+  do {
+    const earlier = due;
+    due = await dueChecks(scope, SUBJECTS_AT_A_TIME);
+    if (isDeepStrictEqual(due, earlier)) return;
+    for (const [subject, checks] of groupBy(due, (check) => check.subject))
+      yield [subject, checks.map((check) => check.subjectId)];
+  } while (due.length === SUBJECTS_AT_A_TIME);
 }
 
-async function checkDue(scope: Scope, all: Followed[]): Promise<void> {
-  const faults: unknown[] = [];
-  let due;
-  do {
-    due = await dueChecks(scope, SUBJECTS_AT_A_TIME);
-    for (const [name, checks] of groupBy(due, (check) => check.subject)) {
-      const ids = checks.map((check) => check.subjectId);
-      const followed = all.find(({ subject }) => subject.name === name)!;
-      await recheck(scope, followed, ids).catch(async () => {
-        faults.push(...(await recheckApart(scope, followed, ids)));
-      });
-    }
-  } while (due.length === SUBJECTS_AT_A_TIME);
-  if (faults.length > 0) throw faults[0];
+/** A subject whose check fails is put off, so that it holds up no other. */
+function checkDue(scope: Scope, all: Followed[]): Promise<void> {
+  const recheckAlone = (subject: string, subjectId: string): Promise<void> =>
+    recheck(scope, all, subject, [subjectId]).catch(async (fault) => {
+      await scheduleChecks(scope.db, [{ subject, subjectId, dueAt: scope.now + RETRY_AFTER }]);
+      throw fault;
+    });
+  return eachApart(dueBatches(scope), ([subject, ids]) =>
+    recheck(scope, all, subject, ids).catch(() =>
+      eachApart(ids, (id) => recheckAlone(subject, id)),
+    ),
+  );
 }
 
 /** Keeps alerts in line with what is declared: after each write, and as time passes. */

@@ -16,7 +16,7 @@ export type StoredEntry = Omit<AuditEntry, "at" | "userName" | "about" | "names"
 
 export const NEWEST_FIRST: PageOrder = { by: "auditEntries.at", direction: "desc" };
 
-function parsed({ before, after, ...row }: Row<"auditEntries">): StoredEntry {
+export function parsed({ before, after, ...row }: Row<"auditEntries">): StoredEntry {
   return { ...row, before: before && fromJson(before), after: after && fromJson(after) };
 }
 
@@ -81,7 +81,11 @@ export async function holdsMoreThan(
 }
 
 /** Of all firms. Ids rise with time, and one from a clock that ran ahead is passed over until then. */
-export async function entriesAfterLastText(db: Db, limit: number): Promise<StoredEntry[]> {
+export async function entriesAfterLastText(
+  db: Db,
+  afterId: string,
+  limit: number,
+): Promise<Row<"auditEntries">[]> {
   const present = newId();
   const last = await db
     .selectFrom("auditTexts")
@@ -90,15 +94,14 @@ export async function entriesAfterLastText(db: Db, limit: number): Promise<Store
     .orderBy("id", "desc")
     .limit(1)
     .executeTakeFirst();
-  const rows = await db
+  return db
     .selectFrom("auditEntries")
     .selectAll()
-    .where("id", ">", last?.id ?? "")
+    .where("id", ">", last && last.id > afterId ? last.id : afterId)
     .where("id", "<", present)
     .orderBy("id")
     .limit(limit)
     .execute();
-  return rows.map(parsed);
 }
 
 export async function insertTexts(db: Db, texts: NewRow<"auditTexts">[]): Promise<void> {

@@ -2,10 +2,12 @@ import { aboutText, authorOf, changesOf, jobName, titleOf } from "@tjd/core/audi
 import type { AuditEntry } from "@tjd/core/contracts/audit";
 import { groupBy } from "@tjd/core/group-by";
 import { setImmediate } from "node:timers/promises";
+import type { Db, Row } from "../db/schema";
+import { eachApart } from "../http/apart";
 import type { Scope } from "../http/context";
 import { searchable } from "../jobs/search-queries";
 import { withNames } from "./naming";
-import { entriesAfterLastText, insertTexts } from "./queries";
+import { entriesAfterLastText, insertTexts, parsed } from "./queries";
 import type { PartyName } from "./subject-queries";
 
 /** As many as can be named without holding up other requests. */
@@ -64,20 +66,33 @@ export function parseSearch(typed: string, renamed: PartyName[]): Search {
   };
 }
 
-export async function indexNewEntries({ db }: Scope): Promise<void> {
-  for (let batch = 0; batch < BATCHES_IN_A_SWEEP; batch++) {
-    const stored = await entriesAfterLastText(db, BATCH_ENTRIES);
-    if (stored.length === 0) return;
-    const entries: AuditEntry[] = [];
-    for (const [orgId, own] of groupBy(stored, (entry) => entry.orgId)) {
-      entries.push(...(await withNames(db, orgId, own)));
-      await setImmediate();
-    }
-    // In one order, so that two processes cannot each wait for the other's row.
-    entries.sort((one, other) => (one.id < other.id ? -1 : 1));
-    await insertTexts(
-      db,
-      entries.map((entry) => ({ id: entry.id, searchText: searchTextOf(entry) })),
-    );
+async function indexEntries(db: Db, rows: Row<"auditEntries">[]): Promise<void> {
+  const entries: AuditEntry[] = [];
+  for (const [orgId, own] of groupBy(rows.map(parsed), (entry) => entry.orgId)) {
+    entries.push(...(await withNames(db, orgId, own)));
+    await setImmediate();
   }
+  // In one order, so that two processes cannot each wait for the other's row.
+  entries.sort((one, other) => (one.id < other.id ? -1 : 1));
+  await insertTexts(
+    db,
+    entries.map((entry) => ({ id: entry.id, searchText: searchTextOf(entry) })),
+  );
+}
+
+async function* newBatches(db: Db): AsyncGenerator<Row<"auditEntries">[]> {
+  let afterId = "";
+  for (let batch = 0; batch < BATCHES_IN_A_SWEEP; batch++) {
+    const rows = await entriesAfterLastText(db, afterId, BATCH_ENTRIES);
+    if (rows.length === 0) return;
+    yield rows;
+    afterId = rows.at(-1)!.id;
+  }
+}
+
+/** An entry that fails is left with no text, so no search rules it out. */
+export function indexNewEntries({ db }: Scope): Promise<void> {
+  return eachApart(newBatches(db), (rows) =>
+    indexEntries(db, rows).catch(() => eachApart(rows, (row) => indexEntries(db, [row]))),
+  );
 }

@@ -5,6 +5,7 @@ import { CLOCK_TOLERANCE } from "@tjd/core/time/device-clock";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { lockRow } from "../db/lock";
 import { toJson } from "../db/table";
+import { eachApart } from "../http/apart";
 import type { Scope, Work, Write } from "../http/context";
 import { transact } from "../http/transact";
 import { reconcileAlerts } from "./alert-causes";
@@ -97,10 +98,10 @@ export async function recheckFatigue(
 }
 
 export async function sweepFatigue(scope: Scope): Promise<void> {
-  for (const driverId of await driversDue(scope.db, scope.now)) {
-    await transact(scope, async (work) => {
+  await eachApart(await driversDue(scope.db, scope.now), (driverId) =>
+    transact(scope, async (work) => {
       const driver = (await lockDriver(work, driverId))!;
       await check(work, driver, { since: work.now, cause: "late_entry", moreToCome: false });
-    });
-  }
+    }),
+  );
 }

@@ -5,6 +5,7 @@ import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
 import { raiseAlert } from "../alerts/raise";
 import { insertMovedRest } from "../fatigue/moved-rest-queries";
+import { eachApart, stepsApart } from "../http/apart";
 import type { Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
 import { unmarkedRunningBreaks } from "./break-queries";
@@ -50,7 +51,8 @@ async function markForReview(
 }
 
 async function watchRunningBreaks(scope: Scope): Promise<void> {
-  for (const shift of await unmarkedRunningBreaks(scope.db, scope.now - MOVING_FOR_MS)) {
+  const resting = await unmarkedRunningBreaks(scope.db, scope.now - MOVING_FOR_MS);
+  await eachApart(resting, async (shift) => {
     const points = await recentPointsOf(scope.db, shift, shift.restStartAt);
     const [moved] = movedAmong(
       [{ startAt: shift.restStartAt, endAt: null }],
@@ -59,7 +61,7 @@ async function watchRunningBreaks(scope: Scope): Promise<void> {
       scope.now,
     );
     if (moved) await transact(scope, (work) => markForReview(work, shift, moved));
-  }
+  });
 }
 
 /** Merges a closed shift's rows into one, and checks the breaks whose points came late. */
@@ -72,12 +74,9 @@ async function closeTrack(work: Work, shift: TrackedShift): Promise<void> {
   }
 }
 
-export async function sweepGps(scope: Scope): Promise<void> {
-  await watchRunningBreaks(scope);
-  for (const shift of await closedShiftsWithBatches(
-    scope.db,
-    await shiftIdsWithBatches(scope.db),
-  )) {
-    await transact(scope, (work) => closeTrack(work, shift));
-  }
+async function closeTracks(scope: Scope): Promise<void> {
+  const closed = await closedShiftsWithBatches(scope.db, await shiftIdsWithBatches(scope.db));
+  await eachApart(closed, (shift) => transact(scope, (work) => closeTrack(work, shift)));
 }
+
+export const sweepGps = stepsApart(watchRunningBreaks, closeTracks);

@@ -54,7 +54,10 @@ export async function serveApi(
   const countRequest = await limitRequests(api, server.env.settings.REQUESTS_PER_MINUTE);
   const ownRoutes = [
     publicRoute(serverApi.health, {
-      handle: ({ db }) => readServerFact(db, "secret").then(() => ({ ok: true as const })),
+      async handle({ db, env }) {
+        await readServerFact(db, "secret");
+        return { ok: true as const, sweep: env.sweeps.healthAt(env.clock()) };
+      },
     }),
     publicRoute(serverApi.describe, {
       handle: async (_scope, { reply }) => reply.send(api.swagger()),

@@ -6,6 +6,7 @@ import type { Db } from "../db/schema";
 import type { Settings } from "../settings";
 import type { Registration } from "./hook";
 import type { AccessTokens, FileStore, Passwords } from "./services";
+import type { SweepRecord } from "./sweep-record";
 
 /** What the server is built from, apart from its database. */
 export interface Env {
@@ -15,6 +16,7 @@ export interface Env {
   connectApart: () => Db;
   files: FileStore;
   clock: () => number;
+  sweeps: SweepRecord;
   /** Made on first start and shared by every process. Derive keys from it; never send it. */
   secret: Uint8Array;
   accessTokens: AccessTokens;

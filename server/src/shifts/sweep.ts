@@ -6,6 +6,7 @@ import { DAY } from "@tjd/core/time/units";
 import { documentsOf } from "../compliance/queries";
 import { lockRow } from "../db/lock";
 import { fromJson } from "../db/table";
+import { eachApart, stepsApart } from "../http/apart";
 import type { Scope, Work } from "../http/context";
 import { transact } from "../http/transact";
 import { flagUnlicensed, setFlag } from "./flags";
@@ -33,24 +34,21 @@ function flagOnce(
 
 /** The sweep only asks: it never invents an end time. */
 async function flagStaleShifts(scope: Scope): Promise<void> {
-  for (const found of await unflaggedShiftsBegunBy(scope.db, scope.now - STALE_AFTER)) {
-    await flagOnce(scope, found, "stale", (work, shift) => setFlag(work, shift, "stale", true));
-  }
+  await eachApart(await unflaggedShiftsBegunBy(scope.db, scope.now - STALE_AFTER), (found) =>
+    flagOnce(scope, found, "stale", (work, shift) => setFlag(work, shift, "stale", true)),
+  );
 }
 
 async function flagLapsedLicences(scope: Scope): Promise<void> {
   // No zone's date is past Greenwich's tomorrow.
   const latestDate = iso(scope.now + DAY).slice(0, 10);
-  for (const found of await unflaggedShiftsInDoubt(scope.db, latestDate)) {
+  await eachApart(await unflaggedShiftsInDoubt(scope.db, latestDate), async (found) => {
     const held = await documentsOf(scope.db, [found.driverId]);
-    if (licenceValidity(held, dateIn(found.timezone, scope.now)).state !== "expired") continue;
+    if (licenceValidity(held, dateIn(found.timezone, scope.now)).state !== "expired") return;
     await flagOnce(scope, found, "licence_expired", (work, shift) =>
       flagUnlicensed(work, shift, scope.now),
     );
-  }
+  });
 }
 
-export async function sweepShifts(scope: Scope): Promise<void> {
-  await flagStaleShifts(scope);
-  await flagLapsedLicences(scope);
-}
+export const sweepShifts = stepsApart(flagStaleShifts, flagLapsedLicences);
