@@ -8,6 +8,8 @@ export const LIMITS = {
   openShifts: 300,
   pointsPerBatch: 1_000,
   fileBytes: 10_485_760,
+  /** Of one person's files that no record names yet. A 14-day backlog is about a third of it. */
+  looseBytes: 500_000_000,
   photosPerRecord: 30,
   filesPerRegisterItem: 20,
   checklistItems: 200,

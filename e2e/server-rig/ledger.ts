@@ -1,3 +1,4 @@
+import { unpackPoints } from "@tjd/core/gps/packing";
 import { rowsOf } from "@tjd/server/backup/queries";
 import { TABLES, type Row, type Schema } from "@tjd/server/db/schema";
 import { storedPointsOf, type OwnedShift } from "@tjd/server/gps/point-queries";
@@ -84,7 +85,10 @@ export class Ledger {
       if (!isWhole) audit.lost.push(`file ${sha256}`);
     }
     for (const [shift, times] of this.trails) {
-      const stored = tally(await storedPointsOf(storage.db, shift), ({ at }) => at);
+      const stored = tally(
+        unpackPoints(await storedPointsOf(storage.db, storage.dialect, shift)),
+        ({ at }) => at,
+      );
       for (const at of times) judge(`point ${shift.id} ${at}`, stored.get(at));
     }
     return audit;

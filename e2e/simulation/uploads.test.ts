@@ -164,6 +164,22 @@ test("files that the server has lost are uploaded again", async () => {
   expect(await rig.judge()).toBe(0);
 });
 
+test("a replacement that the server has lost is sent again, and not the file that it replaced", async () => {
+  const rig = await atTheDrop(1);
+  const { phone } = rig;
+  const bad = phone.keep(new TextEncoder().encode("....ftypheic"));
+  rig.online = false;
+  await deliver(rig, 0, { photos: [bad] });
+  await phone.app.engine.replaceFile(phone.app.state.items[0].id, bad.key, phone.keep(PHOTO));
+  await rig.sync();
+  const answers = [(request) => serverSays(request, server.now(), 200, { key: bad.key })];
+  rig.meddle = (request) => (isUploadOf(request, bad) ? answers.shift()?.(request) : undefined);
+  rig.online = true;
+  await rig.sync(5);
+  expect(answers).toEqual([]);
+  expect(await rig.depot.admin.list(`/media?keys=${bad.key}`)).toMatchObject([{ missing: false }]);
+});
+
 test("a refused item is parked with its reason while the rest go, and stays until it is dismissed", async () => {
   const rig = await atTheDrop(2);
   const { admin, jobs } = rig.depot;

@@ -5,8 +5,11 @@ import { fromRoot } from "../lib/paths.js";
 export async function buildServer() {
   const { dependencies } = JSON.parse(readFileSync(fromRoot("package.json"), "utf8"));
   await build({
-    entryPoints: [fromRoot("server/src/cli/main.ts")],
-    outfile: fromRoot("dist/server.js"),
+    entryPoints: {
+      server: fromRoot("server/src/cli/main.ts"),
+      calculator: fromRoot("server/src/cli/calculator.ts"),
+    },
+    outdir: fromRoot("dist"),
     bundle: true,
     platform: "node",
     format: "esm",

@@ -10,6 +10,7 @@ import type { Db } from "./db/schema";
 import { claimServerFact } from "./db/server-facts";
 import { openSqlite } from "./db/sqlite";
 import { HOOKS } from "./features";
+import { calculateInPlace } from "./http/calculation";
 import type { Env, Server } from "./http/context";
 import { SweepRecord } from "./http/sweep-record";
 import { diskStore } from "./media/disk-store";
@@ -65,6 +66,7 @@ export async function assembleServer(
       secret,
       accessTokens,
       passwords: argonPasswords,
+      calculate: calculateInPlace,
       hooks: HOOKS,
     },
   };

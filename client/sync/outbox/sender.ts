@@ -32,10 +32,15 @@ function headersFor(item: OutboxItem): Record<string, string> {
   };
 }
 
-/** The server has lost a file, perhaps to a restored backup, while the device still has it. */
+/** The server has swept a file, or lost it to a restored backup, while the device still has it. */
 function withFilesToSendAgain(item: OutboxItem, retryKey: string): OutboxItem {
   const reuploads = (item.reuploads ?? 0) + 1;
-  return { ...item, retryKey, reuploads, files: undefined };
+  const replaced = Object.entries(item.files ?? {}).flatMap(([key, outcome]) =>
+    "replacement" in outcome && outcome.replacement
+      ? [[key, { status: "replaced", replacement: outcome.replacement }] as const]
+      : [],
+  );
+  return { ...item, retryKey, reuploads, files: Object.fromEntries(replaced) };
 }
 
 /** A conflict commits with its evidence, unless the request itself was at fault. */

@@ -11,5 +11,16 @@ export const mediaRefusals = {
   image_unreadable: { status: 415, reason: "The image is cut short or cannot be decoded" },
   pdf_cut_short: { status: 415, reason: "The PDF is cut short" },
   photo_expected: { status: 400, reason: "A photo is needed here, not a PDF" },
+  // Both are 429, as after any other refusal a device sends its record without the file.
+  too_many_loose_files: {
+    status: 429,
+    reason: (megabytes: number) =>
+      `You have uploaded ${megabytes} MB of files that are on no record. Save their records, or try again tomorrow`,
+  },
+  backlog_too_large: {
+    status: 429,
+    reason: (megabytes: number) =>
+      `A deactivated account can upload at most ${megabytes} MB. Ask an admin to reactivate it`,
+  },
   file_missing: { status: 404, reason: "File missing" },
 } satisfies RefusalEntries;

@@ -9,6 +9,7 @@ import { REFRESH_LIFETIME, refreshSession, type SignIn } from "./sessions";
 import { acceptInvite, changePassword, signIn } from "./sign-in";
 import { endSignInByRef, whySignedOut } from "./sign-in-refs";
 import { publicConfig, register } from "./sign-up";
+import { amongNewPasswords, amongSignIns } from "./signed-out-share";
 
 const COOKIE = "tjd_session";
 const COOKIE_OPTIONS = { path: "/api/auth", httpOnly: true, sameSite: "strict" } as const;
@@ -37,13 +38,16 @@ export const authRoutes: Route[] = [
     handle: publicConfig,
   }),
   publicRoute(accountsApi.register, {
-    handle: async (scope, { body, reply }) => withCookie(reply, await register(scope, body)),
+    handle: async (scope, { body, reply }) =>
+      withCookie(reply, await amongNewPasswords(() => register(scope, body))),
   }),
   publicRoute(accountsApi.login, {
-    handle: async (scope, { body, reply }) => withCookie(reply, await signIn(scope, body)),
+    handle: async (scope, { body, reply }) =>
+      withCookie(reply, await amongSignIns(() => signIn(scope, body))),
   }),
   publicRoute(accountsApi.acceptInvite, {
-    handle: async (scope, { body, reply }) => withCookie(reply, await acceptInvite(scope, body)),
+    handle: async (scope, { body, reply }) =>
+      withCookie(reply, await amongNewPasswords(() => acceptInvite(scope, body))),
   }),
   publicRoute(accountsApi.refresh, {
     async handle(scope, { body, request, reply }) {

@@ -105,3 +105,27 @@ export async function deleteRefreshTokensOf(db: Db, userId: string): Promise<voi
 export async function deleteExpiredRefreshTokens({ db, now }: Scope): Promise<void> {
   await db.deleteFrom("refreshTokens").where("expiresAt", "<=", now).execute();
 }
+
+export async function deleteExpiredCodes({ db, now }: Scope): Promise<void> {
+  await db.deleteFrom("oneTimeCodes").where("expiresAt", "<=", now).execute();
+}
+
+/** Keeps only the newest of the tokens that were issued for `used`, which are filed under `parentHash`. */
+export async function trimSuccessors(
+  db: Db,
+  used: Row<"refreshTokens">,
+  parentHash: string | null,
+  kept: number,
+): Promise<void> {
+  const successors = db
+    .selectFrom("refreshTokens")
+    .select("hash")
+    .where("signInId", "=", used.signInId)
+    .where("parentHash", parentHash === null ? "is" : "=", parentHash)
+    .where("hash", "<>", used.hash);
+  await db
+    .deleteFrom("refreshTokens")
+    .where("hash", "in", successors)
+    .where("hash", "not in", successors.orderBy("expiresAt", "desc").limit(kept))
+    .execute();
+}

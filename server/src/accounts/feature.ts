@@ -6,14 +6,14 @@ import { dropLapsedTries } from "../db/throttle";
 import { firmSlice, ownWorkSlice } from "../workset/slices";
 import { authRoutes } from "./auth-routes";
 import { noteContact } from "./contact";
-import { deleteExpiredRefreshTokens } from "./credential-queries";
+import { deleteExpiredCodes, deleteExpiredRefreshTokens } from "./credential-queries";
 import { organisationOf } from "./organisation-queries";
 import { findCaller, findUser, someoneElseHolds } from "./queries";
 import { accountRoutes } from "./routes";
 
 export const accounts: Feature = {
   routes: [...authRoutes, ...accountRoutes],
-  sweep: stepsApart(deleteExpiredRefreshTokens, dropLapsedTries),
+  sweep: stepsApart(deleteExpiredRefreshTokens, deleteExpiredCodes, dropLapsedTries),
   hooks: [
     whoHoldsToken.register(findCaller),
     heardFromField.register(noteContact),

@@ -13,12 +13,15 @@ import {
   holderOfRefreshToken,
   insertRefreshToken,
   retireRefreshToken,
+  trimSuccessors,
 } from "./credential-queries";
 import { presentUser, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 import { refOfSignIn } from "./sign-in-refs";
 
 export const REFRESH_LIFETIME = 60 * DAY;
+/** Each lost reply and each reload leaves a token that nobody holds. Open tabs hold the newest. */
+export const UNUSED_TOKENS_KEPT = 50;
 
 export interface SignIn extends Session {
   /** For the browser's cookie. It is never rotated, so that tabs cannot spoil it for each other. */
@@ -75,6 +78,7 @@ export function refreshSession(
       signInId: used.signInId,
       parentHash: isCookie ? null : used.hash,
     };
+    await trimSuccessors(work.db, used, lineage.parentHash, UNUSED_TOKENS_KEPT - 1);
     return {
       ...(await sessionFor(work, user, lineage)),
       cookieToken: isCookie ? token : undefined,

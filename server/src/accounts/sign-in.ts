@@ -11,7 +11,7 @@ import { audit } from "../audit/audit";
 import type { Row } from "../db/schema";
 import type { Read, Scope, Work } from "../http/context";
 import { forgiveTries, spendTry } from "../db/throttle";
-import { transact } from "../http/transact";
+import { rehearse, transact } from "../http/transact";
 import { deletePasswordCodes, takeCode } from "./credential-queries";
 import { userRowBy, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
@@ -86,11 +86,15 @@ export async function acceptInvite(
   scope: Scope,
   request: z.output<typeof AcceptInviteRequest>,
 ): Promise<SignIn | Refusal> {
+  const invalid = atField("code", refuse("invite_invalid"));
+  const spendCode = (work: Work): Promise<string | undefined> =>
+    takeCode(work, "password", hashOfSecret(request.code));
+  if (!(await rehearse(scope, spendCode))) return invalid;
   const passwordHash = await scope.env.passwords.hash(request.password);
   return transact(scope, async (work) => {
-    const userId = await takeCode(work, "password", hashOfSecret(request.code));
+    const userId = await spendCode(work);
     const user = userId && (await userRowBy(work.db, "id", userId));
-    if (!user || user.deactivatedAt !== null) return atField("code", refuse("invite_invalid"));
+    if (!user || user.deactivatedAt !== null) return invalid;
     return startSession(work, await setPassword(work, user, passwordHash), request.keepSignedIn);
   });
 }

@@ -9,7 +9,7 @@ import { readServerFact, claimServerFact } from "../db/server-facts";
 import { toJson } from "../db/table";
 import type { Scope, Server, Work } from "../http/context";
 import { RefusalError } from "../http/refusal-error";
-import { transact } from "../http/transact";
+import { rehearse, transact } from "../http/transact";
 import { takeCode } from "./credential-queries";
 import { insertOrganisation, presentOrganisation } from "./organisation-queries";
 import { insertUser } from "./queries";
@@ -56,6 +56,9 @@ export async function register(
   scope: Scope,
   request: z.output<typeof RegisterRequest>,
 ): Promise<SignIn | Refusal> {
+  // Asked first too, so that a stranger cannot make the server hash.
+  const barred = await rehearse(scope, (work) => checkAdmission(work, newId(), request.signUpCode));
+  if (barred) return barred;
   const passwordHash = await scope.env.passwords.hash(request.password);
   return transact(scope, async (work) => {
     const [orgId, createdAt] = [newId(), work.now];

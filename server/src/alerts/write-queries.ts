@@ -1,4 +1,4 @@
-import { insertIfNew } from "../db/insert";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange } from "../db/schema";
 import type { Scope } from "../http/context";
 
@@ -10,9 +10,17 @@ export function alertsNaming(
   return db.selectFrom("alerts").selectAll().where(column, "in", ids).execute();
 }
 
+const newAlert = prepared((db, alert: NewRow<"alerts">) =>
+  db
+    .insertInto("alerts")
+    .values(alert)
+    .onConflict((clash) => clash.doNothing())
+    .returning("id"),
+);
+
 /** False when that alert has been raised already. */
-export function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
-  return insertIfNew(db, "alerts", [alert]);
+export async function insertAlert(db: Db, alert: NewRow<"alerts">): Promise<boolean> {
+  return (await newAlert.rows(db, alert)).length > 0;
 }
 
 /** A resolved alert never changes again. */

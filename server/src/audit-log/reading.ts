@@ -12,10 +12,12 @@ import {
   storedEntries,
   type StoredEntry,
 } from "./queries";
-import { BATCH_ENTRIES, parseSearch } from "./search";
+import { parseSearch } from "./search";
 import { namesOfRenamed } from "./subject-queries";
 
-const SIFTED_AT_ONCE = 4_000;
+// A write waits for the batch in hand at each of its steps.
+const SIFTED_AT_ONCE = 1_000;
+const NAMED_AT_ONCE = 60;
 
 /** Compliance reads the log, but pricing is for dispatchers and admins alone. */
 function present({ db, caller }: Read, entries: StoredEntry[]): Promise<AuditEntry[]> {
@@ -48,7 +50,7 @@ export async function* matchingEntries(
 ): AsyncGenerator<AuditEntry[]> {
   if (!query.search) {
     const pages = pagesFrom(query.cursor, (cursor) =>
-      storedEntries(read, { ...query, cursor, limit: BATCH_ENTRIES }),
+      storedEntries(read, { ...query, cursor, limit: NAMED_AT_ONCE }),
     );
     for await (const stored of pages) yield present(read, stored);
     return;
@@ -60,7 +62,7 @@ export async function* matchingEntries(
   );
   for await (const ids of pages) {
     while (ids.length > 0) {
-      const stored = await entriesById(read.db, ids.splice(0, BATCH_ENTRIES));
+      const stored = await entriesById(read.db, ids.splice(0, NAMED_AT_ONCE));
       yield (await present(read, stored)).filter(matches);
       await setImmediate();
     }

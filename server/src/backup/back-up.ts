@@ -8,6 +8,7 @@ import { lastMigrationOf, newestMigration, refuseNewerData } from "../db/migrate
 import { TABLES, type Row } from "../db/schema";
 import { setServerFact } from "../db/server-facts";
 import { flushFolder } from "../media/disk-store";
+import { filesByKey } from "../media/queries";
 import { storedName } from "../media/stored-names";
 import type { Storage } from "../open-server";
 import { writeArchive, type Entry } from "./archive";
@@ -23,7 +24,7 @@ interface BackupReport {
   lostFiles: string[];
 }
 
-/** Stored files never change or go, so a listing made after the snapshot has all that it names. */
+/** A record's files never change or go, so a listing made after the snapshot has them all. */
 async function* fileEntries({ db, files }: Storage, report: BackupReport): AsyncGenerator<Entry> {
   for await (const page of rowsOf(db, "media", TABLES.media)) {
     for (const { key, sha256 } of page as Row<"media">[]) {
@@ -32,8 +33,9 @@ async function* fileEntries({ db, files }: Storage, report: BackupReport): Async
         const stream = await files.open(storedName(sha256, size));
         const bytes = stream && (await buffer(stream));
         if (bytes) yield { name: FILES + storedName(sha256, size), bytes };
-        if (size === "full" && (!bytes || hash("sha256", bytes) !== sha256))
-          report.lostFiles.push(key);
+        const isUnreadable = size === "full" && (!bytes || hash("sha256", bytes) !== sha256);
+        // One that no record names may have been swept since it was listed.
+        if (isUnreadable && (await filesByKey(db, [key])).length > 0) report.lostFiles.push(key);
       }
       report.files++;
     }

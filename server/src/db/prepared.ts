@@ -28,9 +28,9 @@ interface Prepared<Args, Found, Shape> {
 }
 
 /**
- * Builds SQL once instead of for every request: only for a status change and the job list. `build`
- * gets stand-ins for the arguments that are defined, which it may only pass to Kysely as values.
- * Whatever else decides the SQL goes in `shape`.
+ * Builds SQL once instead of for every use: only for a status change, the job list and the rows
+ * that one checklist adds by the hundred. `build` gets stand-ins for the arguments that are defined,
+ * which it may only pass to Kysely as values. Whatever else decides the SQL goes in `shape`.
  */
 export function prepared<Args extends object, Found, Shape = undefined>(
   build: (db: Db, args: Args, shape: Shape) => Compilable<Found>,

@@ -79,6 +79,11 @@ function switchToWal(sqlite: Database.Database, triesLeft = 5): void {
   }
 }
 
+/** For a connection that reads each page once. Sixteen full caches would hold 500 MB. */
+export async function shrinkCache(db: Db): Promise<void> {
+  await db.executeQuery(CompiledQuery.raw("pragma cache_size = -1024"));
+}
+
 export function openSqlite(path: string): Db {
   return sqliteOver(new Database(path));
 }

@@ -1,12 +1,12 @@
 import { can } from "@tjd/core/access/roles";
 import { fatigueApi } from "@tjd/core/contracts/fatigue";
-import { checkRoster } from "@tjd/core/fatigue/check";
 import { isRefusal } from "@tjd/core/refusals";
 import { iso } from "@tjd/core/time/iso";
 import type { Read } from "../http/context";
 import { route, writeRoute, type Route } from "../http/route";
 import { amend } from "./amendments";
 import { listBreaches } from "./breach-queries";
+import { rosterCheck } from "./calculations";
 import { declareRest, logEntry } from "./entries";
 import { listEntries } from "./entry-queries";
 import { changeLimits, limitsOf } from "./limits";
@@ -43,9 +43,12 @@ const entryRoutes = [
 const countRoutes = [
   route(fatigueApi.checkRoster, {
     access: "signedIn",
-    async handle(_, { body: { timezone, work, ...roster } }) {
-      const spans = work.map(([start, end]) => ({ start, end }));
-      const result = checkRoster({ ...roster, zone: timezone, work: spans });
+    async handle({ env, caller }, { body: { timezone, work, ...roster } }) {
+      const result = await env.calculate(caller.orgId, rosterCheck, {
+        ...roster,
+        zone: timezone,
+        edges: work.flat(),
+      });
       if (isRefusal(result)) return result;
       return {
         ...result,

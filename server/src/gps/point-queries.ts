@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { packPoints, POINT_BYTES, unpackPoints } from "@tjd/core/gps/packing";
 import type { GpsPoint } from "@tjd/core/gps/point";
 import { sql } from "kysely";
+import type { DialectName } from "../db/dialect";
 import { groupCommit } from "../db/group-commit";
 import type { Db, NewRow } from "../db/schema";
 
@@ -43,10 +44,27 @@ const batchesOf = (db: Db, shift: OwnedShift) =>
     .where("shiftId", "=", shift.id)
     .where("driverId", "=", shift.driverId);
 
-/** In no order, and with repeats. It is one statement, so a merge under way hides nothing. */
-export async function storedPointsOf(db: Db, shift: OwnedShift): Promise<GpsPoint[]> {
+const JOINED = {
+  // It joins by length, so zero bytes and bytes that are no text come through.
+  sqlite: sql<Buffer | null>`cast(group_concat(points, '') as blob)`,
+  postgres: sql<Buffer | null>`string_agg(points, '')`,
+};
+
+/**
+ * Packed, in no order, and with repeats. It is one statement, so a merge under way hides nothing.
+ * The database joins the rows, as a long shift has tens of thousands.
+ */
+export async function storedPointsOf(
+  db: Db,
+  dialect: DialectName,
+  shift: OwnedShift,
+): Promise<Uint8Array> {
   const merged = db.selectFrom("gpsTracks").select("points").where("shiftId", "=", shift.id);
-  return unpackRows(await batchesOf(db, shift).unionAll(merged).execute());
+  const { joined } = await db
+    .selectFrom(batchesOf(db, shift).unionAll(merged).as("stored"))
+    .select(JOINED[dialect].as("joined"))
+    .executeTakeFirstOrThrow();
+  return joined ?? new Uint8Array();
 }
 
 /** At least an open shift's usable points from `since` on. */

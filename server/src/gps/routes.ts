@@ -7,7 +7,7 @@ import { receiveBatch } from "./batches";
 import { livePositions } from "./live";
 import { answerNotice } from "./notice";
 import type { TrackedShift } from "./shift-queries";
-import { coverageOf, exportTrail, viewTrail } from "./trails";
+import { coverageOf, exportTrail, sendTrail } from "./trails";
 
 async function withShift<Result>(
   read: Read,
@@ -31,7 +31,8 @@ export const gpsRoutes: Route[] = [
   }),
   route(gpsApi.trail, {
     access: "signedIn",
-    handle: (read, { params }) => withShift(read, params.id, (shift) => viewTrail(read, shift)),
+    handle: (read, { params, reply }) =>
+      withShift(read, params.id, (shift) => sendTrail(read, shift, reply)),
   }),
   route(gpsApi.trailCsv, {
     access: "signedIn",

@@ -4,6 +4,7 @@ import type { Zone } from "@tjd/core/time/zones";
 import type { DialectName } from "../db/dialect";
 import type { Db } from "../db/schema";
 import type { Settings } from "../settings";
+import type { Calculate } from "./calculation";
 import type { Registration } from "./hook";
 import type { AccessTokens, FileStore, Passwords } from "./services";
 import type { SweepRecord } from "./sweep-record";
@@ -21,6 +22,8 @@ export interface Env {
   secret: Uint8Array;
   accessTokens: AccessTokens;
   passwords: Passwords;
+  /** On a second thread, in a process that serves. */
+  calculate: Calculate;
   hooks: Registration[];
 }
 

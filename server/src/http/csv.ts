@@ -6,7 +6,7 @@ export type CsvRow = readonly (string | number | null)[];
 type CsvRows = Iterable<CsvRow> | AsyncIterable<CsvRow>;
 
 // Each chunk costs a trip to the compressor's thread and a write to the socket.
-const CHUNK_ROWS = 100;
+const CHUNK_CHARS = 16_000;
 
 async function* chunksOf(columns: readonly string[], rows: CsvRows): AsyncGenerator<string> {
   const options = {
@@ -19,8 +19,13 @@ async function* chunksOf(columns: readonly string[], rows: CsvRows): AsyncGenera
   };
   yield stringify([columns], { ...options, bom: true });
   const chunk: CsvRow[] = [];
+  let chars = 0;
   for await (const row of rows) {
-    if (chunk.push(row) === CHUNK_ROWS) yield stringify(chunk.splice(0), options);
+    chunk.push(row);
+    for (const cell of row) chars += String(cell).length + 1;
+    if (chars < CHUNK_CHARS) continue;
+    chars = 0;
+    yield stringify(chunk.splice(0), options);
   }
   yield stringify(chunk, options);
 }

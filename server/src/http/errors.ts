@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isPrimaryKeyClash } from "../db/errors";
 import { answerFor, sendAnswer } from "./answer";
 import { RefusalError } from "./refusal-error";
+import { HungUp } from "./turns";
 
 const FAULT = JSON.stringify({
   code: "server_fault",
@@ -35,6 +36,7 @@ export function answerError(
   const refusal = refusalFor(error);
   if (refusal) return sendAnswer(reply, answerFor(refusal));
   // Only the stack is logged: a database error's other fields can quote the row.
-  request.log.error({ route: request.routeOptions.url, stack: error.stack }, "request failed");
+  if (!(error instanceof HungUp))
+    request.log.error({ route: request.routeOptions.url, stack: error.stack }, "request failed");
   return sendAnswer(reply, { status: 500, json: FAULT });
 }

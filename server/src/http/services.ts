@@ -6,6 +6,10 @@ export interface FileStore {
   put(name: string, bytes: Uint8Array): Promise<void>;
   /** Null when there is no such file. */
   open(name: string): Promise<Readable | null>;
+  /** Does nothing when there is no such file, or the store's key may not delete. */
+  remove(name: string): Promise<void>;
+  /** For a store in which a kill can leave half-written files. */
+  sweepLeftovers?(): Promise<void>;
 }
 
 export interface TokenHolder {

@@ -46,3 +46,16 @@ export async function savepoint({ db, heldRows }: Work): Promise<() => Promise<u
     return sql`rollback to savepoint attempt`.execute(db);
   };
 }
+
+/** Gives what `run` would, and keeps nothing that it writes. */
+export function rehearse<Result>(
+  scope: Scope,
+  run: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  return transact(scope, async (work) => {
+    const undo = await savepoint(work);
+    const result = await run(work);
+    await undo();
+    return result;
+  });
+}

@@ -2,6 +2,9 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { FileStore } from "../http/services";
+import { leftoverSweeper } from "./leftovers";
+
+const PREFIXES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
 
 export async function flushFolder(path: string): Promise<void> {
   // Windows refuses to flush a folder.
@@ -13,8 +16,7 @@ export async function flushFolder(path: string): Promise<void> {
 /** All made at the start, so that no upload can land in a folder that is not yet on disk itself. */
 async function makeFolders(root: string): Promise<void> {
   const firstMade = await mkdir(root, { recursive: true, mode: 0o700 });
-  const prefixes = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
-  await Promise.all(prefixes.map((prefix) => mkdir(join(root, prefix), { recursive: true })));
+  await Promise.all(PREFIXES.map((prefix) => mkdir(join(root, prefix), { recursive: true })));
   await flushFolder(root);
   for (let made = root; firstMade && made.startsWith(firstMade); made = dirname(made)) {
     await flushFolder(dirname(made));
@@ -38,6 +40,11 @@ export async function diskStore(root: string): Promise<FileStore> {
       }
       await flushFolder(dirname(path));
     },
+    remove: (name) => rm(pathOf(name), { force: true }),
+    sweepLeftovers: leftoverSweeper(
+      PREFIXES.map((prefix) => join(root, prefix)),
+      /\.part$/,
+    ),
     async open(name) {
       try {
         return (await open(pathOf(name))).createReadStream();

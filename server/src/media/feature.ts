@@ -1,10 +1,12 @@
 import { mediaApi } from "@tjd/core/contracts/media";
+import { stepsApart } from "../http/apart";
 import type { Feature } from "../http/feature";
 import { route } from "../http/route";
 import { readableFiles } from "./access";
 import { sendFile } from "./download";
+import { sweepLooseFiles } from "./loose-files";
 import { presentFile } from "./queries";
-import { receiveUpload } from "./receive";
+import { receiveUpload, sweepSpooledUploads } from "./receive";
 import { keyFor, markMissing, storeUpload } from "./upload";
 
 /** Lets a deactivated user's device finish its outbox. The record that names the file is dated. */
@@ -41,4 +43,9 @@ export const media: Feature = {
       handle: (read, { params, reply }) => sendFile(read, reply, params.key, "thumbnail"),
     }),
   ],
+  sweep: stepsApart(
+    sweepSpooledUploads,
+    async ({ env }) => env.files.sweepLeftovers?.(),
+    sweepLooseFiles,
+  ),
 };

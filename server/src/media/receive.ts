@@ -8,9 +8,12 @@ import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
+import { leftoverSweeper } from "./leftovers";
 
 /** Room for the multipart boundaries and the `facts` field. */
 const ENVELOPE_BYTES = 64 * 1024;
+
+export const sweepSpooledUploads = leftoverSweeper([tmpdir()], /^tjd-upload-[\da-f-]{36}$/);
 
 export interface Received {
   path: string;

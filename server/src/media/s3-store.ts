@@ -1,4 +1,11 @@
-import { GetObjectCommand, NoSuchKey, PutObjectCommand, S3Client } from "@aws-sdk/client-s3";
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  NoSuchKey,
+  PutObjectCommand,
+  S3Client,
+  S3ServiceException,
+} from "@aws-sdk/client-s3";
 import { SECOND } from "@tjd/core/time/units";
 import type { Readable } from "node:stream";
 import type { FileStore } from "../http/services";
@@ -25,6 +32,15 @@ export function s3Store(address: string): FileStore {
   return {
     async put(name, bytes) {
       await client.send(new PutObjectCommand({ ...placeOf(name), Body: bytes }));
+    },
+    async remove(name) {
+      try {
+        await client.send(new DeleteObjectCommand(placeOf(name)));
+      } catch (error) {
+        const isForbidden =
+          error instanceof S3ServiceException && error.$metadata.httpStatusCode === 403;
+        if (!isForbidden) throw error;
+      }
     },
     async open(name) {
       try {

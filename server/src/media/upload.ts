@@ -7,20 +7,20 @@ import pLimit from "p-limit";
 import { v5 as idFromName } from "uuid";
 import type { z } from "zod";
 import { newId } from "../db/ids";
-import type { NewRow } from "../db/schema";
+import type { NewRow, Row } from "../db/schema";
 import { toFlag } from "../db/table";
 import type { Read } from "../http/context";
 import { inspectFile } from "./inspect";
+import { checkRoomFor } from "./loose-files";
 import { filesByKey, saveFile } from "./queries";
 import type { Received } from "./receive";
+import { removeUnusedBytes, saveWithBytes } from "./shared-bytes";
 import { storedName } from "./stored-names";
 
 /** A file is held in memory only while it is in one of these lanes. */
 const LARGE_FILE_BYTES = 1_000_000;
 const smallFiles = pLimit(8);
 const largeFiles = pLimit(2);
-
-type Content = Pick<NewRow<"media">, "type" | "bytes" | "sha256" | "passwordProtected">;
 
 /** A device names its file with a UUID. Any other idempotency key maps to one, per user. */
 export function keyFor(userId: string, idempotencyKey: string | undefined): string {
@@ -30,55 +30,68 @@ export function keyFor(userId: string, idempotencyKey: string | undefined): stri
   );
 }
 
-async function storeContent({ env }: Read, path: string): Promise<Content | Refusal> {
+function ownership(
+  { caller, now }: Read,
+  key: string,
+): Pick<NewRow<"media">, "key" | "orgId" | "uploaderId" | "receivedAt" | "looseSince"> {
+  return { key, orgId: caller.orgId, uploaderId: caller.id, receivedAt: now, looseSince: now };
+}
+
+async function storeFile(
+  read: Read,
+  key: string,
+  { path, facts }: Received,
+): Promise<UploadedFile | Refusal> {
   const bytes = await readFile(path);
   const inspected = await inspectFile(bytes);
   if (isRefusal(inspected)) return inspected;
 
-  const { type, thumbnail, passwordProtected } = inspected;
   const sha256 = createHash("sha256").update(bytes).digest("hex");
-  await Promise.all([
-    env.files.put(storedName(sha256, "full"), bytes),
-    thumbnail && env.files.put(storedName(sha256, "thumbnail"), thumbnail),
-  ]);
-  return { type, bytes: bytes.length, sha256, passwordProtected: toFlag(passwordProtected) };
-}
+  const isAnother = (row: Row<"media">): boolean =>
+    row.uploaderId !== read.caller.id || (row.sha256 ?? sha256) !== sha256;
+  const [earlier] = await filesByKey(read.db, [key]);
+  if (earlier && isAnother(earlier)) return refuse("key_reused");
+  const noRoom = earlier?.sha256 ? null : await checkRoomFor(read, bytes.length);
+  if (noRoom) return noRoom;
 
-function ownership(
-  { caller, now }: Read,
-  key: string,
-): Pick<NewRow<"media">, "key" | "orgId" | "uploaderId" | "receivedAt"> {
-  return { key, orgId: caller.orgId, uploaderId: caller.id, receivedAt: now };
+  const { type, thumbnail, passwordProtected } = inspected;
+  const { name = "", takenAt = null, position, source } = facts;
+  const file = {
+    ...ownership(read, key),
+    ...positionOf(position ?? {}),
+    ...{ type, sha256, name, takenAt, source },
+    bytes: bytes.length,
+    passwordProtected: toFlag(passwordProtected),
+  };
+  const stored = await saveWithBytes(read, file, () =>
+    Promise.all([
+      read.env.files.put(storedName(sha256, "full"), bytes),
+      thumbnail && read.env.files.put(storedName(sha256, "thumbnail"), thumbnail),
+    ]),
+  );
+  if (isRefusal(stored)) return stored;
+  if (!isAnother(stored)) return { key };
+  // Another upload took the key meanwhile.
+  await removeUnusedBytes(read, async () => sha256);
+  return refuse("key_reused");
 }
 
 /** The bytes are kept exactly as sent, and are on disk before the row that names them. */
 export async function storeUpload(
   read: Read,
   key: string,
-  { path, bytes, facts }: Received,
+  received: Received,
 ): Promise<UploadedFile | Refusal> {
-  const { name = "", takenAt = null, position, source } = facts;
-  const { id, deactivatedAt } = read.caller;
+  const { takenAt } = received.facts;
+  const { deactivatedAt } = read.caller;
   if (deactivatedAt !== null) {
     // Filling a "File missing" placeholder would change a record with no word to the office.
     const isPlaceholder = (await filesByKey(read.db, [key]))[0]?.sha256 === null;
     if (isPlaceholder || (takenAt ?? 0) > deactivatedAt) return refuse("account_deactivated");
   }
 
-  const lane = bytes > LARGE_FILE_BYTES ? largeFiles : smallFiles;
-  const content = await lane(() => storeContent(read, path));
-  if (isRefusal(content)) return content;
-  const stored = await saveFile(read.db, {
-    ...ownership(read, key),
-    ...content,
-    ...positionOf(position ?? {}),
-    name,
-    takenAt,
-    source,
-  });
-  return stored.uploaderId === id && stored.sha256 === content.sha256
-    ? { key }
-    : refuse("key_reused");
+  const lane = received.bytes > LARGE_FILE_BYTES ? largeFiles : smallFiles;
+  return lane(() => storeFile(read, key, received));
 }
 
 /** Lets a record go without a file that the server will not take. */
@@ -87,6 +100,9 @@ export async function markMissing(
   key: string,
   reason: string,
 ): Promise<z.infer<typeof MissingFile> | Refusal> {
+  const [earlier] = await filesByKey(read.db, [key]);
+  const noRoom = earlier ? null : await checkRoomFor(read, 0);
+  if (noRoom) return noRoom;
   const blank = { name: "", source: "unknown", passwordProtected: 0 } as const;
   const stored = await saveFile(read.db, {
     ...ownership(read, key),

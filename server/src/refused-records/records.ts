@@ -7,7 +7,7 @@ import type { Caller, Read, Write } from "../http/context";
 import { receiptOf } from "../http/device-receipt";
 import type { Evidence } from "../http/route";
 import type { FileAccess } from "../media/access";
-import { attachFiles, usableKeys } from "../media/attachments";
+import { attachOwnFiles } from "../media/attachments";
 import { findRefusedRecord, insertRefusedRecord } from "./queries";
 
 /** The transition was refused, but what the driver recorded is kept with its files. */
@@ -19,8 +19,7 @@ export async function keepRefusedRecord(
 ): Promise<void> {
   const at = evidence.at ?? write.now;
   const subject = { kind: "refused_record", id: newId() };
-  const fileKeys = await usableKeys(write, evidence.fileKeys ?? [], subject);
-  await attachFiles(write, fileKeys, subject);
+  const fileKeys = await attachOwnFiles(write, evidence.fileKeys ?? [], subject);
   await insertRefusedRecord(write.db, {
     ...evidence,
     ...receiptOf(write, at),

@@ -19,10 +19,10 @@ import type { Read } from "../http/context";
 import { sendCsv, type CsvRow } from "../http/csv";
 import { STANDARD_HOURS_CHECKED } from "./evidence/fatigue-limits";
 import { fromOneMoment } from "./moment";
-import type { PdfContent } from "./pdf/content";
+import type { LongTable, PdfContent } from "./pdf/content";
 import { sendPdf } from "./pdf/send";
 import { findReport } from "./queries/saved";
-import { firstRows, type ReportRow, type Rows } from "./rows";
+import type { Rows } from "./rows";
 import { rowsOf } from "./run";
 
 const MOST_ROWS = { csv: LIMITS.csvRows, pdf: LIMITS.pdfRows };
@@ -53,7 +53,25 @@ function paperFor(columnCount: number): PdfContent["paper"] {
   return PAPER_COLUMNS.find(([, most]) => columnCount <= most)?.[0] ?? "widest";
 }
 
-function pdfContent(name: string, report: Report, rows: ReportRow[], zone: Zone): PdfContent {
+function pdfTable({ columns }: Report, rows: Rows, zone: Zone): LongTable {
+  return {
+    columns: columns.map(({ label, type }) => ({ title: label, alignRight: type === "number" })),
+    async *batches() {
+      for await (const batch of rows.batches())
+        yield batch.map(({ cells }) =>
+          cells.map((cell, place) => cellText(columns[place]!, cell, zone)),
+        );
+    },
+  };
+}
+
+function pdfContent(
+  name: string,
+  report: Report,
+  rows: Rows,
+  rowCount: number,
+  zone: Zone,
+): PdfContent {
   const { columns, filters, entity } = report;
   return {
     title: name,
@@ -65,20 +83,11 @@ function pdfContent(name: string, report: Report, rows: ReportRow[], zone: Zone)
         facts: [
           ["Report on", entityOf(entity).label],
           ["Filters", filters.map(describeFilter).join("\n") || "None"],
-          ["Rows", formatNumber(rows.length)],
+          ["Rows", formatNumber(rowCount)],
           ["Standard hours checked", isAboutFatigue(report) ? STANDARD_HOURS_CHECKED : null],
         ],
       },
-      {
-        columns: columns.map(({ label, type }) => ({
-          title: label,
-          alignRight: type === "number",
-        })),
-        rows: rows.map(({ cells }) =>
-          cells.map((cell, place) => cellText(columns[place]!, cell, zone)),
-        ),
-        ifEmpty: "No rows match.",
-      },
+      rowCount > 0 ? pdfTable(report, rows, zone) : { text: "No rows match." },
     ],
   };
 }
@@ -104,8 +113,13 @@ export async function exportReport(
     const fileName = `${entity}-report.${format}`;
     if (format === "csv")
       return sendCsv(reply, fileName, csvTitles(report, zone), csvRows(report, rows, zone));
-    const allRows = await firstRows(rows.batches(), Infinity);
-    return sendPdf(read, reply, fileName, pdfContent(name, report, allRows, zone));
+    return sendPdf(
+      read,
+      reply,
+      fileName,
+      () => pdfContent(name, report, rows, rowCount, zone),
+      "report",
+    );
   };
   return fromOneMoment(read, reply, (moment) => send(rowsOf(moment, report)));
 }

@@ -298,6 +298,24 @@ describe("an export", () => {
     expect((await start()).status).toBe(200);
   });
 
+  test("by a filter holds and counts the same rows as paging does, however far apart they lie", async () => {
+    const { admin } = await firmWithJobs(1_700);
+    const numbers = [1_002, 1_003, ...Array.from({ length: 90 }, (_, n) => 2_160 + n), 2_700];
+    await server.db
+      .updateTable("jobs")
+      .set({ customer: "Rare Earths" })
+      .where("ownerOrgId", "=", admin.user.orgId)
+      .where("number", "in", numbers)
+      .execute();
+    const report = { entity: "jobs", fields: ["number"], filters: { customer: "rare" } };
+    const first = await admin.post("/reports/run", { ...report, limit: 50 });
+    const rest = await admin.post("/reports/run", { ...report, cursor: first.nextCursor });
+    const csv = await exportOf(admin, await addReport(admin, report), "csv");
+    expect(first.rowCount).toBe(numbers.length);
+    expect([...first.items, ...rest.items].map((row) => row.number)).toEqual(numbers.toReversed());
+    expect(parse(csv.bytes, { from: 2 }).flat().map(Number)).toEqual(numbers.toReversed());
+  });
+
   test("that is cancelled frees its place", async () => {
     const { admin } = await firmWithJobs(2_000);
     const saved = await addReport(admin, { fields: ["number"] });

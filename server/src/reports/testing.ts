@@ -42,9 +42,10 @@ export function pdfPages(pdf: Buffer): string[] {
       .flatMap((hex) => hex.match(/\w{4}/g)!)
       .map((glyph) => glyphs.get(font!)![parseInt(glyph, 16)])
       .join("");
-  return [...source.matchAll(/\/Contents (\d+) 0 R/g)].map(([, id]) =>
-    [...streamOf(object(id!)).matchAll(/\/(F\d+) [\d.]+ Tf(.*?)\nET/gs)].map(textOf).join(" "),
-  );
+  return [...source.matchAll(/\/Contents \[?((?:\d+ 0 R ?)+)/g)].map(([, streams]) => {
+    const drawn = [...streams!.matchAll(/(\d+) 0 R/g)].map(([, id]) => streamOf(object(id!)));
+    return [...drawn.join("").matchAll(/\/(F\d+) [\d.]+ Tf(.*?)\nET/gs)].map(textOf).join(" ");
+  });
 }
 
 export const pdfText = (pdf: Buffer): string => pdfPages(pdf).join(" ");

@@ -7,6 +7,7 @@ import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Write } from "../http/context";
@@ -103,8 +104,12 @@ export async function defectsDuring(
   return rows.map(presentDefect);
 }
 
+const newDefect = prepared((db, values: NewRow<"defects">) =>
+  db.insertInto("defects").values(values),
+);
+
 export async function insertDefect(db: Db, values: NewRow<"defects">): Promise<void> {
-  await db.insertInto("defects").values(values).execute();
+  await newDefect.send(db, values);
 }
 
 /** False when it has been cleared already. */

@@ -7,6 +7,7 @@ export function memoryStore(): FileStore {
   const files = new Map<string, Buffer>();
   return {
     put: async (name, bytes) => void files.set(name, Buffer.from(bytes)),
+    remove: async (name) => void files.delete(name),
     open: async (name) =>
       files.has(name) ? Readable.from([files.get(name)], { objectMode: false }) : null,
   };

@@ -19,4 +19,5 @@ export const MIGRATIONS: Record<string, Loader> = {
   "0013-shift-gates": () => import("./0013-shift-gates"),
   "0014-former-settings": () => import("./0014-former-settings"),
   "0015-held-work": () => import("./0015-held-work"),
+  "0016-loose-files": () => import("./0016-loose-files"),
 };

@@ -18,9 +18,17 @@ export const mediaTables = {
     source: text<FileSource>(),
     passwordProtected: flag(),
     receivedAt: instant(),
+    /** When it arrived, until the sweep has seen it attached. */
+    looseSince: nullable(instant()),
   })
     .keyedBy("key")
-    .index("byHash", ["orgId", "sha256"]),
+    .index("byHash", ["sha256", "orgId"])
+    .index("byUploader", ["uploaderId", "receivedAt"])
+    .index("loose", ["uploaderId", "looseSince"], '"looseSince" is not null'),
+  /** Bytes that are being taken out of the store, or lately were. */
+  fileRemovals: table({ sha256: text(), startedAt: instant(), isDone: flag() })
+    .keyedBy("sha256")
+    .index("byStart", ["startedAt"]),
   /** A file may be read by whoever may read a record that it is attached to. */
   attachments: table({ key: ref("media"), subjectKind: text(), subjectId: text() }).keyedBy(
     "key",

@@ -114,7 +114,7 @@ export async function sendJobEvidence(
   const job = await presentJob(read, row);
   const after = { number: job.number, file: "Job evidence PDF" };
   await audit(read, { action: "exported", subjectKind: "job", subjectId: id, after });
-  return sendPdf(read, reply, `job-${job.number}-evidence.pdf`, {
+  return sendPdf(read, reply, `job-${job.number}-evidence.pdf`, async () => ({
     title: `Evidence for job ${job.number}`,
     zone: read.caller.timezone,
     blocks: [
@@ -127,5 +127,5 @@ export async function sendJobEvidence(
       ...(await deliveryBlocks(read, row)),
       ...(await refusedBlocks(read, { jobId: id }, { ifEmpty: NONE_REFUSED })),
     ],
-  });
+  }));
 }

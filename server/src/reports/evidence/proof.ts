@@ -18,7 +18,7 @@ export async function sendProof(
   if (!proof || !job) return refuse("not_found", "Proof of delivery");
   const after = { number: job.number, file: "Proof of delivery PDF" };
   await audit(read, { action: "exported", subjectKind: "job", subjectId: job.id, after });
-  return sendPdf(read, reply, `proof-of-delivery-${job.number}.pdf`, {
+  return sendPdf(read, reply, `proof-of-delivery-${job.number}.pdf`, async () => ({
     title: `Proof of delivery: job ${job.number}`,
     zone: read.caller.timezone,
     blocks: [
@@ -27,5 +27,5 @@ export async function sendProof(
       { heading: "Delivery" },
       ...(await proofBlocks(read, proof)),
     ],
-  });
+  }));
 }

@@ -198,7 +198,7 @@ export async function sendWorkAndRest(
   const breaches = [...diary.breaches, ...diary.cleared.map((breach): [FiledBreach] => [breach])];
   const nameAt = await namesOf(read.db, [driverId]);
   const names = new Set([diary.start, diary.end].map((at) => nameAt(driverId, at)));
-  return sendPdf(read, reply, `work-and-rest-${days.from}-to-${days.to}.pdf`, {
+  return sendPdf(read, reply, `work-and-rest-${days.from}-to-${days.to}.pdf`, async () => ({
     title: `Work and rest: ${[...names].join(", later ")}`,
     zone: diary.zone,
     notice: NOT_A_WORK_DIARY,
@@ -226,5 +226,5 @@ export async function sendWorkAndRest(
       },
       ...(await refusedBlocks(read, { userId: driverId, kinds: ABOUT_HOURS, during: diary })),
     ],
-  });
+  }));
 }

@@ -9,6 +9,11 @@ export interface TableBlock {
   ifEmpty?: string;
 }
 
+/** A table too long to hold. Its rows are read twice: to size the columns, and to draw. */
+export interface LongTable extends Pick<TableBlock, "columns"> {
+  batches(): AsyncIterable<string[][]> | Iterable<string[][]>;
+}
+
 export interface Picture {
   caption: string;
   /** A JPEG, or null when the file is missing. Put off until its block is drawn. */
@@ -21,7 +26,8 @@ export type Block =
   | { text: string; warning?: boolean }
   | { facts: Fact[] }
   | { pictures: Picture[] }
-  | TableBlock;
+  | TableBlock
+  | LongTable;
 
 /** What a PDF says, with nothing of how it is laid out. */
 export interface PdfContent {

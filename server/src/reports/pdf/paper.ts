@@ -18,6 +18,9 @@ export const INK = {
 
 export const lineHeight = ({ size }: Style): number => size * 1.35;
 
+/** Draws a little at each step. Between steps it can be paused or dropped. */
+export type Drawing = AsyncGenerator<void>;
+
 /** A document with a place on its last page, and text in any of the fonts. */
 export class Paper {
   y = MARGIN;
@@ -35,7 +38,29 @@ export class Paper {
     return this.pdf.page.height - MARGIN - FOOT_HEIGHT;
   }
 
+  /**
+   * Sends off what is on the page, which pdfkit would hold in thousands of pieces until the end.
+   * The page gets a second content stream, for the foot that must wait for the count of pages.
+   */
+  private endBody(): void {
+    const { page } = this.pdf;
+    const body = page.content;
+    page.content = this.pdf.ref({});
+    Object.assign(page.dictionary.data, { Contents: [body, page.content] });
+    body.end(undefined);
+  }
+
+  /** pdfkit keeps every distinct word of a document, and its only option is none, which is far slower. */
+  private forgetWords(): void {
+    const { _fontFamilies } = this.pdf as unknown as {
+      _fontFamilies: Record<string, { layoutCache: object }>;
+    };
+    for (const font of Object.values(_fontFamilies)) font.layoutCache = Object.create(null);
+  }
+
   newPage(): void {
+    this.endBody();
+    this.forgetWords();
     this.pdf.addPage();
     this.y = MARGIN;
   }

@@ -1,8 +1,7 @@
-import { buffer } from "node:stream/consumers";
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { Block, PdfContent } from "./content";
 import { loadFonts } from "./fonts";
-import { FOOT_HEIGHT, INK, lineHeight, MARGIN, Paper, type Style } from "./paper";
+import { FOOT_HEIGHT, INK, lineHeight, MARGIN, Paper, type Drawing, type Style } from "./paper";
 import { drawPictures } from "./pictures";
 import { drawFacts, drawTable } from "./table";
 
@@ -31,7 +30,7 @@ function drawHeading(paper: Paper, text: string, size: number): void {
   paper.paragraph(text, { size, bold: true });
 }
 
-async function drawBlock(paper: Paper, block: Block): Promise<void> {
+async function* drawBlock(paper: Paper, block: Block): Drawing {
   if ("heading" in block) {
     drawHeading(paper, block.heading, 12);
     paper.rule();
@@ -39,12 +38,14 @@ async function drawBlock(paper: Paper, block: Block): Promise<void> {
   else if ("text" in block)
     paper.paragraph(block.text, block.warning ? { ...BODY, bold: true, color: INK.warning } : BODY);
   else if ("facts" in block) drawFacts(paper, block.facts);
-  else if ("pictures" in block) await drawPictures(paper, block.pictures);
-  else if (block.rows.length > 0) await drawTable(paper, block);
+  else if ("pictures" in block) yield* drawPictures(paper, block.pictures);
+  else if ("batches" in block) yield* drawTable(paper, block);
+  else if (block.rows.length > 0)
+    yield* drawTable(paper, { ...block, batches: () => [block.rows] });
   else if (block.ifEmpty) paper.paragraph(block.ifEmpty, BODY);
 }
 
-async function drawFeet(paper: Paper, { title, notice }: PdfContent): Promise<void> {
+async function* drawFeet(paper: Paper, { title, notice }: PdfContent): Drawing {
   const { count } = paper.pdf.bufferedPageRange();
   const [name = "", more] = paper.wrap(title, paper.width * 0.8, SMALL);
   const y = paper.bottom + FOOT_HEIGHT / 2;
@@ -54,11 +55,30 @@ async function drawFeet(paper: Paper, { title, notice }: PdfContent): Promise<vo
     paper.write(more ? `${name}…` : name, MARGIN, y, SMALL);
     paper.write(place, MARGIN + paper.width - paper.widthOf(place, SMALL), y, SMALL);
     if (notice) paper.write(notice, MARGIN, y + lineHeight(SMALL), SMALL);
-    await letOthersRun();
+    yield;
   }
 }
 
-export async function renderPdf(content: PdfContent, letterhead: Letterhead): Promise<Buffer> {
+async function* drawDocument(paper: Paper, content: PdfContent, letterhead: Letterhead): Drawing {
+  paper.paragraph(letterhead.organisation, { size: 9, bold: true, color: INK.muted });
+  paper.paragraph(content.title, { size: 17, bold: true });
+  paper.paragraph(letterhead.byline, { ...BODY, color: INK.muted });
+  paper.y += BLOCK_GAP;
+  for (const block of content.blocks) {
+    const top = paper.y;
+    yield* drawBlock(paper, block);
+    if (paper.y !== top) paper.y += BLOCK_GAP;
+    yield;
+  }
+  yield* drawFeet(paper, content);
+}
+
+/** Gives the bytes as they are drawn, so that it holds about a page however long the document is. */
+export async function* renderPdf(
+  content: PdfContent,
+  letterhead: Letterhead,
+  stop?: AbortSignal,
+): AsyncGenerator<Buffer> {
   const [{ default: PDFDocument }, fonts] = await Promise.all([import("pdfkit"), loadFonts()]);
   const pdf = new PDFDocument({
     ...PAPERS[content.paper ?? "portrait"],
@@ -70,17 +90,12 @@ export async function renderPdf(content: PdfContent, letterhead: Letterhead): Pr
     displayTitle: true,
     info: { Title: content.title, Author: letterhead.organisation },
   });
-  const paper = new Paper(pdf, fonts);
-  paper.paragraph(letterhead.organisation, { size: 9, bold: true, color: INK.muted });
-  paper.paragraph(content.title, { size: 17, bold: true });
-  paper.paragraph(letterhead.byline, { ...BODY, color: INK.muted });
-  paper.y += BLOCK_GAP;
-  for (const block of content.blocks) {
-    const top = paper.y;
-    await drawBlock(paper, block);
-    if (paper.y !== top) paper.y += BLOCK_GAP;
+  const drawing = drawDocument(new Paper(pdf, fonts), content, letterhead);
+  while (!(await drawing.next()).done) {
+    for (let drawn; (drawn = pdf.read());) yield drawn as Buffer;
+    await letOthersRun();
+    stop?.throwIfAborted();
   }
-  await drawFeet(paper, content);
   pdf.end();
-  return buffer(pdf);
+  yield* pdf as AsyncIterable<Buffer>;
 }

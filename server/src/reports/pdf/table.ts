@@ -1,6 +1,5 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
-import type { Fact, TableBlock } from "./content";
-import { INK, lineHeight, MARGIN, type Paper, type Style } from "./paper";
+import type { Fact, LongTable } from "./content";
+import { INK, lineHeight, MARGIN, type Drawing, type Paper, type Style } from "./paper";
 
 const CELL: Style = { size: 8 };
 const TITLE: Style = { ...CELL, bold: true };
@@ -73,11 +72,14 @@ function shareWidth(total: number, wanted: number[]): number[] {
   return widths;
 }
 
-function wantedWidth(paper: Paper, title: string, texts: string[]): number {
-  const longest = texts
+function longestOf(texts: string[]): string[] {
+  return texts
     .flatMap((text) => text.split("\n"))
     .sort((a, b) => b.length - a.length)
     .slice(0, MEASURED_ROWS);
+}
+
+function wantedWidth(paper: Paper, title: string, longest: string[]): number {
   const widths = [
     ...title.split(" ").map((word) => paper.widthOf(word, TITLE)),
     ...longest.map((line) => paper.widthOf(line.slice(0, 200), CELL)),
@@ -86,15 +88,20 @@ function wantedWidth(paper: Paper, title: string, texts: string[]): number {
 }
 
 /** Repeats the titles on every page. */
-export async function drawTable(paper: Paper, { columns, rows }: TableBlock): Promise<void> {
+export async function* drawTable(paper: Paper, { columns, batches }: LongTable): Drawing {
   const heads = columns.map((one) => (typeof one === "string" ? { title: one } : one));
-  const wanted = heads.map(({ title }, place) =>
-    wantedWidth(
-      paper,
-      title,
-      rows.map((row) => row[place] ?? ""),
-    ),
-  );
+  let longest = heads.map((): string[] => []);
+  for await (const rows of batches()) {
+    longest = longest.map((kept, place) =>
+      longestOf([...kept, ...rows.map((row) => row[place] ?? "")]),
+    );
+    yield;
+  }
+  const wanted: number[] = [];
+  for (const [place, { title }] of heads.entries()) {
+    wanted.push(wantedWidth(paper, title, longest[place]!));
+    yield;
+  }
   const lanes = shareWidth(paper.width, wanted).map((width, place) => ({
     ...heads[place],
     width,
@@ -110,9 +117,11 @@ export async function drawTable(paper: Paper, { columns, rows }: TableBlock): Pr
     );
   paper.makeRoom(6 * lineHeight(CELL));
   drawTitles();
-  for (const row of rows) {
-    drawRow(paper, lanes, row, { ruled: true, onNewPage: drawTitles });
-    await letOthersRun();
+  for await (const rows of batches()) {
+    for (const row of rows) {
+      drawRow(paper, lanes, row, { ruled: true, onNewPage: drawTitles });
+      yield;
+    }
   }
 }
 

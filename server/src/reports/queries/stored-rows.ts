@@ -2,7 +2,8 @@ import type { EntityName } from "@tjd/core/reports/catalogue";
 import type { Report } from "@tjd/core/reports/definition";
 import type { CellValue } from "@tjd/core/reports/fields";
 import { sql } from "kysely";
-import { setTimeout as sleep } from "node:timers/promises";
+import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
 import { oneOffRows } from "../../db/prepared";
 import type { Read } from "../../http/context";
 import type { ReportRow, RowKey, Rows } from "../rows";
@@ -22,13 +23,26 @@ const SOURCES: { [Name in StoredEntity]: (read: Read) => Source<Name> } = {
 // the pause between them is long enough for several steps.
 const BATCH_ROWS = 40;
 const PAUSE_MS = 3;
+/** No query looks at more rows than this, however few of them pass the filters. */
+export const STRETCH_ROWS = 500;
 
 interface Plan extends Pick<Source, "from" | "byDate"> {
   key: Sql[];
   columns: Sql[];
-  /** Each scope with the report's filters. */
+  /** Each scope with any range of the sort key, which is all that its index can seek by. */
   parts: Sql[];
+  /** The other filters, which are put to each row. */
+  tests: Sql[];
 }
+
+/** The rows past one key, up to and including another. With no key, that end is open. */
+interface Stretch {
+  after?: RowKey;
+  last?: RowKey;
+}
+
+const isSameSql = (one: Sql, other: Sql): boolean =>
+  isDeepStrictEqual(one.toOperationNode(), other.toOperationNode());
 
 function planOf(read: Read, entity: StoredEntity, { columns, filters }: Report): Plan {
   const source = SOURCES[entity](read);
@@ -38,22 +52,30 @@ function planOf(read: Read, entity: StoredEntity, { columns, filters }: Report):
     const indexed = source.rangeColumns?.[filter.field.key];
     if (indexed) key[0] = indexed;
     const values = [fields[filter.field.key]!, ...(indexed ? [indexed] : [])];
-    return values.map((value) => conditionFor(read, filter, value));
+    return values.map((value) => ({ value, test: conditionFor(read, filter, value) }));
   });
+  const ranges = conditions
+    .filter(({ value }) => isSameSql(value, key[0]!))
+    .map(({ test }) => test);
   return {
     ...source,
     key,
     columns: columns.map((field) => fields[field.key]!),
-    parts: source.scopes.map((scope) => allOf([scope, ...conditions])),
+    parts: source.scopes.map((scope) => allOf([scope, ...ranges])),
+    tests: conditions.map(({ test }) => test).filter((test) => !ranges.includes(test)),
   };
 }
 
-function pastKey({ key, byDate }: Plan, after: RowKey): Sql {
-  const past = (operator: string, length: number): Sql =>
-    sql`(${sql.join(key.slice(0, length))}) ${sql.raw(operator)} (${sql.join(after.slice(0, length))})`;
-  const operator = byDate ? ">" : "<";
-  // An index holds only the first two parts.
-  return key.length > 2 ? allOf([past(`${operator}=`, 2), past(operator, 3)]) : past(operator, 2);
+function boundsOf({ key, byDate }: Plan, { after, last }: Stretch): Sql[] {
+  const [past, before] = byDate ? [">", "<"] : ["<", ">"];
+  const compared = (operator: string, to: RowKey): Sql =>
+    sql`(${sql.join(key.slice(0, to.length))}) ${sql.raw(operator)} (${sql.join(to)})`;
+  return [
+    // An index holds only the first two parts.
+    ...(after && after.length > 2 ? [compared(`${past}=`, after.slice(0, 2))] : []),
+    ...(after ? [compared(past, after)] : []),
+    ...(last ? [compared(`${before}=`, last)] : []),
+  ];
 }
 
 const unionOf = (selects: Sql[]): Sql =>
@@ -62,20 +84,39 @@ const unionOf = (selects: Sql[]): Sql =>
     sql` union all `,
   );
 
-async function readBatch({ db }: Read, plan: Plan, after?: RowKey): Promise<CellValue[][]> {
+/** Each part's first rows in a stretch that pass the tests, in order: keys, then columns. */
+function firstOf(plan: Plan, stretch: Stretch, most: number): Sql {
   const selected = [...plan.key, ...plan.columns].map(
     (value, place) => sql`${value} as ${sql.ref(`c${place}`)}`,
   );
   const direction = plan.byDate ? "asc" : "desc";
   const order = plan.key.map((_, place) => `c${place} ${direction}`).join();
-  const firstInOrder = sql.raw(`order by ${order} limit ${BATCH_ROWS}`);
+  const firstInOrder = sql.raw(`order by ${order} limit ${most}`);
   const selects = plan.parts.map((part) => {
     // The key comes first: of two bounds on one column, SQLite seeks by the first.
-    const where = allOf(after ? [pastKey(plan, after), part] : [part]);
+    const where = allOf([...boundsOf(plan, stretch), part, ...plan.tests]);
     return sql`select ${sql.join(selected)} from ${plan.from} where ${where} ${firstInOrder}`;
   });
-  const query = sql<Record<string, CellValue>>`${unionOf(selects)} ${firstInOrder}`;
-  return (await oneOffRows(db, query)).map((row) => Object.values(row));
+  return sql`${unionOf(selects)} order by ${sql.raw(order)}`;
+}
+
+async function valuesOf({ db }: Read, query: Sql): Promise<CellValue[][]> {
+  return (await oneOffRows(db, query)).map((row) => Object.values(row as object));
+}
+
+/** Cuts the rows into stretches by their keys alone. Other requests are served between them. */
+async function* stretchesOf(read: Read, plan: Plan, after?: RowKey): AsyncGenerator<Stretch> {
+  const keysOnly = { ...plan, key: plan.key.slice(0, 2), columns: [], tests: [] };
+  do {
+    const keys = firstOf(keysOnly, { after }, STRETCH_ROWS);
+    const [last] = (await valuesOf(
+      read,
+      sql`${keys} limit 1 offset ${sql.lit(STRETCH_ROWS - 1)}`,
+    )) as RowKey[];
+    yield { after, last };
+    after = last;
+    await letOthersRun();
+  } while (after);
 }
 
 export function storedRows(read: Read, entity: StoredEntity, report: Report): Rows {
@@ -91,22 +132,29 @@ export function storedRows(read: Read, entity: StoredEntity, report: Report): Ro
   const keyTypes: Rows["keyTypes"] = [plan.byDate ? "string" : "number", "string", "number"];
   return {
     keyTypes: keyTypes.slice(0, keyLength),
-    async *batches(after) {
-      for (;;) {
-        const batch = (await readBatch(read, plan, after)).map(present);
-        yield batch;
-        if (batch.length < BATCH_ROWS) return;
-        after = batch.at(-1)!.key;
-        await sleep(PAUSE_MS);
+    async *batches(start) {
+      const stretches: AsyncIterable<Stretch> | Stretch[] =
+        plan.tests.length > 0 ? stretchesOf(read, plan, start) : [{ after: start }];
+      for await (const stretch of stretches) {
+        for (let { after } = stretch; ; await sleep(PAUSE_MS)) {
+          const rows = firstOf(plan, { ...stretch, after }, BATCH_ROWS);
+          const batch = (await valuesOf(read, sql`${rows} limit ${sql.lit(BATCH_ROWS)}`)).map(
+            present,
+          );
+          yield batch;
+          if (batch.length < BATCH_ROWS) break;
+          after = batch.at(-1)!.key;
+        }
       }
     },
     async count(most) {
-      const selects = plan.parts.map(
-        (part) => sql`select 1 as one from ${plan.from} where ${part}`,
-      );
-      const query = sql<{ count: number }>`select count(*) as count
-        from (${unionOf(selects)} limit ${most}) counted`;
-      return (await oneOffRows(read.db, query))[0]!.count;
+      let count = 0;
+      for await (const stretch of stretchesOf(read, plan)) {
+        const rows = firstOf({ ...plan, columns: [] }, stretch, most);
+        const [counted] = await valuesOf(read, sql`select count(*) from (${rows}) counted`);
+        if ((count += Number(counted![0])) >= most) return most;
+      }
+      return count;
     },
   };
 }
