@@ -14,6 +14,7 @@ import { NO_ITEMS } from "@/sync/outbox/item";
 import { allOperations } from "@/sync/registry";
 import { upgradeDrafts } from "@/sync/upgrade-drafts";
 import { reportFault } from "@/utils/report-fault";
+import { pointQueue, sentLog } from "./queues";
 
 const NOBODY: SyncState = {
   items: [],
@@ -87,6 +88,9 @@ export async function openEngine(userId: string): Promise<void> {
     api: apiFor(userId),
     records,
     files: fileStore,
+    sentLog,
+    resendPoints: async (from) =>
+      pointQueue.putBack(userId, await sentLog.read("points", { userId, from })),
     operations: allOperations,
     withLock,
     now,

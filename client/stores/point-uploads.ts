@@ -2,14 +2,10 @@ import { gpsApi } from "@tjd/core/contracts/gps";
 import { SECOND } from "@tjd/core/time/units";
 import { apiFor, credentials } from "@/config/api";
 import { now } from "@/device/clock";
-import { newId } from "@/device/ids";
-import { pointStore } from "@/device/location/point-store";
-import { PointQueue } from "@/sync/gps/point-queue";
-import { reloadEngine, useSyncState } from "./engine";
+import { reloadEngine, reportFault, useSyncState } from "./engine";
+import { pointQueue, sentLog } from "./queues";
 import { useSession } from "./session";
 import { useTracking } from "./tracking-state";
-
-export const pointQueue = new PointQueue(pointStore, newId);
 
 // Just under a minute, so that a parked truck's point never waits for the next one.
 const UPLOAD_EVERY_MS = 55 * SECOND;
@@ -27,11 +23,19 @@ async function upload(): Promise<void> {
     await reloadEngine();
   }
   if (status !== "signedIn" || !user) return;
+  const api = apiFor(user.id);
   await pointQueue
-    .upload(user.id, (batch) => {
-      lastTriedAt = now();
-      return apiFor(user.id).call(gpsApi.sendBatch, { body: batch });
-    })
+    .upload(
+      user.id,
+      (batch) => {
+        lastTriedAt = now();
+        return api.call(gpsApi.sendBatch, { body: batch });
+      },
+      (sent) =>
+        sentLog
+          .keep("points", { userId: user.id, at: api.answeredAt() ?? now() }, sent)
+          .catch(reportFault),
+    )
     // Whatever the cause, the points are still queued and go with the next minute's.
     .catch(() => undefined);
 }

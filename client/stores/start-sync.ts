@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { currentShift } from "@tjd/core/shifts/states";
-import { MINUTE } from "@tjd/core/time/units";
+import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { AppState } from "react-native";
 import { credentials } from "@/config/api";
 import { queryClient } from "@/config/query-client";
@@ -14,12 +14,18 @@ import { storageKeys } from "@/sync/storage-keys";
 import { sweepFiles } from "@/sync/sweep";
 import { currentEngine, reloadEngine, reportFault, useSyncState } from "./engine";
 import { syncNow } from "./outbox";
+import { sentLog } from "./queues";
 import { rememberUser, restoreSession, signOut, updateUser, useSession } from "./session";
 
 const PULL_EVERY_MS = MINUTE;
 
 /** Late enough to stay out of the way of the first screen. */
 const SWEEP_AFTER_MS = MINUTE;
+const SWEEP_EVERY_MS = HOUR;
+
+function sweep(): void {
+  sweepFiles({ records, files: fileStore, sentLog, now }).catch(reportFault);
+}
 
 function saveClock(): void {
   const { workset } = useSyncState.getState();
@@ -89,9 +95,8 @@ export function startSync(): void {
       saveClock();
       void syncNow();
     }, PULL_EVERY_MS);
-    setTimeout(() => {
-      sweepFiles({ records, files: fileStore, now }).catch(reportFault);
-    }, SWEEP_AFTER_MS);
+    setTimeout(sweep, SWEEP_AFTER_MS);
+    setInterval(sweep, SWEEP_EVERY_MS);
     void syncNow();
   });
 }

@@ -41,7 +41,7 @@ async function launch(appState, disk) {
   require("react-native").AppState.currentState = appState;
   const asyncStorage = require("@react-native-async-storage/async-storage");
   asyncStorage.__INTERNAL_MOCK_STORAGE__ = disk.values;
-  const { pointStore } = require("@/device/location/point-store");
+  const { pointStore } = require("@/device/storage/chunk-stores");
   for (const [name, text] of disk.files) await pointStore.write(name, text);
 
   const Location = require("expo-location");

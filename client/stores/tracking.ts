@@ -15,12 +15,8 @@ import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
 import { checkBreakWarnings } from "./break-warnings";
 import { reportFault, useSyncState } from "./engine";
-import {
-  pointQueue,
-  uploadPoints,
-  uploadPointsEachMinute,
-  uploadPointsOnReconnecting,
-} from "./point-uploads";
+import { uploadPoints, uploadPointsEachMinute, uploadPointsOnReconnecting } from "./point-uploads";
+import { pointQueue } from "./queues";
 import { restoreSession, useSession } from "./session";
 import { toast } from "./toast";
 import { refreshPermission, useTracking } from "./tracking-state";

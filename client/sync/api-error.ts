@@ -1,4 +1,5 @@
 import type { RefusalAnswer } from "@tjd/core/contracts/common";
+import type { DataEpoch } from "@tjd/core/data-epoch";
 import type { InternalAxiosRequestConfig } from "axios";
 import { t } from "@/locales/en/sync";
 
@@ -20,6 +21,7 @@ export class ApiError extends Error {
   readonly code: string | undefined;
   readonly field: string | undefined;
   readonly current: unknown;
+  readonly kept: boolean | undefined;
   /** What was sent, so that it can be replayed after a token refresh. */
   request?: InternalAxiosRequestConfig;
   /** It was the token refresh that failed, so the call itself was never tried. */
@@ -33,6 +35,7 @@ export class ApiError extends Error {
     this.code = refusal?.code;
     this.field = refusal?.field;
     this.current = refusal?.current;
+    this.kept = refusal?.kept;
   }
 }
 
@@ -45,9 +48,16 @@ export function isBusy(error: unknown): boolean {
   return error instanceof ApiError && error.status === TOO_MANY_REQUESTS;
 }
 
+/** The server's data has gone back to a backup since this device last heard from it. */
+export function isRestore(error: unknown): error is ApiError & { current: DataEpoch } {
+  return isRefusedAs(error, "server_restored");
+}
+
 /** A "no" that the same request would get again. */
 export function isFinalRefusal(error: unknown): error is ApiError & { kind: "refused" } {
-  return error instanceof ApiError && error.kind === "refused" && !isBusy(error);
+  return (
+    error instanceof ApiError && error.kind === "refused" && !isBusy(error) && !isRestore(error)
+  );
 }
 
 export function failedAs(error: unknown, kind: ApiErrorKind): boolean {

@@ -3,7 +3,7 @@ import { currentShift } from "@tjd/core/shifts/states";
 import { t } from "@/locales/en/sync";
 import type { Api } from "./api/api";
 import { noteDeactivation } from "./api/sign-in-notes";
-import { ApiError, messageOf } from "./api-error";
+import { ApiError, isRestore, messageOf } from "./api-error";
 import { coalesce } from "./coalesce";
 import type { Operation, Workset } from "./operation";
 import {
@@ -26,6 +26,9 @@ import type { FileSource, WithLock } from "./ports";
 import type { Records } from "./records";
 import type { OperationRegistry } from "./registry";
 import { createReplay, type KeepUnchanged } from "./replay";
+import { holdEpoch } from "./restore/epoch";
+import { resendAfterRestore } from "./restore/resend";
+import type { SentLog } from "./restore/sent-log";
 import { createSnapshot } from "./snapshot";
 import { storageKeys } from "./storage-keys";
 import type { StoredFile } from "./stored-file";
@@ -55,6 +58,9 @@ interface EnginePorts {
   api: Api;
   records: Records;
   files: FileSource;
+  sentLog: SentLog;
+  /** Queues again the GPS points that were sent from this time on. */
+  resendPoints(from: number): Promise<void>;
   operations: OperationRegistry;
   withLock: WithLock;
   now(): number;
@@ -81,11 +87,17 @@ export interface SyncEngine {
 }
 
 /** One user's offline work. It keeps no timers and no state that a restart would lose. */
-export function createSyncEngine(ports: EnginePorts): SyncEngine {
+export function createSyncEngine(given: EnginePorts): SyncEngine {
+  const epoch = holdEpoch(given);
+  const ports = { ...given, epoch, api: epoch.api };
   const { operations } = ports;
-  const replay = createReplay(operations, ports.onFault, ports.keepUnchanged);
+  const replay = createReplay(operations, isInPull, ports.onFault, ports.keepUnchanged);
   const snapshot = createSnapshot(ports);
-  const queue = createQueue({ ...ports, onChange: publish, onReload: snapshot.load });
+  const queue = createQueue({
+    ...ports,
+    onChange: publish,
+    onReload: () => epoch.load().then(snapshot.load),
+  });
   const retries = createRetries({ ...ports, queue, onChange: publish });
   const parts = { ...ports, queue, retries, snapshot };
   const uploader = createUploader({ ...parts, onFileDone: () => void sendAndPull() });
@@ -95,6 +107,10 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
   let isShutOutOnShift = false;
   let counts = NO_ITEMS;
   let awaitingUpgrade: string[] = [];
+
+  function isInPull(item: OutboxItem): boolean {
+    return item.pulled ?? item.pulledIn === snapshot.epoch();
+  }
 
   function publish(added?: OutboxItem): void {
     const { own, firm, pulledAt = null } = snapshot.current();
@@ -152,8 +168,17 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
     if ((await retries.reached()) || isUpgraded) void sendAndPull();
   }
 
+  async function roundAfterAnyRestore(): Promise<void> {
+    await round().catch(async (error: unknown) => {
+      if (!isRestore(error)) throw error;
+      await resendAfterRestore(parts, error.current);
+      pullWanted = true;
+      await round();
+    });
+  }
+
   const sendAndPull = coalesce(async () => {
-    await ports.withLock(`send/${ports.userId}`, round).catch((error: unknown) => {
+    await ports.withLock(`send/${ports.userId}`, roundAfterAnyRestore).catch((error: unknown) => {
       if (!(error instanceof ApiError)) ports.onFault(error);
       problem = messageOf(error);
       pullWanted = true;
@@ -200,7 +225,12 @@ export function createSyncEngine(ports: EnginePorts): SyncEngine {
         if (item.state === "failed") return withFreshRound(item);
         if (item.state !== "refused") return item;
         // The old key would only fetch the old refusal again.
-        return { ...withFreshRound(item), retryKey: ports.newId(), pulled: undefined };
+        return {
+          ...withFreshRound(item),
+          retryKey: ports.newId(),
+          pulled: undefined,
+          pulledIn: undefined,
+        };
       }),
 
     replaceFile: (id, key, replacement) =>

@@ -4,6 +4,8 @@ import { expect, test } from "vitest";
 import { androidStorage } from "../testing/android-storage";
 import { createRecords } from "./records";
 import { storageKeys } from "./storage-keys";
+import { chunkStoreOn } from "./gps/testing";
+import { createSentLog } from "./restore/sent-log";
 import { sweepFiles } from "./sweep";
 
 function setUp() {
@@ -49,7 +51,13 @@ test("only files that nobody's outbox, draft or pull has named for a day are swe
     keys: async () => [...stored],
     remove: async (keys) => keys.forEach((key) => stored.delete(key)),
   };
-  const sweepOn = (day) => sweepFiles({ records, files, now: () => day * DAY });
+  const sweepOn = (day) =>
+    sweepFiles({
+      records,
+      files: { ...files, freeBytes: async () => null },
+      sentLog: createSentLog(chunkStoreOn(new Map()), String),
+      now: () => day * DAY,
+    });
   await records.write(`${storageKeys.outbox("signed-out-driver")}1`, { photos: [{ key: queued }] });
   await records.write(storageKeys.draft("driver", "pod"), { signature: { key: drafted } });
   await records.write(storageKeys.cache("driver", "firm"), { pages: [cached] });

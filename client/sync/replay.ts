@@ -20,6 +20,7 @@ type Replay = (
  */
 export function createReplay(
   operations: OperationRegistry,
+  isInPull: (item: OutboxItem) => boolean,
   onFault: (error: unknown) => void,
   keepUnchanged: KeepUnchanged = (_, after) => after,
 ): Replay {
@@ -42,7 +43,7 @@ export function createReplay(
       same.workset = play(same.workset, added);
       return same.workset;
     }
-    const played = items.filter((item) => !item.pulled);
+    const played = items.filter((item) => !isInPull(item));
     const start = same?.played.every((item, index) => item.id === played[index]?.id)
       ? same
       : { played: [], workset: { ...own, ...firm } };

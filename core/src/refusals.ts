@@ -31,6 +31,7 @@ const generalRefusals = {
   reason_required: { status: 400, reason: "Give a reason" },
   own_approval: { status: 403, reason: "Someone else must approve this, as it is your own" },
   unknown_file: { status: 409, reason: "A file named here has not been uploaded" },
+  server_restored: { status: 412, reason: "The server has been restored from a backup" },
 } satisfies RefusalEntries;
 
 const catalogue = {
@@ -71,6 +72,7 @@ export interface Refusal {
   field?: string;
   /** What the caller needs to try again, such as the newer values after a stale edit. */
   current?: unknown;
+  kept?: boolean;
 }
 
 export function refuse<Code extends RefusalCode>(code: Code, ...details: DetailsOf<Code>): Refusal {

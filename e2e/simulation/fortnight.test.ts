@@ -49,7 +49,7 @@ test("a fortnight's work fits Android's storage, survives a restart and drains w
   ]);
   await rig.restart();
   expect(await rig.judge()).toBe(0);
-  expect([phone.faults, phone.files.size, chunks.size]).toEqual([[], 0, 0]);
+  expect([phone.faults, await phone.unsentFiles(), chunks.size]).toEqual([[], [], 0]);
   for (const id of shiftIds)
     expect((await trailOf(depot.driver, id)).points).toHaveLength(POINTS_A_DAY);
 }, 300_000);

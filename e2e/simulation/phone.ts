@@ -1,20 +1,25 @@
 import type { Session } from "@tjd/core/contracts/accounts";
 import { iso } from "@tjd/core/time/iso";
 import type { AxiosAdapter } from "axios";
+import { randomUUID } from "node:crypto";
 import { createApi, type Api } from "@/sync/api/api";
 import { createCredentials, type Credentials } from "@/sync/api/credentials";
 import { createHttp } from "@/sync/api/http";
 import { createSignInNotes } from "@/sync/api/sign-in-notes";
 import { createSignedInHttp } from "@/sync/api/signed-in-http";
 import { createSyncEngine, type SyncEngine, type SyncState } from "@/sync/engine";
+import { chunkStoreOn } from "@/sync/gps/testing";
 import { createLocalLocks } from "@/sync/local-locks";
 import type { FileSource, TokenStore, WithLock } from "@/sync/ports";
 import { createRecords } from "@/sync/records";
 import { allOperations } from "@/sync/registry";
+import { createSentLog } from "@/sync/restore/sent-log";
 import { createSteadyClock, type ClockMemory, type SteadyClock } from "@/sync/steady-clock";
-import type { StoredFile, StoredFileType } from "@/sync/stored-file";
+import { keysOf, type StoredFile, type StoredFileType } from "@/sync/stored-file";
+import { sweepFiles } from "@/sync/sweep";
 import { androidStorage } from "@/testing/android-storage";
 import type { Dice } from "./dice";
+import { pointQueueOn } from "./points";
 
 /** One run of the app: the real engine, sign-in and clock, wired as the app wires them. */
 export interface App {
@@ -35,6 +40,10 @@ const stopped = (): Promise<never> => Promise.reject(new Error("The app has stop
 export class Phone {
   readonly storage = androidStorage();
   readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
+  /** The sent log's entries, which a phone keeps as files. */
+  readonly sentEntries = new Map<string, string>();
+  readonly sentLog = createSentLog(chunkStoreOn(this.sentEntries), randomUUID);
+  readonly points = pointQueueOn(new Map());
   readonly keychain = new Map<string, string>();
   /** What the engine carried on through. */
   readonly faults: unknown[] = [];
@@ -87,6 +96,26 @@ export class Phone {
     };
   }
 
+  /** The app's hourly tidying. */
+  sweep({ inMs = 0, freeBytes = Infinity } = {}): Promise<void> {
+    return sweepFiles({
+      records: createRecords(this.storage, randomUUID),
+      files: {
+        keys: async () => [...this.files.keys()],
+        remove: async (keys) => keys.forEach((key) => this.files.delete(key)),
+        freeBytes: async () => freeBytes,
+      },
+      sentLog: this.sentLog,
+      now: () => this.trueTime() + inMs,
+    });
+  }
+
+  /** Those that are not being kept in case of a restore. */
+  async unsentFiles(): Promise<string[]> {
+    const sent = new Set((await this.sentLog.read("items")).flatMap(({ files }) => keysOf(files)));
+    return [...this.files.keys()].filter((key) => !sent.has(key));
+  }
+
   /** Another copy of the app on the same storage and locks. */
   async openTab(userId: string): Promise<App> {
     const app = { alive: true, expired: false, wakeAt: Infinity } as App;
@@ -120,6 +149,9 @@ export class Phone {
       api: app.api,
       records,
       files,
+      sentLog: this.mortal(app, this.sentLog),
+      resendPoints: async (from) =>
+        this.points.putBack(userId, await this.sentLog.read("points", { userId, from })),
       operations: allOperations,
       withLock,
       now: app.clock.now,

@@ -6,6 +6,7 @@ import { setImmediate as quiet } from "node:timers/promises";
 import { needsAttention } from "@/sync/outbox/item";
 import type { Action } from "./actions";
 import { Auditor } from "./auditor";
+import { Backups } from "./backups";
 import type { Depot } from "./depot";
 import type { Dice } from "./dice";
 import { Driver } from "./driver";
@@ -20,6 +21,7 @@ interface RunOptions {
   note(event: string, detail?: string): void;
   /** Runs after each request that reaches the server, and each move by the office. */
   afterServer(): Promise<void>;
+  restores: boolean;
 }
 
 /** One driver's shift on a bad network, a failing phone and a changing plan. */
@@ -30,6 +32,7 @@ export class Run {
   private readonly saved: Action[] = [];
   private readonly office: Office;
   private readonly auditor: Auditor;
+  private readonly backups: Backups;
   private writesRead = 0;
   private afterLastTap = new Map<string, JobStatus>();
 
@@ -41,8 +44,11 @@ export class Run {
   ) {
     this.network = new Network(server, dice, options.note, options.afterServer);
     this.phone = new Phone(this.network.adapter, server.now, dice);
+    this.backups = new Backups(server, dice, options.note);
     this.office = new Office(depot, dice);
-    this.driver = new Driver(this.phone, dice, this.office.readBack);
+    this.driver = new Driver(this.phone, dice, (request) =>
+      this.backups.entered(() => this.office.readBack(request)),
+    );
     this.auditor = new Auditor(depot, this.office, dice, options.note);
   }
 
@@ -54,9 +60,14 @@ export class Run {
     network.faultRate = dice.pick([0.05, 0.15, 0.3]);
     network.up = dice.chance(0.4);
     if (dice.chance(0.3)) await this.officeMove(() => office.act());
-    while (await this.tap()) await this.liveThrough(dice.between(0, 5));
+    if (this.options.restores) await this.backups.take();
+    while (await this.tap()) {
+      await this.liveThrough(dice.between(0, this.options.restores ? 20 : 5));
+      if (this.options.restores) await this.backups.perhapsAct();
+    }
     network.up = true;
     await this.liveThrough(dice.between(10, 80));
+    if (await this.backups.restore()) await this.liveThrough(dice.between(10, 80));
 
     network.faultRate = 0;
     network.writesToBreak = 0;
@@ -161,6 +172,7 @@ export class Run {
 
   private async officeMove(move: () => Promise<string | null>): Promise<boolean> {
     const { network, options } = this;
+    if (this.backups.isInLostTime) return false;
     if (network.writesServed > this.writesRead) await this.auditor.read();
     this.writesRead = network.writesServed;
     this.server.clock.advance(SECOND);

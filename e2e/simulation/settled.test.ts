@@ -39,7 +39,7 @@ test.each([true, false])(
     await rig.restart();
     await rig.sync();
     expect(parked()).toEqual([]);
-    expect(rig.phone.files.size).toBe(0);
+    expect(await rig.phone.unsentFiles()).toEqual([]);
   },
 );
 

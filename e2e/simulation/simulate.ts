@@ -6,11 +6,15 @@ import { spoil, unguard, type Sabotage } from "./sabotage";
 
 /** Each seed has a firm of its own. A new server now and then keeps memory level. */
 const SEEDS_PER_SERVER = 250;
+/** A restore takes every firm back, so such a seed needs a server of its own. */
+const RESTORE_EVERY = 15;
 
 export interface Simulation {
   firstSeed: number;
   seeds: number;
   sabotage?: Sabotage;
+  /** Seeds that are a multiple of this restore a backup during the shift. */
+  restoreEvery?: number;
 }
 
 export interface Failure {
@@ -26,14 +30,19 @@ export interface Findings {
   tally: Record<string, number>;
 }
 
-export async function simulate({ firstSeed, seeds, sabotage }: Simulation): Promise<Findings> {
+export async function simulate({
+  firstSeed,
+  seeds,
+  sabotage,
+  restoreEvery = RESTORE_EVERY,
+}: Simulation): Promise<Findings> {
   const findings: Findings = { failures: [], tally: {} };
   const end = firstSeed + seeds;
   for (let from = firstSeed; from < end; from += SEEDS_PER_SERVER) {
-    const server = await startServer();
-    if (sabotage) await unguard(server.db);
+    const shared = await startServer();
+    if (sabotage) await unguard(shared.db);
     const afterServer = async (): Promise<void> => {
-      if (sabotage) await spoil(server.db, sabotage);
+      if (sabotage) await spoil(shared.db, sabotage);
     };
     for (let seed = from; seed < Math.min(from + SEEDS_PER_SERVER, end); seed++) {
       const story: string[] = [];
@@ -41,18 +50,21 @@ export async function simulate({ firstSeed, seeds, sabotage }: Simulation): Prom
         findings.tally[event] = (findings.tally[event] ?? 0) + 1;
         story.push(`${event} ${detail}`);
       };
+      const restores = seed % restoreEvery === 0;
+      const server = restores ? await startServer() : shared;
       server.clock.set(DAWN);
       const dice = new Dice(String(seed));
       const open = dice.chance(0.25) ? openCarrier : openDepot;
       const depot = await open(server, dice.pick([1, 1, 2]));
       if (dice.chance(0.3)) await depot.admin.patch("/organisation", { loadAutoApprove: false });
-      const run = new Run(server, depot, dice, { note, afterServer });
+      const run = new Run(server, depot, dice, { note, afterServer, restores });
       await run.play().catch((error: unknown) => {
         findings.failures.push({ seed, message: messageOf(error), story });
       });
       await run.stop();
+      if (restores) await server.close();
     }
-    await server.close();
+    await shared.close();
   }
   return findings;
 }

@@ -13,6 +13,7 @@ test("through every kind of fault, each action is applied exactly once or parked
       "app killed",
       "token left to expire",
       "clock moved",
+      "backup restored",
       "office: job cancelled",
       "office: job reassigned",
       "office: drop edited",

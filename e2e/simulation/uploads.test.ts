@@ -40,12 +40,12 @@ test("a delivery with a signature and two photos is one pending, and its files s
   expect(rig.job(0).status).toBe("delivered");
   expect(counts(rig)).toEqual({ pending: 1, failed: 0, attention: 0 });
   expect(phone.app.state).toMatchObject({ online: false, items: [{ attempts: 0 }] });
-  expect(phone.files.size).toBe(3);
+  expect(await phone.unsentFiles()).toHaveLength(3);
 
   rig.online = true;
   await rig.sync();
   expect(await rig.judge()).toBe(0);
-  expect(phone.files.size).toBe(0);
+  expect(await phone.unsentFiles()).toEqual([]);
 });
 
 test("only the file's own key counts as an upload, and a photo that went up is not sent again", async () => {
@@ -201,7 +201,7 @@ test("a refused item is parked with its reason while the rest go, and stays unti
 
   await rig.phone.app.engine.dismiss(parked.id);
   expect(states(rig)).toEqual([]);
-  expect(rig.phone.files.size).toBe(0);
+  expect(await rig.phone.unsentFiles()).toEqual([]);
 });
 
 test("sending a refused item again takes a new key, so that the server judges it afresh", async () => {

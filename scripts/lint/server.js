@@ -18,7 +18,7 @@ const ORDER = [
   ["inductions", "shifts"],
   ["gps", "scheduler"],
   "jobs",
-  ["dashboard", "deliveries", "loads"],
+  ["dashboard", "deliveries", "loads", "restores"],
   "partners",
   ["held-work", "late-trips"],
   "reports",

@@ -19,6 +19,7 @@ import { media } from "./media/feature";
 import { partners } from "./partners/feature";
 import { refusedRecords } from "./refused-records/feature";
 import { reports } from "./reports/feature";
+import { restores } from "./restores/feature";
 import { scheduler } from "./scheduler/feature";
 import { shifts } from "./shifts/feature";
 import { vehicles } from "./vehicles/feature";
@@ -45,6 +46,7 @@ export const FEATURES: Feature[] = [
   partners,
   refusedRecords,
   reports,
+  restores,
   scheduler,
   shifts,
   vehicles,

@@ -14,6 +14,7 @@ import { calculateInPlace } from "./http/calculation";
 import type { Env, Server } from "./http/context";
 import { SweepRecord } from "./http/sweep-record";
 import { diskStore } from "./media/disk-store";
+import { NEVER_RESTORED, openEpoch } from "./restores/epoch";
 import type { Settings } from "./settings";
 
 /** Where records and files are kept. */
@@ -54,7 +55,7 @@ export async function assembleServer(
     "hex",
   );
   const accessTokens = await signedAccessTokens(secret, clock);
-  return {
+  const server: Server = {
     db,
     env: {
       settings,
@@ -67,9 +68,12 @@ export async function assembleServer(
       accessTokens,
       passwords: argonPasswords,
       calculate: calculateInPlace,
+      epoch: NEVER_RESTORED,
       hooks: HOOKS,
     },
   };
+  server.env.epoch = await openEpoch(server);
+  return server;
 }
 
 export async function openServer(

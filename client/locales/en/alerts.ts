@@ -35,6 +35,10 @@ const kind = {
   job_changed: "Job update",
   partner_changed: "Partner update",
   work_amended: "Work and rest amended",
+  data_restored: "Restored from a backup",
+  shift_lost: "Shift not restored",
+  job_change_lost: "Job change lost",
+  restore_news: "Server restored",
 } as const satisfies Record<AlertKind, string>;
 
 export const { useText, t } = defineText("alerts", {

@@ -65,6 +65,8 @@ export interface Api {
   upload(file: StoredFile, options?: UploadOptions): Promise<void>;
   /** Whether the server, when it last answered, was too old to store all of this call. */
   isAheadOfServer(call: Call): boolean;
+  /** When a call last succeeded, by the server's clock. */
+  answeredAt(): number | undefined;
 }
 
 async function unlessStalled<Result>(
@@ -97,6 +99,7 @@ function uploadForm({ name, takenAt, position, source }: StoredFile, part: FileP
 /** `http` is asked for on each call, so that one `Api` can follow whoever is signed in. */
 export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "part">): Api {
   let serverVersion: number | undefined;
+  let answeredAt: number | undefined;
 
   const isAheadOfServer = (call: Call): boolean =>
     versionNeededBy(call.endpoint, call) > (serverVersion ?? Infinity);
@@ -110,7 +113,9 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
       await exchange(callTo(serverApi.health));
       if (isAheadOfServer(call)) throw new ApiError("serverBehind");
     }
-    const response = await http().request<Data>({ ...axiosRequestFor(call), ...config });
+    const headers = { ...call.headers, ...config?.headers };
+    const response = await http().request<Data>({ ...axiosRequestFor(call), ...config, headers });
+    answeredAt = Number(response.headers["server-time"]);
     serverVersion = Number(response.headers[CONTRACT_VERSION_HEADER]) || FIRST_CONTRACT_VERSION;
     // Part-way through an upgrade, an older process can answer after a newer one.
     if (isAheadOfServer(call)) throw new ApiError("serverBehind");
@@ -122,6 +127,7 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
   return {
     send,
     isAheadOfServer,
+    answeredAt: () => answeredAt,
     call: (endpoint, ...request) => send(callTo(endpoint, ...request)),
 
     async revalidate(call, held) {

@@ -51,6 +51,7 @@ export interface Call<Of extends Endpoint = Endpoint> {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 export function callTo<Of extends Endpoint, const Given extends RequestOf<Of>>(

@@ -1,6 +1,7 @@
 import type { GpsBatchReceipt, NewGpsBatch } from "@tjd/core/contracts/gps";
 import type { GpsPoint } from "@tjd/core/gps/point";
 import type { TrackingChange } from "@tjd/core/gps/tracking";
+import { groupBy } from "@tjd/core/group-by";
 import { LIMITS } from "@tjd/core/limits";
 import { iso } from "@tjd/core/time/iso";
 
@@ -15,6 +16,10 @@ export interface ChunkStore {
 interface Logged {
   points: GpsPoint[];
   changes: (TrackingChange & { deviceId: string })[];
+}
+
+export interface SentPoints extends Logged {
+  shiftId: string;
 }
 
 export interface ShiftOwner {
@@ -78,9 +83,7 @@ export class PointQueue {
       points: [...older.points, ...logged.points],
       changes: [...older.changes, ...logged.changes],
     };
-    const sequence = (chunks[0]?.sequence ?? 0) + 1;
-    const name = [owner.userId, owner.shiftId, sequence, sizeOf(merged), this.newId()].join("_");
-    await this.store.write(name, JSON.stringify(merged));
+    await this.write(owner, (chunks[0]?.sequence ?? 0) + 1, merged);
     for (const read of older.names) await this.store.remove(read);
   }
 
@@ -88,6 +91,7 @@ export class PointQueue {
   async upload(
     userId: string,
     send: (batch: NewGpsBatch) => Promise<GpsBatchReceipt>,
+    keepSent?: (sent: SentPoints) => Promise<void>,
   ): Promise<void> {
     const chunks = await this.newestFirst(userId);
     let room = FIRST_BATCH;
@@ -105,8 +109,25 @@ export class PointQueue {
           throw new Error("The server did not confirm the batch");
         }
       }
-      for (const name of read.names) await this.store.remove(name);
+      const { names, ...sent } = read;
+      if (names.length > 0) await keepSent?.({ shiftId: first.shiftId, ...sent });
+      for (const name of names) await this.store.remove(name);
     }
+  }
+
+  /** Queues points again behind all others, a chunk for each shift, so that they go in full batches. */
+  async putBack(userId: string, sent: SentPoints[]): Promise<void> {
+    for (const [shiftId, parts] of groupBy(sent, (part) => part.shiftId)) {
+      await this.write({ userId, shiftId }, 0, {
+        points: parts.flatMap(({ points }) => points),
+        changes: parts.flatMap(({ changes }) => changes),
+      });
+    }
+  }
+
+  private write({ userId, shiftId }: ShiftOwner, sequence: number, logged: Logged): Promise<void> {
+    const name = [userId, shiftId, sequence, sizeOf(logged), this.newId()].join("_");
+    return this.store.write(name, JSON.stringify(logged));
   }
 
   private async newestFirst(userId: string): Promise<Chunk[]> {

@@ -33,11 +33,17 @@ export interface OutboxItem {
   clockJumped?: true;
   /** The cached pull already shows the server's answer, so the item is no longer replayed. */
   pulled?: true;
+  /** The epoch whose pulls show it. Sent again after a restore, it is replayed only over others. */
+  pulledIn?: string;
   files?: Record<string, FileOutcome>;
 }
 
 export function isAnswered(item: OutboxItem): boolean {
   return item.state === "sent" || item.state === "refused";
+}
+
+export function isHeldByServer(item: OutboxItem): boolean {
+  return item.state === "sent" || (item.state === "refused" && item.keptByServer === true);
 }
 
 /** It holds something that this server would drop, so it waits for the server's upgrade. */
@@ -59,6 +65,13 @@ export function outstandingFiles(item: OutboxItem, operations: OperationRegistry
     const status = item.files?.[key]?.status;
     return status !== "uploaded" && status !== "missing";
   });
+}
+
+/** The files that the driver gave in place of missing ones, each with the key that it fills. */
+export function replacementsIn(item: OutboxItem): [key: string, replacement: StoredFile][] {
+  return Object.entries(item.files ?? {}).flatMap(([key, outcome]) =>
+    "replacement" in outcome && outcome.replacement ? [[key, outcome.replacement]] : [],
+  );
 }
 
 export function hasMissingFile(item: OutboxItem): boolean {

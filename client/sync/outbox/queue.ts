@@ -28,16 +28,24 @@ export interface Queue {
   update(id: string, change: (item: OutboxItem) => OutboxItem): Promise<void>;
   /** Gives the items that it removed. */
   remove(matches: (item: OutboxItem) => boolean): Promise<OutboxItem[]>;
+  /** Adds or replaces items, each in its old place. False when some are held only in memory. */
+  putBack(choose: (queued: readonly OutboxItem[]) => OutboxItem[]): Promise<boolean>;
 }
 
 const NEVER_READ = Symbol("never read");
+
+const oldestFirst = (a: OutboxItem, b: OutboxItem): number =>
+  a.sequence - b.sequence || a.createdAt - b.createdAt;
 
 export function createQueue(ports: QueuePorts): Queue {
   const { userId, records } = ports;
   const prefix = storageKeys.outbox(userId);
   const revisionKey = storageKeys.outboxRevision(userId);
+  const sequenceKey = storageKeys.outboxSequence(userId);
   let items: readonly OutboxItem[] = [];
   let unreadable = 0;
+  /** The highest sequence to have left. None is used twice, since a restore can bring items back. */
+  let lastRemoved = 0;
   /** Changes with every write, so that a tab can tell in one read whether it is up to date. */
   let revision: unknown = NEVER_READ;
 
@@ -45,8 +53,9 @@ export function createQueue(ports: QueuePorts): Queue {
     const stored = await records.read(revisionKey).catch(() => NEVER_READ);
     if (stored === revision && stored !== NEVER_READ) return;
     const found = await records.readAll<OutboxItem>(prefix);
+    lastRemoved = (await records.read<number>(sequenceKey).catch(() => undefined)) ?? 0;
     await ports.onReload();
-    items = found.values.sort((a, b) => a.sequence - b.sequence || a.createdAt - b.createdAt);
+    items = found.values.sort(oldestFirst);
     unreadable = found.unreadable;
     revision = stored;
     ports.onChange();
@@ -73,7 +82,7 @@ export function createQueue(ports: QueuePorts): Queue {
 
     add: (fields) =>
       exclusively(async () => {
-        const sequence = (items.at(-1)?.sequence ?? 0) + 1;
+        const sequence = Math.max(items.at(-1)?.sequence ?? 0, lastRemoved) + 1;
         const id = ports.newId();
         // Copied through JSON, so that it is sent and replayed alike before and after a restart.
         const item: OutboxItem = JSON.parse(
@@ -97,9 +106,22 @@ export function createQueue(ports: QueuePorts): Queue {
       exclusively(async () => {
         const removed = new Set(items.filter(matches));
         if (removed.size === 0) return [];
+        lastRemoved = Math.max(lastRemoved, [...removed].at(-1)!.sequence);
+        await records.write(sequenceKey, lastRemoved).catch(ports.onFault);
         await records.remove([...removed].map(({ id }) => prefix + id));
         await publish(items.filter((item) => !removed.has(item)));
         return [...removed];
+      }),
+
+    putBack: (choose) =>
+      exclusively(async () => {
+        const returning = choose(items);
+        const writes = await Promise.allSettled(
+          returning.map((item) => records.write(prefix + item.id, item)),
+        );
+        const byId = new Map([...items, ...returning].map((item) => [item.id, item]));
+        await publish([...byId.values()].sort(oldestFirst));
+        return writes.every(({ status }) => status === "fulfilled");
       }),
   };
 }

@@ -1,27 +1,64 @@
+import type { Api } from "../api/api";
 import type { FileSource } from "../ports";
 import type { OperationRegistry } from "../registry";
+import type { SentLog } from "../restore/sent-log";
 import type { Snapshot } from "../snapshot";
-import { keysOf } from "../stored-file";
-import { filesOf, isAnswered, needsAttention, type OutboxItem } from "./item";
+import { keysOf, type StoredFile } from "../stored-file";
+import {
+  filesOf,
+  isAnswered,
+  isHeldByServer,
+  needsAttention,
+  replacementsIn,
+  type OutboxItem,
+} from "./item";
 import type { Queue } from "./queue";
 
 export interface RetirePorts {
+  userId: string;
+  api: Api;
   queue: Queue;
   snapshot: Snapshot;
+  sentLog: SentLog;
   files: FileSource;
   operations: OperationRegistry;
+  now(): number;
+  onFault(error: unknown): void;
 }
 
-/** Removes items, then the files that no remaining item needs. */
+/** Gives the files that the log now keeps. A device too full to log them must still drain. */
+async function logAsSent(ports: RetirePorts, sent: OutboxItem[]): Promise<StoredFile[]> {
+  if (sent.length === 0) return [];
+  const { userId, api, operations, snapshot } = ports;
+  const items = sent.map((item) => ({ ...item, pulledIn: snapshot.epoch() }));
+  const files = items.flatMap((item) => [
+    ...filesOf(item, operations),
+    ...replacementsIn(item).map(([, file]) => file),
+  ]);
+  const at = api.answeredAt() ?? ports.now();
+  try {
+    await ports.sentLog.keep("items", { userId, at }, { items, files });
+    return files;
+  } catch (error) {
+    ports.onFault(error);
+    return [];
+  }
+}
+
+/** Moves items to the sent log if the server holds them, and removes the files that nothing needs. */
 export async function removeItems(
-  { queue, files, operations }: RetirePorts,
+  ports: RetirePorts,
   matches: (item: OutboxItem) => boolean,
 ): Promise<void> {
+  const { queue, files, operations } = ports;
   const keysIn = (items: readonly OutboxItem[]): string[] =>
     keysOf(items.flatMap((item) => filesOf(item, operations)));
-  const released = keysIn(await queue.remove(matches));
+  const leaving = queue.items().filter(matches);
+  const kept = await logAsSent(ports, leaving.filter(isHeldByServer));
+  const ids = new Set(leaving.map(({ id }) => id));
+  const released = keysIn(await queue.remove((item) => ids.has(item.id) && matches(item)));
   if (released.length === 0) return;
-  const stillNeeded = new Set(keysIn(queue.items()));
+  const stillNeeded = new Set([...keysIn(queue.items()), ...keysOf(kept)]);
   await files.remove(released.filter((key) => !stillNeeded.has(key)));
 }
 
@@ -48,7 +85,9 @@ export async function saveAndRetire(ports: RetirePorts, answered: OutboxItem[]):
     await snapshot.save();
   });
   for (const { id } of answered.filter(needsAttention)) {
-    await queue.update(id, (item) => (wasAnswered(item) ? { ...item, pulled: true } : item));
+    await queue.update(id, (item) =>
+      wasAnswered(item) ? { ...item, pulled: true, pulledIn: snapshot.epoch() } : item,
+    );
   }
   await retire();
 }

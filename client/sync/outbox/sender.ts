@@ -1,7 +1,8 @@
+import { RECORD_LABEL_HEADER, RECORD_LABEL_LENGTH } from "@tjd/core/data-epoch";
 import type { Api } from "../api/api";
-import { failedAs, isFinalRefusal, type ApiError } from "../api-error";
+import { failedAs, isFinalRefusal, isRestore, type ApiError } from "../api-error";
 import type { OperationRegistry } from "../registry";
-import { awaitsUpgrade, filesOf, outstandingFiles, type OutboxItem } from "./item";
+import { awaitsUpgrade, filesOf, outstandingFiles, replacementsIn, type OutboxItem } from "./item";
 import { inSendingOrder } from "./order";
 import type { Queue } from "./queue";
 import { MAX_RETRIES, type Retries } from "./retries";
@@ -28,6 +29,7 @@ function nextReady(ports: SenderPorts): OutboxItem | undefined {
 function headersFor(item: OutboxItem): Record<string, string> {
   return {
     "Idempotency-Key": item.retryKey ?? item.id,
+    [RECORD_LABEL_HEADER]: item.label.replace(/[^!-~]+/g, " ").slice(0, RECORD_LABEL_LENGTH),
     ...(item.clockJumped && { "Device-Clock-Jumped": "1" }),
   };
 }
@@ -35,12 +37,10 @@ function headersFor(item: OutboxItem): Record<string, string> {
 /** The server has swept a file, or lost it to a restored backup, while the device still has it. */
 function withFilesToSendAgain(item: OutboxItem, retryKey: string): OutboxItem {
   const reuploads = (item.reuploads ?? 0) + 1;
-  const replaced = Object.entries(item.files ?? {}).flatMap(([key, outcome]) =>
-    "replacement" in outcome && outcome.replacement
-      ? [[key, { status: "replaced", replacement: outcome.replacement }] as const]
-      : [],
-  );
-  return { ...item, retryKey, reuploads, files: Object.fromEntries(replaced) };
+  const files: OutboxItem["files"] = {};
+  for (const [key, replacement] of replacementsIn(item))
+    files[key] = { status: "replaced", replacement };
+  return { ...item, retryKey, reuploads, files };
 }
 
 /** A conflict commits with its evidence, unless the request itself was at fault. */
@@ -56,6 +56,7 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
     await api.send(operations.get(item.op)!.request(item.payload), headersFor(item));
     change = (latest) => ({ ...latest, state: "sent", reason: undefined });
   } catch (error) {
+    if (isRestore(error)) throw error;
     if (failedAs(error, "serverBehind")) return true;
     if (!isFinalRefusal(error)) return retries.failed(item, error);
     const canSendFilesAgain =
@@ -68,7 +69,7 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
           ...latest,
           state: "refused",
           reason: error.message,
-          keptByServer: keepsRecord(error),
+          keptByServer: error.kept ?? keepsRecord(error),
         });
   }
   await queue.update(item.id, change);

@@ -41,6 +41,10 @@ const KINDS = {
   job_changed: { about: "news", urgency: "info" },
   partner_changed: { about: "news", urgency: "info" },
   work_amended: { about: "event", urgency: "attention" },
+  data_restored: { about: "event", urgency: "urgent" },
+  shift_lost: { about: "event", urgency: "attention" },
+  job_change_lost: { about: "event", urgency: "attention" },
+  restore_news: { about: "news", urgency: "attention" },
 } as const satisfies Record<string, { about: About; urgency: AlertUrgency }>;
 
 export type AlertKind = keyof typeof KINDS;

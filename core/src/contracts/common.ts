@@ -98,5 +98,7 @@ export const RefusalAnswer = z.object({
   reason: z.string(),
   field: z.string().optional(),
   current: z.unknown().optional(),
+  /** What the request recorded is stored for the office, though it was not applied. */
+  kept: z.boolean().optional(),
 });
 export type RefusalAnswer = z.infer<typeof RefusalAnswer>;

@@ -223,7 +223,7 @@ export const FatigueStatus = z.object({
   nextStartAt: IsoTime.nullable(),
   historyConfirmed: z.boolean(),
   lastContactAt: IsoTime.nullable(),
-  /** On shift, with a phone that has been silent: a break may not have arrived yet. */
+  /** Records may not have arrived yet: the phone is silent on shift, or has been since a restore. */
   silent: z.boolean(),
 });
 export type FatigueStatus = z.infer<typeof FatigueStatus>;

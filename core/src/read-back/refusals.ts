@@ -14,6 +14,11 @@ export const readBackRefusals = {
     status: 409,
     reason: "More has come in about this check. Read it again before you issue a code",
   },
+  code_not_in_backup: {
+    status: 409,
+    reason:
+      "The server was restored, and has no record of this code. Ask the office to approve this again",
+  },
   code_not_issued: {
     status: 409,
     reason: "No approver issued this code. The office has been told",

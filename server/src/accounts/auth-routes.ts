@@ -3,7 +3,9 @@ import { isRefusal, type Refusal } from "@tjd/core/refusals";
 import { SECOND } from "@tjd/core/time/units";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { publicRoute, route, type Route } from "../http/route";
+import { transact } from "../http/transact";
 import { deleteSignInsOf } from "./credential-queries";
+import { adoptLostToken } from "./lost-tokens";
 import { hashOfSecret } from "./secrets";
 import { REFRESH_LIFETIME, refreshSession, type SignIn } from "./sessions";
 import { acceptInvite, changePassword, signIn } from "./sign-in";
@@ -63,6 +65,8 @@ export const authRoutes: Route[] = [
       if (body.signInRef) await endSignInByRef(scope, body.signInRef);
       // A reference alone is a sign-out that comes late, when the cookie may be the next person's.
       if (body.signInRef && !body.refreshToken) return { ok: true as const };
+      const { refreshToken } = body;
+      if (refreshToken) await transact(scope, (work) => adoptLostToken(work, refreshToken));
       const tokens = [body.refreshToken, cookieTokenOf(request)].filter(
         (token) => token !== undefined,
       );

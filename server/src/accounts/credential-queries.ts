@@ -68,6 +68,25 @@ export async function retireRefreshToken(
     .execute();
 }
 
+/** Deletes and gives a sign-in's tokens, if every one of them runs out before `expiresAt`. */
+export function takeTokensOlderThan(
+  db: Db,
+  signInId: string,
+  expiresAt: number,
+): Promise<Row<"refreshTokens">[]> {
+  const asNew = db
+    .selectFrom("refreshTokens")
+    .select("hash")
+    .where("signInId", "=", signInId)
+    .where("expiresAt", ">=", expiresAt);
+  return db
+    .deleteFrom("refreshTokens")
+    .where("signInId", "=", signInId)
+    .where(({ not, exists }) => not(exists(asNew)))
+    .returningAll()
+    .execute();
+}
+
 export async function deleteSignInsOf(db: Db, hashes: string[]): Promise<void> {
   if (hashes.length === 0) return;
   const signIns = db.selectFrom("refreshTokens").select("signInId").where("hash", "in", hashes);
@@ -94,6 +113,16 @@ export async function holderOfRefreshToken(db: Db, hash: string): Promise<string
     .selectFrom("refreshTokens")
     .select("userId")
     .where("hash", "=", hash)
+    .executeTakeFirst();
+  return token?.userId;
+}
+
+export async function holderOfSignIn(db: Db, signInId: string): Promise<string | undefined> {
+  const token = await db
+    .selectFrom("refreshTokens")
+    .select("userId")
+    .where("signInId", "=", signInId)
+    .limit(1)
     .executeTakeFirst();
   return token?.userId;
 }

@@ -2,7 +2,6 @@ import { mayStillUpload } from "@tjd/core/access/deactivation";
 import type { Session } from "@tjd/core/contracts/accounts";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { DAY } from "@tjd/core/time/units";
-import { randomBytes } from "node:crypto";
 import { newId } from "../db/ids";
 import { lockRow } from "../db/lock";
 import type { Row } from "../db/schema";
@@ -15,6 +14,7 @@ import {
   retireRefreshToken,
   trimSuccessors,
 } from "./credential-queries";
+import { adoptLostToken, newRefreshToken } from "./lost-tokens";
 import { presentUser, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 import { refOfSignIn } from "./sign-in-refs";
@@ -30,13 +30,10 @@ export interface SignIn extends Session {
 
 type Lineage = Pick<Row<"refreshTokens">, "userId" | "signInId" | "parentHash">;
 
-async function issueRefreshToken({ db, now }: Scope, lineage: Lineage): Promise<string> {
-  const token = randomBytes(32).toString("base64url");
-  await insertRefreshToken(db, {
-    ...lineage,
-    hash: hashOfSecret(token),
-    expiresAt: now + REFRESH_LIFETIME,
-  });
+async function issueRefreshToken({ db, env, now }: Scope, lineage: Lineage): Promise<string> {
+  const expiresAt = now + REFRESH_LIFETIME;
+  const token = newRefreshToken(env, lineage.signInId, expiresAt);
+  await insertRefreshToken(db, { ...lineage, hash: hashOfSecret(token), expiresAt });
   return token;
 }
 
@@ -66,6 +63,7 @@ export function refreshSession(
   isCookie: boolean,
 ): Promise<SignIn | Refusal> {
   return transact(scope, async (work) => {
+    await adoptLostToken(work, token);
     const hash = hashOfSecret(token);
     const userId = await holderOfRefreshToken(work.db, hash);
     const user = userId && (await lockRow(work, "users", userId));

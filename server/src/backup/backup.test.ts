@@ -8,6 +8,7 @@ import { lastMigrationOf } from "../db/migrate";
 import { TABLES } from "../db/schema";
 import { withTruck } from "../jobs/test-firm";
 import { openStorage } from "../open-server";
+import { RESTORED_FROM } from "../restores/epoch";
 import { readSettings } from "../settings";
 import { startShift } from "../shifts/testing";
 import { serverForFile } from "../testing/server-for-file";
@@ -39,6 +40,7 @@ async function everything({ db, files }) {
   for (const [name, table] of Object.entries(TABLES)) {
     for await (const rows of rowsOf(db, name, table)) (found[name] ??= []).push(...rows);
   }
+  found.serverFacts = found.serverFacts.filter(({ name }) => name !== RESTORED_FROM);
   for (const { key, sha256 } of found.media) found[key] = await buffer(await files.open(sha256));
   return found;
 }

@@ -1,6 +1,7 @@
 import { lastMigrationOf, migrate, refuseNewerData } from "../db/migrate";
 import type { Db } from "../db/schema";
 import type { Storage } from "../open-server";
+import { markRestored } from "../restores/epoch";
 import { readArchive } from "./archive";
 import { FILES, Manifest, MANIFEST, TABLE_PARTS, unpackRows } from "./format";
 import { dropTables, hasOrganisations, insertRows, prepareToLoad } from "./queries";
@@ -55,6 +56,7 @@ export async function restore({ db, dialect, files }: Storage, path: string): Pr
         await insertRows(loading, table, rows);
       }
     }
+    await markRestored(loading, manifest.takenAt);
   });
   await migrate(db, dialect);
   return manifest;

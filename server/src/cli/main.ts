@@ -1,7 +1,10 @@
+import { z } from "zod";
 import { resetPasswordAsOperator } from "../accounts/invites";
 import { backUp } from "../backup/back-up";
 import { restore } from "../backup/restore";
+import { lastMigrationOf } from "../db/migrate";
 import { assembleServer, openServer, openStorage, type Storage } from "../open-server";
+import { markRestored } from "../restores/epoch";
 import { readSettings, type Settings } from "../settings";
 import { serve } from "./serve";
 
@@ -9,6 +12,7 @@ const USAGE = `Usage:
   tjd serve                  Serve the web app and the API
   tjd backup FILE            Back up records and files, even while serving
   tjd restore FILE           Restore a backup into an empty database
+  tjd mark-restored TIME     Say that another tool put the records back to TIME
   tjd reset-password EMAIL   Print a code that sets a new password
 
 Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, S3_URL, SIGN_UP and more.`;
@@ -32,6 +36,14 @@ const TASKS: Record<
   },
   restore: async (storage, path) =>
     `Restored the backup taken at ${(await restore(storage, path)).takenAt}`,
+  async "mark-restored"({ db }, time) {
+    if (!z.iso.datetime({ offset: true }).safeParse(time).success || Date.parse(time) > Date.now())
+      throw new Error("Give a past time with its offset, such as 2027-03-10T02:00:00+10:00");
+    if (!(await lastMigrationOf(db)))
+      throw new Error("There are no records here. Give this the same settings as tjd serve");
+    await markRestored(db, time);
+    return `Once the server starts, devices send again what they sent after ${time}`;
+  },
   async "reset-password"(storage, email, settings) {
     const server = await assembleServer(storage, settings, Date.now);
     const code = await resetPasswordAsOperator({ ...server, now: Date.now() }, email);

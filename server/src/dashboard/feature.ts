@@ -16,7 +16,7 @@ async function readDashboard(read: Read): Promise<Dashboard> {
       vehicle: await hasAny(db, "vehicles", orgId),
       driver: drivers.items.length > 0,
       checklist: await hasAny(db, "checklistTemplates", orgId),
-      job: await hasAny(db, "jobCounters", orgId),
+      job: await hasAny(db, "jobVersions", orgId),
     },
   };
 }

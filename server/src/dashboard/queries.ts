@@ -2,14 +2,15 @@ import type { Db } from "../db/schema";
 
 export async function hasAny(
   db: Db,
-  table: "vehicles" | "checklistTemplates" | "jobCounters",
+  table: "vehicles" | "checklistTemplates" | "jobVersions",
   orgId: string,
 ): Promise<boolean> {
+  const firm = table === "jobVersions" ? "ownerOrgId" : "orgId";
   return (
     (await db
       .selectFrom(table)
-      .select("orgId")
-      .where("orgId", "=", orgId)
+      .select(firm)
+      .where(firm, "=", orgId)
       .limit(1)
       .executeTakeFirst()) !== undefined
   );

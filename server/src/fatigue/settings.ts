@@ -30,7 +30,7 @@ export async function driverLog(
   // In whole days, so that an unchanged log reads the same from one poll to the next.
   const from = Math.floor(((until ?? read.now) - SHOWN - HISTORY_NEEDED) / DAY) * DAY;
   const log = await logOf(read.db, driver, { from, to: until });
-  const standing = fatigueStatusOf(driver, readLimits(log.fatigue.limits), read.now);
+  const standing = fatigueStatusOf(driver, readLimits(log.fatigue.limits), read);
   return { ...log, standing, baseZone: driver.baseZone };
 }
 

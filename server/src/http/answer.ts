@@ -17,8 +17,8 @@ export function answerFor(outcome: unknown, allowed?: z.ZodType): Answer {
     const body = allowed ? compiled(allowed).parse(outcome) : { ok: true };
     return { status: 200, json: JSON.stringify(body) };
   }
-  const { status, code, reason, field, current } = outcome;
-  return { status, json: JSON.stringify({ code, reason, field, current }) };
+  const { status, code, reason, field, current, kept } = outcome;
+  return { status, json: JSON.stringify({ code, reason, field, current, kept }) };
 }
 
 /** Sets the ETag, and says whether the caller already holds that version. */

@@ -1,4 +1,5 @@
 import type { RoleHolder } from "@tjd/core/access/roles";
+import type { DataEpoch } from "@tjd/core/data-epoch";
 import type { DeviceClock } from "@tjd/core/time/device-clock";
 import type { Zone } from "@tjd/core/time/zones";
 import type { DialectName } from "../db/dialect";
@@ -8,6 +9,12 @@ import type { Calculate } from "./calculation";
 import type { Registration } from "./hook";
 import type { AccessTokens, FileStore, Passwords } from "./services";
 import type { SweepRecord } from "./sweep-record";
+
+export interface Epoch extends DataEpoch {
+  startedAt: number;
+  /** Above every version that a job can have had in the time that was lost. */
+  firstJobVersion: number;
+}
 
 /** What the server is built from, apart from its database. */
 export interface Env {
@@ -24,6 +31,8 @@ export interface Env {
   passwords: Passwords;
   /** On a second thread, in a process that serves. */
   calculate: Calculate;
+  /** Read at the start, as a restore is made with the server stopped. */
+  epoch: Epoch;
   hooks: Registration[];
 }
 

@@ -5,6 +5,7 @@ import { admit, admitBody } from "./admit";
 import { answerFor, sendAnswer } from "./answer";
 import type { Caller, Server } from "./context";
 import { deviceClockOf } from "./device-receipt";
+import { admitEpoch } from "./epoch";
 import { HELD } from "./hold";
 import type { CountRequest } from "./rate-limit";
 import type { Route } from "./route";
@@ -86,6 +87,7 @@ export function mountRoute(
       reply.headers(API_HEADERS).header("server-time", server.env.clock());
       reply.header(CONTRACT_VERSION_HEADER, CONTRACT_VERSION);
       if (route.kind === "public") return;
+      admitEpoch(server.env, request);
       request.caller = await admit(server, route, request);
       await countRequest(request, reply);
     },

@@ -4,6 +4,7 @@ import type { FastifyRequest } from "fastify";
 import { hash } from "node:crypto";
 import { answerFor, type Answer } from "./answer";
 import type { Read, Write } from "./context";
+import { isRecovering, namingWhatIsLost } from "./epoch";
 import { HELD, holdForOffice } from "./hold";
 import { hook } from "./hook";
 import { transactOnce, type Receipt } from "./receipts";
@@ -14,6 +15,10 @@ import { transact } from "./transact";
 /** A driver's write met a 409, and what they recorded is still to be kept. */
 export const evidenceRefused =
   hook<[write: Write, evidence: Evidence, request: Record<string, unknown>, refusal: Refusal]>();
+
+/** A driver's write has been applied or refused, in the weeks after a restore. */
+export const recordedAfterRestore =
+  hook<[write: Write, evidence: Evidence, input: Input, outcome: unknown]>();
 
 function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | null {
   const header = headers["idempotency-key"]?.toString();
@@ -30,6 +35,11 @@ function receiptFor({ headers, method, url, body }: FastifyRequest): Receipt | n
   return { key, requestHash, keepsRefusals: header !== undefined };
 }
 
+/** After a restore, a true record can also name a job, shift or truck that the server has lost. */
+function isWorthKeeping(write: Write, outcome: unknown): outcome is Refusal {
+  return isRefusal(outcome) && (outcome.status === 409 || isRecovering(write));
+}
+
 export async function applyWrite(
   route: AnyWriteRoute,
   write: Write,
@@ -38,12 +48,15 @@ export async function applyWrite(
   const outcome = await route.handle(write, input);
   // Undone with its receipt, so that the device can upload the file again and send the same write.
   if (isRefusal(outcome) && outcome.code === "unknown_file") throw new RefusalError(outcome);
-  const isUnkept =
-    isRefusal(outcome) && outcome.status === 409 && !route.keepsOwnEvidence?.includes(outcome.code);
-  if (isUnkept && route.evidence && can(write.caller, "drive")) {
-    const evidence = route.evidence(input.body, input.params);
-    if (evidence)
-      await evidenceRefused(write, evidence, input.body as Record<string, unknown>, outcome);
+  const evidence = can(write.caller, "drive") && route.evidence?.(input.body, input.params);
+  if (evidence) {
+    if (isRecovering(write)) await recordedAfterRestore(write, evidence, input, outcome);
+    if (isWorthKeeping(write, outcome)) {
+      const refusal = namingWhatIsLost(outcome, input.request);
+      if (!route.keepsOwnEvidence?.includes(outcome.code))
+        await evidenceRefused(write, evidence, input.body as Record<string, unknown>, refusal);
+      return answerFor({ ...outcome, kept: true });
+    }
   }
   return answerFor(outcome, route.answer);
 }

@@ -15,7 +15,7 @@ import { checkWindow, withFields, type JobFields } from "./fields";
 import { moveJob } from "./move";
 import { checkPlan, lockCrew } from "./plan";
 import { presentJob } from "./present";
-import { deleteJob, jobRowById, updateJob, type JobRow } from "./queries";
+import { deleteJob, jobRowById, nextVersion, updateJob, type JobRow } from "./queries";
 import { auditJobChange } from "./shared-audit";
 
 type Column = keyof JobRow;
@@ -84,7 +84,7 @@ async function changeFields(
   const saved = await updateJob(write, job, {
     ...Object.fromEntries(changed.map((column) => [column, planned[column]])),
     isNewVersion: true,
-    ...(isPricingOnly && wasSeen && { driverSeenVersion: job.version + 1 }),
+    ...(isPricingOnly && wasSeen && { driverSeenVersion: nextVersion(write, job) }),
   });
   const final = isPricingOnly ? saved : await followEdit(write, job, saved, outcome);
   const after = await presentJob(write, final);

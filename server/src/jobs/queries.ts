@@ -57,6 +57,10 @@ const update = prepared((db, { id, ...change }: RowChange<"jobs"> & { id: string
   db.updateTable("jobs").set(change).where("id", "=", id),
 );
 
+export function nextVersion({ env }: Work, job: JobRow): number {
+  return Math.max(job.version + 1, env.epoch.firstJobVersion);
+}
+
 /** The only way to change a locked job. A change of booking, carrier or plan adds a version. */
 export async function updateJob(
   work: Work | Write,
@@ -65,7 +69,8 @@ export async function updateJob(
 ): Promise<JobRow> {
   const addsVersion = isNewVersion || JOB_TERMS.some((term) => change[term] !== undefined);
   const before = (work.heldRows.get(job.id) ?? (await lockJob(work, job.id))) as JobRow;
-  const columns = { ...change, id: job.id, version: before.version + Number(addsVersion) };
+  const version = addsVersion ? nextVersion(work, before) : before.version;
+  const columns = { ...change, id: job.id, version };
   if (addsVersion) columns.versionAt = work.now;
   await update.send(work.db, columns);
   const changed = Object.entries(columns).filter(([, value]) => value !== undefined);

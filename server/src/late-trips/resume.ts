@@ -8,6 +8,7 @@ import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
 import { lockOwnJob } from "../jobs/access";
 import { tellDrivers } from "../jobs/alerts";
+import { nextVersion } from "../jobs/queries";
 import { recordMove } from "../jobs/record-move";
 import type { Loading } from "../jobs/unheard";
 import { jobAtVersion, versionHad } from "../jobs/versions";
@@ -49,7 +50,7 @@ export async function resumeCarriage(write: Write, loading: Loading): Promise<bo
   const status = hasReached(progress.status, "at_pickup") ? "at_pickup" : progress.status;
   const had = await jobAtVersion(db, job, jobVersion);
   const plan = Object.fromEntries(PLAN.map((term) => [term, had[term]]));
-  await tellDrivers(write, job, { ...job, driverId: null, version: job.version + 1 }, null);
+  await tellDrivers(write, job, { ...job, driverId: null, version: nextVersion(write, job) }, null);
   await giveBackTo(write, job, caller.orgId);
   const resumption = { status, kind: "resumed", reason: WAS_LOADED } as const;
   await recordMove(write, job, resumption, { ...plan, assigneeOrgId: caller.orgId });

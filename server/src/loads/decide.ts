@@ -17,6 +17,7 @@ import { raiseAlert, type NewAlert } from "../alerts/raise";
 import { redeemCode } from "../read-back/service";
 import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
+import { isRecovering } from "../http/epoch";
 import type { JobRow } from "../jobs/queries";
 import { lockJobToDecide, lockJobToDrive } from "./access";
 import { checkRowsOf, updateCheck, type CheckRow } from "./queries";
@@ -129,6 +130,8 @@ export async function approveByCode(
     purposes: ["load", "load_with_failures"],
     proof,
   });
+  if (!code && isRecovering(write))
+    return conflict(refuse("code_not_in_backup"), "the restored backup has no record of it");
   if (!code) return conflict(refuse("code_not_issued"), "no approver issued it");
   // The check may have synced, and been approved another way, while the driver was on the phone.
   if (check.state === "approved") return (await approvalOf(write, check))!;

@@ -10,6 +10,7 @@ import { checkCallerMayApprove } from "../accounts/approver";
 import { redeemCode } from "../read-back/service";
 import { fromJson } from "../db/table";
 import type { Write } from "../http/context";
+import { isRecovering } from "../http/epoch";
 import { toldByDriver } from "./code-requests";
 import { raiseConflict } from "./flags";
 import { liftBlocks, type Authority } from "./lifting";
@@ -44,9 +45,11 @@ async function authorityFor(
       const { issuedBy: byUserId, issuedByName: byName } = code;
       return { route: "code", byUserId, byName, note: code.note, covers };
     }
-    const message = `${caller.name} entered an override code for ${shift.vehicleRego} that nobody issued`;
+    const mayBeLost = isRecovering(write);
+    const fault = mayBeLost ? "the restored backup has no record of" : "nobody issued";
+    const message = `${caller.name} entered an override code for ${shift.vehicleRego} that ${fault}`;
     await raiseConflict(write, shift, { occasion: `code ${checkId}`, at: now, message });
-    return refuse("shift_code_not_issued");
+    return refuse(mayBeLost ? "code_not_in_backup" : "shift_code_not_issued");
   }
   if (!can(caller, "decide")) return refuse("not_allowed");
   if (!note) return atField("note", refuse("reason_required"));

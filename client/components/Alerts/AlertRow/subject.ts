@@ -6,7 +6,7 @@ type Destination = {
   [Name in ScreenName]: { name: Name; params?: ScreenParams[Name] };
 }[ScreenName];
 
-const FATIGUE = ["fatigue_warning", "fatigue_breach", "rest_review", "work_amended"];
+const FATIGUE = ["fatigue_warning", "fatigue_breach", "rest_review", "work_amended", "shift_lost"];
 
 function forOffice({
   kind,
@@ -18,6 +18,7 @@ function forOffice({
 }: Alert): Destination | undefined {
   if (driverId && FATIGUE.includes(kind)) return { name: "DriverFatigue", params: { driverId } };
   if (kind === "work_held") return { name: "HeldWork" };
+  if (kind === "data_restored") return { name: "RefusedList" };
   if (detail.offerId) return { name: "Offer", params: { offerId: String(detail.offerId) } };
   if (jobId && kind.startsWith("load_")) return { name: "LoadReview", params: { jobId } };
   if (kind.startsWith("partner_") && !jobId) return { name: "Partners" };
@@ -31,7 +32,7 @@ function forOffice({
 }
 
 function forDriver({ kind, jobId, shiftId, detail }: Alert): Destination | undefined {
-  if (FATIGUE.includes(kind)) return { name: "RestLog" };
+  if (FATIGUE.includes(kind) || kind === "restore_news") return { name: "RestLog" };
   if (detail.subject === "induction") return { name: "Inductions" };
   if (detail.subject === "licence" || detail.subject === "document" || kind === "unlicensed_shift")
     return { name: "MyLicence" };
