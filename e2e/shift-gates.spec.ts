@@ -1,6 +1,6 @@
 import { requestNumberOf } from "@tjd/server/read-back/testing";
 import { arriveAtPickup, scheduleJob } from "@tjd/server/jobs/testing";
-import { checkLoad, rejectLoad } from "@tjd/server/loads/testing";
+import { checkLoad, firmAtPickup, rejectLoad } from "@tjd/server/loads/testing";
 import { endShift, reportDefect, startShift } from "@tjd/server/shifts/testing";
 import { addTrailer, addVehicle } from "@tjd/server/vehicles/testing";
 import { giveReason } from "./support/browser";
@@ -135,6 +135,25 @@ test("a code asked for a rejected load shows the rejection", async ({ open, firm
   await expect(office.getByText("no failed item")).toHaveCount(0);
   await expect(button(office, "Issue code")).toBeDisabled();
   await inspect(office, "issue-code-rejected");
+});
+
+test("a load that is voided during the call is shown again, with its failed item", async ({
+  open,
+  server,
+}) => {
+  const { admin, dispatcher, driver, job } = await firmAtPickup(server);
+  const check = await checkLoad(driver, job, { failing: ["restraint"] });
+  const office = await open(dispatcher, "/office/issue-code");
+  await hearRequest(office, await requestNumberOf(driver, "load_with_failures", check.id));
+  await expect(office.getByText("has a failed item")).toBeVisible();
+  await office.getByLabel("What the driver told you").fill("One strap is frayed");
+  await admin.patch(`/jobs/${job.id}`, { dangerousGoods: true });
+  await button(office, "Issue code").click();
+  await expect(office.getByText("voided by a change")).toBeVisible();
+  await expect(office.getByText("has a failed item")).toBeVisible();
+  await inspect(office, "issue-code-voided");
+  await button(office, "Issue code").click();
+  await expect(office.getByText(/^\d{3} \d{3}$/)).toBeVisible();
 });
 
 test("a wrong odometer reading gives no distance until it is corrected", async ({ open, firm }) => {

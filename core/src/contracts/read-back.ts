@@ -71,6 +71,8 @@ export const NewReadBackCode = Request.extend({
   note: Reason,
   /** The request's `shift` as the approver saw it. Without it, a code covers only the driver's own findings. */
   shown: z.object({ unitIds: UnitIds, blocks: z.array(ShiftBlock) }).optional(),
+  /** The request's `settled.outcome` as the approver saw it, or null if it had none. */
+  seenOutcome: z.enum(SETTLED_OUTCOMES).nullable().optional(),
 });
 export type NewReadBackCode = z.input<typeof NewReadBackCode>;
 
@@ -101,7 +103,7 @@ export const readBackApi = {
     path: "/codes",
     summary: "Issue the read-back code for a driver's request number",
     body: NewReadBackCode,
-    fieldsSince: { shown: 2 },
+    fieldsSince: { shown: 2, seenOutcome: 2 },
     answer: IssuedReadBackCode,
   },
 } as const satisfies Endpoints;

@@ -28,6 +28,14 @@ export function checkNotSettled(settled: Settled | undefined): Refusal | null {
   return refuse("code_check_settled", how.join(""));
 }
 
+/** A load check that has been voided, or has arrived with a failure, since its approver looked. */
+export function hasWorsened(
+  seenOutcome: Settled["outcome"] | null,
+  { settled, missesFailure }: { settled?: Settled; missesFailure?: boolean },
+): boolean {
+  return !!missesFailure || (settled?.outcome === "voided" && seenOutcome !== "voided");
+}
+
 export function showsAllOf(shown: Shown, { unitIds, blocks }: Shown): boolean {
   return (
     unitIds.every((id) => shown.unitIds.includes(id)) &&

@@ -19,13 +19,14 @@ export async function describeLoadRequest(
   const check = checks.find(({ id }) => isAbout(id));
   if (!check) return null;
   const { id, jobId, state: outcome } = check;
-  if (outcome === "waiting") {
-    const hasFailure = failuresAtDock(fromJson(check.failures)).length > 0;
-    return { missesFailure: purpose === "load" && hasFailure };
-  }
+  const missesFailure = purpose === "load" && failuresAtDock(fromJson(check.failures)).length > 0;
+  if (outcome === "waiting") return { missesFailure };
   const decisions = await decisionsOf(db, [jobId]);
   const decision = decisions.findLast((one) => one.checkId === id && one.outcome === outcome);
   const { byName = null, reason, changes = [], at = null } = decision ?? {};
   const note = reason || changes.map(inWords).join(", ");
-  return { settled: { outcome, byName, note, at } };
+  return {
+    settled: { outcome, byName, note, at },
+    missesFailure: missesFailure && outcome === "voided",
+  };
 }

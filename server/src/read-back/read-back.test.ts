@@ -24,8 +24,9 @@ async function phoneCall({ dispatcher, driver }, purpose, id: string = randomUUI
   };
   const look = (more = {}) =>
     dispatcher.get(`/code-requests?${new URLSearchParams({ ...request, ...more })}`);
-  const issue = async (shown?) =>
-    (await dispatcher.send("POST", "/codes", { ...request, note: "By phone", shown })).body;
+  const issue = async (shown?, more = {}) =>
+    (await dispatcher.send("POST", "/codes", { ...request, note: "By phone", shown, ...more }))
+      .body;
   const issueFor = async (truck) => issue((await look({ unitIds: truck.id })).shift);
   const enter = async ({ code }) =>
     (await driver.send("POST", "/shift-overrides", { shiftId: id, proof: { round: 0, code } }))
@@ -159,5 +160,22 @@ describe("a code for a load check", () => {
     const { id } = await checkLoad(dock.driver, dock.job, { failing: ["restraint"] });
     const { look } = await phoneCall(dock, "load", id);
     expect((await look()).missesFailure).toBe(true);
+    await dock.dispatcher.patch(`/jobs/${dock.job.id}`, { weightKg: 4_300 });
+    expect(await look()).toMatchObject({ missesFailure: true, settled: { outcome: "voided" } });
+  });
+
+  it("is refused when it was voided after the approver looked, until they look again", async () => {
+    const dock = await firmAtPickup(server);
+    const { issue } = await phoneCall(dock, "load", (await checkLoad(dock.driver, dock.job)).id);
+    await dock.admin.patch(`/jobs/${dock.job.id}`, { dangerousGoods: true });
+    expect((await issue(undefined, { seenOutcome: null })).code).toBe("code_request_changed");
+    expect((await issue(undefined, { seenOutcome: "voided" })).code).toMatch(/^\d{6}$/);
+  });
+
+  it("is refused when it arrives with a failure after the approver looked", async () => {
+    const dock = await firmAtPickup(server);
+    const { id } = await checkLoad(dock.driver, dock.job, { failing: ["restraint"] });
+    const { issue } = await phoneCall(dock, "load", id);
+    expect((await issue(undefined, { seenOutcome: null })).code).toBe("code_request_changed");
   });
 });

@@ -13,7 +13,7 @@ import type {
   NewReadBackCode,
   ReadBackProof,
 } from "@tjd/core/contracts/read-back";
-import { checkNotSettled, showsAllOf, type Shown } from "@tjd/core/read-back/cover";
+import { checkNotSettled, hasWorsened, showsAllOf, type Shown } from "@tjd/core/read-back/cover";
 import { atField, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
 import { iso } from "@tjd/core/time/iso";
 import { createHmac } from "node:crypto";
@@ -75,7 +75,7 @@ function alreadyCovers(issued: IssuedCodeRow, shown: Shown | undefined): boolean
  */
 export async function issueCode(
   write: Write,
-  { shown: onScreen, ...request }: z.output<typeof NewReadBackCode>,
+  { shown: onScreen, seenOutcome, ...request }: z.output<typeof NewReadBackCode>,
 ): Promise<IssuedReadBackCode | Refusal> {
   const { db, env, caller, now } = write;
   const { driverId, requestNumber } = request;
@@ -89,6 +89,8 @@ export async function issueCode(
   const { purpose, settled, shift } = facts;
   const tooLate = checkNotSettled(settled);
   if (tooLate) return tooLate;
+  if (seenOutcome !== undefined && hasWorsened(seenOutcome, facts))
+    return refuse("code_request_changed");
   const shown = onScreen && shift && { unitIds: shift.unitIds, blocks: shift.blocks };
   if (shown && !showsAllOf(onScreen, shown)) return refuse("code_request_changed");
 

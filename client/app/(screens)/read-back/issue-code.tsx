@@ -63,6 +63,7 @@ export default function IssueCode(): ReactNode {
       ...query,
       note,
       shown: shift && { unitIds: shift.unitIds, blocks: shift.blocks },
+      seenOutcome: facts?.settled?.outcome ?? null,
     }),
   );
 

@@ -9,35 +9,33 @@ import { useRego } from "@/hooks/vehicles/use-rego";
 import { useText } from "@/locales/en/read-back";
 import { dotted } from "@/utils/dotted";
 
-/** What the request is for, unless something has overtaken it. */
+/** What has overtaken the request, and what it is for while a code would still approve it. */
 export function RequestPurpose({ facts }: { facts: ReadBackRequestFacts }): ReactNode {
   const t = useText();
   const { dateTime } = useTimeText();
   const { purpose, settled, missesFailure } = facts;
-  if (settled) {
-    const { outcome, byName, at, note } = settled;
-    return (
+  const asked = (
+    <Notice
+      tone={purpose === "load" ? "info" : "warning"}
+      message={t(`issue.purpose.${purpose}`)}
+    />
+  );
+  if (!settled)
+    return missesFailure ? <Notice tone="danger" message={t("issue.missesFailure")} /> : asked;
+
+  const { outcome, byName, at, note } = settled;
+  const takesCode = !missesFailure && (outcome === "approved" || outcome === "voided");
+  return (
+    <>
       <Notice
         tone={outcome === "approved" ? "info" : "danger"}
         title={t(`issue.settled.${outcome}`)}
         message={dotted([byName, at && dateTime(at), note])}
       >
-        <Text>
-          {t(
-            outcome === "approved" || outcome === "voided"
-              ? `issue.codeMeans.${outcome}`
-              : "issue.noCode",
-          )}
-        </Text>
+        <Text>{t(takesCode ? `issue.codeMeans.${outcome}` : "issue.noCode")}</Text>
       </Notice>
-    );
-  }
-  if (missesFailure) return <Notice tone="danger" message={t("issue.missesFailure")} />;
-  return (
-    <Notice
-      tone={purpose === "load" ? "info" : "warning"}
-      message={t(`issue.purpose.${purpose}`)}
-    />
+      {takesCode && outcome === "voided" && purpose === "load_with_failures" && asked}
+    </>
   );
 }
 
