@@ -105,6 +105,20 @@ test("the menu leaves a colleague's report, so the next save is a new one", asyn
   await expect(textbox(page, "Name")).toHaveValue("");
 });
 
+test("the menu asks before it discards changes to an opened report", async ({ open, firm }) => {
+  const { id } = await addReport(firm.dispatcher, { name: "Theirs" });
+  const page = await open(firm.compliance, `/office/reports?reportId=${id}`);
+  await textbox(page, "Name").fill("Ours");
+  await goTo(page, "Reports");
+  await button(page.getByRole("dialog"), "Keep editing").click();
+  await expect(textbox(page, "Name")).toHaveValue("Ours");
+  await expect(page).toHaveURL(new RegExp(id));
+  await goTo(page, "Reports");
+  await button(page, "Discard").click();
+  await expect(textbox(page, "Name")).toHaveValue("");
+  await expect(page).not.toHaveURL(/reportId/);
+});
+
 test("an export holds the rows on screen, though a colleague has changed the report", async ({
   open,
   firm,

@@ -1,7 +1,7 @@
 import type { SavedReport } from "@tjd/core/contracts/reports";
 import { parseName } from "@tjd/core/fields/text";
 import { ENTITY_NAMES, entityOf, type EntityName } from "@tjd/core/reports/catalogue";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import Card from "@/components/Card";
 import Columns from "@/components/Columns";
@@ -27,13 +27,21 @@ interface BuilderProps {
   /** With no id, a new report. */
   onOpen: (id?: string) => void;
   onSaved: (id: string) => void;
+  onEdited: (isEdited: boolean) => void;
 }
 
-export default function Builder({ reports, opened, onOpen, onSaved }: BuilderProps): ReactNode {
+export default function Builder({
+  reports,
+  opened,
+  onOpen,
+  onSaved,
+  onEdited,
+}: BuilderProps): ReactNode {
   const user = useUser();
   const report = useReport(opened, onSaved);
   const { control, formState, getValues, reset } = report.form;
   const { isDirty } = formState;
+  useEffect(() => onEdited(isDirty), [isDirty, onEdited]);
   const entity = useWatch({ control, name: "entity" });
   const withheld = opened && !report.saved ? withheldFrom(user, opened) : [];
   const open = (id?: string): void => void closeOrAsk(isDirty, () => onOpen(id));

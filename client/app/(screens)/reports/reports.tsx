@@ -11,7 +11,7 @@ import { useOpenedReport } from "./use-opened-report";
 
 export default function Reports({ route }: ScreenProps<"Reports">): ReactNode {
   const query = useWholeList(reportsApi.list);
-  const { formKey, open, showSaved } = useOpenedReport(route.params?.reportId);
+  const { formKey, reportId, open, showSaved, setEdited } = useOpenedReport(route.params?.reportId);
   return (
     <Screen title={t("title")} onRefresh={refreshServerData}>
       <ServerData query={query}>
@@ -19,9 +19,10 @@ export default function Reports({ route }: ScreenProps<"Reports">): ReactNode {
           <Builder
             key={formKey}
             reports={reports}
-            opened={reports.find(({ id }) => id === route.params?.reportId)}
+            opened={reports.find(({ id }) => id === reportId)}
             onOpen={open}
             onSaved={showSaved}
+            onEdited={setEdited}
           />
         )}
       </ServerData>

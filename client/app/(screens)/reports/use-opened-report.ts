@@ -1,42 +1,45 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { closeOrAsk } from "@/stores/questions";
 
 interface OpenedReport {
   /** Changes whenever the builder must start afresh. */
   formKey: number;
+  reportId: string | undefined;
   /** With no id, a new report. */
   open(reportId?: string): void;
   /** Puts the report that the form has just saved in the address, and keeps the form. */
   showSaved(reportId: string): void;
+  setEdited(isEdited: boolean): void;
 }
 
-interface Opening {
-  key: number;
-  address: string | undefined;
-  /** A saved report that is on its way into the address. */
-  savedId?: string;
-}
-
-/** The builder follows the address, which the menu, a link and Back also change. */
+/** The builder follows the address, which the menu, a link and Back also change. Edits ask first. */
 export function useOpenedReport(address: string | undefined): OpenedReport {
   const navigation = useNavigation();
-  const [opening, setOpening] = useState<Opening>({ key: 0, address });
-  const { key, savedId } = opening;
-  if (address !== opening.address)
-    setOpening({ address, key: savedId && savedId === address ? key : key + 1 });
+  const [opened, setOpened] = useState({ formKey: 0, reportId: address });
+  const [isEdited, setEdited] = useState(false);
+  const { formKey, reportId } = opened;
+  const open = (id?: string): void =>
+    setOpened((now) => ({ formKey: now.formKey + 1, reportId: id }));
 
-  useEffect(() => {
-    if (savedId) navigation.setParams({ reportId: savedId } as never);
-  }, [navigation, savedId]);
+  const showInAddress = useEffectEvent(() => {
+    if (address !== reportId) navigation.setParams({ reportId } as never);
+  });
+  const followAddress = useEffectEvent(() => {
+    if (address === reportId) return;
+    if (isEdited) showInAddress();
+    void closeOrAsk(isEdited, () => open(address));
+  });
+  useEffect(() => showInAddress(), [reportId]);
+  useEffect(() => followAddress(), [address]);
 
   return {
-    formKey: key,
-    open(reportId) {
-      navigation.setParams({ reportId } as never);
-      if (reportId === address) setOpening({ address, key: key + 1 });
-    },
+    formKey,
+    reportId,
+    open,
     // A slow save can end after another report has been opened.
-    showSaved: (reportId) =>
-      setOpening((now) => (now.key === key ? { ...now, savedId: reportId } : now)),
+    showSaved: (id) =>
+      setOpened((now) => (now.formKey === formKey ? { formKey, reportId: id } : now)),
+    setEdited,
   };
 }
