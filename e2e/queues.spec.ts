@@ -1,6 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
+import { staffedFirm } from "@tjd/server/accounts/testing";
+import { withTruck } from "@tjd/server/jobs/test-firm";
 import { checkLoad, firmAtPickup, jobAtPickup } from "@tjd/server/loads/testing";
-import { reportDefect } from "@tjd/server/shifts/testing";
+import { linkFirms, offerJob } from "@tjd/server/partners/testing";
+import { endShift, reportDefect, startShift } from "@tjd/server/shifts/testing";
+import { addVehicle } from "@tjd/server/vehicles/testing";
 import { expect, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
 import { workDone } from "./support/page-work";
@@ -24,12 +28,16 @@ function onceMoved(page: Page, text: string, act: { x: number; y: number } | { k
   );
 }
 
+async function placeOf(control: Locator): Promise<{ x: number; y: number }> {
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  return { x: x + width - 12, y: y + height / 2 };
+}
+
 /** Two clicks that the system does not count as a double click. */
 async function clickTwice(control: Locator, movingText: string): Promise<void> {
   const page = control.page();
-  await control.click({ trial: true });
-  const { x, y, width, height } = (await control.boundingBox())!;
-  const second = onceMoved(page, movingText, { x: x + width - 12, y: y + height / 2 });
+  const second = onceMoved(page, movingText, await placeOf(control));
   await control.click();
   await second;
   await workDone(page.context());
@@ -89,4 +97,48 @@ test("a double click on Acknowledge leaves the alert that slides up", async ({ o
   const [topmost] = /Horn is weak|Mirror is loose/.exec(await first.getAttribute("aria-label"));
   await clickTwice(first, topmost);
   expect(await dispatcher.list("/alerts?open=true")).toHaveLength(1);
+});
+
+test("a double click on one odometer query leaves the other", async ({ open, firm }) => {
+  const { admin, driver } = firm;
+  const shift = await startShift(driver, await addVehicle(admin), { startOdometer: 12_005 });
+  await endShift(driver, shift, { endOdometer: 220_100 });
+  const flags = async () => (await admin.get(`/shifts/${shift.id}`)).flags;
+  expect(await flags()).toEqual(expect.arrayContaining(["start_odometer", "end_odometer"]));
+  const page = await open(admin, `/office/shifts/${shift.id}`);
+  await clickTwice(button(page, "It is right").first(), "Start odometer queried");
+  expect(await flags()).toContain("end_odometer");
+  expect(await flags()).not.toContain("start_odometer");
+});
+
+test("an offer is not accepted on a note that appears just as Accept is pressed", async ({
+  open,
+  server,
+  firm,
+}) => {
+  const partner = await staffedFirm(server, { organisation: { abn: "53 004 085 616" } });
+  await linkFirms(firm.admin, partner.admin);
+  const job = await (await withTruck(firm)).jobAt("draft");
+  const { id } = await offerJob(firm.dispatcher, job, partner.dispatcher, "$900");
+  const page = await open(partner.dispatcher, `/office/offers/${id}`);
+  const press = onceMoved(page, "$400", await placeOf(button(page, "Accept job")));
+  const { status } = await firm.dispatcher.patch(`/job-offers/${id}`, { note: "$400" });
+  await press;
+  await workDone(page.context());
+  expect(await firm.dispatcher.get(`/job-offers/${id}`)).toMatchObject({ status });
+});
+
+test("a load check that replaces the one on screen is not approved by a press meant for that", async ({
+  open,
+  server,
+}) => {
+  const { dispatcher, driver, job } = await firmAtPickup(server);
+  await checkLoad(driver, job);
+  const page = await open(dispatcher, "/office/loads");
+  await shown(page, "Job 1 · Harbour Hardware").click();
+  const press = onceMoved(page, "4,321", await placeOf(button(page, "Approve")));
+  await checkLoad(driver, job, { weightKg: 4_321 });
+  await press;
+  await workDone(page.context());
+  expect(await dispatcher.list("/load-queue?list=waiting")).toHaveLength(1);
 });

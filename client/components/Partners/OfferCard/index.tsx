@@ -24,6 +24,8 @@ export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement 
   const isOwn = offer.toOrgId === partner.id;
   // An older server sends no history.
   const agreed = acceptedNote(offer.history ?? []) ?? offer.note;
+  // New terms count as a new item in the queue, so a press that was meant for the old ones misses.
+  const terms = status === "offered" ? `${offer.job.version} ${offer.note}` : status;
   return (
     <Card
       variant="outlined"
@@ -48,7 +50,7 @@ export default function OfferCard({ offer }: { offer: JobOffer }): ReactElement 
         </Row>
       )}
       {actions.length > 0 && (
-        <Row gap="sm" wrap>
+        <Row key={terms} gap="sm" wrap>
           {actions.map((action) => (
             <Button
               key={action.label}
