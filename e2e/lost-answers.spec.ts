@@ -181,6 +181,33 @@ test("a save that fails after Back says so until it is seen, and its form comes 
   await expect(told).toBeHidden();
 });
 
+test("pricing notes that fail after Back are there when their sheet opens again", async ({
+  open,
+  firm,
+}) => {
+  const job = await (await withTruck(firm)).jobAt("delivered");
+  const page = await open(firm.admin, "/office");
+  await button(page, /Delivered today/).click();
+  await shown(page, /Harbour Hardware/).click();
+  await button(page, "Edit pricing notes").click();
+  await textbox(page, "Pricing notes").fill("$480");
+  await textbox(page, "Reason").fill("Demurrage");
+  const release = await holdCalls(page, `**/api/jobs/${job.id}`);
+  await Promise.all([
+    page.waitForRequest((request) => request.method() === "PATCH"),
+    button(page, "Save pricing notes").click(),
+  ]);
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await firm.dispatcher.patch(`/jobs/${job.id}`, { pricingNotes: "$420" });
+  release();
+  await expect(page.getByText(/did not finish/)).toBeVisible();
+  await page.goForward();
+  await button(page, "Edit pricing notes").click();
+  await expect(textbox(page, "Pricing notes")).toHaveValue("$480");
+  await expect(textbox(page, "Reason")).toHaveValue("Demurrage");
+});
+
 test("a slow save does not close the sheet that was opened since", async ({ open, firm }) => {
   const page = await open(firm.admin, "/office/vehicles");
   await button(page, "Add vehicle").first().click();

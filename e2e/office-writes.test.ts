@@ -1,7 +1,10 @@
 import { accountsApi } from "@tjd/core/contracts/accounts";
+import { deliveriesApi } from "@tjd/core/contracts/deliveries";
 import { jobsApi } from "@tjd/core/contracts/jobs";
+import { loadsApi } from "@tjd/core/contracts/loads";
 import { reportsApi } from "@tjd/core/contracts/reports";
 import { vehiclesApi } from "@tjd/core/contracts/vehicles";
+import { HOUR } from "@tjd/core/time/units";
 import { jobFirm } from "@tjd/server/jobs/test-firm";
 import { serverForFile } from "@tjd/server/testing/server-for-file";
 import { randomUUID } from "node:crypto";
@@ -24,13 +27,19 @@ async function office() {
     if (reply.status >= 400) throw new ApiError("refused", reply.status, reply.body);
     return reply.body;
   }
-  const write = createOfficeWriter({ send, newId: randomUUID, resendAfterMs: 0 });
+  const clock = { now: 0 };
+  const write = createOfficeWriter({
+    send,
+    newId: randomUUID,
+    now: () => clock.now,
+    resendAfterMs: 0,
+  });
   async function lose(loss, call) {
     losses.push(loss, loss);
     await expect(write(call)).rejects.toMatchObject({ kind: "unanswered" });
   }
   const reportNames = async () => (await firm.admin.list("/reports")).map(({ name }) => name);
-  return { ...firm, losses, write, lose, reportNames };
+  return { ...firm, clock, losses, write, lose, reportNames };
 }
 
 const report = (name, id, fields = ["status"]) => ({
@@ -108,6 +117,34 @@ test("a lost cancel is found by its repeat, and never stands in for another job'
   await lose("answer", cancel(jobs[1]));
   await write(cancel(jobs[2]));
   for (const job of jobs) expect(await read(job)).toMatchObject({ status: "cancelled" });
+});
+
+test("a lost note is not stored twice after other work, unless it is asked for much later", async () => {
+  const { write, lose, jobAt, truck, admin, clock } = await office();
+  await jobAt("delivered");
+  const [{ id }] = await admin.list("/proofs-of-delivery");
+  const note = { endpoint: deliveriesApi.addNote, params: { id }, body: { text: "Rang them" } };
+  await lose("answer", note);
+  await write(edit(truck, { description: "A" }));
+  expect((await write(note)).notes).toHaveLength(1);
+
+  await lose("answer", note);
+  clock.now += HOUR;
+  await write(edit(truck, { description: "B" }));
+  expect((await write(note)).notes).toHaveLength(3);
+});
+
+test("a lost write that has since been undone is applied again", async () => {
+  const { write, lose, jobAt, admin } = await office();
+  const { id } = await jobAt("scheduled");
+  const give = { endpoint: loadsApi.giveAuthority, body: { jobId: id, note: "Remote" } };
+  const withdraw = { endpoint: loadsApi.withdrawAuthority, params: { id } };
+  await lose("answer", give);
+  await write(withdraw);
+  const entries = () => admin.list("/audit-entries");
+  const before = await entries();
+  await write(give);
+  expect(await entries()).toHaveLength(before.length + 1);
 });
 
 test.each([{ name: "Sam Leigh" }, { email: "leigh@example.com" }, { role: "dispatcher" }])(

@@ -1,11 +1,13 @@
 import type { Endpoint } from "@tjd/core/contracts/endpoint";
-import { SECOND } from "@tjd/core/time/units";
+import { MINUTE, SECOND } from "@tjd/core/time/units";
 import { t } from "@/locales/en/sync";
 import { ALREADY_SAVED, ApiError, failedAs, isFinalRefusal, isRefusedAs } from "../api-error";
 import type { Api } from "./api";
 import { pathOf, type AnswerOf, type Call } from "./call";
 
 const CONFLICT = 409;
+/** How long someone may be busy with other records, and still be trying the same write again. */
+const LONGEST_DETOUR = 10 * MINUTE;
 
 /** The tries at one write. They share a key, so the server stores at most one of them. */
 interface Tries {
@@ -17,6 +19,7 @@ interface Tries {
 interface WriterSettings {
   send: Api["send"];
   newId(): string;
+  now?(): number;
   resendAfterMs?: number;
 }
 
@@ -30,6 +33,17 @@ function subjectOf(call: Call): string {
   const named = Object.entries(fields).filter(([name]) => /Id$|^kind$/.test(name));
   const record = createdId(call) ?? (isPost(call) ? named : fields.version);
   return JSON.stringify([call.endpoint.method, pathOf(call), record]);
+}
+
+function recordsNamedBy(call: Call): unknown[] {
+  const fields = Object.entries({ ...fieldsOf(call), ...(call.params as object) });
+  return fields.filter(([name]) => /^id$|Ids?$/.test(name)).flatMap(([, ids]) => ids ?? []);
+}
+
+/** A write that names no record, such as a request to link, could have been undone by any other. */
+function mayUndo(later: Call, earlier: Call): boolean {
+  const records = recordsNamedBy(earlier);
+  return records.length === 0 || recordsNamedBy(later).some((id) => records.includes(id));
 }
 
 /** Without the versions, which a poll moves on once the first try is stored. */
@@ -48,9 +62,10 @@ const leavesDoubt = (error: unknown): boolean =>
 export function createOfficeWriter({
   send,
   newId,
+  now = Date.now,
   resendAfterMs = SECOND,
 }: WriterSettings): <Of extends Endpoint>(call: Call<Of>) => Promise<AnswerOf<Of>> {
-  const inDoubt = new Map<string, Tries>();
+  const inDoubt = new Map<string, Tries & { failedAt: number }>();
 
   async function sendWhole(call: Call, key: string | undefined): Promise<unknown> {
     const answer: unknown = await send(call, key ? { "Idempotency-Key": key } : undefined);
@@ -115,11 +130,14 @@ export function createOfficeWriter({
     inDoubt.delete(subject);
     try {
       const answer = await settle(call, tries);
-      // The person has moved on, so asking for one of those again is a new request.
-      for (const [other] of earlier) inDoubt.delete(other);
+      // Once the person has moved on from one of those, asking for it again is a new request.
+      for (const [other, { calls, failedAt }] of earlier) {
+        if (now() - failedAt > LONGEST_DETOUR || calls.some((lost) => mayUndo(call, lost)))
+          inDoubt.delete(other);
+      }
       return answer as AnswerOf<Of>;
     } catch (error) {
-      if (leavesDoubt(error)) inDoubt.set(subject, tries);
+      if (leavesDoubt(error)) inDoubt.set(subject, { ...tries, failedAt: now() });
       throw error;
     }
   };

@@ -16,10 +16,10 @@ import Notice from "@/components/Notice";
 import Pill from "@/components/Pill";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
-import { api } from "@/config/api";
 import { nowIso } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { useDraft } from "@/hooks/forms/use-draft";
+import { writeToServer } from "@/hooks/server/writes";
 import { useToday } from "@/hooks/time/use-today";
 import { useText } from "@/locales/en/compliance";
 import { enqueue, syncNow } from "@/stores/outbox";
@@ -67,9 +67,7 @@ export default function MyLicence(): ReactNode {
       message: t("mine.takeBackMessage"),
       choices: [t("mine.wrongDate"), t("mine.wrongPhoto")],
       confirmLabel: t("mine.takeBack"),
-      async onSubmit(reason) {
-        await api.call(complianceApi.withdraw, { body: { itemId, reason } }).finally(syncNow);
-      },
+      onSubmit: (reason) => writeToServer(complianceApi.withdraw, { body: { itemId, reason } }),
     });
   const send = form.handleSubmit(async (values) => {
     if (!(await meansDate(values.expiresAt!))) return;

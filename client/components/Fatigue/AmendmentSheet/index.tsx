@@ -14,6 +14,7 @@ import Text from "@/components/Text";
 import { now } from "@/device/clock";
 import { useDraft } from "@/hooks/forms/use-draft";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { useText } from "@/locales/en/fatigue";
 import { toast } from "@/stores/toast";
 
@@ -50,6 +51,7 @@ export default function AmendmentSheet({
   onClose,
 }: AmendmentSheetProps): ReactNode {
   const t = useText();
+  const hasLeft = useHasLeft();
   const form = useForm<AmendmentValues>({ defaultValues: { ...start, reason: "" } });
   const { control } = form;
   const draft = useDraft(`amendment:${driverId}:${start.startAt}`, form);
@@ -67,7 +69,7 @@ export default function AmendmentSheet({
     await onSave(values);
     await draft.clear();
     toast.success(t("amendments.saved"));
-    onClose();
+    if (!hasLeft()) onClose();
   }
 
   const formName = { title: t("amendments.sheetTitle") };

@@ -8,6 +8,7 @@ import NewerValues from "@/components/NewerValues";
 import Sheet from "@/components/Sheet";
 import { useEdit } from "@/hooks/forms/use-edit";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/jobs-office";
 import { closeOrAsk } from "@/stores/questions";
@@ -30,16 +31,16 @@ const valuesOf = (job: Job): PricingValues => ({
 /** The one edit that a finished job takes. */
 export default function PricingSheet({ job, onClose }: PricingSheetProps): ReactElement {
   const t = useText();
+  const hasLeft = useHasLeft();
   const { form, base, overtaken, guard } = useEdit(job, valuesOf);
   const { isDirty } = form.formState;
-  const { submit, busy, error } = useSubmit(form, ({ pricingNotes, reason }) =>
-    guard(() =>
-      writeToServer(jobsApi.edit, {
-        params: { id: job.id },
-        body: { pricingNotes: pricingNotes ?? "", reason, version: base.version },
-      }),
-    ).then(onClose),
-  );
+  async function save({ pricingNotes, reason }: PricingValues): Promise<void> {
+    const body = { pricingNotes: pricingNotes ?? "", reason, version: base.version };
+    await guard(() => writeToServer(jobsApi.edit, { params: { id: job.id }, body }));
+    if (!hasLeft()) onClose();
+  }
+  const formName = { title: t("pricing.edit"), key: `pricing:${job.id}` };
+  const { submit, busy, error } = useSubmit(form, save, formName);
   return (
     <Sheet
       open

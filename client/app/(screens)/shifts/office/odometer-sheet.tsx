@@ -12,6 +12,7 @@ import RadioGroup from "@/components/Form/RadioGroup";
 import Sheet from "@/components/Sheet";
 import OdometerField from "@/components/Shifts/OdometerField";
 import { useSubmit } from "@/hooks/forms/use-submit";
+import { useHasLeft } from "@/hooks/navigation/use-late-failure";
 import { writeToServer } from "@/hooks/server/writes";
 import { useText } from "@/locales/en/shifts-office";
 import { closeOrAsk } from "@/stores/questions";
@@ -35,21 +36,24 @@ export default function OdometerSheet({
   onClose,
 }: OdometerSheetProps): ReactElement {
   const t = useText();
+  const hasLeft = useHasLeft();
   const [seen] = useState(shift);
   const form = useForm<Values>({ defaultValues: { reading, correctedKm: null, reason: null } });
   const {
     control,
     formState: { isDirty },
   } = form;
-  const { submit, busy, error } = useSubmit(form, async ({ correctedKm, reason, ...chosen }) => {
+  async function save({ correctedKm, reason, ...chosen }: Values): Promise<void> {
     if (correctedKm === null || !reason) return;
     const previousKm = queriedReading(seen, chosen.reading);
     await writeToServer(shiftsApi.reviewOdometer, {
       body: { ...chosen, shiftId: seen.id, confirmed: false, correctedKm, reason, previousKm },
     });
     toast.success(t("odometer.saved"));
-    onClose();
-  });
+    if (!hasLeft()) onClose();
+  }
+  const formName = { title: t("odometer.correct"), key: `odometer:${seen.id}:${reading}` };
+  const { submit, busy, error } = useSubmit(form, save, formName);
 
   return (
     <Sheet
