@@ -1,9 +1,14 @@
 import { MINUTE } from "@tjd/core/time/units";
+import { setupCode } from "@tjd/server/accounts/sign-up";
 import { buildApp } from "@tjd/server/app";
 import { openServer } from "@tjd/server/open-server";
+import { pdfText } from "@tjd/server/reports/testing";
 import { readSettings } from "@tjd/server/settings";
 import { ApiClient, PASSWORD, Person, siteAt } from "@tjd/server/testing/person";
-import { fromRoot } from "../scripts/lib/paths.js";
+import { findProgram, fromRoot } from "../scripts/lib/paths.js";
+import { findPostgres, startPostgres } from "../scripts/lib/postgres.js";
+import { startObjectStore } from "./server-rig/object-store";
+import { withCleanUp } from "./server-rig/rig";
 import { startServerProcess } from "./server-rig/server-process";
 import { goTo } from "./support/browser";
 import { expect, test } from "./support/fixtures";
@@ -20,12 +25,13 @@ test.use({ now: "2026-12-09T06:00:00+10:00" });
 const OWNER = "owner@example.com";
 const photo = (name) => fromRoot(`../shared/samples/photos/${name}`);
 
-/** The server as it ships, with its records and files on disk, but on the test's clock. */
-async function serveFrom(dataDir, clock) {
-  const server = await openServer(readSettings({ DATA_DIR: dataDir }), clock);
+/** The server as it ships, on the storage that those settings name, but on the test's clock. */
+async function serveFrom(storage, clock) {
+  const server = await openServer(readSettings(storage), clock);
   const app = await buildApp(server, { webRoot: fromRoot("dist/web"), logger: false });
   return {
     baseURL: await app.listen({ host: "127.0.0.1", port: 0 }),
+    firstPage: `/sign-up?code=${await setupCode(server)}`,
     stop: () => app.close().then(() => server.db.destroy()),
   };
 }
@@ -41,7 +47,6 @@ async function ownerAt(origin) {
 /** Signs up and adds a truck, a driver and a job. Gives the driver's invite link. */
 async function setUpFirm(office) {
   const sheet = office.getByRole("dialog");
-  await button(office, "Set up an organisation").click();
   await office.getByLabel("Organisation name").fill("Sunnybank Haulage");
   await office.getByLabel("ABN").fill("51 824 753 556");
   await office.getByLabel("Time zone").selectOption({ label: "Brisbane" });
@@ -83,15 +88,24 @@ async function setUpFirm(office) {
   return link;
 }
 
-test("a new firm does a whole day on a recorded drive and real photos, and a restart loses none of it", async ({
-  open,
-  server,
-  passTime,
-}, { outputDir }) => {
-  test.skip(!hasSampleTracks, NO_SAMPLE_TRACKS);
+async function checkPdfs(owner, driverId) {
+  const [job] = await owner.list("/jobs");
+  const [proof] = await owner.list(`/proofs-of-delivery?jobId=${job.id}`);
+  const pdfAt = async (path) => (await owner.send("GET", path)).bytes;
+  for (const path of [`/jobs/${job.id}/evidence`, `/proofs-of-delivery/${proof.id}/pdf`]) {
+    const pdf = await pdfAt(path);
+    expect(pdfText(pdf)).toContain("Harbour Hardware");
+    // At least the signature and a photo, which come from the store.
+    expect(pdf.toString("latin1").match(/\/Subtype \/Image/g).length).toBeGreaterThanOrEqual(2);
+  }
+  const hours = await pdfAt(`/fatigue/drivers/${driverId}/evidence?from=2026-12-09&to=2026-12-09`);
+  expect(pdfText(hours)).toContain("Priya Singh");
+}
+
+async function workWholeDay({ open, server, passTime }, storage) {
   test.slow();
-  const { baseURL, stop } = await serveFrom(outputDir, server.now);
-  const office = await open(null, "/sign-in", { baseURL });
+  const { baseURL, firstPage, stop } = await serveFrom(storage, server.now);
+  const office = await open(null, firstPage, { baseURL });
   const invite = await setUpFirm(office);
   const jobPath = new URL(office.url()).pathname;
 
@@ -149,7 +163,7 @@ test("a new firm does a whole day on a recorded drive and real photos, and a res
   await Promise.all([phone.close(), office.close()]);
   await stop();
 
-  const restarted = await startServerProcess("sqlite", { DATA_DIR: outputDir });
+  const restarted = await startServerProcess(storage.DATABASE_URL ? "postgres" : "sqlite", storage);
   try {
     const owner = await ownerAt(restarted.url);
     const later = await open(owner, jobPath, { baseURL: restarted.url });
@@ -169,9 +183,29 @@ test("a new firm does a whole day on a recorded drive and real photos, and a res
     );
     const [shift] = await owner.list("/shifts");
     expect((await owner.get(`/shifts/${shift.id}/trail`)).distanceKm).toBeGreaterThan(1.3);
+    await checkPdfs(owner, shift.driverId);
     // A page that polled a closing server would log its 503.
     await later.close();
   } finally {
     await restarted.stop();
   }
+}
+
+test.skip(!hasSampleTracks, NO_SAMPLE_TRACKS);
+
+test("a new firm does a whole day on a recorded drive and real photos, and a restart loses none of it", ({
+  open,
+  server,
+  passTime,
+}, { outputDir }) => workWholeDay({ open, server, passTime }, { DATA_DIR: outputDir }));
+
+test("the same day runs on PostgreSQL and an S3 store", async ({ open, server, passTime }) => {
+  test.skip(!findPostgres() || !findProgram(["weed"]), "It needs PostgreSQL and SeaweedFS");
+  await withCleanUp(async (keep) => {
+    const storage = {
+      DATABASE_URL: (await keep(startPostgres())).url,
+      S3_URL: await startObjectStore(keep),
+    };
+    await workWholeDay({ open, server, passTime }, storage);
+  });
 });

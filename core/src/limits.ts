@@ -26,3 +26,6 @@ export const LIMITS = {
   exportsAtOnce: 4,
   pageItems: 500,
 } as const;
+
+/** Admins are alerted when the last good backup is older. */
+export const BACKUP_OVERDUE_DAYS = 2;

@@ -9,6 +9,7 @@ import { approveLoad, checkLoad } from "@tjd/server/loads/testing";
 import { makePhoto, uploadFile } from "@tjd/server/media/testing";
 import { endShift, reportDefect, startShift } from "@tjd/server/shifts/testing";
 import type { Person } from "@tjd/server/testing/person";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Ledger } from "./ledger";
 
 export const DEPOT = { lat: -27.5371, lng: 153.0019 };
@@ -38,6 +39,8 @@ async function sendPhoto({ driver, ledger }: Crew, format: "jpeg" | "png"): Prom
 
 async function sendBatch({ driver, ledger }: Crew, shift: OwnedShift): Promise<void> {
   const points = Array.from({ length: POINTS_A_BATCH }, () => ({ ...DEPOT, at: stamp() }));
+  // A repeat of points from the future is dropped only on reading, and the ledger counts rows.
+  await sleep(Math.max(0, points.at(-1)!.at - Date.now()));
   await sendPoints(driver, shift.id, points);
   ledger.notePoints(
     shift,

@@ -1,3 +1,4 @@
+import { backupOverdue } from "./alerts/backup-overdue";
 import type { Ending, EveryCause } from "./alerts/causes";
 import { itemExpiring, renewalWaiting } from "./compliance/alert-causes";
 import { deliveryFailed, exceptionReplaced, proofInConflict } from "./deliveries/alert-causes";
@@ -23,6 +24,7 @@ import { defectOpen, unitUnsafe } from "./shifts/defect-alert-causes";
 import { licenceWasMistaken } from "./shifts/mistaken-licence";
 
 export const CAUSES: EveryCause = {
+  backup_overdue: [backupOverdue],
   critical_fail: [shiftBlocked, unitUnsafe],
   defect_reported: [defectOpen],
   delivery_failed: [deliveryFailed],

@@ -1,3 +1,4 @@
+import { MINUTE } from "@tjd/core/time/units";
 import { randomBytes } from "node:crypto";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
@@ -17,6 +18,9 @@ import { diskStore } from "./media/disk-store";
 import { NEVER_RESTORED, openEpoch } from "./restores/epoch";
 import type { Settings } from "./settings";
 
+/** For one statement of an export, which may sort years of rows. */
+const LONG_READ_DEADLINE = 5 * MINUTE;
+
 /** Where records and files are kept. */
 export interface Storage extends Pick<Env, "dialect" | "connectApart" | "files"> {
   db: Db;
@@ -31,12 +35,13 @@ export async function openStorage({ DATA_DIR, DATABASE_URL, S3_URL }: Settings):
     : await diskStore(join(DATA_DIR, "files"));
   if (!DATABASE_URL) await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
   const records = join(DATA_DIR, "records.sqlite");
-  const connect = (): Db => (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(records));
+  const connect = (deadlineMs?: number): Db =>
+    DATABASE_URL ? openPostgres(DATABASE_URL, deadlineMs) : openSqlite(records);
   const keepCopy = (migration: string): Promise<void> =>
     copyAside(records, join(DATA_DIR, `records.before-${migration}.sqlite`));
   return {
     db: connect(),
-    connectApart: connect,
+    connectApart: () => connect(LONG_READ_DEADLINE),
     dialect: DATABASE_URL ? "postgres" : "sqlite",
     files,
     beforeUpgrade: DATABASE_URL ? undefined : keepCopy,

@@ -19,6 +19,11 @@ const Settings = z.object({
       "Must look like https://ACCESS_KEY:SECRET_KEY@host/bucket",
     )
     .optional(),
+  BACKUP_DIR: z
+    .string()
+    .transform((folder) => resolve(folder))
+    .optional(),
+  BACKUP_KEEP: z.coerce.number().int().min(1).default(14),
   SIGN_UP: z.enum(["link", "open", "closed"]).default("link"),
   GOOGLE_MAPS_KEY: z.string().optional(),
   SIGN_IN_TRIES: z.coerce.number().int().min(2).default(10),
@@ -32,5 +37,9 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   const given = Object.entries(variables).filter(([, value]) => value);
   const settings = Settings.safeParse(Object.fromEntries(given));
   if (!settings.success) throw new Error(`A setting is wrong:\n${z.prettifyError(settings.error)}`);
+  if (settings.data.BACKUP_DIR === settings.data.DATA_DIR)
+    throw new Error(
+      "A setting is wrong:\nBACKUP_DIR must not be DATA_DIR, or no file would be copied",
+    );
   return settings.data;
 }

@@ -70,7 +70,7 @@ export const { useText, t } = defineText("accounts-office", {
     title: "Backups",
     last: "Last backup: {{when}} ({{ago}})",
     never: "This server has never been backed up",
-    ask: "Ask whoever runs it to run tjd backup.",
+    ask: "Ask whoever runs it to set BACKUP_DIR, or to check its log if that is set.",
   },
   organisation: {
     title: "Organisation",

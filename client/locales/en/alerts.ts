@@ -27,6 +27,7 @@ const kind = {
   delivery_exception: "Delivery exception",
   delivery_failed: "Could not deliver",
   job_offer: "Job offer",
+  backup_overdue: "Backup overdue",
   partner_request: "Partner request",
   review_waiting: "Waiting for review",
   review_decided: "Review decided",

@@ -34,6 +34,7 @@ const KINDS = {
   delivery_failed: { about: "state", urgency: "attention" },
   job_offer: { about: "state", urgency: "attention" },
   partner_request: { about: "state", urgency: "attention" },
+  backup_overdue: { about: "state", urgency: "attention" },
   review_waiting: { about: "state", urgency: "info" },
   review_decided: { about: "news", urgency: "info" },
   load_decided: { about: "news", urgency: "info" },
@@ -58,5 +59,5 @@ export type KindAbout<What extends About> = {
 export const urgencyOf = (kind: AlertKind): AlertUrgency => KINDS[kind]?.urgency ?? "attention";
 export const isNews = (kind: AlertKind): boolean => KINDS[kind]?.about === "news";
 
-/** "driver" is the driver whom the alert names. */
-export type AlertAudience = "office" | "driver" | "both";
+/** "driver" is the driver whom the alert names. "admin" is those in the office who administer. */
+export type AlertAudience = "office" | "driver" | "both" | "admin";

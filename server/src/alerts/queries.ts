@@ -15,6 +15,7 @@ type AlertRow = Row<"alerts"> & { acknowledgedByName: string | null };
 
 // Literals, so that the database can match its partial indexes without planning each call afresh.
 const DRIVER_ONLY = sql.lit("driver" as const);
+const ADMIN_ONLY = sql.lit("admin" as const);
 const OFFICE_ONLY = sql.lit("office" as const);
 
 function presentAlert(row: AlertRow): Alert {
@@ -37,7 +38,10 @@ const namedAlerts = (db: Db): Alerts =>
     .select(nameOf<string | null>("acknowledgedBy", "acknowledgedAt").as("acknowledgedByName"));
 
 const officeAlerts = ({ db, caller }: Read): Alerts =>
-  namedAlerts(db).where("orgId", "=", caller.orgId).where("audience", "<>", DRIVER_ONLY);
+  namedAlerts(db)
+    .where("orgId", "=", caller.orgId)
+    .where("audience", "<>", DRIVER_ONLY)
+    .$if(!can(caller, "administer"), (alerts) => alerts.where("audience", "<>", ADMIN_ONLY));
 
 const driverAlerts = (db: Db, driverId: string): Alerts =>
   namedAlerts(db).where("driverId", "=", driverId).where("audience", "<>", OFFICE_ONLY);

@@ -1,44 +1,40 @@
 import { iso } from "@tjd/core/time/iso";
-import { hash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
-import { buffer } from "node:stream/consumers";
 import { lastMigrationOf, newestMigration, refuseNewerData } from "../db/migrate";
-import { TABLES, type Row } from "../db/schema";
+import { TABLES } from "../db/schema";
 import { setServerFact } from "../db/server-facts";
 import { flushFolder } from "../media/disk-store";
-import { filesByKey } from "../media/queries";
 import { storedName } from "../media/stored-names";
 import type { Storage } from "../open-server";
 import { writeArchive, type Entry } from "./archive";
 import { FILES, MANIFEST, packRows, type Manifest } from "./format";
 import { hasOrganisations, rowsOf } from "./queries";
+import { bytesIn, isWhole, noteMissing, storedFiles, type FilesReport } from "./stored-files";
 
 export const LAST_BACKUP = "lastBackupAt";
 
-interface BackupReport {
+export interface BackupReport extends FilesReport {
+  path: string;
   rows: number;
-  files: number;
-  /** The keys of files that the store has lost or damaged. Everything else is in the backup. */
-  lostFiles: string[];
 }
 
-/** A record's files never change or go, so a listing made after the snapshot has them all. */
-async function* fileEntries({ db, files }: Storage, report: BackupReport): AsyncGenerator<Entry> {
-  for await (const page of rowsOf(db, "media", TABLES.media)) {
-    for (const { key, sha256 } of page as Row<"media">[]) {
-      if (sha256 === null) continue;
-      for (const size of ["full", "thumbnail"] as const) {
-        const stream = await files.open(storedName(sha256, size));
-        const bytes = stream && (await buffer(stream));
-        if (bytes) yield { name: FILES + storedName(sha256, size), bytes };
-        const isUnreadable = size === "full" && (!bytes || hash("sha256", bytes) !== sha256);
-        // One that no record names may have been swept since it was listed.
-        if (isUnreadable && (await filesByKey(db, [key])).length > 0) report.lostFiles.push(key);
-      }
-      report.files++;
+/** How a backup holds its files. */
+interface FileKeeping {
+  format: Manifest["format"];
+  entries(report: FilesReport): AsyncIterable<Entry>;
+}
+
+/** Attached files never change or go, so a listing made after the snapshot has all of its evidence. */
+async function* fileEntries({ db, files }: Storage, report: FilesReport): AsyncGenerator<Entry> {
+  for await (const { key, sha256 } of storedFiles(db)) {
+    for (const size of ["full", "thumbnail"] as const) {
+      const bytes = await bytesIn(files, sha256, size);
+      if (bytes) yield { name: FILES + storedName(sha256, size), bytes };
+      if (size === "full" && !isWhole(bytes, sha256)) await noteMissing(db, key, report);
     }
+    report.files++;
   }
 }
 
@@ -46,6 +42,7 @@ async function* fileEntries({ db, files }: Storage, report: BackupReport): Async
 async function* entriesOf(
   storage: Storage,
   manifest: Manifest,
+  keeping: FileKeeping,
   report: BackupReport,
 ): AsyncGenerator<Entry> {
   yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };
@@ -65,10 +62,10 @@ async function* entriesOf(
   } finally {
     await snapshot.rollback().execute();
   }
-  yield* fileEntries(storage, report);
+  yield* keeping.entries(report);
 }
 
-async function checkSource({ db }: Storage): Promise<void> {
+export async function checkSource({ db }: Storage): Promise<void> {
   const migration = await lastMigrationOf(db);
   refuseNewerData(migration);
   if (migration && migration !== newestMigration()) {
@@ -83,15 +80,22 @@ async function checkSource({ db }: Storage): Promise<void> {
   }
 }
 
-/** Writes one moment's records, with every file that they name, while the server runs. */
-export async function backUp(storage: Storage, path: string, now: number): Promise<BackupReport> {
+export async function writeBackup(
+  storage: Storage,
+  path: string,
+  now: number,
+  keeping: FileKeeping,
+): Promise<BackupReport> {
   if (existsSync(path)) throw new Error(`${path} exists already. Choose a new name`);
-  await checkSource(storage);
-  const manifest: Manifest = { format: 1, migration: newestMigration(), takenAt: iso(now) };
-  const report: BackupReport = { rows: 0, files: 0, lostFiles: [] };
+  const manifest: Manifest = {
+    format: keeping.format,
+    migration: newestMigration(),
+    takenAt: iso(now),
+  };
+  const report: BackupReport = { path, rows: 0, files: 0, lostFiles: [] };
   const draft = `${path}.part`;
   try {
-    await writeArchive(draft, entriesOf(storage, manifest, report));
+    await writeArchive(draft, entriesOf(storage, manifest, keeping, report));
     await rename(draft, path);
     await flushFolder(dirname(path));
   } finally {
@@ -99,4 +103,13 @@ export async function backUp(storage: Storage, path: string, now: number): Promi
   }
   if (report.lostFiles.length === 0) await setServerFact(storage.db, LAST_BACKUP, manifest.takenAt);
   return report;
+}
+
+/** Writes one moment's records, with every file that they name, while the server runs. */
+export async function backUp(storage: Storage, path: string, now: number): Promise<BackupReport> {
+  await checkSource(storage);
+  return writeBackup(storage, path, now, {
+    format: 1,
+    entries: (report) => fileEntries(storage, report),
+  });
 }

@@ -6,15 +6,20 @@ import type { Entry } from "./archive";
 
 export const MANIFEST = "manifest.json";
 export const FILES = "files/";
+export const POOL_LISTS = "pooled/";
 export const TABLE_PARTS = "tables/";
 
 export const Manifest = z.object({
-  format: z.literal(1),
+  /** 1 holds its files. 2 lists them, and they lie beside it. */
+  format: z.literal([1, 2]),
   /** The newest migration that the rows had been through. */
   migration: z.string(),
   takenAt: z.iso.datetime(),
 });
 export type Manifest = z.infer<typeof Manifest>;
+
+const Hashes = z.array(z.string().regex(/^[0-9a-f]{64}$/));
+export const hashesIn = ({ bytes }: Entry): string[] => Hashes.parse(JSON.parse(bytes.toString()));
 
 /** A part names its own columns, so that a later release reads it without this one's schema. */
 interface Part {

@@ -1,12 +1,20 @@
+import { dirname } from "node:path";
+import { withoutDeadlines } from "../db/deadlines";
 import { lastMigrationOf, migrate, refuseNewerData } from "../db/migrate";
 import type { Db } from "../db/schema";
 import type { Storage } from "../open-server";
 import { markRestored } from "../restores/epoch";
 import { readArchive } from "./archive";
-import { FILES, Manifest, MANIFEST, TABLE_PARTS, unpackRows } from "./format";
+import { copyFromPool, hasPool } from "./file-pool";
+import { FILES, hashesIn, Manifest, MANIFEST, POOL_LISTS, TABLE_PARTS, unpackRows } from "./format";
 import { dropTables, hasOrganisations, insertRows, prepareToLoad } from "./queries";
 
 const STORED_NAME = /^[0-9a-f]{64}(\.\w+)?$/;
+
+interface Restored extends Manifest {
+  /** The hashes of files that a backup's folder has lost or damaged. Everything else is restored. */
+  lostFiles: string[];
+}
 
 /** Reads the whole file before anything is written, so that a damaged one changes nothing. */
 async function verify(path: string): Promise<Manifest> {
@@ -16,6 +24,8 @@ async function verify(path: string): Promise<Manifest> {
       if (name === MANIFEST) manifest = JSON.parse(bytes.toString());
       if (name.startsWith(FILES) && !STORED_NAME.test(name.slice(FILES.length)))
         throw new Error(`${name} is not one of our files`);
+      if (name.startsWith(POOL_LISTS) && !hasPool(dirname(path)))
+        throw new Error('the "files" folder that was written with it must be beside it');
     }
   } catch (error) {
     throw new Error(`${path} cannot be read as a whole backup: ${(error as Error).message}`, {
@@ -32,8 +42,7 @@ async function refuseDatabaseInUse(db: Db): Promise<void> {
   }
 }
 
-/** Loads the rows into the tables that the backup's own release had, and then migrates them. */
-export async function restore({ db, dialect, files }: Storage, path: string): Promise<Manifest> {
+async function load({ db, dialect, files }: Storage, path: string): Promise<Restored> {
   await refuseDatabaseInUse(db);
   const manifest = await verify(path);
   // A server that was merely started here has made newer tables than the backup's.
@@ -45,12 +54,15 @@ export async function restore({ db, dialect, files }: Storage, path: string): Pr
     });
   }
   await migrate(db, dialect, { upTo: manifest.migration });
+  const lostFiles: string[] = [];
   // The rows commit last, so that an interrupted restore can simply be run again.
   await db.transaction().execute(async (loading) => {
     await prepareToLoad(loading, dialect);
     for await (const entry of readArchive(path)) {
       if (entry.name.startsWith(FILES))
         await files.put(entry.name.slice(FILES.length), entry.bytes);
+      if (entry.name.startsWith(POOL_LISTS))
+        lostFiles.push(...(await copyFromPool(dirname(path), files, hashesIn(entry))));
       if (entry.name.startsWith(TABLE_PARTS)) {
         const { table, rows } = unpackRows(entry);
         await insertRows(loading, table, rows);
@@ -59,5 +71,10 @@ export async function restore({ db, dialect, files }: Storage, path: string): Pr
     await markRestored(loading, manifest.takenAt);
   });
   await migrate(db, dialect);
-  return manifest;
+  return { ...manifest, lostFiles };
+}
+
+/** Loads the rows into the tables that the backup's own release had, and then migrates them. */
+export function restore(storage: Storage, path: string): Promise<Restored> {
+  return withoutDeadlines(storage.db, () => load(storage, path));
 }

@@ -1,21 +1,21 @@
 import { z } from "zod";
 import { resetPasswordAsOperator } from "../accounts/invites";
-import { backUp } from "../backup/back-up";
-import { restore } from "../backup/restore";
 import { lastMigrationOf } from "../db/migrate";
 import { assembleServer, openServer, openStorage, type Storage } from "../open-server";
 import { markRestored } from "../restores/epoch";
 import { readSettings, type Settings } from "../settings";
+import { backupTask, restoreTask } from "./backups";
 import { serve } from "./serve";
 
 const USAGE = `Usage:
   tjd serve                  Serve the web app and the API
   tjd backup FILE            Back up records and files, even while serving
+  tjd backup FOLDER          The same, copying only the files that the folder lacks
   tjd restore FILE           Restore a backup into an empty database
   tjd mark-restored TIME     Say that another tool put the records back to TIME
   tjd reset-password EMAIL   Print a code that sets a new password
 
-Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, S3_URL, SIGN_UP and more.`;
+Settings are environment variables: PORT, HOST, DATA_DIR, BACKUP_DIR, DATABASE_URL, S3_URL, SIGN_UP and more.`;
 
 const NO_BINARY = `SQLite's binary is missing, because npm did not run its install script. Install again with:
   npm install --global --allow-scripts=better-sqlite3 FILE.tgz`;
@@ -25,17 +25,8 @@ const TASKS: Record<
   string,
   (storage: Storage, argument: string, settings: Settings) => Promise<string>
 > = {
-  async backup(storage, path) {
-    const { rows, files, lostFiles } = await backUp(storage, path, Date.now());
-    const done = `Backed up ${rows} rows and ${files} files to ${path}`;
-    if (lostFiles.length > 0)
-      throw new Error(
-        `${done}, but these files are missing or damaged in the store:\n${lostFiles.join("\n")}`,
-      );
-    return done;
-  },
-  restore: async (storage, path) =>
-    `Restored the backup taken at ${(await restore(storage, path)).takenAt}`,
+  backup: backupTask,
+  restore: restoreTask,
   async "mark-restored"({ db }, time) {
     if (!z.iso.datetime({ offset: true }).safeParse(time).success || Date.parse(time) > Date.now())
       throw new Error("Give a past time with its offset, such as 2027-03-10T02:00:00+10:00");

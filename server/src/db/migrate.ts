@@ -1,4 +1,5 @@
 import { Migrator, sql, type Migration } from "kysely";
+import { withoutDeadlines } from "./deadlines";
 import type { DialectName } from "./dialect";
 import { MIGRATIONS } from "./migrations";
 import type { Db } from "./schema";
@@ -48,7 +49,8 @@ export async function migrate(db: Db, dialect: DialectName, options: Options = {
     };
   }
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const error = (await migrator.migrateTo(upTo)).error as NodeJS.ErrnoException | undefined;
+  const outcome = await withoutDeadlines(db, () => migrator.migrateTo(upTo));
+  const error = outcome.error as NodeJS.ErrnoException | undefined;
   // SQLite stops waiting for its lock after 5 seconds, and another process may migrate for longer.
   if (error?.code === "SQLITE_BUSY" && !hasBegun) return migrate(db, dialect, options);
   if (error) throw new Error(`The records were not migrated: ${error.message}`, { cause: error });

@@ -1,4 +1,5 @@
-import type { DatabaseConnection, QueryResult } from "kysely";
+import { SECOND } from "@tjd/core/time/units";
+import type { DatabaseConnection, QueryResult, TransactionSettings } from "kysely";
 import pg from "pg";
 import type { HintedQuery } from "./prepared";
 
@@ -15,13 +16,48 @@ function nameOf(text: string, values: readonly unknown[]): string | undefined {
   return names.get(text);
 }
 
+/** Whether a client has a server session to itself. A pooler lends each to others, who use the same names. */
+const ownsSession = new WeakMap<pg.PoolClient, boolean>();
+
+const READ_ONLY = "25006";
+const LIBRARY_TIMEOUT = "Query read timeout";
+
 /** One loan of a pooled client, which sends statements without waiting for earlier replies. */
 export class PipelinedConnection implements DatabaseConnection {
   /** The first fault of a statement that nobody waited for. It has aborted the transaction. */
   private fault: Error | undefined;
   private isBroken = false;
 
-  constructor(private readonly client: pg.PoolClient) {}
+  private constructor(
+    private readonly client: pg.PoolClient,
+    private readonly deadlineMs: number | undefined,
+  ) {}
+
+  static async over(
+    client: pg.PoolClient,
+    deadlineMs: number | undefined,
+  ): Promise<PipelinedConnection> {
+    const connection = new PipelinedConnection(client, deadlineMs);
+    if (ownsSession.has(client)) return connection;
+    try {
+      // A pooler greets its client with a made-up process id.
+      const { rows } = await connection.ask({ sql: "select pg_backend_pid() as pid" });
+      ownsSession.set(client, "processID" in client && client.processID === rows[0].pid);
+      return connection;
+    } catch (fault) {
+      client.release(true);
+      throw fault;
+    }
+  }
+
+  /** A server that is silent, or has been made a standby, must not be asked again. */
+  private noteFault(fault: Error & { code?: string }): Error {
+    const isSilent = fault.message === LIBRARY_TIMEOUT;
+    this.isBroken ||= isSilent || fault.code === READ_ONLY;
+    return isSilent
+      ? new Error(`PostgreSQL did not answer in ${this.deadlineMs! / SECOND} s`)
+      : fault;
+  }
 
   private transmit({ sql, parameters = [], oneOff }: Statement): Promise<pg.QueryResult> {
     const { stream } = this.client.connection;
@@ -33,11 +69,10 @@ export class PipelinedConnection implements DatabaseConnection {
     // Given an options object instead, the library copies it slowly for every statement.
     return new Promise((resolve, reject) => {
       const query = new pg.Query(sql, parameters as unknown[], (fault, result) =>
-        fault ? reject(fault) : resolve(result),
+        fault ? reject(this.noteFault(fault)) : resolve(result),
       );
-      this.client.query(
-        Object.assign(query, { name: oneOff ? undefined : nameOf(sql, parameters) }),
-      );
+      const name = !oneOff && ownsSession.get(this.client) ? nameOf(sql, parameters) : undefined;
+      this.client.query(Object.assign(query, { name, query_timeout: this.deadlineMs }));
     });
   }
 
@@ -68,6 +103,20 @@ export class PipelinedConnection implements DatabaseConnection {
 
   streamQuery(): never {
     throw new Error("A pipelined connection cannot hold a cursor. Read in keyset pages");
+  }
+
+  /**
+   * PostgreSQL keeps the deadline too, or a writer that is cut off would hold its locks for hours.
+   * It is set here because a pooler refuses it as a setting of the connection.
+   */
+  begin({ isolationLevel, accessMode }: TransactionSettings): void {
+    const isolation = isolationLevel ? `isolation level ${isolationLevel}` : "";
+    const statements = [`begin ${isolation} ${accessMode ?? ""}`];
+    if (this.deadlineMs && accessMode !== "read only") {
+      for (const limit of ["statement_timeout", "idle_in_transaction_session_timeout"])
+        statements.push(`set local ${limit} = ${this.deadlineMs}`);
+    }
+    this.send({ sql: statements.join("; ") });
   }
 
   async commit(): Promise<void> {

@@ -1,6 +1,9 @@
+import { SECOND } from "@tjd/core/time/units";
 import { Kysely, PostgresDialect, PostgresQueryCompiler, type Driver } from "kysely";
 import pg from "pg";
+import { hasDeadlines } from "./deadlines";
 import { withLiteralLimits } from "./literal-limits";
+import { PoolerSafeAdapter } from "./postgres-adapter";
 import { PipelinedConnection } from "./postgres-connection";
 import type { Db } from "./schema";
 
@@ -8,13 +11,22 @@ import type { Db } from "./schema";
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-function pipelinedDriver(pool: pg.Pool): Driver {
+/** After a failover the old server may say nothing at all, and the system would wait for many minutes. */
+const DEADLINE = 20 * SECOND;
+
+function unreachable(fault: NodeJS.ErrnoException): never {
+  throw new Error(`Could not connect to PostgreSQL: ${fault.message || fault.code}`, {
+    cause: fault,
+  });
+}
+
+function pipelinedDriver(pool: pg.Pool, deadlineMs: () => number | undefined): Driver {
   return {
     init: async () => undefined,
-    acquireConnection: async () => new PipelinedConnection(await pool.connect()),
-    async beginTransaction(connection: PipelinedConnection, { isolationLevel, accessMode }) {
-      const isolation = isolationLevel ? `isolation level ${isolationLevel}` : "";
-      connection.send({ sql: `begin ${isolation} ${accessMode ?? ""}` });
+    acquireConnection: async () =>
+      PipelinedConnection.over(await pool.connect().catch(unreachable), deadlineMs()),
+    async beginTransaction(connection: PipelinedConnection, settings) {
+      connection.begin(settings);
     },
     commitTransaction: (connection: PipelinedConnection) => connection.commit(),
     rollbackTransaction: (connection: PipelinedConnection) => connection.rollBack(),
@@ -23,18 +35,25 @@ function pipelinedDriver(pool: pg.Pool): Driver {
   };
 }
 
-export function openPostgres(connectionString: string): Db {
+export function openPostgres(connectionString: string, deadlineMs = DEADLINE): Db {
   const pool = new pg.Pool({
     connectionString,
     pipeline: true,
     max: 16,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // One that has gone silent never finishes closing.
+    allowExitOnIdle: true,
   });
   // A dropped connection fails its query and leaves the pool; unheard, it would end the process.
   const ignore = (): void => undefined;
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
   const dialect = new PostgresDialect({ pool });
-  dialect.createDriver = () => pipelinedDriver(pool);
+  dialect.createDriver = () =>
+    pipelinedDriver(pool, () => (hasDeadlines(db) ? deadlineMs : undefined));
+  dialect.createAdapter = () => new PoolerSafeAdapter();
   dialect.createQueryCompiler = withLiteralLimits(PostgresQueryCompiler);
-  return new Kysely({ dialect });
+  const db: Db = new Kysely({ dialect });
+  return db;
 }

@@ -23,10 +23,18 @@ async function makeFolders(root: string): Promise<void> {
   }
 }
 
+export const pathInStore = (root: string, name: string): string =>
+  join(root, name.slice(0, 2), name);
+
 /** `root` is an absolute path. */
 export async function diskStore(root: string): Promise<FileStore> {
   await makeFolders(root);
-  const pathOf = (name: string): string => join(root, name.slice(0, 2), name);
+  return existingDiskStore(root);
+}
+
+/** Makes no folder, so it can read from a disk that takes no writes. */
+export function existingDiskStore(root: string): FileStore {
+  const pathOf = (name: string): string => pathInStore(root, name);
   return {
     async put(name, bytes) {
       const path = pathOf(name);

@@ -7,6 +7,7 @@ import {
   S3ServiceException,
 } from "@aws-sdk/client-s3";
 import { SECOND } from "@tjd/core/time/units";
+import { hash } from "node:crypto";
 import type { Readable } from "node:stream";
 import type { FileStore } from "../http/services";
 
@@ -23,6 +24,9 @@ export function s3Store(address: string): FileStore {
       secretAccessKey: decodeURIComponent(password),
     },
     forcePathStyle: true,
+    // By default the SDK adds CRC headers, which some stores refuse.
+    requestChecksumCalculation: "WHEN_REQUIRED",
+    responseChecksumValidation: "WHEN_REQUIRED",
     // Without these, a store that has stopped answering would hold each upload open for good.
     requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 15 * SECOND },
     // The device tries again too, and should hear of a fault before it gives up waiting.
@@ -31,7 +35,9 @@ export function s3Store(address: string): FileStore {
   const placeOf = (name: string) => ({ Bucket, Key: [...folders, name].join("/") });
   return {
     async put(name, bytes) {
-      await client.send(new PutObjectCommand({ ...placeOf(name), Body: bytes }));
+      // A bucket with Object Lock requires a digest, and this one is as old as S3.
+      const ContentMD5 = hash("md5", bytes, "base64");
+      await client.send(new PutObjectCommand({ ...placeOf(name), Body: bytes, ContentMD5 }));
     },
     async remove(name) {
       try {

@@ -1,4 +1,5 @@
 import { backupApi } from "@tjd/core/contracts/backup";
+import { BACKUP_OVERDUE_DAYS } from "@tjd/core/limits";
 import { DAY, MINUTE } from "@tjd/core/time/units";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
@@ -10,7 +11,7 @@ import { useNow } from "@/hooks/time/use-now";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/accounts-office";
 
-const OVERDUE_MS = 2 * DAY;
+const OVERDUE_MS = BACKUP_OVERDUE_DAYS * DAY;
 
 function BackupAge({ at }: { at: string | null }): ReactElement {
   const t = useText();

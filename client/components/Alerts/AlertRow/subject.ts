@@ -22,6 +22,7 @@ function forOffice({
   if (detail.offerId) return { name: "Offer", params: { offerId: String(detail.offerId) } };
   if (jobId && kind.startsWith("load_")) return { name: "LoadReview", params: { jobId } };
   if (kind.startsWith("partner_") && !jobId) return { name: "Partners" };
+  if (kind === "backup_overdue") return { name: "Organisation" };
   if (kind === "defect_reported" || detail.defectId) return { name: "Defects" };
   if (detail.subject === "licence") return { name: "Register", params: { tab: "pending" } };
   if (detail.subject === "document") return { name: "Register", params: { tab: "due" } };

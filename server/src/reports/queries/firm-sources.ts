@@ -29,7 +29,7 @@ export function shifts({ caller }: Read): Source<"shifts"> {
 export function alerts({ caller }: Read): Source<"alerts"> {
   return {
     from: sql`alerts a`,
-    scopes: [sql`a."orgId" = ${caller.orgId} and a.audience <> 'driver'`],
+    scopes: [sql`a."orgId" = ${caller.orgId} and a.audience <> 'driver' and a.audience <> 'admin'`],
     key: [column("a.createdAt"), column("a.id")],
     fields: {
       ...columnsOf("a", "createdAt", "occurredAt", "kind", "message"),

@@ -3,8 +3,8 @@ import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { scratchFolder, waitUntil, type Keep } from "../../e2e/server-rig/rig";
-import { awaitListening, endProcess } from "../../e2e/server-rig/server-process";
+import { scratchFolder, waitUntil, type Keep } from "./rig";
+import { awaitListening, endProcess } from "./server-process";
 import { findProgram } from "../../scripts/lib/paths.js";
 import { freePort } from "../../scripts/lib/ports.js";
 
