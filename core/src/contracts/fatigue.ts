@@ -1,11 +1,10 @@
 import { z } from "zod";
-import { RECORDED_KINDS, SHIFT_EDGES } from "../fatigue/amendments";
 import { LIMIT_RANGES } from "../fatigue/company-limits";
 import { MOST_DECLARED_SPANS } from "../fatigue/entry-checks";
 import { DUTY_STATES, GAUGE_LEVELS } from "../fatigue/gauge";
 import { RISKS } from "../fatigue/risk";
 import { BASES, RULE_IDS } from "../fatigue/rules";
-import { ENTRY_KINDS, ENTRY_SOURCES } from "../fatigue/timeline";
+import { ENTRY_KINDS, ENTRY_SOURCES, RECORDED_KINDS, SHIFT_EDGES } from "../fatigue/timeline";
 import { ZONES } from "../time/zones";
 import {
   Id,

@@ -3,15 +3,10 @@ import { iso, parseIso } from "../time/iso";
 import { HOUR } from "../time/units";
 import type { FatigueRecord } from "./record";
 import { clipSpans, subtractSpans, type Span } from "./spans";
-import type { Entry, EntryKind } from "./timeline";
+import { RECORDED_KINDS, type Entry, type EntryKind, type ShiftEdge } from "./timeline";
 
 /** An amendment that took longer than this to arrive says so. */
 export const LATE_AFTER = HOUR;
-
-export const RECORDED_KINDS = ["work", "rest", "unknown"] as const;
-
-export const SHIFT_EDGES = ["start", "end"] as const;
-export type ShiftEdge = (typeof SHIFT_EDGES)[number];
 
 export interface ShiftTimeChange {
   edge: ShiftEdge;

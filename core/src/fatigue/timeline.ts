@@ -5,6 +5,11 @@ export const ENTRY_KINDS = ["work", "rest"] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** Logged as it happened, declared for time outside shifts, or amended with a reason. */
+export const RECORDED_KINDS = ["work", "rest", "unknown"] as const;
+
+export const SHIFT_EDGES = ["start", "end"] as const;
+export type ShiftEdge = (typeof SHIFT_EDGES)[number];
+
 export const ENTRY_SOURCES = ["logged", "declared", "amended"] as const;
 export type EntrySource = (typeof ENTRY_SOURCES)[number];
 

@@ -1,9 +1,8 @@
 import type { BreachClearance, RecordedPart } from "@tjd/core/contracts/fatigue";
-import type { ShiftEdge } from "@tjd/core/fatigue/amendments";
 import type { Risk } from "@tjd/core/fatigue/risk";
 import type { Basis, CompanyLimits, RuleId } from "@tjd/core/fatigue/rules";
 import type { Former } from "@tjd/core/fatigue/settings";
-import type { EntryKind, EntrySource } from "@tjd/core/fatigue/timeline";
+import type { EntryKind, EntrySource, ShiftEdge } from "@tjd/core/fatigue/timeline";
 import type { Zone } from "@tjd/core/time/zones";
 import { flag, instant, integer, json, nullable, ref, table, text, withDefault } from "../table";
 import { receiptColumns } from "./columns";
