@@ -7,6 +7,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { nameOf } from "../db/names";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read, Write } from "../http/context";
@@ -59,13 +60,16 @@ export function listAlerts(read: Read, query: z.output<typeof AlertQuery>): Prom
   return readPage(alerts, { by: "alerts.createdAt", direction: "desc" }, query, presentAlert);
 }
 
-export async function recentDriverAlerts({ db, caller, now }: Read): Promise<Alert[]> {
-  const rows = await driverAlerts(db, caller.id)
-    .where("createdAt", ">", now - 7 * DAY)
+const driverAlertsSince = prepared((db, { driverId, since }: { driverId: string; since: number }) =>
+  driverAlerts(db, driverId)
+    .where("createdAt", ">", since)
     .orderBy("createdAt", "desc")
     .orderBy("id", "desc")
-    .limit(100)
-    .execute();
+    .limit(100),
+);
+
+export async function recentDriverAlerts({ db, caller, now }: Read): Promise<Alert[]> {
+  const rows = await driverAlertsSince.rows(db, { driverId: caller.id, since: now - 7 * DAY });
   return rows.map(presentAlert);
 }
 

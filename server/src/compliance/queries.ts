@@ -12,6 +12,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { firmOf, nameOf, regoOf } from "../db/names";
 import { readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -182,17 +183,20 @@ export async function documentsOf(db: Db, subjectIds: readonly string[]): Promis
   return rows.map(presentDocument);
 }
 
-/** The driver's own, newest first, renewals included. */
-export async function ownDocuments({ db, caller }: Read): Promise<HeldDocument[]> {
-  const rows = await db
+const documentsHeldBy = prepared((db, { userId }: { userId: string }) =>
+  db
     .selectFrom("complianceItems")
     .selectAll()
-    .where("subjectId", "=", caller.id)
+    .where("subjectId", "=", userId)
     .where((where) => where("status", "=", "current").or("kind", "=", "licence"))
     .where("status", "<>", "withdrawn")
     .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .execute();
+    .orderBy("id", "desc"),
+);
+
+/** The driver's own, newest first, renewals included. */
+export async function ownDocuments({ db, caller }: Read): Promise<HeldDocument[]> {
+  const rows = await documentsHeldBy.rows(db, { userId: caller.id });
   return rows.map(presentDocument);
 }
 

@@ -28,7 +28,7 @@ interface Prepared<Args, Found, Shape> {
 }
 
 /**
- * Builds SQL once instead of for every use: only for a status change, the job list and the rows
+ * Builds SQL once instead of for every use: only for steps, pulls, the job list and the rows
  * that one checklist adds by the hundred. `build` gets stand-ins for the arguments that are defined,
  * which it may only pass to Kysely as values. Whatever else decides the SQL goes in `shape`.
  */

@@ -10,6 +10,7 @@ import type { SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
 import { nameOf } from "../db/names";
 import { pageAmong, readPage, type PageOrder } from "../db/paging";
+import { prepared } from "../db/prepared";
 import type { Db, Row, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
@@ -102,13 +103,16 @@ export async function findRecord(read: Read, id: string): Promise<InductionRecor
   return (await presentRecords(read, rows))[0];
 }
 
-export async function ownRecords(read: Read): Promise<InductionRecord[]> {
-  const rows = await namedRecords(read.db)
-    .where("userId", "=", read.caller.id)
+const latestRecordsOf = prepared((db, { userId }: { userId: string }) =>
+  namedRecords(db)
+    .where("userId", "=", userId)
     .where("overtaken", "=", 0)
     .orderBy("completedAt")
-    .orderBy("inductionRecords.id")
-    .execute();
+    .orderBy("inductionRecords.id"),
+);
+
+export async function ownRecords(read: Read): Promise<InductionRecord[]> {
+  const rows = await latestRecordsOf.rows(read.db, { userId: read.caller.id });
   return presentRecords(read, rows);
 }
 

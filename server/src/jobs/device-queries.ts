@@ -1,6 +1,7 @@
 import type { JobSightings } from "@tjd/core/contracts/jobs";
 import { dateIn, instantAt, plusDays } from "@tjd/core/time/calendar";
 import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { Read, Write } from "../http/context";
 import type { JobRow } from "./queries";
 
@@ -10,24 +11,18 @@ const DAYS_OFFLINE = 14;
 /** `heldVersion` is set on a job that is no longer this driver's. */
 type DeviceJob = JobRow & { heldVersion: number | null };
 
-/**
- * Unfinished jobs up to a week ahead, those finished since yesterday, unheard cancellations, and
- * undelivered jobs that the driver lost with their freight on board.
- */
-export function deviceJobs({ db, caller, now }: Read): Promise<DeviceJob[]> {
-  const today = dateIn(caller.timezone, now);
-  const day = (offset: number): number => instantAt(caller.timezone, plusDays(today, offset));
+type DeviceDays = { driverId: string } & Record<"longAgo" | "yesterday" | "horizon", number>;
+
+const jobsOnDevice = prepared((db, { driverId, longAgo, yesterday, horizon }: DeviceDays) => {
   const lost = db
     .selectFrom("formerDrivers")
     .innerJoin("jobs", "jobs.id", "jobId")
     .selectAll("jobs")
     .select("jobVersion as heldVersion")
-    .where("formerDrivers.driverId", "=", caller.id)
-    .where("hadFreightAt", ">=", day(-DAYS_OFFLINE))
-    .where(({ eb }) =>
-      eb("jobs.driverId", "is distinct from", caller.id).or("status", "=", "draft"),
-    )
-    .where(({ eb }) => eb("finishedAt", "is", null).or("cancelledAt", ">=", day(-1)));
+    .where("formerDrivers.driverId", "=", driverId)
+    .where("hadFreightAt", ">=", longAgo)
+    .where(({ eb }) => eb("jobs.driverId", "is distinct from", driverId).or("status", "=", "draft"))
+    .where(({ eb }) => eb("finishedAt", "is", null).or("cancelledAt", ">=", yesterday));
   return db
     .selectFrom("jobs")
     .selectAll()
@@ -35,15 +30,15 @@ export function deviceJobs({ db, caller, now }: Read): Promise<DeviceJob[]> {
     .where(({ and, or, eb, ref }) =>
       or([
         and([
-          eb("driverId", "=", caller.id),
+          eb("driverId", "=", driverId),
           eb("finishedAt", "is", null),
           eb("status", "<>", "draft"),
-          eb("plannedStart", "<", day(DAYS_AHEAD + 1)).or("status", "<>", "scheduled"),
+          eb("plannedStart", "<", horizon).or("status", "<>", "scheduled"),
         ]),
         and([
-          eb("driverId", "=", caller.id),
-          eb("finishedAt", ">=", day(-DAYS_OFFLINE)),
-          eb("finishedAt", ">=", day(-1)).or(
+          eb("driverId", "=", driverId),
+          eb("finishedAt", ">=", longAgo),
+          eb("finishedAt", ">=", yesterday).or(
             eb("status", "=", "cancelled").and("driverSeenVersion", "<", ref("version")),
           ),
         ]),
@@ -51,8 +46,22 @@ export function deviceJobs({ db, caller, now }: Read): Promise<DeviceJob[]> {
     )
     .unionAll(lost)
     .orderBy("plannedStart")
-    .orderBy("id")
-    .execute();
+    .orderBy("id");
+});
+
+/**
+ * Unfinished jobs up to a week ahead, those finished since yesterday, unheard cancellations, and
+ * undelivered jobs that the driver lost with their freight on board.
+ */
+export function deviceJobs({ db, caller, now }: Read): Promise<DeviceJob[]> {
+  const today = dateIn(caller.timezone, now);
+  const day = (offset: number): number => instantAt(caller.timezone, plusDays(today, offset));
+  return jobsOnDevice.rows(db, {
+    driverId: caller.id,
+    longAgo: day(-DAYS_OFFLINE),
+    yesterday: day(-1),
+    horizon: day(DAYS_AHEAD + 1),
+  });
 }
 
 /** A sighting of anything but the current version changes nothing. */

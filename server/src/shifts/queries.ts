@@ -103,20 +103,22 @@ export async function shiftAt(db: Db, driverId: string, at: number): Promise<Shi
   return shiftCovering(await shiftsStartedBy(db, driverId, at), at);
 }
 
+const endingAfter = prepared((db, { driverId, at }: { driverId: string; at: number }) =>
+  namedShifts(db).where((where) =>
+    where.or([
+      where.and([where("driverId", "=", driverId), where("endAt", "is", null)]),
+      where.and([where("driverId", "=", driverId), where("endAt", ">", at)]),
+    ]),
+  ),
+);
+
 /** The driver's shifts that are unfinished, or that ended after the instant. Oldest first. */
 export async function shiftsEndingAfter(
   db: Db,
   driverId: string,
   at: number,
 ): Promise<NamedShiftRow[]> {
-  const rows = await namedShifts(db)
-    .where((where) =>
-      where.or([
-        where.and([where("driverId", "=", driverId), where("endAt", "is", null)]),
-        where.and([where("driverId", "=", driverId), where("endAt", ">", at)]),
-      ]),
-    )
-    .execute();
+  const rows = await endingAfter.rows(db, { driverId, at });
   return rows.sort((a, b) => a.startAt - b.startAt);
 }
 
