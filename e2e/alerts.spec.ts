@@ -1,6 +1,7 @@
 import { iso } from "@tjd/core/time/iso";
 import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { raiseAlert } from "@tjd/server/alerts/raise";
+import { watchBackupAge } from "@tjd/server/backup/overdue";
 import { confirmHistory, startRest } from "@tjd/server/fatigue/testing";
 import { transact } from "@tjd/server/http/transact";
 import { withTruck } from "@tjd/server/jobs/test-firm";
@@ -135,4 +136,14 @@ test("a cleared block, a corrected odometer and a limit that was only reached le
   await expect(feed).toContainText("Rest taken");
   await expect(feed).not.toContainText("Fatigue breach");
   await inspect(page, "office-alerts-resolved");
+});
+
+test("an overdue backup leads the admin to what to do", async ({ server, firm, open }) => {
+  await watchBackupAge({ ...server, now: server.now() + 3 * DAY });
+  const page = await open(firm.admin, "/office/alerts");
+  const alert = page.getByText(/no good backup for over 2 days/);
+  await expect(alert).toBeVisible();
+  await inspect(page, "backup-overdue");
+  await alert.click();
+  await expect(page.getByText(/set BACKUP_DIR/)).toBeVisible();
 });
