@@ -5,6 +5,7 @@ import { addPerson } from "@tjd/server/accounts/testing";
 import { withTruck } from "@tjd/server/jobs/test-firm";
 import { moveJob } from "@tjd/server/jobs/testing";
 import { startShift } from "@tjd/server/shifts/testing";
+import { addVehicle } from "@tjd/server/vehicles/testing";
 import { goTo, signInAt } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { allowTracking } from "./support/gps";
@@ -93,6 +94,29 @@ test("refused, file-missing and failed items stay in view, each with its way out
   expect((await read(failing)).status).toBe("delivered");
   const [proof] = await dispatcher.list<Proof>(`/proofs-of-delivery?jobId=${oversize.id}`);
   expect((await dispatcher.send("GET", `/media/${proof.photoKeys[0]}`)).status).toBe(200);
+});
+
+test("a break that failed while the server was broken goes with no tap", async ({
+  open,
+  firm,
+  passTime,
+  faults,
+}) => {
+  faults.allow(/status of 500/);
+  const { admin, driver } = firm;
+  const located = await allowTracking(driver);
+  const shift = await startShift(driver, await addVehicle(admin));
+  const page = await open(driver, "/home", located);
+  await page.route("**/api/work-rest-entries", (route) => route.fulfill({ status: 500 }));
+  await button(page, "Start break").click();
+  await button(page, "End break").waitFor();
+  for (let retry = 1; retry <= 6; retry++) await passTime(MINUTE / 3);
+  await expect(banner(page, /1 failed/)).toBeVisible();
+
+  await page.unroute("**/api/work-rest-entries");
+  await passTime(MINUTE);
+  await expect(banner(page, /failed|pending/)).toBeHidden();
+  await expect.poll(() => admin.list(`/work-rest-entries?shiftId=${shift.id}`)).toHaveLength(1);
 });
 
 test("two tabs show one outbox, send it once and sign out together", async ({ open, firm }) => {

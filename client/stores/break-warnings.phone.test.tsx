@@ -4,7 +4,7 @@ import { MINUTE } from "@tjd/core/time/units";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { now } from "@/device/clock";
+import { clock, now } from "@/device/clock";
 import { pulls, renderAsDriver } from "@/testing/render-app";
 import { allowBreakWarnings, checkBreakWarnings, startBreakWarnings } from "./break-warnings";
 
@@ -71,6 +71,21 @@ test("of the warnings already due, only the most urgent sounds, and only once", 
   expect(waiting()).toEqual([["Work limit reached", 7]]);
   expect(screen.getByText(/10 min warning/)).toBeOnTheScreen();
 });
+
+test.each([60, -60])(
+  "a clock changed by %i min has the system's warnings set afresh, as it times them by that clock",
+  async (minutes) => {
+    await workingFor(60);
+    const before = waiting();
+    for (const { trigger } of mockSystem.waiting) trigger.seconds! -= minutes * 60;
+    const wall = Date.now.bind(Date);
+    const changed = jest.spyOn(Date, "now").mockImplementation(() => wall() + minutes * MINUTE);
+    await act(async () => clock.startExchange()(wall()));
+    await waitFor(() => expect(waiting()).toEqual(before));
+    changed.mockRestore();
+    await act(async () => clock.startExchange()(wall()));
+  },
+);
 
 const WAYS_OFF = {
   refused: { granted: false, status: "denied" },

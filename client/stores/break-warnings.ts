@@ -3,7 +3,7 @@ import type { ReadLog } from "@tjd/core/fatigue/log";
 import { countdownsSince, noticeKey, noticesOf, type Notice } from "@tjd/core/fatigue/warnings";
 import { MINUTE } from "@tjd/core/time/units";
 import { AppState } from "react-native";
-import { now } from "@/device/clock";
+import { clock, now } from "@/device/clock";
 import { notifications } from "@/device/notifications";
 import type { LocalNotice } from "@/device/notifications/types";
 import { records } from "@/device/storage";
@@ -48,7 +48,8 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let scheduled: string | undefined;
 
 async function schedule(ahead: Warning[], at: number): Promise<void> {
-  const keys = ahead.map(({ key }) => key).join();
+  // The system times them by the device's own clock, so a change to that moves them all.
+  const keys = [clock.lead(), ...ahead.map(({ key }) => key)].join();
   // Until the cache has loaded, what an earlier run scheduled is still right.
   if (keys === scheduled || (scheduled === undefined && !getWorkset())) return;
   await notifications.reschedule(ahead.map((each) => ({ ...each, inMs: each.notice.at - at })));
@@ -93,6 +94,7 @@ export function startBreakWarnings(): void {
     if (log !== checked) void checkBreakWarnings();
     checked = log;
   });
+  clock.subscribe(() => void checkBreakWarnings());
   AppState.addEventListener("change", (state) => {
     if (state === "active") readPermission().catch(reportFault);
   });

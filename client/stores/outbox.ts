@@ -60,14 +60,16 @@ export function useUploadProgress(key: string): number | undefined {
 export interface SyncStatus extends OutboxCounts {
   online: boolean;
   pulledAt: number | null;
+  pullUnsaved: boolean;
   serverBehind: boolean;
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useShownSync(({ counts, online, pulledAt, awaitingUpgrade }) => ({
+  return useShownSync(({ counts, online, pulledAt, pullUnsaved, awaitingUpgrade }) => ({
     ...counts,
     online,
     pulledAt,
+    pullUnsaved,
     serverBehind: awaitingUpgrade.length > 0,
   }));
 }

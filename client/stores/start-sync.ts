@@ -29,7 +29,7 @@ function sweep(): void {
 
 function saveClock(): void {
   const { workset } = useSyncState.getState();
-  // Between shifts no countdown is running, so a clock that was put right can take effect.
+  // Between shifts no countdown is running, so the time is free to move.
   if (!workset || !currentShift(workset.shifts)) clock.release();
   records.write(storageKeys.clock, clock.memory()).catch(reportFault);
 }
@@ -86,6 +86,9 @@ export function startSync(): void {
   void restoreSession().then(() => {
     keepReportingSignOuts();
     onNetworkChange(() => void syncNow());
+    // At once, since the app may be restarted with no signal before the next minute.
+    clock.subscribe(saveClock);
+    saveClock();
     AppState.addEventListener("change", (state) => {
       focusManager.setFocused(state === "active");
       saveClock();

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each launch loads the modules afresh */
 import { fixAt, fixesEvery, START } from "@tjd/core/gps/testing";
 import { iso } from "@tjd/core/time/iso";
-import { SECOND } from "@tjd/core/time/units";
+import { DAY, HOUR, SECOND } from "@tjd/core/time/units";
 
 jest.mock("expo-location");
 jest.mock("expo-task-manager");
@@ -35,9 +35,10 @@ const asLocation = ({ at, lat, lng }) => ({
 });
 
 /** Loads the app's modules afresh over the storage and files that the last launch left. */
-async function launch(appState, disk) {
+async function launch(appState, disk, clockLead = 0) {
   jest.resetModules();
   jest.clearAllTimers();
+  jest.setSystemTime(START + clockLead);
   require("react-native").AppState.currentState = appState;
   const asyncStorage = require("@react-native-async-storage/async-storage");
   asyncStorage.__INTERNAL_MOCK_STORAGE__ = disk.values;
@@ -69,12 +70,15 @@ async function launch(appState, disk) {
   startShiftTracking();
   await checkTracking();
   const [[, task]] = TaskManager.defineTask.mock.calls;
+  const deliverAtOnce = (fixes) =>
+    task({ data: { locations: fixes.map(asLocation) }, error: null });
 
   return {
     Location,
+    deliverAtOnce,
     async deliver(fixes) {
       jest.advanceTimersByTime(Math.max(0, fixes.at(-1).at - Date.now()));
-      await task({ data: { locations: fixes.map(asLocation) }, error: null });
+      await deliverAtOnce(fixes);
     },
     /** Kills the app, and gives the points that it left on the disk. */
     async kill() {
@@ -107,6 +111,24 @@ test("an open shift starts a stream that neither platform pauses for a parked tr
       },
     ],
   ]);
+});
+
+test.each([
+  ["the phone's clock", HOUR, HOUR],
+  ["the phone's clock", -DAY, -DAY],
+  ["the satellites", HOUR, 0],
+  ["the satellites", -DAY, 0],
+])("fixes dated by %s get the server's time on a phone %i ms out", async (_by, lead, stampLead) => {
+  const disk = diskWith({ shifts: [shift] });
+  disk.values.clock = JSON.stringify({ lastReading: START, correction: -lead, offset: 0 });
+  const app = await launch("active", disk, lead);
+  jest.advanceTimersByTime(120 * SECOND);
+  await app.deliverAtOnce(
+    fixesEvery(60, 0, 120).map((fix) => ({ ...fix, at: fix.at + stampLead })),
+  );
+  const points = await app.kill();
+  expect(seconds(points)).toEqual([0, 60, 120]);
+  expect(points.filter(({ misdated }) => misdated)).toEqual([]);
 });
 
 test("a launch with no screen logs held-back fixes, and a locked keychain loses none", async () => {

@@ -2,7 +2,7 @@ import type { GpsPoint } from "@tjd/core/gps/point";
 import type { TrackingState } from "@tjd/core/gps/tracking";
 import { SECOND } from "@tjd/core/time/units";
 import { AppState } from "react-native";
-import { now } from "@/device/clock";
+import { clock, now } from "@/device/clock";
 import { newId } from "@/device/ids";
 import { location } from "@/device/location";
 import { forgetFixes, rememberFixes } from "@/device/location/last-position";
@@ -12,6 +12,7 @@ import { storage } from "@/device/storage";
 import { withLock } from "@/device/storage/locks";
 import { t } from "@/locales/en/tracking";
 import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
+import { inServerTime } from "@/sync/gps/fix-times";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
 import { checkBreakWarnings } from "./break-warnings";
 import { reportFault, useSyncState } from "./engine";
@@ -99,8 +100,9 @@ function remindOfBreak(): Promise<void> {
 }
 
 /** Runs with no screen mounted too, so it takes the shift from storage and awaits its writes. */
-async function logFixes(fixes: GpsPoint[]): Promise<void> {
+async function logFixes(reported: GpsPoint[]): Promise<void> {
   await restoreSession();
+  const fixes = inServerTime(reported, clock);
   const logged = await withLock(LOCK, async () => {
     const duty = dutyOf(getActiveWorkset());
     if (!duty) return null;

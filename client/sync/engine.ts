@@ -30,6 +30,7 @@ import { holdEpoch } from "./restore/epoch";
 import { resendAfterRestore } from "./restore/resend";
 import type { SentLog } from "./restore/sent-log";
 import { createSnapshot } from "./snapshot";
+import type { SteadyClock } from "./steady-clock";
 import { storageKeys } from "./storage-keys";
 import type { StoredFile } from "./stored-file";
 
@@ -44,6 +45,8 @@ export interface SyncState {
   /** Null before the first pull, for someone who does not drive, and when shut out off duty. */
   workset: Workset | null;
   pulledAt: number | null;
+  /** The last pull did not fit on the device, so a restart with no signal would not have it. */
+  pullUnsaved: boolean;
   online: boolean;
   /** Why the last round could not finish. */
   problem: string | null;
@@ -64,7 +67,7 @@ interface EnginePorts {
   operations: OperationRegistry;
   withLock: WithLock;
   now(): number;
-  clockJumped(): boolean;
+  clock: Pick<SteadyClock, "lead" | "change">;
   newId(): string;
   random(): number;
   wakeIn(delayMs: number): void;
@@ -102,6 +105,7 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
   const parts = { ...ports, queue, retries, snapshot };
   const uploader = createUploader({ ...parts, onFileDone: () => void sendAndPull() });
   let pullWanted = false;
+  let pullUnsaved = false;
   let problem: string | null = null;
   let shutOut = false;
   let isShutOutOnShift = false;
@@ -129,6 +133,7 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
       firm: firm?.body ?? null,
       workset: view && (!shutOut || isShutOutOnShift) ? view : null,
       pulledAt,
+      pullUnsaved,
       online: retries.online(),
       problem,
       shutOut,
@@ -149,7 +154,13 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
     // No pull will come to show these items, and break warnings must still count them.
     if (shutOut && (isShutOutOnShift || currentShift(snapshot.current().own?.body.shifts ?? [])))
       return;
-    await saveAndRetire(parts, answered).catch(ports.onFault);
+    try {
+      await saveAndRetire(parts, answered);
+      pullUnsaved = false;
+    } catch (error) {
+      pullUnsaved = true;
+      ports.onFault(error);
+    }
     await removeSettled(parts);
   }
 
@@ -202,9 +213,10 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
 
     async enqueue({ name: op }, payload, label) {
       if (!operations.has(op)) throw new Error(`The operation ${op} is not in the registry`);
-      const clockJumped = ports.clockJumped() || undefined;
+      const clockJumped = ports.clock.change() && true;
+      const clockLead = ports.clock.lead() || undefined;
       await queue
-        .add({ op, payload, label, createdAt: ports.now(), clockJumped })
+        .add({ op, payload, label, createdAt: ports.now(), clockJumped, clockLead })
         .catch((cause) => {
           throw new Error(t("error.notSaved"), { cause });
         });

@@ -65,6 +65,8 @@ export function createSnapshot({ userId, records, api, epoch, now }: SnapshotPor
     async load() {
       const before = saved;
       const stamp = (await read<Stamp>("stamp")) ?? {};
+      // Dropped to make room for someone in another tab. This one carries on, and saves it afresh.
+      if (stamp.pulledAt === undefined && pulled.pulledAt !== undefined) return void (saved = {});
       const own = await readPart("own", before.own, stamp);
       const firm = await readPart("firm", before.firm, stamp);
       // A pull that has not been saved yet, or was saved during these reads, is the newer one.

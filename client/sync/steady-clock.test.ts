@@ -1,5 +1,5 @@
-import { HOUR, MINUTE } from "@tjd/core/time/units";
-import { expect, test } from "vitest";
+import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
+import { describe, expect, test } from "vitest";
 import { createSteadyClock } from "./steady-clock";
 
 const START = Date.parse("2027-03-10T00:00:00Z");
@@ -12,12 +12,12 @@ function device(wrongBy = 0) {
     mayHaveSlept: () => state.offScreen,
   };
   let clock = createSteadyClock(sources);
-  clock.observeServerTime(state.time);
+  clock.startExchange()(state.time);
   return {
     state,
     clock: () => clock,
     error: () => clock.now() - state.time,
-    contact: () => clock.observeServerTime(state.time),
+    contact: () => clock.startExchange()(state.time),
     run(ms) {
       state.time += ms;
       state.awake += ms;
@@ -26,8 +26,7 @@ function device(wrongBy = 0) {
       state.time += ms;
       state.offScreen = true;
     },
-    restart(whileStopped) {
-      const memory = clock.memory();
+    restart(whileStopped, memory = clock.memory()) {
       whileStopped();
       state.awake = 0;
       clock = createSteadyClock(sources);
@@ -41,7 +40,7 @@ test.each([-3 * HOUR, 3 * HOUR])("changing the clock by %i ms moves no countdown
   phone.state.wrongBy += change;
   phone.run(MINUTE);
   expect(phone.error()).toBe(0);
-  expect(phone.clock().jumped()).toBe(true);
+  expect(phone.clock().change()).toBe("seen");
 
   phone.restart(() => phone.sleep(HOUR));
   expect(phone.error()).toBe(0);
@@ -49,7 +48,9 @@ test.each([-3 * HOUR, 3 * HOUR])("changing the clock by %i ms moves no countdown
   phone.state.offScreen = false;
   phone.state.wrongBy -= change;
   expect(phone.error()).toBe(0);
-  expect(phone.clock().jumped()).toBe(false);
+  expect(phone.clock().lead()).toBe(0);
+  phone.contact();
+  expect(phone.clock().change()).toBeUndefined();
 });
 
 test("time asleep counts, and is not a jump", () => {
@@ -58,7 +59,7 @@ test("time asleep counts, and is not a jump", () => {
   expect(phone.error()).toBe(0);
   phone.contact();
   expect(phone.error()).toBe(0);
-  expect(phone.clock().jumped()).toBe(false);
+  expect(phone.clock().change()).toBeUndefined();
 });
 
 test("a clock put forward off screen passes for sleep only until the server is heard", () => {
@@ -68,7 +69,7 @@ test("a clock put forward off screen passes for sleep only until the server is h
   expect(phone.error()).toBe(7 * HOUR);
   phone.contact();
   expect(phone.error()).toBe(0);
-  expect(phone.clock().jumped()).toBe(true);
+  expect(phone.clock().lead()).toBe(7 * HOUR);
 });
 
 test("a clock put back while the app is stopped never runs backwards, and catches up on contact", () => {
@@ -82,23 +83,67 @@ test("a clock put back while the app is stopped never runs backwards, and catche
   expect(phone.error()).toBe(0);
 });
 
-test("a clock that was wrong from the start is kept as it is, and its correction waits for release", () => {
-  const phone = device(HOUR);
-  phone.run(MINUTE);
-  phone.contact();
-  expect(phone.error()).toBe(HOUR);
+describe.each([HOUR, -HOUR, DAY, -DAY])("a clock that is %i ms out from the start", (wrongBy) => {
+  test("gives the server's time, through sleep and a restart with no signal", () => {
+    const phone = device(wrongBy);
+    expect([phone.error(), phone.clock().lead()]).toEqual([0, wrongBy]);
+    for (const away of [15 * MINUTE, 70 * MINUTE, 7 * HOUR, 3 * DAY]) {
+      phone.sleep(away);
+      expect(phone.error()).toBe(0);
+      phone.restart(() => phone.sleep(away));
+      expect(phone.error()).toBe(0);
+    }
+    expect(phone.clock().change()).toBeUndefined();
+  });
 
-  phone.state.wrongBy = 0;
-  phone.contact();
-  expect(phone.error()).toBe(HOUR);
-  phone.clock().release();
-  expect(phone.error()).toBe(0);
+  test.each(["on screen", "in the settings", "by a restart"])(
+    "moves nothing when it is put right %s with no signal",
+    (how) => {
+      const phone = device(wrongBy);
+      const putRight = () => {
+        phone.state.wrongBy = 0;
+        phone.run(2 * MINUTE);
+      };
+      phone.state.offScreen = how === "in the settings";
+      if (how === "by a restart") phone.restart(putRight);
+      else putRight();
+      expect([phone.error(), phone.clock().lead()]).toEqual([0, 0]);
+      expect(phone.clock().change()).toBe(how === "on screen" ? "seen" : "inferred");
+    },
+  );
+
+  test("is corrected once by answers that overlap", () => {
+    const phone = device(wrongBy);
+    phone.restart(() => {}, { lastReading: 0, correction: 0, offset: null });
+    const exchanges = [phone.clock().startExchange(), phone.clock().startExchange()];
+    for (const answered of exchanges) answered(START);
+    expect(phone.error()).toBe(0);
+  });
+
+  test("keeps the time in which release 0.1.0 began a shift, until that ends", () => {
+    const phone = device(wrongBy);
+    phone.restart(() => {}, { lastReading: START + wrongBy, correction: 0, offset: wrongBy });
+    phone.contact();
+    expect(phone.error()).toBe(wrongBy);
+    phone.clock().release();
+    expect(phone.error()).toBe(0);
+    phone.contact();
+    expect(phone.error()).toBe(0);
+  });
 });
 
-test("release never adopts a clock that has been set wrong", () => {
-  const phone = device();
-  phone.state.wrongBy = -HOUR;
+test("a sleep as long as the clock is slow is marked as unsure, and counts once the server is heard", () => {
+  const phone = device(-HOUR);
+  phone.sleep(HOUR);
+  expect(phone.clock().change()).toBe("inferred");
   phone.contact();
-  phone.clock().release();
+  expect([phone.error(), phone.clock().change()]).toEqual([0, undefined]);
+});
+
+test("an answer that is read after a sleep does not put the clock back", () => {
+  const phone = device();
+  const answered = phone.clock().startExchange();
+  phone.sleep(HOUR);
+  answered(START);
   expect(phone.error()).toBe(0);
 });

@@ -22,3 +22,5 @@ export const storageKeys = {
   clock: "clock",
   unusedFiles: "unused-files",
 } as const;
+
+export const cacheOwner = (cacheKey: string): string => cacheKey.split("/")[2]!;

@@ -155,7 +155,7 @@ export class Phone {
       operations: allOperations,
       withLock,
       now: app.clock.now,
-      clockJumped: app.clock.jumped,
+      clock: app.clock,
       newId: this.dice.uuid,
       random: this.dice.fraction,
       wakeIn: (delayMs) => (app.wakeAt = Math.min(app.wakeAt, this.trueTime() + delayMs)),

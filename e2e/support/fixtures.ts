@@ -15,6 +15,8 @@ interface Options {
   now: number | string | undefined;
   /** The server's environment variables. */
   settings: Record<string, string>;
+  /** The web build that the server serves. */
+  webRoot: string;
 }
 
 interface Fixtures {
@@ -34,9 +36,9 @@ interface Fixtures {
 export const test = base.extend<Options & Fixtures>({
   now: [undefined, { option: true }],
   settings: [{}, { option: true }],
+  webRoot: [fromRoot("dist/web"), { option: true }],
 
-  async server({ now, settings }, use) {
-    const webRoot = fromRoot("dist/web");
+  async server({ now, settings, webRoot }, use) {
     const server = await startTestServer({
       now,
       settings,

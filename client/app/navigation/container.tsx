@@ -5,6 +5,7 @@ import { BannersContext } from "@/components/Screen";
 import { color } from "@/constants/theme";
 import { useText } from "@/locales/en/shell";
 import BreakWarningStrip from "./break-warning-strip";
+import ClockStrip from "./clock-strip";
 import type { Linking } from "./links";
 import SyncBanner from "./sync-banner";
 
@@ -17,6 +18,7 @@ const banners = (): ReactElement => (
   <>
     <BreakWarningStrip />
     <SyncBanner />
+    <ClockStrip />
   </>
 );
 

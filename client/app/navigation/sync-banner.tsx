@@ -29,6 +29,7 @@ function useOutboxLink(): (() => void) | undefined {
 function Banner({
   online,
   pulledAt,
+  pullUnsaved,
   pending,
   failed,
   attention,
@@ -43,6 +44,7 @@ function Banner({
     : t("banner.offline");
   const parts = [
     !online && offline,
+    pullUnsaved && t("banner.full"),
     pending > 0 && t("banner.pending", { count: pending }),
     serverBehind && t("banner.serverBehind"),
     failed > 0 && t("banner.failed", { count: failed }),
@@ -69,6 +71,7 @@ function Banner({
 export default function SyncBanner(): ReactNode {
   const status = useSyncStatus();
   const slow = useLasting(status.pending > 0, QUIET_MS);
-  const shown = slow || !status.online || status.failed + status.attention > 0;
+  const shown =
+    slow || !status.online || status.pullUnsaved || status.failed + status.attention > 0;
   return shown ? <Banner {...status} /> : null;
 }

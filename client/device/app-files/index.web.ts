@@ -1,4 +1,5 @@
 import { firstFonts } from "./first-fonts";
+import { reloadIfReplaced } from "./newer-build";
 
 declare global {
   /** Metro's hook for fetching the chunk behind an `import()`. Expo's loads each address once. */
@@ -11,8 +12,16 @@ const loadChunk = globalThis.__loadBundleAsync;
 
 const loadShared = async (): Promise<void> => (sharedChunk ? loadChunk(sharedChunk) : undefined);
 
+async function loadOrReload(address: string): Promise<void> {
+  await loadChunk(address).catch(async (fault: unknown) => {
+    if (!(await reloadIfReplaced(address).catch(() => false))) throw fault;
+    // The screen goes on loading until the new page replaces it.
+    await new Promise(() => {});
+  });
+}
+
 globalThis.__loadBundleAsync = async (address) => {
-  await Promise.all([loadShared(), loadChunk(address)]);
+  await Promise.all([sharedChunk && loadOrReload(sharedChunk), loadOrReload(address)]);
 };
 
 /** Fetches what the first screen did not need, and stores the app so that it opens with no signal. */

@@ -18,7 +18,7 @@ export const clock = createSteadyClock({
   },
 });
 
-/** Epoch milliseconds, unmoved by changes to the device's clock. Every record is stamped with it. */
+/** Epoch milliseconds on the server's clock, once it has been heard. Every record is stamped with it. */
 export const now = clock.now;
 
 export function nowIso(): string {

@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { newId } from "@/device/ids";
+import { makingRoom } from "@/sync/make-room";
 import type { KeyValueStore } from "@/sync/ports";
 import { createRecords } from "@/sync/records";
 
-export const storage: KeyValueStore = AsyncStorage;
+export const storage: KeyValueStore = makingRoom(AsyncStorage, newId);
 
 export const records = createRecords(storage, newId);

@@ -78,7 +78,6 @@ export const { useText, t } = defineText("inductions-office", {
   review: {
     title: "Review induction",
     version: "Version",
-    clock: "The device's clock was in doubt. Received {{time}}.",
     reason: "Reason for the driver",
     verdict: "{{slot}}, file {{number}}",
     accept: "Accept",

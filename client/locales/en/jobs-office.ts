@@ -165,6 +165,5 @@ export const { useText, t } = defineText("jobs-office", {
     byOffice: "Entered by office",
     outsideShift: "Outside a shift",
     noPosition: "No position",
-    clock: "Device clock in doubt. Received {{at}}",
   },
 });

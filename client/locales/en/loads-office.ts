@@ -70,7 +70,6 @@ export const { useText, t } = defineText("loads-office", {
     segregation: "Segregation",
     document: "Transport document",
     checklist: "Checklist: {{version}}",
-    clock: "The device's clock is in doubt. Received {{time}}.",
     library: "From library",
     reused: "Used on another load",
     repeated: "Same as an earlier attempt",

@@ -27,6 +27,7 @@ export const { useText, t } = defineText("sync", {
   banner: {
     offline: "Offline",
     offlineSince: "Offline, last updated {{ago}}",
+    full: "Storage is full: free some space to work offline",
     pending: "{{count}} pending",
     serverBehind: "server needs an upgrade",
     failed: "{{count}} failed, tap to retry",
@@ -34,6 +35,10 @@ export const { useText, t } = defineText("sync", {
     attention_other: "{{count}} need attention",
     view: "View",
     retry: "Retry",
+  },
+  clock: {
+    wrong: "This device's clock is {{by}}. The app uses the right time",
+    changed: "This device's clock was changed. Times are unconfirmed until there is signal",
   },
   gate: {
     firstTime: "This device needs a connection the first time that you sign in on it.",

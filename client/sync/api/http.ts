@@ -4,12 +4,13 @@ import { SECOND } from "@tjd/core/time/units";
 import { create, type AxiosAdapter, type AxiosInstance, type AxiosResponse } from "axios";
 import { t } from "@/locales/en/sync";
 import { ApiError } from "../api-error";
+import type { SteadyClock } from "../steady-clock";
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND;
 
 export interface HttpSettings {
   baseURL: string;
-  clock: { now(): number; observeServerTime(serverTime: number): void };
+  clock: Pick<SteadyClock, "now" | "startExchange">;
   adapter?: AxiosAdapter;
 }
 
@@ -51,8 +52,10 @@ export function createHttp({ baseURL, clock, adapter }: HttpSettings): AxiosInst
     // The server sets no such cookie, and each call would wait for the browser to look for it.
     withXSRFToken: false,
   });
+  const exchanges = new WeakMap<object, (serverTime: number) => void>();
   http.interceptors.request.use((request) => {
     request.headers.set("Device-Time", iso(clock.now()));
+    exchanges.set(request, clock.startExchange());
     return request;
   });
   http.interceptors.response.use(
@@ -60,7 +63,7 @@ export function createHttp({ baseURL, clock, adapter }: HttpSettings): AxiosInst
       // A Wi-Fi login page also answers 200, but only our server sends this header.
       const serverTime = Number(response.headers["server-time"]);
       const fromOurServer = serverTime > 0;
-      if (fromOurServer) clock.observeServerTime(serverTime);
+      if (fromOurServer) exchanges.get(response.config)?.(serverTime);
       if (fromOurServer && response.status < 400) return response;
       throw Object.assign(errorFor(response, fromOurServer), { request: response.config });
     },

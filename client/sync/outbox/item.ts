@@ -31,6 +31,8 @@ export interface OutboxItem {
   /** How often its files were sent again because the server no longer knew them. */
   reuploads?: number;
   clockJumped?: true;
+  /** The device's own clock less `createdAt`, when they differed. */
+  clockLead?: number;
   /** The cached pull already shows the server's answer, so the item is no longer replayed. */
   pulled?: true;
   /** The epoch whose pulls show it. Sent again after a restore, it is replayed only over others. */

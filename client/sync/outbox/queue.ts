@@ -15,7 +15,10 @@ interface QueuePorts {
   onFault(error: unknown): void;
 }
 
-type NewItem = Pick<OutboxItem, "op" | "payload" | "label" | "createdAt" | "clockJumped">;
+type NewItem = Pick<
+  OutboxItem,
+  "op" | "payload" | "label" | "createdAt" | "clockJumped" | "clockLead"
+>;
 
 /** One user's items, oldest first, each under a key of its own. */
 export interface Queue {

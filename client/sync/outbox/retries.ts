@@ -2,16 +2,21 @@ import { serverApi } from "@tjd/core/contracts/server";
 import { MINUTE, SECOND } from "@tjd/core/time/units";
 import type { Api } from "../api/api";
 import { ApiError, failedAs, isBusy, messageOf } from "../api-error";
-import { withFreshRound, type OutboxItem } from "./item";
+import type { OperationRegistry } from "../registry";
+import { outstandingFiles, withFreshRound, type OutboxItem } from "./item";
 import type { Queue } from "./queue";
 
 export const MAX_RETRIES = 5;
 const FIRST_WAIT_MS = SECOND;
 const LONGEST_WAIT_MS = MINUTE;
+/** Between further tries of a failed item. A record is small, and goes with each minute's pull. */
+const RECORD_REST_MS = 20 * SECOND;
+const LONGEST_FILE_REST_MS = 15 * MINUTE;
 
 interface RetryPorts {
   api: Api;
   queue: Queue;
+  operations: OperationRegistry;
   now(): number;
   random(): number;
   /** Asks for `sync` to be called again no later than this. */
@@ -23,7 +28,7 @@ interface RetryPorts {
 export interface Retries {
   online(): boolean;
   isDue(item: OutboxItem): boolean;
-  /** Notes an answer from the server. True when it ends a spell with no connection. */
+  /** Notes a good answer from the server, which revives failed items. True if any may now go. */
   reached(): Promise<boolean>;
   /** Waits for the connection, a sign-in or a busy server, at no cost to any item. */
   pause(error: unknown): void;
@@ -35,7 +40,8 @@ export interface Retries {
 export function createRetries(ports: RetryPorts): Retries {
   const { api, queue, now, wakeIn } = ports;
   const dueAt = new Map<string, number>();
-  let connection: "unknown" | "up" | "down" = "unknown";
+  const revivals = new Map<string, { count: number; at: number }>();
+  let connection: "unknown" | "up" | "faulty" | "down" = "unknown";
   let pauses = 0;
 
   /** Jittered, so that a depot's phones do not all come back in the same second. */
@@ -47,6 +53,7 @@ export function createRetries(ports: RetryPorts): Retries {
   function pause(error: unknown): void {
     if (failedAs(error, "signedOut")) return;
     if (failedAs(error, "unreachable")) connection = "down";
+    else if (failedAs(error, "fault") && connection === "up") connection = "faulty";
     wakeIn(backoff(pauses++));
     ports.onChange();
   }
@@ -62,10 +69,36 @@ export function createRetries(ports: RetryPorts): Retries {
     );
   }
 
+  /** Files cost a driver's data, so their rest doubles each time. */
+  function hasRested(item: OutboxItem): boolean {
+    const last = revivals.get(item.id);
+    if (!last) return true;
+    const doublings = outstandingFiles(item, ports.operations).length > 0 ? last.count : 0;
+    const rest = Math.min(RECORD_REST_MS * 2 ** doublings, LONGEST_FILE_REST_MS);
+    return Math.abs(now() - last.at) >= rest;
+  }
+
+  /** A server can answer reads while its writes break, so only another try shows that it is well. */
+  async function tryFailedOnceMore(): Promise<boolean> {
+    const rested = queue.items().filter((item) => item.state === "failed" && hasRested(item));
+    for (const { id } of rested) {
+      revivals.set(id, { count: (revivals.get(id)?.count ?? 0) + 1, at: now() });
+      dueAt.delete(id);
+      await queue.update(id, (item) =>
+        item.state === "failed" ? { ...item, state: "waiting", attempts: MAX_RETRIES } : item,
+      );
+    }
+    return rested.length > 0;
+  }
+
   return {
     online: () => connection !== "down",
     pause,
-    forget: (id) => void dueAt.delete(id),
+
+    forget(id) {
+      dueAt.delete(id);
+      revivals.delete(id);
+    },
 
     isDue(item) {
       if (item.state !== "waiting") return false;
@@ -76,7 +109,7 @@ export function createRetries(ports: RetryPorts): Retries {
 
     async reached() {
       pauses = 0;
-      if (connection === "up") return false;
+      if (connection === "up") return tryFailedOnceMore();
       connection = "up";
       dueAt.clear();
       for (const { id } of queue.items().filter((item) => item.state === "failed")) {

@@ -1,7 +1,9 @@
 import { RECORD_LABEL_HEADER, RECORD_LABEL_LENGTH } from "@tjd/core/data-epoch";
+import { CLOCK_TOLERANCE } from "@tjd/core/time/device-clock";
 import type { Api } from "../api/api";
-import { failedAs, isFinalRefusal, isRestore, type ApiError } from "../api-error";
+import { failedAs, isFinalRefusal, isRestore } from "../api-error";
 import type { OperationRegistry } from "../registry";
+import type { SteadyClock } from "../steady-clock";
 import { awaitsUpgrade, filesOf, outstandingFiles, replacementsIn, type OutboxItem } from "./item";
 import { inSendingOrder } from "./order";
 import type { Queue } from "./queue";
@@ -12,6 +14,7 @@ interface SenderPorts {
   queue: Queue;
   retries: Retries;
   operations: OperationRegistry;
+  clock: Pick<SteadyClock, "lead">;
   newId(): string;
   /** Called when items that were waiting may now have files to upload. */
   onFilesWanted(): void;
@@ -26,11 +29,15 @@ function nextReady(ports: SenderPorts): OutboxItem | undefined {
   return undefined;
 }
 
-function headersFor(item: OutboxItem): Record<string, string> {
+function headersFor(item: OutboxItem, { clock }: SenderPorts): Record<string, string> {
+  const { clockLead = 0 } = item;
+  // A change made out of sight passes for sleep, and comes to light only once the server is heard.
+  const jumped = item.clockJumped || Math.abs(clock.lead() - clockLead) > CLOCK_TOLERANCE;
   return {
     "Idempotency-Key": item.retryKey ?? item.id,
     [RECORD_LABEL_HEADER]: item.label.replace(/[^!-~]+/g, " ").slice(0, RECORD_LABEL_LENGTH),
-    ...(item.clockJumped && { "Device-Clock-Jumped": "1" }),
+    ...(jumped && { "Device-Clock-Jumped": "1" }),
+    ...(clockLead !== 0 && { "Device-Clock-Lead": String(clockLead) }),
   };
 }
 
@@ -43,17 +50,12 @@ function withFilesToSendAgain(item: OutboxItem, retryKey: string): OutboxItem {
   return { ...item, retryKey, reuploads, files };
 }
 
-/** A conflict commits with its evidence, unless the request itself was at fault. */
-function keepsRecord({ status, code }: ApiError): boolean {
-  return status === 409 && code !== "unknown_file" && code !== "key_reused";
-}
-
 /** True when the next item can be tried. */
 async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
   const { api, queue, retries, operations } = ports;
   let change: (latest: OutboxItem) => OutboxItem;
   try {
-    await api.send(operations.get(item.op)!.request(item.payload), headersFor(item));
+    await api.send(operations.get(item.op)!.request(item.payload), headersFor(item, ports));
     change = (latest) => ({ ...latest, state: "sent", reason: undefined });
   } catch (error) {
     if (isRestore(error)) throw error;
@@ -69,7 +71,7 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
           ...latest,
           state: "refused",
           reason: error.message,
-          keptByServer: error.kept ?? keepsRecord(error),
+          keptByServer: error.kept === true,
         });
   }
   await queue.update(item.id, change);

@@ -8,6 +8,7 @@ import {
 } from "@tjd/core/held-work/decisions";
 import type { Refusal } from "@tjd/core/refusals";
 import { refusedTitle } from "@tjd/core/refused-records/contents";
+import { clockFrom } from "@tjd/core/time/device-clock";
 import { iso } from "@tjd/core/time/iso";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { actingDriver } from "../accounts/acting-driver";
@@ -72,7 +73,7 @@ function settle(
     if (record.outcome) return record.outcome;
 
     const caller = await actingDriver(write.db, record.orgId, userId);
-    const deviceClock = { offsetMs: record.clockOffsetMs, jumped: record.clockFlag === "jump" };
+    const deviceClock = clockFrom(record);
     const { outcome, reason = note } = await judge({ ...write, caller, deviceClock }, record);
     const byUserId = write.caller.id;
     await insertDecision(write.db, { id, outcome, reason, byUserId, decidedAt: write.now });

@@ -1,6 +1,7 @@
 import type { NewJobEvent } from "@tjd/core/contracts/jobs";
 import type { NewLoadDecision } from "@tjd/core/contracts/loads";
 import { hasReached } from "@tjd/core/jobs/states";
+import { clockFrom } from "@tjd/core/time/device-clock";
 import type { z } from "zod";
 import type { Row } from "../db/schema";
 import { fromJson } from "../db/table";
@@ -44,10 +45,10 @@ const HANDLERS: Record<TripKind, Handler> = {
 
 /** Puts a refused record through its usual rules again, as its driver. They may refuse it again. */
 export async function replay(asDriver: Write, record: Row<"refusedRecords">): Promise<void> {
-  const { kind, clockOffsetMs, clockFlag } = record;
+  const { kind } = record;
   const id = idOnceApplied(record);
   if (!isTripKind(kind) || (await recordsHolding(asDriver.db, kind, [id])).length > 0) return;
-  const deviceClock = { offsetMs: clockOffsetMs, jumped: clockFlag === "jump" };
+  const deviceClock = clockFrom(record);
   const request = { ...fromJson(record.request), id };
   await HANDLERS[kind]({ ...asDriver, deviceClock }, request as never, record.receivedAt);
 }

@@ -1,4 +1,5 @@
 import type { InductionRecord } from "@tjd/core/contracts/inductions";
+import { describeClockFlag } from "@tjd/core/time/device-clock";
 import { formatDate } from "@tjd/core/time/format";
 import type { ReactNode } from "react";
 import Card from "@/components/Card";
@@ -38,7 +39,7 @@ export default function ReviewFacts({ record }: { record: InductionRecord }): Re
       />
       {record.status === "redo" && <Notice tone="warning" message={t("review.redo")} />}
       {record.clockFlag && (
-        <Notice tone="warning" message={t("review.clock", { time: dateTime(record.receivedAt) })} />
+        <Notice tone="warning" message={describeClockFlag(record, dateTime(record.receivedAt))} />
       )}
       {record.reviews.map(({ approved, byName, reason, at, selfApproved }, place) => (
         <FeedRow

@@ -2,6 +2,7 @@ import type { BookedLoadCheck, LoadHistory } from "@tjd/core/contracts/loads";
 import { formatKg, formatNumber } from "@tjd/core/fields/numbers";
 import { formatCoordinates } from "@tjd/core/fields/position";
 import { GOODS_CHECKS } from "@tjd/core/loads/dangerous-goods";
+import { describeClockFlag } from "@tjd/core/time/device-clock";
 import type { ReactNode } from "react";
 import Facts from "@/components/Facts";
 import Notice from "@/components/Notice";
@@ -61,7 +62,7 @@ export default function CheckFacts({ check, job }: CheckFactsProps): ReactNode {
     <>
       {offBooking ? <Notice tone="warning" message={t("check.notBooked")} /> : null}
       {check.clockFlag ? (
-        <Notice tone="warning" message={t("check.clock", { time: dateTime(check.receivedAt) })} />
+        <Notice tone="warning" message={describeClockFlag(check, dateTime(check.receivedAt))} />
       ) : null}
       <PayloadMeter onBoardKg={check.onBoardKg} limitKg={check.payloadLimitKg} />
       <Facts

@@ -1,5 +1,6 @@
 import type { RefusedRecord } from "@tjd/core/contracts/audit";
 import { refusedContents, refusedTitle } from "@tjd/core/refused-records/contents";
+import { describeClockFlag } from "@tjd/core/time/device-clock";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement, ReactNode } from "react";
 import Facts from "@/components/Facts";
@@ -8,7 +9,6 @@ import FileThumbs from "@/components/Media/FileThumbs";
 import Pill from "@/components/Pill";
 import { useFirmZone } from "@/hooks/time/use-firm-zone";
 import { useTimeText } from "@/hooks/time/use-time-text";
-import { t } from "@/locales/en/jobs-office";
 import { dotted } from "@/utils/dotted";
 
 interface RefusedRowProps {
@@ -31,7 +31,7 @@ export default function RefusedRow({ record, zone, children }: RefusedRowProps):
       time={dotted([dateTime(record.at), record.userName])}
     >
       {record.clockFlag && (
-        <Pill label={t("event.clock", { at: dateTime(record.receivedAt) })} tone="warning" />
+        <Pill label={describeClockFlag(record, dateTime(record.receivedAt))} tone="warning" />
       )}
       <Facts items={refusedContents(record, zone ?? firmZone)} />
       {record.fileKeys.length > 0 && <FileThumbs label={title} files={record.fileKeys} small />}

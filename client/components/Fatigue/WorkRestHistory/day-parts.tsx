@@ -1,6 +1,7 @@
 import type { FatigueFacts } from "@tjd/core/contracts/fatigue";
 import type { DiaryDay, DiaryPart, PartKind } from "@tjd/core/fatigue/diary";
 import type { ReadLog } from "@tjd/core/fatigue/log";
+import { isTimeInDoubt } from "@tjd/core/time/device-clock";
 import { formatDay, formatDuration } from "@tjd/core/time/format";
 import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
@@ -39,7 +40,7 @@ export default function DayParts({ day, log, movedRests, now, onAmend }: DayPart
       .map(({ movedAt }) => Date.parse(movedAt))
       .find((at) => kind !== "work" && start <= at && at < end);
     const isFlagged = log.entries.some(
-      ({ startAt, stored }) => startAt === start && stored.clockFlag,
+      ({ startAt, stored }) => startAt === start && isTimeInDoubt(stored),
     );
     return [
       ...(kind === "pause" ? [t("diary.earnsNothing")] : []),

@@ -7,7 +7,7 @@ import { inWords } from "@tjd/core/reports/values";
 import type { Read } from "../../http/context";
 import type { Block, Fact } from "../pdf/content";
 import { numbered, photoBlock, type Labelled } from "./photos";
-import { clockDoubt, lines, positionText, when } from "./wording";
+import { clockNote, lines, positionText, when } from "./wording";
 
 const STATE_WARNINGS: Record<ProofState, string | null> = {
   applied: null,
@@ -58,7 +58,7 @@ export function attemptFacts({ consignment }: Proof | FailedDelivery): Fact[] {
 
 function captureFacts(read: Read, capture: Proof | FailedDelivery): Fact[] {
   return [
-    ["Time", lines(when(read, capture.at), clockDoubt(read, capture))],
+    ["Time", lines(when(read, capture.at), clockNote(read, capture))],
     ["Position", positionText(capture) ?? "No position"],
     ["Recorded by", lines(capture.byName, capture.enteredByOffice && "Entered by office")],
     ["Note", capture.note],

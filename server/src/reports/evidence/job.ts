@@ -28,7 +28,7 @@ import { offerBlocks } from "./offers";
 import { everyPage } from "./pages";
 import { refusedBlocks } from "./refused";
 import { shiftBlocks } from "./shift";
-import { clockDoubt, lines, positionText, when } from "./wording";
+import { clockNote, lines, positionText, when } from "./wording";
 
 const NONE_REFUSED = "Nothing that this organisation's drivers sent for the job was refused.";
 
@@ -48,7 +48,7 @@ function eventRow(read: Read, event: JobHistoryEntry): string[] {
       driverName !== null && driverName !== byName && `Driver: ${driverName}`,
       event.enteredByOffice && "Entered by office",
       event.outsideShift && "Outside a shift",
-      clockDoubt(read, event),
+      clockNote(read, event),
     ),
   ];
 }

@@ -10,7 +10,7 @@ import { loadHistoryOf } from "../../loads/records";
 import type { Block } from "../pdf/content";
 import { answerPhotos, answersTable } from "./checklist";
 import { numbered, photoBlock, type Labelled } from "./photos";
-import { clockDoubt, lines, positionText, when } from "./wording";
+import { clockNote, lines, positionText, when } from "./wording";
 
 const PLAIN_FAILURES = {
   over_payload: "Over the payload limit",
@@ -71,7 +71,7 @@ async function checkBlocks(read: Read, check: BookedLoadCheck): Promise<Block[]>
           "Checked",
           lines(
             `${when(read, check.submittedAt)} by ${check.driverName}${firm}`,
-            clockDoubt(read, check),
+            clockNote(read, check),
           ),
         ],
         ["Position", positionText(check) ?? "No position"],

@@ -5,7 +5,7 @@ import { listRefusedRecords, type RefusedFilter } from "../../refused-records/qu
 import type { Block, Fact } from "../pdf/content";
 import { everyPage } from "./pages";
 import { numbered, photoBlock } from "./photos";
-import { clockDoubt, lines, when } from "./wording";
+import { clockNote, lines, when } from "./wording";
 
 async function recordBlocks(read: Read, record: RefusedRecord): Promise<Block[]> {
   const contents = refusedContents(record, read.caller.timezone);
@@ -13,7 +13,7 @@ async function recordBlocks(read: Read, record: RefusedRecord): Promise<Block[]>
     { subheading: `${refusedTitle(record)}, ${when(read, record.at)}` },
     {
       facts: [
-        ["Recorded by", lines(record.userName, clockDoubt(read, record))],
+        ["Recorded by", lines(record.userName, clockNote(read, record))],
         ["Refused because", record.reason],
         ...contents.map(({ label, value }): Fact => [label, value]),
       ],

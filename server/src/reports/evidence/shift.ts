@@ -10,7 +10,7 @@ import type { Block } from "../pdf/content";
 import { answerPhotos, answersTable } from "./checklist";
 import { photoBlock } from "./photos";
 import { refusedBlocks } from "./refused";
-import { clockDoubt, lines, when } from "./wording";
+import { clockNote, lines, when } from "./wording";
 
 async function checklistBlocks(read: Read, checklist: ChecklistResponse): Promise<Block[]> {
   return [
@@ -47,7 +47,7 @@ export async function shiftBlocks(read: Read, row: Row<"shifts">): Promise<Block
     { heading: `Shift of ${shift.driverName} in ${shift.vehicleRego}` },
     {
       facts: [
-        ["Start", lines(when(read, shift.startAt), clockDoubt(read, shift))],
+        ["Start", lines(when(read, shift.startAt), clockNote(read, shift))],
         ["End", shift.endAt ? when(read, shift.endAt) : `Still ${shift.status}`],
         ["Flags", shift.flags.map(inWords).join(", ")],
         ["Blocked by", lines(...shift.blocks.map(({ text }) => text))],

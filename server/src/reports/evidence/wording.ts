@@ -1,5 +1,5 @@
 import { formatCoordinates } from "@tjd/core/fields/position";
-import type { ClockFlag } from "@tjd/core/time/device-clock";
+import { describeClockFlag, type ClockFacts } from "@tjd/core/time/device-clock";
 import { formatDateTime } from "@tjd/core/time/format";
 import type { Read } from "../../http/context";
 
@@ -23,9 +23,6 @@ export function positionText({ lat, lng, accuracyM }: Placed): string | null {
   return formatCoordinates({ lat, lng }) + accuracy;
 }
 
-export function clockDoubt(
-  read: Read,
-  { clockFlag, receivedAt }: { clockFlag: ClockFlag | null; receivedAt: string },
-): string | null {
-  return clockFlag && `Device clock in doubt. Received ${when(read, receivedAt)}`;
+export function clockNote(read: Read, record: ClockFacts & { receivedAt: string }): string | null {
+  return record.clockFlag && describeClockFlag(record, when(read, record.receivedAt));
 }

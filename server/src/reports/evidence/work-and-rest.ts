@@ -7,6 +7,7 @@ import { covers, type Span } from "@tjd/core/fatigue/spans";
 import { refuse, type Refusal } from "@tjd/core/refusals";
 import { describeDays } from "@tjd/core/reports/filters";
 import { inWords } from "@tjd/core/reports/values";
+import { isTimeInDoubt } from "@tjd/core/time/device-clock";
 import {
   formatDateTime,
   formatDay,
@@ -147,7 +148,7 @@ function dayRow(diary: WorkDiary, day: DiaryDay): string[] {
       amendmentsIn(diary, day).length > 0 && "Amended",
       starting.some(({ source, kind }) => source === "declared" && kind === "work") &&
         "Includes declared work",
-      starting.some(({ stored }) => stored.clockFlag) && "Device clock in doubt",
+      starting.some(({ stored }) => isTimeInDoubt(stored)) && "Device clock in doubt",
       ...diary.movedAt.filter(isInDay).map((at) => `Vehicle moved during a break at ${clock(at)}`),
     ),
   ];

@@ -1,6 +1,7 @@
 import { jobsApi, type Job, type JobHistoryEntry } from "@tjd/core/contracts/jobs";
 import type { JobEventKind } from "@tjd/core/jobs/states";
 import { missedChangesText } from "@tjd/core/jobs/versions";
+import { describeClockFlag } from "@tjd/core/time/device-clock";
 import type { ReactElement } from "react";
 import FeedRow from "@/components/FeedRow";
 import type { IconName } from "@/components/Icon";
@@ -45,7 +46,7 @@ function Entry({ entry, job }: { entry: JobHistoryEntry; job: Job }): ReactEleme
   const marks = [
     entry.enteredByOffice && t("event.byOffice"),
     entry.outsideShift && t("event.outsideShift"),
-    entry.clockFlag && t("event.clock", { at: dateTime(entry.receivedAt) }),
+    entry.clockFlag && describeClockFlag(entry, dateTime(entry.receivedAt)),
   ].filter((mark) => typeof mark === "string");
   return (
     <FeedRow

@@ -1,6 +1,7 @@
 import type { Shift } from "@tjd/core/contracts/shifts";
 import { canBeOverridden } from "@tjd/core/shifts/gate";
 import { ODOMETER_FLAGS } from "@tjd/core/shifts/states";
+import { describeCorrection } from "@tjd/core/time/device-clock";
 import type { ReactElement } from "react";
 import Notice from "@/components/Notice";
 import OverrideButton from "@/components/Shifts/OverrideButton";
@@ -33,7 +34,11 @@ export default function ShiftNotices({ shift }: { shift: Shift }): ReactElement 
         <Notice tone="warning" title={t("shift.staleTitle")} message={t("shift.staleMessage")} />
       )}
       {flags.includes("conflict") && <Notice tone="warning" message={t("shift.conflict")} />}
-      {shift.clockFlag && <Notice tone="warning" message={t(`shift.clock.${shift.clockFlag}`)} />}
+      {shift.clockFlag === "corrected" ? (
+        <Notice tone="info" message={describeCorrection(shift)} />
+      ) : (
+        shift.clockFlag && <Notice tone="warning" message={t(`shift.clock.${shift.clockFlag}`)} />
+      )}
       {ODOMETER_FLAGS.map((reading) => (
         <OdometerNotice key={reading} shift={shift} reading={reading} />
       ))}

@@ -1,5 +1,6 @@
 import type { Consignment, FailedDelivery, Proof } from "@tjd/core/contracts/deliveries";
 import { formatCoordinates } from "@tjd/core/fields/position";
+import { describeClockFlag } from "@tjd/core/time/device-clock";
 import type { Zone } from "@tjd/core/time/zones";
 import type { ReactElement } from "react";
 import Facts, { type Fact } from "@/components/Facts";
@@ -39,9 +40,7 @@ export default function CaptureFacts({
   return (
     <>
       {capture.enteredByOffice && <Pill label={jobText("event.byOffice")} tone="warning" />}
-      {capture.clockFlag && (
-        <Pill label={jobText("event.clock", { at: received })} tone="warning" />
-      )}
+      {capture.clockFlag && <Pill label={describeClockFlag(capture, received)} tone="warning" />}
       <Facts
         items={[
           ...first,
