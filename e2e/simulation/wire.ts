@@ -1,3 +1,4 @@
+import { CONTRACT_VERSION, CONTRACT_VERSION_HEADER } from "@tjd/core/contract-version";
 import { AxiosHeaders, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
 import type { Method, Reply, Transport } from "@tjd/server/testing/transport";
 
@@ -40,7 +41,11 @@ export function serverSays(
   status: number,
   body: unknown,
 ): AxiosResponse {
-  const headers = { "content-type": "application/json", "server-time": String(now) };
+  const headers = {
+    "content-type": "application/json",
+    "server-time": String(now),
+    [CONTRACT_VERSION_HEADER]: String(CONTRACT_VERSION),
+  };
   return responseTo(request, { status, headers, bytes: Buffer.from(JSON.stringify(body)) });
 }
 
