@@ -31,6 +31,27 @@ it("keeps a warning's key across a stop that earns nothing", () => {
   expect(keys(["06:00-10:50", "10:55-"], "10:56")).toEqual(keys(["06:00-"], "10:46"));
 });
 
+it("counts down to the written diary's limit from when it is switched on during work", () => {
+  const record = driver(["06:11-"]);
+  const formerSettings = [{ zone: record.zone, writtenDiary: false, until: at("09:00") }];
+  expect(ahead({ ...record, writtenDiary: true, formerSettings }, "09:00")).toEqual([
+    "30min 10:45",
+    "10min 11:05",
+    "reached 11:15",
+    "exceeded 11:16",
+    // The law's limit follows.
+    "reached 11:26",
+    "exceeded 11:27",
+  ]);
+});
+
+it("gives a warning to the work under way, after a short stop or a change of limits", () => {
+  const record = driver(["06:00-"]);
+  const company = [...record.company, { ...record.company[0]!, from: at("10:50") }];
+  for (const going of [driver(["06:00-10:50", "10:55-"]), { ...record, company }])
+    expect(due(going, "10:56")).toMatchObject([{ countdown: { work: { end: Infinity } } }]);
+});
+
 it("stays at reached for a driver who stops on the limit", () => {
   expect(due(driver(["06:00-11:15"]), "13:00").map(label)).toEqual(["reached 11:15"]);
 });

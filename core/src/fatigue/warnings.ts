@@ -2,6 +2,7 @@ import { MINUTE } from "../time/units";
 import { limitOf, type Limit } from "./breaches";
 import { earliestRestart, limitsAhead, timeLeft } from "./next-limit";
 import { rulebooksAt, HISTORY_NEEDED, workUntil, type FatigueRecord } from "./record";
+import { settingsAt } from "./settings";
 import { clipSpans, firstCovered, type Span } from "./spans";
 
 /** In order of urgency, with how long before the limit each begins. */
@@ -42,8 +43,16 @@ export function isWorkingAt(record: FatigueRecord, now: number): boolean {
   return firstCovered(record.work, now) === now;
 }
 
+/** When the firm's limits changed or the written diary was switched, in order. */
+function rulebookChanges(record: FatigueRecord): number[] {
+  const switches = record.formerSettings.flatMap(({ until, writtenDiary }) =>
+    writtenDiary === settingsAt(record, until).writtenDiary ? [] : until,
+  );
+  return [...record.company.map(({ from }) => from), ...switches].sort((a, b) => a - b);
+}
+
 function countdownsOfWork(record: FatigueRecord, done: Span[], piece: Span): Countdown[] {
-  const changes = record.company.map(({ from }) => from);
+  const changes = rulebookChanges(record);
   const starts = [piece.start, ...changes.filter((at) => piece.start < at && at < piece.end)];
   return starts.flatMap((start, index) => {
     const work = { start, end: starts[index + 1] ?? piece.end };
@@ -86,12 +95,12 @@ export function noticesOf(countdown: Countdown): Notice[] {
     .filter(({ at }, index, all) => at <= work.end && at !== all[index + 1]?.at);
 }
 
-/** The most urgent notice that is due for each limit instant. */
+/** The most urgent notice that is due for each limit instant, as the latest work has it. */
 export function dueNotices(countdowns: readonly Countdown[], now: number): Notice[] {
   const mostUrgent = new Map<number, Notice>();
   for (const notice of countdowns.flatMap(noticesOf)) {
     const known = mostUrgent.get(notice.countdown.limitAt);
-    if (notice.at <= now && (!known || STAGE_LEAD[notice.stage] < STAGE_LEAD[known.stage])) {
+    if (notice.at <= now && (!known || STAGE_LEAD[notice.stage] <= STAGE_LEAD[known.stage])) {
       mostUrgent.set(notice.countdown.limitAt, notice);
     }
   }
