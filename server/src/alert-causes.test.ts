@@ -85,6 +85,17 @@ describe("an alert about a state", () => {
     expect(await open()).toHaveLength(1);
   });
 
+  test("tells of a job whose driver lost that role, until they have it back", async () => {
+    const { admin, driver, jobAt } = await jobFirm(server);
+    await jobAt("scheduled");
+    await admin.patch(`/users/${driver.id}`, { role: "dispatcher" });
+    expect(await resolutionsOf(admin, "job_driver_inactive")).toEqual([null]);
+    await admin.patch(`/users/${driver.id}`, { extraRoles: ["driver"] });
+    expect(await resolutionsOf(admin, "job_driver_inactive")).toEqual([
+      "Its driver was reactivated",
+    ]);
+  });
+
   test("is not raised beside one that the first release stored under an occasion of its own", async () => {
     const { admin, driver, jobAt } = await jobFirm(server);
     const job = await jobAt("scheduled");

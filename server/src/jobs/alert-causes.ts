@@ -47,8 +47,8 @@ export const driverInactive: Cause<"job_driver_inactive", JobFacts> = {
   kind: "job_driver_inactive",
   subject: JOB,
   find(job) {
-    const isStranded = job.driverDeactivatedAt !== null && !isFinished(job.status);
-    const message = `${jobTitle(job)} needs another driver, as its driver was deactivated.`;
+    const isStranded = job.hasFormerDriver && !isFinished(job.status);
+    const message = `${jobTitle(job)} needs another driver, as ${job.driverName} is no longer an active driver.`;
     const change = job.driverId ? "Assignment changed" : "Unassigned";
     return {
       alerts: isStranded ? [forCarrier(job, { message })] : [],

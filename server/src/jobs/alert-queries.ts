@@ -1,9 +1,11 @@
+import { isActiveDriver } from "../accounts/queries";
 import type { Subject } from "../alerts/causes";
 import type { JobRow } from "./queries";
 
 export interface JobFacts extends JobRow {
   driverName: string | null;
-  driverDeactivatedAt: number | null;
+  /** Its driver was deactivated, or lost that role. */
+  hasFormerDriver: boolean;
   driverLastContactAt: number | null;
 }
 
@@ -29,7 +31,7 @@ export const JOB: Subject<JobFacts> = {
       ],
     },
     users: {
-      columns: ["deactivatedAt"],
+      columns: ["deactivatedAt", "role", "extraRoles"],
       bearsOn: (db, ids) =>
         db
           .selectFrom("jobs")
@@ -39,16 +41,19 @@ export const JOB: Subject<JobFacts> = {
           .execute(),
     },
   },
-  load: (db, ids) =>
-    db
+  async load(db, ids) {
+    const rows = await db
       .selectFrom("jobs")
       .leftJoin("users", "users.id", "driverId")
       .selectAll("jobs")
-      .select([
-        "users.name as driverName",
-        "users.deactivatedAt as driverDeactivatedAt",
-        "users.lastContactAt as driverLastContactAt",
-      ])
+      .select(["users.name as driverName", "users.lastContactAt as driverLastContactAt"])
+      .select(["role", "extraRoles", "deactivatedAt"])
       .where("jobs.id", "in", ids)
-      .execute(),
+      .execute();
+    return rows.map(({ role, extraRoles, deactivatedAt, ...job }) => ({
+      ...job,
+      hasFormerDriver:
+        role !== null && !isActiveDriver({ role, extraRoles: extraRoles!, deactivatedAt }),
+    }));
+  },
 };
