@@ -1,3 +1,4 @@
+import type { ShiftEvent } from "@tjd/core/contracts/shifts";
 import { formatKm } from "@tjd/core/fields/numbers";
 import type { Block } from "@tjd/core/shifts/gate";
 import { standingBlocks } from "@tjd/core/shifts/standing-blocks";
@@ -14,7 +15,7 @@ import type { Db } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Scope } from "../http/context";
 import { nextShift, SHIFT, type ShiftFacts } from "./alert-queries";
-import { defectsOpenAt } from "./defect-queries";
+import { openDefectsHeardBy } from "./defect-queries";
 import { eventsOf } from "./event-queries";
 import { describeBlocks } from "./inspection";
 import { regosAt } from "./regos";
@@ -26,6 +27,10 @@ function about({ id, orgId, driverId }: ShiftFacts, alert: Omit<TrueAlert, "orgI
   return { ...alert, orgId, shiftId: id, driverId };
 }
 
+async function lastBlocking(db: Db, shiftId: string): Promise<ShiftEvent | undefined> {
+  return (await eventsOf(db, shiftId)).findLast(({ kind }) => kind === "blocked");
+}
+
 async function blocksLeft(
   db: Db,
   closed: ShiftFacts,
@@ -33,9 +38,15 @@ async function blocksLeft(
 ): Promise<Block[]> {
   const blocks = fromJson(closed.blocks);
   const unitIds = blocks.flatMap((block) => block.vehicleId ?? []);
+  // Its check may have arrived after its end, which can also be moved.
+  const blocking = await lastBlocking(db, closed.id);
+  const heardBy = Math.max(
+    closed.endAt!,
+    blocking ? Date.parse(blocking.receivedAt) : closed.receivedAt,
+  );
   return standingBlocks(
     blocks,
-    await defectsOpenAt(db, closed.orgId, unitIds, closed.endAt!),
+    await openDefectsHeardBy(db, closed.orgId, unitIds, heardBy),
     nextUnitIds,
   );
 }
@@ -48,7 +59,7 @@ async function blocksOf(db: Db, shift: ShiftFacts): Promise<Block[]> {
 }
 
 async function blockedAlert(scope: Scope, shift: ShiftFacts, blocks: Block[]): Promise<TrueAlert> {
-  const blocking = (await eventsOf(scope.db, shift.id)).findLast(({ kind }) => kind === "blocked");
+  const blocking = await lastBlocking(scope.db, shift.id);
   const occurredAt = blocking ? Date.parse(blocking.at) : shift.startAt;
   const regos = await regosAt(
     scope,

@@ -1,8 +1,16 @@
+import { iso } from "@tjd/core/time/iso";
 import { MINUTE } from "@tjd/core/time/units";
 import { expect, test } from "vitest";
 import { serverForFile } from "../testing/server-for-file";
-import { addVehicle } from "../vehicles/testing";
-import { endShift, firmWithTruck, overrideShift, reportDefect, startShift } from "./testing";
+import { addTrailer, addVehicle } from "../vehicles/testing";
+import {
+  endShift,
+  firmWithTruck,
+  overrideShift,
+  reportDefect,
+  startShift,
+  swapTrailers,
+} from "./testing";
 
 const server = await serverForFile();
 const later = (): void => server.clock.advance(MINUTE);
@@ -34,6 +42,17 @@ test("a driver who takes another truck is not called blocked, and the fail lasts
   const [defect] = await admin.list("/defects");
   await admin.patch(`/defects/${defect.id}`, { clearedNote: "New pads" });
   expect(await openMessages(admin)).toEqual([]);
+});
+
+test("a failed trailer's alert outlasts an end entered for before its check", async () => {
+  const { admin, driver, truck } = await firmWithTruck(server);
+  const shift = await startShift(driver, truck);
+  later();
+  const endAt = iso(server.now());
+  later();
+  await swapTrailers(driver, shift, [(await addTrailer(admin)).id], { failing: ["coupling"] });
+  await endShift(admin, shift, { endAt, reason: "Went home" });
+  expect(await openMessages(admin)).toContainEqual(expect.stringContaining("still stands"));
 });
 
 test("a fail about a driver who went home stands until it is overridden", async () => {

@@ -86,6 +86,22 @@ export async function defectsOpenAt(
   return rows.map(presentDefect);
 }
 
+/** These units' open defects that the server had heard of by then. */
+export async function openDefectsHeardBy(
+  db: Db,
+  orgId: string,
+  vehicleIds: readonly string[],
+  at: number,
+): Promise<Defect[]> {
+  if (vehicleIds.length === 0) return [];
+  const rows = await defectsOf(db, orgId)
+    .where("vehicleId", "in", vehicleIds)
+    .where("receivedAt", "<=", at)
+    .where("clearedAt", "is", null)
+    .execute();
+  return rows.map(presentDefect);
+}
+
 /** The defects that these units had at any time in a period, cleared since or not. */
 export async function defectsDuring(
   db: Db,
