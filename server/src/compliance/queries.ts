@@ -1,12 +1,12 @@
 import { can } from "@tjd/core/access/roles";
-import { DUE_WITHIN_DAYS, DUE_WITHIN_KM, documentState } from "@tjd/core/compliance/expiry";
+import { documentState } from "@tjd/core/compliance/expiry";
 import type { Page } from "@tjd/core/contracts/common";
 import type {
   ComplianceItem,
   ComplianceItemQuery,
   HeldDocument,
 } from "@tjd/core/contracts/compliance";
-import { dateIn, plusDays, type CalendarDate } from "@tjd/core/time/calendar";
+import { dateIn } from "@tjd/core/time/calendar";
 import type { Zone } from "@tjd/core/time/zones";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
@@ -16,6 +16,7 @@ import { prepared } from "../db/prepared";
 import type { Db, NewRow, Row, RowChange, Schema } from "../db/schema";
 import { fromJson } from "../db/table";
 import type { Read } from "../http/context";
+import { documentStateOf, dueOrderOf } from "./status-queries";
 
 type ItemRow = Row<"complianceItems">;
 export type NamedItemRow = ItemRow & {
@@ -25,7 +26,6 @@ export type NamedItemRow = ItemRow & {
 };
 
 const ODOMETER = sql<number | null>`(select "odometerKm" from "vehicles" where "id" = "subjectId")`;
-const KM_LEFT = sql<number | null>`"dueOdometerKm" - ${ODOMETER}`;
 const SUBJECT_NAME = sql<string>`coalesce(
   ${nameOf("subjectId")}, ${regoOf("subjectId")}, ${firmOf("subjectId")})`;
 const TIMEZONE = sql<Zone>`(select "timezone" from "organisations" where "id" = "orgId")`;
@@ -135,13 +135,6 @@ export async function licencesButFor(db: Db, mistake: ComplianceItem): Promise<L
   };
 }
 
-/** Core's `dueOrder`, put to the database so that it can page by it. */
-const dueOrder = (today: CalendarDate) =>
-  sql<string>`case when "dueOdometerKm" is null then "sortDate"
-    when ${KM_LEFT} <= 0 then ''
-    when ${KM_LEFT} <= ${DUE_WITHIN_KM} and "sortDate" > ${today} then ${today}
-    else "sortDate" end`;
-
 export function listItems(
   read: Read,
   query: z.output<typeof ComplianceItemQuery>,
@@ -151,13 +144,13 @@ export function listItems(
   if (query.subjectId) items = items.where("subjectId", "=", query.subjectId);
   const today = dateIn(read.caller.timezone, read.now);
   if (query.due) {
-    const dueBy = plusDays(today, DUE_WITHIN_DAYS);
     items = items
-      .where(sql<boolean>`("sortDate" <= ${dueBy} or ${KM_LEFT} <= ${DUE_WITHIN_KM})`)
+      .where(documentStateOf("complianceItems", today), "<>", "current")
       .where(SUBJECT_IS_ACTIVE);
   }
   // The archive only grows, so it keeps the index's order.
-  const order = query.status === "current" ? dueOrder(today) : sql.ref<string>("sortDate");
+  const order =
+    query.status === "current" ? dueOrderOf("complianceItems", today) : sql.ref<string>("sortDate");
   return readPage(
     read.db.selectFrom(items.select(order.as("dueOrder")).as("items")).selectAll(),
     { by: "items.dueOrder", direction: "asc", isText: true },

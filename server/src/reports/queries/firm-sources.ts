@@ -1,8 +1,8 @@
-import { DUE_WITHIN_DAYS, DUE_WITHIN_KM } from "@tjd/core/compliance/expiry";
 import { DOCUMENT_STATUSES } from "@tjd/core/compliance/kinds";
-import { dateIn, plusDays } from "@tjd/core/time/calendar";
+import { dateIn } from "@tjd/core/time/calendar";
 import { MINUTE } from "@tjd/core/time/units";
 import { sql } from "kysely";
+import { documentStateOf } from "../../compliance/status-queries";
 import { firmOf, nameOf, regoOf } from "../../db/names";
 import type { Read } from "../../http/context";
 import { recordStatusOf } from "../../inductions/status-queries";
@@ -77,11 +77,8 @@ export function inductions({ caller, now }: Read): Source<"inductions"> {
   };
 }
 
-/** `expiry` is `documentState` for the items in force, put to the database so that it can filter. */
 export function complianceItems({ caller, now }: Read): Source<"complianceItems"> {
   const today = dateIn(caller.timezone, now);
-  const kmLeft = sql`(i."dueOdometerKm"
-    - (select "odometerKm" from vehicles where vehicles.id = i."subjectId"))`;
   return {
     from: sql`"complianceItems" i`,
     scopes: DOCUMENT_STATUSES.map(
@@ -93,11 +90,7 @@ export function complianceItems({ caller, now }: Read): Source<"complianceItems"
       ...columnsOf("i", "kind", "title", "number", "licenceClass", "licenceState", "expiresAt"),
       ...columnsOf("i", "dueOdometerKm", "status", "selfApproved", "createdAt"),
       subject: sql`coalesce(${nameOf("i.subjectId")}, ${regoOf("i.subjectId")}, ${firmOf("i.subjectId")})`,
-      expiry: sql`(case when i.status <> 'current' then null
-        when i."expiresAt" < ${today} or ${kmLeft} <= 0 then 'expired'
-        when i."expiresAt" <= ${plusDays(today, DUE_WITHIN_DAYS)}
-          or ${kmLeft} <= ${DUE_WITHIN_KM} then 'due'
-        else 'current' end)`,
+      expiry: sql`(case when i.status = 'current' then ${documentStateOf("i", today)} end)`,
     },
   };
 }
