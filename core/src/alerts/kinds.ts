@@ -58,6 +58,7 @@ export type KindAbout<What extends About> = {
 // A newer server may send a kind that this app lacks.
 export const urgencyOf = (kind: AlertKind): AlertUrgency => KINDS[kind]?.urgency ?? "attention";
 export const isNews = (kind: AlertKind): boolean => KINDS[kind]?.about === "news";
+export const isAboutState = (kind: AlertKind): boolean => KINDS[kind]?.about === "state";
 
 /** "driver" is the driver whom the alert names. "admin" is those in the office who administer. */
 export type AlertAudience = "office" | "driver" | "both" | "admin";
