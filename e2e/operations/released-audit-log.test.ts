@@ -4,7 +4,7 @@ import { cp, readFile } from "node:fs/promises";
 import { expect, test } from "vitest";
 import { fromRoot } from "../../scripts/lib/paths.js";
 import { scratchFolder, withCleanUp } from "../server-rig/rig";
-import { openDataFolder } from "./firm-on-disk";
+import { openDataFolder } from "../released/firm-on-disk";
 
 const RELEASE = fromRoot("e2e/released/versions/0.1.0");
 
