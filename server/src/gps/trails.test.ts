@@ -76,6 +76,16 @@ test("bad points are kept and marked, and never fail their batch", async () => {
   expect(await csvOf(driver, id)).toHaveLength(10);
 });
 
+test("a batch that is dated ahead of the server and sent again counts once", async () => {
+  const { driver, id } = await onShift();
+  const ahead = driving(123, 124);
+  for (let tries = 0; tries < 3; tries++) {
+    await sendPoints(driver, id, ahead);
+    server.clock.advance(2 * MINUTE);
+  }
+  expect(await csvOf(driver, id)).toHaveLength(ahead.length);
+});
+
 test("a batch of more than 1,000 points is refused, naming the limit", async () => {
   const { driver, id } = await onShift();
   const { status, body } = await driver.send("POST", "/gps-batches", {

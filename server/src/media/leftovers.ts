@@ -1,6 +1,7 @@
 import { DAY, HOUR } from "@tjd/core/time/units";
 import { lstat, opendir, unlink } from "node:fs/promises";
 import { join } from "node:path";
+import { eachApart } from "../http/apart";
 
 /** No upload that is still alive leaves its file untouched for so long. */
 const ABANDONED_AFTER = HOUR;
@@ -17,9 +18,9 @@ async function dropIfAbandoned(path: string): Promise<void> {
 
 async function clear(folder: string, pattern: RegExp): Promise<void> {
   const entries = await opendir(folder, { bufferSize: 1_000 }).catch(unlessOutOfReach);
-  for await (const { name } of entries ?? []) {
+  await eachApart(entries ?? [], async ({ name }) => {
     if (pattern.test(name)) await dropIfAbandoned(join(folder, name)).catch(unlessOutOfReach);
-  }
+  });
 }
 
 /** Deletes what killed processes left half written. Each call does a short part of a daily round. */

@@ -1,7 +1,7 @@
 import { LIMITS } from "@tjd/core/limits";
 import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { hash, randomUUID } from "node:crypto";
-import { mkdtemp, readdir, rm, utimes, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, rm, utimes, writeFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -155,6 +155,39 @@ describe("the sweep", () => {
     expect((await upload(driver, photo)).status).toBe(429);
     await sweepAfter(2 * DAY);
     expect(await isStored(photo)).toBe(false);
+  });
+
+  test("goes on past a file that fails, and names it", async () => {
+    const { driver } = await staffedFirm(server);
+    const photos = [await makePhoto(), await makePhoto(), await makePhoto()];
+    const keys = await Promise.all(photos.map((one) => uploadFile(driver, one)));
+    vi.spyOn(files, "remove").mockRejectedValueOnce(new Error("I/O error"));
+    await expect(sweepAfter(31 * DAY)).rejects.toThrow(new RegExp(keys.join("|")));
+    expect((await Promise.all(photos.map((one) => isStored(one)))).filter(Boolean)).toHaveLength(1);
+  });
+
+  test("waits only once a round for a silent store, as alerts wait behind it", async () => {
+    const { driver } = await staffedFirm(server);
+    await Promise.all([uploadPhoto(driver), uploadPhoto(driver)]);
+    const remove = vi.spyOn(files, "remove").mockImplementation(async () => {
+      server.clock.advance(MINUTE / 2);
+      throw new Error("Timed out");
+    });
+    await expect(sweepAfter(31 * DAY)).rejects.toThrow("Timed out");
+    expect(remove).toHaveBeenCalledOnce();
+  });
+
+  test("goes on past a part that cannot be deleted", async () => {
+    const root = await mkdtemp(join(tmpdir(), "tjd-parts-"));
+    onTestFinished(() => rm(root, { recursive: true }));
+    const store = await diskStore(root);
+    for (let n = 0; n < 20; n++) {
+      const path = join(root, "ff", `${n}.part`);
+      await (n % 2 ? mkdir(path) : writeFile(path, ""));
+      await utimes(path, 0, 0);
+    }
+    await store.sweepLeftovers().catch(() => undefined);
+    expect(await readdir(join(root, "ff"))).toHaveLength(10);
   });
 
   test("deletes a part that a kill left, but no stored file and no part being written", async () => {
