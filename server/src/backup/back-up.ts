@@ -10,7 +10,7 @@ import { storedName } from "../media/stored-names";
 import type { Storage } from "../open-server";
 import { writeArchive, type Entry } from "./archive";
 import { FILES, MANIFEST, packRows, type Manifest } from "./format";
-import { hasOrganisations, rowsOf } from "./queries";
+import { firstOrganisationId, hasOrganisations, rowsOf } from "./queries";
 import { bytesIn, isWhole, noteMissing, storedFiles, type FilesReport } from "./stored-files";
 
 export const LAST_BACKUP = "lastBackupAt";
@@ -91,6 +91,7 @@ export async function writeBackup(
     format: keeping.format,
     migration: newestMigration(),
     takenAt: iso(now),
+    origin: await firstOrganisationId(storage.db),
   };
   const report: BackupReport = { path, rows: 0, files: 0, lostFiles: [] };
   const draft = `${path}.part`;

@@ -106,3 +106,13 @@ test("a file that the store has damaged is named, and the rest is still backed u
   await source.files.put(sha256, Buffer.from("rot"));
   expect((await backUp(source, join(folder, "partial.tar"), 0)).lostFiles).toEqual([key]);
 });
+
+test("a restore names that damaged file, and never puts it over a whole copy", async () => {
+  const [{ key, sha256 }] = before.media;
+  const partial = join(folder, "partial.tar");
+  expect((await restore(await emptyStorage(), partial)).lostFiles).toEqual([sha256]);
+  const target = await emptyStorage();
+  await target.files.put(sha256, before[key]);
+  expect((await restore(target, partial)).lostFiles).toEqual([]);
+  expect(await buffer(await target.files.open(sha256))).toEqual(before[key]);
+});

@@ -9,9 +9,8 @@ import type { Storage } from "../open-server";
 import type { Entry } from "./archive";
 import { FILES, POOL_LISTS } from "./format";
 import {
-  bytesIn,
   copyStored,
-  isWhole,
+  holdsWhole,
   noteMissing,
   storedFiles,
   type FilesReport,
@@ -31,7 +30,7 @@ const sizeIn = (folder: string, sha256: string): Promise<number | undefined> =>
 export interface FilePool {
   /** Copies what is new, and mends today's share of the rest. */
   refresh(now: number): Promise<void>;
-  /** Copies what is new, and lists all that the pool holds of the store. */
+  /** Copies what is new, and lists even what it could not copy, as a later backup may. */
   lists(report: FilesReport): AsyncGenerator<Entry>;
 }
 
@@ -45,8 +44,7 @@ export async function openFilePool({ db, files }: Storage, folder: string): Prom
       for await (const file of storedFiles(db)) {
         const { sha256 } = file;
         if (parseInt(sha256.slice(0, 2), 16) % READ_BACK_DAYS !== share) await ensure(file);
-        else if (!isWhole(await bytesIn(pool, sha256, "full").catch(() => null), sha256))
-          await copyStored(files, pool, sha256);
+        else if (!(await holdsWhole(pool, sha256))) await copyStored(files, pool, sha256);
       }
     },
     async *lists(report) {
@@ -57,8 +55,8 @@ export async function openFilePool({ db, files }: Storage, folder: string): Prom
       });
       for await (const file of storedFiles(db)) {
         report.files++;
-        if (await ensure(file)) hashes.push(file.sha256);
-        else await noteMissing(db, file.key, report);
+        if ((await ensure(file)) || (await noteMissing(db, file.key, report)))
+          hashes.push(file.sha256);
         if (hashes.length === HASHES_A_LIST) yield takeList();
       }
       if (hashes.length > 0) yield takeList();
@@ -78,7 +76,7 @@ export async function copyFromPool(
   const lost: string[] = [];
   for (const sha256 of new Set(hashes)) {
     if (await copyStored(pool, store, sha256)) continue;
-    if (!isWhole(await bytesIn(store, sha256, "full"), sha256)) lost.push(sha256);
+    if (!(await holdsWhole(store, sha256))) lost.push(sha256);
   }
   return lost;
 }

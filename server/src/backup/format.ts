@@ -15,6 +15,8 @@ export const Manifest = z.object({
   /** The newest migration that the rows had been through. */
   migration: z.string(),
   takenAt: z.iso.datetime(),
+  /** The id of the first organisation, which tells one server's backups from another's. */
+  origin: z.string().optional(),
 });
 export type Manifest = z.infer<typeof Manifest>;
 

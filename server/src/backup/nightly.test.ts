@@ -1,13 +1,15 @@
 import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { copyFile, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { staffedFirm } from "../accounts/testing";
 import { lastMigrationOf } from "../db/migrate";
 import { pathInStore } from "../media/disk-store";
+import { sweepLooseFiles } from "../media/loose-files";
+import { filesByKey } from "../media/queries";
 import { fileForm, makePhoto } from "../media/testing";
-import { openStorage } from "../open-server";
+import { assembleServer, openStorage } from "../open-server";
 import { readSettings } from "../settings";
 import { startTestServer } from "../testing/test-server";
 import { backUpToFolder } from "./folder";
@@ -35,6 +37,8 @@ async function emptyStorage() {
   onTestFinished(() => storage.db.destroy());
   return storage;
 }
+
+const startOn = (storage) => assembleServer(storage, server.env.settings, server.now);
 
 test("one process backs up at once and then each night, and only the newest are kept", async () => {
   const run = vi.fn(backUp);
@@ -113,6 +117,80 @@ test("a file that is swept away during a backup is no loss", async () => {
         .then(() => null),
     );
   expect(await backUp()).toMatchObject({ files: 1, lostFiles: [] });
+});
+
+test("a restore leaves no file on no record without its bytes, so that a device is asked for it", async () => {
+  const { open } = server.env.files;
+  vi.spyOn(server.env.files, "open")
+    .mockResolvedValueOnce(null)
+    .mockImplementationOnce(async (name) => {
+      server.clock.advance(31 * DAY);
+      await server.sweep();
+      return open(name);
+    });
+  const target = await emptyStorage();
+  expect((await restore(target, (await backUp()).path)).lostFiles).toEqual([]);
+  await startOn(target);
+  expect(await filesByKey(target.db, [photo.key])).toEqual([]);
+});
+
+test("a restored file is never swept, as a record made after the backup may name it", async () => {
+  const target = await emptyStorage();
+  await restore(target, (await backUp()).path);
+  const restored = await startOn(target);
+  server.clock.advance(31 * DAY);
+  await sweepLooseFiles({ ...restored, now: server.now() });
+  expect(isWhole(await bytesIn(target.files, photo.sha256, "full"), photo.sha256)).toBe(true);
+});
+
+function makePhotoUnreadable() {
+  const { open } = server.env.files;
+  return vi
+    .spyOn(server.env.files, "open")
+    .mockImplementation((name) =>
+      name === photo.sha256 ? Promise.reject(new Error("I/O error")) : open(name),
+    );
+}
+
+test("one unreadable file stops no backup, and both it and its restore name the file", async () => {
+  makePhotoUnreadable();
+  const { path, lostFiles } = await backUp();
+  expect(lostFiles).toEqual([photo.key]);
+  expect((await restore(await emptyStorage(), path)).lostFiles).toEqual([photo.sha256]);
+});
+
+test("a file that one backup missed is restored with it once a later one has copied it", async () => {
+  const unreadable = makePhotoUnreadable();
+  const { path } = await backUp();
+  unreadable.mockRestore();
+  server.clock.advance(DAY);
+  await backUp();
+  const target = await emptyStorage();
+  await restore(target, path);
+  expect(isWhole(await bytesIn(target.files, photo.sha256, "full"), photo.sha256)).toBe(true);
+});
+
+test("a store that is down fails the backup, which is then still due", async () => {
+  vi.spyOn(server.env.files, "open").mockRejectedValue(new Error("The store is down"));
+  await expect(backUp()).rejects.toThrow("The store is down");
+  expect(await readdir(folder)).toEqual(["files"]);
+});
+
+test("a server that was set up afresh never deletes the backups of the one before it", async () => {
+  const { path } = await backUp();
+  await server.close();
+  server = await startTestServer({ now: "2027-03-11T09:00:00+10:00" });
+  await staffedFirm(server);
+  for (let day = 0; day < 3; day++) {
+    server.clock.advance(DAY);
+    await backUp();
+  }
+  expect((await readdir(folder)).sort()).toEqual([
+    "files",
+    basename(path),
+    "tjd-2027-03-12T230000Z.tar",
+    "tjd-2027-03-13T230000Z.tar",
+  ]);
 });
 
 test("only admins are alerted, once, while the last good backup is over 2 days old", async () => {

@@ -16,6 +16,15 @@ export async function hasOrganisations(db: Db): Promise<boolean> {
   return !!(await db.selectFrom("organisations").select("id").limit(1).executeTakeFirst());
 }
 
+export async function firstOrganisationId(db: Db): Promise<string> {
+  const oldestFirst = db
+    .selectFrom("organisations")
+    .select("id")
+    .orderBy("createdAt")
+    .orderBy("id");
+  return (await oldestFirst.limit(1).executeTakeFirstOrThrow()).id;
+}
+
 /** Lets rows arrive in any order, and drops what a server that was merely started has written. */
 export async function prepareToLoad(db: Db, dialect: DialectName): Promise<void> {
   await (

@@ -2,17 +2,19 @@ import { dirname } from "node:path";
 import { withoutDeadlines } from "../db/deadlines";
 import { lastMigrationOf, migrate, refuseNewerData } from "../db/migrate";
 import type { Db } from "../db/schema";
+import type { FileStore } from "../http/services";
 import type { Storage } from "../open-server";
 import { markRestored } from "../restores/epoch";
-import { readArchive } from "./archive";
+import { readArchive, type Entry } from "./archive";
 import { copyFromPool, hasPool } from "./file-pool";
 import { FILES, hashesIn, Manifest, MANIFEST, POOL_LISTS, TABLE_PARTS, unpackRows } from "./format";
 import { dropTables, hasOrganisations, insertRows, prepareToLoad } from "./queries";
+import { holdsWhole, isWhole } from "./stored-files";
 
 const STORED_NAME = /^[0-9a-f]{64}(\.\w+)?$/;
 
 interface Restored extends Manifest {
-  /** The hashes of files that a backup's folder has lost or damaged. Everything else is restored. */
+  /** The hashes of files that the backup lacks or holds damaged. Everything else is restored. */
   lostFiles: string[];
 }
 
@@ -42,6 +44,16 @@ async function refuseDatabaseInUse(db: Db): Promise<void> {
   }
 }
 
+/** Gives its hash if the file was damaged before the backup, and the store has no better copy. */
+async function restoreFile(store: FileStore, entry: Entry): Promise<string[]> {
+  const name = entry.name.slice(FILES.length);
+  const isThumbnail = name.includes(".");
+  const isDamaged = !isThumbnail && !isWhole(entry.bytes, name);
+  if (isDamaged && (await holdsWhole(store, name))) return [];
+  await store.put(name, entry.bytes);
+  return isDamaged ? [name] : [];
+}
+
 async function load({ db, dialect, files }: Storage, path: string): Promise<Restored> {
   await refuseDatabaseInUse(db);
   const manifest = await verify(path);
@@ -59,8 +71,7 @@ async function load({ db, dialect, files }: Storage, path: string): Promise<Rest
   await db.transaction().execute(async (loading) => {
     await prepareToLoad(loading, dialect);
     for await (const entry of readArchive(path)) {
-      if (entry.name.startsWith(FILES))
-        await files.put(entry.name.slice(FILES.length), entry.bytes);
+      if (entry.name.startsWith(FILES)) lostFiles.push(...(await restoreFile(files, entry)));
       if (entry.name.startsWith(POOL_LISTS))
         lostFiles.push(...(await copyFromPool(dirname(path), files, hashesIn(entry))));
       if (entry.name.startsWith(TABLE_PARTS)) {

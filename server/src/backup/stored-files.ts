@@ -19,17 +19,27 @@ export async function* storedFiles(db: Db): AsyncGenerator<StoredFile> {
     yield* page.filter(({ sha256 }) => sha256 !== null) as StoredFile[];
 }
 
-export async function bytesIn(
-  store: FileStore,
-  sha256: string,
-  size: FileSize,
-): Promise<Buffer | null> {
-  const stream = await store.open(storedName(sha256, size));
+const NO_SUCH_FILE = "0".repeat(64);
+
+async function read(store: FileStore, name: string): Promise<Buffer | null> {
+  const stream = await store.open(name);
   return stream && buffer(stream);
+}
+
+/** Null for a file that is missing or unreadable, which must not stop the rest. A store that is down throws. */
+export function bytesIn(store: FileStore, sha256: string, size: FileSize): Promise<Buffer | null> {
+  const name = storedName(sha256, size);
+  return read(store, name).catch(async () => {
+    await read(store, NO_SUCH_FILE);
+    return read(store, name).catch(() => null);
+  });
 }
 
 export const isWhole = (bytes: Buffer | null, sha256: string): boolean =>
   bytes !== null && hash("sha256", bytes) === sha256;
+
+export const holdsWhole = async (store: FileStore, sha256: string): Promise<boolean> =>
+  isWhole(await bytesIn(store, sha256, "full"), sha256);
 
 /** False when `from` has no whole copy. The thumbnail goes first, so the file stands for both. */
 export async function copyStored(from: FileStore, to: FileStore, sha256: string): Promise<boolean> {
@@ -41,7 +51,9 @@ export async function copyStored(from: FileStore, to: FileStore, sha256: string)
   return true;
 }
 
-/** An unattached file that was swept away since it was listed is no loss. */
-export async function noteMissing(db: Db, key: string, report: FilesReport): Promise<void> {
-  if ((await filesByKey(db, [key])).length > 0) report.lostFiles.push(key);
+/** False for an unattached file that was swept away since it was listed, which is no loss. */
+export async function noteMissing(db: Db, key: string, report: FilesReport): Promise<boolean> {
+  const isLost = (await filesByKey(db, [key])).length > 0;
+  if (isLost) report.lostFiles.push(key);
+  return isLost;
 }

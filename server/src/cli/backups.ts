@@ -33,7 +33,7 @@ export async function backupTask(
 
 export async function restoreTask(storage: Storage, path: string): Promise<string> {
   const { takenAt, lostFiles } = await restore(storage, path);
-  return unlessLost(`Restored the backup taken at ${takenAt}`, "its folder", lostFiles);
+  return unlessLost(`Restored the backup taken at ${takenAt}`, "it", lostFiles);
 }
 
 /** In a process of its own, as packing rows would hold up requests. */

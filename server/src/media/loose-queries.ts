@@ -57,6 +57,27 @@ export async function deleteIfLoose(db: Db, key: string): Promise<string | null 
   return (await deleted.returning("sha256").executeTakeFirst())?.sha256;
 }
 
+/** Placeholders left out. */
+export function looseFiles(db: Db): Promise<{ key: string; sha256: string }[]> {
+  return db
+    .selectFrom("media")
+    .select(["key", "sha256"])
+    .where(IS_LOOSE)
+    .where("sha256", "is not", null)
+    .$narrowType<{ sha256: string }>()
+    .execute();
+}
+
+/** Takes all that is stored now out of the sweep's sight for good. */
+export async function keepEveryFile(db: Db): Promise<void> {
+  await db
+    .updateTable("media")
+    .set({ looseSince: null })
+    .where("looseSince", "is not", null)
+    .execute();
+  await db.deleteFrom("fileRemovals").execute();
+}
+
 /** In any firm. */
 export async function isHashInUse(db: Db, sha256: string): Promise<boolean> {
   const users = db.selectFrom("media").select("key").where("sha256", "=", sha256);

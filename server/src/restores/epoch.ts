@@ -10,7 +10,9 @@ import { readServerFact, setServerFact } from "../db/server-facts";
 import { fatigueDrivers } from "../fatigue/driver-queries";
 import type { Epoch, Server, Work } from "../http/context";
 import { transact } from "../http/transact";
+import { keepEveryFile } from "../media/loose-queries";
 import { allFirms, skipJobNumbers, takeServerFact } from "./queries";
+import { forgetSweptFiles } from "./swept-files";
 
 const EPOCH = "epoch";
 export const RESTORED_FROM = "restoredFrom";
@@ -85,6 +87,8 @@ async function startEpoch(work: Work): Promise<void> {
     firstJobVersion: Math.max(Math.ceil(now / JOB_VERSION_EVERY), before.firstJobVersion + SPARE),
   };
   await setServerFact(db, EPOCH, JSON.stringify(epoch));
+  // A file on no record here may be the evidence of one that was made after the backup.
+  await keepEveryFile(db);
   const skipped = SPARE + Math.ceil(Math.max(0, now - takenAt) / JOB_NUMBER_EVERY);
   for (const firm of await allFirms(db)) {
     await skipJobNumbers(db, firm.id, skipped);
@@ -95,6 +99,7 @@ async function startEpoch(work: Work): Promise<void> {
 /** The records' epoch: a new one, if they have just been restored. */
 export async function openEpoch(server: Server): Promise<Epoch> {
   if (await readServerFact(server.db, RESTORED_FROM)) {
+    await forgetSweptFiles(server);
     await transact({ ...server, now: server.env.clock() }, startEpoch);
   }
   return storedEpoch(server.db);
