@@ -46,6 +46,11 @@ export function currentEngine(): SyncEngine {
   return open.engine;
 }
 
+/** Undefined once someone else's has been opened. */
+export function engineOf(userId: string): SyncEngine | undefined {
+  return open?.userId === userId ? open.engine : undefined;
+}
+
 /** Sends whatever can be sent. It does nothing until someone is signed in, and never rejects. */
 export async function runSync(pull: boolean): Promise<void> {
   if (useSession.getState().status === "signedIn") await open?.engine.sync({ pull });

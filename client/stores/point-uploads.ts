@@ -1,8 +1,7 @@
-import { gpsApi } from "@tjd/core/contracts/gps";
 import { SECOND } from "@tjd/core/time/units";
 import { apiFor, credentials } from "@/config/api";
 import { now } from "@/device/clock";
-import { reloadEngine, reportFault, useSyncState } from "./engine";
+import { engineOf, reloadEngine, reportFault, useSyncState } from "./engine";
 import { pointQueue, sentLog } from "./queues";
 import { useSession } from "./session";
 import { useTracking } from "./tracking-state";
@@ -22,14 +21,15 @@ async function upload(): Promise<void> {
     await credentials.checkDeactivation(user.id);
     await reloadEngine();
   }
-  if (status !== "signedIn" || !user) return;
+  const engine = user && engineOf(user.id);
+  if (status !== "signedIn" || !engine) return;
   const api = apiFor(user.id);
   await pointQueue
     .upload(
       user.id,
       (batch) => {
         lastTriedAt = now();
-        return api.call(gpsApi.sendBatch, { body: batch });
+        return engine.sendPoints(batch);
       },
       (sent) =>
         sentLog

@@ -1,7 +1,9 @@
+import { gpsApi, type GpsBatchReceipt, type NewGpsBatch } from "@tjd/core/contracts/gps";
 import type { Firm } from "@tjd/core/contracts/workset";
 import { currentShift } from "@tjd/core/shifts/states";
 import { t } from "@/locales/en/sync";
 import type { Api } from "./api/api";
+import { callTo } from "./api/call";
 import { noteDeactivation } from "./api/sign-in-notes";
 import { ApiError, isRestore, messageOf } from "./api-error";
 import { coalesce } from "./coalesce";
@@ -83,6 +85,8 @@ export interface SyncEngine {
   enqueue<Payload>(operation: Operation<Payload>, payload: Payload, label: string): Promise<void>;
   /** Sends all that can be sent now. It pulls afterwards if it sent anything, or if asked to. */
   sync(options?: { pull: boolean }): Promise<void>;
+  /** GPS is all that a pocketed phone sends, so a restore that it meets is dealt with first. */
+  sendPoints(batch: NewGpsBatch): Promise<GpsBatchReceipt>;
   retry(id: string): Promise<void>;
   replaceFile(id: string, key: string, replacement: StoredFile): Promise<void>;
   /** Removes an item that needs attention. Nothing else can be removed. */
@@ -198,6 +202,16 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
     publish();
   });
 
+  async function sync({ pull: asked } = { pull: false }): Promise<void> {
+    pullWanted ||= asked;
+    uploader.start();
+    await sendAndPull();
+    while (uploader.busy()) {
+      await uploader.idle();
+      await sendAndPull.idle();
+    }
+  }
+
   async function restart(id: string, change: (item: OutboxItem) => OutboxItem): Promise<void> {
     retries.forget(id);
     await queue.update(id, change);
@@ -222,14 +236,15 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
         });
     },
 
-    async sync({ pull: asked } = { pull: false }) {
-      pullWanted ||= asked;
-      uploader.start();
-      await sendAndPull();
-      while (uploader.busy()) {
-        await uploader.idle();
-        await sendAndPull.idle();
-      }
+    sync,
+
+    sendPoints(body) {
+      const call = callTo(gpsApi.sendBatch, { body });
+      return ports.api.send(call).catch(async (error: unknown) => {
+        if (!isRestore(error)) throw error;
+        await sync({ pull: true });
+        return ports.api.send(call);
+      });
     },
 
     retry: (id) =>

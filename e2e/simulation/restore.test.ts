@@ -1,4 +1,3 @@
-import { gpsApi } from "@tjd/core/contracts/gps";
 import { readGauge } from "@tjd/core/fatigue/gauge";
 import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
 import { backUpToRestore } from "@tjd/server/backup/testing";
@@ -192,10 +191,8 @@ test("a lost trail comes back", async () => {
   await logDrive(phone.points, { userId, shiftId }, server.now(), 300);
   server.clock.advance(10 * MINUTE);
   async function trailOnceSent() {
-    await phone.points.upload(
-      userId,
-      (body) => phone.app.api.call(gpsApi.sendBatch, { body }),
-      (sent) => phone.sentLog.keep("points", { userId, at: server.now() }, sent),
+    await phone.points.upload(userId, phone.app.engine.sendPoints, (sent) =>
+      phone.sentLog.keep("points", { userId, at: server.now() }, sent),
     );
     return (await (await office()).get(`/shifts/${shiftId}/trail`)).points;
   }
@@ -204,6 +201,19 @@ test("a lost trail comes back", async () => {
   await restore();
   await rig.sync();
   expect(await trailOnceSent()).toEqual(before);
+});
+
+test("a phone that only wakes to send GPS finds the restore, and brings no all-clear", async () => {
+  const { rig, phone, restore, standing } = await afterBackup();
+  await rig.tap(act.startingShift);
+  await rig.sync();
+  const userId = rig.depot.driver.id;
+  const shiftId = phone.app.state.workset.shifts[0].id;
+  await logDrive(phone.points, { userId, shiftId }, server.now(), 10);
+  server.clock.advance(4.5 * HOUR);
+  await restore();
+  await phone.points.upload(userId, phone.app.engine.sendPoints);
+  expect(await standing()).toMatchObject({ state: "working", workLeftMin: 44, silent: false });
 });
 
 test("a phone short of room gives up its oldest sent photo, never an unsent one, and the record still comes back", async () => {
