@@ -1,6 +1,7 @@
 import type { Induction, InductionPatch, NewInduction } from "@tjd/core/contracts/inductions";
 import { checkContent } from "@tjd/core/inductions/content-rules";
 import { atField, checkVersion, isRefusal, refuse, type Refusal } from "@tjd/core/refusals";
+import { MINUTE } from "@tjd/core/time/units";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
 import { audit } from "../audit/audit";
@@ -12,6 +13,7 @@ import { attachFiles } from "../media/attachments";
 import { filesByKey } from "../media/queries";
 import {
   arePeopleOf,
+  findVersion,
   insertInduction,
   insertVersion,
   updateInduction,
@@ -19,6 +21,8 @@ import {
 } from "./template-queries";
 
 export const INDUCTION_SUBJECT = "induction";
+/** Covers what an earlier restore lost. */
+const SPARE_VERSIONS = 100;
 
 type Edit = z.output<typeof InductionPatch>;
 type Content = Pick<
@@ -139,6 +143,17 @@ export async function addInduction(
   return finish(write, id);
 }
 
+/**
+ * The first after a restore skips a number for each lost minute. A phone may hold an attempt on a
+ * lost version, which must not be marked against other questions.
+ */
+async function nextVersion(write: Write, id: string): Promise<number> {
+  const { version, publishedAt } = (await findVersion(write, id))!;
+  const { backup, startedAt } = write.env.epoch;
+  if (!backup || publishedAt >= startedAt) return version + 1;
+  return version + SPARE_VERSIONS + Math.ceil(Math.max(0, startedAt - backup.takenAt) / MINUTE);
+}
+
 /** A change to what a driver reads, answers or uploads publishes a new version. */
 export async function changeInduction(
   write: Write,
@@ -155,7 +170,7 @@ export async function changeInduction(
   const isNewVersion = edit.mustRedo || !isDeepStrictEqual({ ...before, ...content }, before);
   const empty = isNewVersion && checkContent(content);
   if (empty) return empty;
-  const version = before.version + (isNewVersion ? 1 : 0);
+  const version = isNewVersion ? await nextVersion(write, id) : before.version;
   if (isNewVersion) await publish(write, id, version, content);
   const { driverIds = before.driverIds, active = before.active } = edit;
   await updateInduction(write.db, id, {
