@@ -2,6 +2,7 @@ import { iso } from "@tjd/core/time/iso";
 import { HOUR, MINUTE } from "@tjd/core/time/units";
 import { confirmHistory } from "@tjd/server/fatigue/testing";
 import { sendPoints } from "@tjd/server/gps/testing";
+import { addHeldRecord } from "@tjd/server/held-work/testing";
 import { uploadPhoto } from "@tjd/server/media/testing";
 import { reportDefect, shiftRequest } from "@tjd/server/shifts/testing";
 import { addVehicle } from "@tjd/server/vehicles/testing";
@@ -140,14 +141,19 @@ test("the office follows an alert to held work, sets some aside and accepts the 
   await button(page.getByRole("main"), "Held work").click();
   await expect(button(page, "Accept these 5")).toBeVisible();
   await inspect(page, "held-work");
+  const another = await addHeldRecord(admin);
   await button(page, "Set aside").first().click();
   await giveReason(page, "Was not rostered that day", "Set aside");
   await button(page, "Accept these 4").click();
   await button(page.getByRole("dialog"), "Accept").click();
-  await expect(shown(page, "Nothing is held")).toBeVisible();
+  await expect(shown(page, "Nothing here for this driver")).toBeVisible();
+  await button(page, "Show all drivers").click();
+  await expect(shown(page, "Work or rest entry")).toBeVisible();
   await page.getByRole("tab", { name: "Decided" }).click();
   await expect(page.getByRole("main")).toContainText("Was not rostered that day");
   await inspect(page, "held-work-decided");
   expect(await admin.list("/shifts")).toMatchObject([{ status: "closed" }]);
-  expect(await admin.list("/alerts?open=true&kind=work_held")).toEqual([]);
+  expect(await admin.list("/alerts?open=true&kind=work_held")).toMatchObject([
+    { driverId: another.userId },
+  ]);
 });

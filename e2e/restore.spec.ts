@@ -72,5 +72,6 @@ test("after a restore the driver's count runs on, and the office gets the period
   await shown(office, "Restored from a backup").click();
   await expect(mainOf(office)).toContainText("Rae Okafor");
   await expect(office.getByRole("button", { name: /^Open photo/ })).toBeVisible();
+  await expect(button(office, "Open the job")).toHaveCount(0);
   await inspect(office, "restore-kept");
 });

@@ -4,6 +4,7 @@ import { itemExpiring, renewalWaiting } from "./compliance/alert-causes";
 import { deliveryFailed, exceptionReplaced, proofInConflict } from "./deliveries/alert-causes";
 import { breakDue, limitMet } from "./fatigue/alert-causes";
 import { workHeld } from "./held-work/alert-causes";
+import { heldUnitUnsafe } from "./held-work/unsafe-units";
 import { attemptWaiting, inductionExpiring, reviewOvertaken } from "./inductions/alert-causes";
 import { declineAnswered, driverInactive, jobLate, jobNewsOvertaken } from "./jobs/alert-causes";
 import {
@@ -25,7 +26,7 @@ import { licenceWasMistaken } from "./shifts/mistaken-licence";
 
 export const CAUSES: EveryCause = {
   backup_overdue: [backupOverdue],
-  critical_fail: [shiftBlocked, unitUnsafe],
+  critical_fail: [shiftBlocked, unitUnsafe, heldUnitUnsafe],
   defect_reported: [defectOpen],
   delivery_failed: [deliveryFailed],
   expiry: [itemExpiring, inductionExpiring],

@@ -9,7 +9,7 @@ interface Member extends RoleHolder {
   graceEndedAt?: number | null;
 }
 
-/** For 30 days a deactivated driver may still send what they captured before. Null for anyone else. */
+/** For 30 days a deactivated driver may still send what their device holds. Null for anyone else. */
 export function uploadsUntil(member: Member): number | null {
   const { deactivatedAt, graceEndedAt } = member;
   if (deactivatedAt === null || graceEndedAt || !can(member, "drive")) return null;

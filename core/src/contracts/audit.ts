@@ -54,6 +54,8 @@ export const RefusedRecord = z.object({
   userId: z.string(),
   userName: z.string(),
   jobId: z.string().nullable(),
+  /** No job has that id, as when a restore has lost it. */
+  jobMissing: z.boolean(),
   shiftId: z.string().nullable(),
   at: IsoTime,
   ...receiptFields,

@@ -9,6 +9,8 @@ const Outcome = z.enum(HELD_OUTCOMES);
 
 /** What a deactivated driver sent. It has no effect until the office accepts it. */
 export const HeldRecord = RefusedRecord.omit({ code: true, reason: true, applied: true }).extend({
+  /** It is waiting, and is dated after the deactivation, which a phone may not have heard of. */
+  afterAccessEnded: z.boolean(),
   decision: z
     .object({ outcome: Outcome, reason: z.string(), byName: z.string(), at: IsoTime })
     .nullable(),

@@ -21,8 +21,7 @@ async function withShift<Result>(
 export const gpsRoutes: Route[] = [
   route(gpsApi.sendBatch, {
     access: ["drive"],
-    // `receiveBatch` judges each point by its own time.
-    capturedAt: () => 0,
+    takesOutbox: true,
     handle: (read, { body }) => receiveBatch(read, body),
   }),
   route(gpsApi.livePositions, {

@@ -202,3 +202,60 @@ test("a record that reuses an id is refused on acceptance, and holds up no other
   ]);
   expect(await admin.list("/refused-records")).toMatchObject([{ code: "id_taken" }]);
 });
+
+test("work done before the phone heard of the deactivation is held too, with its photos", async () => {
+  const firm = await jobFirm(server);
+  const { admin, driver, jobAt, read } = firm;
+  const job = await jobAt("at_drop");
+  await deactivate(firm);
+  server.clock.advance(HOUR);
+  const at = ago(MINUTE);
+  const photoKeys = [await uploadPhoto(driver, { facts: { takenAt: at } })];
+  const proof = { jobId: job.id, receiverName: "Bill", photoKeys };
+  await expect(driver.post("/proofs-of-delivery", proof)).rejects.toThrow("account_deactivated");
+  await driver.post("/proofs-of-delivery", { ...proof, at });
+  expect(await waiting(admin)).toMatchObject([{ at, fileKeys: photoKeys, afterAccessEnded: true }]);
+  expect((await read(job)).status).toBe("at_drop");
+  await acceptHeldWork(admin);
+  expect((await read(job)).status).toBe("delivered");
+});
+
+test("a shift begun after the deactivation never ends before its start, and takes its own end", async () => {
+  const firm = await firmWithTruck(server);
+  const { admin, driver, truck } = firm;
+  const start = await shiftRequest(driver, truck, { id: randomUUID(), startAt: ago(-HOUR) });
+  await deactivate(firm);
+  server.clock.advance(4 * HOUR);
+  await driver.post("/shifts", start);
+  await acceptHeldWork(admin);
+  expect(await admin.list("/shifts")).toMatchObject([{ status: "closed", endAt: start.startAt }]);
+  await driver.patch(`/shifts/${start.id}`, { endAt: ago(HOUR) });
+  await acceptHeldWork(admin);
+  expect(await admin.list("/shifts")).toMatchObject([{ endAt: ago(HOUR) }]);
+});
+
+test("a held report or check that finds a truck unsafe is urgent until it is decided", async () => {
+  const firm = await firmWithTruck(server);
+  const { admin, dispatcher, driver, truck } = firm;
+  const failed = await shiftRequest(driver, truck, { failing: ["brakes"] });
+  const passed = await shiftRequest(driver, truck);
+  const foreign = (await firmWithTruck(server)).truck;
+  await deactivate(firm);
+  const openedAt = ago(HOUR);
+  await reportDefect(driver, truck, { openedAt });
+  await driver.post("/shifts", failed);
+  await driver.post("/shifts", passed);
+  await reportDefect(driver, truck, { openedAt, critical: false });
+  await reportDefect(driver, foreign, { openedAt });
+  const urgent = async () =>
+    (await dispatcher.list("/alerts?open=true&kind=critical_fail")).map(({ message }) => message);
+  expect((await urgent()).sort()).toEqual([
+    expect.stringMatching(`Air leak.*${truck.rego}.*not grounded`),
+    expect.stringMatching(`rakes.*${truck.rego}.*not grounded`),
+  ]);
+
+  const [report, check] = await waiting(admin);
+  await decide(admin, [check], "set_aside", "Never drove it");
+  await decide(admin, [report], "accepted");
+  expect(await urgent()).toEqual([expect.stringContaining(`${truck.rego} unsafe to drive`)]);
+});

@@ -11,6 +11,7 @@ export type HeldRow = Row<"heldRecords"> & { outcome: HeldOutcome | null };
 
 export interface ListedRow extends HeldRow {
   userName: string;
+  deactivatedAt: number | null;
   reason: string | null;
   byName: string | null;
   decidedAt: number | null;
@@ -43,6 +44,13 @@ export function heldPage(read: Read, query: HeldRecordQuery): Promise<Page<Liste
   const records = firmsRecords(read)
     .selectAll("heldRecords")
     .select(["outcome", "reason", "decidedAt"])
+    .select((record) =>
+      record
+        .selectFrom("users")
+        .select("deactivatedAt")
+        .whereRef("users.id", "=", "heldRecords.userId")
+        .as("deactivatedAt"),
+    )
     .select(nameOf("userId", "at", "receivedAt").as("userName"))
     .select(nameOf("byUserId", "decidedAt").as("byName"))
     .$if(!!userId, (found) => found.where("userId", "=", userId!))
@@ -92,4 +100,17 @@ export const SENDER: Subject<Sender> = {
   name: "sender of held work",
   watches: { heldRecords: sentBy, heldDecisions: sentBy },
   load: sendersById,
+};
+
+/** A decision has its record's id. */
+export const HELD: Subject<HeldRow> = {
+  name: "held record",
+  owns: ({ heldRecordId }) => !!heldRecordId,
+  watches: { heldRecords: { columns: [] }, heldDecisions: { columns: [] } },
+  load: (db, ids) =>
+    withDecisions(db)
+      .selectAll("heldRecords")
+      .select("outcome")
+      .where("heldRecords.id", "in", ids)
+      .execute(),
 };

@@ -14,6 +14,7 @@ import { RefusalError } from "../http/refusal-error";
 import type { Evidence } from "../http/route";
 import type { FileAccess } from "../media/access";
 import { attachFiles } from "../media/attachments";
+import { withMissingJobs } from "../refused-records/queries";
 import { accessToUnapplied } from "../refused-records/records";
 import { wordingOf } from "../refused-records/wording";
 import { findHeldRecord, heldPage, insertHeldRecord, sendersById, type HeldRow } from "./queries";
@@ -58,6 +59,7 @@ export async function listHeldRecords(
   query: HeldRecordQuery,
 ): Promise<Page<HeldRecord>> {
   const page = await heldPage(read, query);
+  const jobless = await withMissingJobs(read.db, page.items);
   const items: HeldRecord[] = [];
   for (const row of page.items) {
     const { outcome, reason, byName, decidedAt } = row;
@@ -68,6 +70,8 @@ export async function listHeldRecords(
       at: iso(row.at),
       fileKeys: fromJson(row.fileKeys),
       wording: await wordingOf(read, record, row.at),
+      jobMissing: jobless.has(row),
+      afterAccessEnded: !outcome && row.at > (row.deactivatedAt ?? Infinity),
       decision: outcome && { outcome, reason: reason!, byName: byName!, at: iso(decidedAt!) },
     });
   }

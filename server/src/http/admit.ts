@@ -12,12 +12,8 @@ export const heardFromField = hook<[server: Server, caller: Caller]>();
 
 type GuardedRoute = Exclude<Route, { kind: "public" }>;
 
-type CaptureTime = (body: unknown, params: unknown) => number;
-
-function captureTimeOf(route: GuardedRoute): CaptureTime | undefined {
-  if (route.kind === "plain") return route.capturedAt;
-  const { evidence } = route;
-  return evidence && ((body, params) => evidence(body, params)?.at ?? Infinity);
+function takesOutbox(route: GuardedRoute): boolean {
+  return Boolean(route.kind === "plain" ? route.takesOutbox : route.evidence);
 }
 
 /** Runs before the body is read, so that a stranger cannot make the server parse anything. */
@@ -31,7 +27,7 @@ export async function admit(
   if (!caller) throw new RefusalError(refuse("not_signed_in"));
   if (
     caller.deactivatedAt !== null &&
-    !(captureTimeOf(route) && mayStillUpload(caller, server.env.clock()))
+    !(takesOutbox(route) && mayStillUpload(caller, server.env.clock()))
   ) {
     throw new RefusalError(refuse("account_deactivated"));
   }
@@ -41,14 +37,4 @@ export async function admit(
   const isFieldWork = !can(caller, "watch") || String(route.access) === "drive";
   if (isFieldWork) await heardFromField(server, caller);
   return caller;
-}
-
-export function admitBody(
-  caller: Caller,
-  route: GuardedRoute,
-  { body, params }: FastifyRequest,
-): void {
-  if (caller.deactivatedAt !== null && captureTimeOf(route)!(body, params) > caller.deactivatedAt) {
-    throw new RefusalError(refuse("account_deactivated"));
-  }
 }

@@ -1,7 +1,7 @@
 import { CONTRACT_VERSION, CONTRACT_VERSION_HEADER } from "@tjd/core/contract-version";
 import { RefusalAnswer } from "@tjd/core/contracts/common";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
-import { admit, admitBody } from "./admit";
+import { admit } from "./admit";
 import { answerFor, sendAnswer } from "./answer";
 import type { Caller, Server } from "./context";
 import { deviceClockOf } from "./device-receipt";
@@ -59,7 +59,6 @@ async function serve(
       caller: request.caller!,
       deviceClock: deviceClockOf(request, scope.now),
     };
-    admitBody(read.caller, route, request);
     if (route.kind === "write") return sendAnswer(reply, await runWrite(route, read, input));
     pending = route.handle(read, input);
   }

@@ -42,8 +42,8 @@ interface PublicHandling<Of extends Endpoint> {
 
 interface SignedInHandling<Of extends Endpoint> {
   access: Access;
-  /** When the device made it. A deactivated user may still send what they made before. */
-  capturedAt?(body: Parsed<Of, "body">): number;
+  /** Opens the route to a deactivated driver, whose device may still have work to send. */
+  takesOutbox?: true;
   handle(read: Read, input: Input<Of>): Outcome<Of>;
 }
 

@@ -63,7 +63,10 @@ export async function applyWrite(
 
 /** `admit` lets a deactivated driver reach only the routes that declare their evidence. */
 async function holdWrite(route: AnyWriteRoute, write: Write, input: Input): Promise<Answer> {
-  await holdForOffice(write, route, route.evidence!(input.body, input.params)!, input);
+  const evidence = route.evidence!(input.body, input.params);
+  // With no time of its own, it would be dated by its acceptance.
+  if (evidence?.at === undefined) throw new RefusalError(refuse("account_deactivated"));
+  await holdForOffice(write, route, evidence, input);
   return HELD;
 }
 

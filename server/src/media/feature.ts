@@ -9,14 +9,11 @@ import { presentFile } from "./queries";
 import { receiveUpload, sweepSpooledUploads } from "./receive";
 import { keyFor, markMissing, storeUpload } from "./upload";
 
-/** Lets a deactivated user's device finish its outbox. The record that names the file is dated. */
-const capturedAt = (): number => 0;
-
 export const media: Feature = {
   routes: [
     route(mediaApi.upload, {
       access: "signedIn",
-      capturedAt,
+      takesOutbox: true,
       handle(read, { request }) {
         const key = keyFor(read.caller.id, request.headers["idempotency-key"]?.toString());
         return receiveUpload(request, (received) => storeUpload(read, key, received));
@@ -24,7 +21,7 @@ export const media: Feature = {
     }),
     route(mediaApi.markMissing, {
       access: "signedIn",
-      capturedAt,
+      takesOutbox: true,
       handle: (read, { body }) => markMissing(read, body.key, body.reason),
     }),
     route(mediaApi.listFacts, {

@@ -82,12 +82,10 @@ export async function storeUpload(
   key: string,
   received: Received,
 ): Promise<UploadedFile | Refusal> {
-  const { takenAt } = received.facts;
-  const { deactivatedAt } = read.caller;
-  if (deactivatedAt !== null) {
+  if (read.caller.deactivatedAt !== null) {
     // Filling a "File missing" placeholder would change a record with no word to the office.
     const isPlaceholder = (await filesByKey(read.db, [key]))[0]?.sha256 === null;
-    if (isPlaceholder || (takenAt ?? 0) > deactivatedAt) return refuse("account_deactivated");
+    if (isPlaceholder) return refuse("account_deactivated");
   }
 
   const lane = received.bytes > LARGE_FILE_BYTES ? largeFiles : smallFiles;

@@ -20,6 +20,17 @@ export interface RefusedFilter extends Pick<Query, "jobId" | "shiftId" | "userId
   during?: { start: number; end: number };
 }
 
+export async function withMissingJobs<Kept extends { jobId: string | null }>(
+  db: Db,
+  records: Kept[],
+): Promise<Set<Kept>> {
+  const ids = records.flatMap(({ jobId }) => jobId ?? []);
+  if (ids.length === 0) return new Set();
+  const jobs = await db.selectFrom("jobs").select("id").where("id", "in", ids).execute();
+  const found = new Set(jobs.map(({ id }) => id));
+  return new Set(records.filter(({ jobId }) => jobId !== null && !found.has(jobId)));
+}
+
 export async function listRefusedRecords(
   read: Read,
   query: Query & RefusedFilter,
@@ -44,6 +55,7 @@ export async function listRefusedRecords(
     (row) => row,
   );
   const applied = await appliedAmong(db, page.items);
+  const jobless = await withMissingJobs(db, page.items);
   const items: RefusedRecord[] = [];
   for (const row of page.items) {
     const record = { ...row, request: fromJson(row.request) };
@@ -53,6 +65,7 @@ export async function listRefusedRecords(
       at: iso(row.at),
       fileKeys: fromJson(row.fileKeys),
       applied: applied.has(row),
+      jobMissing: jobless.has(row),
       wording: await wordingOf(read, record, Math.min(row.at, row.receivedAt)),
     });
   }

@@ -5,6 +5,7 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { staffedFirm } from "../accounts/testing";
 import { backUpToRestore } from "../backup/testing";
+import { addInduction, attempt, someQuestions } from "../inductions/testing";
 import { startShift } from "../shifts/testing";
 import { PASSWORD } from "../testing/person";
 import { serverForFile } from "../testing/server-for-file";
@@ -81,7 +82,7 @@ test("a record for an unknown job is kept only in the four weeks after a restore
     const step = { jobId: randomUUID(), status: "accepted" };
     expect((await driver.send("POST", "/job-events", step)).status).toBe(404);
     const kept = await admin.list("/refused-records");
-    expect(kept.filter(({ kind }) => kind === "job_event")).toHaveLength(1);
+    expect(kept.filter(({ kind }) => kind === "job_event")).toMatchObject([{ jobMissing: true }]);
   }
 });
 
@@ -91,4 +92,25 @@ test("processes that start together after a restore begin one epoch, which later
   expect(first.backup.epoch).toBe(server.env.epoch.id);
   expect([second, await openEpoch(server)]).toEqual([first, first]);
   expect(await admin.list("/alerts?kind=data_restored")).toHaveLength(2);
+});
+
+test("an attempt on a lost version of an induction is not marked against a later one", async () => {
+  const { id } = await addInduction(admin);
+  const publish = (text) =>
+    admin.patch(`/inductions/${id}`, { version: 1, questions: [{ ...someQuestions(1)[0], text }] });
+  const restoreAgain = await backUpToRestore(server);
+  let lost = await publish("Is the gate locked?");
+  for (const text of ["Is the dog tied up?", "Is the dock clear?"]) {
+    server.clock.advance(HOUR);
+    await restoreAgain();
+    const later = await publish(text);
+    const onLost = attempt(driver, lost, { inductionVersion: lost.version });
+    await expect(onLost).rejects.toThrow("not_found");
+    expect(await admin.list("/refused-records")).toContainEqual(
+      expect.objectContaining({ request: expect.objectContaining({ inductionId: id }) }),
+    );
+    lost = later;
+  }
+  const next = await admin.patch(`/inductions/${id}`, { version: lost.version, title: "Yard" });
+  expect(next.version).toBe(lost.version + 1);
 });

@@ -38,7 +38,7 @@ function blockedInFirmOf(db: Db, defectIds: string[]): Promise<Identified[]> {
 
 export const SHIFT: Subject<ShiftFacts> = {
   name: "shift",
-  owns: ({ defectId }) => !defectId,
+  owns: ({ defectId, heldRecordId }) => !defectId && !heldRecordId,
   watches: {
     shifts: { columns: ["endAt", "checkId", "blocks", "flags"], bearsOn: withPrevious },
     defects: { columns: ["clearedAt"], bearsOn: blockedInFirmOf },

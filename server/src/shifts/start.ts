@@ -142,7 +142,7 @@ export async function startShift(write: Write, start: Start): Promise<Shift | Re
   }
   shift = await liftClearedUnheard(write, shift, startAt);
   if (caller.deactivatedAt !== null) {
-    const endAt = caller.deactivatedAt;
+    const endAt = Math.max(caller.deactivatedAt, startAt);
     shift = await closeShift(write, shift, { endAt, ending: "access_ended", isPartOfStart: true });
   }
   await recheckFatigue(write, caller.id, shift.workStartAt);

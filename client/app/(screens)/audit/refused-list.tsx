@@ -48,7 +48,7 @@ export default function RefusedList(): ReactElement {
             )}
             {items.map((record) => (
               <RefusedRow key={record.id} record={record}>
-                {record.jobId !== null && jobButton(record.jobId)}
+                {record.jobId !== null && !record.jobMissing && jobButton(record.jobId)}
               </RefusedRow>
             ))}
             <ShowMore onMore={moreOf(records)} />

@@ -36,6 +36,11 @@ export default function HeldRow({ record }: { record: HeldRecord }): ReactElemen
           </Text>
         </Row>
       )}
+      {record.afterAccessEnded && (
+        <Row>
+          <Pill label={t("afterAccessEnded")} tone="warning" />
+        </Row>
+      )}
       {decision?.reason ? <Text>{decision.reason}</Text> : null}
       <Facts items={refusedContents(record, zone)} />
       {fileKeys.length > 0 && <FileThumbs label={title} files={fileKeys} small />}
@@ -44,7 +49,7 @@ export default function HeldRow({ record }: { record: HeldRecord }): ReactElemen
         {!decision && (
           <Button {...SMALL} label={t("setAside")} onPress={() => setAside([record])} />
         )}
-        {jobId !== null && (
+        {jobId !== null && !record.jobMissing && (
           <Button
             {...SMALL}
             label={t("openJob")}

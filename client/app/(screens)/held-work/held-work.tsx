@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { heldWorkApi, type HeldRecord } from "@tjd/core/contracts/held-work";
 import { groupBy } from "@tjd/core/group-by";
 import { LIMITS } from "@tjd/core/limits";
 import { useState, type ReactElement, type ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation/screen-definition";
 import Button from "@/components/Button";
 import ButtonPair from "@/components/ButtonPair";
 import EmptyState from "@/components/EmptyState";
@@ -49,14 +51,22 @@ function DriversRecords({ records }: { records: HeldRecord[] }): ReactElement {
   );
 }
 
-export default function HeldWork(): ReactElement {
+export default function HeldWork({ route }: ScreenProps<"HeldWork">): ReactElement {
   const t = useText();
+  const navigation = useNavigation();
+  const userId = route.params?.userId;
   const [tab, setTab] = useState<(typeof TABS)[number]>("waiting");
-  const list = useServerList(heldWorkApi.list, { query: { waiting: tab === "waiting" } });
+  const list = useServerList(heldWorkApi.list, { query: { userId, waiting: tab === "waiting" } });
 
   function show(records: HeldRecord[]): ReactNode {
     if (records.length === 0)
-      return <EmptyState art="done" title={t(`empty.${tab}`)} message={t("emptyMessage")} />;
+      return (
+        <EmptyState
+          art="done"
+          title={t(userId ? "empty.driver" : `empty.${tab}`)}
+          message={t("emptyMessage")}
+        />
+      );
     if (tab === "decided") return <Rows records={records} />;
     return [...groupBy(records, ({ userId }) => userId)].map(([userId, own]) => (
       <DriversRecords key={userId} records={own} />
@@ -71,6 +81,15 @@ export default function HeldWork(): ReactElement {
         onChange={setTab}
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
       />
+      {userId !== undefined && (
+        <Button
+          label={t("showEveryone")}
+          variant="secondary"
+          size="small"
+          fit
+          onPress={() => navigation.setParams({ userId: undefined } as never)}
+        />
+      )}
       <ServerData query={list}>{show}</ServerData>
       <ShowMore onMore={moreOf(list)} />
     </Screen>

@@ -1,3 +1,3 @@
 export type HeldWorkParams = {
-  HeldWork: undefined;
+  HeldWork: { userId?: string } | undefined;
 };

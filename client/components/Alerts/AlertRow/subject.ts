@@ -17,7 +17,8 @@ function forOffice({
   detail,
 }: Alert): Destination | undefined {
   if (driverId && FATIGUE.includes(kind)) return { name: "DriverFatigue", params: { driverId } };
-  if (kind === "work_held") return { name: "HeldWork" };
+  if (kind === "work_held" || detail.heldRecordId)
+    return { name: "HeldWork", params: { userId: driverId ?? undefined } };
   if (kind === "data_restored") return { name: "RefusedList" };
   if (detail.offerId) return { name: "Offer", params: { offerId: String(detail.offerId) } };
   if (jobId && kind.startsWith("load_")) return { name: "LoadReview", params: { jobId } };

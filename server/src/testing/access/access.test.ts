@@ -118,10 +118,26 @@ async function prepare(
   return prepare({ ...firm, by: client as Person, linked, ...stage });
 }
 
+const isHeld = (route: Route, { name }: Actor) =>
+  name === "deactivated driver" && route.kind === "write" && !!route.evidence;
+
+async function expectNoMoreThanHeld(route: Route, leaver: Actor, request: Request) {
+  const before = await storedRows(server.db);
+  const { body, account } = await send(leaver, route, request);
+  expect(
+    ["held_for_office", "unknown_file", "account_deactivated", "not_allowed"],
+    account,
+  ).toContain(body.code);
+  const written = [...(await storedRows(server.db))].filter((row) => !before.has(row));
+  const ofHolding = /^(heldRecords|receipts) |^alerts .*(work_held|heldRecordId)/;
+  expect(written.filter((row) => !ofHolding.test(row))).toEqual([]);
+}
+
 async function expectOthersStopped(route: Route, writing: Writing, request: Request) {
   // Leaving gives a driver time to send what they captured, and gives the office nothing.
   const early = backdated(request, iso(world.deactivatedAt - MINUTE));
   for (const actor of world.actors.filter(({ name }) => !writing.writers.includes(name))) {
+    if (isHeld(route, actor)) continue;
     const hasLeftOffice = /^deactivated (?!driver)/.test(actor.name);
     const { status, body, account } = await send(actor, route, hasLeftOffice ? early : request);
     if (body.code !== writing.stoppedBy) expect.soft(refusalsOf(actor), account).toContain(status);
@@ -155,6 +171,8 @@ describe("a write is its writers' alone, names no other firm's record and sets n
       expect.arrayContaining(naming),
     );
 
+    const leaver = actorNamed("deactivated driver");
+    if (isHeld(route, leaver)) await expectNoMoreThanHeld(route, leaver, request);
     const before = await storedRows(server.db);
     await expectOthersStopped(route, writing, request);
     for (const [field, forged] of withForeignIds(request, foreign, writing.inert)) {
