@@ -65,6 +65,33 @@ for (const [words, error] of Object.entries(ERRORS)) {
   });
 }
 
+test("a count that rests on a guess at the time gives no all-clear until there is signal", async ({
+  open,
+  firm: { admin, driver },
+  server,
+}) => {
+  await confirmHistory(driver);
+  const { rego } = await addVehicle(admin);
+  const page = await open(null, "/home", { ...(await allowTracking(driver)), offlineCopy: true });
+  await signInAt(page, driver);
+  await startShiftInApp(page, { rego });
+  await button(page, "Start break").waitFor();
+  await expect(gauge(page)).not.toContainText("Unconfirmed");
+
+  await page.context().setOffline(true);
+  const home = page.url();
+  await page.goto("about:blank");
+  await page.clock.setSystemTime(server.now() - HOUR);
+  await page.goto(home);
+  await expect(strip(page)).toContainText("was changed");
+  await expect(gauge(page)).toContainText("Unconfirmed");
+  await inspect(page, "clock-unconfirmed");
+
+  await page.context().setOffline(false);
+  await expect(strip(page)).toContainText("slow");
+  await expect(gauge(page)).not.toContainText("Unconfirmed");
+});
+
 test("the office reads how far out the clock was, with no doubt cast on the time", async ({
   open,
   firm: { admin, driver },

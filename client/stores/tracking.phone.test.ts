@@ -180,6 +180,21 @@ test.each([
   },
 );
 
+test.each([
+  ["background", 1, 1],
+  ["background", 0, 0],
+  ["active", 1, 0],
+])("in the %s state with %i unsent, a fix starts %i rounds", async (appState, pending, rounds) => {
+  const app = await launch("active", diskWith({ shifts: [shift] }));
+  await app.deliver([fixAt(0)]);
+  require("react-native").AppState.currentState = appState;
+  const { currentEngine, useSyncState } = require("@/stores/engine");
+  const sync = jest.spyOn(currentEngine(), "sync");
+  useSyncState.setState({ counts: { pending, failed: pending, attention: 0 } });
+  await app.deliver([fixAt(60)]);
+  expect(sync.mock.calls).toEqual(Array(rounds).fill([{ pull: true }]));
+});
+
 test("driving during a break sounds one reminder", async () => {
   const rest = {
     id: "rest",

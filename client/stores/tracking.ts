@@ -15,7 +15,7 @@ import { dutyOf, noticeAnswerOf } from "@/sync/gps/duty";
 import { inServerTime } from "@/sync/gps/fix-times";
 import { isLogging, Tracker, type DeviceState } from "@/sync/gps/tracker";
 import { checkBreakWarnings } from "./break-warnings";
-import { reportFault, useSyncState } from "./engine";
+import { reportFault, runSync, useSyncState } from "./engine";
 import { uploadPoints, uploadPointsEachMinute, uploadPointsOnReconnecting } from "./point-uploads";
 import { pointQueue } from "./queues";
 import { restoreSession, useSession } from "./session";
@@ -99,6 +99,12 @@ function remindOfBreak(): Promise<void> {
   return notifications.notifyNow(reminder);
 }
 
+/** Points tell the server that the phone is in touch, so an unsent break would read as none taken. */
+async function sendOutboxInBackground(): Promise<void> {
+  const isWaiting = useSyncState.getState().counts.pending > 0;
+  if (isWaiting && AppState.currentState !== "active") await runSync(true);
+}
+
 /** Runs with no screen mounted too, so it takes the shift from storage and awaits its writes. */
 async function logFixes(reported: GpsPoint[]): Promise<void> {
   await restoreSession();
@@ -119,7 +125,7 @@ async function logFixes(reported: GpsPoint[]): Promise<void> {
   // The first point goes at once, so that the truck appears on the office's map.
   const sending = sentAPoint ? uploadPointsEachMinute() : uploadPoints();
   sentAPoint = true;
-  await sending;
+  await Promise.all([sending, sendOutboxInBackground()]);
 }
 
 /** Tells the office, while there is still a token, that the open shift is losing its GPS. */

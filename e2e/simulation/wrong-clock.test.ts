@@ -1,11 +1,12 @@
 import { readGauge } from "@tjd/core/fatigue/gauge";
 import { iso } from "@tjd/core/time/iso";
 import { DAY, HOUR, MINUTE } from "@tjd/core/time/units";
+import { backUpToRestore } from "@tjd/server/backup/testing";
 import { confirmHistory } from "@tjd/server/fatigue/testing";
 import { afterAll, describe, expect, test } from "vitest";
 import { fatigueLogOf } from "@/sync/fatigue-log";
 import * as act from "./actions";
-import { PHOTO, startServer } from "./depot";
+import { logIn, PHOTO, startServer } from "./depot";
 import { Rig } from "./rig";
 import { lineOf } from "./wire";
 
@@ -66,6 +67,37 @@ describe.each([
     expect(gaugeOf(rig).workLeftMin).toBe(workLeftMin - 120);
     expect(await listOwn(rig, "/shifts")).toMatchObject([{ startAt, clockOffsetMs: clockError }]);
   });
+});
+
+test("a record made after an unseen change is in doubt, though a token's renewal shows the change first", async () => {
+  const rig = await Rig.start(server);
+  rig.online = false;
+  rig.phone.kill();
+  rig.phone.clockError = HOUR;
+  await rig.restart();
+  await rig.tap(act.startingShift);
+
+  server.clock.advance(2 * HOUR);
+  rig.online = true;
+  await rig.sync();
+  expect(await listOwn(rig, "/shifts")).toMatchObject([{ clockFlag: "jump" }]);
+});
+
+test("a record that a restore lost comes back in no doubt, though the clock was put right since", async () => {
+  const rig = await phoneOutBy(HOUR);
+  const restore = await backUpToRestore(server);
+  server.clock.advance(HOUR);
+  await rig.tap(act.startingShift);
+  await rig.sync();
+  rig.phone.clockError = 0;
+  await rig.sync();
+
+  await restore();
+  await rig.sync(5);
+  rig.depot.admin.session = await logIn(rig.depot.admin);
+  expect(await listOwn(rig, "/shifts")).toMatchObject([
+    { clockFlag: "corrected", clockOffsetMs: HOUR },
+  ]);
 });
 
 test("an upload that takes ten minutes does not put the clock back", async () => {

@@ -52,6 +52,7 @@ export interface Api {
   send<Of extends Endpoint>(
     call: Call<Of>,
     headers?: Record<string, string>,
+    lateHeaders?: AxiosRequestConfig["lateHeaders"],
   ): Promise<AnswerOf<Of>>;
   /** Gives back `held` itself when the server's copy is the same, and else fetches what differs. */
   revalidate<Of extends Endpoint>(
@@ -122,7 +123,8 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
     return response;
   }
 
-  const send: Api["send"] = async (call, headers) => (await exchange(call, { headers })).data;
+  const send: Api["send"] = async (call, headers, lateHeaders) =>
+    (await exchange(call, { headers, lateHeaders })).data;
 
   return {
     send,

@@ -8,6 +8,13 @@ import type { SteadyClock } from "../steady-clock";
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND;
 
+declare module "axios" {
+  interface AxiosRequestConfig {
+    /** Read as the request leaves, since a token's renewal on the way can correct the clock. */
+    lateHeaders?: () => Record<string, string>;
+  }
+}
+
 export interface HttpSettings {
   baseURL: string;
   clock: Pick<SteadyClock, "now" | "startExchange">;
@@ -54,7 +61,7 @@ export function createHttp({ baseURL, clock, adapter }: HttpSettings): AxiosInst
   });
   const exchanges = new WeakMap<object, (serverTime: number) => void>();
   http.interceptors.request.use((request) => {
-    request.headers.set("Device-Time", iso(clock.now()));
+    request.headers.set({ "Device-Time": iso(clock.now()), ...request.lateHeaders?.() });
     exchanges.set(request, clock.startExchange());
     return request;
   });

@@ -30,7 +30,8 @@ export interface OutboxItem {
   retryKey?: string;
   /** How often its files were sent again because the server no longer knew them. */
   reuploads?: number;
-  clockJumped?: true;
+  /** Settled by the first answer, so that a later change casts no doubt on it if it is sent again. */
+  clockJumped?: boolean;
   /** The device's own clock less `createdAt`, when they differed. */
   clockLead?: number;
   /** The cached pull already shows the server's answer, so the item is no longer replayed. */

@@ -29,14 +29,22 @@ function nextReady(ports: SenderPorts): OutboxItem | undefined {
   return undefined;
 }
 
-function headersFor(item: OutboxItem, { clock }: SenderPorts): Record<string, string> {
-  const { clockLead = 0 } = item;
-  // A change made out of sight passes for sleep, and comes to light only once the server is heard.
-  const jumped = item.clockJumped || Math.abs(clock.lead() - clockLead) > CLOCK_TOLERANCE;
+function headersFor(item: OutboxItem): Record<string, string> {
   return {
     "Idempotency-Key": item.retryKey ?? item.id,
     [RECORD_LABEL_HEADER]: item.label.replace(/[^!-~]+/g, " ").slice(0, RECORD_LABEL_LENGTH),
-    ...(jumped && { "Device-Clock-Jumped": "1" }),
+  };
+}
+
+/** A change made out of sight passes for sleep, and comes to light only once the server is heard. */
+function hasClockJumped(item: OutboxItem, { clock }: SenderPorts): boolean {
+  return item.clockJumped ?? Math.abs(clock.lead() - (item.clockLead ?? 0)) > CLOCK_TOLERANCE;
+}
+
+function clockHeadersFor(item: OutboxItem, ports: SenderPorts): Record<string, string> {
+  const { clockLead = 0 } = item;
+  return {
+    ...(hasClockJumped(item, ports) && { "Device-Clock-Jumped": "1" }),
     ...(clockLead !== 0 && { "Device-Clock-Lead": String(clockLead) }),
   };
 }
@@ -55,7 +63,8 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
   const { api, queue, retries, operations } = ports;
   let change: (latest: OutboxItem) => OutboxItem;
   try {
-    await api.send(operations.get(item.op)!.request(item.payload), headersFor(item, ports));
+    const call = operations.get(item.op)!.request(item.payload);
+    await api.send(call, headersFor(item), () => clockHeadersFor(item, ports));
     change = (latest) => ({ ...latest, state: "sent", reason: undefined });
   } catch (error) {
     if (isRestore(error)) throw error;
@@ -74,7 +83,8 @@ async function send(item: OutboxItem, ports: SenderPorts): Promise<boolean> {
           keptByServer: error.kept === true,
         });
   }
-  await queue.update(item.id, change);
+  const clockJumped = hasClockJumped(item, ports);
+  await queue.update(item.id, (latest) => ({ ...change(latest), clockJumped }));
   retries.forget(item.id);
   await retries.reached();
   ports.onFilesWanted();

@@ -20,7 +20,7 @@ interface GaugeCardProps {
   now: number;
   /** Shows the limit and what a rest buys at all times, not only when one is due or under way. */
   detailed?: boolean;
-  /** The driver's phone has not been heard from, so a break may be missing. */
+  /** Phone and server are out of touch, so a break may be missing or the time may be wrong. */
   silent?: boolean;
 }
 
