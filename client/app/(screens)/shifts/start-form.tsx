@@ -12,6 +12,7 @@ import Section from "@/components/Section";
 import OdometerField from "@/components/Shifts/OdometerField";
 import { standsByReading } from "@/components/Shifts/OdometerField/doubt";
 import ShiftBlocks from "@/components/Shifts/ShiftBlocks";
+import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
 import TrailerPicker from "@/components/Vehicles/TrailerPicker";
 import { now, nowIso } from "@/device/clock";
@@ -147,14 +148,24 @@ const Form = memo(function Form({ form, checklist, clearDraft }: FormProps): Rea
 });
 
 /** Apart from the fields, as the form and its draft each draw their owner again as they start. */
-export default function StartForm(): ReactElement | null {
+export default function StartForm(): ReactElement {
+  const t = useText();
   const workset = useWorkset((whole) => whole);
   const [blank] = useState(() => blankStart(workset, now()));
   const form = useForm<StartValues>({ defaultValues: blank });
   const draft = useCheckDraft("shift-checklist", form, blank);
-  // The draft is on the device, and is read sooner than a skeleton could be drawn.
-  if (!draft.ready) return null;
+  if (draft.ready)
+    return (
+      <Form
+        key={draft.fieldsKey}
+        form={form}
+        checklist={draft.checklist}
+        clearDraft={draft.clear}
+      />
+    );
   return (
-    <Form key={draft.fieldsKey} form={form} checklist={draft.checklist} clearDraft={draft.clear} />
+    <Screen title={t("checklist.title")} width="form">
+      <Skeleton />
+    </Screen>
   );
 }
