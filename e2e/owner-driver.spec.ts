@@ -20,7 +20,8 @@ test("a truck that arrives after the job form has opened is still offered, and n
   server,
   passTime,
 }) => {
-  const owner = await signUpFirm(server, { drives: true, name: "Olive Owner" });
+  const signUpCode = await setupCode(server);
+  const owner = await signUpFirm(server, { drives: true, name: "Olive Owner", signUpCode });
   const page = await open(owner, "/office/job-form");
   await textbox(page, "Customer").fill("Kestrel Constructions");
   await addVehicle(owner, { rego: "XQ41KD" });

@@ -38,14 +38,22 @@ async function loseAnswerAndReload(page: Page): Promise<void> {
   await expect(textbox(page, "Customer")).toHaveValue("Once Co");
 }
 
-test("old data shows its age while its refetch hangs", async ({ open, firm }) => {
+test("old data shows its age while its refetch hangs, even by a fast clock", async ({
+  open,
+  firm,
+  server,
+  passTime,
+}) => {
   const page = await open(firm.dispatcher, "/office");
+  await expect(shown(page, /^No open alerts/)).toBeVisible();
+  await page.clock.setSystemTime(server.now() + HOUR);
+  await page.reload();
   await expect(shown(page, /^No open alerts/)).toBeVisible();
   await goTo(page, "Jobs");
   await expect(page).toHaveURL(/jobs/);
   await workDone(page.context());
   const release = await holdCalls(page, "**/api/alerts?*");
-  await page.clock.fastForward(4 * HOUR);
+  await passTime(4 * HOUR);
 
   await goTo(page, "Dashboard");
   const age = mainOf(page).getByText("Still waiting for the server. Last updated 4 h ago.");
@@ -145,7 +153,7 @@ test("an assignment is no longer called clear once its check fails", async ({
   const outlook = { flags: [], breaks: [], endAt: null, earliestStart: null, refusal: null };
   const page = await open(dispatcher, `/office/jobs/${job.id}`);
   await page.route("**/api/schedule/check?*", async (route) =>
-    route.fulfill({ response: await route.fetch(), json: outlook }),
+    route.fulfill({ response: await route.fetch(), status: 200, json: outlook }),
   );
   await button(page, "Edit").click();
   await expect(shown(page, /^No flags/)).toBeVisible();

@@ -48,7 +48,7 @@ test("the same runs fail when the server keeps no receipts", async () => {
 });
 
 test.each([
-  ["today's names", /(Name|Rego|regos\.\d) reads "NEW\d+", but its maker saw/],
+  ["today's names", /(Name|Rego|regos\.\d) (reads|was "[^"]+", and is now) "NEW\d+"/],
   ["today's bookings", /consignment\.\w+ reads .*, but its maker saw/],
   ["today's questions", /text reads ".*, wording \d+", but its maker saw/],
   ["today's shift times", /(fromAt|endAt) reads .*, but its maker saw/],

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import EmptyState from "@/components/EmptyState";
 import Notice from "@/components/Notice";
 import Skeleton, { type SkeletonProps } from "@/components/Skeleton";
+import { clock } from "@/device/clock";
 import { useTimeText } from "@/hooks/time/use-time-text";
 import { useText } from "@/locales/en/kit";
 import type { ApiError } from "@/sync/api-error";
@@ -35,7 +36,8 @@ export default function ServerData<Data>({
             icon="cloud-off"
             message={t("data.old", {
               problem: error.message.replace(/\.$/, ""),
-              ago: ago(query.dataUpdatedAt),
+              // The query library stamps data by the device's own clock.
+              ago: ago(query.dataUpdatedAt - clock.lead()),
             })}
           />
         )}
