@@ -8,16 +8,20 @@ type Statement = Pick<HintedQuery, "sql"> & Partial<HintedQuery>;
 // Every connection keeps a plan for each name. Long lists of values seldom repeat, so take none.
 const MOST_NAMES = 1_000;
 const MOST_VALUES = 60;
-const names = new Map<string, string>();
 
-function nameOf(text: string, values: readonly unknown[]): string | undefined {
-  if (values.length === 0 || values.length > MOST_VALUES) return undefined;
+/** Null behind a pooler, which lends each server session to others, who use the same names. */
+const namesByClient = new WeakMap<pg.PoolClient, Map<string, string> | null>();
+
+function nameOf(
+  client: pg.PoolClient,
+  text: string,
+  values: readonly unknown[],
+): string | undefined {
+  const names = namesByClient.get(client);
+  if (!names || values.length === 0 || values.length > MOST_VALUES) return undefined;
   if (!names.has(text) && names.size < MOST_NAMES) names.set(text, `s${names.size}`);
   return names.get(text);
 }
-
-/** Whether a client has a server session to itself. A pooler lends each to others, who use the same names. */
-const ownsSession = new WeakMap<pg.PoolClient, boolean>();
 
 const READ_ONLY = "25006";
 const LIBRARY_TIMEOUT = "Query read timeout";
@@ -38,11 +42,12 @@ export class PipelinedConnection implements DatabaseConnection {
     deadlineMs: number | undefined,
   ): Promise<PipelinedConnection> {
     const connection = new PipelinedConnection(client, deadlineMs);
-    if (ownsSession.has(client)) return connection;
+    if (namesByClient.has(client)) return connection;
     try {
       // A pooler greets its client with a made-up process id.
       const { rows } = await connection.ask({ sql: "select pg_backend_pid() as pid" });
-      ownsSession.set(client, "processID" in client && client.processID === rows[0].pid);
+      const ownsSession = "processID" in client && client.processID === rows[0].pid;
+      namesByClient.set(client, ownsSession ? new Map() : null);
       return connection;
     } catch (fault) {
       client.release(true);
@@ -71,7 +76,7 @@ export class PipelinedConnection implements DatabaseConnection {
       const query = new pg.Query(sql, parameters as unknown[], (fault, result) =>
         fault ? reject(this.noteFault(fault)) : resolve(result),
       );
-      const name = !oneOff && ownsSession.get(this.client) ? nameOf(sql, parameters) : undefined;
+      const name = oneOff ? undefined : nameOf(this.client, sql, parameters);
       this.client.query(Object.assign(query, { name, query_timeout: this.deadlineMs }));
     });
   }
@@ -132,6 +137,8 @@ export class PipelinedConnection implements DatabaseConnection {
   }
 
   release(): void {
-    this.client.release(this.isBroken);
+    // Otherwise rare statements would keep the common ones from ever having a plan.
+    const isFull = namesByClient.get(this.client)?.size === MOST_NAMES;
+    this.client.release(this.isBroken || isFull);
   }
 }

@@ -52,3 +52,15 @@ test.runIf(process.env.TEST_DATABASE_URL)("PostgreSQL keeps no plan for a one-of
     expect((await kept.execute(one)).rows).toEqual([{ statement: "select $1 as kept_plan" }]);
   }),
 );
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  "plans are still kept after a thousand others",
+  async () => {
+    for (let form = 0; form < 1_000; form++) await sql`select ${"a"}, ${sql.lit(form)}`.execute(db);
+    await db.connection().execute(async (one) => {
+      await sql`select ${"a"} as late_comer`.execute(one);
+      const kept = sql`select name from pg_prepared_statements where statement like '%_comer'`;
+      expect((await kept.execute(one)).rows).toHaveLength(1);
+    });
+  },
+);
