@@ -120,6 +120,9 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
     serverVersion = Number(response.headers[CONTRACT_VERSION_HEADER]) || FIRST_CONTRACT_VERSION;
     // Part-way through an upgrade, an older process can answer after a newer one.
     if (isAheadOfServer(call)) throw new ApiError("serverBehind");
+    // A body cut short by the network is not JSON, and axios then hands over the raw text.
+    if (response.status !== NOT_MODIFIED && typeof response.data !== "object")
+      throw new ApiError("unreachable");
     return response;
   }
 
@@ -136,8 +139,6 @@ export function createApi(http: () => AxiosInstance, files: Pick<FileSource, "pa
       const headers = { "If-None-Match": held?.etag, [HELD_PIECES_HEADER]: digestsOf(held) };
       const answer = await exchange(call, { headers });
       if (held && answer.status === NOT_MODIFIED) return held;
-      // A body cut short by the network is not JSON, and axios then hands over the raw text.
-      if (typeof answer.data !== "object" || !answer.data) throw new ApiError("unreachable");
       const { etag } = answer.headers;
       if (answer.status !== IN_PIECES) return { etag, body: answer.data };
       return { etag, ...assemble(answer.data as PiecesAnswer, held) };

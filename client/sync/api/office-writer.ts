@@ -67,21 +67,15 @@ export function createOfficeWriter({
 }: WriterSettings): <Of extends Endpoint>(call: Call<Of>) => Promise<AnswerOf<Of>> {
   const inDoubt = new Map<string, Tries & { failedAt: number }>();
 
-  async function sendWhole(call: Call, key: string | undefined): Promise<unknown> {
-    const answer: unknown = await send(call, key ? { "Idempotency-Key": key } : undefined);
-    // A body cut short by the network is not JSON, and axios then hands over the raw text.
-    if (typeof answer !== "object" || !answer) throw new ApiError("unreachable");
-    return answer;
-  }
-
   async function deliver(call: Call, { key }: Tries): Promise<unknown> {
+    const headers = key ? { "Idempotency-Key": key } : undefined;
     try {
-      return await sendWhole(call, key);
+      return await send(call, headers);
     } catch (error) {
       if (!failedAs(error, "unreachable") || (error as ApiError).duringRefresh) throw error;
     }
     await new Promise((resolve) => setTimeout(resolve, resendAfterMs));
-    return sendWhole(call, key).catch((error: unknown) => {
+    return send(call, headers).catch((error: unknown) => {
       throw isFinalRefusal(error) ? error : new ApiError("unanswered");
     });
   }

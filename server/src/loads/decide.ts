@@ -32,8 +32,9 @@ async function checkOf(
   checkId: string | undefined,
 ): Promise<CheckRow | Refusal> {
   const checks = (await checkRowsOf(db, [jobId])).filter(({ orgId }) => orgId === caller.orgId);
-  if (checkId === undefined) return currentCheck(checks) ?? refuse("load_not_waiting");
-  return checks.find(({ id }) => id === checkId) ?? refuse("not_found", "Load check");
+  const check = checkId ? checks.find(({ id }) => id === checkId) : currentCheck(checks);
+  // A conflict, so that the approval of a check that was refused is kept along with it.
+  return check ?? refuse("load_not_waiting");
 }
 
 function about(job: JobRow, check: CheckRow): Omit<NewAlert, "kind" | "message"> {
