@@ -1,3 +1,4 @@
+import { jobsApi } from "@tjd/core/contracts/jobs";
 import { settleProof } from "@tjd/server/deliveries/testing";
 import { moveJob } from "@tjd/server/jobs/testing";
 import { answerLink } from "@tjd/server/partners/testing";
@@ -80,4 +81,10 @@ test("a settled proof that lacks a photo stays in the outbox, but its trip leave
   await settleProof(admin, (await admin.list("/proofs-of-delivery"))[0], true);
   await rig.sync();
   expect(rig.phone.app.state.items).toMatchObject([{ op: "delivery.proof.v1" }]);
+});
+
+test("any answer that is cut short counts as no answer", async () => {
+  const rig = await Rig.start(server, 1);
+  rig.meddle = async (_request, serve) => ({ ...(await serve()), data: '{"items":[' });
+  await expect(rig.phone.app.api.call(jobsApi.list)).rejects.toThrow("Can't reach server");
 });

@@ -181,3 +181,15 @@ test("an approval that its driver voided, by taking another truck, is not restor
   await startShift(driver, await addVehicle(admin));
   await expect(depart(dock)).rejects.toThrow("load_not_approved");
 });
+
+test("a code for a check that was never applied is kept for the office", async () => {
+  const { dispatcher, driver, job } = await atPickup();
+  const checkId = crypto.randomUUID();
+  const proof = await readBack(dispatcher, driver, "load", checkId);
+  const answer = await driver.send("POST", "/load-code-approvals", {
+    jobId: job.id,
+    checkId,
+    proof,
+  });
+  expect(answer).toMatchObject({ status: 409, body: { code: "load_not_waiting", kept: true } });
+});
