@@ -160,3 +160,16 @@ test("a deactivated driver sees nothing, but what they recorded beforehand reach
   await acceptHeldWork(admin);
   expect(await admin.list("/defects")).toMatchObject([{ photoKeys: [expect.any(String)] }]);
 });
+
+test("a replay that is held up past its token's life signs nobody out", async () => {
+  const rig = await Rig.start(server, 1);
+  await rig.tap((moment) => act.stepping(moment, rig.job(0)));
+  let holdUps = 2;
+  rig.meddle = (request) => {
+    if (request.url === "/job-events" && holdUps-- > 0) server.clock.advance(20 * MINUTE);
+    return undefined;
+  };
+  await rig.sync(5);
+  expect(rig.phone.app.expired).toBe(false);
+  expect(await rig.judge()).toBe(0);
+});

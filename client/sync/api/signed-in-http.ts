@@ -1,4 +1,5 @@
-import type { AxiosError, AxiosInstance } from "axios";
+import { MINUTE } from "@tjd/core/time/units";
+import type { AxiosInstance } from "axios";
 import { ApiError } from "../api-error";
 import type { Credentials } from "./credentials";
 import { createHttp, type HttpSettings } from "./http";
@@ -21,17 +22,8 @@ function authorisedHttp(
   return http;
 }
 
-function onUnauthorised(
-  http: AxiosInstance,
-  recover: (request: NonNullable<AxiosError["config"]>) => unknown,
-): void {
-  http.interceptors.response.use(null, (error: ApiError) => {
-    if (error.status === 401 && error.kind === "refused" && error.request) {
-      return recover(error.request);
-    }
-    throw error;
-  });
-}
+const isUnauthorised = (error: ApiError): boolean =>
+  error.status === 401 && error.kind === "refused";
 
 /** Sends as one user and never as another. A 401 gets one refresh and one replay. */
 export function createSignedInHttp(
@@ -41,13 +33,18 @@ export function createSignedInHttp(
 ): AxiosInstance {
   const first = authorisedHttp(settings, credentials, userId);
   const replay = authorisedHttp(settings, credentials, userId);
-  onUnauthorised(first, (request) => {
+  first.interceptors.response.use(null, (error: ApiError) => {
+    const { request } = error;
+    if (!request || !isUnauthorised(error)) throw error;
     credentials.discard(String(request.headers.getAuthorization()).slice(BEARER.length));
-    return replay.request(request);
-  });
-  onUnauthorised(replay, async () => {
-    await credentials.expire(userId);
-    throw new ApiError("signedOut");
+    const replayedAt = settings.clock.now();
+    return replay.request(request).catch(async (again: ApiError) => {
+      if (!isUnauthorised(again)) throw again;
+      // A slow upload, or an app that was suspended, can outlast the new token too.
+      if (settings.clock.now() - replayedAt > MINUTE) throw new ApiError("unreachable");
+      await credentials.expire(userId);
+      throw new ApiError("signedOut");
+    });
   });
   return first;
 }
