@@ -109,6 +109,7 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
   const parts = { ...ports, queue, retries, snapshot };
   const uploader = createUploader({ ...parts, onFileDone: () => void sendAndPull() });
   let pullWanted = false;
+  let hasNews = true;
   let pullUnsaved = false;
   let problem: string | null = null;
   let shutOut = false;
@@ -146,6 +147,7 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
 
   async function pull(): Promise<void> {
     const answered = queue.items().filter(awaitsPull);
+    const { own } = snapshot.current();
     const isRefused = await snapshot.pull(ports.drives()).then(
       () => false,
       (error: ApiError) => error.code === "account_deactivated" || Promise.reject(error),
@@ -165,7 +167,9 @@ export function createSyncEngine(given: EnginePorts): SyncEngine {
       pullUnsaved = true;
       ports.onFault(error);
     }
-    await removeSettled(parts);
+    hasNews ||= answered.length > 0 || snapshot.current().own !== own;
+    await removeSettled(parts, hasNews);
+    hasNews = false;
   }
 
   async function round(): Promise<void> {

@@ -25,8 +25,11 @@ export interface Operation<Payload = unknown> {
    * this must leave alone a workset that already holds the write. It never mutates its input.
    */
   apply(workset: Workset, payload: Payload): Workset;
-  /** For a refused record that can be decided or applied later: asks whether it has been. */
-  isSettled?(api: Api, payload: Payload, pulled: OwnWork | undefined): Promise<boolean>;
+  /**
+   * For a refused record that can be decided or applied later: asks whether it has been. With no
+   * `hasNews`, nothing has been sent or pulled since it was last asked.
+   */
+  isSettled?(api: Api, payload: Payload, hasNews: boolean): Promise<boolean>;
   /** Raised by the app rather than by a tap, and so left out of the pending count. */
   automatic?: boolean;
 }

@@ -88,3 +88,22 @@ test("any answer that is cut short counts as no answer", async () => {
   rig.meddle = async (_request, serve) => ({ ...(await serve()), data: '{"items":[' });
   await expect(rig.phone.app.api.call(jobsApi.list)).rejects.toThrow("Can't reach server");
 });
+
+test("steps that have applied leave the outbox, even if their job has left the phone again", async () => {
+  const rig = await Rig.start(server, 1, openCarrier);
+  const { owner, link, jobs } = rig.depot;
+  rig.online = false;
+  await answerLink(owner, link, "revoked");
+  await rig.tap(act.startingShift);
+  while (rig.job(0).status !== "loaded")
+    await rig.tap((now) => act.advancing(now, rig.job(0), () => [rig.phone.keep(PHOTO)]));
+  owner.session = await logIn(owner);
+  rig.meddle = (request, serve) =>
+    request.url === "/checklist-responses"
+      ? serve().finally(() => owner.patch(`/jobs/${jobs[0].id}`, { weightKg: 9_000 }))
+      : undefined;
+  rig.online = true;
+  await rig.sync(5);
+  expect(rig.job(0)?.status).not.toBe("loaded");
+  expect(rig.phone.app.state.items).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { auditApi } from "@tjd/core/contracts/audit";
 import { jobsApi, type DriverJob, type JobSightings } from "@tjd/core/contracts/jobs";
 import type { Position } from "@tjd/core/fields/position";
 import { mayDecline } from "@tjd/core/jobs/moves";
@@ -37,11 +38,10 @@ export const takeStep = defineOperation<JobRecord & { status: JobStatus }>({
   apply: (workset, { jobId, status }) =>
     withJob(workset, jobId, (job) => (stepAfter(job.status) === status ? { status } : null)),
   // Steps to the pickup are applied after all when the load that follows wins the job back.
-  async isSettled(api, { id, jobId, status }, pulled) {
-    const job = pulled?.jobs.find((held) => held.id === jobId);
-    if (!job || hasReached(status, "loaded") || !hasReached(job.status, status)) return false;
-    const { items } = await api.call(jobsApi.listEvents, { query: { jobId } });
-    return items.some((event) => event.id === id);
+  async isSettled(api, { id, jobId, status }, hasNews) {
+    if (!hasNews || hasReached(status, "loaded")) return false;
+    const { items } = await api.call(auditApi.listRefusedRecords, { query: { jobId } });
+    return items.some(({ request, applied }) => applied && request.id === id);
   },
 });
 

@@ -11,8 +11,11 @@ function isWithOffice(item: OutboxItem): boolean {
 }
 
 /** Removes each refused record that the office has decided on, and those that led up to it. */
-export async function removeSettled(ports: RetirePorts & { api: Api }): Promise<void> {
-  const { api, queue, snapshot, operations } = ports;
+export async function removeSettled(
+  ports: RetirePorts & { api: Api },
+  hasNews: boolean,
+): Promise<void> {
+  const { api, queue, operations } = ports;
   const subjectOf = ({ op, payload }: OutboxItem): string | undefined =>
     operations.get(op)?.subject(payload);
   for (const refused of queue.items().filter(isKept)) {
@@ -25,7 +28,7 @@ export async function removeSettled(ports: RetirePorts & { api: Api }): Promise<
     if (hasMissingFile(refused) && !queue.items().some(goesWithIt)) continue;
     const isSettled = await operations
       .get(refused.op)
-      ?.isSettled?.(api, refused.payload, snapshot.current().own?.body)
+      ?.isSettled?.(api, refused.payload, hasNews)
       .catch((error: unknown) => (isFinalRefusal(error) ? false : Promise.reject(error)));
     if (isSettled) await removeItems(ports, goesWithIt);
   }
