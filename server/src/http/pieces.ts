@@ -1,5 +1,6 @@
 import { DIGEST_LENGTH, type Piece, type PiecesAnswer } from "@tjd/core/pieces";
 import { hash } from "node:crypto";
+import { crc32 } from "node:zlib";
 
 /** Smaller pieces would shorten an answer, but lengthen the header of every request. */
 const PIECES_OF_FULL_SIZE = 160;
@@ -13,7 +14,7 @@ interface Item {
 
 function itemOf(value: { id?: unknown } | null): Item {
   const json = JSON.stringify(value);
-  return { value, json, rank: hash("sha1", String(value?.id ?? json), "buffer").readUInt32BE() };
+  return { value, json, rank: crc32(String(value?.id ?? json)) };
 }
 
 /** Splits before the highest rank until each run fits, so that a change moves no other run's ends. */
@@ -21,8 +22,8 @@ function runsOf(items: Item[], size: number): Item[][] {
   const length = items.reduce((sum, { json }) => sum + json.length, 0);
   if (length <= size || items.length === 1) return [items];
   const top = items.slice(1).reduce((most, { rank }) => Math.max(most, rank), 0);
-  const tied = items.flatMap(({ rank }, place) => (place > 0 && rank === top ? [place] : []));
-  const at = tied[Math.floor(tied.length / 2)];
+  const tied = items.filter(({ rank }, place) => place > 0 && rank === top);
+  const at = items.indexOf(tied[Math.floor(tied.length / 2)]!);
   return [...runsOf(items.slice(0, at), size), ...runsOf(items.slice(at), size)];
 }
 
