@@ -14,7 +14,7 @@ import {
   retireRefreshToken,
   trimSuccessors,
 } from "./credential-queries";
-import { adoptLostToken, newRefreshToken } from "./lost-tokens";
+import { adoptLostToken, newRefreshToken, type Lineage } from "./lost-tokens";
 import { presentUser, withRoles } from "./queries";
 import { hashOfSecret } from "./secrets";
 import { refOfSignIn } from "./sign-in-refs";
@@ -28,11 +28,9 @@ export interface SignIn extends Session {
   cookieToken?: string;
 }
 
-type Lineage = Pick<Row<"refreshTokens">, "userId" | "signInId" | "parentHash">;
-
 async function issueRefreshToken({ db, env, now }: Scope, lineage: Lineage): Promise<string> {
   const expiresAt = now + REFRESH_LIFETIME;
-  const token = newRefreshToken(env, lineage.signInId, expiresAt);
+  const token = newRefreshToken(env, lineage, expiresAt);
   await insertRefreshToken(db, { ...lineage, hash: hashOfSecret(token), expiresAt });
   return token;
 }

@@ -13,7 +13,7 @@ import { addVehicle } from "../vehicles/testing";
 import { markRestored, openEpoch } from "./epoch";
 
 const server = await serverForFile({ now: "2027-03-10T02:00:00+10:00" });
-const { admin, driver, dispatcher } = await staffedFirm(server);
+const { admin, driver, dispatcher, compliance } = await staffedFirm(server);
 const { anonymous } = server;
 
 function refresh({ refreshToken }) {
@@ -27,6 +27,7 @@ const restore = await backUpToRestore(server);
 const usedUp = await successorOf(driver.session);
 const held = await successorOf(usedUp);
 const signingOut = await successorOf(dispatcher.session);
+const answered = await successorOf(compliance.session);
 const begunSince = await anonymous.post("/auth/login", {
   email: admin.user.email,
   password: PASSWORD,
@@ -36,7 +37,7 @@ await restore();
 test("the office is told what period to check, and drivers that it happened", async () => {
   const [alert, ...others] = await dispatcher.list("/alerts");
   expect(others).toEqual([]);
-  expect(alert.message).toMatch(/^Check .*10 Mar.* 02:00.* to .*10 Mar.* 05:00/);
+  expect(alert.message).toMatch(/^Check .*10 Mar.* 02:00.* to .*10 Mar.* 06:00/);
   expect(await driver.list("/alerts")).toMatchObject([{ kind: "restore_news" }]);
 });
 
@@ -49,6 +50,12 @@ test("a token that the backup never saw carries its sign-in on, once", async () 
   expect(next.status).toBe(200);
   expect((await refresh(next.body)).status).toBe(200);
   for (const old of [driver.session, usedUp, held]) expect((await refresh(old)).status).toBe(401);
+});
+
+test("so does one whose request is repeated after the restore", async () => {
+  const twin = await successorOf(compliance.session);
+  expect((await refresh(answered)).status).toBe(200);
+  for (const old of [compliance.session, twin]) expect((await refresh(old)).status).toBe(401);
 });
 
 test("a sign-in that ended before the backup or after the restore, or began between them, is over", async () => {
